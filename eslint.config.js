@@ -1,0 +1,45 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+// Each layer may import only from those after it.
+const LAYERS = ['app', 'components', 'hooks', 'services', 'src/db', 'src/validators', 'src/domain'];
+const APP_LAYERS = ['app', 'components', 'hooks', 'services'];
+const folder = (name) => `./${name}`;
+
+const zones = [
+  ...LAYERS.slice(1, -1).map((layer, index) => ({
+    target: folder(layer),
+    from: LAYERS.slice(0, index + 1).map(folder),
+  })),
+  { target: ['./src/domain', './src/i18n', './constants'], from: APP_LAYERS.map(folder) },
+  { target: './src/domain', from: ['./src/db', './src/i18n'] },
+  { target: ['./app', './components'], from: ['./services', './src/db'], message: 'Screens go through a hook.' },
+  { target: './server', from: [...APP_LAYERS, 'src/db', 'src/i18n'].map(folder) },
+  { target: [...APP_LAYERS, 'src'].map(folder), from: ['./server', './scripts', './bench', './__tests__', './e2e'] },
+];
+
+module.exports = defineConfig([
+  expo,
+  { ignores: ['dist', '.cache', '.expo', 'ios', 'android', 'test-results', 'expo-env.d.ts', 'nativewind-env.d.ts'] },
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: { 'import/no-restricted-paths': ['error', { zones }] },
+  },
+  {
+    files: ['src/domain/**', 'src/validators/**', 'src/db/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-native*', 'expo*', 'node:*'] }] },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['__tests__/**', 'e2e/**'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  // A schema's type is inferred from it; writing it out would state each rule twice.
+  { files: ['src/validators/**/*.ts'], rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' } },
+  { files: ['tailwind.config.ts', '__tests__/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // Playwright's fixtures take a destructured object and a callback named `use`.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
+]);

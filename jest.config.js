@@ -1,0 +1,60 @@
+const COMPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'victory',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'nativewind',
+  '@noble',
+  '@exodus',
+  'uuid',
+];
+
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!(${COMPILED_PACKAGES.join('|')}))`],
+  modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
+};
+
+// Tests in __tests__/phone run twice, with each phone's own files and mocks. All others run in plain Node.
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver',
+  testMatch: ['<rootDir>/__tests__/phone/**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/__tests__/support/phone-setup.ts'],
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/__tests__/support/no-styles.ts',
+    '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    ...shared.moduleNameMapper,
+  },
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/__tests__/phone/'],
+      transform: {
+        '\\.m?[jt]sx?$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: [['babel-preset-expo', { enableBabelRuntime: false }]],
+            caller: { name: 'metro', isServer: true, platform: 'web' },
+          },
+        ],
+      },
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

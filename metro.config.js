@@ -1,0 +1,5 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+// NativeWind's own default of 14 would make all text smaller on phones than in the browser.
+module.exports = withNativeWind(getDefaultConfig(__dirname), { input: './global.css', inlineRem: 16 });

@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions } from './scripts/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: launchOptions(),
+    viewport: { width: 360, height: 740 },
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    actionTimeout: 20_000,
+  },
+});
