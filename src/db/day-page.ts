@@ -1,0 +1,92 @@
+import * as z from 'zod';
+
+import { PERIODS } from '@/src/domain/periods';
+import { wallTimeOf } from '@/src/domain/wall-clock';
+import { type Reading, READING_SOURCES, readingSchema } from '@/src/validators/records';
+
+import type { Entry } from './entry';
+import { StoreError } from './errors';
+
+/** One profile's readings for one wall-clock day, oldest first. */
+export interface DayPage {
+  entries: readonly Entry<Reading>[];
+  live: readonly Reading[];
+}
+
+// Android cannot read back a value over 2 MB, and a character takes up to three bytes.
+const MAX_PAGE_CHARACTERS = 650_000;
+const DELETED = 1;
+const QUEUED = 2;
+
+const compiledReading = z.compile(readingSchema);
+export const isValidReading = (reading: unknown): boolean => z.validate(compiledReading, reading);
+
+function byWallTime({ record: a }: Entry<Reading>, { record: b }: Entry<Reading>): number {
+  return wallTimeOf(a) - wallTimeOf(b) || (a.id < b.id ? -1 : 1);
+}
+
+export function pageOf(entries: Entry<Reading>[]): DayPage {
+  const live: Reading[] = [];
+  for (const { record } of entries.sort(byWallTime)) if (!record.deleted) live.push(record);
+  return { entries, live };
+}
+
+type Row = [
+  string,
+  number,
+  number,
+  number,
+  number,
+  number,
+  number,
+  number,
+  number | null,
+  string[],
+  string,
+  string | null,
+];
+
+export function encodePage(key: string, page: DayPage): string {
+  const text = JSON.stringify(
+    page.entries.map(({ record, queued }): Row => [
+      record.id,
+      record.updatedAt,
+      (record.deleted ? DELETED : 0) | (queued ? QUEUED : 0),
+      record.takenAt,
+      record.utcOffsetMinutes,
+      PERIODS.indexOf(record.period),
+      record.glucoseMgdl,
+      READING_SOURCES.indexOf(record.source),
+      record.weightKg,
+      record.pillIds,
+      record.note,
+      record.healthSampleId,
+    ]),
+  );
+  if (text.length > MAX_PAGE_CHARACTERS) throw new StoreError('dayTooLarge', key);
+  return text;
+}
+
+export function decodePage(text: string, profileId: string): DayPage {
+  return pageOf(
+    (JSON.parse(text) as Row[]).map((row) => {
+      const record: Reading = {
+        id: row[0],
+        updatedAt: row[1],
+        deleted: (row[2] & DELETED) !== 0,
+        profileId,
+        takenAt: row[3],
+        utcOffsetMinutes: row[4],
+        period: PERIODS[row[5]],
+        glucoseMgdl: row[6],
+        source: READING_SOURCES[row[7]],
+        weightKg: row[8],
+        pillIds: row[9],
+        note: row[10],
+        healthSampleId: row[11],
+      };
+      if (!Number.isInteger(row[2]) || !isValidReading(record)) throw new Error('Not a reading');
+      return { record, queued: (row[2] & QUEUED) !== 0 };
+    }),
+  );
+}

@@ -1,0 +1,139 @@
+import * as z from 'zod';
+
+import { homeDayOf } from '@/src/domain/reading-id';
+import type { DayRange } from '@/src/domain/wall-clock';
+import type { Reading } from '@/src/validators/records';
+
+import { type DayPage, decodePage } from './day-page';
+import type { Entry } from './entry';
+import { decodeOrDamaged } from './errors';
+import type { Disk } from './storage';
+
+const PAGE_PREFIX = 'readings/';
+export const pageKey = (profileId: string, day: number): string => `${PAGE_PREFIX}${profileId}/${day}`;
+
+/** Readings that are not on the day their id names are listed under the id's last two digits. */
+export const movedKey = (id: string): string => `moved/${id.slice(-2)}`;
+const movedSchema = z.record(z.string(), z.int());
+export type MovedDays = z.infer<typeof movedSchema>;
+
+export const EMPTY_PAGE: DayPage = { entries: [], live: [] };
+const PAGES_PER_STEP = 32;
+
+/** Reads readings a day at a time, so that the cost of a screen follows what it shows and not the history. */
+export class ReadingTable {
+  private readonly pages = new Map<string, DayPage>();
+  private readonly moved = new Map<string, MovedDays>();
+  private readonly daysByProfile = new Map<string, number[]>();
+
+  constructor(private readonly disk: Disk) {
+    const keys = disk.keysUnder(PAGE_PREFIX).map((key) => key.split('/'));
+    this.addDays(keys.map(([, profileId, day]) => ({ profileId, day: Number(day) })));
+  }
+
+  /** Every profile that has stored readings, whether or not the profile itself has arrived. */
+  profileIds(): string[] {
+    return [...this.daysByProfile.keys()];
+  }
+
+  /** The days that have a page, ascending. A page may hold only deleted readings. */
+  days(profileId: string): readonly number[] {
+    return this.daysByProfile.get(profileId) ?? [];
+  }
+
+  /** Live readings, oldest first; all of them when no range is given. */
+  async live(profileId: string, range?: DayRange): Promise<Reading[]> {
+    const readings: Reading[] = [];
+    for (const page of await this.load(profileId, this.daysIn(profileId, range))) {
+      for (const reading of page.live) readings.push(reading);
+    }
+    return readings;
+  }
+
+  /** Like `live`, with the deleted ones and the sync marks. */
+  async entries(profileId: string, range?: DayRange): Promise<Entry<Reading>[]> {
+    return (await this.load(profileId, this.daysIn(profileId, range))).flatMap((page) => page.entries);
+  }
+
+  /** Live readings, newest first, in whole days until there are at least `count`. */
+  async latest(profileId: string, count: number): Promise<{ readings: Reading[]; hasMore: boolean }> {
+    const days = this.days(profileId);
+    const readings: Reading[] = [];
+    let unread = days.length;
+    for (let step = 1; unread > 0 && readings.length < count; step = Math.min(step * 4, PAGES_PER_STEP)) {
+      const pages = await this.load(profileId, days.slice(Math.max(0, unread - step), unread));
+      for (let page = pages.pop(); page && readings.length < count; page = pages.pop()) {
+        for (let index = page.live.length - 1; index >= 0; index -= 1) readings.push(page.live[index]);
+        unread -= 1;
+      }
+    }
+    return { readings, hasMore: unread > 0 };
+  }
+
+  /** The held version of each id that is known, deleted or not. */
+  async find(profileId: string, ids: readonly string[]): Promise<Map<string, Reading>> {
+    await this.loadMoved(ids);
+    const wanted = new Set(ids);
+    const found = new Map<string, Reading>();
+    for (const page of await this.load(profileId, [...new Set(ids.map((id) => this.dayHolding(id)))])) {
+      for (const { record } of page.entries) if (wanted.has(record.id)) found.set(record.id, record);
+    }
+    return found;
+  }
+
+  async load(profileId: string, days: readonly number[]): Promise<DayPage[]> {
+    const keys = days.map((day) => pageKey(profileId, day));
+    await this.fill(this.pages, keys, (text) => decodePage(text, profileId));
+    return keys.map((key) => this.pages.get(key) ?? EMPTY_PAGE);
+  }
+
+  /** Must come before `dayHolding` and `movedDays` for these ids. */
+  async loadMoved(ids: readonly string[]): Promise<void> {
+    const oneIdPerKey = new Map(ids.map((id) => [id.slice(-2), id]));
+    const keys = [...oneIdPerKey.values()].map(movedKey);
+    await this.fill(this.moved, keys, (text) => movedSchema.parse(JSON.parse(text)));
+  }
+
+  dayHolding(id: string): number {
+    return (this.moved.size > 0 ? this.moved.get(movedKey(id))?.[id] : undefined) ?? homeDayOf(id);
+  }
+
+  movedDays(key: string): MovedDays {
+    return this.moved.get(key) ?? {};
+  }
+
+  /** Takes in what a write has put on disk. */
+  accept(pages: readonly { profileId: string; day: number; page: DayPage }[], moved: Map<string, MovedDays>): void {
+    this.addDays(pages.filter(({ profileId, day }) => !this.pages.has(pageKey(profileId, day))));
+    for (const { profileId, day, page } of pages) this.pages.set(pageKey(profileId, day), page);
+    for (const [key, days] of moved) this.moved.set(key, days);
+  }
+
+  private async fill<Value>(cache: Map<string, Value>, keys: string[], decode: (text: string) => Value): Promise<void> {
+    for (const [key, text] of await this.disk.read(keys.filter((each) => !cache.has(each)))) {
+      // A write that finished during this read has left a newer value in the cache.
+      if (!cache.has(key))
+        cache.set(
+          key,
+          decodeOrDamaged(key, () => decode(text)),
+        );
+    }
+  }
+
+  private daysIn(profileId: string, range?: DayRange): readonly number[] {
+    const days = this.days(profileId);
+    return range ? days.filter((day) => day >= range.firstDay && day <= range.lastDay) : days;
+  }
+
+  private addDays(added: readonly { profileId: string; day: number }[]): void {
+    const grown = new Map<string, Set<number>>();
+    for (const { profileId, day } of added) {
+      grown.set(profileId, (grown.get(profileId) ?? new Set(this.days(profileId))).add(day));
+    }
+    for (const [profileId, days] of grown)
+      this.daysByProfile.set(
+        profileId,
+        [...days].sort((a, b) => a - b),
+      );
+  }
+}

@@ -1,0 +1,102 @@
+import { dayOf, wallTimeOf } from '@/src/domain/wall-clock';
+import type { Reading, Unstamped } from '@/src/validators/records';
+
+import { type DayPage, encodePage, isValidReading, pageOf } from './day-page';
+import type { Entry, Resolve, Staged } from './entry';
+import { StoreError } from './errors';
+import { outboxKey } from './outbox-keys';
+import { type MovedDays, movedKey, pageKey, type ReadingTable } from './reading-table';
+import { type Batch, ERASED } from './storage';
+
+interface OpenPage {
+  entries: Map<string, Entry<Reading>>;
+  isChanged: boolean;
+}
+
+const dayOfReading = (reading: Unstamped<Reading>): number => dayOf(wallTimeOf(reading));
+
+/** One transaction's copies of the day pages that it touches. */
+export class ReadingWrites implements Staged {
+  readonly changed: Reading[] = [];
+  private readonly openByProfile = new Map<string, Map<number, OpenPage>>();
+  private readonly moved = new Map<string, MovedDays>();
+  private readonly finished: { profileId: string; day: number; page: DayPage }[] = [];
+
+  constructor(private readonly table: ReadingTable) {}
+
+  async put<Incoming extends Unstamped<Reading>>(
+    readings: readonly Incoming[],
+    resolve: Resolve<Incoming, Reading>,
+  ): Promise<void> {
+    await this.table.loadMoved(readings.map((reading) => reading.id));
+    for (const incoming of readings) {
+      const heldDay = this.dayHolding(incoming.id);
+      const open = this.openPages(incoming.profileId);
+      if (!open.has(heldDay)) await this.openAll(incoming.profileId, readings);
+      const from = open.get(heldDay) as OpenPage;
+      const entry = resolve(incoming, from.entries.get(incoming.id));
+      if (!entry) continue;
+      if (!isValidReading(entry.record)) throw new StoreError('invalidRecord', `reading ${incoming.id}`);
+
+      const day = dayOfReading(entry.record);
+      if (day !== heldDay) {
+        if (from.entries.delete(incoming.id)) from.isChanged = true;
+        if (!open.has(day)) await this.openAll(incoming.profileId, readings);
+        this.noteMove(incoming.id, day);
+      }
+      const to = open.get(day) as OpenPage;
+      to.entries.set(incoming.id, entry);
+      to.isChanged = true;
+      this.changed.push(entry.record);
+    }
+  }
+
+  writeTo(batch: Batch): void {
+    for (const [profileId, open] of this.openByProfile) {
+      for (const [day, { entries, isChanged }] of open) {
+        if (!isChanged) continue;
+        const key = pageKey(profileId, day);
+        const page = pageOf([...entries.values()]);
+        batch[key] = entries.size > 0 ? encodePage(key, page) : ERASED;
+        if (page.entries.some((entry) => entry.queued)) batch[outboxKey(profileId, day)] = '1';
+        this.finished.push({ profileId, day, page });
+      }
+    }
+    for (const [key, days] of this.moved) batch[key] = JSON.stringify(days);
+  }
+
+  apply(): void {
+    this.table.accept(this.finished, this.moved);
+  }
+
+  private dayHolding(id: string): number {
+    return (this.moved.size > 0 ? this.moved.get(movedKey(id))?.[id] : undefined) ?? this.table.dayHolding(id);
+  }
+
+  private noteMove(id: string, day: number): void {
+    const key = movedKey(id);
+    const days = this.moved.get(key) ?? { ...this.table.movedDays(key) };
+    days[id] = day;
+    this.moved.set(key, days);
+  }
+
+  private openPages(profileId: string): Map<number, OpenPage> {
+    let open = this.openByProfile.get(profileId);
+    if (!open) this.openByProfile.set(profileId, (open = new Map()));
+    return open;
+  }
+
+  /** Opens, in one read, every page that this profile's readings may leave or enter. */
+  private async openAll(profileId: string, readings: readonly Unstamped<Reading>[]): Promise<void> {
+    const open = this.openPages(profileId);
+    const touched = new Set<number>();
+    for (const reading of readings) {
+      if (reading.profileId === profileId) touched.add(this.dayHolding(reading.id)).add(dayOfReading(reading));
+    }
+    const days = [...touched].filter((day) => !open.has(day));
+    (await this.table.load(profileId, days)).forEach((page, index) => {
+      const entries = new Map(page.entries.map((entry) => [entry.record.id, entry]));
+      open.set(days[index], { entries, isChanged: false });
+    });
+  }
+}

@@ -1,0 +1,56 @@
+import type { Reading } from '@/src/validators/records';
+
+import { type Band, bandOf, type Targets } from './bands';
+import { type Period, PERIODS } from './periods';
+
+/** Below this, a standard deviation says more about the sample than about the person. */
+export const MIN_READINGS_FOR_SPREAD = 30;
+
+export interface Stats {
+  count: number;
+  meanMgdl: number;
+  minMgdl: number;
+  maxMgdl: number;
+  bandCounts: Record<Band, number>;
+  spread: { status: 'ready'; sdMgdl: number; cvPercent: number } | { status: 'notEnoughData' };
+}
+
+export type StatsResult = ({ status: 'ready' } & Stats) | { status: 'notEnoughData' };
+
+export function statsOf(readings: readonly Reading[], targets: Targets): StatsResult {
+  const count = readings.length;
+  if (count === 0) return { status: 'notEnoughData' };
+
+  const bandCounts = { low: 0, inRange: 0, high: 0 };
+  let sum = 0;
+  let minMgdl = Infinity;
+  let maxMgdl = -Infinity;
+  for (const { glucoseMgdl } of readings) {
+    sum += glucoseMgdl;
+    if (glucoseMgdl < minMgdl) minMgdl = glucoseMgdl;
+    if (glucoseMgdl > maxMgdl) maxMgdl = glucoseMgdl;
+    bandCounts[bandOf(glucoseMgdl, targets)] += 1;
+  }
+  const meanMgdl = sum / count;
+  return { status: 'ready', count, meanMgdl, minMgdl, maxMgdl, bandCounts, spread: spreadOf(readings, meanMgdl) };
+}
+
+function spreadOf(readings: readonly Reading[], meanMgdl: number): Stats['spread'] {
+  if (readings.length < MIN_READINGS_FOR_SPREAD) return { status: 'notEnoughData' };
+  let squares = 0;
+  for (const { glucoseMgdl } of readings) squares += (glucoseMgdl - meanMgdl) * (glucoseMgdl - meanMgdl);
+  const sdMgdl = Math.sqrt(squares / (readings.length - 1));
+  return { status: 'ready', sdMgdl, cvPercent: (100 * sdMgdl) / meanMgdl };
+}
+
+export function groupByPeriod(readings: readonly Reading[]): Record<Period, Reading[]> {
+  const groups = Object.fromEntries(PERIODS.map((period) => [period, [] as Reading[]])) as Record<Period, Reading[]>;
+  for (const reading of readings) groups[reading.period].push(reading);
+  return groups;
+}
+
+export function statsByPeriod(readings: readonly Reading[], targets: Targets): Record<Period, StatsResult> {
+  const groups = groupByPeriod(readings);
+  const entries = PERIODS.map((period) => [period, statsOf(groups[period], targets)]);
+  return Object.fromEntries(entries) as Record<Period, StatsResult>;
+}

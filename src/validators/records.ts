@@ -1,0 +1,96 @@
+import * as z from 'zod';
+
+import { PERIODS } from '@/src/domain/periods';
+import { GLUCOSE_UNITS, glucoseScales, storedLimits, WEIGHT_SYSTEMS, weightScales } from '@/src/domain/units';
+import { DAY_MS } from '@/src/domain/wall-clock';
+
+export const MAX_PROFILE_NAME_LENGTH = 40;
+export const MAX_NOTE_LENGTH = 500;
+/** For a pill's name and dose, and a reminder's title. */
+export const MAX_LABEL_LENGTH = 120;
+export const MAX_PILLS_PER_READING = 100;
+export const MAX_PILL_TIMES = 48;
+/** A day's margin keeps the wall-clock day from going negative in any zone. */
+export const EARLIEST_TAKEN_AT = DAY_MS;
+const LATEST_INSTANT = Date.UTC(9999, 0, 1);
+
+export const READING_SOURCES = ['manual', 'health', 'csv', 'watch'] as const;
+export const REMINDER_TYPES = ['medicine', 'doctor', 'measure', 'other'] as const;
+
+export const idSchema = z.string().regex(/^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$/);
+/** Milliseconds since 1970 UTC. */
+export const instantSchema = z.int().min(0).max(LATEST_INSTANT);
+export const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+
+const within = ({ min, max }: { min: number; max: number }): z.ZodNumber => z.number().min(min).max(max);
+const glucoseMgdl = within(storedLimits(glucoseScales));
+const label = z.string().max(MAX_LABEL_LENGTH);
+const synced = { id: idSchema, updatedAt: instantSchema, deleted: z.boolean() };
+
+export const profileSchema = z.object({
+  ...synced,
+  name: z.string().min(1).max(MAX_PROFILE_NAME_LENGTH),
+  glucoseUnit: z.enum(GLUCOSE_UNITS),
+  weightSystem: z.enum(WEIGHT_SYSTEMS),
+  targetLowMgdl: glucoseMgdl,
+  targetHighMgdl: glucoseMgdl,
+  createdAt: instantSchema,
+});
+
+export const readingSchema = z.object({
+  ...synced,
+  profileId: idSchema,
+  takenAt: z.int().min(EARLIEST_TAKEN_AT).max(LATEST_INSTANT),
+  utcOffsetMinutes: z.int().min(-1080).max(1080),
+  period: z.enum(PERIODS),
+  glucoseMgdl,
+  weightKg: within(storedLimits(weightScales)).nullable(),
+  pillIds: z.array(idSchema).max(MAX_PILLS_PER_READING),
+  note: z.string().max(MAX_NOTE_LENGTH),
+  source: z.enum(READING_SOURCES),
+  healthSampleId: z.string().max(200).nullable(),
+});
+
+export const pillSchema = z.object({
+  ...synced,
+  profileId: idSchema,
+  name: label.min(1),
+  dose: label,
+  times: z.array(clockTimeSchema).max(MAX_PILL_TIMES),
+  active: z.boolean(),
+  labelRef: z.string().max(200).nullable(),
+});
+
+/** The ids of a reminder's notifications belong to one device, so they are not part of the record. */
+export const reminderSchema = z.object({
+  ...synced,
+  profileId: idSchema,
+  type: z.enum(REMINDER_TYPES),
+  title: label.min(1),
+  time: clockTimeSchema,
+  /** 0 is Sunday. With none, the reminder fires once, on `date`. */
+  repeatDays: z.array(z.int().min(0).max(6)).max(7),
+  date: z.iso.date().nullable(),
+  enabled: z.boolean(),
+  pillId: idSchema.nullable(),
+});
+
+export const recordSchemas = {
+  profiles: profileSchema,
+  readings: readingSchema,
+  pills: pillSchema,
+  reminders: reminderSchema,
+};
+
+export type Profile = z.infer<typeof profileSchema>;
+export type Reading = z.infer<typeof readingSchema>;
+export type Pill = z.infer<typeof pillSchema>;
+export type Reminder = z.infer<typeof reminderSchema>;
+
+export type RecordKind = keyof typeof recordSchemas;
+export type RecordOf<Kind extends RecordKind> = z.infer<(typeof recordSchemas)[Kind]>;
+export type AnyRecord = RecordOf<RecordKind>;
+export type Records = { [Kind in RecordKind]: readonly RecordOf<Kind>[] };
+
+/** A record before the store has stamped it. */
+export type Unstamped<Stamped extends AnyRecord> = Omit<Stamped, 'updatedAt'>;
