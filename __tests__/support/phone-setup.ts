@@ -1,0 +1,30 @@
+// Stand-ins for the native side of the libraries that every screen needs.
+jest.mock('@react-native-async-storage/async-storage', () => {
+  const { MemoryStorage } = require('@/src/db/memory-storage');
+  return { createAsyncStorage: () => new MemoryStorage() };
+});
+jest.mock('expo-crypto', () => ({
+  randomUUID: () => require('node:crypto').randomUUID(),
+  getRandomBytes: (count: number) => new Uint8Array(require('node:crypto').randomBytes(count)),
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-US', regionCode: 'US' }],
+  getCalendars: () => [{ uses24hourClock: false, firstWeekday: 1 }],
+}));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(900),
+    measureFirstChildLayout: box(900),
+    measureItemLayout: box(80),
+  };
+});
+// The router's test library swaps in Reanimated's mock, which lacks the listeners that the sheet uses.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

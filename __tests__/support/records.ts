@@ -1,0 +1,59 @@
+import { madeUpId, madeUpProfile, seededRandom } from '@/scripts/made-up-readings';
+import { MemoryStorage } from '@/src/db/memory-storage';
+import { Store } from '@/src/db/store';
+import { readingId } from '@/src/domain/reading-id';
+import { dayOf, MINUTE_MS } from '@/src/domain/wall-clock';
+import type { Pill, Reading, Reminder } from '@/src/validators/records';
+
+const random = seededRandom(99);
+export const anId = () => madeUpId(random);
+export const PROFILE = madeUpProfile();
+const common = () => ({ id: anId(), profileId: PROFILE.id, updatedAt: 1, deleted: false });
+
+/** `wallClock` is "YYYY-MM-DD HH:mm". */
+export function aReading(wallClock: string, fields: Partial<Reading> = {}): Reading {
+  const wallTime = Date.parse(`${wallClock.replace(' ', 'T')}Z`);
+  const utcOffsetMinutes = fields.utcOffsetMinutes ?? 0;
+  return {
+    ...common(),
+    id: readingId(dayOf(wallTime), anId()),
+    takenAt: wallTime - utcOffsetMinutes * MINUTE_MS,
+    utcOffsetMinutes,
+    period: 'before_breakfast',
+    glucoseMgdl: 100,
+    weightKg: null,
+    pillIds: [],
+    note: '',
+    source: 'manual',
+    healthSampleId: null,
+    ...fields,
+  };
+}
+
+export const aPill = (fields: Partial<Pill> = {}): Pill => ({
+  ...common(),
+  name: 'Metformin',
+  dose: '500 mg',
+  times: [],
+  active: true,
+  labelRef: null,
+  ...fields,
+});
+
+export const aReminder = (fields: Partial<Reminder> = {}): Reminder => ({
+  ...common(),
+  type: 'measure',
+  title: 'Test glucose',
+  time: '08:00',
+  repeatDays: [0, 1, 2, 3, 4, 5, 6],
+  date: null,
+  enabled: true,
+  pillId: null,
+  ...fields,
+});
+
+export async function storeWithProfile(now?: () => number, storage = new MemoryStorage()) {
+  const store = await Store.open(storage, now);
+  await store.save({ profiles: [PROFILE] });
+  return { store, storage };
+}

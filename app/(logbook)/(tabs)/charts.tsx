@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { ChartsView } from '@/components/charts/ChartsView';
+import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
+import { Screen } from '@/components/ui/Screen';
+import { useActiveProfile } from '@/hooks/use-profiles';
+import { t } from '@/src/i18n';
+
+export default function ChartsRoute(): ReactNode {
+  return (
+    <Screen kind="tab" title={t('common.tabs.charts')} headerEnd={<ProfileSwitcher />} wide>
+      <ChartsView profile={useActiveProfile()} />
+    </Screen>
+  );
+}

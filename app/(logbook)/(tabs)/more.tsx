@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import Pill from 'lucide-react-native/icons/pill';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+
+import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n';
+
+export default function MoreRoute(): ReactNode {
+  return (
+    <Screen kind="tab" title={t('common.tabs.more')} headerEnd={<ProfileSwitcher />}>
+      <Card flush>
+        <Row glyph={Bell} title={t('settings.links.reminders')} onPress={() => router.navigate('/reminders')} />
+        <Row glyph={Pill} title={t('settings.links.pills')} onPress={() => router.navigate('/pills')} />
+        <Row glyph={Users} title={t('profiles.title')} onPress={() => router.navigate('/profiles')} />
+        <Row glyph={Settings} title={t('settings.title')} onPress={() => router.navigate('/settings')} />
+      </Card>
+      <Text variant="small" tone="muted" className="text-center">
+        {t('settings.disclaimer')}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { Redirect, Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { DeviceLinks } from '@/components/device/DeviceLinks';
+import { ActiveProfileContext, useActiveProfileIfAny } from '@/hooks/use-profiles';
+
+// A link straight to an editor still has the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+const SHEET = {
+  presentation: 'containedTransparentModal',
+  animation: 'none',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
+export default function LogbookLayout(): ReactNode {
+  const profile = useActiveProfileIfAny();
+  if (!profile) return <Redirect href="/onboarding" />;
+  return (
+    <ActiveProfileContext value={profile}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="reading" options={SHEET} />
+      </Stack>
+      <DeviceLinks />
+    </ActiveProfileContext>
+  );
+}

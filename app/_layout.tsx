@@ -1,0 +1,34 @@
+import '../global.css';
+
+import { type ErrorBoundaryProps, Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { LockGate } from '@/components/lock/LockGate';
+import { AppFrame } from '@/components/shell/AppFrame';
+import { FailureScreen } from '@/components/shell/BlockedScreen';
+import { StoreGate } from '@/components/shell/StoreGate';
+import { AccountProvider } from '@/components/sync/AccountProvider';
+import { ToastHost } from '@/components/ui/ToastHost';
+
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <AppFrame>
+      <FailureScreen error={error} retry={() => void retry()} />
+    </AppFrame>
+  );
+}
+
+export default function RootLayout(): ReactNode {
+  return (
+    <AppFrame>
+      <StoreGate>
+        <AccountProvider>
+          <LockGate>
+            <Stack screenOptions={{ headerShown: false }} />
+            <ToastHost />
+          </LockGate>
+        </AccountProvider>
+      </StoreGate>
+    </AppFrame>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/use-format';
+import { usePalette } from '@/hooks/use-theme';
+import { PERIODS, seriesOfPeriod } from '@/src/domain/periods';
+import { glucoseScales } from '@/src/domain/units';
+import { t } from '@/src/i18n';
+import { readingCountText } from '@/src/i18n/phrases';
+
+import { LINE_LOOKS } from './lines';
+import type { ChartProps } from './TrendCharts';
+
+/** The bars run sideways and their labels are real text, so all eight names fit at any text size. */
+export function PeriodHistogram({ data, profile }: ChartProps): ReactNode {
+  const format = useFormat();
+  const palette = usePalette();
+  const scale = glucoseScales[profile.glucoseUnit];
+  const bars = PERIODS.flatMap((period) => {
+    const stats = data.byPeriod[period];
+    return stats.status === 'ready' ? [{ period, ...stats }] : [];
+  });
+  const longest = Math.max(profile.targetHighMgdl, ...bars.map((bar) => bar.meanMgdl));
+  return (
+    <Card title={t('charts.histogram', { unit: scale.symbol })}>
+      {bars.length === 0 && <Text tone="muted">{t('charts.notEnoughData')}</Text>}
+      {bars.map(({ period, meanMgdl, count }) => {
+        const series = seriesOfPeriod[period];
+        const backgroundColor = palette[series ? LINE_LOOKS[series].tone : 'outline'];
+        return (
+          <View key={period} accessible testID={`bar-${period}`} className="-mt-1 gap-1">
+            <View className="flex-row items-end justify-between gap-2">
+              <Text variant="small" className="shrink">
+                {t(`readings.period.${period}`)}
+                <Text variant="small" tone="muted">{` · ${readingCountText(count, format)}`}</Text>
+              </Text>
+              <Text variant="strong">{format.amount(meanMgdl, scale)}</Text>
+            </View>
+            <View className="h-2.5 rounded-sm bg-page">
+              <View className="h-2.5 rounded-sm" style={{ width: `${(100 * meanMgdl) / longest}%`, backgroundColor }} />
+            </View>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { FormScreen } from '@/components/ui/FormScreen';
+import { useProfileForm } from '@/hooks/use-profile-form';
+import { useProfileActions } from '@/hooks/use-profiles';
+import { t } from '@/src/i18n';
+import type { Profile } from '@/src/validators/records';
+
+import { ProfileFields } from './ProfileFields';
+
+export function ProfileEditor({ profile }: { profile?: Profile }): ReactNode {
+  const form = useProfileForm(profile);
+  const { remove } = useProfileActions();
+  const deletion = profile && {
+    label: t('profiles.delete'),
+    title: t('profiles.deleteTitle', { name: profile.name }),
+    body: t('profiles.deleteBody'),
+    run: () => remove(profile.id),
+  };
+  return (
+    <FormScreen title={t(profile ? 'profiles.edit' : 'profiles.add')} form={form} deletion={deletion}>
+      <ProfileFields form={form} />
+    </FormScreen>
+  );
+}

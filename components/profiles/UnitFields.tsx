@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { ChoiceField } from '@/components/ui/Choices';
+import { GLUCOSE_UNITS, glucoseScales, type GlucoseUnit, WEIGHT_SYSTEMS, type WeightSystem } from '@/src/domain/units';
+import { t } from '@/src/i18n';
+
+interface Props {
+  units: { glucoseUnit: GlucoseUnit; weightSystem: WeightSystem };
+  onGlucoseUnit(unit: GlucoseUnit): void;
+  onWeightSystem(system: WeightSystem): void;
+}
+
+export function UnitFields({ units, onGlucoseUnit, onWeightSystem }: Props): ReactNode {
+  return (
+    <>
+      <ChoiceField
+        paired
+        label={t('profiles.glucoseUnit')}
+        hint={t('profiles.glucoseUnitHint')}
+        options={GLUCOSE_UNITS.map((value) => ({ value, label: glucoseScales[value].symbol }))}
+        value={units.glucoseUnit}
+        onChange={onGlucoseUnit}
+      />
+      <ChoiceField
+        paired
+        label={t('profiles.weightSystem')}
+        options={WEIGHT_SYSTEMS.map((value) => ({ value, label: t(`profiles.weight.${value}`) }))}
+        value={units.weightSystem}
+        onChange={onWeightSystem}
+      />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import Target from 'lucide-react-native/icons/target';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { useFormat } from '@/hooks/use-format';
+import { useActiveProfile, useProfileActions } from '@/hooks/use-profiles';
+import { t } from '@/src/i18n';
+import { targetText } from '@/src/i18n/phrases';
+
+import { UnitFields } from './UnitFields';
+
+export function UnitSettings(): ReactNode {
+  const profile = useActiveProfile();
+  const format = useFormat();
+  const { update } = useProfileActions();
+  return (
+    <Card title={t('settings.units', { name: profile.name })} flush>
+      <View className="gap-4 px-4 py-2">
+        <UnitFields
+          units={profile}
+          onGlucoseUnit={(glucoseUnit) => update(profile.id, { glucoseUnit })}
+          onWeightSystem={(weightSystem) => update(profile.id, { weightSystem })}
+        />
+      </View>
+      <Row
+        glyph={Target}
+        title={t('settings.target.title')}
+        details={[targetText(profile, format)]}
+        onPress={() => router.navigate('/settings/target')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useCallback, useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Notice } from '@/components/ui/Notice';
+import { Pending } from '@/components/ui/Pending';
+import { Text } from '@/components/ui/Text';
+import { useToday } from '@/hooks/use-clock';
+import { useFormat } from '@/hooks/use-format';
+import { type LogItem, useLogs } from '@/hooks/use-logs';
+import { useReadingActions } from '@/hooks/use-reading-actions';
+import { t } from '@/src/i18n';
+import { dayText, shareText } from '@/src/i18n/phrases';
+import type { Profile, Reading } from '@/src/validators/records';
+
+import { SwipeableReading } from './SwipeableReading';
+
+const keyOf = (item: LogItem): string => (item.kind === 'day' ? String(item.day) : item.reading.id);
+const kindOf = (item: LogItem): string => item.kind;
+// Otherwise a reading added at the top would be placed out of view.
+const FOLLOW_TOP = { disabled: true };
+
+export function LogList({ profile }: { profile: Profile }): ReactNode {
+  const logs = useLogs(profile.id);
+  const actions = useReadingActions(profile);
+  const today = useToday();
+  const format = useFormat();
+  const [menuReading, setMenuReading] = useState<Reading | null>(null);
+
+  const renderItem = useCallback(
+    ({ item }: { item: LogItem }) =>
+      item.kind === 'day' ? (
+        <Text variant="label" tone="muted" heading={2} className="px-5 pb-2 pt-3">
+          {dayText(item.day, today, format)}
+        </Text>
+      ) : (
+        <SwipeableReading reading={item.reading} profile={profile} actions={actions} onMenu={setMenuReading} />
+      ),
+    [today, format, profile, actions],
+  );
+
+  if (logs.status !== 'ready' || logs.data.items.length === 0) {
+    return (
+      <ScrollView contentContainerClassName="grow p-4">
+        {logs.status === 'ready' ? (
+          <Notice glyph={Droplet} title={t('readings.empty.title')} body={t('readings.empty.body')} />
+        ) : (
+          <Pending state={logs} />
+        )}
+      </ScrollView>
+    );
+  }
+
+  const choose = (act: (reading: Reading) => void) => (): void => {
+    setMenuReading(null);
+    if (menuReading) act(menuReading);
+  };
+  return (
+    <>
+      <FlashList
+        data={logs.data.items}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        onEndReached={logs.data.loadMore}
+        onEndReachedThreshold={1.5}
+        maintainVisibleContentPosition={FOLLOW_TOP}
+      />
+      {menuReading && (
+        <Dialog title={shareText(menuReading, profile, format)} onClose={() => setMenuReading(null)}>
+          <Button kind="secondary" glyph={Share2} label={t('common.share')} onPress={choose(actions.share)} />
+          <Button kind="danger" glyph={Trash} label={t('common.delete')} onPress={choose(actions.remove)} />
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+
+import { Notice, type NoticeProps } from '@/components/ui/Notice';
+import { ScreenFrame } from '@/components/ui/Screen';
+import { t } from '@/src/i18n';
+import { failureText } from '@/src/i18n/phrases';
+
+export function BlockedScreen(notice: NoticeProps): ReactNode {
+  return (
+    <ScreenFrame kind="root" title={t('common.appName')}>
+      <Notice {...notice} />
+    </ScreenFrame>
+  );
+}
+
+export function FailureScreen({ error, retry }: { error: unknown; retry(): void }): ReactNode {
+  const action = { label: t('common.tryAgain'), run: retry };
+  return (
+    <BlockedScreen glyph={TriangleAlert} title={t('common.failure.title')} body={failureText(error)} action={action} />
+  );
+}

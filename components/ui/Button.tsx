@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, Pressable } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+
+import { useHaptics } from '@/hooks/use-haptics';
+import { usePalette } from '@/hooks/use-theme';
+
+import { type Glyph, Icon } from './Icon';
+import { Text } from './Text';
+
+const KINDS = {
+  primary: { box: 'border-primary bg-primary', tone: 'onPrimary' },
+  secondary: { box: 'border-secondary bg-transparent', tone: 'secondary' },
+  danger: { box: 'border-low bg-transparent', tone: 'low' },
+  quiet: { box: 'border-transparent bg-transparent', tone: 'secondary' },
+} as const;
+
+const SPRING = { duration: 220, dampingRatio: 0.6 };
+
+interface Props {
+  label: string;
+  onPress(): void;
+  kind?: keyof typeof KINDS;
+  glyph?: Glyph;
+  disabled?: boolean;
+  busy?: boolean;
+  /** Shares a row's width with its neighbours, and wraps when large text needs the room. */
+  grow?: boolean;
+}
+
+export function Button({ label, onPress, kind = 'primary', glyph, disabled, busy, grow }: Props): ReactNode {
+  const haptics = useHaptics();
+  const palette = usePalette();
+  const scale = useSharedValue(1);
+  const pressed = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const { box, tone } = KINDS[kind];
+  return (
+    <Animated.View style={[pressed, { maxWidth: '100%', flexGrow: grow ? 1 : 0 }]}>
+      <Pressable
+        role="button"
+        aria-label={label}
+        aria-busy={busy}
+        disabled={disabled || busy}
+        onPressIn={() => scale.set(withSpring(0.97, SPRING))}
+        onPressOut={() => scale.set(withSpring(1, SPRING))}
+        onPress={() => {
+          haptics.press();
+          onPress();
+        }}
+        className={`min-h-12 flex-row items-center justify-center gap-2 rounded-2xl border-2 px-4 py-2 ${box} ${disabled ? 'opacity-40' : ''}`}
+      >
+        {busy ? (
+          <ActivityIndicator aria-hidden color={palette[tone]} />
+        ) : (
+          glyph && <Icon glyph={glyph} tone={tone} size={20} />
+        )}
+        <Text variant="button" tone={tone} className="shrink text-center">
+          {label}
+        </Text>
+      </Pressable>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,62 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import type { ReactNode } from 'react';
+import { Platform, Pressable, View } from 'react-native';
+
+import { useFormat } from '@/hooks/use-format';
+import { usePalette, useScheme } from '@/hooks/use-theme';
+import { dayFromText, dayOf, dayToText, minuteFromText, minuteToText } from '@/src/domain/wall-clock';
+
+import { Field, type FieldProps, inputBox } from './Field';
+import { Text } from './Text';
+
+export interface DateTimeFieldProps extends FieldProps {
+  mode: 'date' | 'time';
+  /** YYYY-MM-DD or HH:mm. In the browser, a cleared input gives "". */
+  value: string;
+  onChange(value: string): void;
+}
+
+// The pickers work in local dates. Noon and a fixed winter day keep clear of daylight-saving jumps.
+const toLocalDate = (mode: DateTimeFieldProps['mode'], value: string): Date =>
+  new Date(mode === 'date' ? `${value}T12:00:00` : `2001-01-10T${value}:00`);
+
+const fromLocalDate = (mode: DateTimeFieldProps['mode'], date: Date): string =>
+  mode === 'date'
+    ? dayToText(dayOf(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate())))
+    : minuteToText(date.getHours() * 60 + date.getMinutes());
+
+export function DateTimeField({ mode, value, onChange, ...field }: DateTimeFieldProps): ReactNode {
+  const format = useFormat();
+  const scheme = useScheme();
+  const palette = usePalette();
+  const picker = {
+    mode,
+    value: toLocalDate(mode, value),
+    onValueChange: (_event: unknown, date: Date) => onChange(fromLocalDate(mode, date)),
+  };
+  const shown = mode === 'date' ? format.date(dayFromText(value)) : format.time(minuteFromText(value));
+  return (
+    <Field {...field}>
+      {Platform.OS === 'ios' ? (
+        <View className="min-h-12 items-start justify-center">
+          <DateTimePicker
+            {...picker}
+            accessibilityLabel={field.label}
+            display="compact"
+            themeVariant={scheme}
+            accentColor={palette.primary}
+          />
+        </View>
+      ) : (
+        <Pressable
+          role="button"
+          aria-label={`${field.label}, ${shown}`}
+          onPress={() => DateTimePickerAndroid.open(picker)}
+          className={`${inputBox(false, Boolean(field.error))} justify-center active:opacity-70`}
+        >
+          <Text>{shown}</Text>
+        </Pressable>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import type { LeaveGuard } from '@/hooks/use-leave-guard';
+import { t } from '@/src/i18n';
+
+import { ConfirmDialog } from './Dialog';
+
+export function DiscardDialog({ guard }: { guard: LeaveGuard }): ReactNode {
+  if (!guard.isAsking) return null;
+  return (
+    <ConfirmDialog
+      title={t('common.discard.title')}
+      body={t('common.discard.body')}
+      confirmLabel={t('common.discard.confirm')}
+      closeLabel={t('common.discard.keep')}
+      onConfirm={guard.discard}
+      onClose={guard.stay}
+    />
+  );
+}

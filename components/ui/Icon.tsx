@@ -1,0 +1,24 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ColorToken } from '@/constants/colors';
+import { usePalette } from '@/hooks/use-theme';
+
+/** Import each from `lucide-react-native/icons/<name>`: the package's index would bundle them all. */
+export type Glyph = LucideIcon;
+
+interface Props {
+  glyph: Glyph;
+  tone?: ColorToken;
+  size?: number;
+}
+
+/** Decoration only: whatever holds it carries the label. */
+export function Icon({ glyph: Shape, tone = 'ink', size = 22 }: Props): ReactNode {
+  return (
+    <View aria-hidden>
+      <Shape color={usePalette()[tone]} size={size} strokeWidth={2.25} />
+    </View>
+  );
+}

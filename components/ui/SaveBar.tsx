@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import type { Form } from '@/hooks/use-form';
+import { t } from '@/src/i18n';
+
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Text } from './Text';
+
+interface Props<Values> {
+  form: Form<Values>;
+  label?: string;
+  onSaved?(): void;
+}
+
+/** The Save button with whatever stopped it. The field at fault may be scrolled out of view, so the bar says so too. */
+export function SaveBar<Values>({ form, label = t('common.save'), onSaved }: Props<Values>): ReactNode {
+  return (
+    <>
+      {form.failure !== null && <Banner kind="error" message={form.failure} />}
+      {Object.keys(form.errors).length > 0 && (
+        <Text variant="small" tone="low" className="text-center">
+          {t('common.checkFields')}
+        </Text>
+      )}
+      <Button
+        label={label}
+        busy={form.isSaving}
+        onPress={() => void form.submit().then((isSaved) => isSaved && onSaved?.())}
+      />
+    </>
+  );
+}

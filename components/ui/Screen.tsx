@@ -1,0 +1,81 @@
+import { useIsFocused } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { goBack } from '@/hooks/use-leave-guard';
+import { t } from '@/src/i18n';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface ScreenProps {
+  title: string;
+  /** A tab sits above the tab bar; a page has a back button; a root has neither. */
+  kind?: 'tab' | 'page' | 'root';
+  headerEnd?: ReactNode;
+  /** Stays in view under the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** The child is a list that scrolls by itself. */
+  holdsList?: boolean;
+  wide?: boolean;
+  children: ReactNode;
+}
+
+/** The frame without navigation, for what shows before the app is ready. */
+export function ScreenFrame({
+  title,
+  kind = 'page',
+  headerEnd,
+  footer,
+  holdsList,
+  wide,
+  children,
+}: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const column = `w-full self-center ${wide ? 'max-w-wide' : 'max-w-form'}`;
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+  return (
+    <View className="flex-1 bg-page" style={{ paddingBottom: kind === 'tab' ? 0 : insets.bottom }}>
+      <View role="banner" className="bg-primary" style={{ ...sides, paddingTop: insets.top }}>
+        <View
+          className={`min-h-14 flex-row items-center gap-2 py-1 pr-3 ${kind === 'page' ? 'pl-1' : 'pl-4'} ${column}`}
+        >
+          {kind === 'page' && (
+            <IconButton label={t('common.back')} glyph={ArrowLeft} tone="onPrimary" onPress={goBack} />
+          )}
+          <Text variant="title" tone="onPrimary" heading={1} className={headerEnd ? 'grow' : 'flex-1'}>
+            {title}
+          </Text>
+          {headerEnd}
+        </View>
+      </View>
+      <KeyboardAvoidingView role="main" behavior="padding" style={{ ...sides, flex: 1 }}>
+        {holdsList ? (
+          <View className={`flex-1 ${column}`}>{children}</View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ flexGrow: 1 }}
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          >
+            <View className={`grow gap-4 p-4 ${column}`}>{children}</View>
+          </ScrollView>
+        )}
+        {footer && <View className={`gap-2 px-4 py-2 ${column}`}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+export function Screen(props: ScreenProps): ReactNode {
+  const isFocused = useIsFocused();
+  if (Platform.OS !== 'web') return <ScreenFrame {...props} />;
+  // In a browser, a screen behind another would still be reachable with the Tab key.
+  return (
+    <div inert={!isFocused} style={{ display: 'contents' }}>
+      <ScreenFrame {...props} />
+    </div>
+  );
+}

@@ -1,0 +1,64 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+
+import { usePalette } from '@/hooks/use-theme';
+import { t } from '@/src/i18n';
+
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle: string;
+  /** The sheet never closes itself: it is a route, and leaving the route removes it. */
+  onClose(): void;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+const SHAPE = { maxWidth: 560, borderTopLeftRadius: 20, borderTopRightRadius: 20 };
+const OPENING = { duration: 180, dampingRatio: 1 };
+
+export function Sheet({ title, subtitle, onClose, footer, children }: Props): ReactNode {
+  const palette = usePalette();
+  const actionSheet = useRef<ActionSheetRef>(null);
+  useEffect(() => actionSheet.current?.show(), []);
+
+  const sheet = (
+    <ActionSheet
+      ref={actionSheet}
+      isModal={false}
+      closable={false}
+      onTouchBackdrop={onClose}
+      backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
+      openAnimationConfig={OPENING}
+      containerStyle={{ ...SHAPE, backgroundColor: palette.page }}
+    >
+      <View className="flex-row items-center pb-2 pl-4 pr-2 pt-3">
+        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="title" heading={1}>
+            {title}
+          </Text>
+          <Text variant="strong" tone="primary" numberOfLines={1} className="shrink">
+            {subtitle}
+          </Text>
+        </View>
+        <IconButton label={t('common.close')} glyph={X} onPress={onClose} />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled" style={{ flexShrink: 1 }}>
+        <View className="gap-4 px-4 pb-3">{children}</View>
+      </ScrollView>
+      <View className="gap-2 border-t border-hairline px-4 py-2">{footer}</View>
+    </ActionSheet>
+  );
+  // On a phone the route is already a native modal; a browser needs one to hold the focus.
+  if (Platform.OS !== 'web') return sheet;
+  return (
+    <Overlay label={title} onClose={onClose}>
+      {sheet}
+    </Overlay>
+  );
+}

@@ -1,0 +1,85 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect, type Page } from '@playwright/test';
+
+import { fillDatabaseScript, storedValuesOf } from '@/scripts/browser-database';
+import { WEB_ROOT } from '@/scripts/web-build';
+import { buildServer } from '@/server/app';
+import type { Edits } from '@/src/db/transaction';
+
+export { expect };
+
+export const test = base.extend<object, { origin: string }>({
+  origin: [
+    async ({}, use) => {
+      const server = await buildServer({ webRoot: WEB_ROOT });
+      await use(await server.listen({ port: 0, host: '127.0.0.1' }));
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ origin }, use) => use(origin),
+  page: async ({ page }, use) => {
+    const crashes: string[] = [];
+    page.on('pageerror', (error) => crashes.push(error.message));
+    await use(page);
+    expect(crashes).toEqual([]);
+  },
+});
+
+export async function fillDatabase(page: Page, values: [string, string][]) {
+  await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }), { times: 1 });
+  await page.goto('/blank');
+  await page.evaluate(fillDatabaseScript(values));
+}
+
+/** Opens the app at `path` with these records already stored. */
+export async function openWith(page: Page, records: Edits, path = '/') {
+  await fillDatabase(page, await storedValuesOf(records));
+  await page.goto(path);
+}
+
+const shown = (page: Page, role: Parameters<Page['getByRole']>[0], name: string | RegExp) =>
+  page.getByRole(role, { name, exact: true });
+
+export const button = (page: Page, name: string | RegExp) => shown(page, 'button', name);
+export const radio = (page: Page, name: string | RegExp) => shown(page, 'radio', name);
+export const textbox = (page: Page, name: string | RegExp) => shown(page, 'textbox', name);
+export const openTab = (page: Page, name: string) => shown(page, 'tab', name).click();
+export const readingRows = (page: Page) => page.getByTestId('reading').filter({ visible: true });
+
+export async function onboard(page: Page, name = 'Sample', unit = 'mg/dL') {
+  await page.goto('/');
+  await textbox(page, 'Name').fill(name);
+  await radio(page, unit).click();
+  await button(page, 'Start logging').click();
+  await expect(page.getByText('No readings yet')).toBeVisible();
+}
+
+export async function addReading(page: Page, value: string, period?: string) {
+  await button(page, 'Add reading').click();
+  await textbox(page, /^Glucose/).fill(value);
+  if (period) await radio(page, period).click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+/** Goes from a tab through More: `openMore(page, 'Settings', 'Import CSV')`. */
+export async function openMore(page: Page, ...rows: (string | RegExp)[]) {
+  await openTab(page, 'More');
+  for (const row of rows) await button(page, row).click();
+}
+
+export async function backToTab(page: Page, tab: string) {
+  while (await button(page, 'Back').count()) await button(page, 'Back').click();
+  await openTab(page, tab);
+}
+
+/** Runs axe on what is showing, in the light and the dark scheme. */
+export async function expectAccessible(page: Page) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    expect(violations.map(({ id, nodes }) => `${colorScheme} ${id}: ${nodes[0].html.slice(0, 300)}`)).toEqual([]);
+  }
+}

@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import type { Profile } from '@/src/validators/records';
+import { editorParamsSchema } from '@/src/validators/routes';
+
+import { useActiveProfile, useProfiles } from './use-profiles';
+
+/** Whose record an editor's link names, and which. Null when the link is malformed or the person is gone. */
+export function useEditorParams(): { profile: Profile; id?: string } | null {
+  const params = editorParamsSchema.safeParse(useLocalSearchParams());
+  // Fixed at opening, so that a draft can never be saved to someone who became active later.
+  const [activeId] = useState(useActiveProfile().id);
+  const profile = useProfiles().find(({ id }) => id === (params.data?.profileId ?? activeId));
+  return params.success && profile ? { profile, id: params.data.id } : null;
+}

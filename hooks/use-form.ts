@@ -1,0 +1,86 @@
+import { useRef, useState } from 'react';
+import type * as z from 'zod';
+
+import { haptics } from '@/services/haptics';
+import { format } from '@/services/locale';
+import { t } from '@/src/i18n';
+import { failureText } from '@/src/i18n/phrases';
+
+export interface Form<Values> {
+  values: Values;
+  set<Field extends keyof Values>(field: Field, value: Values[Field]): void;
+  /** Empty until the first attempt to save, then kept up to date. */
+  errors: Partial<Record<keyof Values, string>>;
+  /** Why the last save failed. The values are kept. */
+  failure: string | null;
+  isDirty: boolean;
+  isSaving: boolean;
+  /** Resolves to whether it saved. A call made during a save does nothing. */
+  submit(): Promise<boolean>;
+}
+
+interface FormOptions<Values, Parsed> {
+  initial: Values;
+  /** Its messages are text keys. */
+  schema: z.ZodType<Parsed, Values>;
+  save(parsed: Parsed): Promise<unknown>;
+  describeFailure?(error: unknown): string;
+}
+
+function issueText(issue: z.core.$ZodIssue): string {
+  const values = Object.entries((issue.code === 'custom' && issue.params) || {});
+  const shown = values.map(([name, value]) => [name, typeof value === 'number' ? format.number(value) : value]);
+  return (t as (key: string, values: object) => string)(issue.message, Object.fromEntries(shown));
+}
+
+function errorsOf<Values>(error: z.ZodError | undefined): Form<Values>['errors'] {
+  const firstLast = [...(error?.issues ?? [])].reverse();
+  return Object.fromEntries(firstLast.map((issue) => [issue.path[0], issueText(issue)])) as Form<Values>['errors'];
+}
+
+export function useForm<Values extends object, Parsed>(options: FormOptions<Values, Parsed>): Form<Values> {
+  const { schema, save, describeFailure = failureText } = options;
+  const [initial] = useState(options.initial);
+  const [values, setValues] = useState(initial);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [failure, setFailure] = useState<string | null>(null);
+  const [isSaving, setIsSaving] = useState(false);
+  // State would be a render late for the second tap of a double tap.
+  const submitted = useRef<Values | 'saving' | null>(null);
+
+  async function submit(): Promise<boolean> {
+    if (submitted.current === 'saving' || submitted.current === values) return false;
+    const parsed = schema.safeParse(values);
+    setWasSubmitted(!parsed.success);
+    if (!parsed.success) {
+      haptics.refused();
+      return false;
+    }
+    submitted.current = 'saving';
+    setIsSaving(true);
+    setFailure(null);
+    try {
+      await save(parsed.data);
+      submitted.current = values;
+      haptics.saved();
+      return true;
+    } catch (error) {
+      submitted.current = null;
+      setFailure(describeFailure(error));
+      haptics.refused();
+      return false;
+    } finally {
+      setIsSaving(false);
+    }
+  }
+
+  return {
+    values,
+    set: (field, value) => setValues((current) => ({ ...current, [field]: value })),
+    errors: wasSubmitted ? errorsOf<Values>(schema.safeParse(values).error) : {},
+    failure,
+    isDirty: JSON.stringify(values) !== JSON.stringify(initial),
+    isSaving,
+    submit,
+  };
+}

@@ -1,0 +1,3 @@
+import { haptics } from '@/services/haptics';
+
+export const useHaptics = (): typeof haptics => haptics;

@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+
+import { format } from '@/services/locale';
+import { sendText } from '@/services/share/share-text';
+import { updateReading } from '@/src/db/readings';
+import { t } from '@/src/i18n';
+import { shareText } from '@/src/i18n/phrases';
+import type { Profile, Reading } from '@/src/validators/records';
+
+import { useStore } from './use-store';
+import { useToast } from './use-toast';
+
+export interface ReadingActions {
+  remove(reading: Reading): void;
+  share(reading: Reading): void;
+}
+
+export function useReadingActions(profile: Profile): ReadingActions {
+  const store = useStore();
+  const { show, showFailure } = useToast();
+  return useMemo(
+    () => ({
+      remove(reading) {
+        const undo = (): void => void updateReading(store, reading, { deleted: false }).catch(showFailure);
+        updateReading(store, reading, { deleted: true }).then(
+          () => show({ message: t('readings.deleted'), action: { label: t('common.undo'), run: undo } }),
+          showFailure,
+        );
+      },
+      share(reading) {
+        const text = shareText(reading, profile, format);
+        sendText(text).then(
+          (how) => how === 'copied' && show({ message: t('readings.copied', { text }) }),
+          showFailure,
+        );
+      },
+    }),
+    [store, profile, show, showFailure],
+  );
+}

@@ -1,0 +1,28 @@
+import { DATABASE_NAME } from '@/src/db/format';
+import { MemoryStorage } from '@/src/db/memory-storage';
+import { Store } from '@/src/db/store';
+import type { Edits } from '@/src/db/transaction';
+
+/** The keys and values that the real store writes for these records. */
+export async function storedValuesOf(records: Edits): Promise<[string, string][]> {
+  const storage = new MemoryStorage();
+  await (await Store.open(storage)).save(records);
+  return [...storage.values];
+}
+
+/** A browser expression that replaces the app's database on that origin, laid out as AsyncStorage does it. */
+export function fillDatabaseScript(values: readonly [string, string][]): string {
+  return `new Promise((resolve, reject) => {
+    const opening = indexedDB.open(${JSON.stringify(DATABASE_NAME)}, 1);
+    opening.onupgradeneeded = () => opening.result.createObjectStore('entries');
+    opening.onerror = () => reject(opening.error);
+    opening.onsuccess = () => {
+      const transaction = opening.result.transaction('entries', 'readwrite');
+      const entries = transaction.objectStore('entries');
+      entries.clear();
+      for (const [key, value] of ${JSON.stringify(values).replaceAll('<', '\\u003c')}) entries.put(value, key);
+      transaction.onabort = () => reject(transaction.error);
+      transaction.oncomplete = () => resolve(opening.result.close());
+    };
+  })`;
+}

@@ -1,0 +1,29 @@
+import type { Edits } from '@/src/db/transaction';
+import type { Pill } from '@/src/validators/records';
+
+import { madeUpId, madeUpProfile, madeUpReadings, seededRandom } from './made-up-readings';
+
+/** A year of invented readings for two invented people. */
+export function demoRecords(now = Date.now()): Edits {
+  const sample = madeUpProfile({ name: 'Sample' }, 1);
+  const relative = madeUpProfile({ name: 'Sample relative', glucoseUnit: 'mmol' }, 2);
+  const pill: Pill = {
+    id: madeUpId(seededRandom(3)),
+    profileId: sample.id,
+    name: 'Metformin',
+    dose: '500 mg',
+    times: [],
+    active: true,
+    labelRef: null,
+    updatedAt: now,
+    deleted: false,
+  };
+  return {
+    profiles: [sample, relative],
+    pills: [pill],
+    readings: [
+      ...madeUpReadings({ profileId: sample.id, count: 365 * 5, perDay: 5, pillIds: [pill.id], now }),
+      ...madeUpReadings({ profileId: relative.id, count: 365 * 2, perDay: 2, seed: 2, now }),
+    ],
+  };
+}

@@ -1,0 +1,22 @@
+import type { Obstacle } from './claim';
+
+const LOCK_NAME = 'glucose-log';
+// A reloading page holds the lock for a moment longer; that is not worth a message.
+const QUIET_WAIT_MS = 400;
+
+/** Resolves once this is the only tab using the storage, and keeps it so until the tab closes. */
+export function claimStorage(onObstacle: (obstacle: Obstacle) => void): Promise<void> {
+  return new Promise((resolve, reject) => {
+    if (!navigator.locks) return onObstacle('insecurePage');
+    const notice = setTimeout(() => onObstacle('otherTab'), QUIET_WAIT_MS);
+    navigator.locks
+      .request(LOCK_NAME, () => {
+        clearTimeout(notice);
+        resolve();
+        // Asks the browser not to evict the logbook when the disk runs low.
+        void navigator.storage?.persist?.();
+        return new Promise<never>(() => undefined);
+      })
+      .catch(reject);
+  });
+}

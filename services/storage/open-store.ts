@@ -1,0 +1,35 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+import { createSignal } from '@/services/signal';
+import { DATABASE_NAME } from '@/src/db/format';
+import { Store } from '@/src/db/store';
+
+import { claimStorage, type Obstacle } from './claim';
+
+export type StoreStatus =
+  | { status: 'opening' }
+  | { status: Obstacle }
+  | { status: 'failed'; error: unknown }
+  | { status: 'open'; store: Store };
+
+export const storeStatus = createSignal<StoreStatus>({ status: 'opening' });
+
+let claimed: Promise<void> | undefined;
+let opened: Promise<Store> | undefined;
+
+async function open(): Promise<Store> {
+  try {
+    storeStatus.set({ status: 'opening' });
+    await (claimed ??= claimStorage((status) => storeStatus.set({ status })));
+    const store = await Store.open(createAsyncStorage(DATABASE_NAME));
+    storeStatus.set({ status: 'open', store });
+    return store;
+  } catch (error) {
+    opened = undefined;
+    storeStatus.set({ status: 'failed', error });
+    throw error;
+  }
+}
+
+/** The one store that screens and background work share. After a failure, the next call tries again. */
+export const openStore = (): Promise<Store> => (opened ??= open());

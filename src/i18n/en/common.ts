@@ -1,0 +1,62 @@
+export const common = {
+  appName: 'Glucose Log',
+  tabs: { label: 'Sections', logs: 'Logs', charts: 'Charts', reports: 'Reports', more: 'More' },
+  save: 'Save',
+  cancel: 'Cancel',
+  close: 'Close',
+  back: 'Back',
+  delete: 'Delete',
+  undo: 'Undo',
+  share: 'Share',
+  dismiss: 'Dismiss',
+  tryAgain: 'Try again',
+  loading: 'Loading',
+  checkFields: 'Not saved yet. Check the field marked in red.',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  tomorrow: 'Tomorrow',
+  date: 'Date',
+  time: 'Time',
+  notFound: {
+    title: 'Nothing here',
+    body: 'This page does not exist, or what it showed was deleted.',
+    home: 'Go to Logs',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    body: 'What you typed has not been saved.',
+    confirm: 'Discard',
+    keep: 'Keep editing',
+  },
+  problem: {
+    date: 'Choose a date.',
+    time: 'Choose a time.',
+    tooLong: 'Use {{max}} characters or fewer.',
+    notANumber: 'Enter a number from {{min}} to {{max}} {{unit}}.',
+    range: 'Enter a value from {{min}} to {{max}} {{unit}}.',
+    wholeNumber: 'Enter a whole number from {{min}} to {{max}} {{unit}}.',
+    oneDecimal: 'Use one decimal place at most.',
+    otherUnit:
+      'Enter a value from {{min}} to {{max}} {{unit}}. This looks like {{otherUnit}}; you can change the unit in Settings.',
+  },
+  failure: {
+    title: 'Something went wrong',
+    unknown: 'That did not work. Please try again.',
+    writeFailed: 'This could not be saved. The device may be out of space: free some, then try again.',
+    readFailed: 'Your logbook could not be read. Nothing was changed. Please try again.',
+    invalidRecord: 'This holds a value that the logbook cannot store, so nothing was saved.',
+    dayTooLarge: 'One day would hold too many readings (the limit is about 5,000), so nothing was saved.',
+    damaged:
+      'Part of the logbook stored on this device is damaged. It has been left exactly as it is. If you use sync or have a backup, you can get your readings back on another device or in a fresh install.',
+    newerVersion:
+      'This logbook was saved by a newer version of the app. Update the app to open it. Nothing was changed.',
+  },
+  otherTab: {
+    title: 'Open in another tab',
+    body: 'To keep your readings safe, the logbook runs in one tab at a time. Close the other tab and it will open here.',
+  },
+  insecurePage: {
+    title: 'A secure address is needed',
+    body: 'The browser keeps a logbook safely only on https:// or localhost. Open the app at such an address.',
+  },
+} as const;

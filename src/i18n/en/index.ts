@@ -1,0 +1,25 @@
+import { account } from './account';
+import { charts } from './charts';
+import { common } from './common';
+import { csv } from './csv';
+import { device } from './device';
+import { pills } from './pills';
+import { profiles } from './profiles';
+import { readings } from './readings';
+import { reminders } from './reminders';
+import { reports } from './reports';
+import { settings } from './settings';
+
+export const en = {
+  account,
+  charts,
+  common,
+  csv,
+  device,
+  pills,
+  profiles,
+  readings,
+  reminders,
+  reports,
+  settings,
+} as const;

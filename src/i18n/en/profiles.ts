@@ -1,0 +1,26 @@
+export const profiles = {
+  title: 'Profiles',
+  add: 'Add profile',
+  edit: 'Edit profile',
+  editNamed: 'Edit {{name}}',
+  switch: 'Switch profile',
+  switchFrom: '{{name}}, switch profile',
+  manage: 'Manage profiles',
+  intro: 'Each person has their own readings, pills, reminders and units. Tap a name to switch.',
+  name: 'Name',
+  glucoseUnit: 'Glucose unit',
+  glucoseUnitHint: 'Choose the unit that the meter shows.',
+  weightSystem: 'Weight unit',
+  weight: { us: 'US (lb)', si: 'SI (kg)' },
+  delete: 'Delete profile',
+  deleteTitle: 'Delete {{name}}?',
+  deleteBody: 'All of this person’s readings, pills and reminders are deleted too. This cannot be undone.',
+  problem: { name: 'Enter a name.', nameTaken: 'Another profile has this name.' },
+  onboarding: {
+    title: 'Welcome',
+    intro:
+      'Who is this logbook for? You can add family members later. Readings stay on this device unless you sign in.',
+    start: 'Start logging',
+    signIn: 'Sign in to sync',
+  },
+} as const;

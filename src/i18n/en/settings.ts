@@ -1,0 +1,25 @@
+export const settings = {
+  title: 'Settings',
+  units: 'Units and target for {{name}}',
+  target: {
+    title: 'Target range',
+    intro:
+      'Readings below the lower limit show as low, and above the upper limit as high. Agree the range with your doctor.',
+    low: 'Lower limit ({{unit}})',
+    high: 'Upper limit ({{unit}})',
+    problem: { missing: 'Enter a limit.', order: 'The upper limit must be above the lower limit.' },
+  },
+  device: 'This device',
+  data: 'Your data',
+  links: {
+    reminders: 'Reminders',
+    pills: 'Pills',
+    lock: 'Passcode lock',
+    health: 'Health store',
+    import: 'Import CSV',
+    export: 'Export CSV',
+    sync: 'Sync',
+    backup: 'Backup and restore',
+  },
+  disclaimer: 'Glucose Log keeps records. It gives no treatment advice.',
+} as const;

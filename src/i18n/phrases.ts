@@ -1,0 +1,38 @@
+import { StoreError } from '@/src/db/errors';
+import { glucoseScales } from '@/src/domain/units';
+import { minuteOfDay, minuteToText, wallTimeOf } from '@/src/domain/wall-clock';
+import type { Profile, Reading } from '@/src/validators/records';
+
+import { t } from '.';
+import type { Formatter } from './formatter';
+
+/** What to tell a person about anything that was thrown. */
+export const failureText = (error: unknown): string =>
+  t(`common.failure.${error instanceof StoreError ? error.failure : 'unknown'}`);
+
+export const readingCountText = (count: number, format: Formatter): string =>
+  t('readings.count', { count, shown: format.number(count) });
+
+/** "Today", "Yesterday", "Tomorrow" or the date. */
+export function dayText(day: number, today: number, format: Formatter): string {
+  if (day === today) return t('common.today');
+  if (day === today - 1) return t('common.yesterday');
+  return day === today + 1 ? t('common.tomorrow') : format.dateWithWeekday(day);
+}
+
+/** The time is 24-hour and the month a word, so that a reader in another locale cannot mistake either. */
+export function shareText(reading: Reading, profile: Profile, format: Formatter): string {
+  const wallTime = wallTimeOf(reading);
+  const [, dayOfMonth, month] = new Date(wallTime).toUTCString().split(' ');
+  return t('readings.shareText', {
+    value: format.quantity(reading.glucoseMgdl, glucoseScales[profile.glucoseUnit]),
+    period: t(`readings.period.${reading.period}`).toLowerCase(),
+    when: `${minuteToText(minuteOfDay(wallTime))} ${Number(dayOfMonth)} ${month}`,
+  });
+}
+
+/** "70–180 mg/dL". */
+export function targetText(profile: Profile, format: Formatter): string {
+  const scale = glucoseScales[profile.glucoseUnit];
+  return `${format.amount(profile.targetLowMgdl, scale)}–${format.quantity(profile.targetHighMgdl, scale)}`;
+}
