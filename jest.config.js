@@ -1,3 +1,6 @@
+const { readdirSync } = require('node:fs');
+
+const STAND_INS = '__tests__/support/native';
 const COMPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -26,7 +29,10 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['<rootDir>/__tests__/phone/**/*.test.{ts,tsx}'],
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/__tests__/support/phone-setup.ts'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    ...readdirSync(STAND_INS).map((file) => `<rootDir>/${STAND_INS}/${file}`),
+  ],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/__tests__/support/no-styles.ts',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
