@@ -12,6 +12,7 @@ import { useCharts } from '@/hooks/use-charts';
 import { useFormat } from '@/hooks/use-format';
 import { CHART_RANGES, type ChartRange } from '@/src/domain/chart-range';
 import { t } from '@/src/i18n';
+import { reportFileName } from '@/src/report/file-names';
 import type { Profile } from '@/src/validators/records';
 
 import { PeriodHistogram } from './PeriodHistogram';
@@ -62,9 +63,12 @@ export function ChartsView({ profile }: { profile: Profile }): ReactNode {
                 disabled={!page.data.hasEarlier}
                 onPress={step(1)}
               />
-              <Text variant="strong" testID="chart-window" aria-live="polite" className="flex-1 text-center">
+              <View className="flex-1">
+                {/* A saved picture has no header, so the page itself says whose readings these are. */}
+                <Text variant="small" tone="muted" className="text-center">{profile.name}</Text>
+<Text variant="strong" testID="chart-window" aria-live="polite" className="text-center">
                 {format.dayRange(page.data.window)}
-              </Text>
+              </Text></View>
               <IconButton
                 glyph={ChevronRight}
                 tone="primary"
@@ -75,7 +79,7 @@ export function ChartsView({ profile }: { profile: Profile }): ReactNode {
             </View>
             <ChartCards data={page.data} profile={profile} />
           </View>
-          <SaveToPhotos page={picture} />
+          <SaveToPhotos page={picture} fileName={reportFileName(profile.name, page.data.window, 'png')} />
         </>
       )}
     </>

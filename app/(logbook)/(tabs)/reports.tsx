@@ -1,1 +1,15 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+import type { ReactNode } from 'react';
+
+import { ReportsView } from '@/components/reports/ReportsView';
+import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
+import { Screen } from '@/components/ui/Screen';
+import { useActiveProfile } from '@/hooks/use-profiles';
+import { t } from '@/src/i18n';
+
+export default function ReportsRoute(): ReactNode {
+  return (
+    <Screen kind="tab" title={t('common.tabs.reports')} headerEnd={<ProfileSwitcher />}>
+      <ReportsView profile={useActiveProfile()} />
+    </Screen>
+  );
+}

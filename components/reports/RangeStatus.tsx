@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { useFormat } from '@/hooks/use-format';
+import type { ReportForm } from '@/hooks/use-report-form';
+import { t } from '@/src/i18n';
+import { readingCountText } from '@/src/i18n/phrases';
+import { MAX_DOCUMENT_READINGS } from '@/src/report/report';
+
+/** Says what the range holds, which is also why buttons are disabled when they are. */
+export function RangeStatus({ form: { options, count, set } }: { form: ReportForm }): ReactNode {
+  const format = useFormat();
+  if (!options) return null;
+  if (count.status === 'loading') return <Banner message={t('common.loading')} />;
+  if (count.status === 'error') {
+    return <Banner kind="error" message={count.message} action={{ label: t('common.tryAgain'), run: count.retry }} />;
+  }
+  if (count.data === 0) return <Banner kind="warning" message={t('reports.empty')} />;
+  if (count.data <= MAX_DOCUMENT_READINGS) {
+    return <Banner message={t('reports.inRange', { readings: readingCountText(count.data, format) })} />;
+  }
+  const message = t('reports.tooLarge', { max: format.number(MAX_DOCUMENT_READINGS) });
+  if (options.fileFormat === 'csv') return <Banner message={message} />;
+  const action = { label: t('reports.useCsv'), run: () => set('fileFormat', 'csv') };
+  return <Banner kind="warning" message={message} action={action} />;
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { ChoiceField } from '@/components/ui/Choices';
+import { DateTimeField } from '@/components/ui/DateTimeField';
+import { FieldRow } from '@/components/ui/FieldRow';
+import { Toggle } from '@/components/ui/Toggle';
+import type { ReportForm } from '@/hooks/use-report-form';
+import { t } from '@/src/i18n';
+import { REPORT_FORMATS, REPORT_GROUPINGS } from '@/src/validators/report-form';
+
+export function ReportFields({ form: { values, errors, set } }: { form: ReportForm }): ReactNode {
+  return (
+    <Card>
+      <FieldRow>
+        {(['from', 'to'] as const).map((end) => (
+          <DateTimeField
+            key={end}
+            mode="date"
+            label={t(`reports.${end}`)}
+            value={values[end]}
+            error={errors[end]}
+            onChange={(date) => set(end, date)}
+          />
+        ))}
+      </FieldRow>
+      <ChoiceField
+        label={t('reports.grouping.label')}
+        options={REPORT_GROUPINGS.map((value) => ({ value, label: t(`reports.grouping.${value}`) }))}
+        value={values.grouping}
+        onChange={(grouping) => set('grouping', grouping)}
+      />
+      <ChoiceField
+        label={t('reports.format.label')}
+        hint={values.fileFormat === 'csv' ? t('reports.csvHint') : undefined}
+        options={REPORT_FORMATS.map((value) => ({ value, label: t(`reports.format.${value}`) }))}
+        value={values.fileFormat}
+        onChange={(fileFormat) => set('fileFormat', fileFormat)}
+      />
+      <Toggle
+        label={t('reports.includeCharts')}
+        isOn={values.includesCharts}
+        onChange={(isOn) => set('includesCharts', isOn)}
+      />
+    </Card>
+  );
+}

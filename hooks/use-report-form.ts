@@ -1,0 +1,57 @@
+import { useCallback, useState } from 'react';
+
+import { countReadings } from '@/services/reports/count-readings';
+import type { Store } from '@/src/db/store';
+import { chartWindow } from '@/src/domain/chart-range';
+import { dayToText } from '@/src/domain/wall-clock';
+import { t, type TextKey } from '@/src/i18n';
+import { MAX_DOCUMENT_READINGS } from '@/src/report/report';
+import { reportFormSchema, type ReportFormValues, type ReportOptions } from '@/src/validators/report-form';
+
+import { useToday } from './use-clock';
+import type { Form } from './use-form';
+import { type Loaded, useReadingsQuery } from './use-readings-query';
+
+export interface ReportForm extends Pick<Form<ReportFormValues>, 'values' | 'set' | 'errors'> {
+  /** Missing while a field is wrong. */
+  options?: ReportOptions;
+  /** Exact up to the most that a document holds. */
+  count: Loaded<number>;
+  canMakeDocument: boolean;
+  canMakeFile: boolean;
+}
+
+/** Nothing here is saved, so unlike other forms it shows its errors at once. */
+export function useReportForm(profileId: string): ReportForm {
+  const month = chartWindow('month', useToday(), 0);
+  // Only what the user chose is kept, so the default range moves on at midnight.
+  const [chosen, setChosen] = useState<Partial<ReportFormValues>>({});
+  const values: ReportFormValues = {
+    from: dayToText(month.firstDay),
+    to: dayToText(month.lastDay),
+    grouping: 'date',
+    fileFormat: 'pdf',
+    includesCharts: true,
+    ...chosen,
+  };
+  const { data: options, error } = reportFormSchema.safeParse(values);
+
+  const { firstDay = 0, lastDay = -1 } = options?.range ?? {};
+  const load = useCallback(
+    (store: Store) => countReadings(store, profileId, { firstDay, lastDay }, MAX_DOCUMENT_READINGS),
+    [profileId, firstDay, lastDay],
+  );
+  const count = useReadingsQuery(`${profileId} ${firstDay} ${lastDay}`, load);
+  const hasReadings = count.status === 'ready' && count.data > 0;
+  const canMakeDocument = hasReadings && count.data <= MAX_DOCUMENT_READINGS;
+
+  return {
+    values,
+    set: (field, value) => setChosen((current) => ({ ...current, [field]: value })),
+    errors: Object.fromEntries(error?.issues.map(({ path, message }) => [path[0], t(message as TextKey)]) ?? []),
+    options,
+    count,
+    canMakeDocument,
+    canMakeFile: values.fileFormat === 'csv' ? hasReadings : canMakeDocument,
+  };
+}

@@ -1,0 +1,88 @@
+import { sendFile } from '@/services/files/send-file';
+import type { OutgoingFile } from '@/services/files/types';
+import { format } from '@/services/locale';
+import type { Store } from '@/src/db/store';
+import { readingsToCsv } from '@/src/domain/csv/export';
+import { groupByPeriod } from '@/src/domain/stats';
+import { t } from '@/src/i18n';
+import { reportDocument, reportTitle } from '@/src/report/document';
+import { reportFileName } from '@/src/report/file-names';
+import { type ChartPicture, type Report, reportOf, type ReportSource } from '@/src/report/report';
+import type { Profile } from '@/src/validators/records';
+import type { ReportOptions } from '@/src/validators/report-form';
+
+import { outlets } from './outlets';
+
+const MIME_TYPES = { pdf: 'application/pdf', csv: 'text/csv', html: 'text/html' };
+
+/** What to tell the user afterwards; null where the system's own screen has said it all. */
+type Outcome = string | null;
+
+export interface ReportJob {
+  html(): Promise<string>;
+  /** In a browser, a PDF report comes as HTML. */
+  file(): Promise<OutgoingFile>;
+  print(): Promise<Outcome>;
+  share(): Promise<Outcome>;
+  email(): Promise<Outcome>;
+}
+
+interface Request {
+  store: Store;
+  profile: Profile;
+  options: ReportOptions;
+  drawCharts(report: Report): Promise<ChartPicture[]>;
+}
+
+export async function startReport({ store, profile, options, drawCharts }: Request): Promise<ReportJob> {
+  const { range, grouping, fileFormat, includesCharts } = options;
+  const readings = await store.readings.live(profile.id, range);
+  const pillName = (id: string): string | undefined => store.pills.get(id)?.name;
+  const source: ReportSource = { profile, range, grouping, readings, pillName };
+  const title = reportTitle(source, format);
+  const needsPrintDialog = fileFormat === 'pdf' && !outlets.makePdf;
+
+  async function html(): Promise<string> {
+    const report = reportOf(source);
+    return reportDocument(report, includesCharts ? await drawCharts(report) : [], format);
+  }
+
+  const fileOf = (extension: keyof typeof MIME_TYPES, content: OutgoingFile['content']): OutgoingFile => ({
+    name: reportFileName(profile.name, range, extension),
+    mimeType: MIME_TYPES[extension],
+    content,
+  });
+
+  async function file(): Promise<OutgoingFile> {
+    if (fileFormat === 'csv') {
+      const ordered = grouping === 'period' ? Object.values(groupByPeriod(readings)).flat() : readings;
+      return fileOf('csv', readingsToCsv(ordered, profile, pillName));
+    }
+    if (fileFormat === 'pdf' && outlets.makePdf) return fileOf('pdf', await outlets.makePdf(await html()));
+    return fileOf('html', await html());
+  }
+
+  async function printThenSay(outcome: 'printDialog' | 'saveAsPdf' | 'saveAsPdfToAttach'): Promise<Outcome> {
+    const dialog = await outlets.print({ title, html: await html() });
+    return dialog === 'browser' ? t(`reports.outcome.${outcome}`) : null;
+  }
+
+  return {
+    html,
+    file,
+    print: () => printThenSay('printDialog'),
+    async share() {
+      if (needsPrintDialog) return printThenSay('saveAsPdf');
+      const shared = await file();
+      return (await sendFile(shared)) === 'downloaded' ? t('reports.outcome.downloaded', { file: shared.name }) : null;
+    },
+    async email() {
+      if (needsPrintDialog) return printThenSay('saveAsPdfToAttach');
+      const attachment = await file();
+      if (await outlets.compose({ subject: title, body: t('reports.mailBody'), attachment })) return null;
+      return (await sendFile(attachment)) === 'downloaded'
+        ? t('reports.outcome.downloadedToAttach', { file: attachment.name })
+        : t('reports.outcome.sharedInstead');
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { type ChartData, chartDataOf } from '@/src/domain/chart-data';
+import type { ChartWindow } from '@/src/domain/chart-range';
+import { type DayRange, dayOf, firstDayOfMonth, monthOf, wallTimeOf } from '@/src/domain/wall-clock';
+import type { Profile, Reading } from '@/src/validators/records';
+import type { ReportOptions } from '@/src/validators/report-form';
+
+/** Ten years of four readings a day. Laying out more pages than that would look like a hang. CSV has no limit. */
+export const MAX_DOCUMENT_READINGS = 15_000;
+const MAX_DAYS_AS_POINTS = 93;
+
+export interface ReportSource extends Pick<ReportOptions, 'range' | 'grouping'> {
+  profile: Profile;
+  /** The range's live readings, oldest first. There is at least one. */
+  readings: readonly Reading[];
+  pillName(id: string): string | undefined;
+}
+
+export interface Report extends ReportSource {
+  data: ChartData;
+}
+
+export interface ChartPicture {
+  chart: 'glucose' | 'histogram' | 'weight';
+  /** A data URI. */
+  uri: string;
+}
+
+export const dayOfReading = (reading: Reading): number => dayOf(wallTimeOf(reading));
+export const daysIn = ({ firstDay, lastDay }: DayRange): number => lastDay - firstDay + 1;
+
+function chartWindowOf({ range, readings }: ReportSource): ChartWindow {
+  // A long range that is mostly empty would squeeze the readings into a corner.
+  const logged = { firstDay: dayOfReading(readings[0]), lastDay: dayOfReading(readings[readings.length - 1]) };
+  const shown = daysIn(range) > MAX_DAYS_AS_POINTS ? logged : range;
+  if (daysIn(shown) <= MAX_DAYS_AS_POINTS) return { ...shown, bucket: daysIn(shown) === 1 ? 'reading' : 'day' };
+  // A month's point sits in its middle, so the axis must cover whole months.
+  return {
+    firstDay: firstDayOfMonth(monthOf(shown.firstDay)),
+    lastDay: firstDayOfMonth(monthOf(shown.lastDay) + 1) - 1,
+    bucket: 'month',
+  };
+}
+
+export const reportOf = (source: ReportSource): Report => ({
+  ...source,
+  data: chartDataOf(source.readings, chartWindowOf(source), source.profile),
+});

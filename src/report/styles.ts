@@ -1,0 +1,59 @@
+import { palettes } from '@/constants/colors';
+
+import { markup } from './markup';
+
+const { ink, muted, primary, low, high, outline, hairline, card } = palettes.light;
+
+export const PAGE_MARGIN_POINTS = 36;
+
+// Printers drop backgrounds by default, so low and high rely on weight, a word, an arrow and a border.
+export const STYLES = markup`
+@page { margin: ${String(PAGE_MARGIN_POINTS)}pt; @bottom-right { content: counter(page) " / " counter(pages); font: 10px sans-serif; } }
+html { background: ${card}; color: ${ink}; font: 13px/1.3 system-ui, sans-serif; -webkit-text-size-adjust: 100%; }
+body { max-width: 820px; margin: 0 auto; padding: 16px; }
+h1 { margin: 0; padding-bottom: 4px; border-bottom: 2px solid ${primary}; font-size: 1.6rem; overflow-wrap: anywhere; }
+h2 { margin: 14px 0 4px; color: ${primary}; font-size: 1.15rem; break-after: avoid; }
+h3 { display: inline; margin-right: 8px; color: ${ink}; font-size: 1.1rem; }
+dl { display: flex; flex-wrap: wrap; gap: 4px 28px; margin: 6px 0 0; }
+dd { margin: 0; font-weight: bold; }
+dt, small, .title, .again { color: ${muted}; }
+p { margin: 4px 0; }
+table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
+tr, img { break-inside: avoid; }
+thead { break-inside: avoid; break-after: avoid; }
+th, td { padding: 2px 5px; border-bottom: 1px solid ${hairline}; text-align: start; vertical-align: top; }
+thead th { border-bottom-color: ${ink}; }
+.stats { overflow-x: auto; }
+.stats th { white-space: nowrap; }
+.stats td, .stats thead th + th { text-align: right; white-space: nowrap; }
+.stats tbody th { font-weight: normal; }
+.stats .all > * { border-bottom-color: ${outline}; font-weight: bold; }
+.charts img { width: 49%; margin: 4px 0.5% 0; vertical-align: top; }
+.charts img:first-of-type { width: 99%; }
+.log { table-layout: fixed; }
+.log .title { padding-top: 10px; border: 0; }
+.log td { overflow-wrap: anywhere; }
+.log td[dir] { white-space: pre-wrap; }
+.by-date .day > td { border-top: 1.5px solid ${outline}; }
+col.date { width: 9.8em; } col.time { width: 5.6em; } col.period { width: 9em; }
+col.glucose { width: 11em; } col.weight { width: 5.2em; } col.pills { width: 13%; }
+.low, .high { font-weight: bold; }
+.low { color: ${low}; } .high { color: ${high}; }
+.low b { padding: 0 3px; border: 1.5px solid; border-radius: 3px; }
+.log b { white-space: nowrap; }
+@media print {
+  html { font-size: 11px; }
+  body { max-width: none; padding: 0; }
+  .stats { overflow: visible; }
+}
+@media screen and (max-width: 700px) {
+  .charts img { width: 99%; }
+  .log, .log thead, .log tbody { display: block; }
+  .log tr { display: flex; flex-wrap: wrap; padding: 2px 0; border-bottom: 1px solid ${hairline}; }
+  .log td { border: 0; }
+  .log .day > td { border: 0; }
+  .log .day > td:first-child { width: 100%; padding-top: 8px; font-weight: bold; }
+  .log td[dir] { width: 100%; }
+  .log colgroup, .log .columns, .log .again, .log td:empty { display: none; }
+}
+`;
