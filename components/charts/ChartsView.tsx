@@ -19,6 +19,9 @@ import { PeriodHistogram } from './PeriodHistogram';
 import { StatsCard } from './StatsCard';
 import { type ChartProps, GlucoseChart, WeightChart } from './TrendCharts';
 
+// Reports load their charts through this module too: code that two lazy modules share is moved into the launch bundle.
+export { ChartStage } from '@/components/reports/ChartStage';
+
 const ChartCards = memo(function ChartCards(props: ChartProps): ReactNode {
   return (
     <>

@@ -2,11 +2,11 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import type { ChartOrder } from '@/hooks/use-report-actions';
 
-/** Loads the chart and capture libraries on first use. Unlike `React.lazy`, a failed load fails only this order. */
+/** Loads the chart library on first use. Unlike `React.lazy`, a failed load fails only this order. */
 export function LazyChartStage({ order }: { order: ChartOrder }): ReactNode {
-  const [loaded, setLoaded] = useState<typeof import('./ChartStage')>();
+  const [loaded, setLoaded] = useState<typeof import('@/components/charts/ChartsView')>();
   useEffect(() => {
-    import('./ChartStage').then(setLoaded, (error: unknown) => order.deliver(Promise.reject(error)));
+    import('@/components/charts/ChartsView').then(setLoaded, (error: unknown) => order.deliver(Promise.reject(error)));
   }, [order]);
   return loaded && <loaded.ChartStage order={order} />;
 }

@@ -1,11 +1,11 @@
 import type { View } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
 
 // The library finds a font's baseline with an inline image of its own. Tailwind makes images blocks, which sinks all text.
 const INLINE_PROBE = 'body > div > img { display: inline }';
 
 /** A PNG of the whole view. */
 export async function capture(view: View, result: 'data-uri'): Promise<string> {
+  const { captureRef } = await import('react-native-view-shot');
   const style = Object.assign(document.createElement('style'), { textContent: INLINE_PROBE });
   document.head.append(style);
   const uri = await captureRef(view, { format: 'png', result }).finally(() => style.remove());

@@ -2,7 +2,7 @@ import { sendFile } from '@/services/files/send-file';
 import type { OutgoingFile } from '@/services/files/types';
 import { format } from '@/services/locale';
 import type { Store } from '@/src/db/store';
-import { readingsToCsv } from '@/src/domain/csv/export';
+import { CSV_MIME_TYPE, readingsToCsv } from '@/src/domain/csv/export';
 import { groupByPeriod } from '@/src/domain/stats';
 import { t } from '@/src/i18n';
 import { reportDocument, reportTitle } from '@/src/report/document';
@@ -13,7 +13,7 @@ import type { ReportOptions } from '@/src/validators/report-form';
 
 import { outlets } from './outlets';
 
-const MIME_TYPES = { pdf: 'application/pdf', csv: 'text/csv', html: 'text/html' };
+const MIME_TYPES = { pdf: 'application/pdf', csv: CSV_MIME_TYPE, html: 'text/html' };
 
 /** What to tell the user afterwards; null where the system's own screen has said it all. */
 type Outcome = string | null;

@@ -1,8 +1,7 @@
 import { bandOf } from '@/src/domain/bands';
 import { PERIODS } from '@/src/domain/periods';
-import { groupByPeriod } from '@/src/domain/stats';
 import { glucoseScales, weightScales } from '@/src/domain/units';
-import { firstDayOfMonth, minuteOfDay, monthOf, wallTimeOf } from '@/src/domain/wall-clock';
+import { minuteOfDay, wallTimeOf } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import { readingCountText } from '@/src/i18n/phrases';
@@ -10,31 +9,7 @@ import type { Reading } from '@/src/validators/records';
 
 import { type Markup, markup } from './markup';
 import { dayOfReading, type Report } from './report';
-
-interface Section {
-  title: string;
-  readings: Reading[];
-}
-
-function periodSections(readings: readonly Reading[]): Section[] {
-  const groups = groupByPeriod(readings);
-  const logged = PERIODS.filter((period) => groups[period].length > 0);
-  return logged.map((period) => ({ title: t(`readings.period.${period}`), readings: groups[period] }));
-}
-
-function monthSections(readings: readonly Reading[], format: Formatter): Section[] {
-  const sections: Section[] = [];
-  let nextMonthStart = -Infinity;
-  for (const reading of readings) {
-    const day = dayOfReading(reading);
-    if (day >= nextMonthStart) {
-      nextMonthStart = firstDayOfMonth(monthOf(day) + 1);
-      sections.push({ title: format.monthAndYear(day), readings: [] });
-    }
-    sections[sections.length - 1].readings.push(reading);
-  }
-  return sections;
-}
+import { blocksOf, sectionsOf } from './sections';
 
 /** Text is looked up once here, because `t` is too slow to call for each row. */
 function rowWriter(report: Report, format: Formatter): (reading: Reading, previous?: Reading) => Markup {
@@ -49,7 +24,6 @@ function rowWriter(report: Report, format: Formatter): (reading: Reading, previo
     PERIODS.map((period) => [period, grouping === 'date' ? markup`<td>${t(`readings.period.${period}`)}</td>` : '']),
   );
 
-  // Each row has its own date and units, so that it still reads at the top of a page.
   return (reading, previous) => {
     const day = dayOfReading(reading);
     const date = format.dateWithWeekday(day);
@@ -66,9 +40,8 @@ function rowWriter(report: Report, format: Formatter): (reading: Reading, previo
   };
 }
 
-/** One table for each month or each period. Its title is part of the header, so it repeats on every page. */
 export function logTables(report: Report, format: Formatter): Markup {
-  const { profile, grouping, readings } = report;
+  const { profile, grouping } = report;
   const columns = Object.entries({
     date: t('common.date'),
     time: t('common.time'),
@@ -78,15 +51,21 @@ export function logTables(report: Report, format: Formatter): Markup {
     pills: t('reports.document.pills'),
     note: t('reports.document.note'),
   });
+  const header = markup`<thead><tr>${columns.map(([name, label]) => markup`<th scope="col" class="${name}">${label}</th>`)}</tr></thead>`;
   const row = rowWriter(report, format);
-  const sections = grouping === 'date' ? monthSections(readings, format) : periodSections(readings);
-  const tables = sections.map(
-    ({ title, readings: own }) => markup`<table class="log by-${grouping}">
-<colgroup>${columns.map(([name]) => markup`<col class="${name}">`)}</colgroup>
-<thead><tr><td class="title" colspan="${String(columns.length)}"><h3>${title}</h3> \
-${readingCountText(own.length, format)} · <bdi>${profile.name}</bdi></td></tr>
-<tr class="columns">${columns.map(([, label]) => markup`<th scope="col">${label}</th>`)}</tr></thead>
-<tbody>${own.map((reading, index) => row(reading, own[index - 1]))}</tbody></table>\n`,
-  );
-  return markup`<h2>${t(`reports.document.log.${grouping}`)}</h2>\n${tables}`;
+  const continued = t('reports.document.continued');
+  const logTitle = markup`<h2>${t(`reports.document.log.${grouping}`)}</h2>`;
+
+  const blocks = sectionsOf(report, format).flatMap(({ title, readings }, sectionIndex) => {
+    // The name is on every block, so that a loose page can be traced to its patient.
+    const whose = markup`· <bdi>${profile.name}</bdi>`;
+    const opening = markup`${sectionIndex === 0 ? logTitle : ''}<div class="title"><h3>${title}</h3> ${readingCountText(readings.length, format)} ${whose}</div>`;
+    const reminder = markup`<div class="title continued"><b>${title}</b> ${continued} ${whose}</div>`;
+    return blocksOf(readings).map((block, blockIndex) => {
+      const rows = block.map((reading, index) => row(reading, block[index - 1]));
+      return markup`<div class="block">${blockIndex === 0 ? opening : reminder}
+<table class="log by-${grouping}">${header}<tbody>\n${rows}</tbody></table></div>\n`;
+    });
+  });
+  return markup`${blocks}`;
 }

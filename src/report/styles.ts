@@ -19,9 +19,8 @@ dd { margin: 0; font-weight: bold; }
 dt, small, .title, .again { color: ${muted}; }
 p { margin: 4px 0; }
 table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
-tr, img { break-inside: avoid; }
-thead { break-inside: avoid; break-after: avoid; }
-th, td { padding: 2px 5px; border-bottom: 1px solid ${hairline}; text-align: start; vertical-align: top; }
+.block, tr, img { break-inside: avoid; }
+th, td { box-sizing: border-box; padding: 1px 5px; border-bottom: 1px solid ${hairline}; text-align: start; vertical-align: top; }
 thead th { border-bottom-color: ${ink}; }
 .stats { overflow-x: auto; }
 .stats th { white-space: nowrap; }
@@ -31,29 +30,31 @@ thead th { border-bottom-color: ${ink}; }
 .charts img { width: 49%; margin: 4px 0.5% 0; vertical-align: top; }
 .charts img:first-of-type { width: 99%; }
 .log { table-layout: fixed; }
-.log .title { padding-top: 10px; border: 0; }
+.title { padding: 8px 5px 0; }
 .log td { overflow-wrap: anywhere; }
 .log td[dir] { white-space: pre-wrap; }
-.by-date .day > td { border-top: 1.5px solid ${outline}; }
-col.date { width: 9.8em; } col.time { width: 5.6em; } col.period { width: 9em; }
-col.glucose { width: 11em; } col.weight { width: 5.2em; } col.pills { width: 13%; }
+.by-date tbody td { border-bottom: 0; }
+.by-date .day > td { border-top: 1px solid ${outline}; }
+th.date { width: 10.2em; } th.time { width: 6em; } th.period { width: 9.4em; }
+th.glucose { width: 12em; } th.weight { width: 5.6em; } th.pills { width: 13%; }
 .low, .high { font-weight: bold; }
 .low { color: ${low}; } .high { color: ${high}; }
-.low b { padding: 0 3px; border: 1.5px solid; border-radius: 3px; }
+.low b { padding: 0 3px; border: 1px solid; border-radius: 3px; }
 .log b { white-space: nowrap; }
 @media print {
   html { font-size: 11px; }
   body { max-width: none; padding: 0; }
   .stats { overflow: visible; }
 }
+@media screen { .continued { display: none; } }
 @media screen and (max-width: 700px) {
   .charts img { width: 99%; }
-  .log, .log thead, .log tbody { display: block; }
+  .log, .log tbody { display: block; }
   .log tr { display: flex; flex-wrap: wrap; padding: 2px 0; border-bottom: 1px solid ${hairline}; }
   .log td { border: 0; }
   .log .day > td { border: 0; }
   .log .day > td:first-child { width: 100%; padding-top: 8px; font-weight: bold; }
   .log td[dir] { width: 100%; }
-  .log colgroup, .log .columns, .log .again, .log td:empty { display: none; }
+  .log thead, .log .again, .log td:empty { display: none; }
 }
 `;

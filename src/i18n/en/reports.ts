@@ -43,6 +43,7 @@ export const reports = {
       weight: 'Line chart of weight',
     },
     log: { date: 'Readings by date', period: 'Readings by period' },
+    continued: 'continued',
     glucose: 'Glucose',
     weight: 'Weight',
     pills: 'Pills',
