@@ -57,7 +57,7 @@ export function ChartsView({ profile }: { profile: Profile }): ReactNode {
         <Pending state={page} />
       ) : (
         <>
-          <View ref={picture} collapsable={false} className="-m-3 gap-4 bg-page p-3">
+          <View ref={picture} testID="charts-page" collapsable={false} className="-m-3 gap-4 bg-page p-3">
             <View className="-my-2 flex-row items-center">
               <IconButton
                 glyph={ChevronLeft}
@@ -68,10 +68,13 @@ export function ChartsView({ profile }: { profile: Profile }): ReactNode {
               />
               <View className="flex-1">
                 {/* A saved picture has no header, so the page itself says whose readings these are. */}
-                <Text variant="small" tone="muted" className="text-center">{profile.name}</Text>
-<Text variant="strong" testID="chart-window" aria-live="polite" className="text-center">
-                {format.dayRange(page.data.window)}
-              </Text></View>
+                <Text variant="small" tone="muted" className="text-center">
+                  {profile.name}
+                </Text>
+                <Text variant="strong" testID="chart-window" aria-live="polite" className="text-center">
+                  {format.dayRange(page.data.window)}
+                </Text>
+              </View>
               <IconButton
                 glyph={ChevronRight}
                 tone="primary"

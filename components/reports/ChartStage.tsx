@@ -9,9 +9,9 @@ import { useReportPictures } from '@/hooks/use-report-pictures';
 
 // The document gives the glucose chart a row to itself and puts the other two side by side.
 const CHARTS = [
-  { chart: 'glucose', Chart: GlucoseChart, width: 900 },
-  { chart: 'histogram', Chart: PeriodHistogram, width: 445 },
-  { chart: 'weight', Chart: WeightChart, width: 445 },
+  { chart: 'glucose', Chart: GlucoseChart, width: 960 },
+  { chart: 'histogram', Chart: PeriodHistogram, width: 475 },
+  { chart: 'weight', Chart: WeightChart, width: 475 },
 ] as const;
 
 // A picture has the screen's density, which on a desktop monitor is too coarse for paper.

@@ -1,12 +1,12 @@
 import type { View } from 'react-native';
 
-// The library finds a font's baseline with an inline image of its own. Tailwind makes images blocks, which sinks all text.
-const INLINE_PROBE = 'body > div > img { display: inline }';
+// The library paints a shadow over its card, and finds a font's baseline with an image that Tailwind makes a block.
+const CORRECTIONS = '* { box-shadow: none !important } body > div > img { display: inline }';
 
 /** A PNG of the whole view. */
 export async function capture(view: View, result: 'data-uri'): Promise<string> {
   const { captureRef } = await import('react-native-view-shot');
-  const style = Object.assign(document.createElement('style'), { textContent: INLINE_PROBE });
+  const style = Object.assign(document.createElement('style'), { textContent: CORRECTIONS });
   document.head.append(style);
   const uri = await captureRef(view, { format: 'png', result }).finally(() => style.remove());
   if (!uri.startsWith('data:image/png')) throw new Error('The view was hidden before it could be captured');

@@ -29,7 +29,7 @@ function charts(pictures: readonly ChartPicture[]): Markup {
   const images = pictures.map(
     ({ chart, uri }) => markup`<img src="${uri}" alt="${t(`reports.document.picture.${chart}`)}">`,
   );
-  return markup`<h2>${t('reports.document.charts')}</h2>\n<div class="charts">${images}</div>`;
+  return markup`<div class="charts">${images}</div>`;
 }
 
 /** The one self-contained page behind the preview, the HTML file, the PDF and print. */

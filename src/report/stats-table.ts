@@ -30,7 +30,9 @@ export function statsTable({ data, profile }: Report, format: Formatter): Markup
   ];
 
   function cells(name: string, stats: StatsResult): Markup {
-    const figures = columns.map(([, figure]) => markup`<td>${stats.status === 'ready' ? figure(stats) : NO_FIGURE}</td>`);
+    const figures = columns.map(
+      ([, figure]) => markup`<td>${stats.status === 'ready' ? figure(stats) : NO_FIGURE}</td>`,
+    );
     return markup`<th scope="row">${name}</th>${figures}`;
   }
 

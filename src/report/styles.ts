@@ -39,7 +39,7 @@ th.date { width: 10.2em; } th.time { width: 6em; } th.period { width: 9.4em; }
 th.glucose { width: 12em; } th.weight { width: 5.6em; } th.pills { width: 13%; }
 .low, .high { font-weight: bold; }
 .low { color: ${low}; } .high { color: ${high}; }
-.low b { padding: 0 3px; border: 1px solid; border-radius: 3px; }
+.low b { margin-left: 2px; padding: 0 3px; border: 1px solid; border-radius: 3px; }
 .log b { white-space: nowrap; }
 @media print {
   html { font-size: 11px; }

@@ -36,7 +36,6 @@ export const reports = {
     cv: 'CV',
     statsNote:
       'Low, In range and High are shares of the readings, not of time. Standard deviation (SD) and coefficient of variation (CV) are given from {{needed}} readings.',
-    charts: 'Charts',
     picture: {
       glucose: 'Line chart of glucose before meals, after meals and at bedtime',
       histogram: 'Bar chart of average glucose by period',
