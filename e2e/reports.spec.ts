@@ -172,7 +172,7 @@ test('printing, and making a PDF, print the report and not the app', async ({ pa
   await expect(page.getByText(/Choose “Save as PDF” there to get the file/)).toBeVisible();
   await expect.poll(() => printed).toEqual(['Glucose report: Sample', 'Glucose report: Sample']);
   await expect(page).toHaveTitle(appTitle);
-  await expect(page.locator('iframe')).toHaveCount(0);
+  await expect(page.locator('iframe')).toHaveCount(1);
 });
 
 test('a range too large to print offers CSV, which holds every reading', async ({ page }) => {

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { countReadings } from '@/services/reports/count-readings';
 import type { Store } from '@/src/db/store';
 import { chartWindow } from '@/src/domain/chart-range';
-import { dayToText } from '@/src/domain/wall-clock';
+import { type DayRange, dayToText } from '@/src/domain/wall-clock';
 import { t, type TextKey } from '@/src/i18n';
 import { MAX_DOCUMENT_READINGS } from '@/src/report/report';
 import { reportFormSchema, type ReportFormValues, type ReportOptions } from '@/src/validators/report-form';
@@ -21,6 +21,16 @@ export interface ReportForm extends Pick<Form<ReportFormValues>, 'values' | 'set
   canMakeFile: boolean;
 }
 
+const NO_DAYS: DayRange = { firstDay: 0, lastDay: -1 };
+
+function useReadingCount(profileId: string, { firstDay, lastDay }: DayRange): Loaded<number> {
+  const load = useCallback(
+    (store: Store) => countReadings(store, profileId, { firstDay, lastDay }, MAX_DOCUMENT_READINGS),
+    [profileId, firstDay, lastDay],
+  );
+  return useReadingsQuery(`${profileId} ${firstDay} ${lastDay}`, load);
+}
+
 /** Nothing here is saved, so unlike other forms it shows its errors at once. */
 export function useReportForm(profileId: string): ReportForm {
   const month = chartWindow('month', useToday(), 0);
@@ -36,12 +46,7 @@ export function useReportForm(profileId: string): ReportForm {
   };
   const { data: options, error } = reportFormSchema.safeParse(values);
 
-  const { firstDay = 0, lastDay = -1 } = options?.range ?? {};
-  const load = useCallback(
-    (store: Store) => countReadings(store, profileId, { firstDay, lastDay }, MAX_DOCUMENT_READINGS),
-    [profileId, firstDay, lastDay],
-  );
-  const count = useReadingsQuery(`${profileId} ${firstDay} ${lastDay}`, load);
+  const count = useReadingCount(profileId, options?.range ?? NO_DAYS);
   const hasReadings = count.status === 'ready' && count.data > 0;
   const canMakeDocument = hasReadings && count.data <= MAX_DOCUMENT_READINGS;
 

@@ -1,5 +1,6 @@
 import type { Outlets } from './types';
 
+// Not every browser waits for its dialog or says when it closes, so a frame stays until the next print.
 let lastFrame: HTMLIFrameElement | undefined;
 
 export const outlets: Outlets = {
@@ -15,7 +16,6 @@ export const outlets: Outlets = {
       document.body.append(frame);
     });
     const page = frame.contentWindow as Window;
-    page.addEventListener('afterprint', () => setTimeout(() => frame.remove()));
     // "Save as PDF" names the file after the tab.
     const appTitle = document.title;
     document.title = title;
