@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import type { OutgoingFile } from '@/services/files/types';
-import type { ReportJob } from '@/services/reports/report-job';
+import { type ReportJob, startReport } from '@/services/reports/report-job';
 import { t } from '@/src/i18n';
 import { failureText } from '@/src/i18n/phrases';
 import type { ChartPicture, Report } from '@/src/report/report';
@@ -57,7 +57,6 @@ export function useReportActions(profile: Profile, options: ReportOptions | unde
 
   async function start(): Promise<ReportJob> {
     if (!options) throw new Error('The report form is not valid');
-    const { startReport } = await import('@/services/reports/report-job');
     return startReport({ store, profile, options, drawCharts });
   }
 

@@ -1,6 +1,7 @@
 import { type RefObject, useState } from 'react';
 import { Linking, type View } from 'react-native';
 
+import { savePicture } from '@/services/photos/save-picture';
 import { t } from '@/src/i18n';
 
 import { useToast } from './use-toast';
@@ -18,7 +19,6 @@ export function useSaveToPhotos(page: RefObject<View | null>, name: string): Pho
   const [isDenied, setIsDenied] = useState(false);
 
   async function save(): Promise<void> {
-    const { savePicture } = await import('@/services/photos/save-picture');
     if (!page.current) return;
     const result = await savePicture(page.current, name);
     setIsDenied(result === 'denied');

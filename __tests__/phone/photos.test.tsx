@@ -6,9 +6,6 @@ import { captureRef, releaseCapture } from 'react-native-view-shot';
 import { openApp } from '../support/phone-app';
 import { PROFILE } from '../support/records';
 
-jest.mock('expo-media-library', () => ({ requestPermissionsAsync: jest.fn(), Asset: { create: jest.fn() } }));
-jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(), releaseCapture: jest.fn() }));
-
 const CAPTURED = Platform.OS === 'ios' ? '/tmp/shot.png' : 'file:///tmp/shot.png';
 
 /** Behaves as the native library does, behind the real one's types. Gives the pictures that it holds. */

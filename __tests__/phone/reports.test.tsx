@@ -13,7 +13,10 @@ import { PROFILE } from '../support/records';
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-mail-composer', () => ({ composeAsync: jest.fn(), isAvailableAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+// Jest cannot run import(); the browser tests cover the lazy load.
+jest.mock('@/components/reports/LazyChartStage', () => ({
+  LazyChartStage: require('@/components/reports/ChartStage').ChartStage,
+}));
 
 const readings = madeUpReadings({ profileId: PROFILE.id, count: 20 });
 const rendered = () => new File(Paths.cache, 'rendered.pdf');
@@ -82,7 +85,9 @@ test('closing the print dialog is no failure, but a failed print is', async () =
   jest.mocked(printAsync).mockRejectedValue({ code: 'ERR_PRINT_INCOMPLETE' });
   press('Print');
   await untilIdle();
-  expect(printAsync).toHaveBeenCalledWith(expect.objectContaining({ html: expect.stringContaining('Statistics'), width: 612 }));
+  expect(printAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ html: expect.stringContaining('Statistics'), width: 612 }),
+  );
   expect(screen.getByText('20 readings in this range')).toBeTruthy();
 
   jest.mocked(printAsync).mockRejectedValue({ code: 'ERR_PRINTING_JOB_FAILED' });

@@ -36,7 +36,9 @@ test.each(['date', 'period'] as const)('every reading of a year is in the log on
     (reading, index) => ({ ...reading, note: `${index}` }),
   );
   const rows = logRows(documentOf({ readings, grouping, range: range('2026-01-01', '2026-12-31') }));
-  const found = rows.map((row) => [Number(row.at(-1)), row[1].padStart(5, '0'), parseInt(row.at(-4))]).sort((a, b) => a[0] - b[0]);
+  const found = rows
+    .map((row) => [Number(row.at(-1)), row[1].padStart(5, '0'), parseInt(row.at(-4))])
+    .sort((a, b) => a[0] - b[0]);
   expect(found).toEqual(
     readings.map(({ takenAt, glucoseMgdl }, index) => [
       index,

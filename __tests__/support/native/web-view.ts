@@ -1,1 +1,0 @@
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
