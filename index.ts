@@ -1,1 +1,3 @@
 import 'expo-router/entry';
+
+import '@/services/reminders/background-refill';

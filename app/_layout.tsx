@@ -4,6 +4,7 @@ import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { LockGate } from '@/components/lock/LockGate';
+import { ReminderService } from '@/components/reminders/ReminderService';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { FailureScreen } from '@/components/shell/BlockedScreen';
 import { StoreGate } from '@/components/shell/StoreGate';
@@ -22,6 +23,7 @@ export default function RootLayout(): ReactNode {
   return (
     <AppFrame>
       <StoreGate>
+        <ReminderService />
         <AccountProvider>
           <LockGate>
             <Stack screenOptions={{ headerShown: false }} />

@@ -1,7 +1,8 @@
 import { useSyncExternalStore } from 'react';
 
 import { onEachMinute } from '@/services/clock';
-import { dayOf, deviceZone, MINUTE_MS, wallTimeAt } from '@/src/domain/wall-clock';
+import { deviceZone } from '@/services/time-zone';
+import { dayOf, MINUTE_MS, wallTimeAt } from '@/src/domain/wall-clock';
 
 /** The wall-clock day here; changes at midnight. */
 export const useToday = (): number =>

@@ -2,13 +2,14 @@ import { useCallback, useState } from 'react';
 
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
+import { deviceZone } from '@/services/time-zone';
 import { updateReading } from '@/src/db/readings';
 import type { Store } from '@/src/db/store';
 import { type Band, bandOf } from '@/src/domain/bands';
 import { likelyPeriod } from '@/src/domain/periods';
 import { readingId } from '@/src/domain/reading-id';
 import { glucoseScales, type Scale, weightScales } from '@/src/domain/units';
-import { dayOf, deviceZone, minuteFromText, momentAt, wallTimeOf } from '@/src/domain/wall-clock';
+import { dayOf, minuteFromText, momentAt, wallTimeOf } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
 import { type Shown, typedAmount } from '@/src/validators/problems';
 import {
@@ -21,6 +22,7 @@ import type { Profile, Reading } from '@/src/validators/records';
 
 import { type Form, useForm } from './use-form';
 import { type Loaded, useReadingsQuery } from './use-readings-query';
+import { useRetestOffer } from './use-reminders';
 import { useStore } from './use-store';
 import { useToast } from './use-toast';
 
@@ -45,6 +47,7 @@ export interface ReadingForm extends Form<ReadingFormValues> {
 export function useReadingForm(current: Profile, existing?: Reading): ReadingForm {
   const store = useStore();
   const toast = useToast();
+  const retestOffer = useRetestOffer();
   const [{ profile, reading, moment }] = useState(() => ({
     profile: current,
     reading: existing,
@@ -64,7 +67,10 @@ export function useReadingForm(current: Profile, existing?: Reading): ReadingFor
         readings: [{ ...fields, id, profileId: profile.id, source: 'manual', healthSampleId: null, deleted: false }],
       });
     }
-    toast.show({ message: t('readings.saved', { value: format.quantity(fields.glucoseMgdl, scale) }) });
+    toast.show({
+      message: t('readings.saved', { value: format.quantity(fields.glucoseMgdl, scale) }),
+      action: reading ? undefined : retestOffer({ ...fields, profileId: profile.id }),
+    });
   }
 
   const form = useForm({

@@ -1,7 +1,7 @@
 import { DEFAULT_TARGETS } from '@/src/domain/bands';
 import { likelyPeriod, type Period } from '@/src/domain/periods';
 import { readingId } from '@/src/domain/reading-id';
-import { dayOf, deviceZone, momentAtWallTime, wallTimeAt, wallTimeFrom, type Zone } from '@/src/domain/wall-clock';
+import { dayOf, runtimeZone, momentAtWallTime, wallTimeAt, wallTimeFrom, type Zone } from '@/src/domain/wall-clock';
 import type { Profile, Reading } from '@/src/validators/records';
 
 /** Numbers in [0, 1) that repeat for a seed (the Park-Miller generator). */
@@ -48,7 +48,7 @@ const usualMgdl = (period: Period): number => (period.startsWith('after') ? 162 
 
 /** Invented readings for the demo, tests and benchmarks, oldest first, ending just before `now`. */
 export function madeUpReadings(history: History): Reading[] {
-  const { profileId, count, now = Date.now(), zone = deviceZone, seed = 1, pillIds = [] } = history;
+  const { profileId, count, now = Date.now(), zone = runtimeZone, seed = 1, pillIds = [] } = history;
   const perDay = history.perDay ?? Math.max(4, Math.round(count / 3650));
   const random = seededRandom(seed + 1000);
   const readings: Reading[] = [];

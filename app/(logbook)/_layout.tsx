@@ -2,6 +2,7 @@ import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { DeviceLinks } from '@/components/device/DeviceLinks';
+import { ReminderLinks } from '@/components/reminders/ReminderService';
 import { ActiveProfileContext, useActiveProfileIfAny } from '@/hooks/use-profiles';
 
 // A link straight to an editor still has the tabs behind it.
@@ -23,6 +24,7 @@ export default function LogbookLayout(): ReactNode {
         <Stack.Screen name="reading" options={SHEET} />
       </Stack>
       <DeviceLinks />
+      <ReminderLinks />
     </ActiveProfileContext>
   );
 }

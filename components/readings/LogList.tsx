@@ -3,8 +3,9 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useCallback, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { ReminderWarning } from '@/components/reminders/ScheduleBanners';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
@@ -46,12 +47,15 @@ export function LogList({ profile }: { profile: Profile }): ReactNode {
 
   if (logs.status !== 'ready' || logs.data.items.length === 0) {
     return (
-      <ScrollView contentContainerClassName="grow p-4">
-        {logs.status === 'ready' ? (
-          <Notice glyph={Droplet} title={t('readings.empty.title')} body={t('readings.empty.body')} />
-        ) : (
-          <Pending state={logs} />
-        )}
+      <ScrollView contentContainerClassName="grow">
+        <ReminderWarning />
+        <View className="grow p-4">
+          {logs.status === 'ready' ? (
+            <Notice glyph={Droplet} title={t('readings.empty.title')} body={t('readings.empty.body')} />
+          ) : (
+            <Pending state={logs} />
+          )}
+        </View>
       </ScrollView>
     );
   }
@@ -69,6 +73,7 @@ export function LogList({ profile }: { profile: Profile }): ReactNode {
         getItemType={kindOf}
         onEndReached={logs.data.loadMore}
         onEndReachedThreshold={1.5}
+        ListHeaderComponent={ReminderWarning}
         maintainVisibleContentPosition={FOLLOW_TOP}
       />
       {menuReading && (

@@ -4,7 +4,7 @@ import { Platform, Pressable, View } from 'react-native';
 
 import { useFormat } from '@/hooks/use-format';
 import { usePalette, useScheme } from '@/hooks/use-theme';
-import { dayFromText, dayOf, dayToText, minuteFromText, minuteToText } from '@/src/domain/wall-clock';
+import { dayFromText, dayOf, dayToText, minuteFromText, minuteOfDay, minuteToText } from '@/src/domain/wall-clock';
 
 import { Field, type FieldProps, inputBox } from './Field';
 import { Text } from './Text';
@@ -16,14 +16,12 @@ export interface DateTimeFieldProps extends FieldProps {
   onChange(value: string): void;
 }
 
-// The pickers work in local dates. Noon and a fixed winter day keep clear of daylight-saving jumps.
-const toLocalDate = (mode: DateTimeFieldProps['mode'], value: string): Date =>
-  new Date(mode === 'date' ? `${value}T12:00:00` : `2001-01-10T${value}:00`);
+// The pickers are set to UTC, where a Date is a wall time and daylight saving cannot move it.
+const toWallDate = (mode: DateTimeFieldProps['mode'], value: string): Date =>
+  new Date(mode === 'date' ? `${value}T12:00:00Z` : `2001-01-10T${value}:00Z`);
 
-const fromLocalDate = (mode: DateTimeFieldProps['mode'], date: Date): string =>
-  mode === 'date'
-    ? dayToText(dayOf(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate())))
-    : minuteToText(date.getHours() * 60 + date.getMinutes());
+const fromWallDate = (mode: DateTimeFieldProps['mode'], date: Date): string =>
+  mode === 'date' ? dayToText(dayOf(date.getTime())) : minuteToText(minuteOfDay(date.getTime()));
 
 export function DateTimeField({ mode, value, onChange, ...field }: DateTimeFieldProps): ReactNode {
   const format = useFormat();
@@ -31,8 +29,9 @@ export function DateTimeField({ mode, value, onChange, ...field }: DateTimeField
   const palette = usePalette();
   const picker = {
     mode,
-    value: toLocalDate(mode, value),
-    onValueChange: (_event: unknown, date: Date) => onChange(fromLocalDate(mode, date)),
+    timeZoneName: 'UTC',
+    value: toWallDate(mode, value),
+    onValueChange: (_event: unknown, date: Date) => onChange(fromWallDate(mode, date)),
   };
   const shown = mode === 'date' ? format.date(dayFromText(value)) : format.time(minuteFromText(value));
   return (

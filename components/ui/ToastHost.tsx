@@ -22,7 +22,7 @@ export function ToastHost(): ReactNode {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    if (toast.isError) return;
+    if (toast.isError || toast.stays) return;
     const timer = setTimeout(dismiss, toast.action ? WITH_ACTION_MS : PLAIN_MS);
     return () => clearTimeout(timer);
   }, [toast, dismiss]);

@@ -8,7 +8,8 @@ export const DAY_MS = 24 * HOUR_MS;
 /** Minutes east of UTC in force at an instant. */
 export type Zone = (instant: number) => number;
 
-export const deviceZone: Zone = (instant) => 0 - Math.round(new Date(instant).getTimezoneOffset());
+/** The zone of this JavaScript runtime. The app uses `deviceZone`, which also follows a phone that travels. */
+export const runtimeZone: Zone = (instant) => 0 - Math.round(new Date(instant).getTimezoneOffset());
 
 export interface Moment {
   takenAt: number;

@@ -1,7 +1,7 @@
 import { StoreError } from '@/src/db/errors';
 import { glucoseScales } from '@/src/domain/units';
 import { minuteOfDay, minuteToText, wallTimeOf } from '@/src/domain/wall-clock';
-import type { Profile, Reading } from '@/src/validators/records';
+import type { Pill, Profile, Reading } from '@/src/validators/records';
 
 import { t } from '.';
 import type { Formatter } from './formatter';
@@ -36,3 +36,6 @@ export function targetText(profile: Profile, format: Formatter): string {
   const scale = glucoseScales[profile.glucoseUnit];
   return `${format.amount(profile.targetLowMgdl, scale)}–${format.quantity(profile.targetHighMgdl, scale)}`;
 }
+
+/** "Metformin 500 mg". */
+export const pillText = ({ name, dose }: Pick<Pill, 'name' | 'dose'>): string => `${name} ${dose}`.trim();

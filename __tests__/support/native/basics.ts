@@ -9,7 +9,7 @@ jest.mock('expo-crypto', () => ({
 }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US', regionCode: 'US' }],
-  getCalendars: () => [{ uses24hourClock: false, firstWeekday: 1 }],
+  getCalendars: () => [{ uses24hourClock: false, firstWeekday: 1, timeZone: 'UTC' }],
 }));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -1,1 +1,25 @@
-export const pills = {} as const;
+export const pills = {
+  title: 'Pills',
+  add: 'Add pill',
+  edit: 'Edit pill',
+  empty: {
+    title: 'No pills yet',
+    body: 'Add a pill to tick it off with a reading. Give it times, and it reminds you each day.',
+  },
+  name: 'Name',
+  dose: 'Dose, optional',
+  doseExample: 'For example 500 mg',
+  times: 'Daily reminders',
+  timesHint: 'For a medicine that is not taken daily, add a reminder under Reminders instead.',
+  time: 'Time {{number}}',
+  addTime: 'Add a time',
+  removeTime: 'Remove time {{number}}',
+  noTimes: 'No reminders',
+  active: 'Active',
+  activeHint: 'Turn off to pause its reminders.',
+  paused: 'Paused',
+  delete: 'Delete pill',
+  deleteTitle: 'Delete {{name}}?',
+  deleteBody: 'Its reminders stop. Past readings and reports keep its name.',
+  problem: { name: 'Enter a name.', time: 'Complete or remove each time.', sameTime: 'The same time is listed twice.' },
+} as const;

@@ -1,0 +1,159 @@
+import fc from 'fast-check';
+
+import { madeUpReadings } from '@/scripts/made-up-readings';
+import { bringUpToDate } from '@/src/db/format';
+import { MemoryStorage } from '@/src/db/memory-storage';
+import { deleteProfile } from '@/src/db/profiles';
+import { updateReading } from '@/src/db/readings';
+import { Disk } from '@/src/db/storage';
+import { Store } from '@/src/db/store';
+import { DAY_MS } from '@/src/domain/wall-clock';
+
+import { FailingStorage } from '../support/failing-storage';
+import { anId, aPill, aReading, aReminder, PROFILE, storeWithProfile } from '../support/records';
+
+const now = () => 5000;
+const OLD = [aReading('2026-03-13 08:00'), aReading('2026-03-14 08:00')];
+const NEW = aReading('2026-03-14 12:00');
+
+async function contentsOf(store: Store) {
+  const { profiles, pills, reminders, readings } = store;
+  return [profiles.entries(), pills.entries(), reminders.entries(), await readings.entries(PROFILE.id)];
+}
+
+test.each([
+  ['a save', (store) => store.save({ readings: [NEW] })],
+  ['a move to another day', (store) => updateReading(store, OLD[0], { takenAt: NEW.takenAt })],
+  ['a delete', (store) => updateReading(store, OLD[1], { deleted: true })],
+  ['a profile delete', (store) => deleteProfile(store, PROFILE.id)],
+])('a fault at any storage call of %s leaves all of it or none', async (_name, act) => {
+  const { store: seeded, storage: seed } = await storeWithProfile(now);
+  await seeded.save({ readings: OLD, pills: [aPill()], reminders: [aReminder()] });
+  const before = await contentsOf(seeded);
+  const healthy = await Store.open(new MemoryStorage(seed.values), now);
+  await act(healthy);
+  const after = await contentsOf(healthy);
+  expect(after).not.toEqual(before);
+
+  let refusals = 0;
+  for (let nth = 1; ; nth += 1) {
+    const storage = new FailingStorage(seed.values);
+    const store = await Store.open(storage, now);
+    storage.failCall(nth);
+    const isDone = await act(store).then(
+      () => true,
+      () => false,
+    );
+    if (!storage.hasFailed) break;
+    expect(await contentsOf(store)).toEqual(isDone ? after : before);
+    expect(await contentsOf(await Store.open(storage, now))).toEqual(isDone ? after : before);
+    if (isDone) continue;
+    refusals += 1;
+    await act(store);
+    expect(await contentsOf(await Store.open(storage, now))).toEqual(after);
+  }
+  expect(refusals).toBeGreaterThanOrEqual(2);
+});
+
+test('overlapping edits, moves and deletes leave one copy of each reading, also after reopening', async () => {
+  const readings = [...OLD, NEW, aReading('2026-03-14 09:00', { id: anId() })];
+  const edit = fc.record({
+    index: fc.nat(3),
+    days: fc.nat(3),
+    deleted: fc.boolean(),
+    glucoseMgdl: fc.integer({ min: 20, max: 600 }),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.array(edit, { maxLength: 3 }), { maxLength: 12 }), async (batches) => {
+      const { store, storage } = await storeWithProfile();
+      const model = new Map();
+      await Promise.all(
+        batches.map((batch) => {
+          const edited = batch.map(({ index, days, ...fields }) => ({
+            ...readings[index],
+            ...fields,
+            takenAt: OLD[0].takenAt + days * DAY_MS + index,
+          }));
+          for (const reading of edited) model.set(reading.id, { ...reading, updatedAt: expect.any(Number) });
+          return store.save({ readings: edited });
+        }),
+      );
+      const live = [...model.values()].filter(({ deleted }) => !deleted).sort((a, b) => a.takenAt - b.takenAt);
+      for (const each of [store, await Store.open(storage)]) {
+        expect(
+          await each.readings.find(
+            PROFILE.id,
+            readings.map(({ id }) => id),
+          ),
+        ).toEqual(model);
+        expect(await each.readings.live(PROFILE.id)).toEqual(live);
+        expect((await each.readings.latest(PROFILE.id, 99)).readings).toEqual([...live].reverse());
+      }
+    }),
+    { seed: 3, numRuns: 150 },
+  );
+});
+
+test('a write is queued for sync and is newer than the last, even when the clock goes back', async () => {
+  let clock = 9000;
+  const { store } = await storeWithProfile(() => clock);
+  await store.save({ readings: [NEW] });
+  clock = 100;
+  await updateReading(store, NEW, { note: 'later' });
+  expect(await store.readings.entries(PROFILE.id)).toMatchObject([{ queued: true, record: { updatedAt: 9001 } }]);
+});
+
+test('a launch and a save move as many bytes after ten years as after one', async () => {
+  async function bytesMoved(count: number) {
+    const { store: seeded, storage } = await storeWithProfile(now);
+    await seeded.save({ readings: madeUpReadings({ profileId: PROFILE.id, count, now: NEW.takenAt, zone: () => 0 }) });
+    const [read, written] = [jest.spyOn(storage, 'getMany'), jest.spyOn(storage, 'setMany')];
+    const store = await Store.open(storage, now);
+    await store.readings.latest(PROFILE.id, 40);
+    await store.save({ readings: [NEW] });
+    return JSON.stringify([await Promise.all(read.mock.results.map(({ value }) => value)), written.mock.calls]).length;
+  }
+  expect(await bytesMoved(15_000)).toBe(await bytesMoved(1500));
+});
+
+test.each([
+  ['format', '2000', 'newerVersion'],
+  ['format', 'x', 'damaged'],
+  ['profiles/', '{}', 'damaged'],
+  ['readings/', '[["cut', 'damaged'],
+  ['readings/', '[[]]', 'damaged'],
+])('%s holding %s is %s, and nothing is overwritten', async (prefix, value, failure) => {
+  const { store, storage } = await storeWithProfile();
+  await store.save({ readings: OLD });
+  for (const key of storage.values.keys()) if (key.startsWith(prefix)) storage.values.set(key, value);
+  const before = new Map(storage.values);
+  await expect(Store.open(storage).then((reopened) => reopened.save({ readings: [NEW] }))).rejects.toMatchObject({
+    failure,
+  });
+  expect(storage.values).toEqual(before);
+});
+
+test('a batch with one invalid record, or a day too large to read back, stores nothing', async () => {
+  const { store, storage } = await storeWithProfile();
+  const before = new Map(storage.values);
+  await expect(store.save({ readings: [NEW, { ...OLD[0], glucoseMgdl: NaN }] })).rejects.toMatchObject({
+    failure: 'invalidRecord',
+  });
+  const crowd = Array.from({ length: 10_000 }, () => aReading('2026-03-14 08:00'));
+  await expect(store.save({ readings: crowd })).rejects.toMatchObject({ failure: 'dayTooLarge' });
+  expect(storage.values).toEqual(before);
+});
+
+test('an interrupted migration resumes without repeating a step', async () => {
+  const append = (text: string) => async (disk: Disk) => ({
+    trail: ((await disk.read(['trail'])).get('trail') ?? '') + text,
+  });
+  for (let nth = 1; nth <= 4; nth += 1) {
+    const storage = new FailingStorage([['format', '1']]);
+    const disk = await Disk.open(storage);
+    storage.failCall(nth);
+    await expect(bringUpToDate(disk, [append('a'), append('b')])).rejects.toThrow();
+    await bringUpToDate(await Disk.open(storage), [append('a'), append('b')]);
+    expect(Object.fromEntries(storage.values)).toEqual({ format: '3', trail: 'ab' });
+  }
+});

@@ -1,0 +1,168 @@
+import fc from 'fast-check';
+
+import { timeTicks, valueTicks, wallTimeSpan } from '@/src/domain/chart-axes';
+import { chartDataOf } from '@/src/domain/chart-data';
+import { CHART_RANGES, chartWindow } from '@/src/domain/chart-range';
+import { PERIODS } from '@/src/domain/periods';
+import { statsOf } from '@/src/domain/stats';
+import { DAY_MS, dayFromText, dayToText, HOUR_MS } from '@/src/domain/wall-clock';
+import { createFormatter } from '@/src/i18n/formatter';
+
+import { aReading, PROFILE, storeWithProfile } from '../support/records';
+import { zoneNamed } from '../support/zones';
+
+const ZONES = ['America/New_York', 'Europe/London', 'Australia/Lord_Howe', 'Pacific/Kiritimati'].map((name) => ({
+  offsetAt: zoneNamed(name),
+  clock: new Intl.DateTimeFormat('sv-SE', { timeZone: name, dateStyle: 'short', timeStyle: 'short' }),
+}));
+// Days of 23, 25, 23.5 and 24.5 hours, a leap day, and ends of months and years.
+const TODAYS = [
+  '2026-03-08',
+  '2026-03-29',
+  '2026-04-05',
+  '2026-10-04',
+  '2026-11-01',
+  '2028-02-29',
+  '2026-12-31',
+  '2027-01-01',
+];
+
+const taken = fc.record({
+  hoursAgo: fc.oneof(
+    fc.integer({ min: -30, max: 60 }),
+    fc.integer({ min: 0, max: 1600 }),
+    fc.integer({ min: 0, max: 18_000 }),
+  ),
+  minute: fc.constantFrom(0, 1, 29, 30, 59),
+  zone: fc.nat(ZONES.length - 1),
+  period: fc.constantFrom(...PERIODS),
+  glucoseMgdl: fc.oneof(
+    fc.integer({ min: 20, max: 600 }),
+    fc.constantFrom(69, 70, 180, 181, 3.9 * 18.016, 10 * 18.016),
+  ),
+  weightKg: fc.option(fc.integer({ min: 40, max: 150 }), { freq: 2 }),
+});
+
+const mean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
+const near = (value) => expect.closeTo(value, 8);
+
+/** Works on the text that a clock showed, with no day arithmetic of the app's. */
+function naiveWindow(range, today, stepsBack) {
+  const [year, month, day] = today.split('-').map(Number);
+  const text = (monthIndex, dayOfMonth) => new Date(Date.UTC(year, monthIndex, dayOfMonth)).toISOString().slice(0, 10);
+  if (range === 'year') return [text(month - 12 * stepsBack - 12, 1), text(month - 12 * stepsBack, 0)];
+  const length = { day: 1, week: 7, month: 30 }[range];
+  return [text(month - 1, day - length * (stepsBack + 1) + 1), text(month - 1, day - length * stepsBack)];
+}
+
+function naiveLine(rows, range, valueOf) {
+  const keyOf = (row) => (range === 'day' ? row.clock + row.id : row.clock.slice(0, range === 'year' ? 7 : 10));
+  return [...new Set(rows.map(keyOf))].sort().map((key) => {
+    const values = rows.filter((row) => keyOf(row) === key).map(valueOf);
+    return { when: key.slice(0, 16), value: near(mean(values)), count: values.length };
+  });
+}
+
+function naiveStats(rows) {
+  const values = rows.map((row) => row.glucoseMgdl);
+  if (values.length === 0) return { status: 'notEnoughData' };
+  const sd = Math.sqrt(
+    (mean(values.map((value) => value ** 2)) - mean(values) ** 2) * (values.length / (values.length - 1)),
+  );
+  const [low, high] = [values.filter((value) => value < 69.5).length, values.filter((value) => value >= 180.5).length];
+  return {
+    status: 'ready',
+    count: values.length,
+    meanMgdl: near(mean(values)),
+    minMgdl: Math.min(...values),
+    maxMgdl: Math.max(...values),
+    bandCounts: { low, inRange: values.length - low - high, high },
+    spread:
+      values.length < 30
+        ? { status: 'notEnoughData' }
+        : { status: 'ready', sdMgdl: near(sd), cvPercent: near((100 * sd) / mean(values)) },
+  };
+}
+
+test('statistics and buckets read from the store equal a naive version', async () => {
+  const scenario = fc.tuple(fc.constantFrom(...TODAYS), fc.array(taken, { maxLength: 150, size: 'max' }), fc.nat(1));
+  await fc.assert(
+    fc.asyncProperty(scenario, async ([today, drawn, stepsBack]) => {
+      const rows = drawn.map(({ hoursAgo, minute, zone, ...fields }) => {
+        const takenAt = Date.parse(`${today}T12:00Z`) - hoursAgo * HOUR_MS + minute * 60_000;
+        const clock = ZONES[zone].clock.format(takenAt);
+        return { ...aReading(clock, { ...fields, utcOffsetMinutes: ZONES[zone].offsetAt(takenAt) }), clock };
+      });
+      const { store } = await storeWithProfile();
+      await store.save({ readings: rows });
+
+      for (const range of CHART_RANGES) {
+        const window = chartWindow(range, dayFromText(today), stepsBack);
+        const data = chartDataOf(await store.readings.live(PROFILE.id, window), window, PROFILE);
+        const [first, last] = naiveWindow(range, today, stepsBack);
+        const inside = rows.filter(({ clock }) => clock.slice(0, 10) >= first && clock.slice(0, 10) <= last);
+        const length = { day: 16, week: 10, month: 10, year: 7 }[range];
+        const drawnAs = (points) =>
+          points.map(({ at, ...rest }) => ({
+            when: new Date(at).toISOString().replace('T', ' ').slice(0, length),
+            ...rest,
+          }));
+
+        expect([dayToText(window.firstDay), dayToText(window.lastDay)]).toEqual([first, last]);
+        expect(data.stats).toEqual(naiveStats(inside));
+        for (const period of PERIODS)
+          expect(data.byPeriod[period]).toEqual(naiveStats(inside.filter((row) => row.period === period)));
+        for (const [series, prefix] of Object.entries({
+          beforeMeal: 'before_',
+          afterMeal: 'after_',
+          bedtime: 'bedtime',
+        })) {
+          const own = inside.filter((row) => row.period.startsWith(prefix));
+          expect(drawnAs(data.glucose[series])).toEqual(naiveLine(own, range, (row) => row.glucoseMgdl));
+        }
+        expect(drawnAs(data.weight)).toEqual(
+          naiveLine(
+            inside.filter((row) => row.weightKg),
+            range,
+            (row) => row.weightKg,
+          ),
+        );
+      }
+    }),
+    { seed: 20260314, numRuns: 80 },
+  );
+});
+
+test('spread appears at the thirtieth reading', () => {
+  const readings = Array.from({ length: 30 }, (_, index) => aReading('2026-03-14 08:00', { glucoseMgdl: 101 + index }));
+  expect(statsOf(readings.slice(1), PROFILE).spread).toEqual({ status: 'notEnoughData' });
+  expect(statsOf(readings, PROFILE).spread.sdMgdl).toBeCloseTo(Math.sqrt(77.5));
+});
+
+test('one low in a thousand is not shown as none', () => {
+  const { percent } = createFormatter('en-US');
+  expect([percent(1, 1000), percent(999, 1000), percent(0, 5), percent(5, 5)]).toEqual(['<1%', '>99%', '0%', '100%']);
+});
+
+test('axes enclose the data and fit their room', () => {
+  const value = fc.double({ min: 1.1, max: 881.8, noNaN: true });
+  fc.assert(
+    fc.property(
+      value,
+      value,
+      fc.constantFrom(...CHART_RANGES),
+      fc.integer({ min: 2, max: 20 }),
+      (a, b, range, room) => {
+        const ticks = valueTicks(Math.min(a, b), Math.max(a, b));
+        expect(ticks[0] >= 0 && ticks[0] <= Math.min(a, b) && ticks.at(-1) >= Math.max(a, b) && ticks.length <= 7).toBe(
+          true,
+        );
+        const window = chartWindow(range, Date.parse('2026-03-14') / DAY_MS, 0);
+        const [start, end] = wallTimeSpan(window);
+        const times = timeTicks(window, room);
+        expect(times.length > 0 && times.length <= room && times.every((at) => at > start && at < end)).toBe(true);
+      },
+    ),
+    { seed: 7 },
+  );
+});

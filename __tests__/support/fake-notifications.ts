@@ -1,0 +1,104 @@
+import type * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+const IOS_PENDING_LIMIT = 64;
+
+export interface Held {
+  request: Notifications.NotificationRequestInput & { identifier: string };
+  at: number;
+}
+
+/** The phone's side of expo-notifications, with its limits. */
+export class FakePhone {
+  now = () => Date.now();
+  pending = new Map<string, Held>();
+  shown: Held[] = [];
+  mostPending = 0;
+  calls = 0;
+  permission = { granted: true, canAskAgain: true };
+  /** What the user will answer to the prompt. */
+  willAllow = true;
+  prompts = 0;
+  channels = new Set<string>();
+  categories = new Map<string, Notifications.NotificationAction[]>();
+  lastResponse: Notifications.NotificationResponse | null = null;
+  /** Runs before each call takes effect; it may throw, or never settle. */
+  beforeCall: (name: string) => unknown = () => undefined;
+  responseListeners = new Set<(response: Notifications.NotificationResponse) => void>();
+  arrivalListeners = new Set<(notification: Notifications.Notification) => void>();
+
+  reset() {
+    Object.assign(this, new FakePhone());
+  }
+
+  /** Shows whatever is due by `until`. */
+  deliver(until = this.now()) {
+    for (const held of [...this.pending.values()].filter(({ at }) => at <= until).sort((a, b) => a.at - b.at)) {
+      this.pending.delete(held.request.identifier);
+      this.shown.push(held);
+      this.arrivalListeners.forEach((listener) => listener({ date: held.at, request: held.request } as never));
+    }
+  }
+
+  respond(identifier: string, actionIdentifier = 'expo.modules.notifications.actions.DEFAULT') {
+    const response = {
+      actionIdentifier,
+      notification: { request: { identifier } },
+    } as Notifications.NotificationResponse;
+    this.lastResponse = response;
+    this.responseListeners.forEach((listener) => listener(response));
+  }
+}
+
+export const phone = new FakePhone();
+
+const native =
+  <Args extends unknown[], Result>(name: string, effect: (...args: Args) => Result) =>
+  async (...args: Args) => {
+    phone.calls += 1;
+    await phone.beforeCall(name);
+    return effect(...args);
+  };
+
+function listen<Listener>(listeners: Set<Listener>, listener: Listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
+
+function schedule(request: Held['request']) {
+  // The library's own parser: a trigger of the wrong shape would fire at once on a real phone.
+  const trigger = jest
+    .requireActual('expo-notifications/build/scheduleNotificationAsync')
+    .parseTrigger(request.trigger);
+  if (trigger?.type !== 'date') throw new Error('Not a date trigger');
+  if (trigger.timestamp <= phone.now()) {
+    if (Platform.OS === 'ios') throw new Error('time interval must be greater than 0');
+    phone.pending.delete(request.identifier);
+  } else if (phone.pending.has(request.identifier) || phone.pending.size < IOS_PENDING_LIMIT) {
+    phone.pending.set(request.identifier, { request, at: trigger.timestamp });
+  }
+  phone.mostPending = Math.max(phone.mostPending, phone.pending.size);
+  return request.identifier;
+}
+
+export const fakeNotifications = () => ({
+  ...jest.requireActual('expo-notifications/build/Notifications.types'),
+  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+  ...jest.requireActual('expo-notifications/build/NotificationPermissions.types'),
+  getPermissionsAsync: native('permission', () => phone.permission),
+  requestPermissionsAsync: native('ask', () => {
+    phone.prompts += 1;
+    return (phone.permission = { granted: phone.willAllow, canAskAgain: phone.willAllow });
+  }),
+  setNotificationChannelAsync: native('channel', (id: string) => phone.channels.add(id)),
+  setNotificationCategoryAsync: native('category', (id: string, actions: never) => phone.categories.set(id, actions)),
+  getAllScheduledNotificationsAsync: native('list', () => [...phone.pending.values()].map(({ request }) => request)),
+  scheduleNotificationAsync: native('schedule', schedule),
+  cancelScheduledNotificationAsync: native('cancel', (id: string) => void phone.pending.delete(id)),
+  dismissNotificationAsync: async () => undefined,
+  setNotificationHandler: () => undefined,
+  getLastNotificationResponse: () => phone.lastResponse,
+  clearLastNotificationResponse: () => (phone.lastResponse = null),
+  addNotificationResponseReceivedListener: (listener: never) => listen(phone.responseListeners, listener),
+  addNotificationReceivedListener: (listener: never) => listen(phone.arrivalListeners, listener),
+});

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+
+import { PillEditor } from '@/components/pills/PillEditor';
+import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { useEditorParams } from '@/hooks/use-editor-params';
+import { useStoredPill } from '@/hooks/use-pills';
+
+export default function PillRoute(): ReactNode {
+  const params = useEditorParams();
+  const pill = useStoredPill(params?.id);
+  if (!params || (params.id && pill?.profileId !== params.profile.id)) return <NotFoundScreen />;
+  return <PillEditor profile={params.profile} pill={pill} />;
+}

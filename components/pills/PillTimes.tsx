@@ -1,0 +1,54 @@
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { DateTimeField } from '@/components/ui/DateTimeField';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { t } from '@/src/i18n';
+import { MAX_PILL_TIMES } from '@/src/validators/records';
+
+interface Props {
+  times: readonly string[];
+  error?: string;
+  onChange(times: string[]): void;
+}
+
+const USUAL_TIMES = ['08:00', '20:00', '13:00', '22:00'];
+
+export function PillTimes({ times, error, onChange }: Props): ReactNode {
+  const add = (): void => onChange([...times, USUAL_TIMES.find((time) => !times.includes(time)) ?? '12:00']);
+  return (
+    <Card title={t('pills.times')}>
+      {times.map((time, index) => (
+        <View key={index} className="flex-row items-end gap-2">
+          <DateTimeField
+            mode="time"
+            className="flex-1"
+            label={t('pills.time', { number: index + 1 })}
+            value={time}
+            onChange={(changed) => onChange(times.map((each, at) => (at === index ? changed : each)))}
+          />
+          <IconButton
+            glyph={X}
+            label={t('pills.removeTime', { number: index + 1 })}
+            onPress={() => onChange(times.filter((_, at) => at !== index))}
+          />
+        </View>
+      ))}
+      <Text variant="small" tone={error ? 'low' : 'muted'} role={error ? 'alert' : undefined}>
+        {error ?? t('pills.timesHint')}
+      </Text>
+      <Button
+        kind="secondary"
+        glyph={Plus}
+        label={t('pills.addTime')}
+        disabled={times.length >= MAX_PILL_TIMES}
+        onPress={add}
+      />
+    </Card>
+  );
+}

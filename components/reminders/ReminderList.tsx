@@ -1,0 +1,30 @@
+import { FlashList } from '@shopify/flash-list';
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Notice } from '@/components/ui/Notice';
+import { useToday } from '@/hooks/use-clock';
+import { useReminders } from '@/hooks/use-reminders';
+import { t } from '@/src/i18n';
+
+import { ReminderRow } from './ReminderRow';
+import { ScheduleBanners } from './ScheduleBanners';
+
+export function ReminderList({ profileId }: { profileId: string }): ReactNode {
+  const today = useToday();
+  return (
+    <FlashList
+      data={useReminders(profileId)}
+      keyExtractor={({ reminder }) => reminder.id}
+      renderItem={({ item }) => <ReminderRow {...item} today={today} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <View className="gap-2 px-4 py-3">
+          <ScheduleBanners />
+        </View>
+      }
+      ListEmptyComponent={<Notice glyph={Bell} title={t('reminders.empty.title')} body={t('reminders.empty.body')} />}
+    />
+  );
+}

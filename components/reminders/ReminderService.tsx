@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { useMeasureReminderTaps, useReminderService } from '@/hooks/use-notifier';
+
+/** Mounted outside the lock: reminders are refilled and snoozed whether or not the app is unlocked. */
+export function ReminderService(): ReactNode {
+  useReminderService();
+  return null;
+}
+
+/** Mounted beside the logbook's screens, which it navigates. */
+export function ReminderLinks(): ReactNode {
+  useMeasureReminderTaps();
+  return null;
+}

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { Linking, Platform, View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { useCurrentMinute, useToday } from '@/hooks/use-clock';
+import { useFormat } from '@/hooks/use-format';
+import { useExactAlarms, useNotifier, useScheduleStatus } from '@/hooks/use-notifier';
+import { DAY_MS, dayOf, minuteOfDay } from '@/src/domain/wall-clock';
+import { t } from '@/src/i18n';
+import { dayText } from '@/src/i18n/phrases';
+
+const IS_BROWSER = Platform.OS === 'web';
+
+function useObstacle(): { message: string; action?: { label: string; run(): void } } | null {
+  const status = useScheduleStatus();
+  const notifier = useNotifier();
+  const exactAlarms = useExactAlarms();
+  if (status?.permission === 'denied') {
+    const action = { label: t('reminders.status.openSettings'), run: () => void Linking.openSettings() };
+    return IS_BROWSER
+      ? { message: t('reminders.status.deniedInBrowser') }
+      : { message: t('reminders.status.denied'), action };
+  }
+  if (!status?.isNeeded) return null;
+  if (status.permission === 'undetermined') {
+    return {
+      message: t('reminders.status.ask'),
+      action: { label: t('reminders.status.allow'), run: () => void notifier.askPermission() },
+    };
+  }
+  if (status.hasFailed) {
+    return {
+      message: t('reminders.status.failed'),
+      action: { label: t('common.tryAgain'), run: () => void notifier.refill() },
+    };
+  }
+  if (exactAlarms?.wasVisited === false) {
+    return {
+      message: t('reminders.status.exact'),
+      action: { label: t('reminders.status.allowExact'), run: exactAlarms.open },
+    };
+  }
+  return null;
+}
+
+/** For screens that people see daily: shows only when a reminder that is set would not arrive. */
+export function ReminderWarning(): ReactNode {
+  const obstacle = useObstacle();
+  const isNeeded = useScheduleStatus()?.isNeeded;
+  if (!obstacle || !isNeeded) return null;
+  return (
+    <View className="px-4 pt-3">
+      <Banner kind="warning" {...obstacle} />
+    </View>
+  );
+}
+
+/** Says whether reminders will arrive, and through when. */
+export function ScheduleBanners(): ReactNode {
+  const status = useScheduleStatus();
+  const obstacle = useObstacle();
+  const exactAlarms = useExactAlarms();
+  const format = useFormat();
+  const today = useToday();
+  const now = useCurrentMinute();
+  if (obstacle) return <Banner kind="warning" {...obstacle} />;
+  if (!status?.isNeeded) return null;
+
+  const { through } = status;
+  const reach = through
+    ? t('reminders.status.through', {
+        day: dayText(dayOf(through.wallTime), today, format),
+        time: format.time(minuteOfDay(through.wallTime)),
+      })
+    : t('reminders.status.all');
+  return (
+    <>
+      <Banner
+        kind={through && through.at < now + DAY_MS ? 'warning' : 'info'}
+        message={IS_BROWSER ? `${t('reminders.status.browser')} ${reach}` : reach}
+      />
+      {exactAlarms && <Button kind="quiet" label={t('reminders.status.checkExact')} onPress={exactAlarms.open} />}
+    </>
+  );
+}

@@ -1,0 +1,172 @@
+import { aReading, PROFILE } from '@/__tests__/support/records';
+import { storedValuesOf } from '@/scripts/browser-database';
+
+import {
+  addReading,
+  backToTab,
+  button,
+  expect,
+  expectAccessible,
+  fillDatabase,
+  onboard,
+  openMore,
+  openWith,
+  radio,
+  readingRows,
+  test,
+  textbox,
+} from './support/app';
+
+const READING = aReading('2026-03-14 08:05', { glucoseMgdl: 112 });
+const WITH_READING = { profiles: [PROFILE], readings: [READING] };
+
+test('the usual reading is Add, digits, Save, and a double tap saves once', async ({ page }) => {
+  await page.clock.setFixedTime('2026-03-14T14:00Z');
+  await openWith(page, { profiles: [PROFILE] });
+  await button(page, 'Add reading').click();
+  await expect(textbox(page, /^Glucose/)).toBeFocused();
+  await expect(radio(page, 'After lunch')).toBeChecked();
+  await page.keyboard.type('181');
+  await expect(page.getByRole('dialog').getByText('High')).toBeVisible();
+  await button(page, 'Save').evaluate((save: HTMLElement) => [save.click(), save.click()]);
+  await expect(readingRows(page)).toHaveCount(1);
+  await page.reload();
+  await expect(readingRows(page)).toHaveText([/181 mg\/dL.*High.*After lunch · 2:00.PM/]);
+});
+
+test('a value in the other unit gets a hint, and a future time is refused', async ({ page }) => {
+  await openWith(page, { profiles: [PROFILE] }, '/reading');
+  await textbox(page, /^Glucose/).fill('5.6');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('20 to 600 mg/dL. This looks like mmol/L');
+  await expectAccessible(page);
+  await textbox(page, /^Glucose/).fill('100');
+  await page.getByLabel('Date').fill('2099-01-01');
+  await expect(page.getByRole('alert')).toHaveText('This time is in the future.');
+});
+
+test('a stray tap outside the sheet asks before the draft is lost', async ({ page }) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await openWith(page, { profiles: [PROFILE] });
+  await button(page, 'Add reading').click();
+  await textbox(page, /^Glucose/).fill('123');
+  await page.mouse.click(20, 300);
+  await expect(button(page, 'Keep editing')).toBeVisible();
+  await button(page, 'Keep editing').click();
+  await expect(textbox(page, /^Glucose/)).toHaveValue('123');
+  await page.keyboard.press('Escape');
+  await button(page, 'Discard').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByText('No readings yet')).toBeVisible();
+});
+
+test('a row is shared and deleted from its menu or by a swipe, and Undo brings it back', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openWith(page, WITH_READING);
+  await button(page, /^Share or delete/).click();
+  await expectAccessible(page);
+  await button(page, 'Share').click();
+  await expect(page.getByText(/^Copied/)).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    'Glucose 112 mg/dL, before breakfast, 08:05 14 Mar',
+  );
+
+  await button(page, /^Share or delete/).click();
+  await button(page, 'Delete').click();
+  await expect(readingRows(page)).toHaveCount(0);
+  await expectAccessible(page);
+  await button(page, 'Undo').click();
+
+  await readingRows(page).hover();
+  const { y } = await readingRows(page).boundingBox();
+  await page.mouse.move(260, y + 30);
+  await page.mouse.down();
+  await page.mouse.move(80, y + 30, { steps: 12 });
+  await page.mouse.up();
+  await button(page, 'Delete').click();
+  await expect(page.getByText('No readings yet')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a full disk shows an error, keeps the input, and the next Save works', async ({ page }) => {
+  await openWith(page, { profiles: [PROFILE] }, '/reading');
+  await textbox(page, /^Glucose/).fill('140');
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    window.freeSpace = () => (IDBObjectStore.prototype.put = put);
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('full', 'QuotaExceededError');
+    };
+  });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('out of space');
+  await page.evaluate(() => void window.freeSpace());
+  await button(page, 'Save').click();
+  await expect(readingRows(page)).toHaveText([/^140/]);
+});
+
+test('a second tab waits for the first, then sees all its writes', async ({ page, context }) => {
+  await onboard(page);
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('Open in another tab')).toBeVisible();
+  await expectAccessible(second);
+  await page.bringToFront();
+  await addReading(page, '99');
+  await page.close();
+  await expect(readingRows(second)).toHaveText([/^99/]);
+});
+
+for (const [prefix, value, message] of [
+  ['format', '99', /newer version/],
+  ['profiles/', '{"rec', /damaged/],
+  ['readings/', '[[1]]', /damaged/],
+] as const) {
+  test(`unreadable "${prefix}" data gets a clear screen`, async ({ page }) => {
+    const values = await storedValuesOf(WITH_READING);
+    await fillDatabase(
+      page,
+      values.map(([key, held]) => [key, key.startsWith(prefix) ? value : held]),
+    );
+    await page.goto('/');
+    await expect(page.getByText(message)).toBeVisible();
+    await expectAccessible(page);
+  });
+}
+
+test('a new target changes the bands, and deleting the last profile leads to onboarding', async ({ page }) => {
+  await openWith(page, WITH_READING);
+  await openMore(page, 'Settings', /^Target range/);
+  await textbox(page, /^Upper/).fill('60');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('above the lower');
+  await textbox(page, /^Upper/).fill('111');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Target range, 70–111 mg/dL')).toBeVisible();
+  await backToTab(page, 'Logs');
+  await expect(readingRows(page)).toContainText(['High']);
+
+  await openMore(page, 'Profiles', 'Edit Sample', 'Delete profile', 'Delete');
+  await expect(page.getByText('Welcome')).toBeVisible();
+  await textbox(page, 'Name').fill('Again');
+  await button(page, 'Start logging').click();
+  await expect(page.getByText('No readings yet')).toBeVisible();
+});
+
+test.describe('in Sweden', () => {
+  test.use({ locale: 'sv-SE', timezoneId: 'Europe/Stockholm' });
+
+  test('the unit, decimal mark and clock follow the region, and a reading keeps the time it was taken at', async ({
+    page,
+  }) => {
+    await page.goto('/');
+    await expect(radio(page, 'mmol/L')).toBeChecked();
+    await openWith(page, {
+      profiles: [{ ...PROFILE, glucoseUnit: 'mmol' }],
+      readings: [aReading('2026-03-14 22:05', { utcOffsetMinutes: -240 })],
+    });
+    await addReading(page, '6.1');
+    await page.reload();
+    await expect(readingRows(page)).toHaveText([/^6,1 mmol\/L/, /^5,6 mmol\/L.*22:05/]);
+  });
+});

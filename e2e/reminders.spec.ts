@@ -1,0 +1,119 @@
+import type { Page } from '@playwright/test';
+
+import { aPill, aReminder, PROFILE } from '@/__tests__/support/records';
+
+import {
+  addReading,
+  backToTab,
+  button,
+  expect,
+  expectAccessible,
+  openMore,
+  openWith,
+  radio,
+  test,
+  textbox,
+} from './support/app';
+
+const START = Date.parse('2026-03-14T08:00:00Z');
+
+/** Stops the clock at START, and keeps each real Notification that the page makes. */
+async function watchNotifications(page: Page) {
+  await page.context().grantPermissions(['notifications']);
+  await page.clock.install({ time: START });
+  await page.addInitScript(() => {
+    const shown = (window.shown = []);
+    window.Notification = class extends Notification {
+      constructor(title, options) {
+        super(title, options);
+        shown.push(Object.assign(this, { shownAt: new Date().toISOString().slice(11, 16) }));
+      }
+    };
+  });
+  return () => page.evaluate(() => window.shown.map(({ shownAt, title }) => `${shownAt} ${title}`));
+}
+
+test('acceptance 8: a measure reminder two minutes ahead arrives on time, offline', async ({ page, context }) => {
+  const shown = await watchNotifications(page);
+  await openWith(page, { profiles: [PROFILE] });
+  await openMore(page, 'Reminders', 'Add reminder');
+  await context.setOffline(true);
+  await textbox(page, 'Title').fill('Check sugar');
+  await page.getByLabel('Time', { exact: true }).fill('08:02');
+  await radio(page, 'Once').click();
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(page.getByText('Next: Today, 8:02 AM')).toBeVisible();
+  await expect(page.getByText(/only while this page stays open/)).toBeVisible();
+  await expectAccessible(page);
+
+  await page.clock.pauseAt(START + 119_000);
+  expect(await shown()).toEqual([]);
+  await page.clock.runFor(1000);
+  expect(await shown()).toEqual(['08:02 Check sugar']);
+  await page.clock.resume();
+  await expect(page.getByText(/^Passed/)).toBeVisible();
+
+  await button(page, 'Snooze 10 min').click();
+  await expect(page.getByText('Snoozed for 10 minutes')).toBeVisible();
+  await page.clock.runFor(10 * 60_000);
+  expect(await shown()).toEqual(['08:02 Check sugar', '08:12 Check sugar']);
+
+  await page.evaluate(() => window.shown[1].dispatchEvent(new Event('click')));
+  await expect(page.getByRole('dialog', { name: 'New reading' })).toBeVisible();
+});
+
+test('a pill makes its reminders, pauses them, and keeps its name on a reading once deleted', async ({ page }) => {
+  await watchNotifications(page);
+  await openWith(page, { profiles: [PROFILE], pills: [aPill({ name: 'Aspirin', dose: '', times: ['20:00'] })] });
+  await openMore(page, 'Pills', 'Add pill');
+  await page.getByLabel('Name', { exact: true }).fill('Zinc');
+  await button(page, 'Add a time').click();
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(button(page, /^Zinc, 8:00.AM/)).toBeVisible();
+  await expectAccessible(page);
+
+  await backToTab(page, 'Logs');
+  await button(page, 'Add reading').click();
+  await expect(page.getByRole('checkbox')).toHaveText(['Zinc', 'Aspirin']);
+  await page.getByRole('checkbox', { name: 'Zinc' }).click();
+  await textbox(page, /^Glucose/).fill('100');
+  await button(page, 'Save').click();
+  await button(page, 'Dismiss').click();
+
+  await openMore(page, 'Reminders', /^Zinc/);
+  await page.getByRole('switch', { name: 'Active' }).click();
+  await button(page, 'Save').click();
+  await button(page, /^Zinc.*Off while the pill is paused/).click();
+  await button(page, 'Delete pill').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByTestId('reminder').filter({ visible: true })).toHaveText([/^Aspirin/]);
+
+  await backToTab(page, 'Logs');
+  await button(page, /^100 mg\/dL.*Pills taken/).click();
+  await expect(page.getByRole('checkbox', { name: 'Zinc' })).toBeChecked();
+});
+
+test('one tap after a before-meal reading reminds two hours later', async ({ page }) => {
+  const shown = await watchNotifications(page);
+  await openWith(page, { profiles: [PROFILE] });
+  await addReading(page, '100', 'Before breakfast');
+  await button(page, 'Remind me in 2 hours').click();
+  await expect(page.getByText(/Reminder set for 10:00/)).toBeVisible();
+  await page.clock.pauseAt(START + 119 * 60_000);
+  await page.clock.runFor(60_000);
+  expect(await shown()).toEqual(['10:00 Test after the meal']);
+});
+
+test('Logs warns while notifications are not allowed, and recovers by itself', async ({ page, context }) => {
+  await page.clock.install({ time: START });
+  await openWith(page, { profiles: [PROFILE], reminders: [aReminder({ time: '12:00' })] });
+  await expect(page.getByRole('alert')).toContainText('cannot reach you');
+  await expectAccessible(page);
+  await context.grantPermissions(['notifications']);
+  await expect(async () => {
+    await page.clock.fastForward(60_000);
+    await expect(page.getByRole('alert')).toHaveCount(0, { timeout: 500 });
+  }).toPass();
+});

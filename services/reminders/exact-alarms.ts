@@ -1,0 +1,1 @@
+export const exactAlarmSettings: (() => Promise<unknown>) | null = null;

@@ -1,0 +1,17 @@
+import { getCalendars } from 'expo-localization';
+
+import { namedZone } from '@/src/domain/named-zone';
+import { runtimeZone, type Zone } from '@/src/domain/wall-clock';
+
+const TRUST_MS = 1000;
+let current = { name: null as string | null, zone: runtimeZone, askedAt: -Infinity };
+
+/** Where the phone is now. Hermes' Date keeps the zone that the app started in, so the system is asked for its name. */
+export const deviceZone: Zone = (instant) => {
+  const now = Date.now();
+  if (Math.abs(now - current.askedAt) >= TRUST_MS) {
+    const name = getCalendars()[0].timeZone;
+    current = { name, askedAt: now, zone: name === current.name ? current.zone : name ? namedZone(name) : runtimeZone };
+  }
+  return current.zone(instant);
+};
