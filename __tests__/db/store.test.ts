@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { madeUpReadings } from '@/scripts/made-up-readings';
 import { bringUpToDate } from '@/src/db/format';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { timeTicks, valueTicks, wallTimeSpan } from '@/src/domain/chart-axes';
 import { chartDataOf } from '@/src/domain/chart-data';
