@@ -142,7 +142,7 @@ test('long notes make shorter blocks, so that a block still fits a page', () => 
   const sizes = (note: string) =>
     blocksOf(Array.from({ length: 20 }, () => aReading('2026-03-02 08:00', { note }))).map((block) => block.length);
   expect(sizes('')).toEqual([16, 4]);
-  expect(sizes('x'.repeat(120))).toEqual([4, 4, 4, 4, 4]);
+  expect(sizes('x'.repeat(80))).toEqual([4, 4, 4, 4, 4]);
   expect(sizes('x'.repeat(500))).toEqual(Array(20).fill(1));
 });
 

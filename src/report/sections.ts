@@ -9,7 +9,7 @@ import { dayOfReading, type Report } from './report';
 
 /** Three blocks with their headers fill a page of Letter or A4. */
 const LINES_PER_BLOCK = 16;
-const NOTE_CHARACTERS_PER_LINE = 30;
+const NOTE_CHARACTERS_PER_LINE = 22;
 
 export interface Section {
   title: string;

@@ -9,8 +9,8 @@ export const PAGE_MARGIN_POINTS = 36;
 // Printers drop backgrounds by default, so low and high rely on weight, a word, an arrow and a border.
 export const STYLES = markup`
 @page { margin: ${String(PAGE_MARGIN_POINTS)}pt; @bottom-right { content: counter(page) " / " counter(pages); font: 10px sans-serif; } }
-html { background: ${card}; color: ${ink}; font: 13px/1.3 system-ui, sans-serif; -webkit-text-size-adjust: 100%; }
-body { max-width: 820px; margin: 0 auto; padding: 16px; }
+html { background: ${card}; color: ${ink}; font: 81.25%/1.3 system-ui, sans-serif; -webkit-text-size-adjust: 100%; }
+body { max-width: 66em; margin: 0 auto; padding: 16px; }
 h1 { margin: 0; padding-bottom: 4px; border-bottom: 2px solid ${primary}; font-size: 1.6rem; overflow-wrap: anywhere; }
 h2 { margin: 14px 0 4px; color: ${primary}; font-size: 1.15rem; break-after: avoid; }
 h3 { display: inline; margin-right: 8px; color: ${ink}; font-size: 1.1rem; }
@@ -47,7 +47,7 @@ th.glucose { width: 12em; } th.weight { width: 5.6em; } th.pills { width: 13%; }
   .stats { overflow: visible; }
 }
 @media screen { .continued { display: none; } }
-@media screen and (max-width: 700px) {
+@media screen and (max-width: 50em) {
   .charts img { width: 99%; }
   .log, .log tbody { display: block; }
   .log tr { display: flex; flex-wrap: wrap; padding: 2px 0; border-bottom: 1px solid ${hairline}; }
