@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 
+import { useIsLocked } from '@/hooks/use-lock';
 import { usePalette } from '@/hooks/use-theme';
 import { t } from '@/src/i18n';
 
@@ -22,7 +23,12 @@ interface Props {
 const SHAPE = { maxWidth: 560, borderTopLeftRadius: 20, borderTopRightRadius: 20 };
 const OPENING = { duration: 180, dampingRatio: 1 };
 
-export function Sheet({ title, subtitle, onClose, footer, children }: Props): ReactNode {
+/** Away while the app is locked, and opened afresh afterwards. The draft belongs to whoever renders the sheet. */
+export function Sheet(props: Props): ReactNode {
+  return useIsLocked() ? null : <OpenSheet {...props} />;
+}
+
+function OpenSheet({ title, subtitle, onClose, footer, children }: Props): ReactNode {
   const palette = usePalette();
   const actionSheet = useRef<ActionSheetRef>(null);
   useEffect(() => actionSheet.current?.show(), []);

@@ -1,1 +1,78 @@
-export const device = {} as const;
+export const device = {
+  lock: {
+    enter: 'Enter your passcode',
+    asks: {
+      current: 'Enter your current passcode',
+      new: 'Choose a 4-digit passcode',
+      again: 'Enter it once more',
+    },
+    digitsEntered: '{{entered}} of {{length}} digits entered',
+    erase: 'Erase last digit',
+    wrong_one: 'Wrong passcode. 1 try left.',
+    wrong_other: 'Wrong passcode. {{count}} tries left.',
+    tooManyTries: 'Too many wrong tries.',
+    wait_one: 'Try again in 1 second.',
+    wait_other: 'Try again in {{count}} seconds.',
+    differed: 'The two did not match. Choose again.',
+    toggle: 'Ask for a passcode',
+    toggleHint: 'When the app opens, and after a minute away from it.',
+    change: 'Change passcode',
+    saved: 'Passcode saved',
+    removed: 'Passcode removed',
+    useBiometrics: 'Unlock with fingerprint or face',
+    biometricsHint: 'Anyone whose fingerprint or face this phone knows can unlock.',
+    biometricsPrompt: 'Unlock Glucose Log',
+    biometricsOn: 'Fingerprint or face unlock is on',
+    biometricsFailed: 'No fingerprint or face was recognised, so this stays off.',
+    limits:
+      'A forgotten passcode cannot be recovered, so keep a backup or use sync. The lock hides the app’s screens. It does not hide reminders, the watch app, or files that you export.',
+    forgot: 'Forgot your passcode?',
+    forgotOnPhone:
+      'The passcode cannot be recovered. Removing the app and installing it again clears it, and erases the readings on this phone. You can then get back whatever you had synced or backed up.',
+    forgotInBrowser:
+      'The passcode cannot be recovered. Clearing this site’s data in the browser’s settings removes it, and erases the readings kept here. You can then get back whatever you had synced or backed up.',
+  },
+  health: {
+    name: { ios: 'Apple Health', android: 'Health Connect' },
+    missing: {
+      title: 'No health store here',
+      body: 'This needs Apple Health on an iPhone, or an up-to-date Health Connect on Android. You can still bring readings in with Import CSV.',
+    },
+    owner: 'Whose health store is this?',
+    ownerHint: 'It describes one person, so only that profile’s readings go in or come out.',
+    write: 'Write to {{store}}',
+    writeHint: 'Glucose and weight that you save from now on. Edits and deletes follow.',
+    read: 'Read from {{store}}',
+    readHint: 'Lets you import glucose and weight from other apps and meters.',
+    denied: {
+      write: '{{store}} does not let Glucose Log write blood glucose, so writing is off. Your readings are safe here.',
+      read: '{{store}} does not let Glucose Log read blood glucose, so reading is off.',
+    },
+    howToAllow: {
+      ios: 'To allow it, open the Health app, tap your picture, then Apps, then Glucose Log.',
+      android: 'To allow it, open Health Connect, then App permissions, then Glucose Log.',
+    },
+    openSettings: 'Open {{store}}',
+    writeFailed: 'Saved in your logbook, but not yet in {{store}}. It will be tried again.',
+    waiting_one: '1 change has not reached {{store}} yet. It is safe in your logbook.',
+    waiting_other: '{{shown}} changes have not reached {{store}} yet. They are safe in your logbook.',
+    import: 'Import from {{store}}',
+    importFailed: 'The import stopped early. What came in is kept, and the next import carries on.',
+    counts: {
+      summary: '{{imported}} imported, {{skipped}} skipped.',
+      known: 'Already in the logbook: {{shown}}.',
+      invalid: 'Outside the valid range or dated in the future: {{shown}}.',
+      weightsJoined: 'Weights added to readings: {{shown}}.',
+      weightsLeftOut: 'Weights left out, with no reading that day to join: {{shown}}.',
+    },
+    maybeHidden: 'Apple Health does not tell apps when reading is refused, so check that if you expected more.',
+  },
+  quickActions: { add: 'Add reading', charts: 'Charts' },
+  watch: {
+    refused: {
+      invalid: 'The phone could not accept this value.',
+      future: 'Its time is ahead of the phone’s clock.',
+      noProfile: 'Its profile is no longer on the phone.',
+    },
+  },
+} as const;
