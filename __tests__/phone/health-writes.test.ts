@@ -1,0 +1,146 @@
+import { turnOff, turnOn } from '@/services/health/access';
+import { importSamples } from '@/services/health/import';
+import { openHealthStore } from '@/services/health/open';
+import { HealthWriter } from '@/services/health/writer';
+import { healthLink, updateHealthLink } from '@/src/db/health-link';
+import { deleteProfile } from '@/src/db/profiles';
+import { updateReading } from '@/src/db/readings';
+import { Store } from '@/src/db/store';
+
+import { fakeHealth } from '../support/fake-health';
+import { anId, aReading, PROFILE, storeWithProfile } from '../support/records';
+
+const RELATIVE = { ...PROFILE, id: anId(), name: 'Relative' };
+const amounts = (kind) => fakeHealth.ours(kind).map(({ amount }) => amount);
+
+function follow(store: Store) {
+  const writer = new HealthWriter(store, openHealthStore);
+  store.subscribe(({ readings }) => void writer.notice(readings));
+  return writer;
+}
+
+async function phone() {
+  const { store, storage } = await storeWithProfile();
+  await store.save({ profiles: [RELATIVE] });
+  const health = (await openHealthStore())!;
+  await turnOn(store, health, PROFILE.id, 'write');
+  const writer = follow(store);
+  const save = async (...readings) => store.save({ readings }).then(() => writer.flush());
+  return { store, storage, health, writer, save };
+}
+
+beforeEach(() => fakeHealth.reset());
+
+test('a saved reading is written in explicit units, and edits, deletes and undo follow', async () => {
+  const { save } = await phone();
+  const reading = aReading('2026-03-14 14:05', { glucoseMgdl: 126, weightKg: 81.5, period: 'after_lunch' });
+  expect(await save(reading)).toBe('done');
+  expect(fakeHealth.ours('glucose')).toMatchObject([{ amount: 126, time: reading.takenAt, side: 'after' }]);
+  expect(amounts('weight')).toEqual([81.5]);
+
+  await save({ ...reading, glucoseMgdl: 131, weightKg: null });
+  expect([amounts('glucose'), amounts('weight')]).toEqual([[131], []]);
+  expect(await save({ ...reading, deleted: true })).toBe('done');
+  expect(fakeHealth.held.size).toBe(0);
+  await save(reading);
+  expect([amounts('glucose'), amounts('weight')]).toEqual([[126], [81.5]]);
+});
+
+test('a relative’s readings, imported ones and those saved while it is off never enter', async () => {
+  const { store, save } = await phone();
+  await save(
+    aReading('2026-03-14 08:00', { profileId: RELATIVE.id }),
+    aReading('2026-03-14 09:00', { source: 'csv' }),
+    aReading('2026-03-14 10:00', { source: 'health', healthSampleId: 'A' }),
+  );
+  await turnOff(store, PROFILE.id, 'write');
+  await save(aReading('2026-03-14 11:00'));
+  expect(fakeHealth.calls).toEqual([]);
+});
+
+test('history that arrives by sync is not written, nor a version that sync repeats', async () => {
+  const { store, writer, save } = await phone();
+  const reading = aReading('2026-03-14 08:00');
+  await save(reading);
+  expect(writer.notice([aReading('2020-01-01 08:00'), ...(await store.readings.live(PROFILE.id))])).toBe(false);
+});
+
+test('two phones that share a health store leave one sample', async () => {
+  const [first, second] = [await phone(), await phone()];
+  const reading = aReading('2026-03-14 08:00');
+  await first.save(reading);
+  await second.save(reading);
+  expect(amounts('glucose')).toEqual([100]);
+});
+
+test('a failed write keeps the reading, and is made good after a restart', async () => {
+  const { storage, writer, save } = await phone();
+  fakeHealth.failsOn = () => true;
+  expect(await save(aReading('2026-03-14 08:00'))).toBe('failed');
+  expect(writer.waiting.get()).toBe(1);
+
+  fakeHealth.failsOn = () => false;
+  const restarted = await Store.open(storage);
+  expect(await restarted.readings.live(PROFILE.id)).toHaveLength(1);
+  expect(await follow(restarted).flush()).toBe('done');
+  expect(amounts('glucose')).toEqual([100]);
+});
+
+test('one failing sample holds up no other, and a store that is down is not hammered', async () => {
+  const { writer, save } = await phone();
+  const many = () => Array.from({ length: 50 }, () => aReading('2026-03-14 08:00'));
+  fakeHealth.failsOn = () => fakeHealth.calls.length === 1;
+  await save(...many());
+  expect([amounts('glucose').length, writer.waiting.get()]).toEqual([49, 1]);
+
+  fakeHealth.calls = [];
+  fakeHealth.failsOn = () => true;
+  await save(...many());
+  expect([fakeHealth.calls.length, writer.waiting.get()]).toEqual([5, 51]);
+});
+
+test('what waited for one profile is dropped when another is linked', async () => {
+  const { store, health, writer, save } = await phone();
+  fakeHealth.failsOn = () => true;
+  await save(aReading('2026-03-14 08:00'));
+  fakeHealth.failsOn = () => false;
+  await updateHealthLink(store, RELATIVE.id);
+  expect(healthLink(store)).toMatchObject({ writesSince: null, reads: false });
+  await turnOn(store, health, RELATIVE.id, 'write');
+  await writer.flush();
+  expect([fakeHealth.held.size, writer.waiting.get()]).toEqual([0, 0]);
+});
+
+test('access withdrawn later turns writing off, and refusing only weight still writes glucose', async () => {
+  const { store, save } = await phone();
+  fakeHealth.agreesTo.delete('write weight');
+  expect(await save(aReading('2026-03-14 08:00', { weightKg: 80 }))).toBe('done');
+  expect([amounts('glucose'), amounts('weight')]).toEqual([[100], []]);
+
+  fakeHealth.agreesTo.clear();
+  expect(await save(aReading('2026-03-14 09:00'))).toBe('denied');
+  expect(healthLink(store)).toMatchObject({ writesSince: null, denied: 'write' });
+});
+
+test('deleting the profile ends the link and leaves the health store as it is', async () => {
+  const { store, writer, save } = await phone();
+  await save(aReading('2026-03-14 08:00'));
+  await deleteProfile(store, PROFILE.id);
+  await writer.flush();
+  expect([healthLink(store), amounts('glucose')]).toEqual([null, [100]]);
+});
+
+test('a weight that came from the health store is not written back until it is changed', async () => {
+  const { store, health, writer, save } = await phone();
+  const reading = aReading('2026-03-14 12:00');
+  await save(reading);
+  fakeHealth.add({ kind: 'weight', amount: 80, time: reading.takenAt });
+  await turnOn(store, health, PROFILE.id, 'read');
+  expect((await importSamples(store, health, () => 0))?.counts).toMatchObject({ imported: 0, weightsJoined: 1 });
+  await writer.flush();
+  expect(amounts('weight')).toEqual([]);
+
+  await updateReading(store, reading, { weightKg: 79 });
+  await writer.flush();
+  expect(amounts('weight')).toEqual([79]);
+});

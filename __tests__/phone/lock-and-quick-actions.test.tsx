@@ -1,0 +1,113 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { authenticateAsync } from 'expo-local-authentication';
+import { addListener, setItems } from 'expo-quick-actions';
+import { router } from 'expo-router';
+import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+import { Lock } from '@/services/lock/lock';
+import { secrets } from '@/services/secrets';
+
+import { setAppState } from '../support/app-state';
+import { openApp } from '../support/phone-app';
+import { aReading, PROFILE } from '../support/records';
+
+jest.mock('expo-quick-actions', () => ({
+  initial: { id: 'add', title: 'Add reading' },
+  setItems: jest.fn(async () => undefined),
+  addListener: jest.fn(() => ({ remove: () => undefined })),
+}));
+
+const RECORDS = { profiles: [PROFILE], readings: [aReading('2026-03-14 08:05', { glucoseMgdl: 143 })] };
+const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressAction = (id: string) => act(async () => jest.mocked(addListener).mock.lastCall![0]({ id, title: id }));
+const glucoseField = () => screen.findByLabelText('Glucose (mg/dL)');
+
+async function enter(code: string) {
+  for (const digit of code) await press(digit);
+  await waitFor(() => expect(screen.queryByText(/^Enter your/)).toBeNull());
+}
+
+async function leaveFor(seconds: number) {
+  await setAppState('background');
+  jest.setSystemTime(Date.now() + seconds * 1000);
+  await setAppState('active');
+}
+
+// These run in order, as one life of the app.
+test('a cold start by quick action shows nothing until the unlock, then opens the editor', async () => {
+  const earlierLaunch = new Lock(secrets);
+  await earlierLaunch.load();
+  await earlierLaunch.createPasscode('2468');
+  await openApp(RECORDS);
+
+  await screen.findByText('Enter your passcode');
+  await screen.findByLabelText(/^143/, { includeHiddenElements: true });
+  expect(screen.queryByLabelText(/^143/)).toBeNull();
+  expect(screen).toHavePathname('/');
+  expect(Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync : preventScreenCaptureAsync).toHaveBeenCalled();
+  expect(authenticateAsync).not.toHaveBeenCalled();
+  expect(jest.mocked(setItems).mock.lastCall![0]).toMatchObject([{ title: 'Add reading' }, { title: 'Charts' }]);
+
+  await enter('2468');
+  expect(await glucoseField()).toBeTruthy();
+});
+
+test('the launch action is not replayed, and a warm one waits for the unlock', async () => {
+  await openApp(RECORDS);
+  await screen.findByRole('button', { name: /^143/ });
+  expect(screen).toHavePathname('/');
+
+  await leaveFor(90);
+  await pressAction('charts');
+  expect(screen).toHavePathname('/');
+  await enter('2468');
+  expect(screen).toHavePathname('/charts');
+
+  act(() => router.push('/settings/lock'));
+  await screen.findByText('Ask for a passcode');
+  await pressAction('charts');
+  expect(screen).toHavePathname('/charts');
+  expect(screen.queryByText('Ask for a passcode', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a draft survives the lock and both quick actions', async () => {
+  await openApp(RECORDS, '/reading');
+  fireEvent.changeText(await glucoseField(), '177');
+  await leaveFor(60);
+  expect(screen.queryByLabelText('Glucose (mg/dL)', { includeHiddenElements: true })).toBeNull();
+  await pressAction('add');
+  await enter('2468');
+  expect(await glucoseField()).toHaveDisplayValue('177');
+
+  await pressAction('charts');
+  await press('Keep editing');
+  expect(await glucoseField()).toHaveDisplayValue('177');
+});
+
+test('a system prompt covers the app without locking it, however long it stays', async () => {
+  await openApp(RECORDS);
+  await screen.findByRole('button', { name: /^143/ });
+  await setAppState('inactive');
+  expect(screen.getByTestId('cover')).toBeTruthy();
+  jest.setSystemTime(Date.now() + 600_000);
+  await setAppState('active');
+  expect([screen.queryByTestId('cover'), screen.queryByText('Enter your passcode')]).toEqual([null, null]);
+});
+
+test('a fingerprint, once allowed with the passcode, unlocks; a cancelled one does not', async () => {
+  await openApp(RECORDS, '/settings/lock');
+  jest.mocked(authenticateAsync).mockResolvedValueOnce({ success: true });
+  fireEvent.press(await screen.findByRole('switch', { name: 'Unlock with fingerprint or face' }));
+  await enter('2468');
+
+  await leaveFor(90);
+  await setAppState('inactive');
+  await setAppState('active');
+  expect(authenticateAsync).toHaveBeenCalledTimes(2);
+  expect(authenticateAsync).toHaveBeenLastCalledWith(expect.objectContaining({ disableDeviceFallback: true }));
+
+  jest.mocked(authenticateAsync).mockResolvedValueOnce({ success: true });
+  await press('Unlock with fingerprint or face');
+  expect(await screen.findByRole('switch', { name: 'Unlock with fingerprint or face' })).toBeChecked();
+});

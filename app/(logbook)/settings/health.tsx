@@ -1,0 +1,20 @@
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import type { ReactNode } from 'react';
+
+import { HealthSettings } from '@/components/health/HealthSettings';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { useHealthStore } from '@/hooks/use-health';
+import { t } from '@/src/i18n';
+
+export default function HealthRoute(): ReactNode {
+  const health = useHealthStore();
+  return (
+    <Screen title={t('settings.links.health')}>
+      {health && <HealthSettings health={health} />}
+      {health === null && (
+        <Notice glyph={HeartPulse} title={t('device.health.missing.title')} body={t('device.health.missing.body')} />
+      )}
+    </Screen>
+  );
+}

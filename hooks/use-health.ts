@@ -1,0 +1,86 @@
+import { useEffect, useState } from 'react';
+
+import { healthPlatform, healthStoreName, healthWriter } from '@/services/health';
+import { turnOff, turnOn } from '@/services/health/access';
+import { type ImportResult, importSamples } from '@/services/health/import';
+import { openHealthStore } from '@/services/health/open';
+import type { Access, HealthStore } from '@/services/health/types';
+import { healthLink, updateHealthLink } from '@/src/db/health-link';
+
+import { useProfiles } from './use-profiles';
+import { useSignal } from './use-signal';
+import { useStore, useStoreValue } from './use-store';
+import { useToast } from './use-toast';
+
+export type { HealthStore, ImportResult };
+
+export function useHealthWrites(): void {
+  const store = useStore();
+  useEffect(() => void healthWriter(store), [store]);
+}
+
+/** Undefined while it is being opened, and null on a device without one. */
+export function useHealthStore(): HealthStore | null | undefined {
+  const [health, setHealth] = useState<HealthStore | null>();
+  useEffect(() => void openHealthStore().then(setHealth, () => setHealth(null)), []);
+  return health;
+}
+
+export interface HealthSettings {
+  platform: typeof healthPlatform;
+  storeName: string;
+  /** Null until the user has said which of several profiles the health store describes. */
+  profileId: string | null;
+  isOn: Record<Access, boolean>;
+  denied: Access | null;
+  waiting: number;
+  busyWith: 'import' | 'settings' | null;
+  imported: ImportResult | null;
+  linkTo(profileId: string): void;
+  turn(access: Access, isOn: boolean): void;
+  runImport(): void;
+  retryWrites(): void;
+}
+
+export function useHealthSettings(health: HealthStore): HealthSettings {
+  const store = useStore();
+  const { showFailure } = useToast();
+  const profiles = useProfiles();
+  const link = useStoreValue(healthLink);
+  const writer = healthWriter(store);
+  const waiting = useSignal(writer.waiting);
+  const [busyWith, setBusyWith] = useState<HealthSettings['busyWith']>(null);
+  const [imported, setImported] = useState<ImportResult | null>(null);
+  const profileId = link?.profileId ?? (profiles.length === 1 ? profiles[0].id : null);
+  const writes = link?.writesSince != null;
+
+  function run(job: 'import' | 'settings', work: () => Promise<unknown>): void {
+    if (busyWith) return;
+    setBusyWith(job);
+    setImported(null);
+    void work()
+      .catch(showFailure)
+      .finally(() => setBusyWith(null));
+  }
+
+  return {
+    platform: healthPlatform,
+    storeName: healthStoreName,
+    profileId,
+    isOn: { write: writes, read: link?.reads ?? false },
+    denied: link?.denied ?? null,
+    waiting: writes ? waiting : 0,
+    busyWith,
+    imported,
+    linkTo: (id) => run('settings', () => updateHealthLink(store, id)),
+    turn(access, isOn) {
+      if (!profileId) return;
+      run('settings', async () => {
+        await (isOn ? turnOn(store, health, profileId, access) : turnOff(store, profileId, access));
+        void writer.flush();
+      });
+    },
+    runImport: () => run('import', () => importSamples(store, health).then(setImported)),
+    retryWrites: () => run('settings', () => writer.flush()),
+  };
+}

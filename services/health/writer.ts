@@ -1,0 +1,125 @@
+import * as z from 'zod';
+
+import { createSignal } from '@/services/signal';
+import { healthLink, noteHealthDenial } from '@/src/db/health-link';
+import type { Store } from '@/src/db/store';
+import { joinedWeightMark, type SampleKind, syncIdOf, tagOfPeriod } from '@/src/domain/health-samples';
+import { idSchema, type Reading } from '@/src/validators/records';
+
+import type { HealthStore, OpenHealthStore } from './types';
+
+const OUTBOX_FILE = 'health-outbox';
+const outboxSchema = z.array(idSchema);
+// A store that is down or rationing calls fails them all; one bad sample should not hold up the rest.
+const FAILURES_PER_ROUND = 5;
+
+export type WriteOutcome = 'done' | 'failed' | 'denied';
+
+/** Null when the health store should hold no such sample of ours. */
+function amountToWrite(reading: Reading, kind: SampleKind): number | null {
+  const { deleted, glucoseMgdl, weightKg, healthSampleId } = reading;
+  if (deleted) return null;
+  if (kind === 'glucose') return glucoseMgdl;
+  return weightKg !== null && healthSampleId === joinedWeightMark(weightKg) ? null : weightKg;
+}
+
+async function mirror(health: HealthStore, reading: Reading, kinds: readonly SampleKind[]): Promise<void> {
+  for (const kind of kinds) {
+    const syncId = syncIdOf(reading.id, kind);
+    const amount = amountToWrite(reading, kind);
+    const tag = kind === 'glucose' ? tagOfPeriod(reading.period) : undefined;
+    if (amount === null) await health.remove(kind, syncId);
+    else await health.write(kind, { syncId, version: reading.updatedAt, takenAt: reading.takenAt, amount, tag });
+  }
+}
+
+/** Copies the linked profile's typed readings to the health store, through an outbox that outlasts failures and restarts. */
+export class HealthWriter {
+  /** How many changes the last round left unwritten. */
+  readonly waiting = createSignal(0);
+  private outbox: Set<string> | undefined;
+  private storedText: string | null = null;
+  private readonly noticed = new Set<string>();
+  /** Sync repeats a record when the server acknowledges it. */
+  private readonly writtenVersions = new Map<string, number>();
+  private lastRound: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly store: Store,
+    private readonly open: OpenHealthStore,
+  ) {}
+
+  /** Says whether any of the changes is for the health store. Imported readings are not: they have a source of their own. */
+  notice(changed: readonly Reading[]): boolean {
+    const link = healthLink(this.store);
+    if (link?.writesSince == null) return false;
+    const before = this.noticed.size;
+    for (const { id, profileId, source, updatedAt } of changed) {
+      const isTyped = source === 'manual' || source === 'watch';
+      const isNew = updatedAt >= link.writesSince && updatedAt !== this.writtenVersions.get(id);
+      if (profileId === link.profileId && isTyped && isNew) this.noticed.add(id);
+    }
+    return this.noticed.size > before;
+  }
+
+  /** Writes what is waiting, after any round under way. Never rejects. */
+  flush(): Promise<WriteOutcome> {
+    const round = this.lastRound
+      .then(() => this.round())
+      .catch((): WriteOutcome => 'failed')
+      .finally(() => this.waiting.set(this.outbox?.size ?? this.noticed.size));
+    this.lastRound = round;
+    return round;
+  }
+
+  private async round(): Promise<WriteOutcome> {
+    const link = healthLink(this.store);
+    if (link?.writesSince == null) return 'done';
+    const outbox = (this.outbox ??= await this.loadOutbox());
+    for (const id of this.noticed) outbox.add(id);
+    this.noticed.clear();
+    if (outbox.size === 0) return 'done';
+    await this.saveOutbox(outbox);
+
+    const health = await this.open();
+    if (!health) return 'failed';
+    const kinds = await health.allowed('write');
+    if (!kinds.includes('glucose')) {
+      await noteHealthDenial(this.store, 'write');
+      return 'denied';
+    }
+
+    const ids = [...outbox];
+    // Looked up in the linked profile, so that what waited under an earlier link is dropped.
+    const readings = await this.store.readings.find(link.profileId, ids);
+    let failures = 0;
+    for (const id of ids) {
+      const current = healthLink(this.store);
+      if (failures === FAILURES_PER_ROUND || current?.profileId !== link.profileId || current.writesSince === null)
+        break;
+      const reading = readings.get(id);
+      outbox.delete(id);
+      if (!reading || reading.updatedAt === this.writtenVersions.get(id)) continue;
+      try {
+        await mirror(health, reading, kinds);
+        this.writtenVersions.set(id, reading.updatedAt);
+      } catch {
+        failures += 1;
+        outbox.add(id);
+      }
+    }
+    await this.saveOutbox(outbox);
+    return failures > 0 ? 'failed' : 'done';
+  }
+
+  private async loadOutbox(): Promise<Set<string>> {
+    this.storedText = await this.store.readDeviceFile(OUTBOX_FILE);
+    return new Set(outboxSchema.parse(JSON.parse(this.storedText ?? '[]')));
+  }
+
+  private async saveOutbox(outbox: Set<string>): Promise<void> {
+    const text = outbox.size > 0 ? JSON.stringify([...outbox]) : null;
+    if (text !== this.storedText) await this.store.write((transaction) => transaction.setDeviceFile(OUTBOX_FILE, text));
+    this.storedText = text;
+  }
+}

@@ -1,0 +1,22 @@
+import type { Store } from '@/src/db/store';
+import { storeWatchEntry } from '@/src/db/watch-entries';
+import { t } from '@/src/i18n';
+import { watchEnvelopeSchema } from '@/src/validators/watch';
+
+/** Tells the watch to stop resending. With a refusal, the watch shows the reading as not saved. */
+export interface Receipt {
+  id: string;
+  refusal: string | null;
+}
+
+/** Null when there is nothing to answer, or storing failed: the watch then sends the reading again. */
+export async function receiveFromWatch(store: Store, json: unknown): Promise<Receipt | null> {
+  try {
+    const message: unknown = JSON.parse(String(json));
+    const { id } = watchEnvelopeSchema.parse(message);
+    const outcome = await storeWatchEntry(store, message);
+    return { id, refusal: outcome === 'stored' ? null : t(`device.watch.refused.${outcome}`) };
+  } catch {
+    return null;
+  }
+}

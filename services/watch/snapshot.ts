@@ -1,0 +1,73 @@
+import { activeProfile } from '@/src/db/profiles';
+import type { Store } from '@/src/db/store';
+import { type Band, bandOf } from '@/src/domain/bands';
+import { likelyPeriod, type Period, PERIODS } from '@/src/domain/periods';
+import { glucoseScales, type GlucoseUnit, shownValue } from '@/src/domain/units';
+import { dayOf, minuteOfDay, wallTimeOf } from '@/src/domain/wall-clock';
+import { t } from '@/src/i18n';
+import type { Formatter } from '@/src/i18n/formatter';
+import { WATCH_VERSION } from '@/src/validators/watch';
+
+const READING_COUNT = 5;
+const USUAL_MGDL = 100;
+
+/** All that the watch shows, already rounded and worded, so that no rule is written a second time in Swift. */
+export interface Snapshot {
+  version: number;
+  /** Steps count the unit's last digit: 56 is 5.6 mmol/L. */
+  profile: {
+    id: string;
+    name: string;
+    unit: GlucoseUnit;
+    symbol: string;
+    decimals: number;
+    lowestStep: number;
+    highestStep: number;
+    startStep: number;
+  } | null;
+  readings: { id: string; value: string; band: Band; bandLabel: string; period: string; time: string }[];
+  periods: { id: Period; label: string }[];
+  likelyPeriods: { fromMinute: number; period: Period }[];
+}
+
+const SHARED = {
+  version: WATCH_VERSION,
+  periods: PERIODS.map((id) => ({ id, label: t(`readings.period.${id}`) })),
+  likelyPeriods: Array.from({ length: 24 * 60 }, (_, minute) => minute)
+    .filter((minute) => minute === 0 || likelyPeriod(minute) !== likelyPeriod(minute - 1))
+    .map((fromMinute) => ({ fromMinute, period: likelyPeriod(fromMinute) })),
+};
+
+export async function watchSnapshot(store: Store, format: Formatter): Promise<Snapshot> {
+  const profile = activeProfile(store);
+  if (!profile) return { ...SHARED, profile: null, readings: [] };
+  const latest = (await store.readings.latest(profile.id, READING_COUNT)).readings.slice(0, READING_COUNT);
+  const scale = glucoseScales[profile.glucoseUnit];
+  const step = (value: number): number =>
+    Math.round(Math.min(scale.max, Math.max(scale.min, value)) * 10 ** scale.decimals);
+  return {
+    ...SHARED,
+    profile: {
+      id: profile.id,
+      name: profile.name,
+      unit: profile.glucoseUnit,
+      symbol: scale.symbol,
+      decimals: scale.decimals,
+      lowestStep: step(scale.min),
+      highestStep: step(scale.max),
+      startStep: step(shownValue(latest[0]?.glucoseMgdl ?? USUAL_MGDL, scale)),
+    },
+    readings: latest.map((reading) => {
+      const band = bandOf(reading.glucoseMgdl, profile);
+      const wallTime = wallTimeOf(reading);
+      return {
+        id: reading.id,
+        value: format.quantity(reading.glucoseMgdl, scale),
+        band,
+        bandLabel: t(`readings.band.${band}`),
+        period: t(`readings.period.${reading.period}`),
+        time: `${format.dayAndMonth(dayOf(wallTime))}, ${format.time(minuteOfDay(wallTime))}`,
+      };
+    }),
+  };
+}
