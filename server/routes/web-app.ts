@@ -1,0 +1,24 @@
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+
+import { Refusal } from '../refusal';
+
+const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.[\w.]+$/;
+
+export async function serveWebApp(server: FastifyInstance, root: string): Promise<void> {
+  await server.register(fastifyStatic, {
+    root,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders(response, path) {
+      response.setHeader('cache-control', HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache');
+      response.setHeader('vary', 'accept-encoding');
+    },
+  });
+  // The app routes in the browser, so any page address gets the same document. A missing file is not a page.
+  server.setNotFoundHandler(({ method, url }, reply) => {
+    const isPage = (method === 'GET' || method === 'HEAD') && !url.split('?')[0].includes('.');
+    if (!isPage) throw new Refusal('notFound', 'There is nothing at this address');
+    return reply.sendFile('index.html');
+  });
+}

@@ -1,0 +1,34 @@
+import { HOUR_MS } from '@/src/domain/wall-clock';
+
+import { buildServer, type ServerOptions } from './app';
+import { type DatabaseLocation, openDatabase } from './database';
+import { faultSummary } from './refusal';
+
+interface ServeOptions extends Omit<ServerOptions, 'database' | 'log'> {
+  location: DatabaseLocation;
+  host: string;
+  port: number;
+}
+
+/** Serves until the process is told to stop, and gives the address. */
+export async function serve({ location, host, port, ...options }: ServeOptions): Promise<string> {
+  const database = await openDatabase(location);
+  const server = await buildServer({ ...options, database, log: process.stderr });
+  const tidy = (): Promise<void> =>
+    database.tidy().catch((error: unknown) => server.log.error({ fault: faultSummary(error) }, 'Tidying failed'));
+  await tidy();
+  const tidying = setInterval(tidy, HOUR_MS);
+  const stop = async (): Promise<void> => {
+    clearInterval(tidying);
+    await server.close();
+    await database.close();
+  };
+  const address = await server.listen({ host, port }).catch(async (error: unknown) => {
+    await stop();
+    throw error;
+  });
+  // Under npm, Ctrl+C arrives twice. The folder's lock would be given up on a signal that nothing listens for.
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
+  return address;
+}

@@ -1,0 +1,70 @@
+import * as z from 'zod';
+
+import { countRecords, recordSetSchema } from './record-sets';
+import { idSchema, instantSchema, MAX_LABEL_LENGTH } from './records';
+
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 200;
+export const RECORDS_PER_PAGE = 1000;
+export const MAX_REPORT_BYTES = 50_000_000;
+export const REPORT_LINK_DAYS = 7;
+/** A lookup sends only this many letters, so one answer serves the rest of the word, and serves it offline. */
+export const DRUG_PREFIX_LENGTH = 3;
+
+/** Each way that the server refuses a request, with its HTTP status. */
+export const REFUSALS = {
+  badRequest: 400,
+  signedOut: 401,
+  wrongCredentials: 401,
+  wrongPassword: 403,
+  signUpClosed: 403,
+  notFound: 404,
+  noBackup: 404,
+  linkExpired: 404,
+  emailTaken: 409,
+  unknownMark: 409,
+  tooLarge: 413,
+  newerBackup: 422,
+  tooManyAttempts: 429,
+  tooManyLinks: 429,
+  serverFault: 500,
+} as const;
+export type RefusalCode = keyof typeof REFUSALS;
+export const refusalSchema = z.object({ error: z.enum(Object.keys(REFUSALS) as RefusalCode[]) });
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email({ pattern: z.regexes.html5Email }));
+export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+export const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH);
+
+export const loginSchema = z.object({ email: emailSchema, password: passwordSchema });
+export const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
+export const accountDeletionSchema = z.object({ password: passwordSchema });
+export const sessionSchema = z.object({ token: z.string(), accountId: idSchema });
+
+/** Only the server reads what is inside a mark. */
+export const markSchema = z.string().max(100);
+export const syncRequestSchema = z.object({
+  lastSyncAt: markSchema.nullable(),
+  changes: recordSetSchema.refine(
+    (changes) => countRecords(changes) <= RECORDS_PER_PAGE,
+    `Send at most ${RECORDS_PER_PAGE} records at a time`,
+  ),
+});
+export const syncReplySchema = z.object({ lastSyncAt: markSchema, hasMore: z.boolean(), changes: recordSetSchema });
+
+export const reportLinkSchema = z.object({ url: z.string().startsWith('/'), expiresAt: instantSchema });
+
+export const drugSchema = z.object({ name: z.string().min(1).max(MAX_LABEL_LENGTH), labelRef: idSchema.nullable() });
+export const drugListSchema = z.object({ drugs: z.array(drugSchema) });
+
+export type Credentials = z.infer<typeof loginSchema>;
+export type Session = z.infer<typeof sessionSchema>;
+export type SyncRequest = z.infer<typeof syncRequestSchema>;
+export type SyncReply = z.infer<typeof syncReplySchema>;
+export type ReportLink = z.infer<typeof reportLinkSchema>;
+export type Drug = z.infer<typeof drugSchema>;

@@ -1,0 +1,64 @@
+import * as z from 'zod';
+
+import { RECORD_KINDS, recordSetSchema } from './record-sets';
+import { instantSchema, type Records } from './records';
+
+export const BACKUP_VERSION = 1;
+/** About 450,000 readings. */
+export const MAX_BACKUP_BYTES = 150_000_000;
+
+export interface BackupFile extends Records {
+  version: number;
+  exportedAt: number;
+}
+
+export type BackupFailure =
+  | 'notABackup'
+  | 'cutOff'
+  | 'damaged'
+  | 'newerVersion'
+  | 'tooLarge'
+  | 'overQuota'
+  | 'notFound'
+  | 'cloudOff'
+  | 'cloudPending'
+  | 'notCaughtUp';
+
+export class BackupError extends Error {
+  constructor(
+    readonly failure: BackupFailure,
+    cause?: unknown,
+  ) {
+    super(failure, { cause });
+    this.name = 'BackupError';
+  }
+}
+
+const headerSchema = z.object({ version: z.int().min(1), exportedAt: z.unknown(), readings: z.unknown() });
+const backupSchema = recordSetSchema.extend({ version: z.literal(BACKUP_VERSION), exportedAt: instantSchema });
+const OPENS_LIKE_A_BACKUP = /^\s*\{\s*"version"\s*:\s*\d+\s*,\s*"exportedAt"/;
+
+function holdsTogether(backup: Records): boolean {
+  const profileIds = new Set(backup.profiles.map((profile) => profile.id));
+  return RECORD_KINDS.every(
+    (kind) =>
+      new Set(backup[kind].map((record) => record.id)).size === backup[kind].length &&
+      backup[kind].every((record) => !('profileId' in record) || profileIds.has(record.profileId)),
+  );
+}
+
+/** Checks the whole file, and throws a BackupError that names what is wrong with it. */
+export function parseBackup(text: string): BackupFile {
+  let value: unknown;
+  try {
+    value = JSON.parse(text);
+  } catch {
+    throw new BackupError(OPENS_LIKE_A_BACKUP.test(text) ? 'cutOff' : 'notABackup');
+  }
+  const header = headerSchema.safeParse(value).data;
+  if (!header) throw new BackupError('notABackup');
+  if (header.version > BACKUP_VERSION) throw new BackupError('newerVersion');
+  const backup = backupSchema.safeParse(value).data;
+  if (!backup || !holdsTogether(backup)) throw new BackupError('damaged');
+  return backup;
+}
