@@ -40,19 +40,22 @@ export class SmallTable<Held extends SmallRecord> {
 
   /** Takes in what is on disk. */
   accept(entries: readonly Entry<Held>[]): void {
+    const hasNews = entries.some(({ record }) => record !== this.get(record.id));
     for (const entry of entries) this.byId.set(entry.record.id, entry);
-    this.live = this.entries().flatMap(({ record }) => (record.deleted ? [] : [record]));
+    if (hasNews) this.live = this.entries().flatMap(({ record }) => (record.deleted ? [] : [record]));
   }
 }
 
 /** One transaction's changes to a small table. */
 export class SmallWrites<Held extends SmallRecord> implements Staged {
   private readonly byId = new Map<string, Entry<Held>>();
+  private readonly changedById = new Map<string, Held>();
 
   constructor(private readonly table: SmallTable<Held>) {}
 
+  /** Leaves out records of which only the sync mark changed. */
   get changed(): Held[] {
-    return [...this.byId.values()].map((entry) => entry.record);
+    return [...this.changedById.values()];
   }
 
   put<Incoming extends Unstamped<Held> & { id: string }>(
@@ -60,11 +63,17 @@ export class SmallWrites<Held extends SmallRecord> implements Staged {
     resolve: Resolve<Incoming, Held>,
   ): void {
     for (const incoming of records) {
-      const entry = resolve(incoming, this.byId.get(incoming.id) ?? this.table.entry(incoming.id));
+      const held = this.byId.get(incoming.id) ?? this.table.entry(incoming.id);
+      const entry = resolve(incoming, held);
       if (!entry) continue;
+      if (entry.record === held?.record) {
+        this.byId.set(incoming.id, entry);
+        continue;
+      }
       const checked = this.table.schema.safeParse(entry.record);
       if (!checked.success) throw new StoreError('invalidRecord', this.table.prefix + incoming.id);
       this.byId.set(incoming.id, { record: checked.data, queued: entry.queued });
+      this.changedById.set(incoming.id, checked.data);
     }
   }
 

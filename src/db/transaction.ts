@@ -1,4 +1,5 @@
 import type {
+  AnyRecord,
   Pill,
   Profile,
   Reading,
@@ -11,7 +12,7 @@ import type {
 
 import { deviceFileBatch } from './device-files';
 import type { DeviceKey } from './device-values';
-import { localEdit } from './entry';
+import { type Entry, localEdit } from './entry';
 import { StoreError } from './errors';
 import { ReadingWrites } from './reading-writes';
 import { SmallWrites } from './small-table';
@@ -19,6 +20,9 @@ import type { Batch } from './storage';
 import type { Store } from './store';
 
 export type Edits = { [Kind in RecordKind]?: readonly Unstamped<RecordOf<Kind>>[] };
+
+/** A `Resolve` that serves every kind of record. */
+export type ResolveAny = <Held extends AnyRecord>(incoming: Held, held: Entry<Held> | undefined) => Entry<Held> | null;
 
 /** Collects changes, which reach the disk together or not at all. Reads from the store do not see them yet. */
 export class Transaction {
@@ -29,6 +33,7 @@ export class Transaction {
   /** Raw keys, for bookkeeping inside src/db. */
   readonly batch: Batch = {};
   private readonly deviceTexts = new Map<string, string>();
+  private readonly onlyMarked = new Set<AnyRecord>();
 
   constructor(private readonly store: Store) {
     this.profiles = new SmallWrites(store.profiles);
@@ -44,6 +49,23 @@ export class Transaction {
     this.pills.put(pills, localEdit<Pill>(now));
     this.reminders.put(reminders, localEdit<Reminder>(now));
     await this.readings.put(readings, localEdit<Reading>(now));
+  }
+
+  /** Writes records that already have their stamps. */
+  async put({ profiles, pills, reminders, readings }: Records, resolve: ResolveAny): Promise<void> {
+    this.profiles.put<Profile>(profiles, resolve);
+    this.pills.put<Pill>(pills, resolve);
+    this.reminders.put<Reminder>(reminders, resolve);
+    await this.readings.put<Reading>(readings, resolve);
+  }
+
+  /** Sets the sync mark of those records that are still held in this version. Listeners hear of no change. */
+  mark(records: Records, queued: boolean): Promise<void> {
+    return this.put(records, (incoming, held) => {
+      if (held?.record.updatedAt !== incoming.updatedAt || held.queued === queued) return null;
+      this.onlyMarked.add(held.record);
+      return { record: held.record, queued };
+    });
   }
 
   setDeviceValue<Value>({ key, schema }: DeviceKey<Value>, value: Value): void {
@@ -71,7 +93,8 @@ export class Transaction {
       profiles: profiles.changed,
       pills: pills.changed,
       reminders: reminders.changed,
-      readings: readings.changed,
+      readings:
+        this.onlyMarked.size > 0 ? readings.changed.filter((each) => !this.onlyMarked.has(each)) : readings.changed,
     };
   }
 }

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { BackupCard } from '@/components/backup/BackupCard';
+import { RestoreDialog } from '@/components/backup/RestoreDialog';
+import { momentText } from '@/components/sync/moment-text';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useBackups } from '@/hooks/use-backup';
+import { useFormat } from '@/hooks/use-format';
+import { t } from '@/src/i18n';
+
+export default function BackupRoute(): ReactNode {
+  const backups = useBackups();
+  const format = useFormat();
+  return (
+    <Screen title={t('account.backup.title')}>
+      <Text tone="muted">{t('account.backup.intro')}</Text>
+      {backups.places.map((name) => (
+        <BackupCard key={name} name={name} about={t(`account.backup.${name}.about`)} backups={backups} />
+      ))}
+      {backups.replacedAt !== null && (
+        <BackupCard
+          name="replaced"
+          about={t('account.backup.replaced.about', { when: momentText(backups.replacedAt, format) })}
+          backups={backups}
+        />
+      )}
+      {backups.opened && <RestoreDialog {...backups.opened} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { momentText } from '@/components/sync/moment-text';
+import { ConfirmDialog } from '@/components/ui/Dialog';
+import { useIsSignedIn } from '@/hooks/use-account';
+import type { Backups } from '@/hooks/use-backup';
+import { useFormat } from '@/hooks/use-format';
+import { t } from '@/src/i18n';
+import { RECORD_KINDS } from '@/src/validators/record-sets';
+
+export function RestoreDialog({ backup, confirm, cancel }: NonNullable<Backups['opened']>): ReactNode {
+  const format = useFormat();
+  const isSignedIn = useIsSignedIn();
+  const counts = RECORD_KINDS.map((kind) => {
+    const count = backup[kind].filter((record) => !record.deleted).length;
+    return t(`account.restore.count.${kind}`, { count, shown: format.number(count) });
+  });
+  const paragraphs = [
+    t('account.restore.holds', { when: momentText(backup.exportedAt, format), counts: counts.join(', ') }),
+    t(isSignedIn ? 'account.restore.everywhere' : 'account.restore.here'),
+    t('account.restore.copyKept'),
+  ];
+  return (
+    <ConfirmDialog
+      title={t('account.restore.title')}
+      body={paragraphs.join('\n\n')}
+      confirmLabel={t('account.restore.confirm')}
+      onConfirm={confirm}
+      onClose={cancel}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Dialog } from '@/components/ui/Dialog';
+import { Text } from '@/components/ui/Text';
+import { useAccountDeletionForm, useSignOut } from '@/hooks/use-account';
+import { useToast } from '@/hooks/use-toast';
+import { t } from '@/src/i18n';
+
+import { PasswordField } from './PasswordField';
+
+function DeletionDialog({ onClose }: { onClose(): void }): ReactNode {
+  const form = useAccountDeletionForm();
+  const toast = useToast();
+  const submit = (): void =>
+    void form.submit().then((isDeleted) => isDeleted && toast.show({ message: t('account.deletion.done') }));
+  return (
+    <Dialog title={t('account.deletion.title')} onClose={onClose}>
+      <PasswordField form={form} onSubmit={submit} />
+      <Text>{t('account.deletion.body')}</Text>
+      {form.failure !== null && <Banner kind="error" message={form.failure} />}
+      <Button kind="danger" label={t('account.deletion.confirm')} busy={form.isSaving} onPress={submit} />
+    </Dialog>
+  );
+}
+
+export function AccountCard({ email, server }: { email: string; server: string }): ReactNode {
+  const signOut = useSignOut();
+  const [isDeleting, setIsDeleting] = useState(false);
+  return (
+    <Card title={t('account.title')}>
+      <View>
+        <Text variant="strong">{email}</Text>
+        <Text variant="small" tone="muted">
+          {server}
+        </Text>
+      </View>
+      <Text variant="small">{t('account.signOutNote')}</Text>
+      <Button kind="secondary" label={t('account.signOut')} onPress={signOut} />
+      <Button kind="danger" label={t('account.deletion.open')} onPress={() => setIsDeleting(true)} />
+      {isDeleting && <DeletionDialog onClose={() => setIsDeleting(false)} />}
+    </Card>
+  );
+}

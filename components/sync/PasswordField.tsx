@@ -1,0 +1,40 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { type ReactNode, useState } from 'react';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { TextField } from '@/components/ui/TextField';
+import type { Form } from '@/hooks/use-form';
+import { t } from '@/src/i18n';
+import { MIN_PASSWORD_LENGTH } from '@/src/validators/api';
+
+interface Props {
+  form: Form<{ password: string }>;
+  isNew?: boolean;
+  onSubmit(): void;
+}
+
+export function PasswordField({ form, isNew, onSubmit }: Props): ReactNode {
+  const [isShown, setIsShown] = useState(false);
+  return (
+    <TextField
+      label={t('account.password')}
+      hint={isNew ? t('account.signIn.passwordHint', { min: MIN_PASSWORD_LENGTH }) : undefined}
+      secureTextEntry={!isShown}
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      value={form.values.password}
+      error={form.errors.password}
+      onChangeText={(text) => form.set('password', text)}
+      onSubmitEditing={onSubmit}
+      accessory={
+        <IconButton
+          label={t(isShown ? 'account.hidePassword' : 'account.showPassword')}
+          glyph={isShown ? EyeOff : Eye}
+          onPress={() => setIsShown(!isShown)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { type ReactNode, useState } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Segments } from '@/components/ui/Choices';
+import { Dialog } from '@/components/ui/Dialog';
+import { SaveBar } from '@/components/ui/SaveBar';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { type AccountChange, useAccount, useSignInForm } from '@/hooks/use-account';
+import { t } from '@/src/i18n';
+
+import { PasswordField } from './PasswordField';
+
+const MODES = ['existing', 'new'] as const;
+const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+function AccountChangeDialog({ change }: { change: AccountChange }): ReactNode {
+  return (
+    <Dialog title={t('account.change.title')} onClose={change.cancel}>
+      <Text>{t('account.change.body', { previous: change.previousEmail, email: change.email })}</Text>
+      <Button label={t('account.change.upload')} onPress={() => change.accept(true)} />
+      <Button kind="danger" label={t('account.change.remove')} onPress={() => change.accept(false)} />
+    </Dialog>
+  );
+}
+
+export function SignInForm(): ReactNode {
+  const hasExpired = useAccount()?.session === 'expired';
+  const [mode, setMode] = useState<(typeof MODES)[number]>('existing');
+  const { form, change } = useSignInForm(mode === 'new');
+  return (
+    <Screen
+      title={t('account.signIn.title')}
+      footer={<SaveBar form={form} label={t(`account.signIn.${mode}.submit`)} />}
+    >
+      {hasExpired ? (
+        <Banner kind="warning" message={t('account.failure.signedOut')} />
+      ) : (
+        <Text tone="muted">{t('account.signIn.intro')}</Text>
+      )}
+      <Segments<(typeof MODES)[number]>
+        label={t('account.title')}
+        options={MODES.map((value) => ({ value, label: t(`account.signIn.${value}.choice`) }))}
+        value={mode}
+        onChange={setMode}
+      />
+      <Card>
+        <TextField
+          {...AS_TYPED}
+          label={t('account.email')}
+          inputMode="email"
+          autoComplete="email"
+          value={form.values.email}
+          error={form.errors.email}
+          onChangeText={(text) => form.set('email', text)}
+        />
+        <PasswordField form={form} isNew={mode === 'new'} onSubmit={() => void form.submit()} />
+        <TextField
+          {...AS_TYPED}
+          label={t('account.server')}
+          hint={t('account.signIn.serverHint')}
+          inputMode="url"
+          value={form.values.server}
+          error={form.errors.server}
+          onChangeText={(text) => form.set('server', text)}
+        />
+      </Card>
+      {change && <AccountChangeDialog change={change} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/use-format';
+import { useSyncNow, useSyncStatus } from '@/hooks/use-sync';
+import { t } from '@/src/i18n';
+
+import { momentText } from './moment-text';
+
+const TONES = { idle: 'inRange', syncing: 'ink', error: 'high' } as const;
+
+export function SyncStatusCard(): ReactNode {
+  const status = useSyncStatus();
+  const { isBusy, run } = useSyncNow();
+  const format = useFormat();
+  return (
+    <Card title={t('account.sync.status')}>
+      <View>
+        <Text variant="figure" role="status" tone={TONES[status.state]}>
+          {t(`account.sync.${status.state}`)}
+        </Text>
+        <Text variant="small" tone="muted">
+          {status.state === 'idle'
+            ? t('account.sync.lastAt', { when: momentText(status.syncedAt, format) })
+            : t('account.sync.keptHere')}
+        </Text>
+      </View>
+      {status.state === 'error' && <Banner kind="warning" message={status.message} />}
+      <Button glyph={RefreshCw} label={t('account.sync.now')} busy={isBusy} onPress={run} />
+    </Card>
+  );
+}

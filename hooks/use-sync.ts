@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+
+import { accountFailureText } from '@/services/account/failure-text';
+import { syncQuietly, syncStatus } from '@/services/sync/runner';
+import { keepSyncing } from '@/services/sync/triggers';
+import { setDamagedDaysAside } from '@/src/db/damage';
+
+import { useAccount } from './use-account';
+import { useSignal } from './use-signal';
+import { useStore } from './use-store';
+import { useToast } from './use-toast';
+
+/** Keeps the logbook in sync while signed in, and returns to sign-in when the server ends the session. */
+export function useBackgroundSync(): void {
+  const store = useStore();
+  const session = useAccount()?.session;
+  const previous = useRef(session);
+  useEffect(() => {
+    if (previous.current === 'active' && session === 'expired') router.navigate('/sign-in');
+    previous.current = session;
+    return session === 'active' ? keepSyncing(store) : undefined;
+  }, [store, session]);
+}
+
+export type ShownSyncStatus =
+  { state: 'syncing' } | { state: 'idle'; syncedAt: number } | { state: 'error'; message: string };
+
+/** For screens that show only while signed in. */
+export function useSyncStatus(): ShownSyncStatus {
+  const status = useSignal(syncStatus);
+  if (status.state === 'error') return { state: 'error', message: accountFailureText(status.error) };
+  return status.state === 'idle' ? status : { state: 'syncing' };
+}
+
+/** A sync that the user asks for also looks for damaged days, and fetches them again. */
+export function useSyncNow(): { isBusy: boolean; run(): void } {
+  const store = useStore();
+  const { showFailure } = useToast();
+  const [isBusy, setIsBusy] = useState(false);
+  const run = (): void => {
+    setIsBusy(true);
+    void setDamagedDaysAside(store)
+      .then(() => syncQuietly(store), showFailure)
+      .finally(() => setIsBusy(false));
+  };
+  return { isBusy, run };
+}

@@ -1,0 +1,74 @@
+import type { OutgoingFile } from '@/services/files/types';
+import {
+  type Credentials,
+  type Drug,
+  drugListSchema,
+  MAX_REPORT_BYTES,
+  reportLinkSchema,
+  type Session,
+  sessionSchema,
+  type SyncReply,
+  syncReplySchema,
+  type SyncRequest,
+} from '@/src/validators/api';
+
+import { ApiError, type Call, readReply, request } from './request';
+
+/** The backend's routes. */
+export class Api {
+  constructor(
+    readonly server: string,
+    private readonly token: string | null = null,
+  ) {}
+
+  async signUp(credentials: Credentials): Promise<Session> {
+    return readReply(await this.post('/auth/signup', credentials), sessionSchema);
+  }
+
+  async signIn(credentials: Credentials): Promise<Session> {
+    return readReply(await this.post('/auth/login', credentials), sessionSchema);
+  }
+
+  async signOut(): Promise<void> {
+    await this.post('/auth/logout', {});
+  }
+
+  async deleteAccount(password: string): Promise<void> {
+    await this.post('/auth/delete', { password });
+  }
+
+  async sync(page: SyncRequest): Promise<SyncReply> {
+    return readReply(await this.post('/sync', page), syncReplySchema);
+  }
+
+  async putBackup(text: string): Promise<void> {
+    const reply = await this.send({ method: 'PUT', path: '/backup', body: text, isLarge: true });
+    // Some other site's page in reply must not count as a stored backup.
+    if (reply !== '') throw new ApiError('notOurServer');
+  }
+
+  getBackup(): Promise<string> {
+    return this.send({ method: 'GET', path: '/backup', isLarge: true });
+  }
+
+  /** Gives the whole address of the stored file. */
+  async storeReport({ name, mimeType, content }: OutgoingFile): Promise<string> {
+    if (content.length > MAX_REPORT_BYTES) throw new ApiError('tooLarge');
+    const path = `/media?name=${encodeURIComponent(name)}`;
+    const reply = await this.send({ method: 'POST', path, body: content, mimeType, isLarge: true });
+    return this.server + readReply(reply, reportLinkSchema).url;
+  }
+
+  async findDrugs(prefix: string): Promise<Drug[]> {
+    const reply = await this.send({ method: 'GET', path: `/drugs?prefix=${encodeURIComponent(prefix)}` });
+    return readReply(reply, drugListSchema).drugs;
+  }
+
+  private post(path: string, value: object): Promise<string> {
+    return this.send({ method: 'POST', path, body: JSON.stringify(value) });
+  }
+
+  private send(call: Call): Promise<string> {
+    return request(this.server, this.token, call);
+  }
+}

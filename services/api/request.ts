@@ -1,0 +1,62 @@
+import type * as z from 'zod';
+
+import { type RefusalCode, refusalSchema, REFUSALS } from '@/src/validators/api';
+
+export type ApiFailure = RefusalCode | 'unreachable' | 'notOurServer';
+
+export class ApiError extends Error {
+  constructor(readonly failure: ApiFailure) {
+    super(failure);
+    this.name = 'ApiError';
+  }
+}
+
+export const failedWith = (error: unknown, failure: ApiFailure): boolean =>
+  error instanceof ApiError && error.failure === failure;
+
+export interface Call {
+  method: 'GET' | 'POST' | 'PUT';
+  path: string;
+  body?: string | Uint8Array<ArrayBuffer>;
+  mimeType?: string;
+  /** A whole backup or report, which may take minutes. */
+  isLarge?: boolean;
+}
+
+const TIMEOUT_MS = 45_000;
+const LARGE_TIMEOUT_MS = 600_000;
+
+function parseJson<Value>(text: string, schema: z.ZodType<Value>): Value | undefined {
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}
+
+/** A proxy in front of the server answers with a status of its own and no code. */
+function failureOfStatus(status: number): ApiFailure {
+  if (status === REFUSALS.signedOut) return 'signedOut';
+  if (status === REFUSALS.tooLarge) return 'tooLarge';
+  return status >= 500 || status === 429 ? 'serverFault' : 'notOurServer';
+}
+
+/** Gives the reply's text. Whatever goes wrong is an ApiError. */
+export async function request(server: string, token: string | null, call: Call): Promise<string> {
+  const { method, path, body, mimeType = 'application/json', isLarge } = call;
+  const headers = { ...(token && { authorization: `Bearer ${token}` }), ...(body && { 'content-type': mimeType }) };
+  const abort = new AbortController();
+  const timer = setTimeout(() => abort.abort(), isLarge ? LARGE_TIMEOUT_MS : TIMEOUT_MS);
+  const { ok, status, text } = await fetch(server + path, { method, headers, body, signal: abort.signal })
+    .then(async (response) => ({ ok: response.ok, status: response.status, text: await response.text() }))
+    .catch(() => Promise.reject(new ApiError('unreachable')))
+    .finally(() => clearTimeout(timer));
+  if (!ok) throw new ApiError(parseJson(text, refusalSchema)?.error ?? failureOfStatus(status));
+  return text;
+}
+
+export function readReply<Value>(text: string, schema: z.ZodType<Value>): Value {
+  const value = parseJson(text, schema);
+  if (value === undefined) throw new ApiError('notOurServer');
+  return value;
+}

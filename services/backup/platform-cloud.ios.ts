@@ -1,0 +1,32 @@
+import { CloudStorage, CloudStorageScope } from 'react-native-cloud-storage';
+
+import { BackupError } from '@/src/validators/backup';
+
+import type { PlatformCloud } from './types';
+
+const PATH = '/glucose-log-backup.json';
+// The hidden part of the app's container, which the Files app does not show.
+const SCOPE = CloudStorageScope.AppData;
+
+async function requireICloud(): Promise<void> {
+  if (!(await CloudStorage.isCloudAvailable())) throw new BackupError('cloudOff');
+}
+
+export const platformCloud: PlatformCloud | null = {
+  name: 'icloud',
+  async write(text) {
+    await requireICloud();
+    await CloudStorage.writeFile(PATH, text, SCOPE);
+    return 'stored';
+  },
+  async read() {
+    await requireICloud();
+    // This only starts a download, and fails when iCloud knows of no such file.
+    const isKnown = await CloudStorage.triggerSync(PATH, SCOPE).then(
+      () => true,
+      () => false,
+    );
+    if (!(await CloudStorage.exists(PATH, SCOPE))) throw new BackupError(isKnown ? 'cloudPending' : 'notFound');
+    return CloudStorage.readFile(PATH, SCOPE);
+  },
+};
