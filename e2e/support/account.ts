@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
+
+import type { Page } from '@playwright/test';
+
+import { WEB_ROOT } from '@/scripts/web-build';
+import { buildServer } from '@/server/app';
+
+import { button, expect, radio, test as base, textbox } from './app';
+
+export const PASSWORD = 'correct horse';
+export const anEmail = () => `${randomUUID().slice(0, 8)}@example.org`;
+
+/** What the server does to requests to /sync, in place of or before answering them. */
+interface Faults {
+  delayMs?: number;
+  status?: 401 | 500;
+}
+const faults: Faults = {};
+
+export const test = base.extend<{ faults: Faults; secondDevice: Page }>({
+  origin: [
+    async ({}, use) => {
+      const server = await buildServer({ webRoot: WEB_ROOT });
+      server.addHook('preHandler', async (request, reply) => {
+        if (request.url !== '/sync') return;
+        if (faults.delayMs) await setTimeout(faults.delayMs);
+        if (faults.status) return reply.status(faults.status).send();
+      });
+      await use(await server.listen({ port: 0, host: '127.0.0.1' }));
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+  faults: async ({}, use) => {
+    await use(faults);
+    faults.delayMs = faults.status = undefined;
+  },
+  secondDevice: async ({ browser, baseURL }, use) => {
+    const context = await browser.newContext({ baseURL });
+    await use(await context.newPage());
+    await context.close();
+  },
+});
+
+/** Fills in and sends the sign-in form that is showing. */
+export async function submitSignIn(page: Page, email: string, { isNew = false, password = PASSWORD } = {}) {
+  await radio(page, isNew ? 'New account' : 'I have an account').click();
+  await textbox(page, 'E-mail').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await button(page, isNew ? 'Create account' : 'Sign in').click();
+}
+
+/** From the Sync screen, and back on it. */
+export async function createAccount(page: Page) {
+  const email = anEmail();
+  await button(page, 'Sign in').click();
+  await submitSignIn(page, email, { isNew: true });
+  await expect(page.getByText('Up to date')).toBeVisible({ timeout: 60_000 });
+  return email;
+}
+
+export async function signInFromOnboarding(page: Page, email: string) {
+  await page.goto('/');
+  await button(page, /sign in/i).click();
+  await submitSignIn(page, email);
+}
