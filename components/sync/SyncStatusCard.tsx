@@ -6,18 +6,16 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/use-format';
+import { useMomentText } from '@/hooks/use-moment-text';
 import { useSyncNow, useSyncStatus } from '@/hooks/use-sync';
 import { t } from '@/src/i18n';
-
-import { momentText } from './moment-text';
 
 const TONES = { idle: 'inRange', syncing: 'ink', error: 'high' } as const;
 
 export function SyncStatusCard(): ReactNode {
   const status = useSyncStatus();
   const { isBusy, run } = useSyncNow();
-  const format = useFormat();
+  const momentText = useMomentText();
   return (
     <Card title={t('account.sync.status')}>
       <View>
@@ -26,7 +24,7 @@ export function SyncStatusCard(): ReactNode {
         </Text>
         <Text variant="small" tone="muted">
           {status.state === 'idle'
-            ? t('account.sync.lastAt', { when: momentText(status.syncedAt, format) })
+            ? t('account.sync.lastAt', { when: momentText(status.syncedAt) })
             : t('account.sync.keptHere')}
         </Text>
       </View>

@@ -1,9 +1,10 @@
 import { withSession } from '@/services/account/session';
 import { pickFile } from '@/services/files/pick-file';
 import { sendFile } from '@/services/files/send-file';
+import { deviceZone } from '@/services/time-zone';
 import { REPLACED_FILE } from '@/src/db/backups';
 import type { Store } from '@/src/db/store';
-import { dayOf, dayToText, deviceZone, wallTimeAt } from '@/src/domain/wall-clock';
+import { dayOf, dayToText, wallTimeAt } from '@/src/domain/wall-clock';
 import { BackupError, MAX_BACKUP_BYTES } from '@/src/validators/backup';
 
 import type { BackupPlace, BackupSource } from './types';

@@ -2,16 +2,15 @@ import type { ReactNode } from 'react';
 
 import { BackupCard } from '@/components/backup/BackupCard';
 import { RestoreDialog } from '@/components/backup/RestoreDialog';
-import { momentText } from '@/components/sync/moment-text';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useBackups } from '@/hooks/use-backup';
-import { useFormat } from '@/hooks/use-format';
+import { useMomentText } from '@/hooks/use-moment-text';
 import { t } from '@/src/i18n';
 
 export default function BackupRoute(): ReactNode {
   const backups = useBackups();
-  const format = useFormat();
+  const momentText = useMomentText();
   return (
     <Screen title={t('account.backup.title')}>
       <Text tone="muted">{t('account.backup.intro')}</Text>
@@ -21,7 +20,7 @@ export default function BackupRoute(): ReactNode {
       {backups.replacedAt !== null && (
         <BackupCard
           name="replaced"
-          about={t('account.backup.replaced.about', { when: momentText(backups.replacedAt, format) })}
+          about={t('account.backup.replaced.about', { when: momentText(backups.replacedAt) })}
           backups={backups}
         />
       )}
