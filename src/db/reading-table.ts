@@ -10,12 +10,14 @@ import { decodeOrDamaged } from './errors';
 import type { Disk } from './storage';
 
 const PAGE_PREFIX = 'readings/';
+const MOVED_PREFIX = 'moved/';
 export const pageKey = (profileId: string, day: number): string => `${PAGE_PREFIX}${profileId}/${day}`;
 
 /** Readings that are not on the day their id names are listed under the id's last two digits. */
-export const movedKey = (id: string): string => `moved/${id.slice(-2)}`;
+export const movedKey = (id: string): string => MOVED_PREFIX + id.slice(-2);
 const movedSchema = z.record(z.string(), z.int());
 export type MovedDays = z.infer<typeof movedSchema>;
+const decodeMoved = (text: string): MovedDays => movedSchema.parse(JSON.parse(text));
 
 export const EMPTY_PAGE: DayPage = { entries: [], live: [] };
 const PAGES_PER_STEP = 32;
@@ -91,7 +93,14 @@ export class ReadingTable {
   async loadMoved(ids: readonly string[]): Promise<void> {
     const oneIdPerKey = new Map(ids.map((id) => [id.slice(-2), id]));
     const keys = [...oneIdPerKey.values()].map(movedKey);
-    await this.fill(this.moved, keys, (text) => movedSchema.parse(JSON.parse(text)));
+    await this.fill(this.moved, keys, decodeMoved);
+  }
+
+  /** Every reading, of any profile, that has ever been given another date. */
+  async movedIds(): Promise<string[]> {
+    const keys = this.disk.keysUnder(MOVED_PREFIX);
+    await this.fill(this.moved, keys, decodeMoved);
+    return keys.flatMap((key) => Object.keys(this.movedDays(key)));
   }
 
   dayHolding(id: string): number {

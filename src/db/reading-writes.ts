@@ -9,8 +9,9 @@ import { type MovedDays, movedKey, pageKey, type ReadingTable } from './reading-
 import { type Batch, ERASED } from './storage';
 
 interface OpenPage {
+  profileId: string;
+  day: number;
   entries: Map<string, Entry<Reading>>;
-  isChanged: boolean;
 }
 
 const dayOfReading = (reading: Unstamped<Reading>): number => dayOf(wallTimeOf(reading));
@@ -20,7 +21,8 @@ export class ReadingWrites implements Staged {
   readonly changed: Reading[] = [];
   private readonly openByProfile = new Map<string, Map<number, OpenPage>>();
   private readonly moved = new Map<string, MovedDays>();
-  private readonly finished: { profileId: string; day: number; page: DayPage }[] = [];
+  private readonly unprepared = new Set<OpenPage>();
+  private readonly finished = new Map<OpenPage, { profileId: string; day: number; page: DayPage; text: string }>();
 
   constructor(private readonly table: ReadingTable) {}
 
@@ -40,33 +42,38 @@ export class ReadingWrites implements Staged {
 
       const day = dayOfReading(entry.record);
       if (day !== heldDay) {
-        if (from.entries.delete(incoming.id)) from.isChanged = true;
+        if (from.entries.delete(incoming.id)) this.unprepared.add(from);
         if (!open.has(day)) await this.openAll(incoming.profileId, readings);
         this.noteMove(incoming.id, day);
       }
       const to = open.get(day) as OpenPage;
       to.entries.set(incoming.id, entry);
-      to.isChanged = true;
+      this.unprepared.add(to);
       this.changed.push(entry.record);
     }
   }
 
+  /** Encodes the pages changed so far. A long write calls this between its steps, to leave little for the commit. */
+  prepare(): void {
+    for (const open of this.unprepared) {
+      const page = pageOf([...open.entries.values()]);
+      const text = page.entries.length > 0 ? encodePage(pageKey(open.profileId, open.day), page) : ERASED;
+      this.finished.set(open, { profileId: open.profileId, day: open.day, page, text });
+    }
+    this.unprepared.clear();
+  }
+
   writeTo(batch: Batch): void {
-    for (const [profileId, open] of this.openByProfile) {
-      for (const [day, { entries, isChanged }] of open) {
-        if (!isChanged) continue;
-        const key = pageKey(profileId, day);
-        const page = pageOf([...entries.values()]);
-        batch[key] = entries.size > 0 ? encodePage(key, page) : ERASED;
-        if (page.entries.some((entry) => entry.queued)) batch[outboxKey(profileId, day)] = '1';
-        this.finished.push({ profileId, day, page });
-      }
+    this.prepare();
+    for (const { profileId, day, page, text } of this.finished.values()) {
+      batch[pageKey(profileId, day)] = text;
+      if (page.entries.some((entry) => entry.queued)) batch[outboxKey(profileId, day)] = '1';
     }
     for (const [key, days] of this.moved) batch[key] = JSON.stringify(days);
   }
 
   apply(): void {
-    this.table.accept(this.finished, this.moved);
+    this.table.accept([...this.finished.values()], this.moved);
   }
 
   private dayHolding(id: string): number {
@@ -96,7 +103,7 @@ export class ReadingWrites implements Staged {
     const days = [...touched].filter((day) => !open.has(day));
     (await this.table.load(profileId, days)).forEach((page, index) => {
       const entries = new Map(page.entries.map((entry) => [entry.record.id, entry]));
-      open.set(days[index], { entries, isChanged: false });
+      open.set(days[index], { profileId, day: days[index], entries });
     });
   }
 }
