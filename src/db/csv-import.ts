@@ -1,0 +1,94 @@
+import { countOf } from '@/src/domain/csv/findings';
+import { ImportedIds } from '@/src/domain/csv/imported-id';
+import { type Pace, stageOf } from '@/src/domain/csv/pace';
+import { inSteps, type Logbook, type Plan, planImport, plannedReadings } from '@/src/domain/csv/plan';
+import { type Choices, type Question, readFile, type ReadFile } from '@/src/domain/csv/read-file';
+import { homeDayOf } from '@/src/domain/reading-id';
+import type { Zone } from '@/src/domain/wall-clock';
+import type { Profile, Reading } from '@/src/validators/records';
+
+import { type ImportSummary, rememberImport } from './csv-import-undo';
+import { StoreError } from './errors';
+import type { Store } from './store';
+
+export interface ReadyPreview {
+  status: 'ready';
+  file: ReadFile;
+  plan: Plan;
+  /** The state of the store that the plan was made for. */
+  basis: { readingsVersion: number; pills: unknown };
+}
+
+export interface ImportJob {
+  zone: Zone;
+  pace: Pace;
+}
+
+async function logbookOf(store: Store, profileId: string): Promise<Logbook> {
+  const ids = new ImportedIds(profileId);
+  const movedIds = (await store.readings.movedIds()).filter((id) => ids.read(id));
+  const movedFrom = new Map<number, Reading[]>();
+  for (const [id, reading] of await store.readings.find(profileId, movedIds)) {
+    if (!reading.deleted) movedFrom.set(homeDayOf(id), [...(movedFrom.get(homeDayOf(id)) ?? []), reading]);
+  }
+  return {
+    profileId,
+    livePills: store.pills.live.filter((pill) => pill.profileId === profileId),
+    heldOn: async (days) =>
+      (await store.readings.load(profileId, days)).map((page, at) => ({
+        present: page.live,
+        movedAway: movedFrom.get(days[at]) ?? [],
+      })),
+  };
+}
+
+async function previewOf(store: Store, profileId: string, file: ReadFile, pace: Pace): Promise<ReadyPreview> {
+  const basis = { readingsVersion: store.readingsVersion, pills: store.pills.live };
+  return { status: 'ready', file, basis, plan: await planImport(file, await logbookOf(store, profileId), pace) };
+}
+
+/** What importing this text would do, or what must be asked first. Stores nothing. Throws a `Refusal`. */
+export async function previewImport(
+  store: Store,
+  profile: Profile,
+  text: string,
+  choices: Choices,
+  { zone, pace }: ImportJob,
+): Promise<Question | ReadyPreview> {
+  const around = { weightSystem: profile.weightSystem, now: store.now(), zone, pace: stageOf(pace, 0, 0.7) };
+  const file = await readFile(text, choices, around);
+  return file.status === 'question' ? file : previewOf(store, profile.id, file, stageOf(pace, 0.7, 1));
+}
+
+/** Stores all of a preview or, when the write fails or the pace throws, none of it. */
+export function storeImport(
+  store: Store,
+  preview: ReadyPreview,
+  fileName: string,
+  { zone, pace }: ImportJob,
+): Promise<ImportSummary> {
+  const { profileId } = preview.plan;
+  return store.write(async (transaction) => {
+    if (store.profiles.get(profileId)?.deleted !== false) throw new StoreError('invalidRecord', `profile ${profileId}`);
+    // Sync may have brought some of these readings while the preview was showing.
+    const isCurrent =
+      preview.basis.readingsVersion === store.readingsVersion && preview.basis.pills === store.pills.live;
+    const { plan } = isCurrent ? preview : await previewOf(store, profileId, preview.file, stageOf(pace, 0, 0));
+
+    const summary = { fileName, at: store.now(), imported: plan.count, skipped: countOf(plan.skipped) };
+    if (plan.count === 0) return summary;
+
+    await transaction.save({ pills: plan.pills.added });
+    const steps = inSteps(plan.days, ({ fresh }) => fresh.length);
+    const idsByStep: string[] = [];
+    for (const [step, days] of steps.entries()) {
+      const readings = plannedReadings(plan, days, zone);
+      await transaction.save({ readings });
+      transaction.readings.prepare();
+      idsByStep.push(readings.map(({ id }) => id).join(' '));
+      await pace((step + 1) / (steps.length + 1));
+    }
+    rememberImport(transaction, profileId, summary, idsByStep);
+    return summary;
+  });
+}

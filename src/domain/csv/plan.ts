@@ -1,0 +1,118 @@
+import { DAY_MS, type DayRange, MINUTE_MS, momentAtWallTime, wallTimeFrom, type Zone } from '@/src/domain/wall-clock';
+import type { Pill, Reading, Unstamped } from '@/src/validators/records';
+
+import { type HeldDay, sortDay } from './duplicates';
+import type { Lines, Remark, SkipReason } from './findings';
+import { ImportedIds } from './imported-id';
+import { placeWeights } from './lone-weights';
+import { type Pace, ROWS_PER_STEP } from './pace';
+import { PillMatcher } from './pill-matcher';
+import type { FileReading, ReadFile } from './read-file';
+
+/** The profile that a file goes into. */
+export interface Logbook {
+  profileId: string;
+  livePills: readonly Pill[];
+  heldOn(days: readonly number[]): Promise<HeldDay[]>;
+}
+
+export interface PlannedDay {
+  day: number;
+  /** Oldest first. */
+  fresh: FileReading[];
+  joinedWeights?: Map<FileReading, number>;
+}
+
+/** What importing a file would add. Records are made from it only as they are shown or stored. */
+export interface Plan {
+  profileId: string;
+  /** Only days with something new, oldest first. */
+  days: PlannedDay[];
+  count: number;
+  /** Of the file's valid readings, new or not. */
+  range: DayRange | null;
+  skipped: Lines<SkipReason>;
+  remarks: Lines<Remark>;
+  pills: PillMatcher;
+  ids: ImportedIds;
+}
+
+/** Cuts a list of days into runs that hold about one step's worth of rows. */
+export function inSteps<Day>(days: readonly Day[], rowsOn: (day: Day) => number): Day[][] {
+  const steps: Day[][] = [];
+  let rows = Infinity;
+  for (const day of days) {
+    if (rows >= ROWS_PER_STEP) {
+      steps.push([]);
+      rows = 0;
+    }
+    steps[steps.length - 1].push(day);
+    rows += rowsOn(day);
+  }
+  return steps;
+}
+
+export async function planImport(file: ReadFile, logbook: Logbook, pace: Pace): Promise<Plan> {
+  const { profileId } = logbook;
+  const ids = new ImportedIds(profileId);
+  const pills = new PillMatcher(profileId, logbook.livePills, ids);
+  const skipped: Plan['skipped'] = { ...file.skipped, duplicate: [] };
+  const remarks: Plan['remarks'] = { ...file.remarks, weightLeftOut: [], pillsLeftOut: [] };
+  const plan: Plan = { profileId, days: [], count: 0, range: null, skipped, remarks, pills, ids };
+  const rowsOn = (day: number): FileReading[] => file.readingsByDay.get(day) ?? [];
+  const noteDuplicate = ({ draft }: FileReading): unknown => skipped.duplicate.push(draft.line);
+  const matchPills = ({ draft }: FileReading): void => {
+    if (draft.pills.length > 0 && !pills.match(draft.pills).isComplete) remarks.pillsLeftOut.push(draft.line);
+  };
+
+  function planDay(day: number, heldDay: HeldDay): void {
+    const { fresh, duplicates } = sortDay(day, rowsOn(day), heldDay, ids);
+    duplicates.forEach(noteDuplicate);
+    fresh.forEach(matchPills);
+    const weights = file.weightsByDay.get(day);
+    const placed = weights && placeWeights(day, weights, fresh, heldDay.present);
+    placed?.leftOutLines.forEach((line) => remarks.weightLeftOut.push(line));
+    if (fresh.length > 0) plan.days.push({ day, fresh, joinedWeights: placed?.joined });
+    if (rowsOn(day).length > 0) plan.range = { firstDay: plan.range?.firstDay ?? day, lastDay: day };
+    plan.count += fresh.length;
+  }
+
+  const allDays = [...new Set([...file.readingsByDay.keys(), ...file.weightsByDay.keys()])].sort((a, b) => a - b);
+  const steps = inSteps(allDays, (day) => rowsOn(day).length);
+  for (const [step, days] of steps.entries()) {
+    (await logbook.heldOn(days)).forEach((heldDay, at) => planDay(days[at], heldDay));
+    await pace((step + 1) / steps.length);
+  }
+  return plan;
+}
+
+/** The records for some of a plan's days. */
+export function plannedReadings(plan: Plan, days: readonly PlannedDay[], zone: Zone): Unstamped<Reading>[] {
+  const readings: Unstamped<Reading>[] = [];
+  for (const { day, fresh, joinedWeights } of days) {
+    const idOf = plan.ids.on(day);
+    // Asking for the zone is slow on phones, and only a day near a clock change needs it for each reading.
+    const dayOffset = zone((day - 1) * DAY_MS);
+    const isSteady = dayOffset === zone((day + 2) * DAY_MS);
+    fresh.forEach((row) => {
+      const { draft } = row;
+      const wallTime = wallTimeFrom(day, row.minute);
+      const offset = row.utcOffsetMinutes ?? (isSteady ? dayOffset : momentAtWallTime(wallTime, zone).utcOffsetMinutes);
+      readings.push({
+        id: idOf(row),
+        deleted: false,
+        profileId: plan.profileId,
+        takenAt: wallTime - offset * MINUTE_MS,
+        utcOffsetMinutes: offset,
+        period: row.period,
+        glucoseMgdl: row.glucoseMgdl,
+        source: 'csv',
+        weightKg: draft.weightKg ?? joinedWeights?.get(row) ?? null,
+        pillIds: draft.pills.length > 0 ? plan.pills.match(draft.pills).ids : [],
+        note: draft.note,
+        healthSampleId: null,
+      });
+    });
+  }
+  return readings;
+}

@@ -1,0 +1,114 @@
+import { DAY_MS, dayOf, minuteOfDay } from '@/src/domain/wall-clock';
+
+import { knownDate, readDate, type WrittenDate } from './dates';
+import { remembering } from './words';
+
+export interface Clock {
+  minute: number;
+  /** Minutes east of UTC when written beside the time. A time in 'utc' does not say what the wall clock showed. */
+  offset: number | 'utc' | null;
+}
+
+/** A date cell, a time cell, or one that holds both. With neither, the cell was not understood. */
+export interface When {
+  date: WrittenDate | null;
+  clock: Clock | null;
+}
+
+const NOT_UNDERSTOOD: When = { date: null, clock: null };
+
+const CLOCK =
+  /^(\d\d?)(?:\s?[:.h]\s?(\d\d)(?:[:.]\d\d)?(?:[.,]\d+)?|(\d\d))?\s*(?:([ap])\.?\s?(?:m\.?)?|h|hrs|uhr)?\s*(?:(z|utc|gmt)|(?:utc|gmt)?\s?([+-])(\d\d?):?(\d\d)?|[a-z]{1,3}[sde]t)?(?: \(.*\))?$/i;
+const CLOCK_AT_END = /^(.*\d.*?[\sT])(\d\d?(?:[.h]\d\d(?:\.\d\d)?(?:\s?[ap]\.?m\.?)?|\s?[ap]\.?m\.?))$/i;
+const MAX_OFFSET_MINUTES = 14 * 60;
+const MAX_CELL_LENGTH = 100;
+const SPREADSHEET_DAY_OF_1970 = 25_569;
+
+function readClock(text: string): Clock | null {
+  const match = CLOCK.exec(text);
+  if (!match) return null;
+  const [, hours, minutes, compactMinutes, halfDay, utc, sign, offsetHours, offsetMinutes] = match;
+  const minute = +(minutes ?? compactMinutes ?? 0);
+  let hour = +hours;
+  // A bare "8" could be morning or evening.
+  if (hour > 23 || minute > 59 || !(minutes || compactMinutes || halfDay)) return null;
+  if (halfDay) {
+    const isAfternoon = halfDay.toLowerCase() === 'p';
+    if (isAfternoon ? hour === 0 : hour > 12) return null;
+    hour = (hour % 12) + (isAfternoon ? 12 : 0);
+  }
+  const east = sign ? +offsetHours * 60 + +(offsetMinutes ?? 0) : null;
+  if (east !== null && east > MAX_OFFSET_MINUTES) return null;
+  return { minute: hour * 60 + minute, offset: utc ? 'utc' : east !== null && sign === '-' ? 0 - east : east };
+}
+
+/** A spreadsheet's day count or share of a day, or a Unix time. Undefined when the text is none of them. */
+function readCount(text: string): When | undefined {
+  const at = (time: number, offset: Clock['offset']): Clock => ({ minute: minuteOfDay(time), offset });
+  if (/^1\d{9}(\d{3})?$/.test(text)) {
+    const instant = text.length === 10 ? +text * 1000 : +text;
+    return { date: knownDate(text, dayOf(instant)), clock: at(instant, 'utc') };
+  }
+  const match = /^(0|[3-5]\d{4})([.,]\d+)?$/.exec(text);
+  if (!match) return undefined;
+  const [, days, fraction] = match;
+  // A count is rounded when saved, so 08:05 can come back as 08:04:59.9.
+  const time = Math.round(Number(text.replace(',', '.')) * 86_400) * 1000;
+  if (days !== '0') {
+    return { date: knownDate(text, dayOf(time) - SPREADSHEET_DAY_OF_1970), clock: fraction ? at(time, null) : null };
+  }
+  // "0.25" is both six in the morning and twenty-five past midnight.
+  return fraction?.length === 3 || time >= DAY_MS ? NOT_UNDERSTOOD : { date: null, clock: at(time, null) };
+}
+
+export interface WhenReader {
+  read(text: string): When;
+  /** Every distinct date met so far. */
+  dates: WrittenDate[];
+}
+
+export function createWhenReader(): WhenReader {
+  const dates: WrittenDate[] = [];
+  const clockOf = remembering((text) => readClock(text.trim()));
+  const dateOf = remembering((text) => {
+    const date = readDate(text.trim());
+    if (date) dates.push(date);
+    return date;
+  });
+
+  function both(dateText: string, clockText: string): When {
+    const date = dateOf(dateText);
+    const clock = clockOf(clockText);
+    // A spreadsheet writes a bare time as one on its day zero.
+    return clock && (date || /1899|190[04]/.test(dateText)) ? { date, clock } : NOT_UNDERSTOOD;
+  }
+
+  const readShort = remembering((cell): When => {
+    if (cell.length > MAX_CELL_LENGTH) return NOT_UNDERSTOOD;
+    const text = cell.trim();
+    const counted = text.length === 10 && text[4] === '-' ? undefined : readCount(text);
+    if (counted) return counted;
+    // "08.05.26" is a date more often than it is a time with seconds.
+    const date = text.includes(':') ? null : dateOf(text);
+    if (date) return { date, clock: null };
+    const clock = readClock(text);
+    if (clock) return { date: null, clock };
+    const parts = CLOCK_AT_END.exec(text) ?? /^(\d{8})T?(\d{4})(?:\d\d)?$/.exec(text);
+    return parts ? both(parts[1], parts[2]) : NOT_UNDERSTOOD;
+  });
+
+  // Whole timestamps never repeat, but their dates do, and so do their times once the seconds are dropped.
+  function read(text: string): When {
+    const colon = text.length > 5 ? text.indexOf(':') : -1;
+    if (colon < 1 || text.length > MAX_CELL_LENGTH) return readShort(text);
+    const before = text.charCodeAt(colon - 2);
+    const start = before >= 48 && before <= 57 ? colon - 2 : colon - 1;
+    const clockText =
+      text[colon + 3] === ':' ? text.slice(start, colon + 3) + text.slice(colon + 6) : text.slice(start);
+    return start < 2 && text.slice(0, start).trim() === ''
+      ? readShort(clockText)
+      : both(text.slice(0, start), clockText);
+  }
+
+  return { read, dates };
+}
