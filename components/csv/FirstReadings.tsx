@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { BandBadge } from '@/components/readings/BandBadge';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/use-format';
+import { bandOf } from '@/src/domain/bands';
+import type { Plan } from '@/src/domain/csv/plan';
+import { glucoseScales, weightScales } from '@/src/domain/units';
+import { t } from '@/src/i18n';
+import type { Profile } from '@/src/validators/records';
+
+const SHOWN = 3;
+
+export function FirstReadings({ profile, plan }: { profile: Profile; plan: Plan }): ReactNode {
+  const format = useFormat();
+  const first = plan.days
+    .slice(0, SHOWN)
+    .flatMap((planned) => planned.fresh.slice(0, SHOWN).map((row) => ({ ...planned, row })))
+    .slice(0, SHOWN);
+  if (first.length === 0) return null;
+  return (
+    <Card title={t('csv.preview.first')}>
+      {first.map(({ day, row, joinedWeights }, index) => {
+        const weightKg = row.draft.weightKg ?? joinedWeights?.get(row);
+        const weight = weightKg && format.quantity(weightKg, weightScales[profile.weightSystem]);
+        const extras = [weight, ...row.draft.pills, row.draft.note].filter(Boolean).join(' · ');
+        return (
+          <View key={index} accessible testID="previewed-reading" className="gap-0.5">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              <Text variant="title">{format.quantity(row.glucoseMgdl, glucoseScales[profile.glucoseUnit])}</Text>
+              <BandBadge band={bandOf(row.glucoseMgdl, profile)} />
+            </View>
+            <Text variant="small">
+              {[format.date(day), format.time(row.minute), t(`readings.period.${row.period}`)].join(' · ')}
+            </Text>
+            {extras !== '' && (
+              <Text variant="small" tone="muted" numberOfLines={1}>
+                {extras}
+              </Text>
+            )}
+          </View>
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import Undo from 'lucide-react-native/icons/undo-2';
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ConfirmDialog } from '@/components/ui/Dialog';
+import { Text } from '@/components/ui/Text';
+import type { ImportSummary } from '@/hooks/use-csv-import';
+import { useFormat } from '@/hooks/use-format';
+import { dayOf, deviceZone, wallTimeAt } from '@/src/domain/wall-clock';
+import { t } from '@/src/i18n';
+import { readingCountText } from '@/src/i18n/phrases';
+
+interface Props {
+  last: ImportSummary;
+  isBusy: boolean;
+  onUndo(): void;
+}
+
+export function LastImport({ last, isBusy, onUndo }: Props): ReactNode {
+  const format = useFormat();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const facts = {
+    readings: readingCountText(last.imported, format),
+    file: last.fileName,
+    date: format.date(dayOf(wallTimeAt(last.at, deviceZone))),
+  };
+  return (
+    <Card title={t('csv.last.title')}>
+      <Text>{t('csv.last.what', facts)}</Text>
+      <Button
+        kind="danger"
+        glyph={Undo}
+        label={t('csv.last.undo')}
+        disabled={isBusy}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title={t('csv.last.confirmTitle')}
+          body={t('csv.last.confirmBody', facts)}
+          confirmLabel={t('csv.last.confirm')}
+          onClose={() => setIsConfirming(false)}
+          onConfirm={() => {
+            setIsConfirming(false);
+            onUndo();
+          }}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import type { ReadyPreview } from '@/hooks/use-csv-import';
+import { useFormat } from '@/hooks/use-format';
+import { countOf } from '@/src/domain/csv/findings';
+import { glucoseScales } from '@/src/domain/units';
+import { t } from '@/src/i18n';
+import type { Profile } from '@/src/validators/records';
+
+import { Fact } from './Fact';
+
+interface Props {
+  fileName: string;
+  profile: Profile;
+  preview: ReadyPreview;
+}
+
+export function PreviewSummary({ fileName, profile, preview: { file, plan } }: Props): ReactNode {
+  const format = useFormat();
+  const skipped = countOf(plan.skipped);
+  const units = file.unit.units.map((unit) => glucoseScales[unit].symbol).join(', ');
+  const { order, doubt } = file.dates;
+  return (
+    <Card title={t('csv.preview.title')}>
+      <Text variant="figure" role="status">
+        {t('csv.preview.counts', { fresh: format.number(plan.count), skipped: format.number(skipped) })}
+      </Text>
+      {plan.count === 0 && <Text>{t(skipped > 0 ? 'csv.preview.nothingNew' : 'csv.preview.noReadings')}</Text>}
+      <Fact name={t('csv.preview.profile')} value={profile.name} />
+      <Fact name={t('csv.preview.file')} value={fileName} />
+      {plan.range && <Fact name={t('csv.preview.dates')} value={format.dayRange(plan.range)} />}
+      {units !== '' && <Fact name={t('csv.preview.unit')} value={units} />}
+      <Fact
+        name={t('csv.preview.dateOrder')}
+        value={t(doubt && order ? `csv.order.${order}` : 'csv.preview.datesClear')}
+      />
+    </Card>
+  );
+}

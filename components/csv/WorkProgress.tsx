@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import type { Work } from '@/hooks/use-csv-import';
+import { t } from '@/src/i18n';
+
+export function WorkProgress({ work, onCancel }: { work: Work; onCancel(): void }): ReactNode {
+  const label = t(`csv.working.${work.task}`);
+  const percent = Math.floor(work.done * 100);
+  return (
+    <>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        className="gap-2 py-1"
+      >
+        <Text variant="label">{`${label} · ${percent}%`}</Text>
+        <View className="h-2 overflow-hidden rounded-full bg-hairline">
+          <View className="h-2 bg-primary" style={{ width: `${percent}%` }} />
+        </View>
+      </View>
+      <Button kind="secondary" label={t('common.cancel')} onPress={onCancel} />
+    </>
+  );
+}

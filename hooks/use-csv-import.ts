@@ -1,0 +1,130 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+
+import { Cancelled, createPacer, type Pacer } from '@/services/csv/pacer';
+import { refusalText } from '@/services/csv/refusal-text';
+import { pickFile } from '@/services/files/pick-file';
+import type { ReadyPreview } from '@/src/db/csv-import';
+import { type ImportSummary, lastImportKey, undoLastImport } from '@/src/db/csv-import-undo';
+import { stageOf } from '@/src/domain/csv/pace';
+import type { Choices, Question } from '@/src/domain/csv/read-file';
+import { Refusal } from '@/src/domain/csv/refusal';
+import { deviceZone } from '@/src/domain/wall-clock';
+import { t } from '@/src/i18n';
+import { failureText, readingCountText } from '@/src/i18n/phrases';
+import type { Profile } from '@/src/validators/records';
+
+import { useFormat } from './use-format';
+import { useStore, useStoreValue } from './use-store';
+import { useToast } from './use-toast';
+
+export type { ImportSummary, ReadyPreview };
+
+export interface Review {
+  name: 'review';
+  file: { name: string; text: string };
+  choices: Choices;
+  preview: Question | ReadyPreview;
+}
+
+export type ImportStep = { name: 'start' } | Review | { name: 'done'; summary: ImportSummary };
+
+export interface Work {
+  task: 'reading' | 'storing' | 'undoing';
+  done: number;
+}
+
+export interface CsvImport {
+  step: ImportStep;
+  work: Work | null;
+  failure: string | null;
+  /** The import that Undo would remove. */
+  last: ImportSummary | null;
+  chooseFile(): void;
+  choose(choices: Choices): void;
+  confirm(): void;
+  cancel(): void;
+  undo(): void;
+}
+
+const START = { name: 'start' } as const;
+const loadImporter = (): Promise<typeof import('@/services/csv/importer')> => import('@/services/csv/importer');
+
+export function useCsvImport(profile: Profile): CsvImport {
+  const store = useStore();
+  const format = useFormat();
+  const { show } = useToast();
+  const [step, setStep] = useState<ImportStep>(START);
+  const [work, setWork] = useState<Work | null>(null);
+  const [failure, setFailure] = useState<string | null>(null);
+  const running = useRef<Pacer | null>(null);
+  const lastKey = useMemo(() => lastImportKey(profile.id), [profile.id]);
+  const last = useStoreValue(({ device }) => device.get(lastKey));
+
+  // Leaving the screen cancels.
+  useEffect(() => () => running.current?.cancel(), []);
+
+  /** One job at a time. When it fails or is cancelled, the screen stays on the step it was on. */
+  async function run(task: Work['task'], job: (pacer: Pacer) => Promise<ImportStep>): Promise<void> {
+    if (running.current) return;
+    running.current = createPacer((done) => setWork({ task, done }));
+    setFailure(null);
+    setWork({ task, done: 0 });
+    try {
+      setStep(await job(running.current));
+    } catch (error) {
+      if (error instanceof Cancelled) show({ message: t('csv.import.cancelled') });
+      else setFailure(error instanceof Refusal ? refusalText(error) : failureText(error));
+    } finally {
+      running.current = null;
+      setWork(null);
+    }
+  }
+
+  async function review(file: Review['file'], choices: Choices, pace: Pacer['pace']): Promise<Review> {
+    const { previewImport } = await loadImporter();
+    const preview = await previewImport(store, profile, file.text, choices, { zone: deviceZone, pace });
+    return { name: 'review', file, choices, preview };
+  }
+
+  async function chooseFile(): Promise<void> {
+    const picked = await pickFile();
+    if (!picked) return;
+    setStep(START);
+    await run('reading', async ({ pace }) => {
+      const text = await (await loadImporter()).textOfFile(picked, stageOf(pace, 0, 0.1));
+      return review({ name: picked.name, text }, {}, stageOf(pace, 0.1, 1));
+    });
+  }
+
+  return {
+    step,
+    work,
+    failure,
+    last,
+    chooseFile: () => void chooseFile().catch((error: unknown) => setFailure(failureText(error))),
+    choose(changed) {
+      if (step.name !== 'review') return;
+      // Answers about the dates and the unit were given for the old columns.
+      const choices = changed.roles ? changed : { ...step.choices, ...changed };
+      void run('reading', ({ pace }) => review(step.file, choices, pace));
+    },
+    confirm() {
+      if (step.name !== 'review' || step.preview.status !== 'ready') return;
+      const { preview, file } = step;
+      void run('storing', async ({ pace, isCancelled }) => {
+        const summary = await (await loadImporter()).storeImport(store, preview, file.name, { zone: deviceZone, pace });
+        if (!isCancelled() || summary.imported === 0) return { name: 'done', summary };
+        // The last write cannot be stopped, so a Cancel that came during it takes the import back.
+        await undoLastImport(store, profile.id, createPacer((done) => setWork({ task: 'undoing', done })).pace);
+        throw new Cancelled();
+      });
+    },
+    cancel: () => running.current?.cancel(),
+    undo: () =>
+      void run('undoing', async ({ pace }) => {
+        const removed = await undoLastImport(store, profile.id, pace);
+        show({ message: t('csv.last.undone', { readings: readingCountText(removed, format) }) });
+        return START;
+      }),
+  };
+}
