@@ -15,7 +15,7 @@ import { SKIP_REASONS } from '@/src/domain/csv/findings';
 import { plannedReadings } from '@/src/domain/csv/plan';
 import { Refusal } from '@/src/domain/csv/refusal';
 import { GLUCOSE_UNITS } from '@/src/domain/units';
-import { deviceZone } from '@/src/domain/wall-clock';
+import { runtimeZone } from '@/src/domain/wall-clock';
 import { dateAndTimeOf } from '@/src/validators/reading-form';
 
 import { madeUpProfile } from './made-up-readings';
@@ -30,7 +30,7 @@ const argumentsSchema = z.object({
   }),
 });
 
-const job = { zone: deviceZone, pace: (): void => undefined };
+const job = { zone: runtimeZone, pace: (): void => undefined };
 const profile = madeUpProfile();
 
 async function textAt(given: string): Promise<string> {

@@ -7,7 +7,6 @@ import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 import type { ImportSummary } from '@/hooks/use-csv-import';
 import { useFormat } from '@/hooks/use-format';
-import { dayOf, deviceZone, wallTimeAt } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
 import { readingCountText } from '@/src/i18n/phrases';
 
@@ -23,7 +22,7 @@ export function LastImport({ last, isBusy, onUndo }: Props): ReactNode {
   const facts = {
     readings: readingCountText(last.imported, format),
     file: last.fileName,
-    date: format.date(dayOf(wallTimeAt(last.at, deviceZone))),
+    date: format.date(last.day),
   };
   return (
     <Card title={t('csv.last.title')}>

@@ -1,8 +1,9 @@
 import { sendFile } from '@/services/files/send-file';
+import { deviceZone } from '@/services/time-zone';
 import type { Store } from '@/src/db/store';
 import { CSV_MIME_TYPE, readingsToCsv } from '@/src/domain/csv/export';
 import { fileName } from '@/src/domain/file-name';
-import { dayOf, dayToText, deviceZone, wallTimeAt } from '@/src/domain/wall-clock';
+import { dayOf, dayToText, wallTimeAt } from '@/src/domain/wall-clock';
 import type { Profile } from '@/src/validators/records';
 
 /** Hands all of a profile's readings, oldest first, to the share sheet or the browser's downloads. */

@@ -7,7 +7,7 @@ import { type DeviceKey, deviceKey } from './device-values';
 import type { Store } from './store';
 import type { Transaction } from './transaction';
 
-const summarySchema = z.object({ fileName: z.string(), at: instantSchema, imported: z.int(), skipped: z.int() });
+const summarySchema = z.object({ fileName: z.string(), day: z.int(), imported: z.int(), skipped: z.int() });
 export type ImportSummary = z.infer<typeof summarySchema>;
 
 const lastImportSchema = summarySchema

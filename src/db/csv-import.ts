@@ -4,7 +4,7 @@ import { type Pace, stageOf } from '@/src/domain/csv/pace';
 import { inSteps, type Logbook, type Plan, planImport, plannedReadings } from '@/src/domain/csv/plan';
 import { type Choices, type Question, readFile, type ReadFile } from '@/src/domain/csv/read-file';
 import { homeDayOf } from '@/src/domain/reading-id';
-import type { Zone } from '@/src/domain/wall-clock';
+import { dayOf, wallTimeAt, type Zone } from '@/src/domain/wall-clock';
 import type { Profile, Reading } from '@/src/validators/records';
 
 import { type ImportSummary, rememberImport } from './csv-import-undo';
@@ -75,7 +75,8 @@ export function storeImport(
       preview.basis.readingsVersion === store.readingsVersion && preview.basis.pills === store.pills.live;
     const { plan } = isCurrent ? preview : await previewOf(store, profileId, preview.file, stageOf(pace, 0, 0));
 
-    const summary = { fileName, at: store.now(), imported: plan.count, skipped: countOf(plan.skipped) };
+    const day = dayOf(wallTimeAt(store.now(), zone));
+    const summary = { fileName, day, imported: plan.count, skipped: countOf(plan.skipped) };
     if (plan.count === 0) return summary;
 
     await transaction.save({ pills: plan.pills.added });
