@@ -35,6 +35,7 @@ export type Weighing = Dated & { weightKg: number };
 
 const MGDL_PER_GRAM_PER_LITRE = 100;
 const OTHER_QUANTITY = /^(u|iu|ie|units?|g|grams?|mg|kg|lbs?|min|minutes|mmhg|bpm|steps|kcal|mmolmol|percent)$/;
+const DOTTED_TIME = /^(\d\d?)\.(\d\d)\.\d\d\s*$/;
 const NO_PILLS: readonly string[] = [];
 const NO_WHEN: When = { date: null, clock: null };
 
@@ -144,7 +145,9 @@ export class Scanner {
     const timeCell = layout.time < 0 ? '' : cells[layout.time];
     const halfDay = layout.meridiem < 0 ? '' : (cells[layout.meridiem] ?? '');
     const dated = dateCell ? this.when.read(timeCell ? dateCell : dateCell + halfDay) : NO_WHEN;
-    const timed = timeCell ? this.when.read(timeCell + halfDay) : NO_WHEN;
+    // Beside a date, the Nordic "12.05.10" is a time.
+    const timeText = dateCell && timeCell?.length > 6 ? timeCell.replace(DOTTED_TIME, '$1:$2') : timeCell;
+    const timed = timeText ? this.when.read(timeText + halfDay) : NO_WHEN;
     let when = dated;
     if (!dateCell) when = timed;
     else if (timeCell && !(timed.date && dated.clock)) {

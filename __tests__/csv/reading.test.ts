@@ -1,0 +1,124 @@
+import { textOfFile } from '@/services/csv/importer';
+import { MAX_FILE_BYTES, MAX_ROWS } from '@/src/domain/csv/refusal';
+
+import { imported, JOB, newStore, preview } from '../support/csv';
+import { zoneNamed } from '../support/zones';
+
+const HEADER = 'date,time,period,glucose,unit,weight,weight_unit,pills,note';
+const CLEAN = `${HEADER}
+2026-05-14,08:05,before_breakfast,6.2,mmol/L,80.5,kg,Metformin,après le café et une crème brûlée
+2026-05-15,22:30,bedtime,7.0,mmol/L,,,,
+`;
+const dates = (spelling: string) => CLEAN.replace(/2026-05-(\d\d)/g, spelling);
+
+test.each<[string, string | Uint8Array]>([
+  ['semicolons and decimal commas', CLEAN.replace(/,/g, ';').replace(/\./g, ',')],
+  ['tabs in UTF-16', Buffer.from(`\ufeff${CLEAN.replace(/,/g, '\t')}`, 'utf16le')],
+  ['Windows-1252', Buffer.from(CLEAN, 'latin1')],
+  ['CRLF', CLEAN.replace(/\n/g, '\r\n')],
+  ['CR', CLEAN.replace(/\n/g, '\r')],
+  ['mixed line ends', CLEAN.replace('\n', '\r\n')],
+  ['title and blank rows', `sep=,\nMy log,,\n\n${CLEAN.replace(/\n/g, '\n,,,\n')}`],
+  [
+    'capitals and spaces',
+    CLEAN.replace(HEADER, HEADER.toUpperCase()).replace('before_b', 'Before B').replace(/,/g, ' , '),
+  ],
+  ['reversed columns', CLEAN.replace(/.+/g, (line) => line.split(',').reverse().join())],
+  ['every cell quoted', CLEAN.replace(/.+/g, (line) => `"${line.replace(/,/g, '","')}"`)],
+  ['a separator ending each row', CLEAN.replace(/\n(2.+)/g, '\n$1,')],
+  ['US dates and times', dates('5/$1/26').replace('08:05', '8:05:00 AM').replace('22:30', '10:30 p.m.')],
+  ['dotted dates', dates('$1.05.2026')],
+  ['dates in words', dates('"Thu, May $1th, 2026"')],
+  ['dates with midnight', dates('2026-05-$1 00:00:00')],
+  [
+    'spreadsheet counts',
+    CLEAN.replace('2026-05-14,08:05', '46156,0.336805556').replace('2026-05-15,22:30', '46157,0.9375'),
+  ],
+])('a file saved with %s reads like the clean one', async (_, file) => {
+  const { readings, skipped } = await imported(file);
+  expect(readings).toHaveLength(2);
+  expect(readings).toEqual((await imported(CLEAN)).readings);
+  expect(skipped).toEqual({});
+});
+
+test('an accent far into a large file is read in its encoding', async () => {
+  const file = CLEAN.replace('\n', `\n${'2026-05-01,08:00,other,5.0,mmol/L,,,,\n'.repeat(3000)}`);
+  expect((await imported(file)).readings[1].note).toBe('après le café et une crème brûlée');
+});
+
+test.each([
+  ['dateOrder', 'date,time,glucose\n02/05/2026,08:00,100'],
+  ['dateOrder', 'date,time,glucose\n22/05/2026,08:00,100\n05/23/2026,08:00,100'],
+  ['dateOrder', 'date,time,glucose\n26-05-14,08:00,100\n26-05-15,08:00,100'],
+  ['unit', 'date,time,glucose\n2026-05-02,08:00,28'],
+  ['unit', 'date,time,glucose\n2026-05-02,08:00,5.5\n2026-05-03,08:00,99'],
+  ['unit', 'date,time,glucose (mmol/L)\n2026-05-02,08:00,140'],
+  ['columns', 'a,b,c\n2026-05-02,08:00,100'],
+  ['columns', 'date,kello,glucose\n2026-05-02,08:00,100'],
+  ['columns', 'date,time,glucose,glucose at the clinic\n2026-05-02,08:00,100,120'],
+])('asks about %s for %j', async (about, file) => {
+  expect(await preview(await newStore(), file)).toMatchObject({ status: 'question', about });
+});
+
+test('answers settle the columns, the date order, the unit and the periods', async () => {
+  const choices = { roles: ['date', 'time', 'glucose'], dateOrder: 'mdy', unit: 'mmol', periodsByClock: true } as const;
+  expect((await imported('a,b,c\n02/05/2026,07:00,28', choices)).lines).toEqual([
+    '2026-02-05 07:00 before_breakfast 28.0',
+  ]);
+});
+
+test('skipped rows are listed by their line in the file', async () => {
+  const { lines, skipped } = await imported(`Title
+date,time,glucose,note
+2026-05-01,08:00,5.5,"two
+lines"
+2026-02-29,08:00,5.5,
+2026-05-01,,5.5,
+2026-10-01,12:06,5.5,
+2026-05-02,08:00,LO,
+2026-05-02,09:00,High,
+2026-05-03,08:00,5,6,
+2026-05-04,08:00,5,6
+2026-05-05,08:00,6.0,"never closed
+2026-05-06,08:00,6.1,"closed"
+2026-05-01,08:00,5.5,`);
+  expect(skipped).toEqual({ badDate: [5, 6], future: [7], outOfRange: [8, 9], unreadable: [10, 11], duplicate: [14] });
+  expect(lines).toEqual(['2026-05-01 08:00 other 5.5', '2026-05-05 08:00 other 6.0', '2026-05-06 08:00 other 6.1']);
+});
+
+test('a bad weight or a long note does not cost the reading, and a lone weight joins the nearest', async () => {
+  const { readings, remarks } = await imported(`${HEADER}
+2026-05-01,07:00,other,100,mg/dL,900,kg,,${'a'.repeat(499)}😀${'b'.repeat(90_000)}
+2026-05-01,20:00,other,110,mg/dL,,,,
+2026-05-01,19:00,,,,80,kg,,
+2026-05-02,19:00,,,,81,kg,,`);
+  expect(readings).toMatchObject([{ weightKg: null, note: 'a'.repeat(499) }, { weightKg: 80 }]);
+  expect(remarks).toEqual({ badWeight: [2], noteCut: [2], weightLeftOut: [5] });
+});
+
+test('a time in UTC moves to the device zone, and one with an offset stays as written', async () => {
+  const file = 'timestamp,glucose\n2026-05-02T02:00:00Z,100\n2026-05-03T02:00:00+05:30,101';
+  const { lines, readings } = await imported(file, {}, { ...JOB, zone: zoneNamed('America/New_York') });
+  expect(lines).toEqual(['2026-05-01 22:00 other 100', '2026-05-03 02:00 other 101']);
+  expect(readings.map((reading) => reading.utcOffsetMinutes)).toEqual([-240, 330]);
+});
+
+test.each([
+  ['empty', '\ufeff \r\n,,\r\n'],
+  ['noHeader', 'My log\n2026-05-01,08:00,100\n2026-05-02,08:00,100'],
+  ['zip', 'PK\x03\x04....bg_data.csv'],
+  ['workbook', 'PK\x03\x04....[Content_Types].xml'],
+  ['richText', '{\\rtf1 date,time,glucose}'],
+  ['pdf', '%PDF-1.7'],
+  ['notText', 'GIF89a\0\0\0'],
+])('refuses as %s', async (reason, file) => {
+  await expect(preview(await newStore(), file)).rejects.toMatchObject({ reason });
+});
+
+test('a file past a limit is refused, and one too large is never read', async () => {
+  const tooLong = `date,time,glucose\n${'2026-05-01,08:00,100\n'.repeat(MAX_ROWS + 1)}`;
+  await expect(preview(await newStore(), tooLong)).rejects.toMatchObject({ reason: 'tooManyRows' });
+  const huge = { name: 'a.csv', size: MAX_FILE_BYTES + 1, bytes: jest.fn() };
+  await expect(textOfFile(huge, JOB.pace)).rejects.toMatchObject({ reason: 'tooLarge' });
+  expect(huge.bytes).not.toHaveBeenCalled();
+});

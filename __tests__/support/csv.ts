@@ -1,0 +1,55 @@
+import { previewImport, storeImport, textOfFile } from '@/services/csv/importer';
+import type { Store } from '@/src/db/store';
+import { readingsToCsv } from '@/src/domain/csv/export';
+import type { Choices } from '@/src/domain/csv/read-file';
+import { glucoseScales, type GlucoseUnit, shownText } from '@/src/domain/units';
+import type { Zone } from '@/src/domain/wall-clock';
+import { dateAndTimeOf } from '@/src/validators/reading-form';
+import type { Reading } from '@/src/validators/records';
+
+import { PROFILE, storeWithProfile } from './records';
+
+export const NOW = Date.parse('2026-10-01T12:00Z');
+export const JOB = { zone: (() => 0) as Zone, pace: () => undefined };
+export const newStore = async () => (await storeWithProfile(() => NOW)).store;
+
+export async function preview(store: Store, file: string | Uint8Array, choices: Choices = {}, job = JOB) {
+  const bytes = typeof file === 'string' ? Buffer.from(file) : file;
+  const text = await textOfFile({ name: 'a.csv', size: bytes.length, bytes: async () => bytes }, job.pace);
+  return previewImport(store, PROFILE, text, choices, job);
+}
+
+export async function readyPreview(...given: Parameters<typeof preview>) {
+  const result = await preview(...given);
+  if (result.status !== 'ready') throw new Error(`Asked about ${result.about}`);
+  return result;
+}
+
+export const importInto = async (store: Store, file: string | Uint8Array, choices?: Choices, job = JOB) =>
+  storeImport(store, await readyPreview(store, file, choices, job), 'a.csv', job);
+
+export const exportOf = async (store: Store, profile = PROFILE) =>
+  readingsToCsv(await store.readings.live(PROFILE.id), profile, (id) => store.pills.get(id)?.name);
+
+/** "2026-03-14 08:05 bedtime 112". */
+export function lineOf(reading: Reading, unit: GlucoseUnit = 'mgdl') {
+  const { date, time } = dateAndTimeOf(reading);
+  return `${date} ${time} ${reading.period} ${shownText(reading.glucoseMgdl, glucoseScales[unit])}`;
+}
+
+/** Imports into an empty profile. `skipped` and `remarks` hold only the reasons that occurred. */
+export async function imported(file: string | Uint8Array, choices?: Choices, job = JOB) {
+  const store = await newStore();
+  const ready = await readyPreview(store, file, choices, job);
+  await storeImport(store, ready, 'a.csv', job);
+  const readings = await store.readings.live(PROFILE.id);
+  const occurring = (lines: Record<string, number[]>) =>
+    Object.fromEntries(Object.entries(lines).filter(([, each]) => each.length > 0));
+  return {
+    store,
+    readings,
+    lines: readings.map((reading) => lineOf(reading, ready.file.unit.units[0])),
+    skipped: occurring(ready.plan.skipped),
+    remarks: occurring(ready.plan.remarks),
+  };
+}

@@ -1,0 +1,147 @@
+import { readFileSync } from 'node:fs';
+
+import type { Page } from '@playwright/test';
+
+import { madeUpProfile, madeUpReadings } from '@/scripts/made-up-readings';
+import { readingsToCsv } from '@/src/domain/csv/export';
+
+import {
+  backToTab,
+  button,
+  expect,
+  expectAccessible,
+  openMore,
+  openWith,
+  radio,
+  readingRows,
+  test,
+} from './support/app';
+
+async function chooseFile(page: Page, content: string | Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, /^Choose (another )?file$/).click();
+  await (await chooser).setFiles({ name: 'log.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
+
+async function exportFile(page: Page) {
+  await openMore(page, 'Settings', 'Export CSV');
+  const download = page.waitForEvent('download');
+  await button(page, 'Export file').click();
+  return readFileSync(await (await download).path());
+}
+
+const CASES = [
+  { title: 'in mg/dL', unit: 'mgdl' },
+  { title: 'in mmol/L', unit: 'mmol' },
+  { title: 'when the unit changes in between', unit: 'mmol', laterUnit: 'mg/dL' },
+  { title: 'when the time zone changes in between', unit: 'mgdl', laterZone: 'Asia/Kolkata' },
+] as const;
+
+for (const given of CASES) {
+  test(`acceptance 5: ten readings survive a CSV round trip ${given.title}`, async ({ page, browser, origin }) => {
+    const profile = madeUpProfile({ glucoseUnit: given.unit });
+    const readings = madeUpReadings({ profileId: profile.id, count: 10, now: Date.UTC(2026, 2, 9), zone: () => 0 });
+    await openWith(page, { profiles: [profile], readings });
+    const file = await exportFile(page);
+    await backToTab(page, 'Logs');
+    for (let left = 10; left > 0; left -= 1) {
+      await button(page, /^Share or delete/)
+        .first()
+        .click();
+      await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+    }
+    await expect(page.getByText('No readings yet')).toBeVisible();
+
+    let later = page;
+    if ('laterZone' in given) {
+      const storageState = await page.context().storageState({ indexedDB: true });
+      later = await browser.newPage({ baseURL: origin, timezoneId: given.laterZone, storageState });
+    }
+    await later.goto('/');
+    await openMore(later, 'Settings');
+    if ('laterUnit' in given) await radio(later, given.laterUnit).click();
+    await button(later, 'Import CSV').click();
+    await chooseFile(later, file);
+    await button(later, 'Import 10 readings').click();
+    await expect(later.getByText('10 imported, 0 skipped')).toBeVisible();
+    await chooseFile(later, file);
+    await button(later, 'Finish').click();
+    await expect(later.getByText('0 imported, 10 skipped')).toBeVisible();
+
+    await button(later, 'Show logs').click();
+    await expect(readingRows(later).first()).toBeVisible();
+    if (!('laterUnit' in given)) expect(String(await exportFile(later))).toBe(String(file));
+    await later.close();
+  });
+}
+
+test('a strange file is asked about, previewed, imported and undone after a restart', async ({ page }) => {
+  await openWith(page, { profiles: [madeUpProfile()] }, '/settings/import');
+  await chooseFile(page, '{\\rtf1 }');
+  await expect(page.getByRole('alert')).toContainText('rich text');
+  await expectAccessible(page);
+
+  await chooseFile(page, 'pvm;klo;arvo\n02/05/2026;07:00;25\n03/05/2026;22:00;21\n04/05/2026;22:00;x');
+  for (const [column, role] of [
+    ['pvm', 'Date, or date and time'],
+    ['klo', 'Time'],
+    ['arvo', 'Glucose'],
+  ]) {
+    await button(page, new RegExp(`^${column}:`)).click();
+    if (column === 'pvm') await expectAccessible(page);
+    await radio(page, role).click();
+  }
+  await expectAccessible(page);
+  await button(page, 'Use these columns').click();
+  await radio(page, 'Day first: May 2, 2026').click();
+  await radio(page, 'mmol/L').click();
+  await page.getByRole('switch', { name: 'Set periods by time of day' }).click();
+  await expect(page.getByTestId('previewed-reading').first()).toHaveText(/450 mg\/dL.*May 2, 2026.*Before breakfast/);
+  await expect(page.getByTestId('finding')).toHaveText(/unreadable.*Line 4/);
+  await expectAccessible(page);
+  await button(page, 'Import 2 readings').click();
+  await expect(page.getByText('2 imported, 1 skipped')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.goto('/settings/export');
+  await expect(page.getByText('May 2, 2026 – May 3, 2026')).toBeVisible();
+  await expectAccessible(page);
+  await page.goto('/settings/import');
+  await button(page, 'Undo import').click();
+  await expectAccessible(page);
+  await button(page, 'Remove readings').click();
+  await expect(page.getByText('2 readings removed')).toBeVisible();
+  await page.goto('/');
+  await expect(page.getByText('No readings yet')).toBeVisible();
+});
+
+test('a large import shows moving progress, and Cancel stores nothing', async ({ page }) => {
+  const profile = madeUpProfile();
+  const readings = madeUpReadings({ profileId: profile.id, count: 200_000, now: Date.UTC(2026, 2, 9) });
+  await openWith(page, { profiles: [profile] }, '/settings/import');
+  await chooseFile(
+    page,
+    readingsToCsv(readings, profile, () => undefined),
+  );
+  await button(page, /^Import [\d,]{7} readings$/).waitFor();
+  // Pressed from inside the page, which is possible only if the page keeps getting turns.
+  const shown = page.evaluate(
+    () =>
+      new Promise<number>((resolve) => {
+        const seen = new Set<unknown>();
+        const timer = setInterval(() => {
+          seen.add(document.querySelector('[role=progressbar]')?.getAttribute('aria-valuenow'));
+          if (seen.size < 5) return;
+          clearInterval(timer);
+          document.querySelector<HTMLElement>('[aria-label=Cancel]')?.click();
+          resolve(seen.size);
+        }, 5);
+      }),
+  );
+  await button(page, /^Import [\d,]{7} readings$/).click();
+  await shown;
+  await expect(page.getByText('Cancelled. Nothing was changed.')).toBeVisible();
+  await page.goto('/');
+  await expect(page.getByText('No readings yet')).toBeVisible();
+});
