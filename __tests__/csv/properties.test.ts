@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { storeImport } from '@/services/csv/importer';
 import { Store } from '@/src/db/store';

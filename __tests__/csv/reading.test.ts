@@ -27,6 +27,8 @@ test.each<[string, string | Uint8Array]>([
   ['every cell quoted', CLEAN.replace(/.+/g, (line) => `"${line.replace(/,/g, '","')}"`)],
   ['a separator ending each row', CLEAN.replace(/\n(2.+)/g, '\n$1,')],
   ['US dates and times', dates('5/$1/26').replace('08:05', '8:05:00 AM').replace('22:30', '10:30 p.m.')],
+  ['numbers in other notations', CLEAN.replace('6.2', '6.20E+00').replace('80.5', '８０.５')],
+  ['an average under the rows', `${CLEAN}Average,,,6.6,,,,,`],
   ['dotted dates', dates('$1.05.2026')],
   ['dates in words', dates('"Thu, May $1th, 2026"')],
   ['dates with midnight', dates('2026-05-$1 00:00:00')],

@@ -8,7 +8,7 @@ export type UnitLabel = GlucoseUnit | 'gramsPerLitre';
 
 const UNIT_LABELS: [UnitLabel, RegExp][] = [
   ['mmol', /mmol(?![ /]*mol)(?:<[\d.]+>)?(?:[ /_]*l(?![a-z]))?|ммоль(?:\/л)?/i],
-  ['mgdl', /mg[ /_.-]*(?:per )?dl|mg ?%|мг\/дл/i],
+  ['mgdl', /mg[ /_.-]*(?:per )?d[ _]?l|mg ?%|мг\/дл/i],
   ['gramsPerLitre', /\bg\/l\b/i],
 ];
 
@@ -25,7 +25,7 @@ export interface Amount {
   label: UnitLabel | null;
 }
 
-const NUMBER = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)$/;
+const NUMBER = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]\d\d?)?$/i;
 const NOTHING_WRITTEN = /^(?:[-–—.]*|n\/?a|#n\/a|null|none|nan|nil)$/i;
 const BELOW_SENSOR = phrasesOf(BELOW_SENSOR_WORDS);
 const ABOVE_SENSOR = phrasesOf(ABOVE_SENSOR_WORDS);
@@ -47,7 +47,10 @@ function readAmount(text: string): Amount {
 /** The values in a glucose cell: none when it is blank, and several where a paper log squeezed in a retest. */
 export function readAmounts(cell: string): Amount[] {
   if (cell.length > MAX_CELL_LENGTH) return [readAmount('')];
-  return cell.split('|').flatMap((part) => (isBlank(part) ? [] : [readAmount(part.trim().replace(/^'/, ''))]));
+  return cell
+    .normalize('NFKC')
+    .split('|')
+    .flatMap((part) => (isBlank(part) ? [] : [readAmount(part.trim().replace(/^'/, ''))]));
 }
 
 export const holdsNumber = (cell: string): boolean => readAmounts(cell).some((amount) => amount.kind === 'number');
@@ -62,7 +65,7 @@ export function weightSystemIn(text: string): WeightSystem | null {
 /** Kilograms; null for a blank or a zero, and NaN for what is no weight. A unit in the cell wins over `system`. */
 export function readWeight(cell: string, system: WeightSystem): number | null {
   if (isBlank(cell)) return null;
-  const value = numberIn(cell.trim().replace(WEIGHT_UNIT, '').trim());
+  const value = numberIn(cell.normalize('NFKC').trim().replace(WEIGHT_UNIT, '').trim());
   const scale = weightScales[weightSystemIn(cell) ?? system];
   if (value === 0) return null;
   return isWithinScale(value, scale) ? scale.toStored(value) : NaN;

@@ -29,7 +29,12 @@ export const mentionsGlucose = (text: string): boolean =>
 
 function namedRole(name: string): { role: NamedRole; rank: number } | undefined {
   if (name.length > MAX_NAME_LENGTH) return undefined;
-  const bare = squash(name.replace(/[([].*/, '').replace(/[ _]?(kg|lbs?|utc)\s*$/i, ''));
+  const bare = squash(
+    name
+      .normalize('NFKC')
+      .replace(/[([].*/, '')
+      .replace(/[ _]?(kg|lbs?|utc)\s*$/i, ''),
+  );
   return NAMES.get(bare) ?? (TIMESTAMP.test(bare) ? { role: 'date', rank: NAMES.size } : undefined);
 }
 

@@ -36,6 +36,7 @@ export type Weighing = Dated & { weightKg: number };
 const MGDL_PER_GRAM_PER_LITRE = 100;
 const OTHER_QUANTITY = /^(u|iu|ie|units?|g|grams?|mg|kg|lbs?|min|minutes|mmhg|bpm|steps|kcal|mmolmol|percent)$/;
 const DOTTED_TIME = /^(\d\d?)\.(\d\d)\.\d\d\s*$/;
+const SUMMARY_ROW = /^\s*(total|sum|average|mean|min|max)/i;
 const NO_PILLS: readonly string[] = [];
 const NO_WHEN: When = { date: null, clock: null };
 
@@ -172,7 +173,8 @@ export class Scanner {
     // A row with the wrong separator lands whole in its first cell.
     const isMangled =
       cells.length < names.length ? /\d:\d\d.*\d/.test(cells[0]) : amounts.length > 0 && /\d/.test(dateCell);
-    if (isOtherRow || (isSensorReport && isBlank(dateCell)) || !(hasValue || isMangled)) this.ignored += 1;
+    if (isOtherRow || SUMMARY_ROW.test(cells[0]) || (isSensorReport && isBlank(dateCell)) || !(hasValue || isMangled))
+      this.ignored += 1;
     else this.skipped[hasValue || cells.length === names.length ? 'badDate' : 'unreadable'].push(line);
   }
 
