@@ -1,4 +1,4 @@
-module.exports = (api) => {
-  api.cache(true);
-  return { presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'] };
-};
+module.exports = (api) => ({
+  presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+  plugins: api.env('test') ? ['./__tests__/support/import-as-require'] : [],
+});

@@ -52,6 +52,7 @@ test('a stray tap outside the sheet asks before the draft is lost', async ({ pag
   await textbox(page, /^Glucose/).fill('123');
   await page.mouse.click(20, 300);
   await expect(button(page, 'Keep editing')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Keep editing').click();
   await expect(textbox(page, /^Glucose/)).toHaveValue('123');
   await page.keyboard.press('Escape');

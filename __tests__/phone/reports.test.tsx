@@ -13,10 +13,6 @@ import { PROFILE } from '../support/records';
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-mail-composer', () => ({ composeAsync: jest.fn(), isAvailableAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-// Jest cannot run import(); the browser tests cover the lazy load.
-jest.mock('@/components/reports/LazyChartStage', () => ({
-  LazyChartStage: require('@/components/reports/ChartStage').ChartStage,
-}));
 
 const readings = madeUpReadings({ profileId: PROFILE.id, count: 20 });
 const rendered = () => new File(Paths.cache, 'rendered.pdf');

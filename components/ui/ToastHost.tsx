@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLocked } from '@/hooks/use-lock';
 import { useTextScale } from '@/hooks/use-text-scale';
 import { useCurrentToast, useToast } from '@/hooks/use-toast';
 import { t } from '@/src/i18n';
@@ -15,7 +16,9 @@ const WITH_ACTION_MS = 12_000;
 
 /** Shows the latest toast, clear of the tab bar and the main button. An error stays until dismissed. */
 export function ToastHost(): ReactNode {
-  const toast = useCurrentToast();
+  const current = useCurrentToast();
+  // A toast can name a reading, so it waits for the unlock.
+  const toast = useIsLocked() ? null : current;
   const { dismiss } = useToast();
   const bottom = useSafeAreaInsets().bottom + 104 + 28 * useTextScale();
 

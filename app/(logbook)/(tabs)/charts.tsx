@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ChartsView } from '@/components/charts/ChartsView';
+import { LazyCharts } from '@/components/charts/LazyCharts';
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
 import { Screen } from '@/components/ui/Screen';
 import { useActiveProfile } from '@/hooks/use-profiles';
@@ -9,7 +9,7 @@ import { t } from '@/src/i18n';
 export default function ChartsRoute(): ReactNode {
   return (
     <Screen kind="tab" title={t('common.tabs.charts')} headerEnd={<ProfileSwitcher />} wide>
-      <ChartsView profile={useActiveProfile()} />
+      <LazyCharts profile={useActiveProfile()} />
     </Screen>
   );
 }
