@@ -1,5 +1,4 @@
 import type { OpenHealthStore } from './types';
 
 export const openHealthStore: OpenHealthStore = async () =>
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- loaded on first use, to keep launch fast
-  (require('./healthkit') as typeof import('./healthkit')).openHealthKit();
+  (await import('./healthkit')).openHealthKit();

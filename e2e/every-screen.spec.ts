@@ -1,0 +1,23 @@
+import { SCREEN_PATHS } from '@/__tests__/support/screens';
+import { demoRecords } from '@/scripts/demo-records';
+
+import { expect, expectAccessible, openWith, test } from './support/app';
+
+for (const path of ['/onboarding', '/nowhere', ...SCREEN_PATHS]) {
+  test(`${path} passes axe, and nothing leaves a 360 px screen at 200% text`, async ({ page }) => {
+    await page.addInitScript(() => addEventListener('readystatechange', () => (document.documentElement.style.fontSize = '32px'), true));
+    await openWith(page, path === '/onboarding' ? {} : demoRecords(), path);
+    await expect(page.getByRole('heading', { level: 1 }).last()).toBeInViewport();
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    await expectAccessible(page);
+    if (process.env.SHOTS) await page.screenshot({ path: `${process.env.SHOTS}/${path.replaceAll('/', '_')}.png` });
+
+    const clipped = await page.evaluate(() =>
+      [...document.querySelectorAll('[dir=auto], input')]
+        .filter((node) => node.checkVisibility() && !node.closest('[inert]'))
+        .filter((node) => node.getBoundingClientRect().right > innerWidth + 1 || node.getBoundingClientRect().left < -1)
+        .map((node) => node.textContent),
+    );
+    expect(clipped).toEqual([]);
+  });
+}
