@@ -5,7 +5,9 @@ import { expect, expectAccessible, openWith, test } from './support/app';
 
 for (const path of ['/onboarding', '/nowhere', ...SCREEN_PATHS]) {
   test(`${path} passes axe, and nothing leaves a 360 px screen at 200% text`, async ({ page }) => {
-    await page.addInitScript(() => addEventListener('readystatechange', () => (document.documentElement.style.fontSize = '32px'), true));
+    await page.addInitScript(() =>
+      addEventListener('readystatechange', () => (document.documentElement.style.fontSize = '32px'), true),
+    );
     await openWith(page, path === '/onboarding' ? {} : demoRecords(), path);
     await expect(page.getByRole('heading', { level: 1 }).last()).toBeInViewport();
     await expect(page.getByRole('progressbar')).toHaveCount(0);

@@ -12,7 +12,8 @@ import { useToast } from './use-toast';
 
 export interface ReadingActions {
   remove(reading: Reading): void;
-  share(reading: Reading): void;
+  /** Settles once the share sheet has closed. */
+  share(reading: Reading): Promise<void>;
 }
 
 export function useReadingActions(profile: Profile): ReadingActions {
@@ -29,10 +30,9 @@ export function useReadingActions(profile: Profile): ReadingActions {
       },
       share(reading) {
         const text = shareText(reading, profile, format);
-        sendText(text).then(
-          (how) => how === 'copied' && show({ message: t('readings.copied', { text }) }),
-          showFailure,
-        );
+        return sendText(text).then((how) => {
+          if (how === 'copied') show({ message: t('readings.copied', { text }) });
+        }, showFailure);
       },
     }),
     [store, profile, show, showFailure],

@@ -17,5 +17,7 @@ export function LazyCharts({ profile }: { profile: Profile }): ReactNode {
   }, [failure]);
   if (loaded) return <loaded.ChartsView profile={profile} />;
   const retry = (): void => setFailure(undefined);
-  return <Pending state={failure === undefined ? { status: 'loading' } : { status: 'error', message: failure, retry }} />;
+  return (
+    <Pending state={failure === undefined ? { status: 'loading' } : { status: 'error', message: failure, retry }} />
+  );
 }

@@ -23,7 +23,7 @@ export function ProfileSwitcher(): ReactNode {
         role="button"
         aria-label={t('profiles.switchFrom', { name })}
         onPress={() => setIsOpen(true)}
-        className="min-h-11 shrink flex-row items-center gap-1 rounded-full border border-onPrimary pl-4 pr-2 active:opacity-70"
+        className="min-h-11 max-w-full flex-row items-center gap-1 rounded-full border border-onPrimary pl-4 pr-2 active:opacity-70"
       >
         <Text variant="strong" tone="onPrimary" numberOfLines={1} className="shrink">
           {name}

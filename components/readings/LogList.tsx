@@ -60,10 +60,7 @@ export function LogList({ profile }: { profile: Profile }): ReactNode {
     );
   }
 
-  const choose = (act: (reading: Reading) => void) => (): void => {
-    setMenuReading(null);
-    if (menuReading) act(menuReading);
-  };
+  const closeMenu = (): void => setMenuReading(null);
   return (
     <>
       <FlashList
@@ -77,9 +74,23 @@ export function LogList({ profile }: { profile: Profile }): ReactNode {
         maintainVisibleContentPosition={FOLLOW_TOP}
       />
       {menuReading && (
-        <Dialog title={shareText(menuReading, profile, format)} onClose={() => setMenuReading(null)}>
-          <Button kind="secondary" glyph={Share2} label={t('common.share')} onPress={choose(actions.share)} />
-          <Button kind="danger" glyph={Trash} label={t('common.delete')} onPress={choose(actions.remove)} />
+        <Dialog title={shareText(menuReading, profile, format)} onClose={closeMenu}>
+          {/* iOS presents the share sheet on this dialog, so the dialog must outlast it. */}
+          <Button
+            kind="secondary"
+            glyph={Share2}
+            label={t('common.share')}
+            onPress={() => void actions.share(menuReading).then(closeMenu)}
+          />
+          <Button
+            kind="danger"
+            glyph={Trash}
+            label={t('common.delete')}
+            onPress={() => {
+              closeMenu();
+              actions.remove(menuReading);
+            }}
+          />
         </Dialog>
       )}
     </>

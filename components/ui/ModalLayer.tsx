@@ -10,7 +10,14 @@ export interface ModalLayerProps {
 
 export function ModalLayer({ label, onClose, children }: ModalLayerProps): ReactNode {
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent supportedOrientations={['portrait', 'landscape']} aria-label={label} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
       {children}
     </Modal>
   );

@@ -23,8 +23,12 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps): React
       ref={dialog}
       aria-label={label}
       onCancel={askToClose}
-      onKeyDownCapture={(event) => event.key === 'Escape' && (event.target as Element).closest('dialog') === event.currentTarget && askToClose(event)}
-      className="flex h-full max-h-none w-full max-w-none flex-col overflow-hidden bg-transparent outline-none backdrop:bg-transparent"
+      onKeyDownCapture={(event) =>
+        event.key === 'Escape' &&
+        (event.target as Element).closest('dialog') === event.currentTarget &&
+        askToClose(event)
+      }
+      className="flex h-full max-h-none w-full max-w-none flex-col overflow-clip bg-transparent outline-none backdrop:bg-transparent"
     >
       {children}
     </dialog>

@@ -13,10 +13,8 @@ export function Overlay({ children, ...layer }: ModalLayerProps): ReactNode {
   if (useIsLocked()) return null;
   return (
     <ModalLayer {...layer}>
-      
-        {children}
-        <Cover />
-      
+      {children}
+      <Cover />
     </ModalLayer>
   );
 }

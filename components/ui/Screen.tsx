@@ -1,12 +1,13 @@
 import { useIsFocused } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/hooks/use-leave-guard';
 import { t } from '@/src/i18n';
 
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -40,7 +41,7 @@ export function ScreenFrame({
     <View className="flex-1 bg-page" style={{ paddingBottom: kind === 'tab' ? 0 : insets.bottom }}>
       <View role="banner" className="bg-primary" style={{ ...sides, paddingTop: insets.top }}>
         <View
-          className={`min-h-14 flex-row items-center gap-2 py-1 pr-3 ${kind === 'page' ? 'pl-1' : 'pl-4'} ${column}`}
+          className={`min-h-14 flex-row flex-wrap items-center gap-x-2 py-1 pr-3 ${kind === 'page' ? 'pl-1' : 'pl-4'} ${column}`}
         >
           {kind === 'page' && (
             <IconButton label={t('common.back')} glyph={ArrowLeft} tone="onPrimary" onPress={goBack} />
@@ -55,13 +56,13 @@ export function ScreenFrame({
         {holdsList ? (
           <View className={`flex-1 ${column}`}>{children}</View>
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScroll
             contentContainerStyle={{ flexGrow: 1 }}
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
+            className={`grow gap-4 p-4 ${column}`}
           >
-            <View className={`grow gap-4 p-4 ${column}`}>{children}</View>
-          </ScrollView>
+            {children}
+          </FormScroll>
         )}
         {footer && <View className={`gap-2 px-4 py-2 ${column}`}>{footer}</View>}
       </KeyboardAvoidingView>

@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 
 import { useIsLocked } from '@/hooks/use-lock';
 import { usePalette } from '@/hooks/use-theme';
 import { t } from '@/src/i18n';
 
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -54,9 +55,9 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Props): React
         </View>
         <IconButton label={t('common.close')} glyph={X} onPress={onClose} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" style={{ flexShrink: 1 }}>
-        <View className="gap-4 px-4 pb-3">{children}</View>
-      </ScrollView>
+      <FormScroll style={{ flexShrink: 1 }} className="gap-4 px-4 pb-3">
+        {children}
+      </FormScroll>
       <View className="gap-2 border-t border-hairline px-4 py-2">{footer}</View>
     </ActionSheet>
   );

@@ -1,4 +1,3 @@
 import type { OpenHealthStore } from './types';
 
-export const openHealthStore: OpenHealthStore = async () =>
-  (await import('./health-connect')).openHealthConnect();
+export const openHealthStore: OpenHealthStore = async () => (await import('./health-connect')).openHealthConnect();

@@ -1,4 +1,3 @@
 import type { OpenHealthStore } from './types';
 
-export const openHealthStore: OpenHealthStore = async () =>
-  (await import('./healthkit')).openHealthKit();
+export const openHealthStore: OpenHealthStore = async () => (await import('./healthkit')).openHealthKit();

@@ -6,6 +6,8 @@ import { instantSchema, type Records } from '@/src/validators/records';
 import { NO_MARK, syncMarkKey } from './account';
 import { allRecords } from './all-records';
 import { deviceKey } from './device-values';
+import { localEdit } from './entry';
+import { healthLinkKey } from './health-link';
 import { FORGOTTEN_AT } from './outbox';
 import type { Store } from './store';
 import type { ResolveAny, Transaction } from './transaction';
@@ -52,13 +54,23 @@ async function setAside(store: Store, transaction: Transaction, replacement: Rec
     const keptIds = new Set(replacement[kind].map((record) => record.id));
     return [kind, live[kind].filter(({ id }) => !keptIds.has(id)).map((record) => ({ ...record, deleted: true }))];
   });
-  return Object.fromEntries(lacking) as Records;
+  const removed = Object.fromEntries(lacking) as Records;
+
+  // The user did not reject the health samples that go with the rest, so the next import may bring them back.
+  const link = store.device.get(healthLinkKey);
+  if (link) transaction.setDeviceValue(healthLinkKey, { ...link, cursors: {} });
+  return { ...removed, readings: removed.readings.map((reading) => ({ ...reading, healthSampleId: null })) };
 }
 
 /** Replaces the logbook with edits made now, which sync carries to every device. */
 export async function replaceEverywhere(store: Store, transaction: Transaction, replacement: Records): Promise<void> {
   await transaction.save(await setAside(store, transaction, replacement));
-  await transaction.save(replacement);
+  // What already equals the backup is left alone, or every device would fetch, and write to its health store, all of it again.
+  await transaction.put(replacement, (record, held) =>
+    held && compareVersions(held.record, { ...record, updatedAt: held.record.updatedAt }) === 0
+      ? null
+      : localEdit<typeof record>(store.now())(record, held),
+  );
 }
 
 /**
@@ -67,11 +79,7 @@ export async function replaceEverywhere(store: Store, transaction: Transaction, 
  */
 export async function replaceHere(store: Store, transaction: Transaction, replacement: Records): Promise<void> {
   await transaction.put(await setAside(store, transaction, replacement), forget);
-  await transaction.put(replacement, (record, held) => ({
-    record:
-      held && compareVersions(held.record, record) > 0 ? { ...record, updatedAt: held.record.updatedAt + 1 } : record,
-    queued: true,
-  }));
+  await transaction.put(replacement, (record) => ({ record, queued: true }));
   transaction.setDeviceValue(syncMarkKey, NO_MARK);
 }
 

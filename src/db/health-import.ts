@@ -55,7 +55,8 @@ async function newReadings(store: Store, profileId: string, samples: readonly Va
   const readings: Unstamped<Reading>[] = [];
   samples.forEach((sample, index) => {
     const key = minuteAndValue(sample.takenAt, sample.amount);
-    if (logged.has(key) || possibleIds[index].some((id) => held.has(id))) return;
+    // A reading that the user deleted keeps its sample id and stays deleted; one that a restore removed has none.
+    if (logged.has(key) || possibleIds[index].some((id) => held.get(id)?.healthSampleId)) return;
     logged.add(key);
     readings.push({
       id: possibleIds[index][0],

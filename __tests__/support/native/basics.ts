@@ -8,6 +8,7 @@ jest.mock('expo-crypto', () => ({
   getRandomBytes: (count: number) => new Uint8Array(require('node:crypto').randomBytes(count)),
 }));
 jest.mock('expo-localization', () => ({
+  __esModule: true,
   getLocales: () => [{ languageTag: 'en-US', regionCode: 'US' }],
   getCalendars: () => [{ uses24hourClock: false, firstWeekday: 1, timeZone: 'UTC' }],
 }));

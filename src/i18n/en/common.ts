@@ -47,7 +47,7 @@ export const common = {
     invalidRecord: 'This holds a value that the logbook cannot store, so nothing was saved.',
     dayTooLarge: 'One day would hold too many readings (the limit is about 5,000), so nothing was saved.',
     damaged:
-      'Part of the logbook stored on this device is damaged. It has been left exactly as it is. If you use sync or have a backup, you can get your readings back on another device or in a fresh install.',
+      'Part of the logbook stored on this device is damaged. It has been left exactly as it is. To get it back, use Sync now or restore a backup in Settings, or do so in a fresh install.',
     newerVersion:
       'This logbook was saved by a newer version of the app. Update the app to open it. Nothing was changed.',
   },
