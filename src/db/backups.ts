@@ -75,11 +75,18 @@ export async function replaceEverywhere(store: Store, transaction: Transaction, 
 
 /**
  * Replaces the logbook on this device alone. Records keep their age and no deletions are queued,
- * so signing in later cannot let an old backup undo newer work in the account.
+ * so signing in later cannot let an old backup undo newer edits in the account. Only a deletion that this device
+ * knows of is outranked: undoing one is the usual reason to restore.
  */
 export async function replaceHere(store: Store, transaction: Transaction, replacement: Records): Promise<void> {
   await transaction.put(await setAside(store, transaction, replacement), forget);
-  await transaction.put(replacement, (record) => ({ record, queued: true }));
+  await transaction.put(replacement, (record, held) => ({
+    record:
+      held?.record.deleted && !record.deleted
+        ? { ...record, updatedAt: Math.max(record.updatedAt, held.record.updatedAt + 1) }
+        : record,
+    queued: true,
+  }));
   transaction.setDeviceValue(syncMarkKey, NO_MARK);
 }
 

@@ -1,7 +1,12 @@
 // Stand-ins for the native side of the libraries that every screen needs.
 jest.mock('@react-native-async-storage/async-storage', () => {
   const { MemoryStorage } = require('@/src/db/memory-storage');
-  return { createAsyncStorage: () => new MemoryStorage() };
+  class PhoneStorage extends MemoryStorage {
+    getItem = async (key: string) => this.values.get(key) ?? null;
+    setItem = async (key: string, value: string) => void this.values.set(key, value);
+    removeItem = async (key: string) => void this.values.delete(key);
+  }
+  return { createAsyncStorage: () => new PhoneStorage() };
 });
 jest.mock('expo-crypto', () => ({
   randomUUID: () => require('node:crypto').randomUUID(),
