@@ -1,6 +1,6 @@
 import { aReading, PROFILE } from '@/__tests__/support/records';
 
-import { button, expect, openWith, radio, test } from './support/app';
+import { button, expect, openTab, openWith, radio, test } from './support/app';
 
 test('charts step back in time, show a tapped point, and own up to what is not drawn', async ({ page }) => {
   await page.clock.setFixedTime('2026-03-14T12:00Z');
@@ -28,6 +28,15 @@ test('charts step back in time, show a tapped point, and own up to what is not d
   await radio(page, 'Year').click();
   await expect(page.getByTestId('chart-window')).toHaveText('Apr 1, 2025 – Mar 31, 2026');
   await expect(page.getByTestId('stat-count')).toHaveText('Readings5');
+});
+
+test('charts open offline', async ({ page, context }) => {
+  const chartCode = page.waitForResponse(/ChartsView/);
+  await openWith(page, { profiles: [PROFILE] });
+  await (await chartCode).finished();
+  await context.setOffline(true);
+  await openTab(page, 'Charts');
+  await expect(page.getByText('Bedtime: Not enough data')).toBeVisible();
 });
 
 test.describe('after flying west over the date line', () => {

@@ -6,6 +6,7 @@ import { ApiError } from '@/services/api/request';
 import { exchangeChanges } from '@/services/sync/exchange';
 import { backupText, replaceEverywhere } from '@/src/db/backups';
 import { MemoryStorage } from '@/src/db/memory-storage';
+import { previewImport, storeImport } from '@/src/db/csv-import';
 import { deleteProfile, updateProfile } from '@/src/db/profiles';
 import { updateReading } from '@/src/db/readings';
 import { Store } from '@/src/db/store';
@@ -23,14 +24,13 @@ const SEEDS = Array.from({ length: Number(process.env.SIMULATION_SEEDS ?? 12) },
 const STEPS = 120;
 const PAGE_SIZE = 4;
 const CLOCK_ERRORS = [0, 0, -400 * DAY_MS, 3 * DAY_MS];
-const FILE = ['01', '02', '03'].map((day) => aReading(`2026-02-${day} 08:00`, { source: 'csv' }));
+const FILE = ['01', '02', '03'].map((day) => `2025-02-${day},08:00,bedtime,100,mg/dL`);
 
 async function importFile(store: Store) {
-  const known = await store.readings.find(
-    PROFILE.id,
-    FILE.map((reading) => reading.id),
-  );
-  await store.save({ readings: FILE.filter((reading) => known.get(reading.id)?.deleted !== false) });
+  if (store.profiles.get(PROFILE.id)?.deleted !== false) return;
+  const job = { zone: () => 0, pace: async () => undefined };
+  const preview = await previewImport(store, PROFILE, ['date,time,period,glucose,unit', ...FILE].join('\n'), {}, job);
+  await storeImport(store, preview, 'file.csv', job);
 }
 
 async function simulation(seed: number) {
@@ -133,8 +133,10 @@ async function simulation(seed: number) {
     return held;
   }
 
-  await act(devices[0].store, (store) => store.save({ profiles: [PROFILE] }));
-  for (const { store } of devices.slice(0, 2)) await act(store, importFile);
+  for (const { store } of devices.slice(0, 2)) {
+    await act(store, (each) => each.save({ profiles: [PROFILE] }));
+    await act(store, importFile);
+  }
   backups.push(parseBackup(await backupText(devices[0].store)));
   for (let count = 0; count < STEPS; count += 1) await step();
   return { devices, versions, settle, restore, backup: oneOf(backups) };

@@ -1,8 +1,10 @@
 import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { loadCharts } from '@/components/charts/LazyCharts';
 import { DeviceLinks } from '@/components/device/DeviceLinks';
 import { ReminderLinks } from '@/components/reminders/ReminderService';
+import { usePreload } from '@/hooks/use-preload';
 import { ActiveProfileContext, useActiveProfileIfAny } from '@/hooks/use-profiles';
 
 // A link straight to an editor still has the tabs behind it.
@@ -15,6 +17,7 @@ const SHEET = {
 } as const;
 
 export default function LogbookLayout(): ReactNode {
+  usePreload(loadCharts);
   const profile = useActiveProfileIfAny();
   if (!profile) return <Redirect href="/onboarding" />;
   return (

@@ -1,0 +1,51 @@
+// Each folder holds what a release stored, and the records in it. Never regenerate one: add a migration instead.
+import { readdirSync, readFileSync } from 'node:fs';
+
+import { allRecords } from '@/src/db/all-records';
+import { replaceHere } from '@/src/db/backups';
+import { undoLastImport } from '@/src/db/csv-import-undo';
+import { healthLink } from '@/src/db/health-link';
+import { MemoryStorage } from '@/src/db/memory-storage';
+import { activeProfile } from '@/src/db/profiles';
+import { notificationIdsKey, snoozesKey } from '@/src/db/reminders';
+import { Store } from '@/src/db/store';
+import { parseBackup } from '@/src/validators/backup';
+
+const FOLDER = '__tests__/fixtures/released';
+const byId = (records) =>
+  Object.fromEntries(
+    Object.values(records)
+      .flat()
+      .map((record) => [record.id, record]),
+  );
+
+describe.each(readdirSync(FOLDER))('data of release %s', (release) => {
+  const textOf = (name: string) => readFileSync(`${FOLDER}/${release}/${name}.json`, 'utf8');
+  const records = JSON.parse(textOf('records'));
+  const openStore = () => Store.open(new MemoryStorage(Object.entries(JSON.parse(textOf('store')))));
+
+  test('the store opens whole, and finds each reading by its id', async () => {
+    const store = await openStore();
+    expect(byId(await allRecords(store, () => true))).toEqual(byId(records));
+    for (const reading of records.readings) {
+      expect((await store.readings.find(reading.profileId, [reading.id])).get(reading.id)).toEqual(reading);
+    }
+  });
+
+  test('sync marks, device settings and the last import survive', async () => {
+    const store = await openStore();
+    const [first, second] = records.profiles;
+    expect(Object.keys(byId(await allRecords(store, ({ queued }) => !queued)))).toHaveLength(2);
+    expect(activeProfile(store).id).toBe(second.id);
+    expect(healthLink(store)).toMatchObject({ profileId: first.id, reads: true });
+    expect([store.device.get(snoozesKey), Object.keys(store.device.get(notificationIdsKey))].flat()).toHaveLength(2);
+    expect(await undoLastImport(store, first.id, async () => undefined)).toBe(2);
+  });
+
+  test('the backup restores whole', async () => {
+    const store = await Store.open(new MemoryStorage());
+    await store.write((transaction) => replaceHere(store, transaction, parseBackup(textOf('backup'))));
+    const kept = { ...records, readings: records.readings.filter(({ deleted }) => !deleted) };
+    expect(byId(await allRecords(store, () => true))).toEqual(byId(kept));
+  });
+});
