@@ -1,5 +1,5 @@
 import { DAY_MS, type DayRange, MINUTE_MS, momentAtWallTime, wallTimeFrom, type Zone } from '@/src/domain/wall-clock';
-import type { Pill, Reading, Unstamped } from '@/src/validators/records';
+import type { Pill, Reading } from '@/src/validators/records';
 
 import { type HeldDay, sortDay } from './duplicates';
 import type { Lines, Remark, SkipReason } from './findings';
@@ -87,8 +87,8 @@ export async function planImport(file: ReadFile, logbook: Logbook, pace: Pace): 
 }
 
 /** The records for some of a plan's days. */
-export function plannedReadings(plan: Plan, days: readonly PlannedDay[], zone: Zone): Unstamped<Reading>[] {
-  const readings: Unstamped<Reading>[] = [];
+export function plannedReadings(plan: Plan, days: readonly PlannedDay[], zone: Zone): Reading[] {
+  const readings: Reading[] = [];
   for (const { day, fresh, joinedWeights } of days) {
     const idOf = plan.ids.on(day);
     // Asking for the zone is slow on phones, and only a day near a clock change needs it for each reading.
@@ -100,6 +100,8 @@ export function plannedReadings(plan: Plan, days: readonly PlannedDay[], zone: Z
       const offset = row.utcOffsetMinutes ?? (isSteady ? dayOffset : momentAtWallTime(wallTime, zone).utcOffsetMinutes);
       readings.push({
         id: idOf(row),
+        // The store sets it. Replacing a field there is far cheaper than adding one.
+        updatedAt: 0,
         deleted: false,
         profileId: plan.profileId,
         takenAt: wallTime - offset * MINUTE_MS,
