@@ -131,7 +131,7 @@ test('a large import shows moving progress, and Cancel stores nothing', async ({
       new Promise<number>((resolve) => {
         const seen = new Set<unknown>();
         const timer = setInterval(() => {
-          seen.add(document.querySelector('[role=progressbar]')?.getAttribute('aria-valuenow'));
+          seen.add(document.querySelector('[role=progressbar][aria-valuenow]')?.getAttribute('aria-valuenow'));
           if (seen.size < 5) return;
           clearInterval(timer);
           document.querySelector<HTMLElement>('[aria-label=Cancel]')?.click();
