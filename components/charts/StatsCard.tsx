@@ -22,7 +22,7 @@ function Figure({
   value: string;
 }): ReactNode {
   return (
-    <View accessible testID={`stat-${name}`} className="min-w-[30%] max-w-full grow">
+    <View accessible testID={`stat-${name}`} className="min-w-[31%] max-w-full">
       <Text variant="small" tone="muted">
         {t(`charts.stats.${name}`)}
       </Text>
@@ -71,7 +71,7 @@ export function StatsCard({ data: { stats }, profile }: ChartProps): ReactNode {
         </View>
         <View className="flex-row flex-wrap gap-2">
           {BANDS.map((band) => (
-            <View key={band} accessible testID={`share-${band}`} className="min-w-[30%] grow items-start">
+            <View key={band} accessible testID={`share-${band}`} className="min-w-[31%] items-start">
               <BandBadge band={band} />
               <Text variant="title">{format.percent(bandCounts[band], count)}</Text>
               <Text variant="small" tone="muted">

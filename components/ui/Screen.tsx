@@ -41,7 +41,7 @@ export function ScreenFrame({
     <View className="flex-1 bg-page" style={{ paddingBottom: kind === 'tab' ? 0 : insets.bottom }}>
       <View role="banner" className="bg-primary" style={{ ...sides, paddingTop: insets.top }}>
         <View
-          className={`min-h-14 flex-row flex-wrap items-center gap-x-2 py-1 pr-3 ${kind === 'page' ? 'pl-1' : 'pl-4'} ${column}`}
+          className={`min-h-14 flex-row flex-wrap content-center items-center gap-x-2 py-1 pr-3 ${kind === 'page' ? 'pl-1' : 'pl-4'} ${column}`}
         >
           {kind === 'page' && (
             <IconButton label={t('common.back')} glyph={ArrowLeft} tone="onPrimary" onPress={goBack} />
@@ -49,7 +49,7 @@ export function ScreenFrame({
           <Text variant="title" tone="onPrimary" heading={1} className={headerEnd ? 'grow' : 'flex-1'}>
             {title}
           </Text>
-          {headerEnd}
+          {headerEnd && <View className="max-w-full pl-2">{headerEnd}</View>}
         </View>
       </View>
       <KeyboardAvoidingView role="main" behavior="padding" style={{ ...sides, flex: 1 }}>
