@@ -9,8 +9,9 @@ import { Lock } from '@/services/lock/lock';
 import { secrets } from '@/services/secrets';
 
 import { setAppState } from '../support/app-state';
+import { phone } from '../support/fake-notifications';
 import { openApp } from '../support/phone-app';
-import { aReading, PROFILE } from '../support/records';
+import { aReading, aReminder, PROFILE } from '../support/records';
 
 jest.mock('expo-quick-actions', () => ({
   initial: { id: 'add', title: 'Add reading' },
@@ -69,6 +70,17 @@ test('the launch action is not replayed, and a warm one waits for the unlock', a
   await pressAction('charts');
   expect(screen).toHavePathname('/charts');
   expect(screen.queryByText('Ask for a passcode', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a tapped measure reminder waits for the unlock', async () => {
+  const reminder = aReminder();
+  await openApp({ ...RECORDS, reminders: [reminder] });
+  await screen.findByRole('button', { name: /^143/ });
+  await leaveFor(90);
+  await act(async () => phone.respond(`${reminder.id}@1`));
+  expect(screen).toHavePathname('/');
+  await enter('2468');
+  expect(await glucoseField()).toBeTruthy();
 });
 
 test('a draft survives the lock and both quick actions', async () => {
