@@ -1,3 +1,4 @@
+import '@/services/launch';
 import 'expo-router/entry';
 
 import '@/services/reminders/background-refill';

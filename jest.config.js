@@ -36,9 +36,6 @@ const phone = (platform) => ({
   moduleNameMapper: {
     '\\.css$': '<rootDir>/__tests__/support/no-styles.ts',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
-    // The source, as Metro takes it: the compiled copy's gesture callbacks are not made worklets.
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     ...shared.moduleNameMapper,
   },
 });

@@ -10,6 +10,8 @@ export default {
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise every element in a browser carries fifty unused variables, which slows styling.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       transparent: 'transparent',

@@ -1,5 +1,6 @@
 import { aReading, PROFILE } from '@/__tests__/support/records';
 import { storedValuesOf } from '@/scripts/browser-database';
+import { madeUpReadings } from '@/scripts/made-up-readings';
 
 import {
   addReading,
@@ -19,6 +20,15 @@ import {
 
 const READING = aReading('2026-03-14 08:05', { glucoseMgdl: 112 });
 const WITH_READING = { profiles: [PROFILE], readings: [READING] };
+
+async function swipeLeft(page, distance: number) {
+  await readingRows(page).hover();
+  const { y } = await readingRows(page).boundingBox();
+  await page.mouse.move(260, y + 30);
+  await page.mouse.down();
+  await page.mouse.move(260 - distance, y + 30, { steps: 12 });
+  await page.mouse.up();
+}
 
 test('the usual reading is Add, digits, Save, and a double tap saves once', async ({ page }) => {
   await page.clock.setFixedTime('2026-03-14T14:00Z');
@@ -78,15 +88,45 @@ test('a row is shared and deleted from its menu or by a swipe, and Undo brings i
   await expectAccessible(page);
   await button(page, 'Undo').click();
 
-  await readingRows(page).hover();
-  const { y } = await readingRows(page).boundingBox();
-  await page.mouse.move(260, y + 30);
-  await page.mouse.down();
-  await page.mouse.move(80, y + 30, { steps: 12 });
-  await page.mouse.up();
+  await swipeLeft(page, 180);
+  await expectAccessible(page);
   await button(page, 'Delete').click();
   await expect(page.getByText('No readings yet')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a short swipe springs back, a tap closes a swiped row, and neither opens the editor', async ({ page }) => {
+  await openWith(page, WITH_READING);
+  const { x, y } = await readingRows(page).boundingBox();
+  const expectBack = async () => {
+    await expect(button(page, 'Delete')).toHaveCount(0);
+    expect((await readingRows(page).boundingBox()).x).toBe(x);
+    await expect(page).toHaveURL('/');
+  };
+  await swipeLeft(page, 20);
+  await expectBack();
+
+  await swipeLeft(page, 180);
+  await button(page, 'Delete').hover();
+  await page.mouse.click(100, y + 30);
+  await expectBack();
+
+  await readingRows(page).click();
+  await expect(textbox(page, /^Glucose/)).toHaveValue('112');
+});
+
+test('scrolling reaches the oldest reading, with rows in reading order for the keyboard', async ({ page }) => {
+  const readings = madeUpReadings({ profileId: PROFILE.id, count: 300 });
+  readings[0].note = 'The oldest';
+  await openWith(page, { profiles: [PROFILE], readings });
+  await readingRows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(page.getByText('The oldest')).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [50], timeout: 60_000 });
+  const tops = await readingRows(page).evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().top));
+  expect(tops).toEqual([...tops].sort((a, b) => a - b));
+  expect(tops.length).toBeLessThan(100);
 });
 
 test('a full disk shows an error, keeps the input, and the next Save works', async ({ page }) => {

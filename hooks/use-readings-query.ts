@@ -14,16 +14,26 @@ const LOADING = { status: 'loading' } as const;
 /**
  * Runs `load` (which must be memoised) again whenever it or any reading changes, while the screen is in front.
  * The last result stays up meanwhile, unless `subject` has changed: one person's readings never show under another's name.
+ * `atHand` gives what `load` would, when that is already known as the screen opens.
  */
-export function useReadingsQuery<Data>(subject: string, load: (store: Store) => Promise<Data>): Loaded<Data> {
+export function useReadingsQuery<Data>(
+  subject: string,
+  load: (store: Store) => Promise<Data>,
+  atHand?: (store: Store) => Data | undefined,
+): Loaded<Data> {
   const store = useStore();
   const isFocused = useIsFocused();
   const version = useStoreValue(({ readingsVersion }) => (isFocused ? readingsVersion : null));
   const [attempt, setAttempt] = useState(0);
-  const [last, setLast] = useState<{ subject: string; result: Loaded<Data> }>();
+  const [opening] = useState(() => ({ load, version, data: atHand?.(store) }));
+  const [last, setLast] = useState<{ subject: string; result: Loaded<Data> }>({
+    subject,
+    result: opening.data === undefined ? LOADING : { status: 'ready', data: opening.data },
+  });
+  const isKnown = opening.data !== undefined && opening.load === load && opening.version === version;
 
   useEffect(() => {
-    if (version === null) return;
+    if (version === null || isKnown) return;
     let isCurrent = true;
     const retry = (): void => setAttempt(attempt + 1);
     void load(store)
@@ -35,7 +45,7 @@ export function useReadingsQuery<Data>(subject: string, load: (store: Store) => 
     return () => {
       isCurrent = false;
     };
-  }, [store, subject, load, version, attempt]);
+  }, [store, subject, load, version, attempt, isKnown]);
 
-  return last?.subject === subject ? last.result : LOADING;
+  return last.subject === subject ? last.result : LOADING;
 }

@@ -1,7 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { PROFILE } from '../support/records';
+import { deleteProfile } from '@/src/db/profiles';
+import { openStore } from '@/services/storage/open-store';
+
+import { aReading, PROFILE } from '../support/records';
 import { openApp } from '../support/phone-app';
+
+beforeEach(async () => deleteProfile(await openStore(), PROFILE.id));
 
 test('a reading is added through the sheet and appears in the log', async () => {
   const store = await openApp({ profiles: [PROFILE] });
@@ -11,4 +17,16 @@ test('a reading is added through the sheet and appears in the log', async () => 
 
   expect(await screen.findByRole('button', { name: /^126 mg\/dL, In range/ })).toBeTruthy();
   expect(await store.readings.live(PROFILE.id)).toMatchObject([{ glucoseMgdl: 126, source: 'manual' }]);
+});
+
+test('a swipe uncovers Delete, which removes the reading', async () => {
+  const store = await openApp({ profiles: [PROFILE], readings: [aReading('2026-03-14 08:05')] });
+  await screen.findByTestId('reading');
+  expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+  const drag = [0, -20, -60, -120].map((translationX) => ({ translationX }));
+  await act(async () => fireGestureHandler(getByGestureTestId('swipe'), drag));
+  fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+
+  expect(await screen.findByText('No readings yet')).toBeTruthy();
+  expect(await store.readings.live(PROFILE.id)).toEqual([]);
 });

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useCallback, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 
 import { ReminderWarning } from '@/components/reminders/ScheduleBanners';
 import { Button } from '@/components/ui/Button';
@@ -22,9 +21,7 @@ import type { Profile, Reading } from '@/src/validators/records';
 import { SwipeableReading } from './SwipeableReading';
 
 const keyOf = (item: LogItem): string => (item.kind === 'day' ? String(item.day) : item.reading.id);
-const kindOf = (item: LogItem): string => item.kind;
-// Otherwise a reading added at the top would be placed out of view.
-const FOLLOW_TOP = { disabled: true };
+const SCREENS_HELD = 5;
 
 export function LogList({ profile }: { profile: Profile }): ReactNode {
   const logs = useLogs(profile.id);
@@ -63,15 +60,15 @@ export function LogList({ profile }: { profile: Profile }): ReactNode {
   const closeMenu = (): void => setMenuReading(null);
   return (
     <>
-      <FlashList
+      {/* FlashList measures its first screen over several passes, which slows every launch. */}
+      <FlatList
         data={logs.data.items}
         renderItem={renderItem}
         keyExtractor={keyOf}
-        getItemType={kindOf}
+        windowSize={SCREENS_HELD}
         onEndReached={logs.data.loadMore}
         onEndReachedThreshold={1.5}
         ListHeaderComponent={ReminderWarning}
-        maintainVisibleContentPosition={FOLLOW_TOP}
       />
       {menuReading && (
         <Dialog title={shareText(menuReading, profile, format)} onClose={closeMenu}>

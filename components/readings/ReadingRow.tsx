@@ -21,7 +21,7 @@ interface Props {
   profile: Profile;
   onMenu(reading: Reading): void;
   /** A mouse reports the end of a swipe as a press. */
-  isSwiping(): boolean;
+  isSwiping: boolean;
 }
 
 export function ReadingRow({ reading, profile, onMenu, isSwiping }: Props): ReactNode {
@@ -37,12 +37,12 @@ export function ReadingRow({ reading, profile, onMenu, isSwiping }: Props): Reac
   const edit = (): void => router.navigate({ pathname: '/reading', params: { id: reading.id, profileId: profile.id } });
 
   return (
-    <View className="flex-row items-center rounded-2xl border border-hairline bg-card">
+    <View className="mx-4 mb-2 flex-row items-center rounded-2xl border border-hairline bg-card">
       <Pressable
         role="button"
         testID="reading"
         aria-label={[name, hasPills && t('readings.pillsTaken'), extras].filter(Boolean).join(', ')}
-        onPress={() => isSwiping() || edit()}
+        onPress={() => isSwiping || edit()}
         className="flex-1 gap-0.5 py-2 pl-4 active:opacity-60"
       >
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">

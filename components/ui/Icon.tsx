@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
 import { usePalette } from '@/hooks/use-theme';
@@ -14,11 +13,9 @@ interface Props {
   size?: number;
 }
 
+const KEEP_SIZE = { flexShrink: 0 };
+
 /** Decoration only: whatever holds it carries the label. */
 export function Icon({ glyph: Shape, tone = 'ink', size = 22 }: Props): ReactNode {
-  return (
-    <View aria-hidden>
-      <Shape color={usePalette()[tone]} size={size} strokeWidth={2.25} />
-    </View>
-  );
+  return <Shape aria-hidden color={usePalette()[tone]} size={size} strokeWidth={2.25} style={KEEP_SIZE} />;
 }

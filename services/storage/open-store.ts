@@ -5,6 +5,7 @@ import { DATABASE_NAME } from '@/src/db/format';
 import { Store } from '@/src/db/store';
 
 import { claimStorage, type Obstacle } from './claim';
+import { readFirstRows } from './first-rows';
 
 export type StoreStatus =
   | { status: 'opening' }
@@ -22,6 +23,7 @@ async function open(): Promise<Store> {
     storeStatus.set({ status: 'opening' });
     await (claimed ??= claimStorage((status) => storeStatus.set({ status })));
     const store = await Store.open(createAsyncStorage(DATABASE_NAME));
+    await readFirstRows(store);
     storeStatus.set({ status: 'open', store });
     return store;
   } catch (error) {

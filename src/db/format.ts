@@ -8,12 +8,15 @@ export const FORMAT_KEY = 'format';
 export type Migration = (disk: Disk) => Promise<Batch>;
 
 /** The first entry takes version 1 to 2, the next 2 to 3. Adding one raises the format version. */
-export const MIGRATIONS: readonly Migration[] = [];
+export const MIGRATIONS: readonly Migration[] = [
+  // Version 2 has the catalog, which any write stores. Version 1 code would let it go stale, so the number must rise.
+  async (): Promise<Batch> => ({}),
+];
 
 /** Each step is written together with its version number, so an interrupted upgrade resumes where it stopped. */
 export async function bringUpToDate(disk: Disk, migrations: readonly Migration[]): Promise<void> {
   const latest = migrations.length + 1;
-  if (disk.keys.size === 0) return disk.write({ [FORMAT_KEY]: String(latest) });
+  if (disk.catalog.isEmpty) return disk.write({ [FORMAT_KEY]: String(latest) });
 
   const stored = Number((await disk.read([FORMAT_KEY])).get(FORMAT_KEY));
   if (!Number.isInteger(stored) || stored < 1) throw new StoreError('damaged', FORMAT_KEY);

@@ -11,7 +11,8 @@ import type { Disk } from './storage';
 
 const PAGE_PREFIX = 'readings/';
 const MOVED_PREFIX = 'moved/';
-export const pageKey = (profileId: string, day: number): string => `${PAGE_PREFIX}${profileId}/${day}`;
+const pageFolder = (profileId: string): string => `${PAGE_PREFIX}${profileId}/`;
+export const pageKey = (profileId: string, day: number): string => pageFolder(profileId) + day;
 
 /** Readings that are not on the day their id names are listed under the id's last two digits. */
 export const movedKey = (id: string): string => MOVED_PREFIX + id.slice(-2);
@@ -22,25 +23,30 @@ const decodeMoved = (text: string): MovedDays => movedSchema.parse(JSON.parse(te
 export const EMPTY_PAGE: DayPage = { entries: [], live: [] };
 const PAGES_PER_STEP = 32;
 
+export interface Latest {
+  readings: Reading[];
+  hasMore: boolean;
+}
+
 /** Reads readings a day at a time, so that the cost of a screen follows what it shows and not the history. */
 export class ReadingTable {
   private readonly pages = new Map<string, DayPage>();
   private readonly moved = new Map<string, MovedDays>();
-  private readonly daysByProfile = new Map<string, number[]>();
+  private readonly sortedDays = new WeakMap<ReadonlySet<string>, number[]>();
 
-  constructor(private readonly disk: Disk) {
-    const keys = disk.keysUnder(PAGE_PREFIX).map((key) => key.split('/'));
-    this.addDays(keys.map(([, profileId, day]) => ({ profileId, day: Number(day) })));
-  }
+  constructor(private readonly disk: Disk) {}
 
   /** Every profile that has stored readings, whether or not the profile itself has arrived. */
   profileIds(): string[] {
-    return [...this.daysByProfile.keys()];
+    return this.disk.catalog.foldersUnder(PAGE_PREFIX).map((folder) => folder.slice(PAGE_PREFIX.length, -1));
   }
 
   /** The days that have a page, ascending. A page may hold only deleted readings. */
   days(profileId: string): readonly number[] {
-    return this.daysByProfile.get(profileId) ?? [];
+    const names = this.disk.catalog.namesIn(pageFolder(profileId));
+    const days = this.sortedDays.get(names) ?? Array.from(names, Number).sort((a, b) => a - b);
+    this.sortedDays.set(names, days);
+    return days;
   }
 
   /** Live readings, oldest first; all of them when no range is given. */
@@ -58,11 +64,11 @@ export class ReadingTable {
   }
 
   /** Live readings, newest first, in whole days until there are at least `count`. */
-  async latest(profileId: string, count: number): Promise<{ readings: Reading[]; hasMore: boolean }> {
+  async latest(profileId: string, count: number): Promise<Latest> {
     const days = this.days(profileId);
     const readings: Reading[] = [];
     let unread = days.length;
-    for (let step = 1; unread > 0 && readings.length < count; step = Math.min(step * 4, PAGES_PER_STEP)) {
+    for (let step = 4; unread > 0 && readings.length < count; step = Math.min(step * 4, PAGES_PER_STEP)) {
       const pages = await this.load(profileId, days.slice(Math.max(0, unread - step), unread));
       for (let page = pages.pop(); page && readings.length < count; page = pages.pop()) {
         for (let index = page.live.length - 1; index >= 0; index -= 1) readings.push(page.live[index]);
@@ -113,7 +119,6 @@ export class ReadingTable {
 
   /** Takes in what a write has put on disk. */
   accept(pages: readonly { profileId: string; day: number; page: DayPage }[], moved: Map<string, MovedDays>): void {
-    this.addDays(pages.filter(({ profileId, day }) => !this.pages.has(pageKey(profileId, day))));
     for (const { profileId, day, page } of pages) this.pages.set(pageKey(profileId, day), page);
     for (const [key, days] of moved) this.moved.set(key, days);
   }
@@ -132,17 +137,5 @@ export class ReadingTable {
   private daysIn(profileId: string, range?: DayRange): readonly number[] {
     const days = this.days(profileId);
     return range ? days.filter((day) => day >= range.firstDay && day <= range.lastDay) : days;
-  }
-
-  private addDays(added: readonly { profileId: string; day: number }[]): void {
-    const grown = new Map<string, Set<number>>();
-    for (const { profileId, day } of added) {
-      grown.set(profileId, (grown.get(profileId) ?? new Set(this.days(profileId))).add(day));
-    }
-    for (const [profileId, days] of grown)
-      this.daysByProfile.set(
-        profileId,
-        [...days].sort((a, b) => a - b),
-      );
   }
 }

@@ -1,3 +1,4 @@
+import { Catalog } from './catalog';
 import { StoreError } from './errors';
 
 /** The part of AsyncStorage 3 that the store uses. `setMany` must be atomic. */
@@ -21,52 +22,64 @@ function inChunks(keys: readonly string[]): string[][] {
   );
 }
 
-/** The storage together with its list of keys, so that asking for an absent key costs nothing. */
+async function readFrom(storage: KeyValueStorage, keys: readonly string[]): Promise<Map<string, string>> {
+  const values = new Map<string, string>();
+  for (const chunk of inChunks(keys)) {
+    const found = await storage.getMany(chunk).catch((cause: unknown) => {
+      throw new StoreError('readFailed', chunk[0], cause);
+    });
+    for (const key of chunk) {
+      const value = found[key];
+      if (value) values.set(key, value);
+    }
+  }
+  return values;
+}
+
+/** The storage together with the catalog of its keys, so that asking for an absent key costs nothing. */
 export class Disk {
   private constructor(
     private readonly storage: KeyValueStorage,
-    readonly keys: Set<string>,
+    private current: Catalog,
+    private stored: Catalog,
   ) {}
 
+  /** Without a readable catalog the keys are listed, and the next write stores a new one. */
   static async open(storage: KeyValueStorage): Promise<Disk> {
-    try {
-      return new Disk(storage, new Set(await storage.getAllKeys()));
-    } catch (cause) {
+    const stored = await Catalog.load((keys) => readFrom(storage, keys)).catch(() => undefined);
+    if (stored) return new Disk(storage, stored, stored);
+    const keys = await storage.getAllKeys().catch((cause: unknown) => {
       throw new StoreError('readFailed', 'list of keys', cause);
-    }
+    });
+    return new Disk(storage, Catalog.of(keys), Catalog.EMPTY);
+  }
+
+  get catalog(): Catalog {
+    return this.current;
   }
 
   keysUnder(prefix: string): string[] {
-    return [...this.keys].filter((key) => key.startsWith(prefix));
+    return this.current.keysUnder(prefix);
   }
 
   /** Absent and erased keys are left out of the result. */
-  async read(keys: readonly string[]): Promise<Map<string, string>> {
-    const values = new Map<string, string>();
-    for (const chunk of inChunks(keys.filter((key) => this.keys.has(key)))) {
-      const found = await this.storage.getMany(chunk).catch((cause: unknown) => {
-        throw new StoreError('readFailed', chunk[0], cause);
-      });
-      for (const key of chunk) {
-        const value = found[key];
-        if (value) values.set(key, value);
-      }
-    }
-    return values;
+  read(keys: readonly string[]): Promise<Map<string, string>> {
+    return readFrom(
+      this.storage,
+      keys.filter((key) => this.current.has(key)),
+    );
   }
 
+  /** Adds the catalog's changes to `batch`. Writes must not overlap. */
   async write(batch: Batch): Promise<void> {
-    await this.storage.setMany(batch).catch((cause: unknown) => {
+    const keys = Object.keys(batch);
+    const next = this.current.with(keys, (key) => batch[key] !== ERASED);
+    await this.storage.setMany(Object.assign(batch, next.changesSince(this.stored))).catch((cause: unknown) => {
       throw new StoreError('writeFailed', 'batch', cause);
     });
-    const erased: string[] = [];
-    for (const key in batch) {
-      if (batch[key] === ERASED) {
-        this.keys.delete(key);
-        erased.push(key);
-      } else this.keys.add(key);
-    }
+    this.current = this.stored = next;
     // Only tidying: an erased key that stays behind still reads as absent.
+    const erased = keys.filter((key) => batch[key] === ERASED);
     for (const chunk of inChunks(erased)) await this.storage.removeMany(chunk).catch(() => undefined);
   }
 }

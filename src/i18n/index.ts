@@ -1,4 +1,4 @@
-import { createInstance, type ParseKeys } from 'i18next';
+import { createInstance, type ParseKeys, type TOptions } from 'i18next';
 
 import { en } from './en';
 
@@ -19,4 +19,11 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export const t = i18n.t.bind(i18n);
+const plainTexts = new Map<TextKey, string>();
+
+/** Keeps each text that has no blanks to fill: i18next's lookup is slow, and every row of a list repeats it. */
+export const t = ((key: TextKey, options?: TOptions) => {
+  if (options) return i18n.t(key, options as never);
+  if (!plainTexts.has(key)) plainTexts.set(key, i18n.t(key));
+  return plainTexts.get(key);
+}) as typeof i18n.t;
