@@ -4,14 +4,16 @@ import { palettes } from './constants/colors';
 import { textSizes } from './constants/typography';
 
 const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 10, 11, 12, 14, 16, 20, 24, 28, 32, 36, 40, 48, 64];
+// Each of these puts its variables on every element in a browser, used or not, which slows styling.
+const COSTLY_PLUGINS =
+  'backdropFilter borderSpacing boxShadow contain filter fontVariantNumeric gradientColorStops ringWidth scrollSnapType touchAction transform';
 const rem = (pixels: number): string => `${pixels / 16}rem`;
 
 export default {
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Otherwise every element in a browser carries fifty unused variables, which slows styling.
-  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: Object.fromEntries(COSTLY_PLUGINS.split(' ').map((name) => [name, false])),
   theme: {
     colors: {
       transparent: 'transparent',

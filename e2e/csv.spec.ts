@@ -110,7 +110,7 @@ test('a strange file is asked about, previewed, imported and undone after a rest
   await page.goto('/settings/import');
   await button(page, 'Undo import').click();
   await expectAccessible(page);
-  await button(page, 'Remove readings').click();
+  await button(page, 'Remove them').click();
   await expect(page.getByText('2 readings removed')).toBeVisible();
   await page.goto('/');
   await expect(page.getByText('No readings yet')).toBeVisible();
@@ -144,4 +144,34 @@ test('a large import shows moving progress, and Cancel stores nothing', async ({
   await expect(page.getByText('Cancelled. Nothing was changed.')).toBeVisible();
   await page.goto('/');
   await expect(page.getByText('No readings yet')).toBeVisible();
+});
+
+test('a Cancel during the final write takes the import back, and the import before it can still be undone', async ({
+  page,
+}) => {
+  const fileOf = (...rows: string[]) => ['date,time,glucose,unit,weight,weight_unit', ...rows].join('\n');
+  await openWith(page, { profiles: [madeUpProfile()] }, '/settings/import');
+  await chooseFile(page, fileOf('2026-03-01,08:00,101,mg/dL,,'));
+  await button(page, 'Import 1 reading').click();
+  await expect(page.getByText('1 imported, 0 skipped')).toBeVisible();
+
+  await chooseFile(page, fileOf('2026-03-01,09:00,,,80,kg', '2026-03-02,08:00,102,mg/dL,,'));
+  await expect(page.getByText(/^A weight is added to the nearest reading/)).toBeVisible();
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (...given) {
+      IDBObjectStore.prototype.put = put;
+      document.querySelector<HTMLElement>('[aria-label=Cancel]').click();
+      return put.apply(this, given);
+    };
+  });
+  await button(page, 'Import 1 reading and 1 weight').click();
+  await expect(page.getByText('Cancelled. Nothing was changed.')).toBeVisible();
+  await page.goto('/');
+  await expect(readingRows(page)).toHaveText([/^101(?!.*kg)/]);
+
+  await page.goto('/settings/import');
+  await button(page, 'Undo import').click();
+  await button(page, 'Remove them').click();
+  await expect(page.getByText('1 reading removed')).toBeVisible();
 });

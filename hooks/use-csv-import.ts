@@ -5,18 +5,25 @@ import { refusalText } from '@/services/csv/refusal-text';
 import { pickFile } from '@/services/files/pick-file';
 import { deviceZone } from '@/services/time-zone';
 import type { ReadyPreview } from '@/src/db/csv-import';
-import { type ImportSummary, lastImportKey, undoLastImport } from '@/src/db/csv-import-undo';
+import {
+  addsAnything,
+  type ImportSummary,
+  lastImportKey,
+  undoLastImport,
+  undoRecordOf,
+} from '@/src/db/csv-import-undo';
 import { stageOf } from '@/src/domain/csv/pace';
 import type { Choices, Question } from '@/src/domain/csv/read-file';
-import { Refusal } from '@/src/domain/csv/refusal';
+import { MAX_FILE_BYTES, Refusal } from '@/src/domain/csv/refusal';
 import { t } from '@/src/i18n';
-import { failureText, readingCountText } from '@/src/i18n/phrases';
+import { addedText, failureText } from '@/src/i18n/phrases';
 import type { Profile } from '@/src/validators/records';
 
 import { useFormat } from './use-format';
 import { useStore, useStoreValue } from './use-store';
 import { useToast } from './use-toast';
 
+export { addsAnything };
 export type { ImportSummary, ReadyPreview };
 
 export interface Review {
@@ -87,7 +94,7 @@ export function useCsvImport(profile: Profile): CsvImport {
   }
 
   async function chooseFile(): Promise<void> {
-    const picked = await pickFile();
+    const picked = await pickFile(MAX_FILE_BYTES);
     if (!picked) return;
     setStep(START);
     await run('reading', async ({ pace }) => {
@@ -112,10 +119,12 @@ export function useCsvImport(profile: Profile): CsvImport {
       if (step.name !== 'review' || step.preview.status !== 'ready') return;
       const { preview, file } = step;
       void run('storing', async ({ pace, isCancelled }) => {
+        const earlier = await undoRecordOf(store, profile.id);
         const summary = await (await loadImporter()).storeImport(store, preview, file.name, { zone: deviceZone, pace });
-        if (!isCancelled() || summary.imported === 0) return { name: 'done', summary };
+        if (!isCancelled() || !addsAnything(summary)) return { name: 'done', summary };
         // The last write cannot be stopped, so a Cancel that came during it takes the import back.
-        await undoLastImport(store, profile.id, createPacer((done) => setWork({ task: 'undoing', done })).pace);
+        const undoing = createPacer((done) => setWork({ task: 'undoing', done }));
+        await undoLastImport(store, profile.id, undoing.pace, earlier);
         throw new Cancelled();
       });
     },
@@ -123,7 +132,7 @@ export function useCsvImport(profile: Profile): CsvImport {
     undo: () =>
       void run('undoing', async ({ pace }) => {
         const removed = await undoLastImport(store, profile.id, pace);
-        show({ message: t('csv.last.undone', { readings: readingCountText(removed, format) }) });
+        show({ message: t('csv.last.undone', { readings: addedText(removed, format) }) });
         return START;
       }),
   };

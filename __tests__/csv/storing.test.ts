@@ -72,7 +72,7 @@ test('after a restart, undo removes the readings and pills that the import added
   expect(store.pills.live).toMatchObject([{ name: 'Metformin' }, { name: 'Gliclazide', active: false }]);
 
   const restarted = await Store.open(storage);
-  expect(await undoLastImport(restarted, PROFILE.id, JOB.pace)).toBe(1);
+  expect(await undoLastImport(restarted, PROFILE.id, JOB.pace)).toEqual({ imported: 1, weights: 0 });
   expect(await restarted.readings.live(PROFILE.id)).toMatchObject([{ id: own.readings[0].id }]);
   expect(restarted.pills.live).toMatchObject([{ id: own.pills[0].id }]);
 });
@@ -86,3 +86,38 @@ test('a cancelled import stores nothing', async () => {
   await expect(storing).rejects.toBeInstanceOf(Cancelled);
   expect(storage.values).toEqual(before);
 });
+
+describe('a weight without glucose', () => {
+  const WEIGHTS = 'date,time,glucose,unit,weight,weight_unit\n2026-05-01,19:00,,,80,kg\n2026-05-02,07:00,,,81,kg';
+  const own = ['2026-05-01 07:00', '2026-05-01 20:00', '2026-05-02 08:00'].map((when) => aReading(when));
+  const weightsIn = async (store: Store) => (await store.readings.live(PROFILE.id)).map(({ weightKg }) => weightKg);
+
+  test('joins the nearest stored reading, once', async () => {
+    const store = await newStore();
+    await store.save({ readings: own });
+    expect((await readyPreview(store, WEIGHTS)).plan.remarks.weightAdded).toEqual([2, 3]);
+    expect(await importInto(store, WEIGHTS)).toMatchObject({ imported: 0, weights: 2 });
+    expect(await importInto(store, WEIGHTS)).toMatchObject({ imported: 0, weights: 0 });
+    expect(await weightsIn(store)).toEqual([null, 80, 81]);
+  });
+
+  test('is taken off by Undo, which keeps the reading and a weight edited since', async () => {
+    const { store, storage } = await storeWithProfile(() => NOW);
+    await store.save({ readings: own });
+    await importInto(store, `${WEIGHTS}\n2026-05-01,12:00,140,mg/dL,,`);
+    await updateReading(store, own[2], { weightKg: 79 });
+    const restarted = await Store.open(storage);
+    expect(await undoLastImport(restarted, PROFILE.id, JOB.pace)).toEqual({ imported: 1, weights: 1 });
+    expect(await weightsIn(restarted)).toEqual([null, null, 79]);
+  });
+});
+
+test.each(['[["cut', '[[]]', '[["id",1,0,null,0,0,100]]', '{}'])(
+  'a stored day holding %s stops the preview',
+  async (text) => {
+    const { store, storage } = await storeWithProfile(() => NOW);
+    await importInto(store, FILE);
+    for (const key of store.disk.keysUnder('readings/')) storage.values.set(key, text);
+    await expect(readyPreview(await Store.open(storage), FILE)).rejects.toMatchObject({ failure: 'damaged' });
+  },
+);

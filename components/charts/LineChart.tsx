@@ -10,7 +10,7 @@ import { t } from '@/src/i18n';
 
 import { pointText } from './chart-text';
 import { Legend } from './Legend';
-import type { LinePoint, Plotted } from './lines';
+import { type LinePoint, type Plotted, pointsOf } from './lines';
 import Plot from './Plot';
 
 interface Props extends Plotted {
@@ -31,7 +31,7 @@ export function LineChart({ title, height, bandLabel, footnote, still, ...plotte
   const [width, setWidth] = useState(0);
   const [tapped, setTapped] = useState<LinePoint>();
   const [showsValues, setShowsValues] = useState(false);
-  const points = plotted.lines.flatMap(({ name, points: own }) => own.map((point) => ({ ...point, name })));
+  const points = pointsOf(plotted.lines);
   const selected = points.find(
     ({ name, at, value }) => name === tapped?.name && at === tapped.at && value === tapped.value,
   );

@@ -9,7 +9,7 @@ import { timeTicks, valueTicks, wallTimeSpan } from '@/src/domain/chart-axes';
 import { MIN_POINTS_FOR_LINE } from '@/src/domain/chart-data';
 
 import { plotText, tickText } from './chart-text';
-import { LINE_LOOKS, type LinePoint, markerPath, type Plotted } from './lines';
+import { LINE_LOOKS, type LinePoint, markerPath, type Plotted, pointsOf } from './lines';
 
 export interface PlotProps extends Plotted {
   width: number;
@@ -27,7 +27,7 @@ export default function Plot({ width, height, fontSize, selected, onSelect, ...p
   const { lines, window, scale, band } = plotted;
   const palette = usePalette();
   const format = useFormat();
-  const points = lines.flatMap(({ name, points: own }) => own.map((point) => ({ ...point, name })));
+  const points = pointsOf(lines);
   const values = [...points.map((point) => point.value), ...(band ?? [])].map(scale.fromStored);
   const yTicks = valueTicks(Math.min(...values), Math.max(...values));
   const [start, end] = wallTimeSpan(window);

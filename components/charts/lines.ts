@@ -24,6 +24,9 @@ export interface LinePoint extends ChartPoint {
   name: LineName;
 }
 
+export const pointsOf = (lines: readonly Line[]): LinePoint[] =>
+  lines.flatMap(({ name, points }) => points.map((point) => ({ ...point, name })));
+
 export interface Plotted {
   lines: readonly Line[];
   window: ChartWindow;

@@ -8,10 +8,10 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { type CsvImport, type ImportSummary, useCsvImport } from '@/hooks/use-csv-import';
+import { addsAnything, type CsvImport, type ImportSummary, useCsvImport } from '@/hooks/use-csv-import';
 import { useFormat } from '@/hooks/use-format';
 import { t } from '@/src/i18n';
-import { readingCountText } from '@/src/i18n/phrases';
+import { addedText } from '@/src/i18n/phrases';
 import type { Profile } from '@/src/validators/records';
 
 import { ImportReview } from './ImportReview';
@@ -32,9 +32,10 @@ function Actions({ step, work, chooseFile, confirm, cancel }: CsvImport): ReactN
   if (step.name === 'start') return <Button glyph={FileDown} label={t('csv.import.choose')} onPress={chooseFile} />;
   if (step.name === 'done') return <Button label={t('csv.import.showLogs')} onPress={() => router.dismissTo('/')} />;
   if (step.preview.status !== 'ready') return null;
-  const { count } = step.preview.plan;
-  const label =
-    count > 0 ? t('csv.import.action', { readings: readingCountText(count, format) }) : t('csv.import.finish');
+  const added = { imported: step.preview.plan.count, weights: step.preview.plan.addedWeights.length };
+  const label = addsAnything(added)
+    ? t('csv.import.action', { readings: addedText(added, format) })
+    : t('csv.import.finish');
   return <Button label={label} onPress={confirm} />;
 }
 
@@ -42,7 +43,7 @@ export function ImportScreen({ profile }: { profile: Profile }): ReactNode {
   const csv = useCsvImport(profile);
   const { step, work, failure, last } = csv;
   // Beside "0 imported", Undo would seem to be about this file and remove the one before.
-  const showsLast = step.name === 'start' || (step.name === 'done' && step.summary.imported > 0);
+  const showsLast = step.name === 'start' || (step.name === 'done' && addsAnything(step.summary));
   const footer = (
     <>
       {failure !== null && step.name !== 'start' && <Banner kind="error" message={failure} />}

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import type { ImportSummary } from '@/hooks/use-csv-import';
 import { useFormat } from '@/hooks/use-format';
 import { t } from '@/src/i18n';
-import { readingCountText } from '@/src/i18n/phrases';
+import { addedText } from '@/src/i18n/phrases';
 
 interface Props {
   last: ImportSummary;
@@ -20,7 +20,7 @@ export function LastImport({ last, isBusy, onUndo }: Props): ReactNode {
   const format = useFormat();
   const [isConfirming, setIsConfirming] = useState(false);
   const facts = {
-    readings: readingCountText(last.imported, format),
+    readings: addedText(last, format),
     file: last.fileName,
     date: format.date(last.day),
   };

@@ -27,7 +27,9 @@ export function PreviewSummary({ fileName, profile, preview: { file, plan } }: P
       <Text variant="figure" role="status">
         {t('csv.preview.counts', { fresh: format.number(plan.count), skipped: format.number(skipped) })}
       </Text>
-      {plan.count === 0 && <Text>{t(skipped > 0 ? 'csv.preview.nothingNew' : 'csv.preview.noReadings')}</Text>}
+      {plan.count + plan.addedWeights.length === 0 && (
+        <Text>{t(skipped > 0 ? 'csv.preview.nothingNew' : 'csv.preview.noReadings')}</Text>
+      )}
       <Fact name={t('csv.preview.profile')} value={profile.name} />
       <Fact name={t('csv.preview.file')} value={fileName} />
       {plan.range && <Fact name={t('csv.preview.dates')} value={format.dayRange(plan.range)} />}

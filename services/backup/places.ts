@@ -23,7 +23,7 @@ export const filePlace: BackupPlace = {
     return sendFile({ name: `glucose-log-backup-${today}.json`, mimeType: 'application/json', content });
   },
   async read() {
-    const file = await pickFile();
+    const file = await pickFile(MAX_BACKUP_BYTES);
     if (!file) return null;
     if (file.size > MAX_BACKUP_BYTES) throw new BackupError('tooLarge');
     return new TextDecoder().decode(await file.bytes());

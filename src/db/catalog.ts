@@ -6,51 +6,55 @@ const listKey = (folder: string): string => `${ROOT_KEY}/${folder}`;
 /** A folder's names as stored. A pair stands for a run of whole numbers, so ten years of days are one entry. */
 const listSchema = z.array(z.union([z.string(), z.tuple([z.int().min(0), z.int().max(9_999_999)])]));
 type List = z.infer<typeof listSchema>;
-const WHOLE_NUMBER = /^(0|[1-9]\d{0,6})$/;
 
-function listOf(names: ReadonlySet<string>): List {
-  const words: string[] = [];
-  const numbers: number[] = [];
-  for (const name of names) {
-    if (WHOLE_NUMBER.test(name)) numbers.push(Number(name));
-    else words.push(name);
-  }
+/** A key's part after its folder. */
+export type Name = string | number;
+const WHOLE_NUMBER = /^(0|[1-9]\d{0,6})$/;
+const NO_NAMES: ReadonlySet<Name> = new Set();
+
+function partsOf(key: string): { folder: string; name: Name } {
+  const cut = key.lastIndexOf('/') + 1;
+  const name = key.slice(cut);
+  return { folder: key.slice(0, cut), name: WHOLE_NUMBER.test(name) ? Number(name) : name };
+}
+
+export const numbersAmong = (names: ReadonlySet<Name>): number[] =>
+  [...names].filter((name) => typeof name === 'number').sort((a, b) => a - b);
+
+function listOf(names: ReadonlySet<Name>): List {
   const runs: [number, number][] = [];
-  for (const number of Int32Array.from(numbers).sort()) {
+  for (const number of numbersAmong(names)) {
     const run = runs[runs.length - 1];
     if (run?.[1] === number - 1) run[1] = number;
     else runs.push([number, number]);
   }
-  return [...words, ...runs];
+  return [...[...names].filter((name) => typeof name === 'string'), ...runs];
 }
 
-function namesOf(list: List): Set<string> {
-  const names = new Set<string>();
+function namesOf(list: List): Set<Name> {
+  const names = new Set<Name>();
   for (const entry of list) {
     if (typeof entry === 'string') names.add(entry);
-    else for (let number = entry[0]; number <= entry[1]; number += 1) names.add(String(number));
+    else for (let number = entry[0]; number <= entry[1]; number += 1) names.add(number);
   }
   return names;
 }
-
-const NO_NAMES: ReadonlySet<string> = new Set();
 
 /**
  * Which keys exist, by folder: a key's part up to and including its last slash. It is stored beside them, because
  * asking the storage for its keys takes longer with every day logged. An instance never changes.
  */
 export class Catalog {
-  private constructor(private readonly folders: ReadonlyMap<string, ReadonlySet<string>>) {}
+  private constructor(private readonly folders: ReadonlyMap<string, ReadonlySet<Name>>) {}
 
   static readonly EMPTY = new Catalog(new Map());
 
   /** Throws when any part is missing or damaged. */
-  static async load(read: (keys: string[]) => Promise<Map<string, string>>): Promise<Catalog> {
-    const folders = z.array(z.string()).parse(JSON.parse((await read([ROOT_KEY])).get(ROOT_KEY) ?? ''));
-    const lists = await read(folders.map(listKey));
-    const namesIn = (folder: string): Set<string> =>
-      namesOf(listSchema.parse(JSON.parse(lists.get(listKey(folder)) ?? '')));
-    return new Catalog(new Map(folders.map((folder) => [folder, namesIn(folder)])));
+  static async load(read: (keys: string[]) => Promise<(string | undefined)[]>): Promise<Catalog> {
+    const [root = ''] = await read([ROOT_KEY]);
+    const folders = z.array(z.string()).parse(JSON.parse(root));
+    const lists = (await read(folders.map(listKey))).map((text = '') => listSchema.parse(JSON.parse(text)));
+    return new Catalog(new Map(folders.map((folder, at) => [folder, namesOf(lists[at])])));
   }
 
   static of(keys: readonly string[]): Catalog {
@@ -65,12 +69,12 @@ export class Catalog {
   }
 
   has(key: string): boolean {
-    const cut = key.lastIndexOf('/') + 1;
-    return this.namesIn(key.slice(0, cut)).has(key.slice(cut));
+    const { folder, name } = partsOf(key);
+    return this.namesIn(folder).has(name);
   }
 
   /** The same set until a name comes or goes. */
-  namesIn(folder: string): ReadonlySet<string> {
+  namesIn(folder: string): ReadonlySet<Name> {
     return this.folders.get(folder) ?? NO_NAMES;
   }
 
@@ -85,11 +89,9 @@ export class Catalog {
 
   /** The catalog once each of these keys has been added or removed. */
   with(keys: readonly string[], exists: (key: string) => boolean): Catalog {
-    const changed = new Map<string, Set<string>>();
+    const changed = new Map<string, Set<Name>>();
     for (const key of keys) {
-      const cut = key.lastIndexOf('/') + 1;
-      const folder = key.slice(0, cut);
-      const name = key.slice(cut);
+      const { folder, name } = partsOf(key);
       const isWanted = exists(key);
       if (this.namesIn(folder).has(name) === isWanted) continue;
       let names = changed.get(folder);

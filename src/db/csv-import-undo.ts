@@ -1,14 +1,26 @@
 import * as z from 'zod';
 
+import type { AddedWeight } from '@/src/domain/csv/lone-weights';
 import type { Pace } from '@/src/domain/csv/pace';
 import { idSchema, instantSchema } from '@/src/validators/records';
 
 import { type DeviceKey, deviceKey } from './device-values';
+import { decodeOrDamaged } from './errors';
 import type { Store } from './store';
 import type { Transaction } from './transaction';
 
-const summarySchema = z.object({ fileName: z.string(), day: z.int(), imported: z.int(), skipped: z.int() });
+const summarySchema = z.object({
+  fileName: z.string(),
+  day: z.int(),
+  imported: z.int(),
+  skipped: z.int(),
+  /** Weights added to readings that were already in the logbook. */
+  weights: z.int().default(0),
+});
 export type ImportSummary = z.infer<typeof summarySchema>;
+
+export const addsAnything = ({ imported, weights }: Pick<ImportSummary, 'imported' | 'weights'>): boolean =>
+  imported + weights > 0;
 
 const lastImportSchema = summarySchema
   .extend({ version: z.literal(1), pills: z.array(z.object({ id: idSchema, updatedAt: instantSchema })) })
@@ -18,40 +30,85 @@ const lastImportSchema = summarySchema
 export const lastImportKey = (profileId: string): DeviceKey<z.infer<typeof lastImportSchema>> =>
   deviceKey(`lastImport/${profileId}`, lastImportSchema, null);
 
-/** The ids of the readings it added: a line for each step of the write, with spaces between ids. */
 const idsFile = (profileId: string): string => `lastImport/${profileId}`;
+const weightsFile = (profileId: string): string => `lastImportWeights/${profileId}`;
+const weightsSchema = z.array(z.tuple([idSchema, z.number()]));
+
+/** All that is stored for undoing an import. */
+export interface UndoRecord {
+  last: z.infer<typeof lastImportSchema>;
+  /** Of the readings it added: a line for each step of the write, with spaces between ids. */
+  ids: string | null;
+  weights: string | null;
+}
+
+const NOTHING_TO_UNDO: UndoRecord = { last: null, ids: null, weights: null };
+
+export const undoRecordOf = async (store: Store, profileId: string): Promise<UndoRecord> => ({
+  last: store.device.get(lastImportKey(profileId)),
+  ids: await store.readDeviceFile(idsFile(profileId)),
+  weights: await store.readDeviceFile(weightsFile(profileId)),
+});
+
+function setUndoRecord(transaction: Transaction, profileId: string, { last, ids, weights }: UndoRecord): void {
+  transaction.setDeviceValue(lastImportKey(profileId), last);
+  transaction.setDeviceFile(idsFile(profileId), ids);
+  transaction.setDeviceFile(weightsFile(profileId), weights);
+}
 
 export function rememberImport(
   transaction: Transaction,
   profileId: string,
   summary: ImportSummary,
   idsByStep: readonly string[],
+  weights: readonly AddedWeight[],
 ): void {
   const pills = transaction.pills.changed.map(({ id, updatedAt }) => ({ id, updatedAt }));
-  transaction.setDeviceValue(lastImportKey(profileId), { ...summary, version: 1, pills });
-  transaction.setDeviceFile(idsFile(profileId), idsByStep.join('\n'));
+  setUndoRecord(transaction, profileId, {
+    last: { ...summary, version: 1, pills },
+    ids: idsByStep.join('\n'),
+    weights: weights.length > 0 ? JSON.stringify(weights.map(({ id, weightKg }) => [id, weightKg])) : null,
+  });
 }
 
-/** Deletes the readings that the last import added, and its pills unless edited since. Gives the number of readings. */
-export function undoLastImport(store: Store, profileId: string, pace: Pace): Promise<number> {
+/**
+ * Deletes the readings that the last import added, and its pills and weights unless edited since.
+ * `earlier` becomes what Undo removes next.
+ */
+export function undoLastImport(
+  store: Store,
+  profileId: string,
+  pace: Pace,
+  earlier = NOTHING_TO_UNDO,
+): Promise<Pick<ImportSummary, 'imported' | 'weights'>> {
   return store.write(async (transaction) => {
-    const last = store.device.get(lastImportKey(profileId));
-    if (!last) return 0;
-    const steps = (await store.readDeviceFile(idsFile(profileId)))?.split('\n') ?? [];
-    for (const [step, ids] of steps.entries()) {
-      const held = [...(await store.readings.find(profileId, ids.split(' '))).values()];
+    const { last, ids, weights } = await undoRecordOf(store, profileId);
+    if (!last) return { imported: 0, weights: 0 };
+    const steps = ids?.split('\n') ?? [];
+    for (const [step, line] of steps.entries()) {
+      const held = [...(await store.readings.find(profileId, line.split(' '))).values()];
       await transaction.save({
         readings: held.flatMap((reading) => (reading.deleted ? [] : { ...reading, deleted: true })),
       });
       transaction.readings.prepare();
       await pace((step + 1) / (steps.length + 1));
     }
+    const imported = transaction.readings.changed.length;
+
+    const added = new Map(
+      decodeOrDamaged(weightsFile(profileId), () => weightsSchema.parse(JSON.parse(weights ?? '[]'))),
+    );
+    const weighed = [...(await store.readings.find(profileId, [...added.keys()])).values()].filter(
+      ({ id, weightKg, deleted }) => !deleted && weightKg === added.get(id),
+    );
     const untouched = store.pills.live.filter((pill) =>
       last.pills.some(({ id, updatedAt }) => id === pill.id && updatedAt === pill.updatedAt),
     );
-    await transaction.save({ pills: untouched.map((pill) => ({ ...pill, deleted: true })) });
-    transaction.setDeviceValue(lastImportKey(profileId), null);
-    transaction.setDeviceFile(idsFile(profileId), null);
-    return transaction.readings.changed.length;
+    await transaction.save({
+      readings: weighed.map((reading) => ({ ...reading, weightKg: null })),
+      pills: untouched.map((pill) => ({ ...pill, deleted: true })),
+    });
+    setUndoRecord(transaction, profileId, earlier);
+    return { imported, weights: weighed.length };
   });
 }

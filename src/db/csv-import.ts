@@ -7,7 +7,7 @@ import { homeDayOf } from '@/src/domain/reading-id';
 import { dayOf, wallTimeAt, type Zone } from '@/src/domain/wall-clock';
 import type { Profile, Reading } from '@/src/validators/records';
 
-import { type ImportSummary, rememberImport } from './csv-import-undo';
+import { addsAnything, type ImportSummary, rememberImport } from './csv-import-undo';
 import { StoreError } from './errors';
 import type { Store } from './store';
 
@@ -35,9 +35,9 @@ async function logbookOf(store: Store, profileId: string): Promise<Logbook> {
     profileId,
     livePills: store.pills.live.filter((pill) => pill.profileId === profileId),
     heldOn: async (days) =>
-      (await store.readings.load(profileId, days)).map((page, at) => ({
-        present: page.live,
-        movedAway: movedFrom.get(days[at]) ?? [],
+      (await store.readings.outlines(profileId, days)).map((present, at) => ({
+        present,
+        movedAway: movedFrom.get(days[at]),
       })),
   };
 }
@@ -60,6 +60,12 @@ export async function previewImport(
   return file.status === 'question' ? file : previewOf(store, profile.id, file, stageOf(pace, 0.7, 1));
 }
 
+async function withWeights(store: Store, { profileId, addedWeights }: Plan): Promise<Reading[]> {
+  const weights = new Map(addedWeights.map(({ id, weightKg }) => [id, weightKg]));
+  const held = await store.readings.find(profileId, [...weights.keys()]);
+  return [...held.values()].map((reading) => ({ ...reading, weightKg: weights.get(reading.id) ?? null }));
+}
+
 /** Stores all of a preview or, when the write fails or the pace throws, none of it. */
 export function storeImport(
   store: Store,
@@ -76,10 +82,16 @@ export function storeImport(
     const { plan } = isCurrent ? preview : await previewOf(store, profileId, preview.file, stageOf(pace, 0, 0));
 
     const day = dayOf(wallTimeAt(store.now(), zone));
-    const summary = { fileName, day, imported: plan.count, skipped: countOf(plan.skipped) };
-    if (plan.count === 0) return summary;
+    const summary = {
+      fileName,
+      day,
+      imported: plan.count,
+      skipped: countOf(plan.skipped),
+      weights: plan.addedWeights.length,
+    };
+    if (!addsAnything(summary)) return summary;
 
-    await transaction.save({ pills: plan.pills.added });
+    await transaction.save({ pills: plan.pills.added, readings: await withWeights(store, plan) });
     const steps = inSteps(plan.days, ({ fresh }) => fresh.length);
     const idsByStep: string[] = [];
     for (const [step, days] of steps.entries()) {
@@ -89,7 +101,7 @@ export function storeImport(
       idsByStep.push(readings.map(({ id }) => id).join(' '));
       await pace((step + 1) / (steps.length + 1));
     }
-    rememberImport(transaction, profileId, summary, idsByStep);
+    rememberImport(transaction, profileId, summary, idsByStep, plan.addedWeights);
     return summary;
   });
 }

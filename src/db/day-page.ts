@@ -1,7 +1,8 @@
 import * as z from 'zod';
 
+import type { Outline } from '@/src/domain/csv/duplicates';
 import { PERIODS } from '@/src/domain/periods';
-import { wallTimeOf } from '@/src/domain/wall-clock';
+import { DAY_MS, MINUTE_MS, wallTimeOf } from '@/src/domain/wall-clock';
 import { type Reading, READING_SOURCES, readingSchema } from '@/src/validators/records';
 
 import type { Entry } from './entry';
@@ -89,4 +90,22 @@ export function decodePage(text: string, profileId: string): DayPage {
       return { record, queued: (row[2] & QUEUED) !== 0 };
     }),
   );
+}
+
+/** Checks only what it gives. Whatever then shows or rewrites the day decodes it in full. */
+export function decodeOutlines(text: string, day: number): Outline[] {
+  const rows = JSON.parse(text) as Row[];
+  if (!Array.isArray(rows)) throw new Error('Not a day');
+  const midnight = day * DAY_MS;
+  const outlines: Outline[] = [];
+  for (let at = 0; at < rows.length; at += 1) {
+    const row = rows[at];
+    if (row[2] & DELETED) continue;
+    const minute = Math.floor((row[3] - midnight) / MINUTE_MS) + row[4];
+    const period = PERIODS[row[5]];
+    if (!(period && minute >= 0 && minute < 1440 && row[6] > 0 && typeof row[0] === 'string'))
+      throw new Error('Not a reading');
+    outlines.push({ id: row[0], minute, period, glucoseMgdl: row[6], weightKg: row[8] });
+  }
+  return outlines;
 }

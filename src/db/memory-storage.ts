@@ -13,7 +13,9 @@ export class MemoryStorage implements KeyValueStorage {
   }
 
   async getMany(keys: string[]): Promise<Record<string, string | null>> {
-    return Object.fromEntries(keys.map((key) => [key, this.values.get(key) ?? null]));
+    const found: Record<string, string | null> = {};
+    for (const key of keys) found[key] = this.values.get(key) ?? null;
+    return found;
   }
 
   async setMany(entries: Record<string, string>): Promise<void> {

@@ -1,10 +1,12 @@
 import * as z from 'zod';
 
+import type { Outline } from '@/src/domain/csv/duplicates';
 import { homeDayOf } from '@/src/domain/reading-id';
 import type { DayRange } from '@/src/domain/wall-clock';
 import type { Reading } from '@/src/validators/records';
 
-import { type DayPage, decodePage } from './day-page';
+import { type Name, numbersAmong } from './catalog';
+import { type DayPage, decodeOutlines, decodePage } from './day-page';
 import type { Entry } from './entry';
 import { decodeOrDamaged } from './errors';
 import type { Disk } from './storage';
@@ -32,7 +34,7 @@ export interface Latest {
 export class ReadingTable {
   private readonly pages = new Map<string, DayPage>();
   private readonly moved = new Map<string, MovedDays>();
-  private readonly sortedDays = new WeakMap<ReadonlySet<string>, number[]>();
+  private readonly sortedDays = new WeakMap<ReadonlySet<Name>, number[]>();
 
   constructor(private readonly disk: Disk) {}
 
@@ -44,7 +46,7 @@ export class ReadingTable {
   /** The days that have a page, ascending. A page may hold only deleted readings. */
   days(profileId: string): readonly number[] {
     const names = this.disk.catalog.namesIn(pageFolder(profileId));
-    const days = this.sortedDays.get(names) ?? Array.from(names, Number).sort((a, b) => a - b);
+    const days = this.sortedDays.get(names) ?? numbersAmong(names);
     this.sortedDays.set(names, days);
     return days;
   }
@@ -93,6 +95,14 @@ export class ReadingTable {
     const keys = days.map((day) => pageKey(profileId, day));
     await this.fill(this.pages, keys, (text) => decodePage(text, profileId));
     return keys.map((key) => this.pages.get(key) ?? EMPTY_PAGE);
+  }
+
+  /** Enough of each day's live readings to compare them, oldest first. Much cheaper than `load`, and keeps nothing. */
+  async outlines(profileId: string, days: readonly number[]): Promise<Outline[][]> {
+    const texts = await this.disk.readIn(pageFolder(profileId), days);
+    return decodeOrDamaged(pageFolder(profileId), () =>
+      texts.map((text, at) => (text ? decodeOutlines(text, days[at]) : [])),
+    );
   }
 
   /** Must come before `dayHolding` and `movedDays` for these ids. */

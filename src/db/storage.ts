@@ -1,4 +1,4 @@
-import { Catalog } from './catalog';
+import { Catalog, type Name } from './catalog';
 import { StoreError } from './errors';
 
 /** The part of AsyncStorage 3 that the store uses. `setMany` must be atomic. */
@@ -22,16 +22,14 @@ function inChunks(keys: readonly string[]): string[][] {
   );
 }
 
-async function readFrom(storage: KeyValueStorage, keys: readonly string[]): Promise<Map<string, string>> {
-  const values = new Map<string, string>();
+/** The value of each key in turn: undefined where it is absent or erased. */
+async function valuesOf(storage: KeyValueStorage, keys: readonly string[]): Promise<(string | undefined)[]> {
+  const values: (string | undefined)[] = [];
   for (const chunk of inChunks(keys)) {
     const found = await storage.getMany(chunk).catch((cause: unknown) => {
       throw new StoreError('readFailed', chunk[0], cause);
     });
-    for (const key of chunk) {
-      const value = found[key];
-      if (value) values.set(key, value);
-    }
+    values.push(...chunk.map((key) => found[key] || undefined));
   }
   return values;
 }
@@ -46,7 +44,7 @@ export class Disk {
 
   /** Without a readable catalog the keys are listed, and the next write stores a new one. */
   static async open(storage: KeyValueStorage): Promise<Disk> {
-    const stored = await Catalog.load((keys) => readFrom(storage, keys)).catch(() => undefined);
+    const stored = await Catalog.load((keys) => valuesOf(storage, keys)).catch(() => undefined);
     if (stored) return new Disk(storage, stored, stored);
     const keys = await storage.getAllKeys().catch((cause: unknown) => {
       throw new StoreError('readFailed', 'list of keys', cause);
@@ -63,11 +61,22 @@ export class Disk {
   }
 
   /** Absent and erased keys are left out of the result. */
-  read(keys: readonly string[]): Promise<Map<string, string>> {
-    return readFrom(
-      this.storage,
-      keys.filter((key) => this.current.has(key)),
-    );
+  async read(keys: readonly string[]): Promise<Map<string, string>> {
+    const present = keys.filter((key) => this.current.has(key));
+    const found = new Map<string, string>();
+    (await valuesOf(this.storage, present)).forEach((value, at) => value && found.set(present[at], value));
+    return found;
+  }
+
+  /** The value of each name in turn, if it has one. Cheaper than `read` for many keys of one folder. */
+  async readIn(folder: string, names: readonly Name[]): Promise<(string | undefined)[]> {
+    const present = this.current.namesIn(folder);
+    const keys = names.filter((name) => present.has(name)).map((name) => folder + name);
+    const values = await valuesOf(this.storage, keys);
+    let next = 0;
+    return keys.length === names.length
+      ? values
+      : names.map((name) => (present.has(name) ? values[next++] : undefined));
   }
 
   /** Adds the catalog's changes to `batch`. Writes must not overlap. */

@@ -19,7 +19,7 @@ import {
 } from '@/src/domain/wall-clock';
 
 import { orReject, reject, type Shown, textWithin, typedAmount, typedGlucose } from './problems';
-import { clockTimeSchema, EARLIEST_TAKEN_AT, MAX_NOTE_LENGTH, type Profile } from './records';
+import { EARLIEST_TAKEN_AT, isClockTime, MAX_NOTE_LENGTH, type Profile } from './records';
 
 export interface ReadingFormContext {
   profile: Pick<Profile, 'glucoseUnit' | 'weightSystem'>;
@@ -61,7 +61,7 @@ export function readingFormSchema({ profile, moment, shownGlucose, shownWeight, 
           orReject<number | null>(context, typedAmount(text, weightScales[profile.weightSystem], shownWeight)),
         ),
       date: z.iso.date('common.problem.date'),
-      time: z.string().refine((time) => clockTimeSchema.safeParse(time).success, 'common.problem.time'),
+      time: z.string().refine(isClockTime, 'common.problem.time'),
       period: z.enum(PERIODS),
       pillIds: z.array(z.string()),
       note: z.string().transform(textWithin(MAX_NOTE_LENGTH)),

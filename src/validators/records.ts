@@ -21,6 +21,7 @@ export const idSchema = z.string().regex(/^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[
 /** Milliseconds since 1970 UTC. */
 export const instantSchema = z.int().min(0).max(LATEST_INSTANT);
 export const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+export const isClockTime = (time: string): boolean => clockTimeSchema.safeParse(time).success;
 
 const within = ({ min, max }: { min: number; max: number }): z.ZodNumber => z.number().min(min).max(max);
 const glucoseMgdl = within(storedLimits(glucoseScales));

@@ -4,9 +4,7 @@ import { firingInstant } from '@/src/domain/reminders/occurrences';
 import { dayFromText, minuteFromText, wallTimeFrom, type Zone } from '@/src/domain/wall-clock';
 
 import { reject, textWithin } from './problems';
-import { clockTimeSchema, MAX_LABEL_LENGTH, MAX_PILL_TIMES, REMINDER_TYPES, reminderSchema } from './records';
-
-const isClockTime = (time: string): boolean => clockTimeSchema.safeParse(time).success;
+import { isClockTime, MAX_LABEL_LENGTH, MAX_PILL_TIMES, REMINDER_TYPES, reminderSchema } from './records';
 
 export function reminderFormSchema(now: () => number, zone: Zone) {
   return z

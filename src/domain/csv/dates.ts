@@ -11,6 +11,7 @@ export type WrittenDate = Record<DateOrder, number> & { text: string };
 
 const MONTH_STARTS = MONTH_NAMES.map(phrasesOf);
 const MONTH_LENGTHS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
 const THREE_NUMBERS = /^(\d{1,4})[-/.] ?(\d\d?)[-/.] ?(\d{1,4})[ T,.]*$/;
 
 function dayFrom(yearText: string, month: number, day: number): number {
@@ -23,6 +24,10 @@ function dayFrom(yearText: string, month: number, day: number): number {
 
 export const knownDate = (text: string, day: number): WrittenDate | null =>
   Number.isNaN(day) ? null : { text, dmy: day, mdy: day, ymd: day };
+
+/** The commonest spelling, for a fraction of what `readDate` costs. Null for any other. */
+export const readIsoDate = (text: string): WrittenDate | null =>
+  ISO_DATE.test(text) ? knownDate(text, dayFrom(text.slice(0, 4), +text.slice(5, 7), +text.slice(8))) : null;
 
 function fromNumbers(text: string, first: string, second: string, third: string): WrittenDate | null {
   if (first.length === 4) return knownDate(text, dayFrom(first, +second, +third));

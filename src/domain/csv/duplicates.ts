@@ -1,7 +1,5 @@
 import { homeDayOf } from '@/src/domain/reading-id';
 import { glucoseScales, shownValue } from '@/src/domain/units';
-import { minuteOfDay, wallTimeOf } from '@/src/domain/wall-clock';
-import type { Reading } from '@/src/validators/records';
 
 import { type AsImported, hundredths, type ImportedIds } from './imported-id';
 import type { FileReading } from './read-file';
@@ -17,17 +15,10 @@ function isSame(row: FileReading, other: AsImported): boolean {
   return shownValue(row.glucoseMgdl, scale) === shownValue(other.glucoseMgdl, scale);
 }
 
-/** The live readings that a day's rows are compared with. */
-export interface HeldDay {
-  /** Those now on that day, oldest first. */
-  present: readonly Reading[];
-  /** Those first stored on that day, whose date was then changed. */
-  movedAway: readonly Reading[];
-}
-
-export interface SortedDay {
-  fresh: FileReading[];
-  duplicates: FileReading[];
+/** What an import needs to know of a stored reading. */
+export interface Outline extends AsImported {
+  id: string;
+  weightKg: number | null;
 }
 
 /** Whether any of `list`, from `start` and for as long as the minute is the row's, is the same reading. */
@@ -38,39 +29,61 @@ function hasSame(list: readonly AsImported[], start: number, step: 1 | -1, row: 
   return false;
 }
 
-/** Tells, for rows given in order of time, whether a list in the same order holds each. */
-function finderIn(list: readonly AsImported[]): (row: FileReading) => boolean {
-  let start = 0;
-  return (row) => {
+/** The rows that `list` does not hold. Both are in order of time. Adds the lines of the others to `duplicateLines`. */
+function without(rows: FileReading[], list: readonly AsImported[], duplicateLines: number[]): FileReading[] {
+  if (list.length === 0) return rows;
+  const left: FileReading[] = [];
+  for (let at = 0, start = 0; at < rows.length; at += 1) {
+    const row = rows[at];
     while (start < list.length && list[start].minute < row.minute) start += 1;
-    return hasSame(list, start, 1, row);
-  };
+    if (start < list.length && list[start].minute === row.minute && hasSame(list, start, 1, row))
+      duplicateLines.push(row.draft.line);
+    else left.push(row);
+  }
+  return left;
 }
 
-/** Sorts one day's rows by time, and into new readings and duplicates. */
-export function sortDay(
+/** What the rows said from which any of these readings were imported on this day, in order of time. */
+function asImported(day: number, readings: readonly { id: string }[], ids: ImportedIds): AsImported[] {
+  const rows: AsImported[] = [];
+  for (let at = 0; at < readings.length; at += 1) {
+    const row = ids.read(readings[at].id);
+    if (row && homeDayOf(readings[at].id) === day) rows.push(row);
+  }
+  return rows.length > 1 ? rows.sort(byMinute) : rows;
+}
+
+function isRising(rows: readonly FileReading[]): boolean {
+  for (let at = 1; at < rows.length; at += 1) if (rows[at].minute <= rows[at - 1].minute) return false;
+  return true;
+}
+
+/** The live readings that a day's rows are compared with. */
+export interface HeldDay {
+  /** Those now on that day, oldest first. */
+  present: readonly Outline[];
+  /** Those first stored on that day, whose date was then changed. */
+  movedAway?: readonly { id: string }[];
+}
+
+/** The new readings among one day's rows, oldest first. Adds the lines of the others to `duplicateLines`. */
+export function freshRows(
   day: number,
   rows: FileReading[],
   { present, movedAway }: HeldDay,
   ids: ImportedIds,
-): SortedDay {
-  const isPresent = finderIn(
-    present.map((reading) => ({
-      minute: minuteOfDay(wallTimeOf(reading)),
-      period: reading.period,
-      glucoseMgdl: reading.glucoseMgdl,
-    })),
-  );
-  let wasImported: ReturnType<typeof finderIn> | undefined;
-  const asImported = (): AsImported[] =>
-    [...present, ...movedAway].flatMap(({ id }) => (homeDayOf(id) === day && ids.read(id)) || []).sort(byMinute);
+  duplicateLines: number[],
+): FileReading[] {
+  const mayRepeat = !isRising(rows);
+  let left = without(mayRepeat ? rows.sort(byMinute) : rows, present, duplicateLines);
+  const held = movedAway ? [...present, ...movedAway] : present;
+  if (left.length > 0 && held.length > 0) left = without(left, asImported(day, held, ids), duplicateLines);
+  if (!mayRepeat) return left;
 
-  const sorted: SortedDay = { fresh: [], duplicates: [] };
-  const isEmpty = present.length + movedAway.length === 0;
-  rows.sort(byMinute).forEach((row) => {
-    const isHeld = !isEmpty && (isPresent(row) || (wasImported ??= finderIn(asImported()))(row));
-    if (isHeld || hasSame(sorted.fresh, sorted.fresh.length - 1, -1, row)) sorted.duplicates.push(row);
-    else sorted.fresh.push(row);
-  });
-  return sorted;
+  const fresh: FileReading[] = [];
+  for (const row of left) {
+    if (hasSame(fresh, fresh.length - 1, -1, row)) duplicateLines.push(row.draft.line);
+    else fresh.push(row);
+  }
+  return fresh;
 }

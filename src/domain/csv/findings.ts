@@ -8,6 +8,7 @@ export const REMARKS = [
   'utcTime',
   'badWeight',
   'weightUnitAssumed',
+  'weightAdded',
   'weightLeftOut',
   'noteCut',
   'pillsLeftOut',

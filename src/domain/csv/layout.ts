@@ -113,6 +113,9 @@ export function isShifted(cells: readonly string[], column: number, layout: Layo
     if (roles.slice(0, column).some((role) => role === 'unused' || role === 'weight')) return true;
   }
   // 5,6 without quotes.
-  if (delimiter !== ',' || cells[column].length > 2 || !/^\d\d?\r?$/.test(cells[column + 1] ?? '')) return false;
-  return +cells[column] < 34 && (isLong || !names[column + 1] || TEXT_ROLES.includes(roles[column + 1]));
+  if (delimiter !== ',' || cells[column].length > 2 || !(+cells[column] < 34)) return false;
+  return (
+    /^\d\d?\r?$/.test(cells[column + 1] ?? '') &&
+    (isLong || !names[column + 1] || TEXT_ROLES.includes(roles[column + 1]))
+  );
 }

@@ -1,37 +1,47 @@
 import { joinWeights } from '@/src/domain/join-weights';
 import { wallTimeFrom } from '@/src/domain/wall-clock';
-import type { Reading } from '@/src/validators/records';
 
+import type { Outline } from './duplicates';
 import type { FileReading, FileWeight } from './read-file';
 
 /** Each weight is held against the whole day, so a file with thousands on one day would take hours. */
 const MAX_WEIGHTS_PER_DAY = 50;
 
-/** Gives a day's lone weights to its new readings. Readings already in the logbook are never changed. */
+/** A weight for a reading that is already in the logbook. */
+export interface AddedWeight {
+  id: string;
+  weightKg: number;
+}
+
+export interface PlacedWeights {
+  onFresh: Map<FileReading, number>;
+  onStored: (AddedWeight & { line: number })[];
+  leftOutLines: number[];
+}
+
+/** Gives a day's lone weights to its readings, new or stored. */
 export function placeWeights(
   day: number,
   weights: readonly FileWeight[],
   fresh: readonly FileReading[],
-  present: readonly Reading[],
-): { joined: Map<FileReading, number>; leftOutLines: number[] } {
-  const targets = fresh.map((row) => ({
-    row,
-    takenAt: wallTimeFrom(day, row.minute),
+  present: readonly Outline[],
+): PlacedWeights {
+  const targets = [...fresh, ...present].map((reading) => ({
+    reading,
+    takenAt: wallTimeFrom(day, reading.minute),
     utcOffsetMinutes: 0,
-    weightKg: row.draft.weightKg,
+    weightKg: 'id' in reading ? reading.weightKg : reading.draft.weightKg,
   }));
-  const candidates = [...targets, ...present.filter((reading) => reading.weightKg !== null)];
-  const joined = new Map<FileReading, number>();
-  // One at a time, to know the line of each that is left out.
-  const leftOut = weights.filter((weight, nth) => {
-    if (nth >= MAX_WEIGHTS_PER_DAY) return true;
-    const outcome = joinWeights([weight], candidates);
+  const placed: PlacedWeights = { onFresh: new Map(), onStored: [], leftOutLines: [] };
+  // One at a time, to know what becomes of each line.
+  weights.forEach((weight, nth) => {
+    const outcome = nth < MAX_WEIGHTS_PER_DAY ? joinWeights([weight], targets) : undefined;
+    if (!outcome || outcome.leftOut > 0) return placed.leftOutLines.push(weight.line);
     for (const [target, weightKg] of outcome.joined) {
-      if (!('row' in target)) continue;
       target.weightKg = weightKg;
-      joined.set(target.row, weightKg);
+      if ('id' in target.reading) placed.onStored.push({ id: target.reading.id, weightKg, line: weight.line });
+      else placed.onFresh.set(target.reading, weightKg);
     }
-    return outcome.leftOut > 0;
   });
-  return { joined, leftOutLines: leftOut.map(({ line }) => line) };
+  return placed;
 }

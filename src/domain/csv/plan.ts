@@ -1,10 +1,10 @@
 import { DAY_MS, type DayRange, MINUTE_MS, momentAtWallTime, wallTimeFrom, type Zone } from '@/src/domain/wall-clock';
 import type { Pill, Reading } from '@/src/validators/records';
 
-import { type HeldDay, sortDay } from './duplicates';
+import { freshRows, type HeldDay } from './duplicates';
 import type { Lines, Remark, SkipReason } from './findings';
 import { ImportedIds } from './imported-id';
-import { placeWeights } from './lone-weights';
+import { type AddedWeight, placeWeights } from './lone-weights';
 import { type Pace, ROWS_PER_STEP } from './pace';
 import { PillMatcher } from './pill-matcher';
 import type { FileReading, ReadFile } from './read-file';
@@ -29,6 +29,7 @@ export interface Plan {
   /** Only days with something new, oldest first. */
   days: PlannedDay[];
   count: number;
+  addedWeights: AddedWeight[];
   /** Of the file's valid readings, new or not. */
   range: DayRange | null;
   skipped: Lines<SkipReason>;
@@ -57,28 +58,32 @@ export async function planImport(file: ReadFile, logbook: Logbook, pace: Pace): 
   const ids = new ImportedIds(profileId);
   const pills = new PillMatcher(profileId, logbook.livePills, ids);
   const skipped: Plan['skipped'] = { ...file.skipped, duplicate: [] };
-  const remarks: Plan['remarks'] = { ...file.remarks, weightLeftOut: [], pillsLeftOut: [] };
-  const plan: Plan = { profileId, days: [], count: 0, range: null, skipped, remarks, pills, ids };
-  const rowsOn = (day: number): FileReading[] => file.readingsByDay.get(day) ?? [];
-  const noteDuplicate = ({ draft }: FileReading): unknown => skipped.duplicate.push(draft.line);
-  const matchPills = ({ draft }: FileReading): void => {
-    if (draft.pills.length > 0 && !pills.match(draft.pills).isComplete) remarks.pillsLeftOut.push(draft.line);
-  };
+  const remarks: Plan['remarks'] = { ...file.remarks, weightAdded: [], weightLeftOut: [], pillsLeftOut: [] };
+  const plan: Plan = { profileId, days: [], count: 0, addedWeights: [], range: null, skipped, remarks, pills, ids };
+  const { readingsByDay, weightsByDay } = file;
 
   function planDay(day: number, heldDay: HeldDay): void {
-    const { fresh, duplicates } = sortDay(day, rowsOn(day), heldDay, ids);
-    duplicates.forEach(noteDuplicate);
-    fresh.forEach(matchPills);
-    const weights = file.weightsByDay.get(day);
+    const rows = readingsByDay.get(day);
+    const fresh = rows ? freshRows(day, rows, heldDay, ids, skipped.duplicate) : [];
+    for (let at = 0; at < fresh.length; at += 1) {
+      const { draft } = fresh[at];
+      if (draft.pills.length > 0 && !pills.match(draft.pills).isComplete) remarks.pillsLeftOut.push(draft.line);
+    }
+    const weights = weightsByDay.get(day);
     const placed = weights && placeWeights(day, weights, fresh, heldDay.present);
     placed?.leftOutLines.forEach((line) => remarks.weightLeftOut.push(line));
-    if (fresh.length > 0) plan.days.push({ day, fresh, joinedWeights: placed?.joined });
-    if (rowsOn(day).length > 0) plan.range = { firstDay: plan.range?.firstDay ?? day, lastDay: day };
+    placed?.onStored.forEach((added) => {
+      plan.addedWeights.push(added);
+      remarks.weightAdded.push(added.line);
+    });
+    if (fresh.length > 0) plan.days.push({ day, fresh, joinedWeights: placed?.onFresh });
+    if (rows) (plan.range ??= { firstDay: day, lastDay: day }).lastDay = day;
     plan.count += fresh.length;
   }
 
-  const allDays = [...new Set([...file.readingsByDay.keys(), ...file.weightsByDay.keys()])].sort((a, b) => a - b);
-  const steps = inSteps(allDays, (day) => rowsOn(day).length);
+  const weightOnlyDays = [...weightsByDay.keys()].filter((day) => !readingsByDay.has(day));
+  const allDays = Array.from(new Int32Array([...readingsByDay.keys()].concat(weightOnlyDays)).sort());
+  const steps = inSteps(allDays, (day) => readingsByDay.get(day)?.length ?? 1);
   for (const [step, days] of steps.entries()) {
     (await logbook.heldOn(days)).forEach((heldDay, at) => planDay(days[at], heldDay));
     await pace((step + 1) / steps.length);

@@ -60,6 +60,11 @@ export class Scanner {
   hasPeriods = false;
 
   private layout: Layout;
+  // Most rows repeat these cells of the row above, and comparing is cheaper than looking up.
+  private lastDateCell = '';
+  private lastDated = NO_WHEN;
+  private lastUnitCell = '';
+  private lastUnit: ReturnType<typeof readUnitCell> = null;
   private readonly sensorLimits = new UnitEvidence('mgdl');
   private readonly layouts = new Map<string, Layout>();
   private readonly amountsOf = remembering(readAmounts);
@@ -95,7 +100,9 @@ export class Scanner {
     if (clock) this.hasTimes = true;
 
     const kind = layout.kind < 0 ? 'glucose' : this.kindOf(cells[layout.kind] ?? '');
-    const unit = layout.unit < 0 ? null : this.unitOf(cells[layout.unit] ?? '');
+    const unitCell = layout.unit < 0 ? '' : (cells[layout.unit] ?? '');
+    if (unitCell !== this.lastUnitCell) this.lastUnit = this.unitOf((this.lastUnitCell = unitCell));
+    const unit = this.lastUnit;
     const tag = this.rowTag(cells);
     const isOtherRow =
       kind === 'somethingElse' || (layout.sharesValues && (kind !== 'glucose' || unit === 'otherQuantity'));
@@ -144,17 +151,19 @@ export class Scanner {
     const { layout } = this;
     const dateCell = layout.date < 0 ? '' : cells[layout.date];
     const timeCell = layout.time < 0 ? '' : cells[layout.time];
-    const halfDay = layout.meridiem < 0 ? '' : (cells[layout.meridiem] ?? '');
-    const dated = dateCell ? this.when.read(timeCell ? dateCell : dateCell + halfDay) : NO_WHEN;
-    // Beside a date, the Nordic "12.05.10" is a time.
-    const timeText = dateCell && timeCell?.length > 6 ? timeCell.replace(DOTTED_TIME, '$1:$2') : timeCell;
-    const timed = timeText ? this.when.read(timeText + halfDay) : NO_WHEN;
-    let when = dated;
-    if (!dateCell) when = timed;
-    else if (timeCell && !(timed.date && dated.clock)) {
-      if (timed.clock) when = { date: dated.date, clock: timed.clock };
-      else if (!isBlank(timeCell)) return NO_WHEN;
-    }
+    const halfDay = layout.meridiem < 0 ? '' : cells[layout.meridiem];
+    let when: When;
+    if (dateCell && timeCell) {
+      if (dateCell !== this.lastDateCell) this.lastDated = this.when.read((this.lastDateCell = dateCell));
+      // Beside a date, the Nordic "12.05.10" is a time.
+      const timeText = timeCell.length > 6 ? timeCell.replace(DOTTED_TIME, '$1:$2') : timeCell;
+      const { date, clock } = this.when.read(halfDay ? timeText + halfDay : timeText);
+      when = this.lastDated;
+      if (!(date && when.clock)) {
+        if (clock) when = { date: when.date, clock };
+        else if (!isBlank(timeCell)) return NO_WHEN;
+      }
+    } else when = dateCell || timeCell ? this.when.read((dateCell || timeCell) + (halfDay ?? '')) : NO_WHEN;
     if (!layout.isUtc || when.clock?.offset !== null) return when;
     return { date: when.date, clock: { minute: when.clock.minute, offset: 'utc' } };
   }

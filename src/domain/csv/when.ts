@@ -1,6 +1,6 @@
 import { DAY_MS, dayOf, minuteOfDay } from '@/src/domain/wall-clock';
 
-import { knownDate, readDate, type WrittenDate } from './dates';
+import { knownDate, readDate, readIsoDate, type WrittenDate } from './dates';
 import { remembering } from './words';
 
 export interface Clock {
@@ -63,7 +63,7 @@ function readCount(text: string): When | undefined {
 
 export interface WhenReader {
   read(text: string): When;
-  /** Every distinct date met so far. */
+  /** Every distinct date met so far whose order may be in doubt. */
   dates: WrittenDate[];
 }
 
@@ -84,12 +84,15 @@ export function createWhenReader(): WhenReader {
   }
 
   const readShort = remembering((cell): When => {
+    const isoDate = cell.length === 10 && readIsoDate(cell);
+    if (isoDate) return { date: isoDate, clock: null };
     if (cell.length > MAX_CELL_LENGTH) return NOT_UNDERSTOOD;
     const text = cell.trim();
-    const counted = text.length === 10 && text[4] === '-' ? undefined : readCount(text);
+    const hasColon = text.includes(':');
+    const counted = hasColon ? undefined : readCount(text);
     if (counted) return counted;
     // "08.05.26" is a date more often than it is a time with seconds.
-    const date = text.includes(':') ? null : dateOf(text);
+    const date = hasColon ? null : dateOf(text);
     if (date) return { date, clock: null };
     const clock = readClock(text);
     if (clock) return { date: null, clock };

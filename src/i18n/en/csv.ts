@@ -26,6 +26,11 @@ export const csv = {
     resultBody: 'From {{file}} into the logbook of {{name}}.',
     showLogs: 'Show logs',
   },
+  added: {
+    weights_one: '{{shown}} weight',
+    weights_other: '{{shown}} weights',
+    both: '{{readings}} and {{weights}}',
+  },
   working: { reading: 'Reading the file', storing: 'Importing', undoing: 'Undoing the import' },
   last: {
     title: 'Last import',
@@ -33,8 +38,8 @@ export const csv = {
     undo: 'Undo import',
     confirmTitle: 'Undo this import?',
     confirmBody:
-      'This removes the {{readings}} that came from {{file}}, with any changes you have made to them since. Your other readings stay.',
-    confirm: 'Remove readings',
+      'This removes the {{readings}} that came from {{file}}. An imported reading goes even if you have changed it since. Your other readings stay.',
+    confirm: 'Remove them',
     undone: '{{readings}} removed',
   },
   preview: {
@@ -74,7 +79,8 @@ export const csv = {
     utcTime: 'Times in UTC are changed to this device’s time zone.',
     badWeight: 'A weight that is out of range or not understood is left out. Its reading is kept.',
     weightUnitAssumed: 'The file gives no unit for weight, so it is read as {{weightUnit}}, like this profile.',
-    weightLeftOut: 'A weight with no new reading on its day to join is left out.',
+    weightAdded: 'A weight is added to the nearest reading of its day that is already in the logbook.',
+    weightLeftOut: 'A weight is left out when its day has no reading that still lacks one.',
     noteCut: 'A note is cut to its first {{noteLength}} characters.',
     pillsLeftOut: 'There are too many different pill names, so some are left out. The readings are kept.',
   },
