@@ -87,6 +87,12 @@ test('a cancelled import stores nothing', async () => {
   expect(storage.values).toEqual(before);
 });
 
+test('duplicates are found on a day whose readings were logged out of order', async () => {
+  const store = await newStore();
+  for (const time of ['20:00', '07:00', '12:00']) await store.save({ readings: [aReading(`2026-05-01 ${time}`)] });
+  expect(await importInto(store, await exportOf(store))).toMatchObject({ imported: 0, skipped: 3 });
+});
+
 describe('a weight without glucose', () => {
   const WEIGHTS = 'date,time,glucose,unit,weight,weight_unit\n2026-05-01,19:00,,,80,kg\n2026-05-02,07:00,,,81,kg';
   const own = ['2026-05-01 07:00', '2026-05-01 20:00', '2026-05-02 08:00'].map((when) => aReading(when));

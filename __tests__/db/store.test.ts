@@ -141,6 +141,9 @@ test('a batch with one invalid record, or a day too large to read back, stores n
   await expect(store.save({ readings: [NEW, { ...OLD[0], glucoseMgdl: NaN }] })).rejects.toMatchObject({
     failure: 'invalidRecord',
   });
+  await expect(store.save({ readings: [{ ...NEW, profileId: 'a/b' }] })).rejects.toMatchObject({
+    failure: 'invalidRecord',
+  });
   const crowd = Array.from({ length: 10_000 }, () => aReading('2026-03-14 08:00'));
   await expect(store.save({ readings: crowd })).rejects.toMatchObject({ failure: 'dayTooLarge' });
   expect(storage.values).toEqual(before);

@@ -9,7 +9,7 @@ import { type Name, numbersAmong } from './catalog';
 import { type DayPage, decodeOutlines, decodePage } from './day-page';
 import type { Entry } from './entry';
 import { decodeOrDamaged } from './errors';
-import type { Disk } from './storage';
+import { type Disk, ERASED } from './storage';
 
 const PAGE_PREFIX = 'readings/';
 const MOVED_PREFIX = 'moved/';
@@ -22,7 +22,7 @@ const movedSchema = z.record(z.string(), z.int());
 export type MovedDays = z.infer<typeof movedSchema>;
 const decodeMoved = (text: string): MovedDays => movedSchema.parse(JSON.parse(text));
 
-export const EMPTY_PAGE: DayPage = { entries: [], live: [] };
+export const EMPTY_PAGE: DayPage = { entries: [], live: [], text: ERASED };
 const PAGES_PER_STEP = 32;
 
 export interface Latest {
@@ -32,7 +32,7 @@ export interface Latest {
 
 /** Reads readings a day at a time, so that the cost of a screen follows what it shows and not the history. */
 export class ReadingTable {
-  private readonly pages = new Map<string, DayPage>();
+  private readonly pagesByProfile = new Map<string, Map<number, DayPage>>();
   private readonly moved = new Map<string, MovedDays>();
   private readonly sortedDays = new WeakMap<ReadonlySet<Name>, number[]>();
 
@@ -92,9 +92,18 @@ export class ReadingTable {
   }
 
   async load(profileId: string, days: readonly number[]): Promise<DayPage[]> {
-    const keys = days.map((day) => pageKey(profileId, day));
-    await this.fill(this.pages, keys, (text) => decodePage(text, profileId));
-    return keys.map((key) => this.pages.get(key) ?? EMPTY_PAGE);
+    const pages = this.pagesOf(profileId);
+    const missing = days.filter((day) => !pages.has(day));
+    (await this.disk.readIn(pageFolder(profileId), missing)).forEach((text, at) => {
+      const day = missing[at];
+      // A write that finished during this read has left a newer page.
+      if (text && !pages.has(day))
+        pages.set(
+          day,
+          decodeOrDamaged(pageKey(profileId, day), () => decodePage(text, profileId)),
+        );
+    });
+    return days.map((day) => pages.get(day) ?? EMPTY_PAGE);
   }
 
   /** Enough of each day's live readings to compare them, oldest first. Much cheaper than `load`, and keeps nothing. */
@@ -107,15 +116,15 @@ export class ReadingTable {
 
   /** Must come before `dayHolding` and `movedDays` for these ids. */
   async loadMoved(ids: readonly string[]): Promise<void> {
+    if (this.disk.catalog.namesIn(MOVED_PREFIX).size === 0) return;
     const oneIdPerKey = new Map(ids.map((id) => [id.slice(-2), id]));
-    const keys = [...oneIdPerKey.values()].map(movedKey);
-    await this.fill(this.moved, keys, decodeMoved);
+    await this.fillMoved([...oneIdPerKey.values()].map(movedKey));
   }
 
   /** Every reading, of any profile, that has ever been given another date. */
   async movedIds(): Promise<string[]> {
     const keys = this.disk.keysUnder(MOVED_PREFIX);
-    await this.fill(this.moved, keys, decodeMoved);
+    await this.fillMoved(keys);
     return keys.flatMap((key) => Object.keys(this.movedDays(key)));
   }
 
@@ -129,17 +138,22 @@ export class ReadingTable {
 
   /** Takes in what a write has put on disk. */
   accept(pages: readonly { profileId: string; day: number; page: DayPage }[], moved: Map<string, MovedDays>): void {
-    for (const { profileId, day, page } of pages) this.pages.set(pageKey(profileId, day), page);
+    for (const { profileId, day, page } of pages) this.pagesOf(profileId).set(day, page);
     for (const [key, days] of moved) this.moved.set(key, days);
   }
 
-  private async fill<Value>(cache: Map<string, Value>, keys: string[], decode: (text: string) => Value): Promise<void> {
-    for (const [key, text] of await this.disk.read(keys.filter((each) => !cache.has(each)))) {
-      // A write that finished during this read has left a newer value in the cache.
-      if (!cache.has(key))
-        cache.set(
+  private pagesOf(profileId: string): Map<number, DayPage> {
+    let pages = this.pagesByProfile.get(profileId);
+    if (!pages) this.pagesByProfile.set(profileId, (pages = new Map()));
+    return pages;
+  }
+
+  private async fillMoved(keys: readonly string[]): Promise<void> {
+    for (const [key, text] of await this.disk.read(keys.filter((each) => !this.moved.has(each)))) {
+      if (!this.moved.has(key))
+        this.moved.set(
           key,
-          decodeOrDamaged(key, () => decode(text)),
+          decodeOrDamaged(key, () => decodeMoved(text)),
         );
     }
   }

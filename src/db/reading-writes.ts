@@ -1,5 +1,5 @@
 import { dayOf, wallTimeOf } from '@/src/domain/wall-clock';
-import type { Reading, Unstamped } from '@/src/validators/records';
+import { idSchema, type Reading, type Unstamped } from '@/src/validators/records';
 
 import { type DayPage, encodePage, isValidReading, pageOf } from './day-page';
 import type { Entry, Resolve, Staged } from './entry';
@@ -12,6 +12,8 @@ interface OpenPage {
   profileId: string;
   day: number;
   entries: Map<string, Entry<Reading>>;
+  /** While readings have only been added, the text that they can be appended to. */
+  growth: { text: string; added: Entry<Reading>[] } | null;
 }
 
 const dayOfReading = (reading: Unstamped<Reading>): number => dayOf(wallTimeOf(reading));
@@ -22,7 +24,7 @@ export class ReadingWrites implements Staged {
   private readonly openByProfile = new Map<string, Map<number, OpenPage>>();
   private readonly moved = new Map<string, MovedDays>();
   private readonly unprepared = new Set<OpenPage>();
-  private readonly finished = new Map<OpenPage, { profileId: string; day: number; page: DayPage; text: string }>();
+  private readonly finished = new Map<OpenPage, { profileId: string; day: number; page: DayPage }>();
 
   constructor(private readonly table: ReadingTable) {}
 
@@ -36,10 +38,12 @@ export class ReadingWrites implements Staged {
       const open = this.openPages(incoming.profileId);
       if (!open.has(heldDay)) await this.openAll(incoming.profileId, readings);
       const from = open.get(heldDay) as OpenPage;
-      const entry = resolve(incoming, from.entries.get(incoming.id));
+      const held = from.entries.get(incoming.id);
+      const entry = resolve(incoming, held);
       if (!entry) continue;
       if (!isValidReading(entry.record)) throw new StoreError('invalidRecord', `reading ${incoming.id}`);
 
+      if (held) from.growth = null;
       const day = dayOfReading(entry.record);
       if (day !== heldDay) {
         if (from.entries.delete(incoming.id)) this.unprepared.add(from);
@@ -48,6 +52,7 @@ export class ReadingWrites implements Staged {
       }
       const to = open.get(day) as OpenPage;
       to.entries.set(incoming.id, entry);
+      to.growth?.added.push(entry);
       this.unprepared.add(to);
       this.changed.push(entry.record);
     }
@@ -56,19 +61,22 @@ export class ReadingWrites implements Staged {
   /** Encodes the pages changed so far. A long write calls this between its steps, to leave little for the commit. */
   prepare(): void {
     for (const open of this.unprepared) {
-      const page = pageOf([...open.entries.values()]);
-      const text = page.entries.length > 0 ? encodePage(pageKey(open.profileId, open.day), page) : ERASED;
-      this.finished.set(open, { profileId: open.profileId, day: open.day, page, text });
+      const { profileId, day, growth } = open;
+      const entries = [...open.entries.values()];
+      const text = encodePage(pageKey(profileId, day), growth?.added ?? entries, growth?.text);
+      this.finished.set(open, { profileId, day, page: pageOf(entries, text) });
     }
     this.unprepared.clear();
   }
 
   writeTo(batch: Batch): void {
     this.prepare();
-    for (const { profileId, day, page, text } of this.finished.values()) {
-      batch[pageKey(profileId, day)] = text;
-      if (page.entries.some((entry) => entry.queued)) batch[outboxKey(profileId, day)] = '1';
+    const outboxKeys = new Set<string>();
+    for (const { profileId, day, page } of this.finished.values()) {
+      batch[pageKey(profileId, day)] = page.text;
+      if (page.entries.some((entry) => entry.queued)) outboxKeys.add(outboxKey(profileId, day));
     }
+    for (const key of outboxKeys) batch[key] = '1';
     for (const [key, days] of this.moved) batch[key] = JSON.stringify(days);
   }
 
@@ -89,7 +97,9 @@ export class ReadingWrites implements Staged {
 
   private openPages(profileId: string): Map<number, OpenPage> {
     let open = this.openByProfile.get(profileId);
-    if (!open) this.openByProfile.set(profileId, (open = new Map()));
+    if (open) return open;
+    if (!idSchema.safeParse(profileId).success) throw new StoreError('invalidRecord', 'profile of a reading');
+    this.openByProfile.set(profileId, (open = new Map()));
     return open;
   }
 
@@ -102,8 +112,10 @@ export class ReadingWrites implements Staged {
     }
     const days = [...touched].filter((day) => !open.has(day));
     (await this.table.load(profileId, days)).forEach((page, index) => {
-      const entries = new Map(page.entries.map((entry) => [entry.record.id, entry]));
-      open.set(days[index], { profileId, day: days[index], entries });
+      const entries = new Map<string, Entry<Reading>>();
+      for (const entry of page.entries) entries.set(entry.record.id, entry);
+      const text = entries.size > 0 ? page.text : ERASED;
+      open.set(days[index], { profileId, day: days[index], entries, growth: { text, added: [] } });
     });
   }
 }
