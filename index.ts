@@ -1,4 +1,4 @@
-import '@/services/launch';
 import 'expo-router/entry';
 
+import '@/services/launch';
 import '@/services/reminders/background-refill';
