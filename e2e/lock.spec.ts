@@ -120,3 +120,22 @@ test('the lock, its settings and the health screen are accessible', async ({ pag
   await expect(page.getByText('No health store here')).toBeVisible();
   await expectAccessible(page);
 });
+
+test('a tab that was waiting for its turn asks for the passcode set meanwhile', async ({ page, context }) => {
+  await toggle(page).click();
+  await enter(page, '2468');
+  await expect(toggle(page)).not.toBeChecked();
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('Open in another tab')).toBeVisible();
+
+  await page.bringToFront();
+  await toggle(page).click();
+  await enter(page, '1357');
+  await enter(page, '1357');
+  await expect(toggle(page)).toBeChecked();
+  await page.close();
+  await expect(lockScreen(second)).toBeVisible();
+  await enter(second, '1357');
+  await expect(readingRows(second)).toContainText(['143']);
+});

@@ -119,7 +119,8 @@ export function useCsvImport(profile: Profile): CsvImport {
       if (step.name !== 'review' || step.preview.status !== 'ready') return;
       const { preview, file } = step;
       void run('storing', async ({ pace, isCancelled }) => {
-        const earlier = await undoRecordOf(store, profile.id);
+        // An unreadable record could undo nothing, and must not stop this import.
+        const earlier = await undoRecordOf(store, profile.id).catch(() => undefined);
         const summary = await (await loadImporter()).storeImport(store, preview, file.name, { zone: deviceZone, pace });
         if (!isCancelled() || !addsAnything(summary)) return { name: 'done', summary };
         // The last write cannot be stopped, so a Cancel that came during it takes the import back.

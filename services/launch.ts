@@ -1,6 +1,4 @@
-import { startLock } from '@/services/lock';
 import { openStore } from '@/services/storage/open-store';
 
-// Storage answers while the screens' code is still loading. Each shows its failure through its own status.
+// Storage answers while the screens' code is still loading. A failure is shown through the store's status.
 openStore().catch(() => undefined);
-startLock();

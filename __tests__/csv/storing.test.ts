@@ -107,6 +107,21 @@ describe('a weight without glucose', () => {
     expect(await weightsIn(store)).toEqual([null, 80, 81]);
   });
 
+  test.each([
+    ['corrected', 78],
+    ['cleared', null],
+  ])('does not come back after it was %s', async (_how, weightKg) => {
+    const store = await newStore();
+    await store.save({ readings: own.slice(0, 2) });
+    const file = `${WEIGHTS}\n2026-05-02,08:00,140,mg/dL,,`;
+    await importInto(store, file);
+    for (const reading of await store.readings.live(PROFILE.id)) {
+      if (reading.weightKg !== null) await updateReading(store, reading, { weightKg });
+    }
+    expect(await importInto(store, file)).toMatchObject({ imported: 0, weights: 0 });
+    expect(await weightsIn(store)).toEqual([null, weightKg, weightKg]);
+  });
+
   test('is taken off by Undo, which keeps the reading and a weight edited since', async () => {
     const { store, storage } = await storeWithProfile(() => NOW);
     await store.save({ readings: own });

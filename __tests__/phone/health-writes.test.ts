@@ -7,6 +7,7 @@ import { deleteProfile } from '@/src/db/profiles';
 import { updateReading } from '@/src/db/readings';
 import { Store } from '@/src/db/store';
 
+import { importInto } from '../support/csv';
 import { fakeHealth } from '../support/fake-health';
 import { anId, aReading, PROFILE, storeWithProfile } from '../support/records';
 
@@ -143,4 +144,12 @@ test('a weight that came from the health store is not written back until it is c
   await updateReading(store, reading, { weightKg: 79 });
   await writer.flush();
   expect(amounts('weight')).toEqual([79]);
+});
+
+test('a weight that a CSV file joins to a typed reading is not written', async () => {
+  const { store, writer, save } = await phone();
+  await save(aReading('2026-03-14 08:00'));
+  expect(await importInto(store, 'date,time,glucose,weight (kg)\n2026-03-14,07:00,,80')).toMatchObject({ weights: 1 });
+  await writer.flush();
+  expect([amounts('glucose'), amounts('weight')]).toEqual([[100], []]);
 });

@@ -3,7 +3,8 @@ import * as z from 'zod';
 import { createSignal } from '@/services/signal';
 import { healthLink, noteHealthDenial } from '@/src/db/health-link';
 import type { Store } from '@/src/db/store';
-import { joinedWeightMark, type SampleKind, syncIdOf, tagOfPeriod } from '@/src/domain/health-samples';
+import { type SampleKind, syncIdOf, tagOfPeriod } from '@/src/domain/health-samples';
+import { joinedWeightMark } from '@/src/domain/join-weights';
 import { idSchema, type Reading } from '@/src/validators/records';
 
 import type { HealthStore, OpenHealthStore } from './types';

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import type { AddedWeight } from '@/src/domain/csv/lone-weights';
 import type { Pace } from '@/src/domain/csv/pace';
+import { withoutJoinedWeight } from '@/src/domain/join-weights';
 import { idSchema, instantSchema } from '@/src/validators/records';
 
 import { type DeviceKey, deviceKey } from './device-values';
@@ -105,7 +106,7 @@ export function undoLastImport(
       last.pills.some(({ id, updatedAt }) => id === pill.id && updatedAt === pill.updatedAt),
     );
     await transaction.save({
-      readings: weighed.map((reading) => ({ ...reading, weightKg: null })),
+      readings: weighed.map(withoutJoinedWeight),
       pills: untouched.map((pill) => ({ ...pill, deleted: true })),
     });
     setUndoRecord(transaction, profileId, earlier);

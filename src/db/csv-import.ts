@@ -3,6 +3,7 @@ import { ImportedIds } from '@/src/domain/csv/imported-id';
 import { type Pace, stageOf } from '@/src/domain/csv/pace';
 import { inSteps, type Logbook, type Plan, planImport, plannedReadings } from '@/src/domain/csv/plan';
 import { type Choices, type Question, readFile, type ReadFile } from '@/src/domain/csv/read-file';
+import { withJoinedWeight } from '@/src/domain/join-weights';
 import { homeDayOf } from '@/src/domain/reading-id';
 import { dayOf, wallTimeAt, type Zone } from '@/src/domain/wall-clock';
 import type { Profile, Reading } from '@/src/validators/records';
@@ -61,9 +62,14 @@ export async function previewImport(
 }
 
 async function withWeights(store: Store, { profileId, addedWeights }: Plan): Promise<Reading[]> {
-  const weights = new Map(addedWeights.map(({ id, weightKg }) => [id, weightKg]));
-  const held = await store.readings.find(profileId, [...weights.keys()]);
-  return [...held.values()].map((reading) => ({ ...reading, weightKg: weights.get(reading.id) ?? null }));
+  const held = await store.readings.find(
+    profileId,
+    addedWeights.map(({ id }) => id),
+  );
+  return addedWeights.flatMap(({ id, weightKg }) => {
+    const reading = held.get(id);
+    return reading ? withJoinedWeight(reading, weightKg) : [];
+  });
 }
 
 /** Stores all of a preview or, when the write fails or the pace throws, none of it. */

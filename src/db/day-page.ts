@@ -119,7 +119,7 @@ export function decodeOutlines(text: string, day: number): Outline[] {
       throw new Error('Not a reading');
     if (minute < latest) isInOrder = false;
     latest = minute;
-    outlines.push({ id: row[0], minute, period, glucoseMgdl: row[6], weightKg: row[8] });
+    outlines.push({ id: row[0], minute, period, glucoseMgdl: row[6], weightKg: row[8], healthSampleId: row[11] });
   }
   return isInOrder ? outlines : outlines.sort((a, b) => a.minute - b.minute);
 }

@@ -1,13 +1,7 @@
 import { v5 as derivedUuid } from 'uuid';
 
-import {
-  type IncomingSample,
-  joinedWeightMark,
-  periodOfTag,
-  type SampleKind,
-  validAmount,
-} from '@/src/domain/health-samples';
-import { joinWeights } from '@/src/domain/join-weights';
+import { type IncomingSample, periodOfTag, type SampleKind, validAmount } from '@/src/domain/health-samples';
+import { joinWeights, withJoinedWeight } from '@/src/domain/join-weights';
 import { readingId } from '@/src/domain/reading-id';
 import { dayOf, isInFuture, MINUTE_MS, minuteOfDay, type Moment, wallTimeOf, type Zone } from '@/src/domain/wall-clock';
 import { EARLIEST_TAKEN_AT, type Reading, type Unstamped } from '@/src/validators/records';
@@ -79,11 +73,7 @@ async function newReadings(store: Store, profileId: string, samples: readonly Va
 async function weighedReadings(store: Store, profileId: string, samples: readonly ValidSample[]): Promise<Outcome> {
   const weights = samples.map((sample) => ({ wallTime: wallTimeOf(sample), weightKg: sample.amount }));
   const { joined, known, leftOut } = joinWeights(weights, await liveOnDaysOf(store, profileId, samples));
-  const readings = [...joined].map(([reading, weightKg]) => ({
-    ...reading,
-    weightKg,
-    healthSampleId: reading.source === 'health' ? reading.healthSampleId : joinedWeightMark(weightKg),
-  }));
+  const readings = [...joined].map(([reading, weightKg]) => withJoinedWeight(reading, weightKg));
   return { readings, known, weightsJoined: joined.size, weightsLeftOut: leftOut };
 }
 

@@ -36,9 +36,6 @@ const OWN_PREFIX = 'glucose-log/';
 export const syncIdOf = (readingId: string, kind: SampleKind): string => `${OWN_PREFIX}${readingId}/${kind}`;
 export const isOwnSample = ({ syncId }: IncomingSample): boolean => syncId?.startsWith(OWN_PREFIX) ?? false;
 
-/** Kept as the sample id of a typed reading whose weight came from the health store, so that no phone writes it back. */
-export const joinedWeightMark = (weightKg: number): string => `weight:${weightKg}`;
-
 export function tagOfPeriod(period: Period): MealTag | undefined {
   const [side, name] = period.split('_');
   const meal = MEALS.find((each) => each === name);

@@ -1,3 +1,5 @@
+import type { Reading } from '@/src/validators/records';
+
 import { dayOf, type Moment, wallTimeOf } from './wall-clock';
 
 export interface LoneWeight {
@@ -15,6 +17,25 @@ export interface JoinedWeights<Target> {
   /** Weights whose day has no reading left to take them. */
   leftOut: number;
 }
+
+const MARK = 'weight:';
+
+/** Kept as the sample id of a reading that was given an imported weight, so that no phone writes it to a health store. */
+export const joinedWeightMark = (weightKg: number): string => MARK + weightKg;
+export const isJoinedWeightMark = (sampleId: string | null): boolean => sampleId?.startsWith(MARK) ?? false;
+
+/** A reading from the health store keeps its own sample id. */
+export const withJoinedWeight = (reading: Reading, weightKg: number): Reading => ({
+  ...reading,
+  weightKg,
+  healthSampleId: reading.source === 'health' ? reading.healthSampleId : joinedWeightMark(weightKg),
+});
+
+export const withoutJoinedWeight = (reading: Reading): Reading => ({
+  ...reading,
+  weightKg: null,
+  healthSampleId: isJoinedWeightMark(reading.healthSampleId) ? null : reading.healthSampleId,
+});
 
 // Half the last digit shown in kg, so that a weight that came through another unit still matches.
 const SAME_WEIGHT_KG = 0.05;

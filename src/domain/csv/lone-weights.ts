@@ -1,4 +1,4 @@
-import { joinWeights } from '@/src/domain/join-weights';
+import { isJoinedWeightMark, joinWeights } from '@/src/domain/join-weights';
 import { wallTimeFrom } from '@/src/domain/wall-clock';
 
 import type { Outline } from './duplicates';
@@ -26,7 +26,10 @@ export function placeWeights(
   fresh: readonly FileReading[],
   present: readonly Outline[],
 ): PlacedWeights {
-  const targets = [...fresh, ...present].map((reading) => ({
+  // A day that has or had a weight may hold the user's correction of this one, so its stored readings take no more.
+  const wasWeighed = present.some((each) => each.weightKg !== null || isJoinedWeightMark(each.healthSampleId));
+  const stored = wasWeighed ? present.filter((each) => each.weightKg !== null) : present;
+  const targets = [...fresh, ...stored].map((reading) => ({
     reading,
     takenAt: wallTimeFrom(day, reading.minute),
     utcOffsetMinutes: 0,

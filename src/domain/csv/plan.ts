@@ -1,3 +1,4 @@
+import { joinedWeightMark } from '@/src/domain/join-weights';
 import { DAY_MS, type DayRange, MINUTE_MS, momentAtWallTime, wallTimeFrom, type Zone } from '@/src/domain/wall-clock';
 import type { Pill, Reading } from '@/src/validators/records';
 
@@ -103,6 +104,7 @@ export function plannedReadings(plan: Plan, days: readonly PlannedDay[], zone: Z
       const { draft } = row;
       const wallTime = wallTimeFrom(day, row.minute);
       const offset = row.utcOffsetMinutes ?? (isSteady ? dayOffset : momentAtWallTime(wallTime, zone).utcOffsetMinutes);
+      const joinedKg = joinedWeights?.get(row);
       readings.push({
         id: idOf(row),
         // The store sets it. Replacing a field there is far cheaper than adding one.
@@ -114,10 +116,10 @@ export function plannedReadings(plan: Plan, days: readonly PlannedDay[], zone: Z
         period: row.period,
         glucoseMgdl: row.glucoseMgdl,
         source: 'csv',
-        weightKg: draft.weightKg ?? joinedWeights?.get(row) ?? null,
+        weightKg: draft.weightKg ?? joinedKg ?? null,
         pillIds: draft.pills.length > 0 ? plan.pills.match(draft.pills).ids : [],
         note: draft.note,
-        healthSampleId: null,
+        healthSampleId: joinedKg ? joinedWeightMark(joinedKg) : null,
       });
     });
   }

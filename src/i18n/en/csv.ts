@@ -80,7 +80,7 @@ export const csv = {
     badWeight: 'A weight that is out of range or not understood is left out. Its reading is kept.',
     weightUnitAssumed: 'The file gives no unit for weight, so it is read as {{weightUnit}}, like this profile.',
     weightAdded: 'A weight is added to the nearest reading of its day that is already in the logbook.',
-    weightLeftOut: 'A weight is left out when its day has no reading that still lacks one.',
+    weightLeftOut: 'A weight is left out when its day has no reading to join, or was already given a weight.',
     noteCut: 'A note is cut to its first {{noteLength}} characters.',
     pillsLeftOut: 'There are too many different pill names, so some are left out. The readings are kept.',
   },
