@@ -23,9 +23,9 @@ export function FirstReadings({ profile, plan }: { profile: Profile; plan: Plan 
   return (
     <Card title={t('csv.preview.first')}>
       {first.map(({ day, row, joinedWeights }, index) => {
-        const weightKg = row.draft.weightKg ?? joinedWeights?.get(row);
+        const weightKg = row.weightKg ?? joinedWeights?.get(row);
         const weight = weightKg && format.quantity(weightKg, weightScales[profile.weightSystem]);
-        const extras = [weight, ...row.draft.pills, row.draft.note].filter(Boolean).join(' · ');
+        const extras = [weight, ...row.pills, row.note].filter(Boolean).join(' · ');
         return (
           <View key={index} accessible testID="previewed-reading" className="gap-0.5">
             <View className="flex-row flex-wrap items-center justify-between gap-x-2">

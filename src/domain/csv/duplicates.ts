@@ -7,11 +7,11 @@ import type { FileReading } from './read-file';
 const byMinute = (a: { minute: number }, b: { minute: number }): number => a.minute - b.minute;
 
 function isSame(row: FileReading, other: AsImported): boolean {
-  if (row.period !== other.period && row.draft.tag.period !== null) return false;
+  if (row.period !== other.period && row.tag.period !== null) return false;
   // Values this close would share an id, even where they round apart.
   if (row.glucoseMgdl === other.glucoseMgdl || hundredths(row.glucoseMgdl) === hundredths(other.glucoseMgdl))
     return true;
-  const scale = glucoseScales[row.draft.evidence.unit];
+  const scale = glucoseScales[row.evidence.unit];
   return shownValue(row.glucoseMgdl, scale) === shownValue(other.glucoseMgdl, scale);
 }
 
@@ -38,7 +38,7 @@ function without(rows: FileReading[], list: readonly AsImported[], duplicateLine
     const row = rows[at];
     while (start < list.length && list[start].minute < row.minute) start += 1;
     if (start < list.length && list[start].minute === row.minute && hasSame(list, start, 1, row))
-      duplicateLines.push(row.draft.line);
+      duplicateLines.push(row.line);
     else left.push(row);
   }
   return left;
@@ -83,7 +83,7 @@ export function freshRows(
 
   const fresh: FileReading[] = [];
   for (const row of left) {
-    if (hasSame(fresh, fresh.length - 1, -1, row)) duplicateLines.push(row.draft.line);
+    if (hasSame(fresh, fresh.length - 1, -1, row)) duplicateLines.push(row.line);
     else fresh.push(row);
   }
   return fresh;

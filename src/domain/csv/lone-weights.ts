@@ -33,7 +33,7 @@ export function placeWeights(
     reading,
     takenAt: wallTimeFrom(day, reading.minute),
     utcOffsetMinutes: 0,
-    weightKg: 'id' in reading ? reading.weightKg : reading.draft.weightKg,
+    weightKg: reading.weightKg,
   }));
   const placed: PlacedWeights = { onFresh: new Map(), onStored: [], leftOutLines: [] };
   // One at a time, to know what becomes of each line.

@@ -67,8 +67,8 @@ export async function planImport(file: ReadFile, logbook: Logbook, pace: Pace): 
     const rows = readingsByDay.get(day);
     const fresh = rows ? freshRows(day, rows, heldDay, ids, skipped.duplicate) : [];
     for (let at = 0; at < fresh.length; at += 1) {
-      const { draft } = fresh[at];
-      if (draft.pills.length > 0 && !pills.match(draft.pills).isComplete) remarks.pillsLeftOut.push(draft.line);
+      const row = fresh[at];
+      if (row.pills.length > 0 && !pills.match(row.pills).isComplete) remarks.pillsLeftOut.push(row.line);
     }
     const weights = weightsByDay.get(day);
     const placed = weights && placeWeights(day, weights, fresh, heldDay.present);
@@ -101,7 +101,6 @@ export function plannedReadings(plan: Plan, days: readonly PlannedDay[], zone: Z
     const dayOffset = zone((day - 1) * DAY_MS);
     const isSteady = dayOffset === zone((day + 2) * DAY_MS);
     fresh.forEach((row) => {
-      const { draft } = row;
       const wallTime = wallTimeFrom(day, row.minute);
       const offset = row.utcOffsetMinutes ?? (isSteady ? dayOffset : momentAtWallTime(wallTime, zone).utcOffsetMinutes);
       const joinedKg = joinedWeights?.get(row);
@@ -116,9 +115,9 @@ export function plannedReadings(plan: Plan, days: readonly PlannedDay[], zone: Z
         period: row.period,
         glucoseMgdl: row.glucoseMgdl,
         source: 'csv',
-        weightKg: draft.weightKg ?? joinedKg ?? null,
-        pillIds: draft.pills.length > 0 ? plan.pills.match(draft.pills).ids : [],
-        note: draft.note,
+        weightKg: row.weightKg ?? joinedKg ?? null,
+        pillIds: row.pills.length > 0 ? plan.pills.match(row.pills).ids : [],
+        note: row.note,
         healthSampleId: joinedKg ? joinedWeightMark(joinedKg) : null,
       });
     });

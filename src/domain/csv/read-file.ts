@@ -1,5 +1,4 @@
 import type { LoneWeight } from '@/src/domain/join-weights';
-import type { Period } from '@/src/domain/periods';
 import { glucoseScales, type GlucoseUnit, type WeightSystem } from '@/src/domain/units';
 import {
   dayOf,
@@ -39,14 +38,7 @@ export interface Surroundings {
 }
 
 /** A valid reading from the file, on the day under which it is listed. */
-export interface FileReading {
-  draft: Draft;
-  minute: number;
-  /** Null when the file gives none, and the device's zone applies. */
-  utcOffsetMinutes: number | null;
-  period: Period;
-  glucoseMgdl: number;
-}
+export type FileReading = Readonly<Draft>;
 
 export type FileWeight = LoneWeight & { line: number };
 
@@ -143,14 +135,11 @@ async function settle(
     if (value < scale.min || value > scale.max) return void skipped.outOfRange.push(line);
     if (!clock) remarks.usualTime.push(line);
     else if (clock.offset === 'utc') remarks.utcTime.push(line);
-    const period = periodOf(tag, minute, isByClock);
-    listOn(readingsByDay, day).push({
-      draft,
-      minute,
-      utcOffsetMinutes: offset,
-      period,
-      glucoseMgdl: scale.toStored(value),
-    });
+    draft.minute = minute;
+    draft.utcOffsetMinutes = offset;
+    draft.period = periodOf(tag, minute, isByClock);
+    draft.glucoseMgdl = scale.toStored(value);
+    listOn(readingsByDay, day).push(draft);
   }
 
   for (let start = 0; start < drafts.length; start += ROWS_PER_STEP) {

@@ -1,3 +1,4 @@
+import type { Period } from '@/src/domain/periods';
 import type { WeightSystem } from '@/src/domain/units';
 import { MAX_NOTE_LENGTH } from '@/src/validators/records';
 
@@ -21,7 +22,7 @@ export interface Dated {
   clock: Clock | null;
 }
 
-/** A reading as its row gives it, before the file's date order and unit are known. */
+/** A reading as its row gives it. */
 export interface Draft extends Dated {
   value: number;
   evidence: UnitEvidence;
@@ -29,6 +30,12 @@ export interface Draft extends Dated {
   weightKg: number | null;
   pills: readonly string[];
   note: string;
+  // These four are set once the file's date order and unit are known, which spares a second object for each row.
+  minute: number;
+  /** Null when the file gives none, and the device's zone applies. */
+  utcOffsetMinutes: number | null;
+  period: Period;
+  glucoseMgdl: number;
 }
 
 export type Weighing = Dated & { weightKg: number };
@@ -231,7 +238,21 @@ export class Scanner {
     }
     const tag = column.tag ?? rowTag;
     if (tag.period || tag.side) this.hasPeriods = true;
-    return { line, date, clock, value, evidence, tag, weightKg: null, pills: NO_PILLS, note };
+    return {
+      line,
+      date,
+      clock,
+      value,
+      evidence,
+      tag,
+      weightKg: null,
+      pills: NO_PILLS,
+      note,
+      minute: 0,
+      utcOffsetMinutes: null,
+      period: 'other',
+      glucoseMgdl: value,
+    };
   }
 
   private addExtras(draft: Draft, cells: readonly string[]): void {
