@@ -13,7 +13,7 @@ export class MemoryStorage implements KeyValueStorage {
   }
 
   async getMany(keys: string[]): Promise<Record<string, string | null>> {
-    const found: Record<string, string | null> = {};
+    const found: Record<string, string | null> = Object.create(null);
     for (const key of keys) found[key] = this.values.get(key) ?? null;
     return found;
   }

@@ -109,6 +109,8 @@ async function settle(
   const readingsByDay = new Map<number, FileReading[]>();
   const weightsByDay = new Map<number, FileWeight[]>();
   const surelyPast = dayOf(now) - 2;
+  let listedDay = NaN;
+  let listed: FileReading[] = [];
 
   function localFromUtc({ date, clock }: Dated): { day: number; minute: number; offset: number } {
     const instant = wallTimeFrom(date[order], clock?.minute ?? 0);
@@ -139,7 +141,8 @@ async function settle(
     draft.utcOffsetMinutes = offset;
     draft.period = periodOf(tag, minute, isByClock);
     draft.glucoseMgdl = scale.toStored(value);
-    listOn(readingsByDay, day).push(draft);
+    if (day !== listedDay) listed = listOn(readingsByDay, (listedDay = day));
+    listed.push(draft);
   }
 
   for (let start = 0; start < drafts.length; start += ROWS_PER_STEP) {

@@ -67,6 +67,7 @@ export class Scanner {
   hasPeriods = false;
 
   private layout: Layout;
+  private lastDraftLine = 0;
   // Most rows repeat these cells of the row above, and comparing is cheaper than looking up.
   private lastDateCell = '';
   private lastDated = NO_WHEN;
@@ -140,7 +141,8 @@ export class Scanner {
         values += 1;
         if (!draft) continue;
         // A row's weight, pills and note go with its first reading.
-        if (this.drafts[this.drafts.length - 1]?.line !== line) this.addExtras(draft, cells);
+        if (this.lastDraftLine !== line) this.addExtras(draft, cells);
+        this.lastDraftLine = line;
         this.drafts.push(draft);
       }
     }

@@ -1,4 +1,4 @@
-import { DAY_MS, dayOf, minuteOfDay } from '@/src/domain/wall-clock';
+import { DAY_MS, dayOf, MINUTE_MS, minuteOfDay, minuteToText } from '@/src/domain/wall-clock';
 
 import { knownDate, readDate, readIsoDate, type WrittenDate } from './dates';
 import { remembering } from './words';
@@ -23,6 +23,14 @@ const CLOCK_AT_END = /^(.*\d.*?[\sT])(\d\d?(?:[.h]\d\d(?:\.\d\d)?(?:\s?[ap]\.?m\
 const MAX_OFFSET_MINUTES = 14 * 60;
 const MAX_CELL_LENGTH = 100;
 const SPREADSHEET_DAY_OF_1970 = 25_569;
+
+/** Every "08:05". */
+const PLAIN_TIMES = new Map(
+  Array.from({ length: DAY_MS / MINUTE_MS }, (_, minute): [string, When] => [
+    minuteToText(minute),
+    { date: null, clock: { minute, offset: null } },
+  ]),
+);
 
 function readClock(text: string): Clock | null {
   const match = CLOCK.exec(text);
@@ -84,8 +92,6 @@ export function createWhenReader(): WhenReader {
   }
 
   const readShort = remembering((cell): When => {
-    const isoDate = cell.length === 10 && readIsoDate(cell);
-    if (isoDate) return { date: isoDate, clock: null };
     if (cell.length > MAX_CELL_LENGTH) return NOT_UNDERSTOOD;
     const text = cell.trim();
     const hasColon = text.includes(':');
@@ -102,7 +108,10 @@ export function createWhenReader(): WhenReader {
 
   // Whole timestamps never repeat, but their dates do, and so do their times once the seconds are dropped.
   function read(text: string): When {
-    const colon = text.length > 5 ? text.indexOf(':') : -1;
+    if (text.length <= 5) return PLAIN_TIMES.get(text) ?? readShort(text);
+    const isoDate = text.length === 10 && readIsoDate(text);
+    if (isoDate) return { date: isoDate, clock: null };
+    const colon = text.indexOf(':');
     if (colon < 1 || text.length > MAX_CELL_LENGTH) return readShort(text);
     const before = text.charCodeAt(colon - 2);
     const start = before >= 48 && before <= 57 ? colon - 2 : colon - 1;
