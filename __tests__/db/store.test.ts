@@ -159,6 +159,11 @@ test('an interrupted migration resumes without repeating a step', async () => {
     storage.failCall(nth);
     await expect(bringUpToDate(disk, [append('a'), append('b')])).rejects.toThrow();
     await bringUpToDate(await Disk.open(storage), [append('a'), append('b')]);
-    expect(Object.fromEntries(storage.values)).toMatchObject({ format: '3', trail: 'ab' });
+    expect(Object.fromEntries(storage.values)).toEqual({
+      format: '3',
+      trail: 'ab',
+      catalog: '[""]',
+      'catalog/': '["format","trail"]',
+    });
   }
 });
