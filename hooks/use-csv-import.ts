@@ -6,6 +6,7 @@ import { pickFile } from '@/services/files/pick-file';
 import { deviceZone } from '@/services/time-zone';
 import type { ReadyPreview } from '@/src/db/csv-import';
 import {
+  addedBy,
   addsAnything,
   type ImportSummary,
   lastImportKey,
@@ -23,7 +24,7 @@ import { useFormat } from './use-format';
 import { useStore, useStoreValue } from './use-store';
 import { useToast } from './use-toast';
 
-export { addsAnything };
+export { addedBy, addsAnything };
 export type { ImportSummary, ReadyPreview };
 
 export interface Review {

@@ -8,7 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { addsAnything, type CsvImport, type ImportSummary, useCsvImport } from '@/hooks/use-csv-import';
+import { addedBy, addsAnything, type CsvImport, type ImportSummary, useCsvImport } from '@/hooks/use-csv-import';
 import { useFormat } from '@/hooks/use-format';
 import { t } from '@/src/i18n';
 import { addedText } from '@/src/i18n/phrases';
@@ -32,7 +32,7 @@ function Actions({ step, work, chooseFile, confirm, cancel }: CsvImport): ReactN
   if (step.name === 'start') return <Button glyph={FileDown} label={t('csv.import.choose')} onPress={chooseFile} />;
   if (step.name === 'done') return <Button label={t('csv.import.showLogs')} onPress={() => router.dismissTo('/')} />;
   if (step.preview.status !== 'ready') return null;
-  const added = { imported: step.preview.plan.count, weights: step.preview.plan.addedWeights.length };
+  const added = addedBy(step.preview.plan);
   const label = addsAnything(added)
     ? t('csv.import.action', { readings: addedText(added, format) })
     : t('csv.import.finish');

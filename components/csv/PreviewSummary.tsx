@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import type { ReadyPreview } from '@/hooks/use-csv-import';
+import { addedBy, addsAnything, type ReadyPreview } from '@/hooks/use-csv-import';
 import { useFormat } from '@/hooks/use-format';
 import { countOf } from '@/src/domain/csv/findings';
 import { glucoseScales } from '@/src/domain/units';
@@ -27,7 +27,7 @@ export function PreviewSummary({ fileName, profile, preview: { file, plan } }: P
       <Text variant="figure" role="status">
         {t('csv.preview.counts', { fresh: format.number(plan.count), skipped: format.number(skipped) })}
       </Text>
-      {plan.count + plan.addedWeights.length === 0 && (
+      {!addsAnything(addedBy(plan)) && (
         <Text>{t(skipped > 0 ? 'csv.preview.nothingNew' : 'csv.preview.noReadings')}</Text>
       )}
       <Fact name={t('csv.preview.profile')} value={profile.name} />

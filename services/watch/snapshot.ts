@@ -3,7 +3,7 @@ import type { Store } from '@/src/db/store';
 import { type Band, bandOf } from '@/src/domain/bands';
 import { likelyPeriod, type Period, PERIODS } from '@/src/domain/periods';
 import { glucoseScales, type GlucoseUnit, shownValue } from '@/src/domain/units';
-import { dayOf, minuteOfDay, wallTimeOf } from '@/src/domain/wall-clock';
+import { dayOf, minuteOfDay, MINUTES_IN_DAY, wallTimeOf } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import { WATCH_VERSION } from '@/src/validators/watch';
@@ -33,7 +33,7 @@ export interface Snapshot {
 const SHARED = {
   version: WATCH_VERSION,
   periods: PERIODS.map((id) => ({ id, label: t(`readings.period.${id}`) })),
-  likelyPeriods: Array.from({ length: 24 * 60 }, (_, minute) => minute)
+  likelyPeriods: Array.from({ length: MINUTES_IN_DAY }, (_, minute) => minute)
     .filter((minute) => minute === 0 || likelyPeriod(minute) !== likelyPeriod(minute - 1))
     .map((fromMinute) => ({ fromMinute, period: likelyPeriod(fromMinute) })),
 };

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import type { AddedWeight } from '@/src/domain/csv/lone-weights';
 import type { Pace } from '@/src/domain/csv/pace';
+import type { Plan } from '@/src/domain/csv/plan';
 import { withoutJoinedWeight } from '@/src/domain/join-weights';
 import { idSchema, instantSchema } from '@/src/validators/records';
 
@@ -20,8 +21,9 @@ const summarySchema = z.object({
 });
 export type ImportSummary = z.infer<typeof summarySchema>;
 
-export const addsAnything = ({ imported, weights }: Pick<ImportSummary, 'imported' | 'weights'>): boolean =>
-  imported + weights > 0;
+export type Added = Pick<ImportSummary, 'imported' | 'weights'>;
+export const addedBy = (plan: Plan): Added => ({ imported: plan.count, weights: plan.addedWeights.length });
+export const addsAnything = ({ imported, weights }: Added): boolean => imported + weights > 0;
 
 const lastImportSchema = summarySchema
   .extend({ version: z.literal(1), pills: z.array(z.object({ id: idSchema, updatedAt: instantSchema })) })
@@ -76,12 +78,7 @@ export function rememberImport(
  * Deletes the readings that the last import added, and its pills and weights unless edited since.
  * `earlier` becomes what Undo removes next.
  */
-export function undoLastImport(
-  store: Store,
-  profileId: string,
-  pace: Pace,
-  earlier = NOTHING_TO_UNDO,
-): Promise<Pick<ImportSummary, 'imported' | 'weights'>> {
+export function undoLastImport(store: Store, profileId: string, pace: Pace, earlier = NOTHING_TO_UNDO): Promise<Added> {
   return store.write(async (transaction) => {
     const { last, ids, weights } = await undoRecordOf(store, profileId);
     if (!last) return { imported: 0, weights: 0 };

@@ -8,7 +8,7 @@ import { homeDayOf } from '@/src/domain/reading-id';
 import { dayOf, wallTimeAt, type Zone } from '@/src/domain/wall-clock';
 import type { Profile, Reading } from '@/src/validators/records';
 
-import { addsAnything, type ImportSummary, rememberImport } from './csv-import-undo';
+import { addedBy, addsAnything, type ImportSummary, rememberImport } from './csv-import-undo';
 import { StoreError } from './errors';
 import type { Store } from './store';
 
@@ -88,13 +88,7 @@ export function storeImport(
     const { plan } = isCurrent ? preview : await previewOf(store, profileId, preview.file, stageOf(pace, 0, 0));
 
     const day = dayOf(wallTimeAt(store.now(), zone));
-    const summary = {
-      fileName,
-      day,
-      imported: plan.count,
-      skipped: countOf(plan.skipped),
-      weights: plan.addedWeights.length,
-    };
+    const summary = { fileName, day, ...addedBy(plan), skipped: countOf(plan.skipped) };
     if (!addsAnything(summary)) return summary;
 
     await transaction.save({ pills: plan.pills.added, readings: await withWeights(store, plan) });

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import type { Outline } from '@/src/domain/csv/duplicates';
 import { PERIODS } from '@/src/domain/periods';
-import { DAY_MS, MINUTE_MS, wallTimeOf } from '@/src/domain/wall-clock';
+import { DAY_MS, MINUTE_MS, MINUTES_IN_DAY, wallTimeOf } from '@/src/domain/wall-clock';
 import { type Reading, READING_SOURCES, readingSchema } from '@/src/validators/records';
 
 import type { Entry } from './entry';
@@ -115,7 +115,7 @@ export function decodeOutlines(text: string, day: number): Outline[] {
     if (row[2] & DELETED) continue;
     const minute = Math.floor((row[3] - midnight) / MINUTE_MS) + row[4];
     const period = PERIODS[row[5]];
-    if (!(period && minute >= 0 && minute < 1440 && row[6] > 0 && typeof row[0] === 'string'))
+    if (!(period && minute >= 0 && minute < MINUTES_IN_DAY && row[6] > 0 && typeof row[0] === 'string'))
       throw new Error('Not a reading');
     if (minute < latest) isInOrder = false;
     latest = minute;

@@ -71,12 +71,10 @@ export class ReadingWrites implements Staged {
 
   writeTo(batch: Batch): void {
     this.prepare();
-    const outboxKeys = new Set<string>();
     for (const { profileId, day, page } of this.finished.values()) {
       batch[pageKey(profileId, day)] = page.text;
-      if (page.entries.some((entry) => entry.queued)) outboxKeys.add(outboxKey(profileId, day));
+      if (page.entries.some((entry) => entry.queued)) batch[outboxKey(profileId, day)] = '1';
     }
-    for (const key of outboxKeys) batch[key] = '1';
     for (const [key, days] of this.moved) batch[key] = JSON.stringify(days);
   }
 

@@ -4,6 +4,7 @@
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const MINUTES_IN_DAY = 1440;
 
 /** Minutes east of UTC in force at an instant. */
 export type Zone = (instant: number) => number;

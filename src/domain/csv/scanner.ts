@@ -160,21 +160,23 @@ export class Scanner {
     const { layout } = this;
     const dateCell = layout.date < 0 ? '' : cells[layout.date];
     const timeCell = layout.time < 0 ? '' : cells[layout.time];
-    const halfDay = layout.meridiem < 0 ? '' : cells[layout.meridiem];
-    let when: When;
-    if (dateCell && timeCell) {
-      if (dateCell !== this.lastDateCell) this.lastDated = this.when.read((this.lastDateCell = dateCell));
-      // Beside a date, the Nordic "12.05.10" is a time.
-      const timeText = timeCell.length > 6 ? timeCell.replace(DOTTED_TIME, '$1:$2') : timeCell;
-      const { date, clock } = this.when.read(halfDay ? timeText + halfDay : timeText);
-      when = this.lastDated;
-      if (!(date && when.clock)) {
-        if (clock) when = { date: when.date, clock };
-        else if (!isBlank(timeCell)) return NO_WHEN;
-      }
-    } else when = dateCell || timeCell ? this.when.read((dateCell || timeCell) + (halfDay ?? '')) : NO_WHEN;
+    const halfDay = layout.meridiem < 0 ? '' : (cells[layout.meridiem] ?? '');
+    let when = NO_WHEN;
+    if (dateCell && timeCell) when = this.whenOfBoth(dateCell, timeCell, halfDay);
+    else if (dateCell || timeCell) when = this.when.read((dateCell || timeCell) + halfDay);
     if (!layout.isUtc || when.clock?.offset !== null) return when;
     return { date: when.date, clock: { minute: when.clock.minute, offset: 'utc' } };
+  }
+
+  private whenOfBoth(dateCell: string, timeCell: string, halfDay: string): When {
+    if (dateCell !== this.lastDateCell) this.lastDated = this.when.read((this.lastDateCell = dateCell));
+    const dated = this.lastDated;
+    // Beside a date, the Nordic "12.05.10" is a time.
+    const timeText = timeCell.length > 6 ? timeCell.replace(DOTTED_TIME, '$1:$2') : timeCell;
+    const timed = this.when.read(halfDay ? timeText + halfDay : timeText);
+    if (timed.date && dated.clock) return dated;
+    if (timed.clock) return { date: dated.date, clock: timed.clock };
+    return isBlank(timeCell) ? dated : NO_WHEN;
   }
 
   /** A blank row, a new header, a line between sections, or a reading whose date cannot be read. */

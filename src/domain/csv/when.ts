@@ -1,4 +1,4 @@
-import { DAY_MS, dayOf, MINUTE_MS, minuteOfDay, minuteToText } from '@/src/domain/wall-clock';
+import { DAY_MS, dayOf, minuteOfDay, MINUTES_IN_DAY, minuteToText } from '@/src/domain/wall-clock';
 
 import { knownDate, readDate, readIsoDate, type WrittenDate } from './dates';
 import { remembering } from './words';
@@ -26,7 +26,7 @@ const SPREADSHEET_DAY_OF_1970 = 25_569;
 
 /** Every "08:05". */
 const PLAIN_TIMES = new Map(
-  Array.from({ length: DAY_MS / MINUTE_MS }, (_, minute): [string, When] => [
+  Array.from({ length: MINUTES_IN_DAY }, (_, minute): [string, When] => [
     minuteToText(minute),
     { date: null, clock: { minute, offset: null } },
   ]),

@@ -2,7 +2,7 @@ import { v5 as uuidFromName } from 'uuid';
 
 import type { Pill, Reminder, Unstamped } from '@/src/validators/records';
 
-import { minuteFromText } from '../wall-clock';
+import { minuteFromText, MINUTES_IN_DAY } from '../wall-clock';
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 const ID_SPACE = '0f8f6a52-6d1c-4c8e-9a43-5b7f1c2d9e60';
@@ -53,7 +53,6 @@ export function effectiveReminders(pills: readonly Pill[], reminders: readonly R
 }
 
 const DUE_WITHIN_MINUTES = 120;
-const MINUTES_IN_DAY = 1440;
 
 /** Pills due within two hours of `minute` first, nearest first; the rest keep their order. */
 export function dueFirst(pills: readonly Pill[], minute: number): Pill[] {
