@@ -23,7 +23,7 @@ export default {
     fontSize: Object.fromEntries(
       Object.entries(textSizes).map(([name, { size, line }]) => [name, [rem(size), rem(line)]]),
     ),
-    spacing: Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),
+    spacing: { px: '1px', ...Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])) },
     borderRadius: { none: '0px', sm: '4px', md: '8px', xl: '12px', '2xl': '16px', full: '9999px' },
     extend: { maxWidth: { dialog: '440px', form: '680px', wide: '1200px' } },
   },

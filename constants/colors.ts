@@ -1,3 +1,4 @@
+// A name must not be one that NativeWind gives to a size, such as "hairline": its class would set both.
 const light = {
   page: '#F4F1DE',
   card: '#FFFFFF',
@@ -12,7 +13,7 @@ const light = {
   lowTint: '#FDECEC',
   inRangeTint: '#E7F2EB',
   highTint: '#FBF1DC',
-  hairline: '#E2DECB',
+  divider: '#E2DECB',
   outline: '#8A877C',
   scrim: '#1D191799',
 };
@@ -34,7 +35,7 @@ const dark: Palette = {
   lowTint: '#3D2325',
   inRangeTint: '#26332C',
   highTint: '#382E1F',
-  hairline: '#413835',
+  divider: '#413835',
   outline: '#7D736E',
   scrim: '#000000B3',
 };

@@ -77,7 +77,7 @@ export default function Plot({ width, height, fontSize, selected, onSelect, ...p
             dependentAxis
             tickValues={yTicks}
             tickFormat={format.number}
-            style={{ axis: { stroke: 'none' }, grid: { stroke: palette.hairline }, tickLabels }}
+            style={{ axis: { stroke: 'none' }, grid: { stroke: palette.divider }, tickLabels }}
           />
           <VictoryAxis
             {...frame}

@@ -21,7 +21,7 @@ export function WorkProgress({ work, onCancel }: { work: Work; onCancel(): void 
         className="gap-2 py-1"
       >
         <Text variant="label">{`${label} · ${percent}%`}</Text>
-        <View className="h-2 overflow-hidden rounded-full bg-hairline">
+        <View className="h-2 overflow-hidden rounded-full bg-divider">
           <View className="h-2 bg-primary" style={{ width: `${percent}%` }} />
         </View>
       </View>

@@ -31,7 +31,7 @@ export function PillNameField({ onChange, ...field }: Props): ReactNode {
         onChangeText={(name) => change(name, null, true)}
       />
       {suggestions.length > 0 && (
-        <View role="group" aria-label={t('account.drugSuggestions')} className="rounded-xl border border-hairline">
+        <View role="group" aria-label={t('account.drugSuggestions')} className="rounded-xl border border-divider">
           {suggestions.map(({ name, labelRef }) => (
             <Pressable
               key={name}

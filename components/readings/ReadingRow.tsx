@@ -37,7 +37,7 @@ export function ReadingRow({ reading, profile, onMenu, isSwiping }: Props): Reac
   const edit = (): void => router.navigate({ pathname: '/reading', params: { id: reading.id, profileId: profile.id } });
 
   return (
-    <View className="mx-4 mb-2 flex-row items-center rounded-2xl border border-hairline bg-card">
+    <View className="mx-4 mb-2 flex-row items-center rounded-2xl border border-divider bg-card">
       <Pressable
         role="button"
         testID="reading"

@@ -20,7 +20,7 @@ const TABS = [
 /** The stock bar has a fixed height, which clips large text. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   return (
-    <View role="navigation" className="border-t border-hairline bg-card" style={{ paddingBottom: insets.bottom }}>
+    <View role="navigation" className="border-t border-divider bg-card" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" aria-label={t('common.tabs.label')} className="w-full max-w-form flex-row self-center">
         {TABS.map(({ route, name, glyph }) => {
           const isCurrent = state.routes[state.index].name === route;

@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const KINDS = {
-  info: { box: 'border-hairline bg-card', glyph: Info, tone: 'secondary', role: 'status' },
+  info: { box: 'border-divider bg-card', glyph: Info, tone: 'secondary', role: 'status' },
   warning: { box: 'border-high bg-highTint', glyph: TriangleAlert, tone: 'high', role: 'alert' },
   error: { box: 'border-low bg-lowTint', glyph: TriangleAlert, tone: 'low', role: 'alert' },
 } as const;

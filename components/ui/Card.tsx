@@ -17,7 +17,7 @@ export function Card({ title, flush, className = '', children }: Props): ReactNo
   return (
     <View
       style={SOFT_SHADOW}
-      className={`rounded-2xl border border-hairline bg-card ${flush ? 'py-1' : 'gap-4 p-4'} ${className}`}
+      className={`rounded-2xl border border-divider bg-card ${flush ? 'py-1' : 'gap-4 p-4'} ${className}`}
     >
       {title !== undefined && (
         <Text variant="label" tone="muted" heading={2} className={flush ? 'px-4 pb-1 pt-3' : ''}>

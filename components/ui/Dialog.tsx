@@ -20,7 +20,7 @@ export function Dialog({ title, onClose, closeLabel = t('common.cancel'), childr
     <Overlay label={title} onClose={onClose}>
       <View className="flex-1 items-center justify-center bg-scrim px-4 py-12">
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
-        <View className="max-h-full w-full max-w-dialog rounded-2xl border border-hairline bg-card">
+        <View className="max-h-full w-full max-w-dialog rounded-2xl border border-divider bg-card">
           <ScrollView>
             <View className="gap-3 p-5">
               <Text variant="title" heading={1}>

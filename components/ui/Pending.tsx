@@ -11,7 +11,7 @@ export function Skeleton(): ReactNode {
   return (
     <View role="progressbar" aria-label={t('common.loading')} className="gap-3">
       {[0, 1, 2].map((index) => (
-        <View key={index} className="h-16 rounded-2xl bg-hairline opacity-60" />
+        <View key={index} className="h-16 rounded-2xl bg-divider opacity-60" />
       ))}
     </View>
   );

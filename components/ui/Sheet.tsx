@@ -58,7 +58,7 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Props): React
       <FormScroll style={{ flexShrink: 1 }} className="gap-4 px-4 pb-3">
         {children}
       </FormScroll>
-      <View className="gap-2 border-t border-hairline px-4 py-2">{footer}</View>
+      <View className="gap-2 border-t border-divider px-4 py-2">{footer}</View>
     </ActionSheet>
   );
   // On a phone the route is already a native modal; a browser needs one to hold the focus.

@@ -2,7 +2,7 @@ import { palettes } from '@/constants/colors';
 
 import { markup } from './markup';
 
-const { ink, muted, primary, low, high, outline, hairline, card } = palettes.light;
+const { ink, muted, primary, low, high, outline, divider, card } = palettes.light;
 
 export const PAGE_MARGIN_POINTS = 36;
 
@@ -20,7 +20,7 @@ dt, small, .title, .again { color: ${muted}; }
 p { margin: 4px 0; }
 table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
 .block, tr, img { break-inside: avoid; }
-th, td { box-sizing: border-box; padding: 1px 5px; border-bottom: 1px solid ${hairline}; text-align: start; vertical-align: top; }
+th, td { box-sizing: border-box; padding: 1px 5px; border-bottom: 1px solid ${divider}; text-align: start; vertical-align: top; }
 thead th { border-bottom-color: ${ink}; }
 .stats { overflow-x: auto; }
 .stats th { white-space: nowrap; }
@@ -50,7 +50,7 @@ th.glucose { width: 12em; } th.weight { width: 5.6em; } th.pills { width: 13%; }
 @media screen and (max-width: 50em) {
   .charts img { width: 99%; }
   .log, .log tbody { display: block; }
-  .log tr { display: flex; flex-wrap: wrap; padding: 2px 0; border-bottom: 1px solid ${hairline}; }
+  .log tr { display: flex; flex-wrap: wrap; padding: 2px 0; border-bottom: 1px solid ${divider}; }
   .log td { border: 0; }
   .log .day > td { border: 0; }
   .log .day > td:first-child { width: 100%; padding-top: 8px; font-weight: bold; }
