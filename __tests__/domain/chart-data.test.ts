@@ -74,8 +74,9 @@ function naiveStats(rows) {
     status: 'ready',
     count: values.length,
     meanMgdl: near(mean(values)),
-    minMgdl: Math.min(...values),
-    maxMgdl: Math.max(...values),
+    lowest: { glucoseMgdl: Math.min(...values), offScale: null },
+    highest: { glucoseMgdl: Math.max(...values), offScale: null },
+    offScaleCounts: { low: 0, high: 0 },
     bandCounts: { low, inRange: values.length - low - high, high },
     spread:
       values.length < 30

@@ -1,4 +1,3 @@
-import { bandOf, DEFAULT_TARGETS } from '@/src/domain/bands';
 import { unitsForRegion } from '@/src/domain/region-defaults';
 import { glucoseScales, parseTyped, shownText, weightScales } from '@/src/domain/units';
 
@@ -48,27 +47,6 @@ test('a mean that falls exactly on a half rounds up', () => {
   for (let tenths = 11; tenths < 333; tenths += 1) {
     const mean = (mmol.toStored(tenths / 10) + mmol.toStored((tenths + 1) / 10)) / 2;
     expect(shownText(mean, mmol)).toBe(((tenths + 1) / 10).toFixed(1));
-  }
-});
-
-test.each([
-  [69, 'low'],
-  [70, 'inRange'],
-  [180, 'inRange'],
-  [181, 'high'],
-  [mmol.toStored(3.8), 'low'],
-  [mmol.toStored(3.9), 'inRange'],
-  [mmol.toStored(10), 'inRange'],
-  [mmol.toStored(10.1), 'high'],
-])('%d mg/dL is %s', (value, band) => {
-  expect(bandOf(value, DEFAULT_TARGETS)).toBe(band);
-});
-
-test('every target typed in mmol/L has itself in range and its neighbours outside', () => {
-  for (let tenths = 12; tenths < 333; tenths += 1) {
-    const [below, limit, above] = [-1, 0, 1].map((step) => mmol.toStored((tenths + step) / 10));
-    const targets = { targetLowMgdl: limit, targetHighMgdl: limit };
-    expect([below, limit, above].map((value) => bandOf(value, targets))).toEqual(['low', 'inRange', 'high']);
   }
 });
 

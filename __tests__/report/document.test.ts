@@ -57,14 +57,14 @@ test('a row shows the wall-clock time, the profile’s units, the band in words,
       pillIds: ['A', 'B'],
       note: 'n',
     }),
-    aReading('2026-03-03 08:00', { glucoseMgdl: 180, period: 'other' }),
-    aReading('2026-03-03 22:00', { glucoseMgdl: 181, period: 'bedtime' }),
+    aReading('2026-03-03 08:00', { glucoseMgdl: 181, period: 'other' }),
+    aReading('2026-03-03 22:00', { glucoseMgdl: 182, period: 'bedtime' }),
   ];
   const html = documentOf({ readings, profile: { ...PROFILE, glucoseUnit: 'mmol', weightSystem: 'us' } });
   expect(logRows(html)).toEqual([
     [expect.stringContaining('2 Mar 2026'), '23:30', 'Before breakfast', '3.8 mmol/L ▼ Low', '176.4 lb', 'A\nB', 'n'],
     [expect.stringContaining('3 Mar 2026'), '8:00', 'Other', '10.0 mmol/L', '', '', ''],
-    [expect.stringContaining('3 Mar 2026'), '22:00', 'Bedtime', '10.0 mmol/L ▲ High', '', '', ''],
+    [expect.stringContaining('3 Mar 2026'), '22:00', 'Bedtime', '10.1 mmol/L ▲ High', '', '', ''],
   ]);
   expect(matches(html, /<dd>(.*?)<\/dd>/g)).toEqual([
     '1 Mar 2026 – 31 Mar 2026',

@@ -10,6 +10,7 @@ import { BANDS } from '@/src/domain/bands';
 import { MIN_READINGS_FOR_SPREAD } from '@/src/domain/stats';
 import { glucoseScales } from '@/src/domain/units';
 import { t } from '@/src/i18n';
+import { glucoseAmountText } from '@/src/i18n/glucose-text';
 import { readingCountText } from '@/src/i18n/phrases';
 
 import type { ChartProps } from './TrendCharts';
@@ -49,8 +50,8 @@ export function StatsCard({ data: { stats }, profile }: ChartProps): ReactNode {
     <Card title={title}>
       <View className="flex-row flex-wrap gap-2">
         <Figure name="average" value={format.amount(stats.meanMgdl, scale)} />
-        <Figure name="min" value={format.amount(stats.minMgdl, scale)} />
-        <Figure name="max" value={format.amount(stats.maxMgdl, scale)} />
+        <Figure name="min" value={glucoseAmountText(stats.lowest, profile.glucoseUnit, format)} />
+        <Figure name="max" value={glucoseAmountText(stats.highest, profile.glucoseUnit, format)} />
         <Figure name="count" value={format.number(count)} />
         {spread.status === 'ready' && <Figure name="sd" value={format.amount(spread.sdMgdl, scale)} />}
         {spread.status === 'ready' && <Figure name="cv" value={format.percent(spread.cvPercent, 100)} />}

@@ -30,7 +30,7 @@ export function FirstReadings({ profile, plan }: { profile: Profile; plan: Plan 
           <View key={index} accessible testID="previewed-reading" className="gap-0.5">
             <View className="flex-row flex-wrap items-center justify-between gap-x-2">
               <Text variant="title">{format.quantity(row.glucoseMgdl, glucoseScales[profile.glucoseUnit])}</Text>
-              <BandBadge band={bandOf(row.glucoseMgdl, profile)} />
+              <BandBadge band={bandOf(row, profile)} />
             </View>
             <Text variant="small">
               {[format.date(day), format.time(row.minute), t(`readings.period.${row.period}`)].join(' · ')}

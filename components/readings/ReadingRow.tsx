@@ -27,7 +27,7 @@ interface Props {
 export function ReadingRow({ reading, profile, onMenu, isSwiping }: Props): ReactNode {
   const format = useFormat();
   const scale = glucoseScales[profile.glucoseUnit];
-  const band = bandOf(reading.glucoseMgdl, profile);
+  const band = bandOf(reading, profile);
   const period = t(`readings.period.${reading.period}`);
   const time = format.time(minuteOfDay(wallTimeOf(reading)));
   const weight = reading.weightKg === null ? '' : format.quantity(reading.weightKg, weightScales[profile.weightSystem]);

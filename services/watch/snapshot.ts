@@ -6,6 +6,7 @@ import { glucoseScales, type GlucoseUnit, shownValue } from '@/src/domain/units'
 import { dayOf, minuteOfDay, MINUTES_IN_DAY, wallTimeOf } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
+import { glucoseText } from '@/src/i18n/glucose-text';
 import { WATCH_VERSION } from '@/src/validators/watch';
 
 const READING_COUNT = 5;
@@ -58,11 +59,11 @@ export async function watchSnapshot(store: Store, format: Formatter): Promise<Sn
       startStep: step(shownValue(latest[0]?.glucoseMgdl ?? USUAL_MGDL, scale)),
     },
     readings: latest.map((reading) => {
-      const band = bandOf(reading.glucoseMgdl, profile);
+      const band = bandOf(reading, profile);
       const wallTime = wallTimeOf(reading);
       return {
         id: reading.id,
-        value: format.quantity(reading.glucoseMgdl, scale),
+        value: glucoseText(reading, profile.glucoseUnit, format),
         band,
         bandLabel: t(`readings.band.${band}`),
         period: t(`readings.period.${reading.period}`),

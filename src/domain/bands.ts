@@ -1,16 +1,39 @@
+import { type Period, type Series, seriesOfPeriod } from './periods';
+import { glucoseScales, type GlucoseUnit, type GlucoseValue, shownValue } from './units';
+
 export const BANDS = ['low', 'inRange', 'high'] as const;
 export type Band = (typeof BANDS)[number];
 
-export interface Targets {
+export interface TargetRange {
   targetLowMgdl: number;
   targetHighMgdl: number;
 }
 
-export const DEFAULT_TARGETS: Targets = { targetLowMgdl: 70, targetHighMgdl: 180 };
+/** A profile's general range, the ranges that replace it around meals and at bedtime, and the unit that shows them. */
+export interface Targets extends TargetRange {
+  mealTargets?: Partial<Record<Series, TargetRange>>;
+  glucoseUnit: GlucoseUnit;
+}
 
-/** Compares in whole mg/dL, so the display unit never changes a band. */
-export function bandOf(glucoseMgdl: number, targets: Targets): Band {
-  const whole = Math.round(glucoseMgdl);
-  if (whole < Math.round(targets.targetLowMgdl)) return 'low';
-  return whole > Math.round(targets.targetHighMgdl) ? 'high' : 'inRange';
+export const DEFAULT_TARGETS: TargetRange = { targetLowMgdl: 70, targetHighMgdl: 180 };
+
+export const targetOfSeries = (series: Series | null, targets: Targets): TargetRange =>
+  (series && targets.mealTargets?.[series]) ?? targets;
+
+export const targetOfPeriod = (period: Period, targets: Targets): TargetRange =>
+  targetOfSeries(seriesOfPeriod[period], targets);
+
+/** Compares the reading and its period's target as they are shown, so a value that reads as a limit is in range. */
+export function bandOf(reading: (GlucoseValue & { period: Period }) | number, targets: Targets): Band {
+  // A bare number has no period. The reading editor is its last caller.
+  if (typeof reading === 'number') return bandOf({ glucoseMgdl: reading, period: 'other' }, targets);
+  if (reading.offScale) return reading.offScale;
+  const { glucoseMgdl } = reading;
+  const { targetLowMgdl, targetHighMgdl } = targetOfPeriod(reading.period, targets);
+  // Rounding keeps order, so only a value outside the stored limits needs it.
+  if (glucoseMgdl >= targetLowMgdl && glucoseMgdl <= targetHighMgdl) return 'inRange';
+  const scale = glucoseScales[targets.glucoseUnit];
+  const shown = shownValue(glucoseMgdl, scale);
+  if (shown < shownValue(targetLowMgdl, scale)) return 'low';
+  return shown > shownValue(targetHighMgdl, scale) ? 'high' : 'inRange';
 }

@@ -2,6 +2,7 @@ import type { Reading } from '@/src/validators/records';
 
 import { type Band, bandOf, type Targets } from './bands';
 import { type Period, PERIODS } from './periods';
+import type { GlucoseValue, OffScale } from './units';
 
 /** Below this, a standard deviation says more about the sample than about the person. */
 export const MIN_READINGS_FOR_SPREAD = 30;
@@ -9,9 +10,11 @@ export const MIN_READINGS_FOR_SPREAD = 30;
 export interface Stats {
   count: number;
   meanMgdl: number;
-  minMgdl: number;
-  maxMgdl: number;
+  lowest: GlucoseValue;
+  highest: GlucoseValue;
   bandCounts: Record<Band, number>;
+  /** The HI and LO readings, which the mean and the spread count at the meter's limits. */
+  offScaleCounts: Record<OffScale, number>;
   spread: { status: 'ready'; sdMgdl: number; cvPercent: number } | { status: 'notEnoughData' };
 }
 
@@ -22,17 +25,32 @@ export function statsOf(readings: readonly Reading[], targets: Targets): StatsRe
   if (count === 0) return { status: 'notEnoughData' };
 
   const bandCounts = { low: 0, inRange: 0, high: 0 };
+  const offScaleCounts = { low: 0, high: 0 };
   let sum = 0;
   let minMgdl = Infinity;
   let maxMgdl = -Infinity;
-  for (const { glucoseMgdl } of readings) {
+  for (const reading of readings) {
+    const { glucoseMgdl, offScale }: GlucoseValue = reading;
     sum += glucoseMgdl;
     if (glucoseMgdl < minMgdl) minMgdl = glucoseMgdl;
     if (glucoseMgdl > maxMgdl) maxMgdl = glucoseMgdl;
-    bandCounts[bandOf(glucoseMgdl, targets)] += 1;
+    if (offScale) offScaleCounts[offScale] += 1;
+    bandCounts[bandOf(reading, targets)] += 1;
   }
   const meanMgdl = sum / count;
-  return { status: 'ready', count, meanMgdl, minMgdl, maxMgdl, bandCounts, spread: spreadOf(readings, meanMgdl) };
+  // Where every reading is HI, so is the lowest.
+  const extremeMark = (near: OffScale, far: OffScale): OffScale | null =>
+    offScaleCounts[near] > 0 ? near : offScaleCounts[far] === count ? far : null;
+  return {
+    status: 'ready',
+    count,
+    meanMgdl,
+    lowest: { glucoseMgdl: minMgdl, offScale: extremeMark('low', 'high') },
+    highest: { glucoseMgdl: maxMgdl, offScale: extremeMark('high', 'low') },
+    bandCounts,
+    offScaleCounts,
+    spread: spreadOf(readings, meanMgdl),
+  };
 }
 
 function spreadOf(readings: readonly Reading[], meanMgdl: number): Stats['spread'] {

@@ -30,6 +30,18 @@ export const glucoseScales: Record<GlucoseUnit, Scale> = {
   },
 };
 
+/** What a meter shows beyond its range. Such a reading is stored at the limit, with a mark. */
+export const OFF_SCALE = {
+  high: { word: 'HI', glucoseMgdl: glucoseScales.mgdl.max },
+  low: { word: 'LO', glucoseMgdl: glucoseScales.mgdl.min },
+} as const;
+export type OffScale = keyof typeof OFF_SCALE;
+
+export interface GlucoseValue {
+  glucoseMgdl: number;
+  offScale?: OffScale | null;
+}
+
 /** Weight is stored in kg. */
 export const weightScales: Record<WeightSystem, Scale> = {
   si: { symbol: 'kg', decimals: 1, min: 2, max: 400, toStored: same, fromStored: same },

@@ -27,7 +27,7 @@ function rowWriter(report: Report, format: Formatter): (reading: Reading, previo
   return (reading, previous) => {
     const day = dayOfReading(reading);
     const date = format.dateWithWeekday(day);
-    const band = bandOf(reading.glucoseMgdl, profile);
+    const band = bandOf(reading, profile);
     const weight = reading.weightKg === null ? '' : format.quantity(reading.weightKg, weightScale);
     const pills = reading.pillIds.flatMap((id) => pillName(id) ?? []).join('\n');
     const start =

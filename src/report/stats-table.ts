@@ -4,6 +4,7 @@ import { MIN_READINGS_FOR_SPREAD, type Stats, type StatsResult } from '@/src/dom
 import { glucoseScales } from '@/src/domain/units';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
+import { glucoseAmountText } from '@/src/i18n/glucose-text';
 
 import { type Markup, markup } from './markup';
 import type { Report } from './report';
@@ -16,8 +17,8 @@ export function statsTable({ data, profile }: Report, format: Formatter): Markup
   const columns: [title: string, figure: (stats: Stats) => string][] = [
     [t('charts.stats.count'), ({ count }) => format.number(count)],
     [t('charts.stats.average'), ({ meanMgdl }) => amount(meanMgdl)],
-    [t('charts.stats.min'), ({ minMgdl }) => amount(minMgdl)],
-    [t('charts.stats.max'), ({ maxMgdl }) => amount(maxMgdl)],
+    [t('charts.stats.min'), ({ lowest }) => glucoseAmountText(lowest, profile.glucoseUnit, format)],
+    [t('charts.stats.max'), ({ highest }) => glucoseAmountText(highest, profile.glucoseUnit, format)],
     [t('reports.document.sd'), ({ spread }) => (spread.status === 'ready' ? amount(spread.sdMgdl) : NO_FIGURE)],
     [
       t('reports.document.cv'),

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { PERIODS } from '@/src/domain/periods';
+import { PERIODS, SERIES } from '@/src/domain/periods';
 import { GLUCOSE_UNITS, glucoseScales, storedLimits, WEIGHT_SYSTEMS, weightScales } from '@/src/domain/units';
 import { DAY_MS } from '@/src/domain/wall-clock';
 
@@ -25,6 +25,7 @@ export const isClockTime = (time: string): boolean => clockTimeSchema.safeParse(
 
 const within = ({ min, max }: { min: number; max: number }): z.ZodNumber => z.number().min(min).max(max);
 const glucoseMgdl = within(storedLimits(glucoseScales));
+const targetRange = { targetLowMgdl: glucoseMgdl, targetHighMgdl: glucoseMgdl };
 const label = z.string().max(MAX_LABEL_LENGTH);
 const synced = { id: idSchema, updatedAt: instantSchema, deleted: z.boolean() };
 
@@ -33,8 +34,9 @@ export const profileSchema = z.object({
   name: z.string().min(1).max(MAX_PROFILE_NAME_LENGTH),
   glucoseUnit: z.enum(GLUCOSE_UNITS),
   weightSystem: z.enum(WEIGHT_SYSTEMS),
-  targetLowMgdl: glucoseMgdl,
-  targetHighMgdl: glucoseMgdl,
+  ...targetRange,
+  /** Each replaces the general range for its periods. */
+  mealTargets: z.partialRecord(z.enum(SERIES), z.object(targetRange)).optional(),
   createdAt: instantSchema,
 });
 

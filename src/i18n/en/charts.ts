@@ -9,6 +9,12 @@ export const charts = {
   weight: 'Weight ({{unit}})',
   histogram: 'Average by period ({{unit}})',
   target: 'Target {{range}}',
+  targetOtherwise: 'Other times {{range}}',
+  offScale: {
+    part: '{{shown}} {{word}} counted as {{limit}}',
+    single: 'Includes {{first}}.',
+    both: 'Includes {{first}} and {{second}}.',
+  },
   bucket: {
     reading: 'Each point is one reading.',
     day: 'Each point is a day’s average.',

@@ -1,0 +1,54 @@
+import { targetOfSeries, type TargetRange, type Targets } from '@/src/domain/bands';
+import { SERIES } from '@/src/domain/periods';
+import { glucoseScales, type GlucoseUnit, type GlucoseValue, OFF_SCALE } from '@/src/domain/units';
+
+import { t } from '.';
+import type { Formatter } from './formatter';
+
+/** "7.0", or "HI". */
+export const glucoseAmountText = (value: GlucoseValue, unit: GlucoseUnit, format: Formatter): string =>
+  value.offScale ? OFF_SCALE[value.offScale].word : format.amount(value.glucoseMgdl, glucoseScales[unit]);
+
+/** "7.0 mmol/L", or "HI", which has no unit. */
+export const glucoseText = (value: GlucoseValue, unit: GlucoseUnit, format: Formatter): string =>
+  value.offScale ? OFF_SCALE[value.offScale].word : format.quantity(value.glucoseMgdl, glucoseScales[unit]);
+
+/** What must stand beside an average that includes a HI or a LO, if it does. */
+export function offScaleNote(
+  counts: Record<keyof typeof OFF_SCALE, number>,
+  unit: GlucoseUnit,
+  format: Formatter,
+): string | undefined {
+  const parts = (['high', 'low'] as const)
+    .filter((side) => counts[side] > 0)
+    .map((side) =>
+      t('charts.offScale.part', {
+        shown: format.number(counts[side]),
+        word: OFF_SCALE[side].word,
+        limit: format.quantity(OFF_SCALE[side].glucoseMgdl, glucoseScales[unit]),
+      }),
+    );
+  if (parts.length === 0) return undefined;
+  return t(parts.length === 1 ? 'charts.offScale.single' : 'charts.offScale.both', {
+    first: parts[0],
+    second: parts[1],
+  });
+}
+
+/** "70–180". */
+export const limitsText = (range: TargetRange, unit: GlucoseUnit, format: Formatter): string =>
+  [range.targetLowMgdl, range.targetHighMgdl].map((limit) => format.amount(limit, glucoseScales[unit])).join('–');
+
+/** "70–180 mg/dL". */
+export const rangeText = (range: TargetRange, unit: GlucoseUnit, format: Formatter): string =>
+  `${limitsText(range, unit, format)} ${glucoseScales[unit].symbol}`;
+
+/** The one range, or a line for each range by meal and one for the rest. */
+export function targetTexts(targets: Targets, format: Formatter): string[] {
+  const general = rangeText(targets, targets.glucoseUnit, format);
+  const byMeal = SERIES.filter((series) => targets.mealTargets?.[series]).map(
+    (series) =>
+      `${t(`charts.series.${series}`)} ${rangeText(targetOfSeries(series, targets), targets.glucoseUnit, format)}`,
+  );
+  return byMeal.length === 0 ? [general] : [...byMeal, t('charts.targetOtherwise', { range: general })];
+}
