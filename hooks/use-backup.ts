@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { accountFailureText } from '@/services/account/failure-text';
 import { accountPlace, filePlace, replacedCopy } from '@/services/backup/places';
@@ -9,6 +9,7 @@ import { backupText, replacedAtKey } from '@/src/db/backups';
 import { t } from '@/src/i18n';
 import { type BackupFile, parseBackup } from '@/src/validators/backup';
 
+import { useAction } from './use-action';
 import { useStore, useStoreValue } from './use-store';
 import { useToast } from './use-toast';
 
@@ -19,7 +20,7 @@ export interface Backups {
   places: PlaceName[];
   /** When a restore last replaced the logbook, of which a copy is kept. */
   replacedAt: number | null;
-  busy: { at: SourceName; doing: 'backUp' | 'restore' } | null;
+  busy: Pick<Task, 'at' | 'doing'> | null;
   failure: { at: SourceName; message: string } | null;
   /** A backup that has been read and checked, and waits for the user's word. */
   opened: { backup: BackupFile; confirm(): void; cancel(): void } | null;
@@ -27,30 +28,24 @@ export interface Backups {
   open(source: SourceName): void;
 }
 
+interface Task {
+  at: SourceName;
+  doing: 'backUp' | 'restore';
+  work(): Promise<void>;
+}
+
 export function useBackups(): Backups {
   const store = useStore();
   const toast = useToast();
   const replacedAt = useStoreValue(({ device }) => device.get(replacedAtKey));
-  const [busy, setBusy] = useState<Backups['busy']>(null);
-  const [failure, setFailure] = useState<Backups['failure']>(null);
   const [opened, setOpened] = useState<Backups['opened']>(null);
-  const isWorking = useRef(false);
+  const task = useAction(({ work }: Task) => work(), { showsFailureInline: true, describeFailure: accountFailureText });
 
   const placeNamed = (name: PlaceName): BackupPlace =>
     name === 'account' ? accountPlace(store) : name === platformCloud?.name ? platformCloud : filePlace;
 
-  function attempt(at: SourceName, doing: 'backUp' | 'restore', work: () => Promise<void>): void {
-    if (isWorking.current) return;
-    isWorking.current = true;
-    setBusy({ at, doing });
-    setFailure(null);
-    void work()
-      .catch((error: unknown) => setFailure({ at, message: accountFailureText(error) }))
-      .finally(() => {
-        isWorking.current = false;
-        setBusy(null);
-      });
-  }
+  const attempt = (at: SourceName, doing: Task['doing'], work: Task['work']): void =>
+    void task.run({ at, doing, work });
 
   const backUp = (name: PlaceName): void =>
     attempt(name, 'backUp', async () => {
@@ -74,5 +69,7 @@ export function useBackups(): Backups {
     });
 
   const places: PlaceName[] = ['account', 'file', ...(platformCloud ? [platformCloud.name] : [])];
+  const busy = task.isBusy && task.input ? task.input : null;
+  const failure = task.failure && task.input ? { at: task.input.at, message: task.failure } : null;
   return { places, replacedAt, busy, failure, opened, backUp, open };
 }

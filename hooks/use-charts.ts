@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 
 import type { Store } from '@/src/db/store';
 import { type ChartData, chartDataOf } from '@/src/domain/chart-data';
@@ -7,8 +7,8 @@ import { dayOf, wallTimeOf } from '@/src/domain/wall-clock';
 import type { Profile } from '@/src/validators/records';
 
 import { useToday } from './use-clock';
-import { type Loaded, useReadingsQuery } from './use-readings-query';
 import { useStore } from './use-store';
+import { type Loaded, useStoreQuery } from './use-store-query';
 
 export interface ChartPage extends ChartData {
   hasEarlier: boolean;
@@ -43,17 +43,18 @@ function useReadAhead(profileId: string, today: number, isReady: boolean): void 
 
 export function useCharts(profile: Profile, range: ChartRange, stepsBack: number): Loaded<ChartPage> {
   const today = useToday();
-  const load = useCallback(
-    async (store: Store): Promise<ChartPage> => {
+  const page = useStoreQuery({
+    kinds: ['readings'],
+    subject: ['charts', profile.id],
+    view: [profile, range, stepsBack, today],
+    async load(store): Promise<ChartPage> {
       const window = chartWindow(range, await newestDay(store, profile.id, today), stepsBack);
       return {
         ...chartDataOf(await store.readings.live(profile.id, window), window, profile),
         hasEarlier: store.readings.days(profile.id)[0] < window.firstDay,
       };
     },
-    [profile, range, stepsBack, today],
-  );
-  const page = useReadingsQuery(profile.id, load);
+  });
   useReadAhead(profile.id, today, page.status === 'ready');
   return page;
 }

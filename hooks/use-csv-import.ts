@@ -20,6 +20,7 @@ import { t } from '@/src/i18n';
 import { addedText, failureText } from '@/src/i18n/phrases';
 import type { Profile } from '@/src/validators/records';
 
+import { useAction } from './use-action';
 import { useFormat } from './use-format';
 import { useStore, useStoreValue } from './use-store';
 import { useToast } from './use-toast';
@@ -54,16 +55,17 @@ export interface CsvImport {
   undo(): void;
 }
 
+type Job = (pacer: Pacer) => Promise<ImportStep>;
+
 const START = { name: 'start' } as const;
 const loadImporter = (): Promise<typeof import('@/services/csv/importer')> => import('@/services/csv/importer');
 
 export function useCsvImport(profile: Profile): CsvImport {
   const store = useStore();
   const format = useFormat();
-  const { show } = useToast();
+  const { show, showFailure } = useToast();
   const [step, setStep] = useState<ImportStep>(START);
   const [work, setWork] = useState<Work | null>(null);
-  const [failure, setFailure] = useState<string | null>(null);
   const running = useRef<Pacer | null>(null);
   const lastKey = useMemo(() => lastImportKey(profile.id), [profile.id]);
   const last = useStoreValue(({ device }) => device.get(lastKey));
@@ -71,22 +73,26 @@ export function useCsvImport(profile: Profile): CsvImport {
   // Leaving the screen cancels.
   useEffect(() => () => running.current?.cancel(), []);
 
-  /** One job at a time. When it fails or is cancelled, the screen stays on the step it was on. */
-  async function run(task: Work['task'], job: (pacer: Pacer) => Promise<ImportStep>): Promise<void> {
-    if (running.current) return;
+  const action = useAction((start: () => Promise<void>) => start(), {
+    showsFailureInline: true,
+    describeFailure: (error) => (error instanceof Refusal ? refusalText(error) : failureText(error)),
+  });
+
+  /** When a job fails or is cancelled, the screen stays on the step it was on. */
+  async function paced(task: Work['task'], job: Job): Promise<void> {
     running.current = createPacer((done) => setWork({ task, done }));
-    setFailure(null);
     setWork({ task, done: 0 });
     try {
       setStep(await job(running.current));
     } catch (error) {
-      if (error instanceof Cancelled) show({ message: t('csv.import.cancelled') });
-      else setFailure(error instanceof Refusal ? refusalText(error) : failureText(error));
+      if (!(error instanceof Cancelled)) throw error;
+      show({ message: t('csv.import.cancelled') });
     } finally {
       running.current = null;
       setWork(null);
     }
   }
+  const run = (task: Work['task'], job: Job): Promise<boolean> => action.run(() => paced(task, job));
 
   async function review(file: Review['file'], choices: Choices, pace: Pacer['pace']): Promise<Review> {
     const { previewImport } = await loadImporter();
@@ -107,9 +113,9 @@ export function useCsvImport(profile: Profile): CsvImport {
   return {
     step,
     work,
-    failure,
+    failure: action.failure,
     last,
-    chooseFile: () => void chooseFile().catch((error: unknown) => setFailure(failureText(error))),
+    chooseFile: () => void chooseFile().catch(showFailure),
     choose(changed) {
       if (step.name !== 'review') return;
       // Answers about the dates and the unit were given for the old columns.

@@ -4,7 +4,8 @@ import type * as z from 'zod';
 import { haptics } from '@/services/haptics';
 import { format } from '@/services/locale';
 import { t } from '@/src/i18n';
-import { failureText } from '@/src/i18n/phrases';
+
+import { useAction } from './use-action';
 
 export interface Form<Values> {
   values: Values;
@@ -39,48 +40,35 @@ function errorsOf<Values>(error: z.ZodError | undefined): Form<Values>['errors']
 }
 
 export function useForm<Values extends object, Parsed>(options: FormOptions<Values, Parsed>): Form<Values> {
-  const { schema, save, describeFailure = failureText } = options;
+  const { schema, save, describeFailure } = options;
   const [initial] = useState(options.initial);
   const [values, setValues] = useState(initial);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const [failure, setFailure] = useState<string | null>(null);
-  const [isSaving, setIsSaving] = useState(false);
-  // State would be a render late for the second tap of a double tap.
-  const submitted = useRef<Values | 'saving' | null>(null);
+  const saving = useAction(save, { showsFailureInline: true, describeFailure });
+  // A quick save is over before the second tap of a double tap.
+  const submitted = useRef<Values | null>(null);
 
   async function submit(): Promise<boolean> {
-    if (submitted.current === 'saving' || submitted.current === values) return false;
+    if (saving.isBusy || submitted.current === values) return false;
     const parsed = schema.safeParse(values);
     setWasSubmitted(!parsed.success);
-    if (!parsed.success) {
-      haptics.refused();
-      return false;
-    }
-    submitted.current = 'saving';
-    setIsSaving(true);
-    setFailure(null);
-    try {
-      await save(parsed.data);
-      submitted.current = values;
+    submitted.current = values;
+    if (parsed.success && (await saving.run(parsed.data))) {
       haptics.saved();
       return true;
-    } catch (error) {
-      submitted.current = null;
-      setFailure(describeFailure(error));
-      haptics.refused();
-      return false;
-    } finally {
-      setIsSaving(false);
     }
+    submitted.current = null;
+    haptics.refused();
+    return false;
   }
 
   return {
     values,
     set: (field, value) => setValues((current) => ({ ...current, [field]: value })),
     errors: wasSubmitted ? errorsOf<Values>(schema.safeParse(values).error) : {},
-    failure,
+    failure: saving.failure,
     isDirty: JSON.stringify(values) !== JSON.stringify(initial),
-    isSaving,
+    isSaving: saving.isBusy,
     submit,
   };
 }

@@ -7,10 +7,10 @@ import { openHealthStore } from '@/services/health/open';
 import type { Access, HealthStore } from '@/services/health/types';
 import { healthLink, updateHealthLink } from '@/src/db/health-link';
 
+import { useAction } from './use-action';
 import { useProfiles } from './use-profiles';
 import { useSignal } from './use-signal';
 import { useStore, useStoreValue } from './use-store';
-import { useToast } from './use-toast';
 
 export type { HealthStore, ImportResult };
 
@@ -44,23 +44,20 @@ export interface HealthSettings {
 
 export function useHealthSettings(health: HealthStore): HealthSettings {
   const store = useStore();
-  const { showFailure } = useToast();
   const profiles = useProfiles();
   const link = useStoreValue(healthLink);
   const writer = healthWriter(store);
   const waiting = useSignal(writer.waiting);
-  const [busyWith, setBusyWith] = useState<HealthSettings['busyWith']>(null);
-  const [imported, setImported] = useState<ImportResult | null>(null);
+  const importing = useAction(() => importSamples(store, health));
+  const changing = useAction((change: () => Promise<unknown>) => change());
+  const busyWith = importing.isBusy ? 'import' : changing.isBusy ? 'settings' : null;
   const profileId = link?.profileId ?? (profiles.length === 1 ? profiles[0].id : null);
   const writes = link?.writesSince != null;
 
-  function run(job: 'import' | 'settings', work: () => Promise<unknown>): void {
+  function change(work: () => Promise<unknown>): void {
     if (busyWith) return;
-    setBusyWith(job);
-    setImported(null);
-    void work()
-      .catch(showFailure)
-      .finally(() => setBusyWith(null));
+    importing.reset();
+    void changing.run(work);
   }
 
   return {
@@ -71,16 +68,16 @@ export function useHealthSettings(health: HealthStore): HealthSettings {
     denied: link?.denied ?? null,
     waiting: writes ? waiting : 0,
     busyWith,
-    imported,
-    linkTo: (id) => run('settings', () => updateHealthLink(store, id)),
+    imported: importing.result ?? null,
+    linkTo: (id) => change(() => updateHealthLink(store, id)),
     turn(access, isOn) {
       if (!profileId) return;
-      run('settings', async () => {
+      change(async () => {
         await (isOn ? turnOn(store, health, profileId, access) : turnOff(store, profileId, access));
         void writer.flush();
       });
     },
-    runImport: () => run('import', () => importSamples(store, health).then(setImported)),
-    retryWrites: () => run('settings', () => writer.flush()),
+    runImport: () => void (busyWith || importing.run()),
+    retryWrites: () => change(() => writer.flush()),
   };
 }

@@ -1,12 +1,9 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
-import { FIRST_ROWS, firstRows } from '@/services/storage/first-rows';
-import type { Latest } from '@/src/db/reading-table';
-import type { Store } from '@/src/db/store';
 import { dayOf, wallTimeOf } from '@/src/domain/wall-clock';
 import type { Reading } from '@/src/validators/records';
 
-import { type Loaded, useReadingsQuery } from './use-readings-query';
+import { type Loaded, useStoreQuery } from './use-store-query';
 
 export type LogItem = { kind: 'day'; day: number } | { kind: 'reading'; reading: Reading };
 
@@ -15,6 +12,7 @@ interface Logs {
   loadMore?: () => void;
 }
 
+const FIRST_ROWS = 40;
 const MORE_ROWS = 200;
 
 function withDayHeadings(newestFirst: readonly Reading[]): LogItem[] {
@@ -29,20 +27,19 @@ function withDayHeadings(newestFirst: readonly Reading[]): LogItem[] {
   return items;
 }
 
-const logsOf = ({ readings, hasMore }: Latest, setWanted: (count: number) => void): Logs => ({
-  items: withDayHeadings(readings),
-  loadMore: hasMore ? () => setWanted(readings.length + MORE_ROWS) : undefined,
-});
-
 /** A profile's readings, newest first under day headings, read from storage as the user scrolls. */
 export function useLogs(profileId: string): Loaded<Logs> {
   const [wanted, setWanted] = useState(FIRST_ROWS);
-  const load = useCallback(
-    async (store: Store) => logsOf(await store.readings.latest(profileId, wanted), setWanted),
-    [profileId, wanted],
-  );
-  return useReadingsQuery(profileId, load, (store) => {
-    const rows = firstRows(store, profileId);
-    return rows && logsOf(rows, setWanted);
+  return useStoreQuery({
+    kinds: ['readings'],
+    subject: ['logs', profileId],
+    view: [wanted],
+    async load(store) {
+      const { readings, hasMore } = await store.readings.latest(profileId, wanted);
+      return {
+        items: withDayHeadings(readings),
+        loadMore: hasMore ? () => setWanted(readings.length + MORE_ROWS) : undefined,
+      };
+    },
   });
 }

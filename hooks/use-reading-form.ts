@@ -1,10 +1,9 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
 import { deviceZone } from '@/services/time-zone';
 import { updateReading } from '@/src/db/readings';
-import type { Store } from '@/src/db/store';
 import { type Band, bandOf } from '@/src/domain/bands';
 import { likelyPeriod } from '@/src/domain/periods';
 import { readingId } from '@/src/domain/reading-id';
@@ -21,17 +20,17 @@ import {
 import type { Profile, Reading } from '@/src/validators/records';
 
 import { type Form, useForm } from './use-form';
-import { type Loaded, useReadingsQuery } from './use-readings-query';
 import { useRetestOffer } from './use-reminders';
 import { useStore } from './use-store';
+import { type Loaded, useStoreQuery } from './use-store-query';
 import { useToast } from './use-toast';
 
 export function useReading(profileId: string, id: string): Loaded<Reading | undefined> {
-  const load = useCallback(
-    async (store: Store) => (await store.readings.find(profileId, [id])).get(id),
-    [profileId, id],
-  );
-  return useReadingsQuery(id, load);
+  return useStoreQuery({
+    kinds: ['readings'],
+    subject: ['reading', profileId, id],
+    load: async (store) => (await store.readings.find(profileId, [id])).get(id),
+  });
 }
 
 const shownAs = (stored: number | null | undefined, scale: Scale): Shown | undefined =>

@@ -8,6 +8,7 @@ import type { ChartPicture, Report } from '@/src/report/report';
 import type { Profile } from '@/src/validators/records';
 import type { ReportOptions } from '@/src/validators/report-form';
 
+import { useAction } from './use-action';
 import { useStore } from './use-store';
 
 export type ReportAction = 'preview' | 'email' | 'print' | 'share';
@@ -35,13 +36,9 @@ class ChartsError extends Error {}
 
 export function useReportActions(profile: Profile, options: ReportOptions | undefined): ReportActions {
   const store = useStore();
-  const [running, setRunning] = useState<ReportAction | null>(null);
-  const [last, setLast] = useState<{ choices: string; outcome: ReportActions['outcome'] }>();
   const [previewHtml, setPreviewHtml] = useState<string | null>(null);
   const [chartOrders, setChartOrders] = useState<ChartOrder[]>([]);
   const orderCount = useRef(0);
-  // State would be a render late for the second tap of a double tap.
-  const isRunning = useRef(false);
   const choices = JSON.stringify([profile.id, options]);
 
   async function drawCharts(report: Report): Promise<ChartPicture[]> {
@@ -60,29 +57,22 @@ export function useReportActions(profile: Profile, options: ReportOptions | unde
     return startReport({ store, profile, options, drawCharts });
   }
 
-  async function run(action: ReportAction): Promise<void> {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    setRunning(action);
-    setLast(undefined);
-    try {
+  const task = useAction(
+    async ({ action }: { action: ReportAction; choices: string }) => {
       const job = await start();
-      if (action === 'preview') return setPreviewHtml(await job.html());
-      const message = await job[action]();
-      if (message) setLast({ choices, outcome: { kind: 'info', message } });
-    } catch (error) {
-      const message = error instanceof ChartsError ? t('reports.chartsFailed') : failureText(error);
-      setLast({ choices, outcome: { kind: 'error', message } });
-    } finally {
-      isRunning.current = false;
-      setRunning(null);
-    }
-  }
+      return action === 'preview' ? setPreviewHtml(await job.html()) : job[action]();
+    },
+    {
+      showsFailureInline: true,
+      describeFailure: (error) => (error instanceof ChartsError ? t('reports.chartsFailed') : failureText(error)),
+    },
+  );
+  const message = task.input?.choices === choices && (task.failure ?? task.result);
 
   return {
-    run: (action) => void run(action),
-    running,
-    outcome: last?.choices === choices ? last.outcome : undefined,
+    run: (action) => void task.run({ action, choices }),
+    running: task.isBusy && task.input ? task.input.action : null,
+    outcome: message ? { kind: task.failure ? 'error' : 'info', message } : undefined,
     makeFile: async () => (await start()).file(),
     previewHtml,
     closePreview: () => setPreviewHtml(null),

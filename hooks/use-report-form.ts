@@ -1,7 +1,6 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { countReadings } from '@/services/reports/count-readings';
-import type { Store } from '@/src/db/store';
 import { chartWindow } from '@/src/domain/chart-range';
 import { type DayRange, dayToText } from '@/src/domain/wall-clock';
 import { t, type TextKey } from '@/src/i18n';
@@ -10,7 +9,7 @@ import { reportFormSchema, type ReportFormValues, type ReportOptions } from '@/s
 
 import { useToday } from './use-clock';
 import type { Form } from './use-form';
-import { type Loaded, useReadingsQuery } from './use-readings-query';
+import { type Loaded, useStoreQuery } from './use-store-query';
 
 export interface ReportForm extends Pick<Form<ReportFormValues>, 'values' | 'set' | 'errors'> {
   /** Missing while a field is wrong. */
@@ -24,11 +23,11 @@ export interface ReportForm extends Pick<Form<ReportFormValues>, 'values' | 'set
 const NO_DAYS: DayRange = { firstDay: 0, lastDay: -1 };
 
 function useReadingCount(profileId: string, { firstDay, lastDay }: DayRange): Loaded<number> {
-  const load = useCallback(
-    (store: Store) => countReadings(store, profileId, { firstDay, lastDay }, MAX_DOCUMENT_READINGS),
-    [profileId, firstDay, lastDay],
-  );
-  return useReadingsQuery(`${profileId} ${firstDay} ${lastDay}`, load);
+  return useStoreQuery({
+    kinds: ['readings'],
+    subject: ['report count', profileId, firstDay, lastDay],
+    load: (store) => countReadings(store, profileId, { firstDay, lastDay }, MAX_DOCUMENT_READINGS),
+  });
 }
 
 /** Nothing here is saved, so unlike other forms it shows its errors at once. */

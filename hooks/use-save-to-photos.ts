@@ -1,9 +1,10 @@
-import { type RefObject, useState } from 'react';
+import type { RefObject } from 'react';
 import { Linking, type View } from 'react-native';
 
 import { savePicture } from '@/services/photos/save-picture';
 import { t } from '@/src/i18n';
 
+import { useAction } from './use-action';
 import { useToast } from './use-toast';
 
 interface PhotoSaving {
@@ -15,26 +16,17 @@ interface PhotoSaving {
 
 export function useSaveToPhotos(page: RefObject<View | null>, name: string): PhotoSaving {
   const { show, showFailure } = useToast();
-  const [isSaving, setIsSaving] = useState(false);
-  const [isDenied, setIsDenied] = useState(false);
-
-  async function save(): Promise<void> {
-    if (!page.current) return;
-    const result = await savePicture(page.current, name);
-    setIsDenied(result === 'denied');
+  const saving = useAction(async () => {
+    const result = page.current && (await savePicture(page.current, name));
     if (result === 'saved') show({ message: t('reports.photos.saved') });
     if (result === 'downloaded') show({ message: t('reports.outcome.downloaded', { file: name }) });
-  }
+    return result;
+  });
 
   return {
-    save() {
-      setIsSaving(true);
-      void save()
-        .catch(showFailure)
-        .finally(() => setIsSaving(false));
-    },
-    isSaving,
-    isDenied,
+    save: () => void saving.run(),
+    isSaving: saving.isBusy,
+    isDenied: saving.result === 'denied',
     openSettings: () => void Linking.openSettings().catch(showFailure),
   };
 }

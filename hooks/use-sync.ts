@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { accountFailureText } from '@/services/account/failure-text';
 import { syncQuietly, syncStatus } from '@/services/sync/runner';
@@ -7,9 +7,9 @@ import { keepSyncing } from '@/services/sync/triggers';
 import { setDamagedDaysAside } from '@/src/db/damage';
 
 import { useAccount } from './use-account';
+import { useAction } from './use-action';
 import { useSignal } from './use-signal';
 import { useStore } from './use-store';
-import { useToast } from './use-toast';
 
 /** Keeps the logbook in sync while signed in, and returns to sign-in when the server ends the session. */
 export function useBackgroundSync(): void {
@@ -36,13 +36,6 @@ export function useSyncStatus(): ShownSyncStatus {
 /** A sync that the user asks for also looks for damaged days, and fetches them again. */
 export function useSyncNow(): { isBusy: boolean; run(): void } {
   const store = useStore();
-  const { showFailure } = useToast();
-  const [isBusy, setIsBusy] = useState(false);
-  const run = (): void => {
-    setIsBusy(true);
-    void setDamagedDaysAside(store)
-      .then(() => syncQuietly(store), showFailure)
-      .finally(() => setIsBusy(false));
-  };
-  return { isBusy, run };
+  const { isBusy, run } = useAction(() => setDamagedDaysAside(store).then(() => syncQuietly(store)));
+  return { isBusy, run: () => void run() };
 }

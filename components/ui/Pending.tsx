@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Loaded } from '@/hooks/use-readings-query';
+import type { Loaded } from '@/hooks/use-store-query';
 import { t } from '@/src/i18n';
 
 import { Notice } from './Notice';

@@ -5,7 +5,7 @@ import { DATABASE_NAME } from '@/src/db/format';
 import { Store } from '@/src/db/store';
 
 import { claimStorage, type Obstacle } from './claim';
-import { readFirstRows } from './first-rows';
+import { refreshQueries } from './queries';
 
 export type StoreStatus =
   | { status: 'opening' }
@@ -23,7 +23,7 @@ async function open(): Promise<Store> {
     storeStatus.set({ status: 'opening' });
     await (claimed ??= claimStorage((status) => storeStatus.set({ status })));
     const store = await Store.open(createAsyncStorage(DATABASE_NAME));
-    await readFirstRows(store);
+    store.subscribe(refreshQueries);
     storeStatus.set({ status: 'open', store });
     return store;
   } catch (error) {

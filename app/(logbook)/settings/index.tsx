@@ -31,7 +31,7 @@ export default function SettingsRoute(): ReactNode {
               key={link}
               glyph={glyph}
               title={t(`settings.links.${link as Link}`)}
-              onPress={() => router.navigate(`/settings/${link}`)}
+              onPress={() => router.navigate(`/settings/${link as Link}`)}
             />
           ))}
         </Card>

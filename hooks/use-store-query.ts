@@ -1,0 +1,41 @@
+import { hashKey, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import { storeQueries } from '@/services/storage/queries';
+import type { Store } from '@/src/db/store';
+import { failureText } from '@/src/i18n/phrases';
+import type { Records } from '@/src/validators/records';
+
+import { useStore } from './use-store';
+
+export type Loaded<Data> =
+  { status: 'loading' } | { status: 'error'; message: string; retry: () => void } | { status: 'ready'; data: Data };
+
+interface StoreQuery<Data> {
+  /** A change to any record of these kinds loads it again. */
+  kinds: readonly (keyof Records)[];
+  /** A name, then whose data it is. Another subject's result never shows while this one loads. */
+  subject: readonly unknown[];
+  /** Whatever else `load` depends on. The last result stays up when this changes. */
+  view?: readonly unknown[];
+  load(store: Store, signal: AbortSignal): Promise<Data>;
+}
+
+/** Reads from storage, and keeps the result up to date while the screen is in front. */
+export function useStoreQuery<Data>(query: StoreQuery<Data>): Loaded<Data> {
+  const { kinds, subject, view = [], load } = query;
+  const store = useStore();
+  const { data, error, refetch } = useQuery<{ loaded: Data }>(
+    {
+      queryKey: [subject, view],
+      queryFn: async ({ signal }) => ({ loaded: await load(store, signal) }),
+      meta: { kinds },
+      enabled: useIsFocused(),
+      placeholderData: (last, lastQuery) =>
+        hashKey([lastQuery?.queryKey[0]]) === hashKey([subject]) ? last : undefined,
+    },
+    storeQueries,
+  );
+  if (error) return { status: 'error', message: failureText(error), retry: () => void refetch() };
+  return data ? { status: 'ready', data: data.loaded } : { status: 'loading' };
+}
