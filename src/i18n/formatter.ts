@@ -24,9 +24,11 @@ export interface Formatter {
 }
 
 /** `uses24HourClock` is the phone's own switch, which overrides the locale's habit. */
-export function createFormatter(locale: string, uses24HourClock?: boolean | null): Formatter {
+export function createFormatter(languageTag: string, uses24HourClock?: boolean | null): Formatter {
   // Digits and calendar are fixed so that a chart, a meter and a doctor's copy all show the same figures.
-  const numbers = new Intl.NumberFormat(locale, { numberingSystem: 'latn' });
+  // They replace the tag's own extensions, because Hermes on iOS ignores them as options.
+  const locale = `${languageTag.replace(/-[a-z]-.*/i, '')}-u-ca-gregory-nu-latn`;
+  const numbers = new Intl.NumberFormat(locale);
   const decimalMark = numbers.format(1.5).includes(',') ? ',' : '.';
 
   // Intl is slow on phones, so each format is built on first use and each result is kept.
@@ -34,12 +36,7 @@ export function createFormatter(locale: string, uses24HourClock?: boolean | null
     let intl: Intl.DateTimeFormat | undefined;
     const known = new Map<number, string>();
     return (value) => {
-      intl ??= new Intl.DateTimeFormat(locale, {
-        ...options,
-        timeZone: 'UTC',
-        calendar: 'gregory',
-        numberingSystem: 'latn',
-      });
+      intl ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
       if (!known.has(value)) known.set(value, intl.format(value * unitMs));
       return known.get(value) as string;
     };
