@@ -28,13 +28,14 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver',
+  globalSetup: '<rootDir>/__tests__/support/compile-styles.js',
   testMatch: ['<rootDir>/__tests__/phone/**/*.test.{ts,tsx}'],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     ...readdirSync(STAND_INS).map((file) => `<rootDir>/${STAND_INS}/${file}`),
   ],
   moduleNameMapper: {
-    '\\.css$': '<rootDir>/__tests__/support/no-styles.ts',
+    '\\.css$': '<rootDir>/__tests__/support/phone-styles.ts',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     ...shared.moduleNameMapper,
   },

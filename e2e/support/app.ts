@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
 
 import { fillDatabaseScript, storedValuesOf } from '@/scripts/browser-database';
 import { WEB_ROOT } from '@/scripts/web-build';
@@ -8,7 +8,7 @@ import type { Edits } from '@/src/db/transaction';
 
 export { expect };
 
-export const test = base.extend<object, { origin: string }>({
+export const test = base.extend<{ uncaughtErrors: string[] }, { origin: string }>({
   origin: [
     async ({}, use) => {
       const server = await buildServer({ webRoot: WEB_ROOT });
@@ -18,12 +18,19 @@ export const test = base.extend<object, { origin: string }>({
     { scope: 'worker' },
   ],
   baseURL: ({ origin }, use) => use(origin),
-  page: async ({ page }, use) => {
-    const crashes: string[] = [];
-    page.on('pageerror', (error) => crashes.push(error.message));
-    await use(page);
-    expect(crashes).toEqual([]);
-  },
+  /** Fails the test on an uncaught error or rejection in any page of any context. */
+  uncaughtErrors: [
+    async ({ browser }, use) => {
+      const errors: string[] = [];
+      const watch = (context: BrowserContext) =>
+        context.on('weberror', (report) => errors.push(String(report.error())));
+      browser.on('context', watch);
+      await use(errors);
+      browser.off('context', watch);
+      expect(errors).toEqual([]);
+    },
+    { auto: true },
+  ],
 });
 
 export async function fillDatabase(page: Page, values: [string, string][]) {
