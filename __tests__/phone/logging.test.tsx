@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { ScrollView as SheetScrollView } from 'react-native-actions-sheet';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { deleteProfile } from '@/src/db/profiles';
@@ -17,6 +18,12 @@ test('a reading is added through the sheet and appears in the log', async () => 
 
   expect(await screen.findByRole('button', { name: /^126 mg\/dL, In range/ })).toBeTruthy();
   expect(await store.readings.live(PROFILE.id)).toMatchObject([{ glucoseMgdl: 126, source: 'manual' }]);
+});
+
+test("the editor's fields are in the sheet's own scroll view, the only one that its pan lets scroll", async () => {
+  await openApp({ profiles: [PROFILE] }, '/reading');
+  await screen.findByLabelText(/^Note/);
+  expect(within(screen.UNSAFE_getByType(SheetScrollView)).getByLabelText(/^Note/)).toBeTruthy();
 });
 
 test('a swipe uncovers Delete, which removes the reading', async () => {

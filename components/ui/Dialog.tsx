@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 
 import { t } from '@/src/i18n';
 
 import { Button } from './Button';
+import { FormScroll } from './FormScroll';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+
+const FILL = { flex: 1 };
 
 interface DialogProps {
   title: string;
@@ -18,20 +21,20 @@ interface DialogProps {
 export function Dialog({ title, onClose, closeLabel = t('common.cancel'), children }: DialogProps): ReactNode {
   return (
     <Overlay label={title} onClose={onClose}>
-      <View className="flex-1 items-center justify-center bg-scrim px-4 py-12">
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
-        <View className="max-h-full w-full max-w-dialog rounded-2xl border border-divider bg-card">
-          <ScrollView>
-            <View className="gap-3 p-5">
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim" />
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={FILL}>
+        <View pointerEvents="box-none" className="flex-1 items-center justify-center px-4 py-12">
+          <View className="max-h-full w-full max-w-dialog rounded-2xl border border-divider bg-card">
+            <FormScroll className="gap-3 p-5">
               <Text variant="title" heading={1}>
                 {title}
               </Text>
               {children}
               <Button kind="quiet" label={closeLabel} onPress={onClose} />
-            </View>
-          </ScrollView>
+            </FormScroll>
+          </View>
         </View>
-      </View>
+      </KeyboardAvoidingView>
     </Overlay>
   );
 }

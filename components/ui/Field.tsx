@@ -42,6 +42,6 @@ export function Field({
 }
 
 export function inputBox(isFocused: boolean, hasError: boolean): string {
-  const border = hasError ? 'border-low' : isFocused ? 'border-primary' : 'border-outline';
+  const border = hasError ? 'border-low' : isFocused ? 'border-focus' : 'border-outline';
   return `min-h-12 rounded-xl border-2 bg-card px-3 py-2 ${border}`;
 }

@@ -1,11 +1,16 @@
-import { type ReactNode, useRef } from 'react';
+import { type ComponentType, type ReactNode, type RefAttributes, useRef } from 'react';
 import { type LayoutChangeEvent, Platform, ScrollView, type ScrollViewProps, TextInput, View } from 'react-native';
 
 /** Leaves room for the field's error under it. */
 const MARGIN = 40;
 
+interface Props extends ScrollViewProps {
+  /** In place of React Native's ScrollView. */
+  as?: ComponentType<ScrollViewProps & RefAttributes<ScrollView>>;
+}
+
 /** Scrolls its content. When the keyboard shrinks it on iOS, it keeps the focused field in view, as Android does itself. */
-export function FormScroll({ className, children, ...scroll }: ScrollViewProps): ReactNode {
+export function FormScroll({ as: Scroller = ScrollView, className, children, ...scroll }: Props): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const offset = useRef(0);
@@ -21,7 +26,7 @@ export function FormScroll({ className, children, ...scroll }: ScrollViewProps):
   }
 
   return (
-    <ScrollView
+    <Scroller
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
       onLayout={revealFocusedField}
@@ -32,6 +37,6 @@ export function FormScroll({ className, children, ...scroll }: ScrollViewProps):
       <View ref={content} collapsable={false} className={className}>
         {children}
       </View>
-    </ScrollView>
+    </Scroller>
   );
 }

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { Platform, View } from 'react-native';
-import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import ActionSheet, { type ActionSheetRef, ScrollView as SheetScrollView } from 'react-native-actions-sheet';
 
 import { useIsLocked } from '@/hooks/use-lock';
 import { usePalette } from '@/hooks/use-theme';
@@ -23,6 +23,8 @@ interface Props {
 
 const SHAPE = { maxWidth: 560, borderTopLeftRadius: 20, borderTopRightRadius: 20 };
 const OPENING = { duration: 180, dampingRatio: 1 };
+// On a phone the sheet's pan takes the touch from any scroll view but its own, even with gestures off.
+const SCROLLER = Platform.OS === 'web' ? undefined : SheetScrollView;
 
 /** Away while the app is locked, and opened afresh afterwards. The draft belongs to whoever renders the sheet. */
 export function Sheet(props: Props): ReactNode {
@@ -55,7 +57,7 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Props): React
         </View>
         <IconButton label={t('common.close')} glyph={X} onPress={onClose} />
       </View>
-      <FormScroll style={{ flexShrink: 1 }} className="gap-4 px-4 pb-3">
+      <FormScroll as={SCROLLER} style={{ flexShrink: 1 }} className="gap-4 px-4 pb-3">
         {children}
       </FormScroll>
       <View className="gap-2 border-t border-divider px-4 py-2">{footer}</View>
