@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Pill from 'lucide-react-native/icons/pill';
 import Settings from 'lucide-react-native/icons/settings';
+import Shield from 'lucide-react-native/icons/shield';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
@@ -20,6 +21,7 @@ export default function MoreRoute(): ReactNode {
         <Row glyph={Pill} title={t('settings.links.pills')} onPress={() => router.navigate('/pills')} />
         <Row glyph={Users} title={t('profiles.title')} onPress={() => router.navigate('/profiles')} />
         <Row glyph={Settings} title={t('settings.title')} onPress={() => router.navigate('/settings')} />
+        <Row glyph={Shield} title={t('settings.links.privacy')} onPress={() => router.navigate('/privacy')} />
       </Card>
       <Text variant="small" tone="muted" className="text-center">
         {t('settings.disclaimer')}

@@ -20,6 +20,7 @@ export const settings = {
     export: 'Export CSV',
     sync: 'Sync',
     backup: 'Backup and restore',
+    privacy: 'Privacy',
   },
   disclaimer: 'Glucose Log keeps records. It gives no treatment advice.',
 } as const;
