@@ -1,5 +1,5 @@
 import { exportReadings } from '@/services/csv/export-file';
-import { dayOf, type DayRange, wallTimeOf } from '@/src/domain/wall-clock';
+import { dayOfMoment, type DayRange } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
 import type { Profile } from '@/src/validators/records';
 
@@ -20,7 +20,7 @@ export function useCsvExport(profile: Profile): { contents: Loaded<Contents>; is
     async load(): Promise<Contents> {
       const readings = await store.readings.live(profile.id);
       if (readings.length === 0) return null;
-      const dayAt = (index: number): number => dayOf(wallTimeOf(readings[index]));
+      const dayAt = (index: number): number => dayOfMoment(readings[index]);
       return { count: readings.length, range: { firstDay: dayAt(0), lastDay: dayAt(readings.length - 1) } };
     },
   });

@@ -35,7 +35,7 @@ export function useLogs(profileId: string): Loaded<Logs> {
     subject: ['logs', profileId],
     view: [wanted],
     async load(store) {
-      const { readings, hasMore } = await store.readings.latest(profileId, wanted);
+      const { records: readings, hasMore } = await store.readings.latest(profileId, wanted);
       return {
         items: withDayHeadings(readings),
         loadMore: hasMore ? () => setWanted(readings.length + MORE_ROWS) : undefined,

@@ -63,7 +63,18 @@ export function useReadingForm(current: Profile, existing?: Reading): ReadingFor
     else {
       const id = readingId(dayOf(wallTimeOf(fields)), newId());
       await store.save({
-        readings: [{ ...fields, id, profileId: profile.id, source: 'manual', healthSampleId: null, deleted: false }],
+        readings: [
+          {
+            ...fields,
+            id,
+            profileId: profile.id,
+            source: 'manual',
+            healthSampleId: null,
+            offScale: null,
+            joinedWeightKg: null,
+            deleted: false,
+          },
+        ],
       });
     }
     toast.show({

@@ -4,7 +4,6 @@ import { useEffect, useRef } from 'react';
 import { accountFailureText } from '@/services/account/failure-text';
 import { syncQuietly, syncStatus } from '@/services/sync/runner';
 import { keepSyncing } from '@/services/sync/triggers';
-import { setDamagedDaysAside } from '@/src/db/damage';
 
 import { useAccount } from './use-account';
 import { useAction } from './use-action';
@@ -33,9 +32,8 @@ export function useSyncStatus(): ShownSyncStatus {
   return status.state === 'idle' ? status : { state: 'syncing' };
 }
 
-/** A sync that the user asks for also looks for damaged days, and fetches them again. */
 export function useSyncNow(): { isBusy: boolean; run(): void } {
   const store = useStore();
-  const { isBusy, run } = useAction(() => setDamagedDaysAside(store).then(() => syncQuietly(store)));
+  const { isBusy, run } = useAction(() => syncQuietly(store));
   return { isBusy, run: () => void run() };
 }

@@ -8,7 +8,7 @@ import * as z from 'zod';
 import { previewImport, storeImport, textOfFile } from '@/services/csv/importer';
 import { refusalText } from '@/services/csv/refusal-text';
 import type { ReadyPreview } from '@/src/db/csv-import';
-import { MemoryStorage } from '@/src/db/memory-storage';
+import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { Store } from '@/src/db/store';
 import { DATE_ORDERS } from '@/src/domain/csv/dates';
 import { SKIP_REASONS } from '@/src/domain/csv/findings';

@@ -70,6 +70,8 @@ export function madeUpReadings(history: History): Reading[] {
         note: random() < 0.06 ? NOTES[Math.floor(random() * NOTES.length)] : '',
         source: 'manual',
         healthSampleId: null,
+        offScale: null,
+        joinedWeightKg: null,
         updatedAt: moment.takenAt,
         deleted: false,
       });

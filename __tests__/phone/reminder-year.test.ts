@@ -1,5 +1,5 @@
 import { seededRandom } from '@/scripts/made-up-readings';
-import { MemoryStorage } from '@/src/db/memory-storage';
+import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { Store } from '@/src/db/store';
 
 import { phone } from '../support/fake-notifications';

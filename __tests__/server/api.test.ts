@@ -7,6 +7,8 @@ import * as tables from '@/server/schema';
 import { Api } from '@/services/api/client';
 import { DAY_MS } from '@/src/domain/wall-clock';
 import { NO_RECORDS } from '@/src/validators/record-sets';
+import { withoutContent } from '@/src/validators/record-kinds';
+import { SCHEMA_VERSION } from '@/src/validators/records';
 
 import { anId, aPill, aReading, aReminder, PROFILE } from '../support/records';
 import { anEmail, ENGINES, PASSWORD, serverForTests, signUp } from '../support/server';
@@ -119,7 +121,7 @@ describe.each(ENGINES)('on %s', (engine) => {
         const claim = { accountId: owner.accountId, email: owner.email };
         const sameIds = Object.entries(mine).map(([kind, [record]]) => [
           kind,
-          [{ ...record, ...claim, updatedAt, deleted: true }],
+          [{ ...record, updatedAt, deleted: true }],
         ]);
         const reply = await other.api.sync({ ...claim, lastSyncAt: null, changes: Object.fromEntries(sameIds) });
         expect(reply.changes).toEqual(NO_RECORDS);
@@ -144,7 +146,7 @@ describe.each(ENGINES)('on %s', (engine) => {
       const older = await push(api, { readings: [{ ...reading, updatedAt: 9, note: 'old' }] }, first.lastSyncAt);
       expect(older.changes.readings).toEqual([reading]);
 
-      const deleted = { ...reading, updatedAt: 12, deleted: true };
+      const deleted = withoutContent('readings', { ...reading, updatedAt: 12, deleted: true });
       await push(api, { readings: [deleted, { ...reading, updatedAt: 11 }] });
       expect((await pull(api, first.lastSyncAt)).changes.readings).toEqual([deleted]);
     });
@@ -189,7 +191,12 @@ describe.each(ENGINES)('on %s', (engine) => {
         profiles: [PROFILE],
         readings: [aReading('2026-03-01 08:00', { glucoseMgdl: 700 })],
       };
-      const reply = await send('POST', '/sync', token, JSON.stringify({ lastSyncAt: null, changes }));
+      const reply = await send(
+        'POST',
+        '/sync',
+        token,
+        JSON.stringify({ schemaVersion: SCHEMA_VERSION, lastSyncAt: null, changes }),
+      );
       expect([reply.status, (await reply.json()).message]).toEqual([
         400,
         expect.stringContaining('changes.readings.0.glucoseMgdl'),
@@ -219,7 +226,7 @@ describe.each(ENGINES)('on %s', (engine) => {
     await api.putBackup(backupOf({ exportedAt: 1 }));
     await api.putBackup(backupOf());
     await refused(api.putBackup(backupOf().slice(0, -5)), 'badRequest');
-    await refused(api.putBackup(backupOf({ version: 2 })), 'newerBackup');
+    await refused(api.putBackup(backupOf({ version: SCHEMA_VERSION + 1 })), 'newerBackup');
     expect(await api.getBackup()).toBe(backupOf());
     const headers = { authorization: `Bearer ${token}`, 'accept-encoding': 'identity' };
     expect(await (await fetch(`${server.origin}/backup`, { headers })).text()).toBe(backupOf());

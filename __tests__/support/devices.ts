@@ -1,5 +1,5 @@
 import { allRecords } from '@/src/db/all-records';
-import { MemoryStorage } from '@/src/db/memory-storage';
+import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { Store } from '@/src/db/store';
 
 export const newStore = (now?: () => number) => Store.open(new MemoryStorage(), now);

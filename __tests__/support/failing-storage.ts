@@ -1,21 +1,24 @@
-import { MemoryStorage } from '@/src/db/memory-storage';
+import { MemoryStorage } from '@/src/db/engine/memory-storage';
 
-/** Storage whose nth call from now rejects without effect, as a full or failing disk would. */
+/** Storage whose calls reject without effect from the nth from now, as a full or failing disk would. */
 export class FailingStorage extends MemoryStorage {
   calls = 0;
-  private failingCall = Infinity;
+  private firstFailing = Infinity;
+  private failingCount = 1;
 
-  failCall(nth: number) {
-    this.failingCall = this.calls + nth;
+  failCall(nth: number, count = 1) {
+    this.firstFailing = this.calls + nth;
+    this.failingCount = count;
   }
 
   get hasFailed() {
-    return this.calls >= this.failingCall;
+    return this.calls >= this.firstFailing;
   }
 
   private attempt<Result>(call: () => Promise<Result>) {
     this.calls += 1;
-    return this.calls === this.failingCall ? Promise.reject(new Error('disk full')) : call();
+    const fails = this.hasFailed && this.calls < this.firstFailing + this.failingCount;
+    return fails ? Promise.reject(new Error('disk full')) : call();
   }
 
   getAllKeys = () => this.attempt(() => super.getAllKeys());

@@ -1,5 +1,5 @@
 import { madeUpId, madeUpProfile, seededRandom } from '@/scripts/made-up-readings';
-import { MemoryStorage } from '@/src/db/memory-storage';
+import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { Store } from '@/src/db/store';
 import { readingId } from '@/src/domain/reading-id';
 import { dayOf, MINUTE_MS } from '@/src/domain/wall-clock';
@@ -26,6 +26,8 @@ export function aReading(wallClock: string, fields: Partial<Reading> = {}): Read
     note: '',
     source: 'manual',
     healthSampleId: null,
+    offScale: null,
+    joinedWeightKg: null,
     ...fields,
   };
 }

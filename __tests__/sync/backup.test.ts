@@ -2,7 +2,7 @@ import { madeUpProfile, madeUpReadings } from '@/scripts/made-up-readings';
 import { backupText, REPLACED_FILE, replaceEverywhere, replaceHere } from '@/src/db/backups';
 import { deleteProfile } from '@/src/db/profiles';
 import { Store } from '@/src/db/store';
-import { parseBackup } from '@/src/validators/backup';
+import { BACKUP_VERSION, parseBackup } from '@/src/validators/backup';
 
 import { heldBy, liveIn, newStore, withoutStamps } from '../support/devices';
 import { FailingStorage } from '../support/failing-storage';
@@ -48,7 +48,6 @@ test('what was deleted stays out of a backup', async () => {
     pills: [aPill({ profileId: OTHER.id })],
   });
   await deleteProfile(store, OTHER.id);
-  await store.save({ readings: [aReading('2026-03-01 10:00', { profileId: OTHER.id })] });
   expect(parseBackup(await backupText(store))).toMatchObject({
     profiles: [{ id: PROFILE.id }],
     readings: [{ id: READING.id }],
@@ -61,7 +60,7 @@ test.each([
   ['an empty file', '', 'notABackup'],
   ['other JSON', '{"version":3,"name":"package"}', 'notABackup'],
   ['a cut-off file', textOf({}).slice(0, -40), 'cutOff'],
-  ['a newer version', textOf({ version: 2, readings: 'anything' }), 'newerVersion'],
+  ['a newer version', textOf({ version: BACKUP_VERSION + 1, readings: 'anything' }), 'newerVersion'],
   ['an impossible value', textOf({ readings: [{ ...READING, glucoseMgdl: 700 }] }), 'damaged'],
   ['a missing list', textOf({ pills: undefined }), 'damaged'],
   ['a repeated id', textOf({ readings: [READING, READING] }), 'damaged'],

@@ -25,7 +25,7 @@ test('a signed-in restore rewrites only what differs', async () => {
   await store.save({ readings: [readings[0], { ...readings[1], note: 'since the backup' }] });
   const changed = await store.write(async (transaction) => {
     await replaceEverywhere(store, transaction, { ...NO_RECORDS, profiles: [PROFILE], readings });
-    return transaction.readings.changed;
+    return transaction.changed.readings;
   });
   expect(changed).toMatchObject([{ id: readings[1].id, note: '' }]);
 });

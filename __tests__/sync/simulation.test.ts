@@ -5,7 +5,7 @@ import { Api } from '@/services/api/client';
 import { ApiError } from '@/services/api/request';
 import { exchangeChanges } from '@/services/sync/exchange';
 import { backupText, replaceEverywhere } from '@/src/db/backups';
-import { MemoryStorage } from '@/src/db/memory-storage';
+import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { previewImport, storeImport } from '@/src/db/csv-import';
 import { deleteProfile, updateProfile } from '@/src/db/profiles';
 import { updateReading } from '@/src/db/readings';
@@ -53,7 +53,7 @@ async function simulation(seed: number) {
   const versions = new Map();
   async function act(store, change) {
     const before = await heldBy(store);
-    await change(store);
+    await Promise.resolve(change(store)).catch((error) => expect(error.failure).toBe('profileGone'));
     for (const [key, record] of Object.entries(await heldBy(store))) {
       if (record === before[key]) continue;
       expect(record.updatedAt).toBeGreaterThan(before[key]?.updatedAt ?? 0);

@@ -4,6 +4,8 @@ import {
   type Drug,
   drugListSchema,
   MAX_REPORT_BYTES,
+  namedVersionSchema,
+  outdatedSide,
   reportLinkSchema,
   type Session,
   sessionSchema,
@@ -11,6 +13,7 @@ import {
   syncReplySchema,
   type SyncRequest,
 } from '@/src/validators/api';
+import { SCHEMA_VERSION } from '@/src/validators/records';
 
 import { ApiError, type Call, readReply, request } from './request';
 
@@ -38,7 +41,10 @@ export class Api {
   }
 
   async sync(page: SyncRequest): Promise<SyncReply> {
-    return readReply(await this.post('/sync', page), syncReplySchema);
+    const reply = await this.post('/sync', { schemaVersion: SCHEMA_VERSION, ...page });
+    const outdated = outdatedSide(SCHEMA_VERSION, readReply(reply, namedVersionSchema).schemaVersion);
+    if (outdated) throw new ApiError(outdated);
+    return readReply(reply, syncReplySchema);
   }
 
   async putBackup(text: string): Promise<void> {

@@ -4,7 +4,7 @@ import { createSignal } from '@/services/signal';
 import { healthLink, noteHealthDenial } from '@/src/db/health-link';
 import type { Store } from '@/src/db/store';
 import { type SampleKind, syncIdOf, tagOfPeriod } from '@/src/domain/health-samples';
-import { joinedWeightMark } from '@/src/domain/join-weights';
+import { oneAtATime } from '@/src/domain/one-at-a-time';
 import { idSchema, type Reading } from '@/src/validators/records';
 
 import type { HealthStore, OpenHealthStore } from './types';
@@ -18,10 +18,10 @@ export type WriteOutcome = 'done' | 'failed' | 'denied';
 
 /** Null when the health store should hold no such sample of ours. */
 function amountToWrite(reading: Reading, kind: SampleKind): number | null {
-  const { deleted, glucoseMgdl, weightKg, healthSampleId } = reading;
+  const { deleted, glucoseMgdl, weightKg, joinedWeightKg } = reading;
   if (deleted) return null;
   if (kind === 'glucose') return glucoseMgdl;
-  return weightKg !== null && healthSampleId === joinedWeightMark(weightKg) ? null : weightKg;
+  return weightKg === joinedWeightKg ? null : weightKg;
 }
 
 async function mirror(health: HealthStore, reading: Reading, kinds: readonly SampleKind[]): Promise<void> {
@@ -43,7 +43,7 @@ export class HealthWriter {
   private readonly noticed = new Set<string>();
   /** Sync repeats a record when the server acknowledges it. */
   private readonly writtenVersions = new Map<string, number>();
-  private lastRound: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = oneAtATime();
 
   constructor(
     private readonly store: Store,
@@ -65,12 +65,9 @@ export class HealthWriter {
 
   /** Writes what is waiting, after any round under way. Never rejects. */
   flush(): Promise<WriteOutcome> {
-    const round = this.lastRound
-      .then(() => this.round())
+    return this.inTurn(() => this.round())
       .catch((): WriteOutcome => 'failed')
       .finally(() => this.waiting.set(this.outbox?.size ?? this.noticed.size));
-    this.lastRound = round;
-    return round;
   }
 
   private async round(): Promise<WriteOutcome> {

@@ -1,6 +1,7 @@
 import type { Secrets } from '@/services/secrets/types';
 import { createSignal } from '@/services/signal';
-import { decodeOrDamaged } from '@/src/db/errors';
+import { parsedJson } from '@/src/db/engine/damage';
+import { StoreError } from '@/src/db/engine/errors';
 import { type Clocks, MAX_WRONG_TRIES, WAIT_MS, wasAwayTooLong } from '@/src/domain/lock';
 import { type StoredLock, storedLockSchema } from '@/src/validators/lock';
 
@@ -50,7 +51,9 @@ export class Lock {
     try {
       const text = await this.secrets.get(SECRET);
       if (this.state.get().status === 'ready') return;
-      this.stored = text === null ? null : decodeOrDamaged(SECRET, () => storedLockSchema.parse(JSON.parse(text)));
+      const stored = text === null ? null : storedLockSchema.safeParse(parsedJson(text)).data;
+      if (stored === undefined) throw new StoreError('damaged', SECRET);
+      this.stored = stored;
       this.show({ status: 'ready', isLocked: this.stored !== null });
       this.waitIfOutOfTries();
     } catch (error) {

@@ -1,19 +1,15 @@
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 
+import { oneAtATime } from '@/src/domain/one-at-a-time';
+
 import { appDatabase } from './app-database';
 import type { Secrets } from './types';
 
 // The system may start the app while the phone is locked, for the watch or a background task.
 const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-let lastCall: Promise<unknown> = Promise.resolve();
-
-/** Each call has two steps, and a read between the steps of a write would wipe the new value. */
-function inTurn<Result>(call: () => Promise<Result>): Promise<Result> {
-  const result = lastCall.then(call);
-  lastCall = result.catch(() => undefined);
-  return result;
-}
+// Each call has two steps, and a read between the steps of a write would wipe the new value.
+const inTurn = oneAtATime();
 
 /** The iOS keychain outlives the app, so a value counts only when this installation noted writing it. */
 export const secrets: Secrets = {

@@ -10,13 +10,13 @@ type SyncApi = Pick<Api, 'sync'>;
 /** Sends one page and takes one in. Says whether more remains. */
 async function exchangePage(store: Store, api: SyncApi, pageSize: number): Promise<boolean> {
   const mark = store.device.get(syncMarkKey);
-  if (mark.lastSyncAt === null) await queueEverything(store);
+  if (mark.lastSyncAt === null) await store.write((transaction) => queueEverything(store, transaction));
   const sent = await readOutbox(store, pageSize);
   const reply = await api.sync({ lastSyncAt: mark.lastSyncAt, changes: sent.records });
   return store.write(async (transaction) => {
     // A restore, a repair or another account has set a new mark meanwhile, and this reply belongs to the old one.
     if (store.device.get(syncMarkKey) !== mark) return true;
-    await acknowledge(store, transaction, sent);
+    await acknowledge(transaction, sent.records);
     await transaction.put(reply.changes, newerWins);
     if (reply.lastSyncAt !== mark.lastSyncAt) transaction.setDeviceValue(syncMarkKey, { lastSyncAt: reply.lastSyncAt });
     return reply.hasMore || sent.isFull;

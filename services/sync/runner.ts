@@ -3,6 +3,7 @@ import { ApiError } from '@/services/api/request';
 import { createSignal } from '@/services/signal';
 import { accountKey } from '@/src/db/account';
 import type { Store } from '@/src/db/store';
+import { sharingRuns } from '@/src/domain/one-at-a-time';
 
 import { exchangeChanges } from './exchange';
 
@@ -10,9 +11,6 @@ export type SyncStatus =
   { state: 'off' } | { state: 'syncing' } | { state: 'idle'; syncedAt: number } | { state: 'error'; error: unknown };
 
 export const syncStatus = createSignal<SyncStatus>({ state: 'off' });
-
-let running: Promise<unknown> = Promise.resolve();
-let waiting: Promise<void> | undefined;
 
 async function syncOnce(store: Store): Promise<void> {
   const account = store.device.get(accountKey);
@@ -41,16 +39,7 @@ async function syncOnce(store: Store): Promise<void> {
 }
 
 /** Resolves after a whole sync that began no earlier than this call. Only one runs at a time. */
-export function syncNow(store: Store): Promise<void> {
-  if (!waiting) {
-    waiting = running.then(() => {
-      waiting = undefined;
-      return syncOnce(store);
-    });
-    running = waiting.catch(() => undefined);
-  }
-  return waiting;
-}
+export const syncNow = sharingRuns(syncOnce);
 
 /** For callers that leave the outcome to `syncStatus`. */
 export const syncQuietly = (store: Store): Promise<void> => syncNow(store).catch(() => undefined);

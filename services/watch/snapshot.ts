@@ -42,7 +42,7 @@ const SHARED = {
 export async function watchSnapshot(store: Store, format: Formatter): Promise<Snapshot> {
   const profile = activeProfile(store);
   if (!profile) return { ...SHARED, profile: null, readings: [] };
-  const latest = (await store.readings.latest(profile.id, READING_COUNT)).readings.slice(0, READING_COUNT);
+  const latest = (await store.readings.latest(profile.id, READING_COUNT)).records.slice(0, READING_COUNT);
   const scale = glucoseScales[profile.glucoseUnit];
   const step = (value: number): number =>
     Math.round(Math.min(scale.max, Math.max(scale.min, value)) * 10 ** scale.decimals);

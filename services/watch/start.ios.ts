@@ -8,6 +8,7 @@ import {
 
 import { format } from '@/services/locale';
 import type { Store } from '@/src/db/store';
+import { oneAtATime } from '@/src/domain/one-at-a-time';
 
 import { receiveFromWatch } from './receipt';
 import { watchSnapshot } from './snapshot';
@@ -19,7 +20,7 @@ export function startWatch(store: Store): void {
   if (isStarted) return;
   isStarted = true;
   let sentJson: string | undefined;
-  let lastSending = Promise.resolve();
+  const inTurn = oneAtATime();
 
   // Every message is one JSON text, because the session carries property lists, and those have no null.
   async function sendSnapshot(): Promise<void> {
@@ -30,7 +31,7 @@ export function startWatch(store: Store): void {
   }
 
   // In turn, so that an older snapshot never overtakes a newer one. The next change makes up for a failure.
-  const publish = (): void => void (lastSending = lastSending.then(sendSnapshot).catch(() => undefined));
+  const publish = (): void => void inTurn(sendSnapshot).catch(() => undefined);
 
   function republish(): void {
     sentJson = undefined;

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { markSchema } from '@/src/validators/api';
 import { idSchema } from '@/src/validators/records';
 
-import { deviceKey } from './device-values';
+import { deviceKey } from './engine/device-values';
 
 const accountSchema = z.object({
   server: z.string(),

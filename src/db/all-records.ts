@@ -1,20 +1,13 @@
+import { loadRecordsBy } from '@/src/validators/record-sets';
 import type { AnyRecord, Records } from '@/src/validators/records';
 
-import type { Entry } from './entry';
+import type { Entry } from './engine/table';
 import type { Store } from './store';
 
 export type EntryTest = (entry: Entry<AnyRecord>) => boolean;
 
-export const recordsWhere = <Held extends AnyRecord>(entries: readonly Entry<Held>[], test: EntryTest): Held[] =>
-  entries.filter(test).map((entry) => entry.record);
+export const isLive: EntryTest = ({ record }) => !record.deleted;
 
-/** Reads the whole logbook. Call it inside a write, so that nothing changes meanwhile. */
-export async function allRecords(store: Store, test: EntryTest): Promise<Records> {
-  const readings = await Promise.all(store.readings.profileIds().map((id) => store.readings.entries(id)));
-  return {
-    profiles: recordsWhere(store.profiles.entries(), test),
-    pills: recordsWhere(store.pills.entries(), test),
-    reminders: recordsWhere(store.reminders.entries(), test),
-    readings: readings.flatMap((entries) => recordsWhere(entries, test)),
-  };
-}
+/** Reads the whole logbook, or one profile's part of it. Call it inside a write, so that nothing changes meanwhile. */
+export const allRecords = (store: Store, test: EntryTest = () => true, profileId?: string): Promise<Records> =>
+  loadRecordsBy(async (kind) => (await store.table(kind).entries(profileId)).filter(test).map(({ record }) => record));

@@ -6,8 +6,8 @@ import type { Plan } from '@/src/domain/csv/plan';
 import { withoutJoinedWeight } from '@/src/domain/join-weights';
 import { idSchema, instantSchema } from '@/src/validators/records';
 
-import { type DeviceKey, deviceKey } from './device-values';
-import { decodeOrDamaged } from './errors';
+import { parsedJson } from './engine/damage';
+import { type DeviceKey, deviceKey } from './engine/device-values';
 import type { Store } from './store';
 import type { Transaction } from './transaction';
 
@@ -66,7 +66,7 @@ export function rememberImport(
   idsByStep: readonly string[],
   weights: readonly AddedWeight[],
 ): void {
-  const pills = transaction.pills.changed.map(({ id, updatedAt }) => ({ id, updatedAt }));
+  const pills = transaction.changed.pills.map(({ id, updatedAt }) => ({ id, updatedAt }));
   setUndoRecord(transaction, profileId, {
     last: { ...summary, version: 1, pills },
     ids: idsByStep.join('\n'),
@@ -88,14 +88,12 @@ export function undoLastImport(store: Store, profileId: string, pace: Pace, earl
       await transaction.save({
         readings: held.flatMap((reading) => (reading.deleted ? [] : { ...reading, deleted: true })),
       });
-      transaction.readings.prepare();
+      transaction.prepare();
       await pace((step + 1) / (steps.length + 1));
     }
-    const imported = transaction.readings.changed.length;
+    const imported = transaction.changed.readings.length;
 
-    const added = new Map(
-      decodeOrDamaged(weightsFile(profileId), () => weightsSchema.parse(JSON.parse(weights ?? '[]'))),
-    );
+    const added = new Map(weightsSchema.safeParse(parsedJson(weights ?? '[]')).data);
     const weighed = [...(await store.readings.find(profileId, [...added.keys()])).values()].filter(
       ({ id, weightKg, deleted }) => !deleted && weightKg === added.get(id),
     );

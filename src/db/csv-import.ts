@@ -5,11 +5,11 @@ import { inSteps, type Logbook, type Plan, planImport, plannedReadings } from '@
 import { type Choices, type Question, readFile, type ReadFile } from '@/src/domain/csv/read-file';
 import { withJoinedWeight } from '@/src/domain/join-weights';
 import { homeDayOf } from '@/src/domain/reading-id';
-import { dayOf, wallTimeAt, type Zone } from '@/src/domain/wall-clock';
+import { dayOf, minuteOfDay, wallTimeAt, wallTimeOf, type Zone } from '@/src/domain/wall-clock';
 import type { Profile, Reading } from '@/src/validators/records';
 
 import { addedBy, addsAnything, type ImportSummary, rememberImport } from './csv-import-undo';
-import { StoreError } from './errors';
+import { StoreError } from './engine/errors';
 import type { Store } from './store';
 
 export interface ReadyPreview {
@@ -27,7 +27,7 @@ export interface ImportJob {
 
 async function logbookOf(store: Store, profileId: string): Promise<Logbook> {
   const ids = new ImportedIds(profileId);
-  const movedIds = (await store.readings.movedIds()).filter((id) => ids.read(id));
+  const movedIds = (await store.readings.moved.ids()).filter((id) => ids.read(id));
   const movedFrom = new Map<number, Reading[]>();
   for (const [id, reading] of await store.readings.find(profileId, movedIds)) {
     if (!reading.deleted) movedFrom.set(homeDayOf(id), [...(movedFrom.get(homeDayOf(id)) ?? []), reading]);
@@ -36,15 +36,15 @@ async function logbookOf(store: Store, profileId: string): Promise<Logbook> {
     profileId,
     livePills: store.pills.live.filter((pill) => pill.profileId === profileId),
     heldOn: async (days) =>
-      (await store.readings.outlines(profileId, days)).map((present, at) => ({
-        present,
+      (await store.readings.load(profileId, days)).map(({ live }, at) => ({
+        present: live.map((reading) => ({ ...reading, minute: minuteOfDay(wallTimeOf(reading)) })),
         movedAway: movedFrom.get(days[at]),
       })),
   };
 }
 
 async function previewOf(store: Store, profileId: string, file: ReadFile, pace: Pace): Promise<ReadyPreview> {
-  const basis = { readingsVersion: store.readingsVersion, pills: store.pills.live };
+  const basis = { readingsVersion: store.readings.version, pills: store.pills.live };
   return { status: 'ready', file, basis, plan: await planImport(file, await logbookOf(store, profileId), pace) };
 }
 
@@ -81,10 +81,10 @@ export function storeImport(
 ): Promise<ImportSummary> {
   const { profileId } = preview.plan;
   return store.write(async (transaction) => {
-    if (store.profiles.get(profileId)?.deleted !== false) throw new StoreError('invalidRecord', `profile ${profileId}`);
+    if (store.profiles.get(profileId)?.deleted !== false) throw new StoreError('profileGone', profileId);
     // Sync may have brought some of these readings while the preview was showing.
     const isCurrent =
-      preview.basis.readingsVersion === store.readingsVersion && preview.basis.pills === store.pills.live;
+      preview.basis.readingsVersion === store.readings.version && preview.basis.pills === store.pills.live;
     const { plan } = isCurrent ? preview : await previewOf(store, profileId, preview.file, stageOf(pace, 0, 0));
 
     const day = dayOf(wallTimeAt(store.now(), zone));
@@ -97,7 +97,7 @@ export function storeImport(
     for (const [step, days] of steps.entries()) {
       const readings = plannedReadings(plan, days, zone);
       await transaction.save({ readings });
-      transaction.readings.prepare();
+      transaction.prepare();
       idsByStep.push(readings.map(({ id }) => id).join(' '));
       await pace((step + 1) / (steps.length + 1));
     }

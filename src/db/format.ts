@@ -1,27 +1,12 @@
-import { StoreError } from './errors';
-import type { Batch, Disk } from './storage';
+import type { Migration } from './engine/migrations';
+import type { Batch } from './engine/storage';
+import { toVersion3 } from './version-3';
 
 export const DATABASE_NAME = 'glucose-log';
-export const FORMAT_KEY = 'format';
-
-/** Gives the writes that take stored data one version up. */
-export type Migration = (disk: Disk) => Promise<Batch>;
 
 /** The first entry takes version 1 to 2, the next 2 to 3. Adding one raises the format version. */
 export const MIGRATIONS: readonly Migration[] = [
-  // Version 2 has the catalog, which any write stores. Version 1 code would let it go stale, so the number must rise.
+  // Version 2 only added a catalog of the keys, which version 3 drops.
   async (): Promise<Batch> => ({}),
+  toVersion3,
 ];
-
-/** Each step is written together with its version number, so an interrupted upgrade resumes where it stopped. */
-export async function bringUpToDate(disk: Disk, migrations: readonly Migration[]): Promise<void> {
-  const latest = migrations.length + 1;
-  if (disk.catalog.isEmpty) return disk.write({ [FORMAT_KEY]: String(latest) });
-
-  const stored = Number((await disk.read([FORMAT_KEY])).get(FORMAT_KEY));
-  if (!Number.isInteger(stored) || stored < 1) throw new StoreError('damaged', FORMAT_KEY);
-  if (stored > latest) throw new StoreError('newerVersion', `version ${stored}`);
-  for (let version = stored; version < latest; version += 1) {
-    await disk.write({ ...(await migrations[version - 1](disk)), [FORMAT_KEY]: String(version + 1) });
-  }
-}

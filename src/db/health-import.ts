@@ -3,7 +3,15 @@ import { v5 as derivedUuid } from 'uuid';
 import { type IncomingSample, periodOfTag, type SampleKind, validAmount } from '@/src/domain/health-samples';
 import { joinWeights, withJoinedWeight } from '@/src/domain/join-weights';
 import { readingId } from '@/src/domain/reading-id';
-import { dayOf, isInFuture, MINUTE_MS, minuteOfDay, type Moment, wallTimeOf, type Zone } from '@/src/domain/wall-clock';
+import {
+  dayOfMoment,
+  isInFuture,
+  MINUTE_MS,
+  minuteOfDay,
+  type Moment,
+  wallTimeOf,
+  type Zone,
+} from '@/src/domain/wall-clock';
 import { EARLIEST_TAKEN_AT, type Reading, type Unstamped } from '@/src/validators/records';
 
 import { healthLink, healthLinkKey } from './health-link';
@@ -26,7 +34,6 @@ interface Outcome extends Partial<ImportCounts> {
 }
 
 const ID_NAMESPACE = '6f1d3c52-8b0e-4a77-9c41-2d5e7b90a3f8';
-const dayOfMoment = (moment: Moment): number => dayOf(wallTimeOf(moment));
 const minuteAndValue = (takenAt: number, mgdl: number): string =>
   `${Math.floor(takenAt / MINUTE_MS)} ${Math.round(mgdl)}`;
 
@@ -59,7 +66,9 @@ async function newReadings(store: Store, profileId: string, samples: readonly Va
       utcOffsetMinutes: sample.utcOffsetMinutes,
       period: periodOfTag(sample.tag, minuteOfDay(wallTimeOf(sample))),
       glucoseMgdl: sample.amount,
+      offScale: null,
       weightKg: null,
+      joinedWeightKg: null,
       pillIds: [],
       note: '',
       source: 'health',

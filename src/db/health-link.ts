@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { SAMPLE_KINDS } from '@/src/domain/health-samples';
 import { idSchema, instantSchema } from '@/src/validators/records';
 
-import { deviceKey } from './device-values';
+import { deviceKey } from './engine/device-values';
 import type { Store } from './store';
 
 const linkSchema = z.object({

@@ -1,7 +1,13 @@
-import { idSchema, type Profile, type Unstamped } from '@/src/validators/records';
+import { compareVersions } from '@/src/domain/merge';
+import { blanked } from '@/src/validators/record-kinds';
+import { filterRecords, recordsBy } from '@/src/validators/record-sets';
+import { type AnyRecord, idSchema, type Profile, type RecordKind, type Unstamped } from '@/src/validators/records';
 
-import { deviceKey } from './device-values';
+import { allRecords } from './all-records';
+import { deviceKey } from './engine/device-values';
+import { StoreError } from './engine/errors';
 import type { Store } from './store';
+import type { Transaction } from './transaction';
 
 export const activeProfileKey = deviceKey('activeProfileId', idSchema.nullable(), null);
 
@@ -25,19 +31,19 @@ export function addProfile(store: Store, profile: Unstamped<Profile>): Promise<v
 export function updateProfile(store: Store, id: string, fields: Partial<Profile>): Promise<void> {
   return store.write(async (transaction) => {
     const profile = store.profiles.get(id);
-    if (profile) await transaction.save({ profiles: [{ ...profile, ...fields }] });
+    if (profile?.deleted !== false) throw new StoreError('profileGone', id);
+    await transaction.save({ profiles: [{ ...profile, ...fields }] });
   });
 }
 
-export function deleteProfile(store: Store, id: string): Promise<void> {
-  const asDeleted = <Held>(record: Held): Held => ({ ...record, deleted: true });
-  const isOwned = (record: { profileId: string }): boolean => record.profileId === id;
-  return store.write(async (transaction) =>
-    transaction.save({
-      profiles: store.profiles.live.filter((profile) => profile.id === id).map(asDeleted),
-      pills: store.pills.live.filter(isOwned).map(asDeleted),
-      reminders: store.reminders.live.filter(isOwned).map(asDeleted),
-      readings: (await store.readings.live(id)).map(asDeleted),
-    }),
-  );
+/** Deletes a profile with all that it owns, down to the names that its deleted pills had kept. */
+export async function deleteProfileIn(store: Store, transaction: Transaction, id: string): Promise<void> {
+  const owned = await allRecords(store, undefined, id);
+  const hasContent = (record: AnyRecord, kind: RecordKind): boolean =>
+    !record.deleted || compareVersions(record, blanked(kind, record)) !== 0;
+  const left = filterRecords(owned, hasContent);
+  await transaction.save(recordsBy((kind) => left[kind].map((record) => blanked(kind, record))));
 }
+
+export const deleteProfile = (store: Store, id: string): Promise<void> =>
+  store.write((transaction) => deleteProfileIn(store, transaction, id));

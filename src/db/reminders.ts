@@ -4,7 +4,7 @@ import { MAX_LATENESS_MS } from '@/src/domain/reminders/occurrences';
 import { effectiveReminders, reminderEditsFor } from '@/src/domain/reminders/pill-schedule';
 import { idSchema, instantSchema, type Pill, type Reminder, type Unstamped } from '@/src/validators/records';
 
-import { deviceKey } from './device-values';
+import { deviceKey } from './engine/device-values';
 import type { Store } from './store';
 
 /** The ids of this device's notifications, pending and recently shown, each with the instant it was set for. */

@@ -1,54 +1,70 @@
-import { pillSchema, profileSchema, type Records, reminderSchema } from '@/src/validators/records';
+import { oneAtATime } from '@/src/domain/one-at-a-time';
+import type { Dated } from '@/src/validators/kind-rules';
+import { recordKinds } from '@/src/validators/record-kinds';
+import { RECORD_KINDS } from '@/src/validators/record-sets';
+import type { AnyRecord, RecordKind, RecordOf, Records } from '@/src/validators/records';
 
-import { readDeviceFile } from './device-files';
-import { type DeviceKey, DeviceValues } from './device-values';
-import { bringUpToDate, MIGRATIONS } from './format';
-import { ReadingTable } from './reading-table';
-import { SmallTable } from './small-table';
-import { Disk, type KeyValueStorage } from './storage';
+import { Damage } from './engine/damage';
+import { DayTable } from './engine/day-table';
+import { type DeviceKey, DeviceValues, FILE_PREFIX } from './engine/device-values';
+import { Disk } from './engine/disk';
+import { bringUpToDate } from './engine/migrations';
+import { SmallTable } from './engine/small-table';
+import type { KeyValueStorage } from './engine/storage';
+import type { Table } from './engine/table';
+import { MIGRATIONS } from './format';
 import { type Edits, Transaction } from './transaction';
 
 /** Called after each write, with the records it changed: none when it set only device values. */
 export type StoreListener = (changed: Records) => void;
 
+type Tables = { readonly [Kind in RecordKind]: Table<RecordOf<Kind>> };
+
 /** Everything the app keeps on the device. Memory only ever shows what is already on disk. */
-export class Store {
-  readonly profiles = new SmallTable('profiles/', profileSchema);
-  readonly pills = new SmallTable('pills/', pillSchema);
-  readonly reminders = new SmallTable('reminders/', reminderSchema);
-  readonly readings: ReadingTable;
-  /** Rises whenever a reading changes. */
-  readingsVersion = 0;
+export class Store implements Tables {
+  readonly profiles: SmallTable<RecordOf<'profiles'>>;
+  readonly pills: SmallTable<RecordOf<'pills'>>;
+  readonly reminders: SmallTable<RecordOf<'reminders'>>;
+  readonly readings: DayTable<RecordOf<'readings'>>;
+  readonly device: DeviceValues;
+  readonly damage = new Damage();
   private readonly listeners = new Set<StoreListener>();
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = oneAtATime();
 
   private constructor(
     readonly disk: Disk,
-    readonly device: DeviceValues,
     readonly now: () => number,
   ) {
-    this.readings = new ReadingTable(disk);
+    this.device = new DeviceValues(disk, this.damage);
+    this.profiles = this.smallTable('profiles');
+    this.pills = this.smallTable('pills');
+    this.reminders = this.smallTable('reminders');
+    this.readings = this.dayTable('readings');
   }
 
   static async open(storage: KeyValueStorage, now = (): number => Date.now()): Promise<Store> {
     const disk = await Disk.open(storage);
     await bringUpToDate(disk, MIGRATIONS);
-    const store = new Store(disk, await DeviceValues.load(disk), now);
-    await Promise.all([store.profiles.load(disk), store.pills.load(disk), store.reminders.load(disk)]);
+    const store = new Store(disk, now);
+    await Promise.all([store.device.open(), ...RECORD_KINDS.map((kind) => store.table(kind).open())]);
     return store;
+  }
+
+  /** For code that serves every kind. */
+  table(kind: RecordKind): Table<AnyRecord> {
+    return this[kind] as Table<AnyRecord>;
   }
 
   /** Runs `work` alone, after earlier writes, then stores its changes in one batch. If it throws, nothing is stored. */
   write<Result>(work: (transaction: Transaction) => Result | Promise<Result>): Promise<Result> {
-    const written = this.lastWrite.then(async () => {
+    return this.inTurn(async () => {
       const transaction = new Transaction(this);
       const result = await work(transaction);
       const changed = await transaction.commit();
-      if (changed) this.announce(changed);
+      // Each in its own promise: a listener that throws must not make a stored write look failed.
+      if (changed) for (const listener of this.listeners) void Promise.resolve(changed).then(listener);
       return result;
     });
-    this.lastWrite = written.catch(() => undefined);
-    return written;
   }
 
   save(edits: Edits): Promise<void> {
@@ -59,8 +75,8 @@ export class Store {
     return this.write((transaction) => transaction.setDeviceValue(key, value));
   }
 
-  readDeviceFile(name: string): Promise<string | null> {
-    return readDeviceFile(this.disk, name);
+  async readDeviceFile(name: string): Promise<string | null> {
+    return (await this.disk.read([FILE_PREFIX + name])).get(FILE_PREFIX + name) ?? null;
   }
 
   readonly subscribe = (listener: StoreListener): (() => void) => {
@@ -68,9 +84,12 @@ export class Store {
     return () => void this.listeners.delete(listener);
   };
 
-  private announce(changed: Records): void {
-    if (changed.readings.length > 0) this.readingsVersion += 1;
-    // Each in its own promise: a listener that throws must not make a stored write look failed.
-    for (const listener of this.listeners) void Promise.resolve(changed).then(listener);
+  private smallTable<Kind extends RecordKind>(kind: Kind): SmallTable<RecordOf<Kind>> {
+    return new SmallTable<RecordOf<Kind>>(kind, recordKinds[kind].schema, this.disk, this.damage);
+  }
+
+  private dayTable<Kind extends RecordKind, Held extends RecordOf<Kind> & Dated>(kind: Kind): DayTable<Held> {
+    const { schema, paging } = recordKinds[kind];
+    return new DayTable(kind, schema, paging as DayTable<Held>['paging'], this.disk, this.damage);
   }
 }

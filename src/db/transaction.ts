@@ -1,71 +1,83 @@
-import type {
-  AnyRecord,
-  Pill,
-  Profile,
-  Reading,
-  RecordKind,
-  RecordOf,
-  Records,
-  Reminder,
-  Unstamped,
-} from '@/src/validators/records';
+import { withoutContent } from '@/src/validators/record-kinds';
+import { RECORD_KINDS, recordsBy } from '@/src/validators/record-sets';
+import type { AnyRecord, RecordKind, RecordOf, Records, Unstamped } from '@/src/validators/records';
 
-import { deviceFileBatch } from './device-files';
-import type { DeviceKey } from './device-values';
-import { type Entry, localEdit } from './entry';
-import { StoreError } from './errors';
-import { ReadingWrites } from './reading-writes';
-import { SmallWrites } from './small-table';
-import type { Batch } from './storage';
+import { type DeviceKey, FILE_PREFIX } from './engine/device-values';
+import { StoreError } from './engine/errors';
+import { type Batch, ERASED } from './engine/storage';
+import type { Entry, Resolve, Writes } from './engine/table';
+import { asEdit } from './stamps';
 import type { Store } from './store';
 
 export type Edits = { [Kind in RecordKind]?: readonly Unstamped<RecordOf<Kind>>[] };
 
 /** A `Resolve` that serves every kind of record. */
-export type ResolveAny = <Held extends AnyRecord>(incoming: Held, held: Entry<Held> | undefined) => Entry<Held> | null;
+export type ResolveAny = (
+  incoming: AnyRecord,
+  held: Entry<AnyRecord> | undefined,
+  kind: RecordKind,
+) => ReturnType<Resolve<AnyRecord, AnyRecord>>;
 
 /** Collects changes, which reach the disk together or not at all. Reads from the store do not see them yet. */
 export class Transaction {
-  readonly profiles: SmallWrites<Profile>;
-  readonly pills: SmallWrites<Pill>;
-  readonly reminders: SmallWrites<Reminder>;
-  readonly readings: ReadingWrites;
-  /** Raw keys, for bookkeeping inside src/db. */
-  readonly batch: Batch = {};
+  private readonly writes = new Map<RecordKind, Writes<AnyRecord>>();
   private readonly deviceTexts = new Map<string, string>();
-  private readonly onlyMarked = new Set<AnyRecord>();
+  private readonly files: Batch = {};
 
-  constructor(private readonly store: Store) {
-    this.profiles = new SmallWrites(store.profiles);
-    this.pills = new SmallWrites(store.pills);
-    this.reminders = new SmallWrites(store.reminders);
-    this.readings = new ReadingWrites(store.readings);
-  }
+  constructor(private readonly store: Store) {}
 
   /** Adds or replaces records as edits made on this device: stamped, and queued for sync. */
-  async save({ profiles = [], pills = [], reminders = [], readings = [] }: Edits): Promise<void> {
-    const now = this.store.now();
-    this.profiles.put(profiles, localEdit<Profile>(now));
-    this.pills.put(pills, localEdit<Pill>(now));
-    this.reminders.put(reminders, localEdit<Reminder>(now));
-    await this.readings.put(readings, localEdit<Reading>(now));
-  }
-
-  /** Writes records that already have their stamps. */
-  async put({ profiles, pills, reminders, readings }: Records, resolve: ResolveAny): Promise<void> {
-    this.profiles.put<Profile>(profiles, resolve);
-    this.pills.put<Pill>(pills, resolve);
-    this.reminders.put<Reminder>(reminders, resolve);
-    await this.readings.put<Reading>(readings, resolve);
-  }
-
-  /** Sets the sync mark of those records that are still held in this version. Listeners hear of no change. */
-  mark(records: Records, queued: boolean): Promise<void> {
-    return this.put(records, (incoming, held) => {
-      if (held?.record.updatedAt !== incoming.updatedAt || held.queued === queued) return null;
-      this.onlyMarked.add(held.record);
-      return { record: held.record, queued };
+  async save(edits: Edits, stamp = asEdit(this.store.now())): Promise<void> {
+    await this.put(edits as Partial<Records>, (incoming, held, kind) => {
+      if ('profileId' in incoming && !incoming.deleted) this.requireProfile(incoming.profileId);
+      return stamp(incoming, held, kind);
     });
+  }
+
+  /** Writes what `resolve` decides for each record. A deletion is stored without its content. */
+  async put(records: Partial<Records>, resolve: ResolveAny): Promise<void> {
+    for (const kind of RECORD_KINDS) {
+      const list: readonly AnyRecord[] | undefined = records[kind];
+      if (!list?.length) continue;
+      await this.writesTo(kind).put(list, (incoming, held) => {
+        const entry = resolve(incoming, held, kind);
+        if (!entry || entry === 'erase' || !entry.record.deleted || entry.record === held?.record) return entry;
+        return { record: withoutContent(kind, entry.record), queued: entry.queued };
+      });
+    }
+  }
+
+  /** Queues or unqueues those records that are still held in this version. Listeners hear of no change. */
+  setQueued(records: Records, queued: boolean): Promise<void> {
+    return this.put(records, (incoming, held) =>
+      held?.record.updatedAt !== incoming.updatedAt || held.queued === queued ? null : { record: held.record, queued },
+    );
+  }
+
+  /** Leaves no trace of these records on this device, and tells no other. */
+  erase(records: Partial<Records>): Promise<void> {
+    return this.put(records, () => 'erase');
+  }
+
+  /** The records changed so far, as they will be stored. */
+  get changed(): Records {
+    return recordsBy((kind) => this.writes.get(kind)?.changed ?? []);
+  }
+
+  /** Does the encoding so far. A long write calls this between its steps, to leave little for the commit. */
+  prepare(): void {
+    for (const writes of this.writes.values()) writes.prepare();
+  }
+
+  async tidyOutbox(): Promise<void> {
+    for (const kind of RECORD_KINDS) await this.writesTo(kind).tidyOutbox();
+  }
+
+  /** Unlike the store, sees what this transaction has set. */
+  deviceValue<Value>(key: DeviceKey<Value>): Value {
+    const text = this.deviceTexts.get(key.key);
+    if (text === undefined) return this.store.device.get(key);
+    return text === ERASED ? key.initial : key.schema.parse(JSON.parse(text));
   }
 
   setDeviceValue<Value>({ key, schema }: DeviceKey<Value>, value: Value): void {
@@ -73,28 +85,35 @@ export class Transaction {
     this.deviceTexts.set(key, JSON.stringify(value));
   }
 
-  /** Null removes the file. */
+  /** Device-only text of any length, read on demand. Null removes the file. */
   setDeviceFile(name: string, text: string | null): void {
-    Object.assign(this.batch, deviceFileBatch(this.store.disk, name, text));
+    this.files[FILE_PREFIX + name] = text ?? ERASED;
   }
 
   /** Gives the records that changed, or null when there was nothing to write. */
   async commit(): Promise<Records | null> {
-    const { profiles, pills, reminders, readings, batch } = this;
-    const tables = [profiles, pills, reminders, readings];
-    for (const table of tables) table.writeTo(batch);
-    for (const [key, text] of this.deviceTexts) batch[key] = text;
+    const { damage, disk, device } = this.store;
+    const batch = { ...damage.batchFor(this.store.now()), ...this.files, ...Object.fromEntries(this.deviceTexts) };
+    for (const writes of this.writes.values()) writes.writeTo(batch);
     if (Object.keys(batch).length === 0) return null;
 
-    await this.store.disk.write(batch);
-    for (const table of tables) table.apply();
-    for (const [key, text] of this.deviceTexts) this.store.device.accept(key, text);
-    return {
-      profiles: profiles.changed,
-      pills: pills.changed,
-      reminders: reminders.changed,
-      readings:
-        this.onlyMarked.size > 0 ? readings.changed.filter((each) => !this.onlyMarked.has(each)) : readings.changed,
-    };
+    await disk.write(batch);
+    damage.forgetWritten(batch);
+    for (const writes of this.writes.values()) writes.apply();
+    for (const [key, text] of this.deviceTexts) device.accept(key, text);
+    return this.changed;
+  }
+
+  private writesTo(kind: RecordKind): Writes<AnyRecord> {
+    let writes = this.writes.get(kind);
+    if (!writes) this.writes.set(kind, (writes = this.store.table(kind).stage()));
+    return writes;
+  }
+
+  /** What is saved to a deleted profile would be on no screen. */
+  private requireProfile(id: string): void {
+    if (!this.store.profiles.get(id)?.deleted) return;
+    const isBack = this.writes.get('profiles')?.changed.some((profile) => profile.id === id && !profile.deleted);
+    if (!isBack) throw new StoreError('profileGone', id);
   }
 }

@@ -1,6 +1,6 @@
 import { readingId } from '@/src/domain/reading-id';
 import { glucoseScales, parseTyped } from '@/src/domain/units';
-import { dayOf, isInFuture, wallTimeOf } from '@/src/domain/wall-clock';
+import { dayOfMoment, isInFuture } from '@/src/domain/wall-clock';
 import { watchEntrySchema } from '@/src/validators/watch';
 
 import type { Store } from './store';
@@ -13,7 +13,7 @@ export async function storeWatchEntry(store: Store, message: unknown): Promise<E
   const typed = entry && parseTyped(entry.value, glucoseScales[entry.unit]);
   if (!entry || typed?.status !== 'valid') return 'invalid';
   const { profileId, takenAt, utcOffsetMinutes, period } = entry;
-  const id = readingId(dayOf(wallTimeOf(entry)), entry.id);
+  const id = readingId(dayOfMoment(entry), entry.id);
 
   return store.write(async (transaction) => {
     if (store.profiles.get(profileId)?.deleted !== false) return 'noProfile';
@@ -22,7 +22,17 @@ export async function storeWatchEntry(store: Store, message: unknown): Promise<E
     const measured = { id, profileId, takenAt, utcOffsetMinutes, period, glucoseMgdl: typed.stored };
     await transaction.save({
       readings: [
-        { ...measured, weightKg: null, pillIds: [], note: '', source: 'watch', healthSampleId: null, deleted: false },
+        {
+          ...measured,
+          offScale: null,
+          weightKg: null,
+          joinedWeightKg: null,
+          pillIds: [],
+          note: '',
+          source: 'watch',
+          healthSampleId: null,
+          deleted: false,
+        },
       ],
     });
     return 'stored';

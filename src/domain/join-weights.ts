@@ -1,6 +1,6 @@
 import type { Reading } from '@/src/validators/records';
 
-import { dayOf, type Moment, wallTimeOf } from './wall-clock';
+import { dayOf, dayOfMoment, type Moment, wallTimeOf } from './wall-clock';
 
 export interface LoneWeight {
   wallTime: number;
@@ -18,23 +18,16 @@ export interface JoinedWeights<Target> {
   leftOut: number;
 }
 
-const MARK = 'weight:';
-
-/** Kept as the sample id of a reading that was given an imported weight, so that no phone writes it to a health store. */
-export const joinedWeightMark = (weightKg: number): string => MARK + weightKg;
-export const isJoinedWeightMark = (sampleId: string | null): boolean => sampleId?.startsWith(MARK) ?? false;
-
-/** A reading from the health store keeps its own sample id. */
 export const withJoinedWeight = (reading: Reading, weightKg: number): Reading => ({
   ...reading,
   weightKg,
-  healthSampleId: reading.source === 'health' ? reading.healthSampleId : joinedWeightMark(weightKg),
+  joinedWeightKg: weightKg,
 });
 
 export const withoutJoinedWeight = (reading: Reading): Reading => ({
   ...reading,
   weightKg: null,
-  healthSampleId: isJoinedWeightMark(reading.healthSampleId) ? null : reading.healthSampleId,
+  joinedWeightKg: null,
 });
 
 // Half the last digit shown in kg, so that a weight that came through another unit still matches.
@@ -49,7 +42,7 @@ export function joinWeights<Target extends Weighable>(
     weights.map(({ wallTime }) => [dayOf(wallTime), { free: [] as Target[], held: [] as number[] }]),
   );
   for (const reading of readings) {
-    const day = days.get(dayOf(wallTimeOf(reading)));
+    const day = days.get(dayOfMoment(reading));
     if (reading.weightKg === null) day?.free.push(reading);
     else day?.held.push(reading.weightKg);
   }

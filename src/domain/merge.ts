@@ -3,8 +3,13 @@ export interface Version {
   deleted: boolean;
 }
 
-/** Records are flat, so listing the keys in order gives one text however the record was built. */
-const contentOf = (record: Version): string => JSON.stringify(record, Object.keys(record).sort());
+const withSortedKeys = (_key: string, value: unknown): unknown =>
+  value !== null && typeof value === 'object' && !Array.isArray(value)
+    ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
+    : value;
+
+/** One text however the value was built, at any depth. */
+export const contentOf = (value: unknown): string => JSON.stringify(value, withSortedKeys);
 
 /**
  * Orders two versions of one record: positive when `a` wins, zero only when they are the same.

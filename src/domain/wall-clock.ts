@@ -25,6 +25,7 @@ export interface DayRange {
 export const wallTimeOf = (moment: Moment): number => moment.takenAt + moment.utcOffsetMinutes * MINUTE_MS;
 export const wallTimeAt = (instant: number, zone: Zone): number => instant + zone(instant) * MINUTE_MS;
 export const dayOf = (wallTime: number): number => Math.floor(wallTime / DAY_MS);
+export const dayOfMoment = (moment: Moment): number => dayOf(wallTimeOf(moment));
 export const minuteOfDay = (wallTime: number): number => Math.floor((wallTime - dayOf(wallTime) * DAY_MS) / MINUTE_MS);
 export const wallTimeFrom = (day: number, minute: number): number => day * DAY_MS + minute * MINUTE_MS;
 

@@ -1,4 +1,4 @@
-import { StoreError } from '@/src/db/errors';
+import { StoreError } from '@/src/db/engine/errors';
 import { glucoseScales } from '@/src/domain/units';
 import { minuteOfDay, minuteToText, wallTimeOf } from '@/src/domain/wall-clock';
 import type { Pill, Profile, Reading } from '@/src/validators/records';

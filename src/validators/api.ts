@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { countRecords, recordSetSchema } from './record-sets';
-import { idSchema, instantSchema, MAX_LABEL_LENGTH } from './records';
+import { idSchema, instantSchema, MAX_LABEL_LENGTH, SCHEMA_VERSION } from './records';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
@@ -23,6 +23,8 @@ export const REFUSALS = {
   linkExpired: 404,
   emailTaken: 409,
   unknownMark: 409,
+  appOutdated: 409,
+  serverOutdated: 409,
   tooLarge: 413,
   newerBackup: 422,
   tooManyAttempts: 429,
@@ -48,14 +50,30 @@ export const sessionSchema = z.object({ token: z.string(), accountId: idSchema }
 
 /** Only the server reads what is inside a mark. */
 export const markSchema = z.string().max(100);
+/** Release 0.2.0 names no version. */
+export const namedVersionSchema = z.object({ schemaVersion: z.int().default(1) });
+
+/** Which side must be updated before the two can sync, if either. */
+export function outdatedSide(appVersion: number, serverVersion: number): 'appOutdated' | 'serverOutdated' | null {
+  if (appVersion === serverVersion) return null;
+  return appVersion < serverVersion ? 'appOutdated' : 'serverOutdated';
+}
+
+const schemaVersion = z.literal(SCHEMA_VERSION);
 export const syncRequestSchema = z.object({
+  schemaVersion,
   lastSyncAt: markSchema.nullable(),
   changes: recordSetSchema.refine(
     (changes) => countRecords(changes) <= RECORDS_PER_PAGE,
     `Send at most ${RECORDS_PER_PAGE} records at a time`,
   ),
 });
-export const syncReplySchema = z.object({ lastSyncAt: markSchema, hasMore: z.boolean(), changes: recordSetSchema });
+export const syncReplySchema = z.object({
+  schemaVersion,
+  lastSyncAt: markSchema,
+  hasMore: z.boolean(),
+  changes: recordSetSchema,
+});
 
 export const reportLinkSchema = z.object({ url: z.string().startsWith('/'), expiresAt: instantSchema });
 
@@ -64,7 +82,7 @@ export const drugListSchema = z.object({ drugs: z.array(drugSchema) });
 
 export type Credentials = z.infer<typeof loginSchema>;
 export type Session = z.infer<typeof sessionSchema>;
-export type SyncRequest = z.infer<typeof syncRequestSchema>;
+export type SyncRequest = Omit<z.infer<typeof syncRequestSchema>, 'schemaVersion'>;
 export type SyncReply = z.infer<typeof syncReplySchema>;
 export type ReportLink = z.infer<typeof reportLinkSchema>;
 export type Drug = z.infer<typeof drugSchema>;

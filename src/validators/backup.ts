@@ -1,9 +1,10 @@
 import * as z from 'zod';
 
+import { recordKinds } from './record-kinds';
 import { RECORD_KINDS, recordSetSchema } from './record-sets';
-import { instantSchema, type Records } from './records';
+import { instantSchema, type Records, SCHEMA_VERSION } from './records';
 
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = SCHEMA_VERSION;
 /** About 450,000 readings. */
 export const MAX_BACKUP_BYTES = 150_000_000;
 
@@ -35,7 +36,7 @@ export class BackupError extends Error {
 }
 
 const headerSchema = z.object({ version: z.int().min(1), exportedAt: z.unknown(), readings: z.unknown() });
-const backupSchema = recordSetSchema.extend({ version: z.literal(BACKUP_VERSION), exportedAt: instantSchema });
+const backupSchema = recordSetSchema.extend({ version: z.int(), exportedAt: instantSchema });
 const OPENS_LIKE_A_BACKUP = /^\s*\{\s*"version"\s*:\s*\d+\s*,\s*"exportedAt"/;
 
 function holdsTogether(backup: Records): boolean {
@@ -59,6 +60,9 @@ export function parseBackup(text: string): BackupFile {
   if (!header) throw new BackupError('notABackup');
   if (header.version > BACKUP_VERSION) throw new BackupError('newerVersion');
   const backup = backupSchema.safeParse(value).data;
-  if (!backup || !holdsTogether(backup)) throw new BackupError('damaged');
+  const lacksAList = RECORD_KINDS.some(
+    (kind) => !(kind in (value as object)) && header.version >= recordKinds[kind].sinceVersion,
+  );
+  if (!backup || lacksAList || !holdsTogether(backup)) throw new BackupError('damaged');
   return backup;
 }

@@ -27,7 +27,14 @@ const within = ({ min, max }: { min: number; max: number }): z.ZodNumber => z.nu
 const glucoseMgdl = within(storedLimits(glucoseScales));
 const targetRange = { targetLowMgdl: glucoseMgdl, targetHighMgdl: glucoseMgdl };
 const label = z.string().max(MAX_LABEL_LENGTH);
-const synced = { id: idSchema, updatedAt: instantSchema, deleted: z.boolean() };
+const weightKg = within(storedLimits(weightScales));
+const synced = {
+  id: idSchema,
+  updatedAt: instantSchema,
+  deleted: z.boolean(),
+  /** On a deletion, the `updatedAt` of the version that its device knew. */
+  deletedVersion: instantSchema.optional(),
+};
 
 export const profileSchema = z.object({
   ...synced,
@@ -38,6 +45,8 @@ export const profileSchema = z.object({
   /** Each replaces the general range for its periods. */
   mealTargets: z.partialRecord(z.enum(SERIES), z.object(targetRange)).optional(),
   createdAt: instantSchema,
+  /** When it last came back from a deletion, which each device tells its user. */
+  revivedAt: instantSchema.optional(),
 });
 
 export const readingSchema = z.object({
@@ -47,7 +56,11 @@ export const readingSchema = z.object({
   utcOffsetMinutes: z.int().min(-1080).max(1080),
   period: z.enum(PERIODS),
   glucoseMgdl,
-  weightKg: within(storedLimits(weightScales)).nullable(),
+  /** A meter's HI or LO, for which `glucoseMgdl` holds the limit. */
+  offScale: z.enum(['high', 'low']).nullable().default(null),
+  weightKg: weightKg.nullable(),
+  /** The weight that an import gave this reading. It is not written to a health store, nor joined again once cleared. */
+  joinedWeightKg: weightKg.nullable().default(null),
   pillIds: z.array(idSchema).max(MAX_PILLS_PER_READING),
   note: z.string().max(MAX_NOTE_LENGTH),
   source: z.enum(READING_SOURCES),
@@ -78,11 +91,15 @@ export const reminderSchema = z.object({
   pillId: idSchema.nullable(),
 });
 
+/** Names these schemas in sync and in backup files. Raise it in any release that changes one. */
+export const SCHEMA_VERSION = 2;
+
+/** Owners come before what they own. */
 export const recordSchemas = {
   profiles: profileSchema,
-  readings: readingSchema,
   pills: pillSchema,
   reminders: reminderSchema,
+  readings: readingSchema,
 };
 
 export type Profile = z.infer<typeof profileSchema>;

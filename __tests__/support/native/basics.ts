@@ -1,6 +1,6 @@
 // Stand-ins for the native side of the libraries that every screen needs.
 jest.mock('@react-native-async-storage/async-storage', () => {
-  const { MemoryStorage } = require('@/src/db/memory-storage');
+  const { MemoryStorage } = require('@/src/db/engine/memory-storage');
   class PhoneStorage extends MemoryStorage {
     getItem = async (key: string) => this.values.get(key) ?? null;
     setItem = async (key: string, value: string) => void this.values.set(key, value);

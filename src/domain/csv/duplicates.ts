@@ -19,7 +19,7 @@ function isSame(row: FileReading, other: AsImported): boolean {
 export interface Outline extends AsImported {
   id: string;
   weightKg: number | null;
-  healthSampleId: string | null;
+  joinedWeightKg: number | null;
 }
 
 /** Whether any of `list`, from `start` and for as long as the minute is the row's, is the same reading. */

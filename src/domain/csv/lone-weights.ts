@@ -1,4 +1,4 @@
-import { isJoinedWeightMark, joinWeights } from '@/src/domain/join-weights';
+import { joinWeights } from '@/src/domain/join-weights';
 import { wallTimeFrom } from '@/src/domain/wall-clock';
 
 import type { Outline } from './duplicates';
@@ -27,7 +27,7 @@ export function placeWeights(
   present: readonly Outline[],
 ): PlacedWeights {
   // A day that has or had a weight may hold the user's correction of this one, so its stored readings take no more.
-  const wasWeighed = present.some((each) => each.weightKg !== null || isJoinedWeightMark(each.healthSampleId));
+  const wasWeighed = present.some((each) => each.weightKg !== null || each.joinedWeightKg !== null);
   const stored = wasWeighed ? present.filter((each) => each.weightKg !== null) : present;
   const targets = [...fresh, ...stored].map((reading) => ({
     reading,

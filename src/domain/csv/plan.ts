@@ -1,4 +1,3 @@
-import { joinedWeightMark } from '@/src/domain/join-weights';
 import { DAY_MS, type DayRange, MINUTE_MS, momentAtWallTime, wallTimeFrom, type Zone } from '@/src/domain/wall-clock';
 import type { Pill, Reading } from '@/src/validators/records';
 
@@ -118,7 +117,9 @@ export function plannedReadings(plan: Plan, days: readonly PlannedDay[], zone: Z
         weightKg: row.weightKg ?? joinedKg ?? null,
         pillIds: row.pills.length > 0 ? plan.pills.match(row.pills).ids : [],
         note: row.note,
-        healthSampleId: joinedKg ? joinedWeightMark(joinedKg) : null,
+        healthSampleId: null,
+        offScale: null,
+        joinedWeightKg: joinedKg ?? null,
       });
     });
   }

@@ -60,6 +60,8 @@ export const account = {
     notFound: NOT_OUR_SERVER,
     linkExpired: NOT_OUR_SERVER,
     serverFault: SERVER_FAULT,
+    appOutdated: 'The server is newer than this app. Update the app to sync. Your changes wait on this device.',
+    serverOutdated: 'The server is older than this app. Ask its owner to update it. Your changes wait on this device.',
     unknownMark: SERVER_FAULT,
     badRequest: 'The server did not accept this. The app or the server may need an update.',
     signedOut: 'You were signed out. Your logbook is safe on this device; sign in again to keep it in sync.',

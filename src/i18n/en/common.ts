@@ -45,9 +45,8 @@ export const common = {
     writeFailed: 'This could not be saved. The device may be out of space: free some, then try again.',
     readFailed: 'Your logbook could not be read. Nothing was changed. Please try again.',
     invalidRecord: 'This holds a value that the logbook cannot store, so nothing was saved.',
-    dayTooLarge: 'One day would hold too many readings (the limit is about 5,000), so nothing was saved.',
-    damaged:
-      'Part of the logbook stored on this device is damaged. It has been left exactly as it is. To get it back, use Sync now or restore a backup in Settings, or do so in a fresh install.',
+    profileGone: 'This profile has been deleted, so nothing was saved.',
+    damaged: 'The logbook stored on this device is too damaged to open. It has been left exactly as it is.',
     newerVersion:
       'This logbook was saved by a newer version of the app. Update the app to open it. Nothing was changed.',
   },

@@ -1,9 +1,10 @@
 import type * as z from 'zod';
 
-import { decodeOrDamaged } from './errors';
-import type { Disk } from './storage';
+import type { Damage } from './damage';
+import type { Disk } from './disk';
 
-const PREFIX = 'device/';
+export const DEVICE_PREFIX = 'device/';
+export const FILE_PREFIX = 'file/';
 
 /** Names a small value that stays on this device: never synced, backed up or restored. */
 export interface DeviceKey<Value> {
@@ -13,25 +14,29 @@ export interface DeviceKey<Value> {
 }
 
 export function deviceKey<Value>(name: string, schema: z.ZodType<Value>, initial: NoInfer<Value>): DeviceKey<Value> {
-  return { key: PREFIX + name, schema, initial };
+  return { key: DEVICE_PREFIX + name, schema, initial };
 }
 
 export class DeviceValues {
+  private texts = new Map<string, string>();
   private readonly parsed = new Map<string, unknown>();
 
-  private constructor(private readonly texts: Map<string, string>) {}
+  constructor(
+    private readonly disk: Disk,
+    private readonly damage: Damage,
+  ) {}
 
-  static async load(disk: Disk): Promise<DeviceValues> {
-    return new DeviceValues(await disk.read(disk.keysUnder(PREFIX)));
+  async open(): Promise<void> {
+    this.texts = await this.disk.read(this.disk.keys.keysUnder(DEVICE_PREFIX));
   }
 
   /** The same object until the value changes. */
   get<Value>({ key, schema, initial }: DeviceKey<Value>): Value {
     const text = this.texts.get(key);
-    if (text === undefined) return initial;
+    if (!text) return initial;
     if (!this.parsed.has(key)) {
-      const value = decodeOrDamaged(key, () => schema.parse(JSON.parse(text)));
-      this.parsed.set(key, value);
+      const value = this.damage.decode(key, text, schema);
+      this.parsed.set(key, value === undefined ? initial : value);
     }
     return this.parsed.get(key) as Value;
   }

@@ -1,0 +1,99 @@
+// Takes a store from version 2 to 3. What cannot be read is left as it is, for the store to set aside.
+import * as z from 'zod';
+
+import { blanked, inCurrentForm, recordKinds } from '@/src/validators/record-kinds';
+import type { AnyRecord, Reading, RecordKind } from '@/src/validators/records';
+
+import { parsedJson } from './engine/damage';
+import type { Disk } from './engine/disk';
+import { RowCodec } from './engine/row-codec';
+import { type Batch, ERASED, erasing } from './engine/storage';
+import type { Entry } from './engine/table';
+
+/** Version 2 kept what was removed from the device alone as a deletion with this stamp. */
+const isForgotten = ({ record }: Entry<AnyRecord>): boolean => record.deleted && record.updatedAt === 0;
+
+async function renamed(disk: Disk, from: string, to: string): Promise<Batch> {
+  const batch: Batch = {};
+  for (const [key, text] of await disk.read(disk.keys.keysUnder(from))) {
+    Object.assign(batch, { [key]: ERASED, [to + key.slice(from.length)]: text });
+  }
+  return batch;
+}
+
+/** A file was a folder of JSON strings, and is now one value. */
+async function joinedFiles(disk: Disk): Promise<Batch> {
+  const batch = erasing(disk.keys.keysUnder('file/'));
+  for (const folder of disk.keys.foldersUnder('file/')) {
+    const keys = [...disk.keys.keysIn(folder)].map((_, index) => folder + index);
+    const parts = await disk.read(keys);
+    batch[folder.slice(0, -1)] = keys.map((key) => parsedJson(parts.get(key) ?? '') ?? parts.get(key)).join('');
+  }
+  return batch;
+}
+
+/** Deletions lose their content, and joined weights get their own field. Notes the profiles that have live readings. */
+async function rewrittenPages(disk: Disk, usedProfileIds: Set<string>): Promise<Batch> {
+  const { schema, paging } = recordKinds.readings;
+  const codec = new RowCodec<Reading>(schema, paging!.columns);
+  const batch: Batch = {};
+  for (const [key, text] of await disk.read(disk.keys.keysUnder('readings/'))) {
+    const rows = parsedJson(text);
+    if (!Array.isArray(rows)) continue;
+    const profileId = key.split('/')[1];
+    const kept = rows.flatMap((row) => {
+      const entry = codec.decode(row, profileId);
+      if (!entry) return [row];
+      if (!entry.record.deleted) usedProfileIds.add(profileId);
+      return isForgotten(entry) ? [] : [codec.encode({ ...entry, record: inCurrentForm('readings', entry.record) })];
+    });
+    const next = kept.length > 0 ? JSON.stringify(kept) : ERASED;
+    if (next !== text) batch[key] = next;
+  }
+  return batch;
+}
+
+async function smallEntries(disk: Disk, kind: RecordKind): Promise<[key: string, Entry<AnyRecord>][]> {
+  const schema = z.object({ record: recordKinds[kind].schema as z.ZodType<AnyRecord>, queued: z.boolean() });
+  return [...(await disk.read(disk.keys.keysUnder(`${kind}/`)))].flatMap(([key, text]) => {
+    const entry = schema.safeParse(parsedJson(text)).data;
+    return entry ? [[key, entry]] : [];
+  });
+}
+
+/** A deleted profile that another device had logged to comes back, while its name is still known. */
+async function rewrittenSmallRecords(disk: Disk, usedProfileIds: Set<string>): Promise<Batch> {
+  const batch: Batch = {};
+  const liveProfileIds = new Set<string>();
+  for (const kind of ['profiles', 'pills', 'reminders'] as const) {
+    for (const [key, entry] of await smallEntries(disk, kind)) {
+      const { record, queued } = entry;
+      if (kind === 'profiles' && (!record.deleted || usedProfileIds.has(record.id))) liveProfileIds.add(record.id);
+      if (!record.deleted) continue;
+      if (kind === 'profiles' && liveProfileIds.has(record.id)) {
+        const updatedAt = record.updatedAt + 1;
+        batch[key] = JSON.stringify({
+          record: { ...record, deleted: false, updatedAt, revivedAt: updatedAt },
+          queued: true,
+        });
+      } else if (isForgotten(entry)) batch[key] = ERASED;
+      else {
+        const strip = 'profileId' in record && liveProfileIds.has(record.profileId) ? inCurrentForm : blanked;
+        batch[key] = JSON.stringify({ record: strip<RecordKind>(kind, record), queued });
+      }
+    }
+  }
+  return batch;
+}
+
+export async function toVersion3(disk: Disk): Promise<Batch> {
+  const usedProfileIds = new Set<string>();
+  return {
+    ...erasing(['catalog', ...disk.keys.keysUnder('catalog/')]),
+    ...(await renamed(disk, 'moved/', 'moved/readings/')),
+    ...(await renamed(disk, 'outbox/', 'outbox/readings/')),
+    ...(await joinedFiles(disk)),
+    ...(await rewrittenPages(disk, usedProfileIds)),
+    ...(await rewrittenSmallRecords(disk, usedProfileIds)),
+  };
+}
