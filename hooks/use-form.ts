@@ -3,6 +3,7 @@ import type * as z from 'zod';
 
 import { haptics } from '@/services/haptics';
 import { format } from '@/services/locale';
+import { changedFields } from '@/src/domain/changed-fields';
 import { t } from '@/src/i18n';
 
 import { useAction } from './use-action';
@@ -24,7 +25,12 @@ interface FormOptions<Values, Parsed> {
   initial: Values;
   /** Its messages are text keys. */
   schema: z.ZodType<Parsed, Values>;
-  save(parsed: Parsed): Promise<unknown>;
+  /** The record being edited. It is kept as it was when the form opened. */
+  stored?: Partial<NoInfer<Parsed>>;
+  /** Fields that make sense only as a set: when one has changed, all count as changed. */
+  together?: readonly (readonly (keyof NoInfer<Parsed>)[])[];
+  /** An edit writes only `changed`, onto the newest version, so that it cannot undo what another device did meanwhile. */
+  save(parsed: Parsed, changed: Partial<Parsed>): Promise<unknown>;
   describeFailure?(error: unknown): string;
 }
 
@@ -39,12 +45,17 @@ function errorsOf<Values>(error: z.ZodError | undefined): Form<Values>['errors']
   return Object.fromEntries(firstLast.map((issue) => [issue.path[0], issueText(issue)])) as Form<Values>['errors'];
 }
 
-export function useForm<Values extends object, Parsed>(options: FormOptions<Values, Parsed>): Form<Values> {
-  const { schema, save, describeFailure } = options;
-  const [initial] = useState(options.initial);
+export function useForm<Values extends object, Parsed extends object>(
+  options: FormOptions<Values, Parsed>,
+): Form<Values> {
+  const { schema, save, together, describeFailure } = options;
+  const [{ initial, stored = {} }] = useState(options);
   const [values, setValues] = useState(initial);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const saving = useAction(save, { showsFailureInline: true, describeFailure });
+  const saving = useAction((parsed: Parsed) => save(parsed, changedFields(stored, parsed, together)), {
+    showsFailureInline: true,
+    describeFailure,
+  });
   // A quick save is over before the second tap of a double tap.
   const submitted = useRef<Values | null>(null);
 

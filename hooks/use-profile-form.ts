@@ -27,9 +27,10 @@ export function useProfileForm(profile?: Profile): Form<ProfileFormValues> {
   return useForm({
     initial: { name: profile?.name ?? '', glucoseUnit, weightSystem },
     schema: profileFormSchema(others.map((other) => other.name)),
-    save: (fields) =>
+    stored: profile,
+    save: (fields, changed) =>
       profile
-        ? updateProfile(store, id, fields)
+        ? updateProfile(store, id, changed)
         : addProfile(store, { id, ...fields, ...DEFAULT_TARGETS, createdAt: Date.now(), deleted: false }),
   });
 }

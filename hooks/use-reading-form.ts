@@ -101,7 +101,7 @@ export function useReadingForm(current: Profile, existing?: Reading): ReadingFor
   return {
     ...form,
     profile,
-    band: typeof glucose === 'number' ? bandOf(glucose, profile) : null,
+    band: typeof glucose === 'number' ? bandOf({ glucoseMgdl: glucose, period: form.values.period }, profile) : null,
     set(field, value) {
       form.set(field, value);
       if (field === 'period') setFollowsClock(false);
