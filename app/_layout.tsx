@@ -9,6 +9,7 @@ import { AppFrame } from '@/components/shell/AppFrame';
 import { FailureScreen } from '@/components/shell/BlockedScreen';
 import { StoreGate } from '@/components/shell/StoreGate';
 import { AccountProvider } from '@/components/sync/AccountProvider';
+import { TapWatcher } from '@/components/ui/TapShield';
 import { ToastHost } from '@/components/ui/ToastHost';
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
@@ -25,10 +26,12 @@ export default function RootLayout(): ReactNode {
       <StoreGate>
         <ReminderService />
         <AccountProvider>
-          <LockGate>
-            <Stack screenOptions={{ headerShown: false }} />
-            <ToastHost />
-          </LockGate>
+          <TapWatcher>
+            <LockGate>
+              <Stack screenOptions={{ headerShown: false }} />
+              <ToastHost />
+            </LockGate>
+          </TapWatcher>
         </AccountProvider>
       </StoreGate>
     </AppFrame>

@@ -1,7 +1,11 @@
+import { useEffect } from 'react';
+
 import { currentToast, type Toast } from '@/services/toasts';
+import { activeProfile } from '@/src/db/profiles';
 import { failureText } from '@/src/i18n/phrases';
 
 import { useSignal } from './use-signal';
+import { useStore } from './use-store';
 
 const toasts = {
   show: (toast: Toast): void => currentToast.set(toast),
@@ -11,4 +15,18 @@ const toasts = {
 };
 
 export const useToast = (): typeof toasts => toasts;
-export const useCurrentToast = (): Toast | null => useSignal(currentToast);
+
+/** Over another person's logbook, a toast's words and its Undo would seem to be about them. */
+export function useCurrentToast(): Toast | null {
+  const store = useStore();
+  useEffect(() => {
+    let profileId = activeProfile(store)?.id;
+    return store.subscribe(() => {
+      const before = profileId;
+      profileId = activeProfile(store)?.id;
+      const toast = currentToast.get();
+      if (profileId !== before && !toast?.isError && !toast?.stays) toasts.dismiss();
+    });
+  }, [store]);
+  return useSignal(currentToast);
+}

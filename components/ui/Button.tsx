@@ -3,6 +3,7 @@ import { ActivityIndicator, Pressable } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { useHaptics } from '@/hooks/use-haptics';
+import { useTapShield } from '@/hooks/use-tap-shield';
 import { usePalette } from '@/hooks/use-theme';
 
 import { type Glyph, Icon } from './Icon';
@@ -30,6 +31,7 @@ interface Props {
 
 export function Button({ label, onPress, kind = 'primary', glyph, disabled, busy, grow }: Props): ReactNode {
   const haptics = useHaptics();
+  const shield = useTapShield();
   const palette = usePalette();
   const scale = useSharedValue(1);
   const pressed = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -45,6 +47,7 @@ export function Button({ label, onPress, kind = 'primary', glyph, disabled, busy
         onPressOut={() => scale.set(withSpring(1, SPRING))}
         onPress={() => {
           haptics.press();
+          shield.raise();
           onPress();
         }}
         className={`min-h-12 flex-row items-center justify-center gap-2 rounded-2xl border-2 px-4 py-2 ${box} ${disabled ? 'opacity-40' : ''}`}

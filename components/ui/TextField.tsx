@@ -1,11 +1,12 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { useTapShield } from '@/hooks/use-tap-shield';
 import { usePalette } from '@/hooks/use-theme';
 
 import { Field, type FieldProps, inputBox } from './Field';
 
-interface Props extends FieldProps, Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+interface Props extends FieldProps, Omit<TextInputProps, 'onFocus' | 'onBlur' | 'onChange'> {
   large?: boolean;
   /** Shown beside the input. */
   accessory?: ReactNode;
@@ -13,6 +14,7 @@ interface Props extends FieldProps, Omit<TextInputProps, 'onFocus' | 'onBlur'> {
 }
 
 export function TextField({ label, hint, error, className, large, accessory, ...input }: Props): ReactNode {
+  const shield = useTapShield();
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   const size = large ? 'text-2xl font-extrabold' : 'text-base';
@@ -24,6 +26,7 @@ export function TextField({ label, hint, error, className, large, accessory, ...
           aria-invalid={Boolean(error)}
           placeholderTextColor={palette.muted}
           textAlignVertical={input.multiline ? 'top' : 'center'}
+          onChange={shield.lower}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           className={`${inputBox(isFocused, Boolean(error))} ${size} w-36 grow text-ink web:outline-none ${input.multiline ? 'min-h-20' : ''}`}

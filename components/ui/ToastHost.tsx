@@ -4,6 +4,7 @@ import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsLocked } from '@/hooks/use-lock';
+import { useShieldOnChange } from '@/hooks/use-tap-shield';
 import { useTextScale } from '@/hooks/use-text-scale';
 import { useCurrentToast, useToast } from '@/hooks/use-toast';
 import { t } from '@/src/i18n';
@@ -21,6 +22,7 @@ export function ToastHost(): ReactNode {
   const toast = useIsLocked() ? null : current;
   const { dismiss } = useToast();
   const bottom = useSafeAreaInsets().bottom + 104 + 28 * useTextScale();
+  useShieldOnChange(toast);
 
   useEffect(() => {
     if (!toast) return;
@@ -30,7 +32,7 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timer);
   }, [toast, dismiss]);
 
-  const action = toast?.action;
+  const actions = [toast?.action ?? [], toast?.otherActions ?? []].flat();
   return (
     <View role="status" pointerEvents="box-none" className="absolute inset-x-0 items-center px-4" style={{ bottom }}>
       {toast && (
@@ -39,8 +41,9 @@ export function ToastHost(): ReactNode {
             <Text tone="page" className="shrink py-1">
               {toast.message}
             </Text>
-            {action && (
+            {actions.map((action) => (
               <Pressable
+                key={action.label}
                 role="button"
                 className="min-h-11 min-w-11 shrink justify-center active:opacity-60"
                 onPress={() => {
@@ -52,7 +55,7 @@ export function ToastHost(): ReactNode {
                   {action.label}
                 </Text>
               </Pressable>
-            )}
+            ))}
           </View>
           <IconButton label={t('common.dismiss')} glyph={X} tone="page" onPress={dismiss} />
         </View>
