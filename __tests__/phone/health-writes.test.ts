@@ -47,6 +47,17 @@ test('a saved reading is written in explicit units, and edits, deletes and undo 
   expect([amounts('glucose'), amounts('weight')]).toEqual([[126], [81.5]]);
 });
 
+test('a HI is not written, though its weight is, and a number corrected to HI is taken out', async () => {
+  const { save } = await phone();
+  const high = aReading('2026-03-14 14:05', { glucoseMgdl: 600, offScale: 'high', weightKg: 81.5 });
+  await save(high);
+  expect([amounts('glucose'), amounts('weight')]).toEqual([[], [81.5]]);
+  await save({ ...high, glucoseMgdl: 580, offScale: null });
+  expect(amounts('glucose')).toEqual([580]);
+  await save(high);
+  expect(amounts('glucose')).toEqual([]);
+});
+
 test('a relative’s readings, imported ones and those saved while it is off never enter', async () => {
   const { store, save } = await phone();
   await save(

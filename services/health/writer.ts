@@ -18,9 +18,10 @@ export type WriteOutcome = 'done' | 'failed' | 'denied';
 
 /** Null when the health store should hold no such sample of ours. */
 function amountToWrite(reading: Reading, kind: SampleKind): number | null {
-  const { deleted, glucoseMgdl, weightKg, joinedWeightKg } = reading;
+  const { deleted, glucoseMgdl, offScale, weightKg, joinedWeightKg } = reading;
   if (deleted) return null;
-  if (kind === 'glucose') return glucoseMgdl;
+  // Other apps would take the limit that stands for a HI or LO as measured.
+  if (kind === 'glucose') return offScale ? null : glucoseMgdl;
   return weightKg === joinedWeightKg ? null : weightKg;
 }
 
