@@ -1,17 +1,20 @@
-import { Redirect, router, useIsFocused } from 'expo-router';
+import { Redirect, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ReturningUser } from '@/components/onboarding/ReturningUser';
+import { ArrivedCopies } from '@/components/phone-copy/ArrivedCopies';
 import { ProfileFields } from '@/components/profiles/ProfileFields';
-import { Button } from '@/components/ui/Button';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { usePhoneCopy } from '@/hooks/use-phone-copy';
 import { useProfileForm } from '@/hooks/use-profile-form';
 import { useActiveProfileIfAny } from '@/hooks/use-profiles';
 import { t } from '@/src/i18n';
 
 export default function OnboardingRoute(): ReactNode {
   const form = useProfileForm();
+  const phoneCopy = usePhoneCopy();
   const isFocused = useIsFocused();
   if (useActiveProfileIfAny() && isFocused) return <Redirect href="/" />;
   return (
@@ -23,9 +26,10 @@ export default function OnboardingRoute(): ReactNode {
       <Text variant="figure" heading={2}>
         {t('profiles.onboarding.title')}
       </Text>
+      {phoneCopy && <ArrivedCopies phoneCopy={phoneCopy} />}
       <Text tone="muted">{t('profiles.onboarding.intro')}</Text>
       <ProfileFields form={form} />
-      <Button kind="quiet" label={t('profiles.onboarding.signIn')} onPress={() => router.navigate('/sign-in')} />
+      <ReturningUser />
     </Screen>
   );
 }

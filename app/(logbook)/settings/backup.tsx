@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { BackupCard } from '@/components/backup/BackupCard';
 import { RestoreDialog } from '@/components/backup/RestoreDialog';
+import { PhoneCopyCards } from '@/components/phone-copy/PhoneCopyCards';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useBackups } from '@/hooks/use-backup';
@@ -14,6 +15,7 @@ export default function BackupRoute(): ReactNode {
   return (
     <Screen title={t('account.backup.title')}>
       <Text tone="muted">{t('account.backup.intro')}</Text>
+      <PhoneCopyCards />
       {backups.places.map((name) => (
         <BackupCard key={name} name={name} about={t(`account.backup.${name}.about`)} backups={backups} />
       ))}

@@ -21,6 +21,7 @@ export const profiles = {
     intro:
       'Who is this logbook for? You can add family members later. Readings stay on this device unless you sign in.',
     start: 'Start logging',
+    returning: 'Already have a logbook?',
     signIn: 'Sign in to sync',
   },
 } as const;

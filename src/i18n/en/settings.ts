@@ -1,3 +1,5 @@
+import { phoneCopy } from './phone-copy';
+
 export const settings = {
   title: 'Settings',
   units: 'Units and target for {{name}}',
@@ -22,5 +24,6 @@ export const settings = {
     backup: 'Backup and restore',
     privacy: 'Privacy',
   },
+  phoneCopy,
   disclaimer: 'Glucose Log keeps records. It gives no treatment advice.',
 } as const;
