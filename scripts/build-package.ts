@@ -1,4 +1,4 @@
-import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
@@ -22,4 +22,3 @@ buildSync({
   target: 'node20',
   banner: { js: '#!/usr/bin/env node' },
 });
-cpSync('server/drizzle', 'dist/server/drizzle', { recursive: true });

@@ -3,13 +3,16 @@ import Fastify, { type FastifyInstance, LogController } from 'fastify';
 
 import { type Caller, identifyCaller } from './auth/sessions';
 import { type Database, type Db, openDatabase } from './database';
-import { answerError } from './refusal';
+import { answerError } from './errors';
+import { DEFAULT_QUOTA_BYTES } from './quota';
 import { accountRoutes, signInRoutes } from './routes/accounts';
 import { backupRoutes } from './routes/backups';
 import { drugRoutes } from './routes/drugs';
-import { reportDownloadRoutes, reportUploadRoutes } from './routes/reports';
+import { reportDownloadRoutes, reportLinkRoutes } from './routes/reports';
 import { syncRoutes } from './routes/sync';
 import { serveWebApp } from './routes/web-app';
+import { tidy } from './tidy';
+import { SLOWEST_UPLOAD_MS } from './uploads/files';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -25,32 +28,33 @@ export interface ServerOptions {
   /** Stays the caller's to close. Without it, the server starts one in memory when first needed. */
   database?: Database;
   isSignUpOpen?: boolean;
-  /** Addresses of proxies whose X-Forwarded-For is believed, separated by commas. */
+  /** Addresses of proxies whose X-Forwarded-For is believed, separated by commas. By default, this machine. */
   trustProxy?: string;
+  /** What each account may store. */
+  quotaBytes?: number;
   log?: { write(line: string): void };
 }
 
 const SMALL_BODY_BYTES = 10_000;
-const SLOWEST_UPLOAD_MS = 600_000;
 const SAFETY_HEADERS = {
   'x-content-type-options': 'nosniff',
   'x-frame-options': 'SAMEORIGIN',
   'referrer-policy': 'no-referrer',
 };
 
-async function signedInRoutes(api: FastifyInstance): Promise<void> {
+async function signedInRoutes(api: FastifyInstance, { quotaBytes, tidyNow }: { quotaBytes: number; tidyNow(): Promise<void> }): Promise<void> {
   // Runs before the body is read, so that a stranger cannot make the server hold a large one.
   api.addHook('onRequest', async (request) => {
-    request.caller = await identifyCaller(request.db, request.headers.authorization);
+    request.caller = { ...(await identifyCaller(request.db, request.headers.authorization)), quotaBytes };
   });
-  accountRoutes(api);
-  syncRoutes(api);
+  accountRoutes(api, tidyNow);
+  await api.register(syncRoutes);
   await api.register(backupRoutes);
-  await api.register(reportUploadRoutes);
+  await api.register(reportLinkRoutes);
 }
 
 export async function buildServer(options: ServerOptions = {}): Promise<FastifyInstance> {
-  const { webRoot, database, isSignUpOpen = true, trustProxy, log } = options;
+  const { webRoot, database, isSignUpOpen = true, trustProxy = 'loopback', quotaBytes = DEFAULT_QUOTA_BYTES, log } = options;
   const server = Fastify({
     forceCloseConnections: true,
     bodyLimit: SMALL_BODY_BYTES,
@@ -63,19 +67,21 @@ export async function buildServer(options: ServerOptions = {}): Promise<FastifyI
   server.setErrorHandler(answerError);
   server.addHook('onRequest', async (_request, reply) => void reply.headers(SAFETY_HEADERS));
   // There are no cookies, so a page on another origin gains nothing unless it has been given a token.
-  await server.register(cors, { methods: ['GET', 'POST', 'PUT'], maxAge: 7200 });
+  await server.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 7200 });
 
   let inMemory: Promise<Database> | undefined;
+  const getDatabase = async (): Promise<Database> => database ?? (inMemory ??= openDatabase());
+  const tidyNow = async (): Promise<void> => tidy(await getDatabase(), server.log);
   server.addHook('onClose', async () => (await inMemory)?.close());
   await server.register(async (api) => {
     api.addHook('onRequest', async (request, reply) => {
       reply.header('cache-control', 'no-store');
-      request.db = (database ?? (await (inMemory ??= openDatabase()))).db;
+      request.db = (await getDatabase()).db;
     });
     signInRoutes(api, isSignUpOpen);
     reportDownloadRoutes(api);
     drugRoutes(api);
-    await api.register(signedInRoutes);
+    await api.register(signedInRoutes, { quotaBytes, tidyNow });
   });
 
   if (webRoot) await serveWebApp(server, webRoot);

@@ -1,20 +1,29 @@
 import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { emailSchema } from '@/src/validators/api';
+
+import { findAccount, setPassword, withAccountLocked } from './accounts';
+import { hashPassword, newToken } from './auth/secrets';
 import { type DatabaseLocation, openDatabase } from './database';
 import { readDrugLabels, storeDrugs } from './drug-labels';
+import { DEFAULT_QUOTA_BYTES } from './quota';
 import { serve } from './serve';
 
 const USAGE = `Usage: glucose-log [options]
        glucose-log load-drugs [--data DIR] FILE...
+       glucose-log reset-password [--data DIR] EMAIL
 
-Serves the Glucose Log web app and its API, or loads medicine names from
-openFDA's drug-label downloads (.json.zip or .json).
+Serves the Glucose Log web app and its API. load-drugs loads medicine names
+from openFDA's drug-label downloads (.json.zip or .json). reset-password gives
+an account a new random password, prints it, and signs out all its devices.
 
   --port N            Port to listen on (default 8081)
   --host ADDRESS      Address to listen on (default 127.0.0.1)
   --data DIR          Folder for the embedded database (default ./data)
   --trust-proxy LIST  Addresses of your reverse proxies, separated by commas
+                      (default: this machine)
+  --quota MB          What each account may store (default ${DEFAULT_QUOTA_BYTES / 1e6})
   --no-sign-up        Refuse new accounts
 
 With DATABASE_URL set, it uses that PostgreSQL database in place of --data.`;
@@ -24,6 +33,7 @@ const OPTIONS = {
   host: { type: 'string', default: '127.0.0.1' },
   data: { type: 'string', default: 'data' },
   'trust-proxy': { type: 'string' },
+  quota: { type: 'string', default: String(DEFAULT_QUOTA_BYTES / 1e6) },
   'no-sign-up': { type: 'boolean' },
   help: { type: 'boolean', short: 'h' },
 } as const;
@@ -40,15 +50,33 @@ async function loadDrugs(location: DatabaseLocation, files: string[]): Promise<v
   }
 }
 
+async function resetPassword(location: DatabaseLocation, emails: string[]): Promise<void> {
+  const email = emailSchema.safeParse(emails[0]).data;
+  if (!email || emails.length > 1) throw new Error('Name the e-mail address of one account.');
+  const { db, close } = await openDatabase(location);
+  try {
+    const account = await findAccount(db, email);
+    if (!account) throw new Error(`There is no account for ${email} in ${location.url ? 'DATABASE_URL' : location.folder}.`);
+    const password = newToken(12);
+    const passwordHash = await hashPassword(password);
+    await withAccountLocked(db, account.id, (tx) => setPassword(tx, account.id, passwordHash));
+    console.log(`All devices of ${email} are signed out. The new password is ${password}`);
+  } finally {
+    await close();
+  }
+}
+
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
   if (values.help) return console.log(USAGE);
   const location = { url: process.env.DATABASE_URL, folder: resolve(values.data) };
-  const [command, ...files] = positionals;
-  if (command === 'load-drugs') return loadDrugs(location, files);
+  const [command, ...operands] = positionals;
+  if (command === 'load-drugs') return loadDrugs(location, operands);
+  if (command === 'reset-password') return resetPassword(location, operands);
   if (command) throw new Error(`Unknown command "${command}". See glucose-log --help.`);
   const port = Number(values.port);
   if (!/^\d+$/.test(values.port) || port > 65_535) throw new Error('--port takes a number from 0 to 65535.');
+  if (!/^[1-9]\d{0,8}$/.test(values.quota)) throw new Error('--quota takes a whole number of megabytes.');
 
   const address = await serve({
     location,
@@ -57,6 +85,7 @@ async function main(): Promise<void> {
     // The same place from server/ in a checkout and from dist/server/ in the package.
     webRoot: join(__dirname, '..', __filename.endsWith('.ts') ? 'dist' : '', 'web'),
     trustProxy: values['trust-proxy'],
+    quotaBytes: Number(values.quota) * 1e6,
     isSignUpOpen: !values['no-sign-up'],
   });
   console.log(`Glucose Log is at ${address} (Ctrl+C stops it)`);

@@ -1,14 +1,12 @@
 import { createReadStream } from 'node:fs';
 
 import { JSONParser } from '@streamparser/json';
-import { sql } from 'drizzle-orm';
 import { Unzip, UnzipInflate } from 'fflate';
 import * as z from 'zod';
 
 import { type Drug, drugSchema } from '@/src/validators/api';
 
 import type { Db } from './database';
-import { drugs } from './schema';
 
 const ROWS_PER_INSERT = 5000;
 const names = z.array(z.string()).default([]);
@@ -73,12 +71,13 @@ export async function readDrugLabels(files: readonly string[]): Promise<Drug[]> 
 
 export function storeDrugs(db: Db, found: readonly Drug[]): Promise<void> {
   const rows = found.map((drug) => ({ ...drug, key: drug.name.toLowerCase() }));
-  return db.transaction(async (tx) => {
+  return db.transaction().execute(async (tx) => {
     for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
       await tx
-        .insert(drugs)
+        .insertInto('drugs')
         .values(rows.slice(start, start + ROWS_PER_INSERT))
-        .onConflictDoUpdate({ target: drugs.key, set: { labelRef: sql`excluded.label_ref` } });
+        .onConflict((conflict) => conflict.column('key').doUpdateSet(({ ref }) => ({ labelRef: ref('excluded.labelRef') })))
+.execute();
     }
   });
 }

@@ -2,7 +2,7 @@ import { HOUR_MS } from '@/src/domain/wall-clock';
 
 import { buildServer, type ServerOptions } from './app';
 import { type DatabaseLocation, openDatabase } from './database';
-import { faultSummary } from './refusal';
+import { tidy } from './tidy';
 
 interface ServeOptions extends Omit<ServerOptions, 'database' | 'log'> {
   location: DatabaseLocation;
@@ -14,10 +14,8 @@ interface ServeOptions extends Omit<ServerOptions, 'database' | 'log'> {
 export async function serve({ location, host, port, ...options }: ServeOptions): Promise<string> {
   const database = await openDatabase(location);
   const server = await buildServer({ ...options, database, log: process.stderr });
-  const tidy = (): Promise<void> =>
-    database.tidy().catch((error: unknown) => server.log.error({ fault: faultSummary(error) }, 'Tidying failed'));
-  await tidy();
-  const tidying = setInterval(tidy, HOUR_MS);
+  await tidy(database, server.log);
+  const tidying = setInterval(() => tidy(database, server.log), HOUR_MS);
   const stop = async (): Promise<void> => {
     clearInterval(tidying);
     await server.close();
@@ -27,7 +25,7 @@ export async function serve({ location, host, port, ...options }: ServeOptions):
     await stop();
     throw error;
   });
-  // Under npm, Ctrl+C arrives twice. The folder's lock would be given up on a signal that nothing listens for.
+  // Under npm, Ctrl+C arrives twice.
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
   return address;

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { Client } from 'pg';
 
+import { createAccount } from '@/server/accounts';
 import { buildServer, type ServerOptions } from '@/server/app';
+import { startSession } from '@/server/auth/sessions';
 import { type Database, openDatabase } from '@/server/database';
-import { attempts } from '@/server/schema';
 import { Api } from '@/services/api/client';
 
 export const PASSWORD = 'correct horse';
@@ -12,7 +13,7 @@ export const anEmail = () => `${randomUUID()}@example.org`;
 
 /** A PostgreSQL server in which tests may create databases. `.ci/run` starts one. */
 const POSTGRES_URL = process.env.TEST_POSTGRES_URL;
-export const ENGINES = POSTGRES_URL ? ['PGlite', 'PostgreSQL'] : ['PGlite'];
+export const ENGINES = POSTGRES_URL ? ['SQLite', 'PostgreSQL'] : ['SQLite'];
 export const testWithPostgres = POSTGRES_URL ? test : test.skip;
 
 export async function newPostgresDatabase() {
@@ -30,17 +31,23 @@ export async function signUp(origin: string) {
   return { ...session, email, api: new Api(origin, session.token) };
 }
 
+/** Made in the database, because sign-up is slow and rate limited on purpose. It has no password. */
+export async function anAccount({ origin, database: { db } }: { origin: string; database: Database }) {
+  const session = await startSession(db, (await createAccount(db, anEmail(), ''))!);
+  return { ...session, api: new Api(origin, session.token) };
+}
+
 /** The real server on loopback, for the length of a `describe` or a file. */
-export function serverForTests(engine = 'PGlite', options: ServerOptions = {}) {
+export function serverForTests(engine = 'SQLite', options: ServerOptions = {}) {
   const running = {} as { origin: string; database: Database; logged: string[]; close(): Promise<void> };
   beforeAll(async () => {
-    const database = await openDatabase(engine === 'PGlite' ? {} : { url: await newPostgresDatabase() });
+    const database = await openDatabase(engine === 'SQLite' ? {} : { url: await newPostgresDatabase() });
     const logged: string[] = [];
     const server = await buildServer({ database, log: { write: (line) => logged.push(line) }, ...options });
     const origin = await server.listen({ port: 0, host: '127.0.0.1' });
     Object.assign(running, { origin, database, logged, close: () => server.close().then(database.close) });
   });
-  beforeEach(async () => void (await running.database.db.delete(attempts)));
+  beforeEach(async () => void (await running.database.db.deleteFrom('attempts').execute()));
   afterAll(() => running.close());
   return running;
 }

@@ -1,11 +1,8 @@
-import { eq } from 'drizzle-orm';
-
 import { DAY_MS } from '@/src/domain/wall-clock';
 import type { Session } from '@/src/validators/api';
 
 import type { Db } from '../database';
-import { Refusal } from '../refusal';
-import { accounts, sessions } from '../schema';
+import { signedOut } from '../errors';
 import { digestOf, newToken } from './secrets';
 
 /** A session ends after this long without use. */
@@ -18,31 +15,33 @@ export interface Caller {
   tokenHash: string;
   head: number;
   headTag: string;
+  quotaBytes: number;
 }
-
-export const signedOut = (): Refusal => new Refusal('signedOut', 'Sign in, and send the token as a bearer header');
 
 export async function startSession(db: Db, accountId: string): Promise<Session> {
   const token = newToken();
-  await db.insert(sessions).values({ tokenHash: digestOf(token), accountId, expiresAt: Date.now() + SESSION_MS });
+  const session = { tokenHash: digestOf(token), accountId, expiresAt: Date.now() + SESSION_MS };
+  await db.insertInto('sessions').values(session).execute();
   return { token, accountId };
 }
 
-export async function identifyCaller(db: Db, authorization = ''): Promise<Caller> {
+export async function identifyCaller(db: Db, authorization = ''): Promise<Omit<Caller, 'quotaBytes'>> {
   const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
   if (!token) throw signedOut();
   const tokenHash = digestOf(token);
-  const isThisSession = eq(sessions.tokenHash, tokenHash);
-  const { id: accountId, email, head, headTag } = accounts;
-  const [found] = await db
-    .select({ accountId, email, head, headTag, expiresAt: sessions.expiresAt })
-    .from(sessions)
-    .innerJoin(accounts, eq(accountId, sessions.accountId))
-    .where(isThisSession);
+  const found = await db
+    .selectFrom('sessions')
+    .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
+    .select(['accountId', 'email', 'head', 'headTag', 'expiresAt'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
   const now = Date.now();
   if (!found || found.expiresAt <= now) throw signedOut();
-  // Extended once a day, so that polling writes nothing.
+  // Extended once a day, so that polling writes nothing. On a full disk the request goes on, and a later one extends it.
   const expiresAt = now + SESSION_MS;
-  if (expiresAt - found.expiresAt > DAY_MS) await db.update(sessions).set({ expiresAt }).where(isThisSession);
+  if (expiresAt - found.expiresAt > DAY_MS) {
+    const extend = db.updateTable('sessions').set({ expiresAt }).where('tokenHash', '=', tokenHash);
+    await extend.execute().catch(() => undefined);
+  }
   return { ...found, tokenHash };
 }

@@ -1,53 +1,80 @@
-import { eq } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import { accountDeletionSchema, type Credentials, loginSchema, signUpSchema } from '@/src/validators/api';
+import {
+  accountDeletionSchema,
+  type Credentials,
+  loginSchema,
+  passwordChangeSchema,
+  signUpSchema,
+} from '@/src/validators/api';
 
-import { ATTEMPTS_PER_ADDRESS, ATTEMPTS_PER_EMAIL, countAttempt, forgetAttempts } from '../auth/attempts';
+import { closeAccount, createAccount, findAccount, setPassword, withAccountLocked } from '../accounts';
+import { ATTEMPTS_PER_NETWORK, countAttempt, forgetAttempts, GUESSES_PER_ACCOUNT, networkOf } from '../auth/attempts';
 import { hashPassword, isPasswordRight } from '../auth/secrets';
 import { startSession } from '../auth/sessions';
-import { Refusal } from '../refusal';
-import { accounts, sessions } from '../schema';
+import type { Db } from '../database';
+import { HttpError } from '../errors';
 
-/** The account's id, or null when the credentials are wrong. */
-async function checkCredentials({ db, ip }: FastifyRequest, { email, password }: Credentials): Promise<string | null> {
-  await countAttempt(db, ip, ATTEMPTS_PER_ADDRESS);
-  await countAttempt(db, email, ATTEMPTS_PER_EMAIL);
-  const [account] = await db.select().from(accounts).where(eq(accounts.email, email));
-  if (!(await isPasswordRight(password, account?.passwordHash))) return null;
-  await forgetAttempts(db, email);
-  return account.id;
+/** Checks the credentials, and runs `work` with the account locked and its password still the one that was checked. */
+async function withPassword<Result>(
+  { db, ip }: FastifyRequest,
+  { email, password }: Credentials,
+  whenWrong: HttpError,
+  work: (tx: Db, accountId: string) => Promise<Result>,
+): Promise<Result> {
+  const network = networkOf(ip);
+  await countAttempt(db, network, ATTEMPTS_PER_NETWORK);
+  const account = await findAccount(db, email);
+  // With the hash in it, a new password starts a new count.
+  const guesses = [network, email, account?.passwordHash].join(' ');
+  await countAttempt(db, guesses, GUESSES_PER_ACCOUNT);
+  if (!(await isPasswordRight(password, account?.passwordHash)) || !account) throw whenWrong;
+  return withAccountLocked(db, account.id, async (tx, { passwordHash }) => {
+    if (passwordHash !== account.passwordHash) throw whenWrong;
+    await forgetAttempts(tx, guesses);
+    return work(tx, account.id);
+  });
 }
 
 export function signInRoutes(api: FastifyInstance, isSignUpOpen: boolean): void {
   api.post('/auth/signup', async ({ db, ip, body }, reply) => {
-    if (!isSignUpOpen) throw new Refusal('signUpClosed', 'This server takes no new accounts');
+    if (!isSignUpOpen) throw new HttpError('signUpClosed', 'This server takes no new accounts');
     const { email, password } = signUpSchema.parse(body);
-    await countAttempt(db, ip, ATTEMPTS_PER_ADDRESS);
-    const passwordHash = await hashPassword(password);
-    const [account] = await db.insert(accounts).values({ email, passwordHash }).onConflictDoNothing().returning();
-    if (!account) throw new Refusal('emailTaken', 'This e-mail address already has an account');
-    return reply.status(201).send(await startSession(db, account.id));
+    await countAttempt(db, networkOf(ip), ATTEMPTS_PER_NETWORK);
+    const accountId = await createAccount(db, email, await hashPassword(password));
+    if (!accountId) throw new HttpError('emailTaken', 'This e-mail address already has an account');
+    return reply.status(201).send(await startSession(db, accountId));
   });
 
   api.post('/auth/login', async (request) => {
-    const accountId = await checkCredentials(request, loginSchema.parse(request.body));
-    if (!accountId) throw new Refusal('wrongCredentials', 'The e-mail address or password is wrong');
-    return startSession(request.db, accountId);
+    const whenWrong = new HttpError('wrongCredentials', 'The e-mail address or password is wrong');
+    return withPassword(request, loginSchema.parse(request.body), whenWrong, startSession);
   });
 }
 
-export function accountRoutes(api: FastifyInstance): void {
+export function accountRoutes(api: FastifyInstance, eraseClosedAccounts: () => Promise<void>): void {
+  const withOwnPassword = (request: FastifyRequest, password: string, work: Parameters<typeof withPassword>[3]) => {
+    const whenWrong = new HttpError('wrongPassword', 'The password is wrong');
+    return withPassword(request, { email: request.caller.email, password }, whenWrong, work);
+  };
+
   api.post('/auth/logout', async ({ db, caller }, reply) => {
-    await db.delete(sessions).where(eq(sessions.tokenHash, caller.tokenHash));
+    await db.deleteFrom('sessions').where('tokenHash', '=', caller.tokenHash).execute();
+    return reply.status(204).send();
+  });
+
+  api.post('/auth/password', async (request, reply) => {
+    const { password, newPassword } = passwordChangeSchema.parse(request.body);
+    // Hashing is slow, so it is counted as an attempt and done before the account is locked.
+    await countAttempt(request.db, networkOf(request.ip), ATTEMPTS_PER_NETWORK);
+    const newHash = await hashPassword(newPassword);
+    await withOwnPassword(request, password, (tx, id) => setPassword(tx, id, newHash, request.caller.tokenHash));
     return reply.status(204).send();
   });
 
   api.post('/auth/delete', async (request, reply) => {
-    const { password } = accountDeletionSchema.parse(request.body);
-    const accountId = await checkCredentials(request, { email: request.caller.email, password });
-    if (!accountId) throw new Refusal('wrongPassword', 'The password is wrong');
-    await request.db.delete(accounts).where(eq(accounts.id, accountId));
+    await withOwnPassword(request, accountDeletionSchema.parse(request.body).password, closeAccount);
+    await eraseClosedAccounts();
     return reply.status(204).send();
   });
 }

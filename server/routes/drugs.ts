@@ -1,11 +1,9 @@
-import { sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
 import * as z from 'zod';
 
 import { DRUG_PREFIX_LENGTH } from '@/src/validators/api';
 import { MAX_LABEL_LENGTH } from '@/src/validators/records';
-
-import { drugs } from '../schema';
 
 const MAX_NAMES = 500;
 const querySchema = z.object({
@@ -19,13 +17,15 @@ const querySchema = z.object({
 
 export function drugRoutes(api: FastifyInstance): void {
   api.get('/drugs', async ({ db, query }) => {
-    const wordStart = ` ${querySchema.parse(query).prefix}`;
+    const literal = querySchema.parse(query).prefix.replace(/[!%_]/g, '!$&');
     const found = await db
-      .select({ name: drugs.name, labelRef: drugs.labelRef })
-      .from(drugs)
-      .where(sql`strpos(' ' || ${drugs.key}, ${wordStart}) > 0`)
-      .orderBy(sql`length(${drugs.key})`, drugs.key)
-      .limit(MAX_NAMES);
+      .selectFrom('drugs')
+      .select(['name', 'labelRef'])
+      .where(sql<boolean>`' ' || key like ${`% ${literal}%`} escape '!'`)
+      .orderBy(sql`length(key)`)
+      .orderBy('key')
+      .limit(MAX_NAMES)
+      .execute();
     return { drugs: found };
   });
 }

@@ -1,61 +1,103 @@
-import { and, eq, gt } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 
 import { DAY_MS } from '@/src/domain/wall-clock';
-import { MAX_REPORT_BYTES, REPORT_LINK_DAYS, type ReportLink } from '@/src/validators/api';
+import {
+  type ListedLink,
+  MAX_REPORT_BYTES,
+  MAX_REPORT_LINKS,
+  REPORT_LINK_DAYS,
+  type ReportLink,
+} from '@/src/validators/api';
+import { idSchema } from '@/src/validators/records';
 
 import { digestOf, newToken } from '../auth/secrets';
-import { Refusal } from '../refusal';
-import { reports } from '../schema';
+import type { Db } from '../database';
+import { HttpError } from '../errors';
+import { liveReports } from '../report-links';
+import { readBody, streamBodiesOf } from '../uploads/body';
+import { readFile, storeFile } from '../uploads/files';
+import { ENDED_LINK_PAGE } from './ended-link-page';
 
 const MIME_TYPES = ['application/pdf', 'text/csv', 'text/html'];
-const MAX_LIVE_LINKS = 50;
-// The extension is what a computer goes by when the download is opened.
-const uploadQuerySchema = z.object({ name: z.string().regex(/^[^\p{Cc}\p{Cs}/\\]{1,200}\.(pdf|csv|html)$/u) });
-
-const isLive = () => gt(reports.expiresAt, Date.now());
+const uploadQuerySchema = z.object({
+  // The extension is what a computer goes by when the download is opened.
+  name: z.string().regex(/^[^\p{Cc}\p{Cs}/\\]{1,200}\.(pdf|csv|html)$/u),
+  profileId: idSchema.nullable().default(null),
+});
 
 /** RFC 8187, which also escapes four characters that encodeURIComponent leaves. */
 const headerEncoded = (name: string): string =>
   encodeURIComponent(name).replace(/['()*]/g, (character) => `%${character.charCodeAt(0).toString(16)}`);
 
-export async function reportUploadRoutes(api: FastifyInstance): Promise<void> {
-  api.removeAllContentTypeParsers();
-  for (const mimeType of MIME_TYPES) {
-    api.addContentTypeParser(mimeType, { parseAs: 'buffer' }, (_request, content, done) =>
-      done(null, { mimeType, content }),
-    );
-  }
+function linksOf(db: Db, accountId: string): Promise<ListedLink[]> {
+  return liveReports(db)
+    .select(['id', 'name', 'profileId', 'expiresAt'])
+    .where('accountId', '=', accountId)
+    .orderBy('expiresAt', 'desc')
+    .$narrowType<{ expiresAt: number }>()
+    .execute();
+}
 
-  type Upload = { Body?: { mimeType: string; content: Buffer } };
-  api.post<Upload>('/media', { bodyLimit: MAX_REPORT_BYTES }, async ({ db, caller, query, body }, reply) => {
-    const { name } = uploadQuerySchema.parse(query);
-    if (!body?.content.length) throw new Refusal('badRequest', 'The report is empty');
-    const { accountId } = caller;
-    if ((await db.$count(reports, and(eq(reports.accountId, accountId), isLive()))) >= MAX_LIVE_LINKS) {
-      throw new Refusal('tooManyLinks', `An account can have ${MAX_LIVE_LINKS} links at a time`);
-    }
+async function requireLinkAllowed(db: Db, accountId: string, profileId: string | null): Promise<void> {
+  if ((await linksOf(db, accountId)).length >= MAX_REPORT_LINKS) {
+    throw new HttpError('tooManyLinks', `An account can have ${MAX_REPORT_LINKS} links at a time`);
+  }
+  const profile = await db
+    .selectFrom('records')
+    .select('body')
+    .where((where) => where.and({ accountId, kind: 'profiles', id: profileId ?? '' }))
+    .executeTakeFirst();
+  if (profile && JSON.parse(profile.body).deleted) throw new HttpError('profileDeleted', 'That profile has been deleted');
+}
+
+export async function reportLinkRoutes(api: FastifyInstance): Promise<void> {
+  streamBodiesOf(api, MIME_TYPES);
+
+  api.post<{ Body?: string }>('/media', async (request, reply) => {
+    const { db, caller, query, body: mimeType } = request;
+    const { name, profileId } = uploadQuerySchema.parse(query);
+    // Checked now to save a wasted upload, and again under the lock, where uploads that run together are counted.
+    await requireLinkAllowed(db, caller.accountId, profileId);
     const token = newToken();
     const expiresAt = Date.now() + REPORT_LINK_DAYS * DAY_MS;
-    await db.insert(reports).values({ tokenHash: digestOf(token), accountId, name, expiresAt, ...body });
-    return reply.status(201).send({ url: `/media/${token}`, expiresAt } satisfies ReportLink);
+    const { id } = await storeFile(db, caller, {
+      content: () => readBody(request, MAX_REPORT_BYTES),
+      expiresAt,
+      async attach(tx, file) {
+        if (!mimeType || file.size === 0) throw new HttpError('badRequest', 'The report is empty');
+        await requireLinkAllowed(tx, caller.accountId, profileId);
+        const report = { fileId: file.id, tokenHash: digestOf(token), profileId, name, mimeType };
+        await tx.insertInto('reports').values(report).execute();
+      },
+    });
+    return reply.status(201).send({ id, url: `/media/${token}`, expiresAt } satisfies ReportLink);
+  });
+
+  api.get('/links', async ({ db, caller }) => ({ links: await linksOf(db, caller.accountId) }));
+
+  api.delete('/links/:id', async ({ db, caller, params }, reply) => {
+    const { id } = z.object({ id: idSchema }).parse(params);
+    const own = liveReports(db).select('id').where('id', '=', id).where('accountId', '=', caller.accountId);
+    await db.deleteFrom('files').where('id', 'in', own).execute();
+    return reply.status(204).send();
   });
 }
 
 export function reportDownloadRoutes(api: FastifyInstance): void {
-  api.get<{ Params: { token: string } }>('/media/:token', async ({ db, params }, reply) => {
-    const [report] = await db
-      .select()
-      .from(reports)
-      .where(and(eq(reports.tokenHash, digestOf(params.token)), isLive()));
-    if (!report) throw new Refusal('linkExpired', 'This link is wrong or has expired. Ask the sender for a new one.');
+  api.get<{ Params: { '*': string } }>('/media/*', async ({ db, params }, reply) => {
+    const report = await liveReports(db)
+      .select(['id', 'size', 'name', 'mimeType'])
+      .where('tokenHash', '=', digestOf(params['*']))
+      .executeTakeFirst();
+    reply.header('x-robots-tag', 'noindex');
+    if (!report) return reply.status(404).type('text/html; charset=utf-8').send(ENDED_LINK_PAGE);
     // Uploaded HTML must never run on this origin, where the web app keeps a logbook.
     return reply
       .type(report.mimeType)
       .header('content-disposition', `attachment; filename*=UTF-8''${headerEncoded(report.name)}`)
       .header('content-security-policy', "sandbox; default-src 'none'")
-      .header('x-robots-tag', 'noindex')
-      .send(report.content);
+      .header('content-length', report.size)
+      .send(readFile(db, report));
   });
 }

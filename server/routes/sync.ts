@@ -4,11 +4,13 @@ import { namedVersionSchema, outdatedSide, syncRequestSchema } from '@/src/valid
 import { RECORD_KINDS } from '@/src/validators/record-sets';
 import { SCHEMA_VERSION } from '@/src/validators/records';
 
-import { exchange, type Page } from '../history';
-import { Refusal } from '../refusal';
+import { HttpError } from '../errors';
+import { exchange, type Page } from '../sync/exchange';
+import { countJsonValues } from '../sync/json-size';
 
-// A full page of the largest records that the schemas allow is under 9 MB.
+// A full page of the largest records that the schemas allow is under 9 MB, and holds under 150,000 values.
 const MAX_SYNC_BYTES = 10_000_000;
+const MAX_SYNC_VALUES = 200_000;
 
 /** Records are stored as JSON, so they go out without being parsed. */
 function replyText({ lastSyncAt, hasMore, stored }: Page): string {
@@ -18,10 +20,24 @@ function replyText({ lastSyncAt, hasMore, stored }: Page): string {
   return `{"schemaVersion":${SCHEMA_VERSION},"lastSyncAt":"${lastSyncAt}","hasMore":${hasMore},"changes":{${lists.join()}}}`;
 }
 
-export function syncRoutes(api: FastifyInstance): void {
+function parsePage(json: Buffer): unknown {
+  if (json.length > 2 * MAX_SYNC_VALUES && countJsonValues(json) > MAX_SYNC_VALUES) {
+    throw new HttpError('badRequest', 'This is more than a page of records');
+  }
+  try {
+    return JSON.parse(json.toString());
+  } catch {
+    throw new HttpError('badRequest', 'The body is not JSON');
+  }
+}
+
+export async function syncRoutes(api: FastifyInstance): Promise<void> {
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser('application/json', { parseAs: 'buffer' }, async (_request: unknown, json: Buffer) => parsePage(json));
+
   api.post('/sync', { bodyLimit: MAX_SYNC_BYTES }, async ({ db, caller, body }, reply) => {
     const outdated = outdatedSide(namedVersionSchema.parse(body).schemaVersion, SCHEMA_VERSION);
-    if (outdated) throw new Refusal(outdated, `Update the ${outdated === 'appOutdated' ? 'app' : 'server'} to sync`);
+    if (outdated) throw new HttpError(outdated, `Update the ${outdated === 'appOutdated' ? 'app' : 'server'} to sync`);
     const page = await exchange(db, caller, syncRequestSchema.parse(body));
     return reply.type('application/json').send(replyText(page));
   });

@@ -1,7 +1,7 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
-import { Refusal } from '../refusal';
+import { HttpError } from '../errors';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.[\w.]+$/;
 
@@ -18,7 +18,7 @@ export async function serveWebApp(server: FastifyInstance, root: string): Promis
   // The app routes in the browser, so any page address gets the same document. A missing file is not a page.
   server.setNotFoundHandler(({ method, url }, reply) => {
     const isPage = (method === 'GET' || method === 'HEAD') && !url.split('?')[0].includes('.');
-    if (!isPage) throw new Refusal('notFound', 'There is nothing at this address');
+    if (!isPage) throw new HttpError('notFound', 'There is nothing at this address');
     return reply.sendFile('index.html');
   });
 }

@@ -1,0 +1,119 @@
+import { sql } from 'kysely';
+
+import { compareVersions } from '@/src/domain/merge';
+import { parseRecord, RECORD_KINDS } from '@/src/validators/record-sets';
+import type { AnyRecord, RecordKind, Records } from '@/src/validators/records';
+
+import type { LockedAccount } from '../accounts';
+import { newToken } from '../auth/secrets';
+import type { Db } from '../database';
+import { recordBytes, requireRoom } from '../quota';
+import { endLinksOfProfiles } from '../report-links';
+import type { Head } from './cursor';
+
+/** A device that is further behind than this many changes starts again. It bounds the table of commits. */
+const REMEMBERED_POSITIONS = 1_000_000;
+/** The deletion of a record that never reached the server takes a row, and must not be refused for that. */
+const QUOTA_FACTOR_FOR_DELETIONS = 1.2;
+
+export interface StoredRecord {
+  kind: RecordKind;
+  body: string;
+}
+
+interface SentRecord {
+  kind: RecordKind;
+  record: AnyRecord;
+}
+
+interface Change extends SentRecord {
+  /** The stored version, if there is one. */
+  storedBody: string | null;
+}
+
+function newestOfEach(changes: Records): SentRecord[] {
+  const newest = new Map<string, SentRecord>();
+  for (const kind of RECORD_KINDS) {
+    for (const record of changes[kind]) {
+      const other = newest.get(kind + record.id);
+      if (!other || compareVersions(record, other.record) > 0) newest.set(kind + record.id, { kind, record });
+    }
+  }
+  return [...newest.values()];
+}
+
+async function withStoredVersions(tx: Db, accountId: string, sent: SentRecord[]): Promise<Change[]> {
+  const keys = sent.map(({ kind, record }, index) => sql`(${sql.lit(index)}, ${kind}, ${record.id})`);
+  // A subquery keeps this a lookup per record. Given a join, PostgreSQL may scan the whole account for each page.
+  const { rows } = await sql<{ place: number; body: string }>`
+    with sent (place, kind, id) as (values ${sql.join(keys)}), found as materialized (
+      select place, (select body from records where account_id = ${accountId} and id = sent.id and kind = sent.kind) as body
+      from sent)
+    select place, body from found where body is not null`.execute(tx);
+  const bodies = new Map(rows.map(({ place, body }) => [place, body]));
+  return sent.map(({ kind, record }, index) => ({ kind, record, storedBody: bodies.get(index) ?? null }));
+}
+
+/** Positive when the sent version wins. */
+function compareWithStored({ kind, record, storedBody }: Change): number {
+  if (storedBody === null) return 1;
+  const stored = JSON.parse(storedBody) as AnyRecord;
+  // A tie goes by content, and a row from an earlier release lacks the fields that its schema has since given defaults.
+  const parsed = stored.updatedAt === record.updatedAt ? parseRecord(kind, stored).data : undefined;
+  return compareVersions(record, parsed ?? stored);
+}
+
+async function commit(tx: Db, account: LockedAccount, quotaBytes: number, changes: Change[]): Promise<Head> {
+  const accountId = account.id;
+  let addedBytes = 0;
+  const rows = changes.map(({ kind, record, storedBody }, index) => {
+    const body = JSON.stringify(record);
+    addedBytes += recordBytes(body) - (storedBody === null ? 0 : recordBytes(storedBody));
+    return { accountId, kind, id: record.id, position: account.head + index + 1, body };
+  });
+  const deletions = changes.filter(({ record }) => record.deleted);
+  const deletedProfileIds = deletions.flatMap(({ kind, record }) => (kind === 'profiles' ? record.id : []));
+  await endLinksOfProfiles(tx, accountId, deletedProfileIds);
+  const isOnlyDeletions = deletions.length === changes.length;
+  await requireRoom(tx, account, addedBytes, quotaBytes * (isOnlyDeletions ? QUOTA_FACTOR_FOR_DELETIONS : 1));
+
+  const latest = { head: account.head + rows.length, headTag: newToken(9) };
+  await tx
+    .insertInto('records')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['accountId', 'id', 'kind'])
+        .doUpdateSet(({ ref }) => ({ position: ref('excluded.position'), body: ref('excluded.body') })),
+    )
+    .execute();
+  await tx.insertInto('commits').values({ accountId, position: latest.head, tag: latest.headTag }).execute();
+  await tx
+    .deleteFrom('commits')
+    .where('accountId', '=', accountId)
+    .where('position', '<', latest.head - REMEMBERED_POSITIONS)
+    .execute();
+  await tx
+    .updateTable('accounts')
+    .set({ ...latest, recordBytes: account.recordBytes + addedBytes })
+    .where('id', '=', accountId)
+    .execute();
+  return latest;
+}
+
+/** Stores the sent records that beat the stored versions, and gives the stored versions that beat the others. */
+export async function storeChanges(
+  tx: Db,
+  account: LockedAccount,
+  quotaBytes: number,
+  sent: Records,
+): Promise<{ latest: Head; newerStored: StoredRecord[] }> {
+  const newerSent: Change[] = [];
+  const newerStored: StoredRecord[] = [];
+  for (const change of await withStoredVersions(tx, account.id, newestOfEach(sent))) {
+    const order = compareWithStored(change);
+    if (order > 0) newerSent.push(change);
+    if (order < 0) newerStored.push({ kind: change.kind, body: change.storedBody as string });
+  }
+  return { latest: newerSent.length > 0 ? await commit(tx, account, quotaBytes, newerSent) : account, newerStored };
+}

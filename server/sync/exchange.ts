@@ -1,0 +1,47 @@
+import { RECORDS_PER_PAGE, type SyncRequest } from '@/src/validators/api';
+import { countRecords } from '@/src/validators/record-sets';
+
+import { withAccountLocked } from '../accounts';
+import type { Caller } from '../auth/sessions';
+import type { Db } from '../database';
+import { storeChanges, type StoredRecord } from './changes';
+import { cursorText, type Head, positionOf } from './cursor';
+
+export interface Page {
+  lastSyncAt: string;
+  hasMore: boolean;
+  stored: StoredRecord[];
+}
+
+/** Reads up to `end`. What lies between `end` and `latest` came from this device, and is not sent back to it. */
+async function readPage(db: Db, accountId: string, start: number, end: number, latest: Head): Promise<Page> {
+  // Positions are unique, so a window of them bounds the work whatever plan the database picks.
+  const stored: StoredRecord[] = [];
+  let reached = start;
+  while (reached < end && stored.length < RECORDS_PER_PAGE / 2) {
+    const next = Math.min(end, reached + RECORDS_PER_PAGE - stored.length);
+    const inWindow = db
+      .selectFrom('records')
+      .select(['kind', 'body'])
+      .where('accountId', '=', accountId)
+      .where('position', '>', reached)
+      .where('position', '<=', next);
+    stored.push(...(await inWindow.execute()));
+    reached = next;
+  }
+  const hasMore = reached < end;
+  return { stored, hasMore, lastSyncAt: cursorText({ ...latest, position: hasMore ? reached : latest.head }) };
+}
+
+/** Takes in one page of a device's changes, and gives one page of what that device lacks. */
+export async function exchange(db: Db, caller: Caller, { lastSyncAt, changes }: SyncRequest): Promise<Page> {
+  const { accountId, quotaBytes } = caller;
+  const start = await positionOf(db, caller, lastSyncAt);
+  if (countRecords(changes) === 0) return readPage(db, accountId, start, caller.head, caller);
+
+  return withAccountLocked(db, accountId, async (tx, account) => {
+    const { latest, newerStored } = await storeChanges(tx, account, quotaBytes, changes);
+    const page = await readPage(tx, accountId, start, account.head, latest);
+    return { ...page, stored: [...page.stored, ...newerStored] };
+  });
+}
