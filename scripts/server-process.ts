@@ -3,6 +3,7 @@ import { once } from 'node:events';
 
 export interface ServerProcess {
   origin: string;
+  pid: number;
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
@@ -23,7 +24,7 @@ export function startServerProcess([program, ...args]: string[], databaseUrl = '
     closed.then(() => reject(new Error(complaints)), reject);
     child.stdout.on('data', (chunk: Buffer) => {
       const origin = /http:\S+/.exec(String(chunk))?.[0];
-      if (origin) resolve({ origin, stop });
+      if (origin) resolve({ origin, pid: child.pid as number, stop });
     });
   });
 }

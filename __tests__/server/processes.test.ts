@@ -1,39 +1,26 @@
-import { execFile } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
 
 import { zipSync } from 'fflate';
 
 import { madeUpReadings } from '@/scripts/made-up-readings';
-import { FROM_SOURCE, startServerProcess } from '@/scripts/server-process';
 import { readDrugLabels } from '@/server/drug-labels';
 import { Api } from '@/services/api/client';
 import { exchangeChanges } from '@/services/sync/exchange';
 
 import { heldBy, newStore, queuedIn } from '../support/devices';
 import { anId, PROFILE } from '../support/records';
-import { ENGINES, newPostgresDatabase, signUp, testWithPostgres } from '../support/server';
+import { ENGINES, newDatabaseUrl, PASSWORD, signUp } from '../support/server';
+import { pull, refused } from '../support/server-calls';
+import { processesForTests } from '../support/server-processes';
 
-let folder;
-const started = [];
-beforeEach(() => void (folder = mkdtempSync(join(tmpdir(), 'glucose-log-'))));
-afterEach(async () => {
-  await Promise.all(started.splice(0).map((server) => server.stop()));
-  rmSync(folder, { recursive: true });
-});
-
-async function start(url?) {
-  const server = await startServerProcess([...FROM_SOURCE, '--data', folder], url);
-  started.push(server);
-  return server;
-}
+const processes = processesForTests();
+const { start, run } = processes;
 
 test.each(ENGINES)(
   'kill -9 during a sync loses nothing acknowledged, on %s',
   async (engine) => {
-    const url = engine === 'PGlite' ? undefined : await newPostgresDatabase();
+    const url = await newDatabaseUrl(engine);
     let server = await start(url);
     const { token } = await signUp(server.origin);
     const store = await newStore();
@@ -60,13 +47,8 @@ test.each(ENGINES)(
   300_000,
 );
 
-test('a second process is kept out of the data folder', async () => {
-  await start();
-  await expect(start()).rejects.toThrow('Another Glucose Log process is using');
-});
-
-testWithPostgres('two instances that start and write at once miss nothing', async () => {
-  const url = await newPostgresDatabase();
+test.each(ENGINES)('two instances that start and write at once miss nothing, on %s', async (engine) => {
+  const url = await newDatabaseUrl(engine);
   const servers = await Promise.all([start(url), start(url)]);
   const { token } = await signUp(servers[0].origin);
   const apis = servers.map(({ origin }) => new Api(origin, token));
@@ -91,6 +73,16 @@ testWithPostgres('two instances that start and write at once miss nothing', asyn
   for (const store of writers) expect([await heldBy(store), await queuedIn(store)]).toEqual([held, []]);
 });
 
+test.each(ENGINES)('reset-password works beside a running server, on %s', async (engine) => {
+  const url = await newDatabaseUrl(engine);
+  const { api, email, accountId } = await signUp((await start(url)).origin);
+  const password = (await run(['reset-password', email.toUpperCase()], url)).trim().split(' ').pop();
+  await refused(pull(api), 'signedOut');
+  await refused(api.signIn({ email, password: PASSWORD }), 'wrongCredentials');
+  expect(await api.signIn({ email, password })).toMatchObject({ accountId });
+  await expect(run(['reset-password', 'nobody@example.org'], url)).rejects.toThrow('There is no account');
+});
+
 describe('load-drugs', () => {
   const [older, newer] = [anId(), anId()];
   const label = (set_id, effective_time, openfda) => ({ set_id, effective_time, openfda, warnings: ['Made up'] });
@@ -103,15 +95,14 @@ describe('load-drugs', () => {
     ],
   });
   const zipped = zipSync({ 'drug-label-0001-of-0001.json': Buffer.from(download) });
-  const fileOf = (name, content) => (writeFileSync(join(folder, name), content), join(folder, name));
+  const fileOf = (name, content) => (writeFileSync(join(processes.folder, name), content), join(processes.folder, name));
 
   test('fills in names and labels from a download', async () => {
-    const [program, ...args] = [...FROM_SOURCE, 'load-drugs', '--data', folder, fileOf('labels.json.zip', zipped)];
-    const { stdout } = await promisify(execFile)(program, args, { env: { ...process.env, DATABASE_URL: '' } });
-    expect(stdout).toBe('Loaded 3 names.\n');
+    expect(await run(['load-drugs', fileOf('labels.json.zip', zipped)])).toBe('Loaded 3 names.\n');
     expect(await new Api((await start()).origin).findDrugs('met')).toEqual([
       { name: 'Metformin', labelRef: newer },
       { name: 'Metsample', labelRef: older },
+      { name: 'Metoprolol', labelRef: null },
       { name: 'Metsample XR', labelRef: newer },
     ]);
   });

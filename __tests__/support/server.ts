@@ -14,9 +14,10 @@ export const anEmail = () => `${randomUUID()}@example.org`;
 /** A PostgreSQL server in which tests may create databases. `.ci/run` starts one. */
 const POSTGRES_URL = process.env.TEST_POSTGRES_URL;
 export const ENGINES = POSTGRES_URL ? ['SQLite', 'PostgreSQL'] : ['SQLite'];
-export const testWithPostgres = POSTGRES_URL ? test : test.skip;
 
-export async function newPostgresDatabase() {
+/** A new PostgreSQL database, or nothing for the embedded one. */
+export async function newDatabaseUrl(engine: string) {
+  if (engine === 'SQLite') return undefined;
   const url = new URL(POSTGRES_URL!);
   url.pathname = `test_${randomUUID().replaceAll('-', '')}`;
   const admin = new Client(POSTGRES_URL);
@@ -41,7 +42,7 @@ export async function anAccount({ origin, database: { db } }: { origin: string; 
 export function serverForTests(engine = 'SQLite', options: ServerOptions = {}) {
   const running = {} as { origin: string; database: Database; logged: string[]; close(): Promise<void> };
   beforeAll(async () => {
-    const database = await openDatabase(engine === 'SQLite' ? {} : { url: await newPostgresDatabase() });
+    const database = await openDatabase({ url: await newDatabaseUrl(engine) });
     const logged: string[] = [];
     const server = await buildServer({ database, log: { write: (line) => logged.push(line) }, ...options });
     const origin = await server.listen({ port: 0, host: '127.0.0.1' });
