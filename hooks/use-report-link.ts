@@ -14,13 +14,13 @@ interface ReportLink {
   create(): void;
 }
 
-export function useReportLink(makeFile: () => Promise<OutgoingFile>): ReportLink {
+export function useReportLink(profileId: string, makeFile: () => Promise<OutgoingFile>): ReportLink {
   const store = useStore();
   const toast = useToast();
-  const upload = useAction(() => withSession(store, async (api) => api.storeReport(await makeFile())), {
+  const upload = useAction(() => withSession(store, async (api) => api.storeReport(await makeFile(), profileId)), {
     describeFailure: accountFailureText,
   });
-  const { isBusy, result: url, reset: close } = upload;
+  const { result: url, reset: close } = upload;
 
   // Sharing is a second tap, because a browser allows it only straight after one.
   const share = (text: string): void =>
@@ -29,5 +29,9 @@ export function useReportLink(makeFile: () => Promise<OutgoingFile>): ReportLink
       if (outcome === 'copied') toast.show({ message: t('account.link.copied') });
     }, toast.showFailure);
 
-  return { isBusy, create: () => void upload.run(), link: url ? { url, close, share: () => share(url) } : null };
+  return {
+    isBusy: upload.isBusy,
+    create: () => void upload.run(),
+    link: url === undefined ? null : { url, close, share: () => share(url) },
+  };
 }

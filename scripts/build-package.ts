@@ -2,8 +2,7 @@ import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-import { buildSync } from 'esbuild';
-
+import { bundleServer } from './bundle-server';
 import { buildWebIfStale, WEB_ROOT } from './web-build';
 
 buildWebIfStale();
@@ -13,12 +12,4 @@ for (const name of readdirSync(WEB_ROOT, { recursive: true, encoding: 'utf8' }))
 }
 
 rmSync('dist/server', { recursive: true, force: true });
-buildSync({
-  entryPoints: ['server/cli.ts'],
-  outfile: 'dist/server/cli.js',
-  bundle: true,
-  packages: 'external',
-  platform: 'node',
-  target: 'node20',
-  banner: { js: '#!/usr/bin/env node' },
-});
+bundleServer('.', 'dist/server/cli.js');

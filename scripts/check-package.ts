@@ -1,7 +1,7 @@
 // Installs the package outside the checkout, from a tarball and from the committed HEAD, and tries each copy.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { lstatSync, mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -10,7 +10,10 @@ import { Api } from '@/services/api/client';
 import { NO_RECORDS } from '@/src/validators/record-sets';
 
 import { madeUpProfile } from './made-up-readings';
+import { releasedAccounts, unpackReleasedFolder } from './released-server-data';
 import { startServerProcess } from './server-process';
+
+const MAX_INSTALLED_MB = 100;
 
 const output = (program: string, args: string[], cwd?: string): string =>
   execFileSync(program, args, { cwd, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] }).trim();
@@ -20,10 +23,32 @@ async function withServer(command: string[], check: (origin: string) => Promise<
   await check(server.origin).finally(() => server.stop());
 }
 
-async function checkInstall(folder: string, source: string): Promise<void> {
+/** Blocks on disk, as `du` counts them. */
+function megabytesIn(folder: string): number {
+  const names = readdirSync(folder, { recursive: true, encoding: 'utf8' });
+  return names.reduce((sum, name) => sum + lstatSync(join(folder, name)).blocks * 512, 0) / 1e6;
+}
+
+async function checkUpgrade(program: string, data: string): Promise<void> {
+  mkdirSync(data);
+  unpackReleasedFolder(data);
+  const [{ token, backup, pages }] = releasedAccounts('pglite');
+  await withServer([program, '--data', data], async (origin) => {
+    const api = new Api(origin, token);
+    const { changes } = await api.sync({ lastSyncAt: null, changes: NO_RECORDS });
+    assert.equal(changes.readings.length, pages.flatMap((page) => page.readings).length);
+    assert.equal(await api.getBackup(), backup);
+  });
+}
+
+/** Gives the installed size. */
+async function checkInstall(folder: string, source: string): Promise<number> {
   writeFileSync(join(folder, 'package.json'), '{}');
   output('npm', ['install', '--no-audit', '--no-fund', '--loglevel', 'error', source], folder);
-  const command = [join(folder, 'node_modules/.bin/glucose-log'), '--data', join(folder, 'data')];
+  const megabytes = megabytesIn(join(folder, 'node_modules'));
+  assert.ok(megabytes < MAX_INSTALLED_MB, `It installs ${megabytes} MB. The app's packages belong in devDependencies.`);
+  const program = join(folder, 'node_modules/.bin/glucose-log');
+  const command = [program, '--data', join(folder, 'data')];
   const credentials = { email: 'sample@example.org', password: 'correct horse' };
   const changes = { ...NO_RECORDS, profiles: [madeUpProfile()] };
 
@@ -38,6 +63,8 @@ async function checkInstall(folder: string, source: string): Promise<void> {
     const api = new Api(origin, (await new Api(origin).signIn(credentials)).token);
     assert.deepEqual((await api.sync({ lastSyncAt: null, changes: NO_RECORDS })).changes, changes);
   });
+  await checkUpgrade(program, join(folder, 'released'));
+  return megabytes;
 }
 
 const SOURCES: Record<string, (folder: string) => string> = {
@@ -49,8 +76,8 @@ async function checkAll(): Promise<void> {
   for (const [name, sourceIn] of Object.entries(SOURCES)) {
     const folder = mkdtempSync(join(tmpdir(), 'glucose-log-'));
     try {
-      await checkInstall(folder, sourceIn(folder));
-      console.log(`ok   installed from ${name}`);
+      const megabytes = await checkInstall(folder, sourceIn(folder));
+      console.log(`ok   installed from ${name}: ${megabytes.toFixed(0)} MB`);
     } finally {
       rmSync(folder, { recursive: true });
     }

@@ -22,5 +22,8 @@ export const releasedAccounts = (database: 'pglite' | 'postgres'): ReleasedAccou
 export const releasedPostgresDump = (): string => readFileSync(`${FIXTURES}/postgres.sql`, 'utf8');
 
 export function unpackReleasedFolder(folder: string): void {
-  execFileSync('tar', ['-xf', '-'], { cwd: folder, input: brotliDecompressSync(readFileSync(`${FIXTURES}/pglite.tar.br`)) });
+  execFileSync('tar', ['-xf', '-'], {
+    cwd: folder,
+    input: brotliDecompressSync(readFileSync(`${FIXTURES}/pglite.tar.br`)),
+  });
 }

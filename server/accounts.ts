@@ -55,6 +55,10 @@ export async function setPassword(tx: Db, accountId: string, passwordHash: strin
 /** Puts everything of the account out of reach, and frees its address. `tidy` then erases it. Call it locked. */
 export async function closeAccount(tx: Db, accountId: string): Promise<void> {
   await setPassword(tx, accountId, '');
-  await tx.updateTable('accounts').set({ email: accountId, closedAt: Date.now() }).where('id', '=', accountId).execute();
+  await tx
+    .updateTable('accounts')
+    .set({ email: accountId, closedAt: Date.now() })
+    .where('id', '=', accountId)
+    .execute();
   await tx.updateTable('files').set({ expiresAt: 0 }).where('accountId', '=', accountId).execute();
 }

@@ -42,7 +42,10 @@ const SAFETY_HEADERS = {
   'referrer-policy': 'no-referrer',
 };
 
-async function signedInRoutes(api: FastifyInstance, { quotaBytes, tidyNow }: { quotaBytes: number; tidyNow(): Promise<void> }): Promise<void> {
+async function signedInRoutes(
+  api: FastifyInstance,
+  { quotaBytes, tidyNow }: { quotaBytes: number; tidyNow(): Promise<void> },
+): Promise<void> {
   // Runs before the body is read, so that a stranger cannot make the server hold a large one.
   api.addHook('onRequest', async (request) => {
     request.caller = { ...(await identifyCaller(request.db, request.headers.authorization)), quotaBytes };
@@ -54,7 +57,14 @@ async function signedInRoutes(api: FastifyInstance, { quotaBytes, tidyNow }: { q
 }
 
 export async function buildServer(options: ServerOptions = {}): Promise<FastifyInstance> {
-  const { webRoot, database, isSignUpOpen = true, trustProxy = 'loopback', quotaBytes = DEFAULT_QUOTA_BYTES, log } = options;
+  const {
+    webRoot,
+    database,
+    isSignUpOpen = true,
+    trustProxy = 'loopback',
+    quotaBytes = DEFAULT_QUOTA_BYTES,
+    log,
+  } = options;
   const server = Fastify({
     forceCloseConnections: true,
     bodyLimit: SMALL_BODY_BYTES,

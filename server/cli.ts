@@ -56,7 +56,8 @@ async function resetPassword(location: DatabaseLocation, emails: string[]): Prom
   const { db, close } = await openDatabase(location);
   try {
     const account = await findAccount(db, email);
-    if (!account) throw new Error(`There is no account for ${email} in ${location.url ? 'DATABASE_URL' : location.folder}.`);
+    if (!account)
+      throw new Error(`There is no account for ${email} in ${location.url ? 'DATABASE_URL' : location.folder}.`);
     const password = newToken(12);
     const passwordHash = await hashPassword(password);
     await withAccountLocked(db, account.id, (tx) => setPassword(tx, account.id, passwordHash));

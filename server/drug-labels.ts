@@ -76,8 +76,10 @@ export function storeDrugs(db: Db, found: readonly Drug[]): Promise<void> {
       await tx
         .insertInto('drugs')
         .values(rows.slice(start, start + ROWS_PER_INSERT))
-        .onConflict((conflict) => conflict.column('key').doUpdateSet(({ ref }) => ({ labelRef: ref('excluded.labelRef') })))
-.execute();
+        .onConflict((conflict) =>
+          conflict.column('key').doUpdateSet(({ ref }) => ({ labelRef: ref('excluded.labelRef') })),
+        )
+        .execute();
     }
   });
 }

@@ -10,7 +10,12 @@ export const ROW_OVERHEAD_BYTES = 200;
 export const recordBytes = (body: string): number => Buffer.byteLength(body) + ROW_OVERHEAD_BYTES;
 
 /** Refuses to add bytes that would take the account's records, backup and reports past the quota. */
-export async function requireRoom(tx: Db, account: LockedAccount, addedBytes: number, quotaBytes: number): Promise<void> {
+export async function requireRoom(
+  tx: Db,
+  account: LockedAccount,
+  addedBytes: number,
+  quotaBytes: number,
+): Promise<void> {
   if (addedBytes <= 0) return;
   const { fileBytes } = await tx
     .selectFrom('files')

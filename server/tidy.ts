@@ -10,7 +10,8 @@ const POSITIONS_PER_STEP = 5000;
 
 async function removeExpired(db: Db): Promise<void> {
   const now = Date.now();
-  for (const table of ['sessions', 'attempts'] as const) await db.deleteFrom(table).where('expiresAt', '<', now).execute();
+  for (const table of ['sessions', 'attempts'] as const)
+    await db.deleteFrom(table).where('expiresAt', '<', now).execute();
   for (const { id } of await db.selectFrom('files').select('id').where('expiresAt', '<', now).execute()) {
     await db.deleteFrom('files').where('id', '=', id).execute();
     await setImmediate();

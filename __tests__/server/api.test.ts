@@ -43,11 +43,20 @@ describe.each(ENGINES)('on %s', (engine) => {
       await api.signOut();
       await refused(pull(api), 'signedOut');
 
-      await db.updateTable('sessions').set({ expiresAt: Date.now() + DAY_MS }).execute();
+      await db
+        .updateTable('sessions')
+        .set({ expiresAt: Date.now() + DAY_MS })
+        .execute();
       await pull(other);
-      await db.updateTable('sessions').set({ expiresAt: sql`expires_at - ${2 * DAY_MS}` }).execute();
+      await db
+        .updateTable('sessions')
+        .set({ expiresAt: sql`expires_at - ${2 * DAY_MS}` })
+        .execute();
       await pull(other);
-      await db.updateTable('sessions').set({ expiresAt: Date.now() - 1 }).execute();
+      await db
+        .updateTable('sessions')
+        .set({ expiresAt: Date.now() - 1 })
+        .execute();
       await refused(pull(other), 'signedOut');
     });
 
@@ -69,14 +78,22 @@ describe.each(ENGINES)('on %s', (engine) => {
       await refused(signUp(origin), 'signUpClosed').finally(() => closed.close());
     });
 
-    test.each(['POST /sync', 'PUT /backup', 'GET /backup', 'POST /media', 'POST /auth/logout', 'POST /auth/delete', 'POST /auth/password', 'GET /backup/summary', 'GET /links', `DELETE /links/${anId()}`])(
-      '%s needs a token',
-      async (route) => {
-        const [method, path] = route.split(' ');
-        expect((await fetch(server.origin + path, { method })).status).toBe(401);
-        expect((await send(method, path, 'made-up')).status).toBe(401);
-      },
-    );
+    test.each([
+      'POST /sync',
+      'PUT /backup',
+      'GET /backup',
+      'POST /media',
+      'POST /auth/logout',
+      'POST /auth/delete',
+      'POST /auth/password',
+      'GET /backup/summary',
+      'GET /links',
+      `DELETE /links/${anId()}`,
+    ])('%s needs a token', async (route) => {
+      const [method, path] = route.split(' ');
+      expect((await fetch(server.origin + path, { method })).status).toBe(401);
+      expect((await send(method, path, 'made-up')).status).toBe(401);
+    });
 
     test('no route lets one account read or change another’s data', async () => {
       const [owner, other] = [await signUp(server.origin), await signUp(server.origin)];
@@ -179,12 +196,22 @@ describe.each(ENGINES)('on %s', (engine) => {
         profiles: [PROFILE],
         readings: [aReading('2026-03-01 08:00', { glucoseMgdl: 700 })],
       };
-      const reply = await send('POST', '/sync', token, JSON.stringify({ schemaVersion: SCHEMA_VERSION, lastSyncAt: null, changes }));
+      const reply = await send(
+        'POST',
+        '/sync',
+        token,
+        JSON.stringify({ schemaVersion: SCHEMA_VERSION, lastSyncAt: null, changes }),
+      );
       expect([reply.status, (await reply.json()).message]).toEqual([
         400,
         expect.stringContaining('changes.readings.0.glucoseMgdl'),
       ]);
-      for (const body of ['{"lastSyncAt":', 'null', `{"schemaVersion":${SCHEMA_VERSION}}`, `[${'{},'.repeat(3_000_000)}0]`])
+      for (const body of [
+        '{"lastSyncAt":',
+        'null',
+        `{"schemaVersion":${SCHEMA_VERSION}}`,
+        `[${'{},'.repeat(3_000_000)}0]`,
+      ])
         expect((await send('POST', '/sync', token, body)).status).toBe(400);
       expect((await send('POST', '/auth/login', token, `"${'x'.repeat(20_000)}"`)).status).toBe(413);
       await refused(pull(api, '2026-03-01T00:00:00Z'), 'unknownMark');
@@ -207,7 +234,11 @@ describe.each(ENGINES)('on %s', (engine) => {
   test('drug lookup finds common medicines by the start of any word', async () => {
     const names = async (prefix) => (await new Api(server.origin).findDrugs(prefix)).map((drug) => drug.name);
     expect(await names('MET')).toEqual(['Metformin', 'Metoprolol']);
-    expect(await Promise.all(['ozem', 'jard', 'atorva'].map(names))).toEqual([['Ozempic'], ['Jardiance'], ['Atorvastatin']]);
+    expect(await Promise.all(['ozem', 'jard', 'atorva'].map(names))).toEqual([
+      ['Ozempic'],
+      ['Jardiance'],
+      ['Atorvastatin'],
+    ]);
     expect(await names('gla')).toEqual(['Insulin glargine']);
     expect(await names('%%%')).toEqual([]);
     await refused(names('m'), 'badRequest');

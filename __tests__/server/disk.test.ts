@@ -22,7 +22,9 @@ test('the embedded database waits for the disk at each commit, and only its owne
   const { db, close } = await openDatabase({ folder: processes.folder });
   const FULL = 2;
   expect((await sql`pragma synchronous`.execute(db)).rows).toEqual([{ synchronous: FULL }]);
-  expect(readdirSync(processes.folder).map((name) => statSync(join(processes.folder, name)).mode & 0o077)).toEqual([0, 0, 0]);
+  expect(readdirSync(processes.folder).map((name) => statSync(join(processes.folder, name)).mode & 0o077)).toEqual([
+    0, 0, 0,
+  ]);
   await close();
 });
 
@@ -34,7 +36,10 @@ describe('a deleted account', () => {
     const random = seededRandom(1);
     const readings = madeUpReadings({ profileId: PROFILE.id, count: 1000 });
     for (let updatedAt = 1; updatedAt <= 8; updatedAt += 1) {
-      for (const [{ api }, word] of [[leaving, 'Leaving '], [staying, 'Staying ']]) {
+      for (const [{ api }, word] of [
+        [leaving, 'Leaving '],
+        [staying, 'Staying '],
+      ]) {
         const edited = readings.filter(() => random() < 0.5);
         await push(api, { readings: edited.map((each) => ({ ...each, updatedAt, note: word.repeat(random() * 60) })) });
       }
@@ -54,7 +59,10 @@ describe('a deleted account', () => {
     const { db, close } = await openDatabase({ folder: processes.folder });
     const accountId = await createAccount(db, 'leaving@example.org', '');
     await db.updateTable('accounts').set({ head: 1 }).execute();
-    await db.insertInto('records').values({ accountId, kind: 'profiles', id: PROFILE.id, position: 1, body: 'Leaving' }).execute();
+    await db
+      .insertInto('records')
+      .values({ accountId, kind: 'profiles', id: PROFILE.id, position: 1, body: 'Leaving' })
+      .execute();
     await closeAccount(db, accountId);
     await close();
     expect(occurrences('Leaving')).toBeGreaterThan(0);
@@ -78,7 +86,8 @@ describe('a full disk', () => {
     fill();
     await refused(api.storeReport(aPdf(randomBytes(5_000_000))), failure);
     const pushUntilRefused = async () => {
-      for (let seed = 1; seed < 20; seed += 1) await push(api, { readings: page(seed) }).then(() => acknowledged.push(...page(seed)));
+      for (let seed = 1; seed < 20; seed += 1)
+        await push(api, { readings: page(seed) }).then(() => acknowledged.push(...page(seed)));
     };
     await refused(pushUntilRefused(), failure);
     expect((await pull(api)).changes.readings).toContainEqual(acknowledged[0]);
@@ -91,21 +100,36 @@ describe('a full disk', () => {
     const fresh = new Api(server.origin, (await api.signIn({ email, password: PASSWORD })).token);
     const pages = [await pull(fresh)];
     while (pages.at(-1).hasMore) pages.push(await pull(fresh, pages.at(-1).lastSyncAt));
-    expect(pages.flatMap(({ changes }) => changes.readings.map(({ id }) => id)).sort()).toEqual(acknowledged.map(({ id }) => id).sort());
+    expect(pages.flatMap(({ changes }) => changes.readings.map(({ id }) => id)).sort()).toEqual(
+      acknowledged.map(({ id }) => id).sort(),
+    );
     expect(await api.listLinks()).toHaveLength(2);
   }
 
   // The filesystem is 32 MB of memory, mounted where only the server's own process sees it.
-  testIf('unshare', ['-rm', 'true'])('is an error that says so, and the server recovers when there is space', async () => {
-    const mount = 'mount -t tmpfs -o size=32m tmpfs "$0" && exec "$@"';
-    const server = await processes.start(undefined, ['unshare', '-rm', 'sh', '-c', mount, processes.folder]);
-    const ballast = `/proc/${server.pid}/root${processes.folder}/ballast`;
-    await expectRecovery(server, 'diskFull', () => writeFileSync(ballast, Buffer.alloc(31_000_000)), () => rmSync(ballast));
-  });
+  testIf('unshare', ['-rm', 'true'])(
+    'is an error that says so, and the server recovers when there is space',
+    async () => {
+      const mount = 'mount -t tmpfs -o size=32m tmpfs "$0" && exec "$@"';
+      const server = await processes.start(undefined, ['unshare', '-rm', 'sh', '-c', mount, processes.folder]);
+      const ballast = `/proc/${server.pid}/root${processes.folder}/ballast`;
+      await expectRecovery(
+        server,
+        'diskFull',
+        () => writeFileSync(ballast, Buffer.alloc(31_000_000)),
+        () => rmSync(ballast),
+      );
+    },
+  );
 
   testIf('prlimit', ['--version'])('as a limit on file size is survived too', async () => {
     const server = await processes.start();
     const limit = (size) => execFileSync('prlimit', ['--pid', String(server.pid), `--fsize=${size}:`]);
-    await expectRecovery(server, 'serverFault', () => limit(2_000_000), () => limit('unlimited'));
+    await expectRecovery(
+      server,
+      'serverFault',
+      () => limit(2_000_000),
+      () => limit('unlimited'),
+    );
   });
 });

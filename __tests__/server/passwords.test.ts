@@ -5,15 +5,15 @@ import { Api } from '@/services/api/client';
 import { anEmail, ENGINES, PASSWORD, serverForTests, signUp } from '../support/server';
 import { pull, refused } from '../support/server-calls';
 
-// Addresses reserved for documentation. They appear only in headers.
+// Addresses reserved for documentation. Nothing connects to them.
 const [STRANGER, OWNER] = ['203.0.113.9', '198.51.100.7'];
 
 describe.each(ENGINES)('on %s', (engine) => {
   const server = serverForTests(engine);
-  const signInThroughProxy = async (forwardedFor, email, password) => {
+  const signInThroughProxy = async (forwardedFor, email, password, origin = server.origin) => {
     const headers = { 'content-type': 'application/json', 'x-forwarded-for': forwardedFor };
     const body = JSON.stringify({ email, password });
-    return (await fetch(`${server.origin}/auth/login`, { method: 'POST', headers, body })).status;
+    return (await fetch(`${origin}/auth/login`, { method: 'POST', headers, body })).status;
   };
 
   test('changing the password needs the old one, and signs out only the other devices', async () => {
@@ -33,7 +33,9 @@ describe.each(ENGINES)('on %s', (engine) => {
 
   test('of two changes at once, only one succeeds', async () => {
     const { api } = await signUp(server.origin);
-    const changes = ['first choice', 'second choice'].map((newPassword) => api.changePassword({ password: PASSWORD, newPassword }));
+    const changes = ['first choice', 'second choice'].map((newPassword) =>
+      api.changePassword({ password: PASSWORD, newPassword }),
+    );
     expect((await Promise.allSettled(changes)).map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
   });
 
@@ -46,19 +48,21 @@ describe.each(ENGINES)('on %s', (engine) => {
     // A proxy adds the real address after whatever the sender claimed.
     expect(await signInThroughProxy(`${OWNER}, ${STRANGER}`, email, PASSWORD)).toBe(429);
 
-    await server.database.db.updateTable('attempts').set({ expiresAt: Date.now() - 1 }).execute();
+    await server.database.db
+      .updateTable('attempts')
+      .set({ expiresAt: Date.now() - 1 })
+      .execute();
     expect(await signInThroughProxy(STRANGER, email, PASSWORD)).toBe(200);
   });
 
-  test('one address has only so many tries, whatever it claims to forward', async () => {
-    for (let count = 0; count < ATTEMPTS_PER_NETWORK; count += 1) await countAttempt(server.database.db, STRANGER, 99);
-    const app = await buildServer({ database: server.database });
-    const body = { email: anEmail(), password: PASSWORD };
-    const headers = { 'x-forwarded-for': OWNER };
-    for (const url of ['/auth/login', '/auth/signup']) {
-      expect((await app.inject({ method: 'POST', url, remoteAddress: STRANGER, headers, body })).statusCode).toBe(429);
-    }
-    await app.close();
+  test('one address has only so many tries, and only a trusted proxy can name another', async () => {
+    for (let count = 0; count < ATTEMPTS_PER_NETWORK; count += 1) await countAttempt(server.database.db, '127.0.0.1', 99);
+    await refused(signUp(server.origin), 'tooManyAttempts');
+    expect(await signInThroughProxy(OWNER, anEmail(), PASSWORD)).toBe(401);
+
+    const trustingAnother = await buildServer({ database: server.database, trustProxy: '192.0.2.1' });
+    const origin = await trustingAnother.listen({ port: 0, host: '127.0.0.1' });
+    expect(await signInThroughProxy(OWNER, anEmail(), PASSWORD, origin).finally(() => trustingAnother.close())).toBe(429);
   });
 });
 

@@ -95,7 +95,10 @@ describe('load-drugs', () => {
     ],
   });
   const zipped = zipSync({ 'drug-label-0001-of-0001.json': Buffer.from(download) });
-  const fileOf = (name, content) => (writeFileSync(join(processes.folder, name), content), join(processes.folder, name));
+  const fileOf = (name, content) => (
+    writeFileSync(join(processes.folder, name), content),
+    join(processes.folder, name)
+  );
 
   test('fills in names and labels from a download', async () => {
     expect(await run(['load-drugs', fileOf('labels.json.zip', zipped)])).toBe('Loaded 3 names.\n');

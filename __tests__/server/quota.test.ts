@@ -40,7 +40,8 @@ describe.each(ENGINES)('on %s', (engine) => {
   test('editing a record again and again uses no more of it', async () => {
     const { api } = await anAccount(server);
     const readings = madeUpReadings({ profileId: PROFILE.id, count: 100 });
-    for (const updatedAt of [1, 2, 3, 4]) await push(api, { readings: readings.map((each) => ({ ...each, updatedAt })) });
+    for (const updatedAt of [1, 2, 3, 4])
+      await push(api, { readings: readings.map((each) => ({ ...each, updatedAt })) });
     expect((await pull(api)).changes.readings.map(({ updatedAt }) => updatedAt)).toEqual(Array(100).fill(4));
   });
 

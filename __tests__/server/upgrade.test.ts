@@ -97,16 +97,19 @@ describe('a PGlite folder of release 0.2.0', () => {
 test('a folder that cannot be read stops the start, and is kept', async () => {
   mkdirSync(inFolder('database'));
   writeFileSync(inFolder('database/other'), 'kept');
-  for (const _start of [1, 2]) await expect(processes.start()).rejects.toThrow('left it in place');
+  for (let start = 0; start < 2; start += 1) await expect(processes.start()).rejects.toThrow('left it in place');
   expect(readdirSync(inFolder('database.moving'))).toEqual(['other']);
 });
 
-(ENGINES.includes('PostgreSQL') ? test : test.skip)('a PostgreSQL database of release 0.2.0 migrates in place', async () => {
-  const url = await newDatabaseUrl('PostgreSQL');
-  const client = new Client(url);
-  await client.connect();
-  await client.query(releasedPostgresDump()).finally(() => client.end());
-  await expectWhole((await processes.start(url)).origin, releasedAccounts('postgres'));
-  const { db, close } = await openDatabase({ url });
-  expect(await everyRow(db).finally(close)).not.toContain('ERASED');
-});
+(ENGINES.includes('PostgreSQL') ? test : test.skip)(
+  'a PostgreSQL database of release 0.2.0 migrates in place',
+  async () => {
+    const url = await newDatabaseUrl('PostgreSQL');
+    const client = new Client(url);
+    await client.connect();
+    await client.query(releasedPostgresDump()).finally(() => client.end());
+    await expectWhole((await processes.start(url)).origin, releasedAccounts('postgres'));
+    const { db, close } = await openDatabase({ url });
+    expect(await everyRow(db).finally(close)).not.toContain('ERASED');
+  },
+);

@@ -19,10 +19,14 @@ const statusOf = async (link) => (await fetch(link)).status;
 
 describe.each(ENGINES)('on %s', (engine) => {
   const server = serverForTests(engine);
-  const filesOf = (accountId) => server.database.db.selectFrom('files').select('size').where('accountId', '=', accountId).execute();
+  const filesOf = (accountId) =>
+    server.database.db.selectFrom('files').select('size').where('accountId', '=', accountId).execute();
   /** A request whose body is still to be written. */
   const begin = (method, path, token, headers) =>
-    request(server.origin + path, { method, headers: { authorization: `Bearer ${token}`, ...headers } }).on('error', () => undefined);
+    request(server.origin + path, { method, headers: { authorization: `Bearer ${token}`, ...headers } }).on(
+      'error',
+      () => undefined,
+    );
   const errorOf = async (upload) => json((await once(upload, 'response'))[0]).finally(() => upload.destroy());
 
   describe('backups', () => {
@@ -52,7 +56,10 @@ describe.each(ENGINES)('on %s', (engine) => {
       const file = JSON.parse(text);
       for (const form of [text, JSON.stringify(Object.fromEntries(Object.entries(file).reverse()), null, 2)]) {
         await api.putBackup(form);
-        expect(await api.backupSummary()).toMatchObject({ exportedAt: file.exportedAt, counts: { readings: file.readings.length } });
+        expect(await api.backupSummary()).toMatchObject({
+          exportedAt: file.exportedAt,
+          counts: { readings: file.readings.length },
+        });
       }
     });
 
@@ -105,7 +112,11 @@ describe.each(ENGINES)('on %s', (engine) => {
         'x-content-type-options': 'nosniff',
         'cache-control': 'no-store',
       });
-      await server.database.db.updateTable('files').set({ expiresAt: Date.now() - 1 }).where('accountId', '=', accountId).execute();
+      await server.database.db
+        .updateTable('files')
+        .set({ expiresAt: Date.now() - 1 })
+        .where('accountId', '=', accountId)
+        .execute();
       for (const dead of [link, link.slice(0, -43), `${link}.`]) {
         const page = await fetch(dead);
         expect([page.status, page.headers.get('content-type')]).toEqual([404, 'text/html; charset=utf-8']);
@@ -120,7 +131,8 @@ describe.each(ENGINES)('on %s', (engine) => {
       const { api, token } = await anAccount(server);
       await refused(api.storeReport({ ...REPORT, mimeType: 'text/javascript' }), 'badRequest');
       await refused(api.storeReport(aPdf(new Uint8Array())), 'badRequest');
-      for (const name of ['a.exe', 'a\r\nb.html', '../a.html']) await refused(api.storeReport({ ...REPORT, name }), 'badRequest');
+      for (const name of ['a.exe', 'a\r\nb.html', '../a.html'])
+        await refused(api.storeReport({ ...REPORT, name }), 'badRequest');
       const headers = { 'content-type': 'text/csv', 'content-length': MAX_REPORT_BYTES + 1 };
       const tooLarge = begin('POST', '/media?name=a.csv', token, headers);
       tooLarge.write('x');
@@ -144,7 +156,9 @@ describe.each(ENGINES)('on %s', (engine) => {
     test('the limit on links holds under simultaneous uploads, and withdrawing one makes room', async () => {
       const { api, accountId } = await anAccount(server);
       const report = { ...REPORT, mimeType: 'text/html; charset=utf-8' };
-      const uploads = await Promise.allSettled(Array.from({ length: MAX_REPORT_LINKS + 30 }, () => api.storeReport(report)));
+      const uploads = await Promise.allSettled(
+        Array.from({ length: MAX_REPORT_LINKS + 30 }, () => api.storeReport(report)),
+      );
       expect(uploads.flatMap(({ reason }) => reason?.failure ?? [])).toEqual(Array(30).fill('tooManyLinks'));
       expect(await filesOf(accountId)).toHaveLength(MAX_REPORT_LINKS);
       await api.withdrawLink((await api.listLinks())[0].id);
@@ -153,7 +167,10 @@ describe.each(ENGINES)('on %s', (engine) => {
 
     test('a link is listed, and can be withdrawn, twice without harm', async () => {
       const { api } = await anAccount(server);
-      const [kept, withdrawn] = [await api.storeReport(REPORT, PROFILE.id), await api.storeReport(aPdf('x'), PROFILE.id)];
+      const [kept, withdrawn] = [
+        await api.storeReport(REPORT, PROFILE.id),
+        await api.storeReport(aPdf('x'), PROFILE.id),
+      ];
       const { id } = (await api.listLinks()).find(({ name }) => name === 'a.pdf');
       await api.withdrawLink(id);
       await api.withdrawLink(id);
@@ -166,7 +183,9 @@ describe.each(ENGINES)('on %s', (engine) => {
       const other = { ...madeUpProfile(), id: anId() };
       await push(api, { profiles: [PROFILE, other] });
       const links = await Promise.all([PROFILE.id, undefined, other.id].map((id) => api.storeReport(REPORT, id)));
-      const version = (later, deleted) => ({ profiles: [{ ...PROFILE, updatedAt: PROFILE.updatedAt + later, deleted }] });
+      const version = (later, deleted) => ({
+        profiles: [{ ...PROFILE, updatedAt: PROFILE.updatedAt + later, deleted }],
+      });
       await push(api, version(0, true));
       expect(await Promise.all(links.map(statusOf))).toEqual([200, 200, 200]);
 

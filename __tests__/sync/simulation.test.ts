@@ -1,7 +1,4 @@
 import { madeUpId, madeUpProfile, seededRandom } from '@/scripts/made-up-readings';
-import { startSession } from '@/server/auth/sessions';
-import { accounts } from '@/server/schema';
-import { Api } from '@/services/api/client';
 import { ApiError } from '@/services/api/request';
 import { exchangeChanges } from '@/services/sync/exchange';
 import { backupText, replaceEverywhere } from '@/src/db/backups';
@@ -16,7 +13,7 @@ import { parseBackup } from '@/src/validators/backup';
 
 import { heldBy, liveIn, queuedIn, withoutStamps } from '../support/devices';
 import { aPill, aReading, aReminder, PROFILE } from '../support/records';
-import { anEmail, serverForTests } from '../support/server';
+import { anAccount, serverForTests } from '../support/server';
 import { snapshotAccount } from '../support/server-loss';
 
 const server = serverForTests();
@@ -37,8 +34,7 @@ async function simulation(seed: number) {
   const random = seededRandom(seed);
   const oneOf = (items) => items[Math.floor(random() * items.length)];
   const { db } = server.database;
-  const [account] = await db.insert(accounts).values({ email: anEmail(), passwordHash: '' }).returning();
-  const api = new Api(server.origin, (await startSession(db, account.id)).token);
+  const { api, accountId } = await anAccount(server);
 
   // Time often stands still, so that stamps tie.
   let time = Date.UTC(2026, 5, 1);
@@ -108,7 +104,7 @@ async function simulation(seed: number) {
 
   const backups = [];
   const restore = (store, backup) => act(store, () => store.write((tx) => replaceEverywhere(store, tx, backup)));
-  let loseRecentData = await snapshotAccount(db, account.id);
+  let loseRecentData = await snapshotAccount(db, accountId);
 
   async function step() {
     time += oneOf([0, 0, 1, 60_000]);
@@ -119,7 +115,7 @@ async function simulation(seed: number) {
     else if (luck < 0.9) device.store = await Store.open(device.storage, device.clock);
     else if (luck < 0.93) backups.push(parseBackup(await backupText(device.store)));
     else if (luck < 0.96) await trySync(device).then((isSynced) => isSynced && restore(device.store, oneOf(backups)));
-    else if (luck < 0.98) loseRecentData = await snapshotAccount(db, account.id);
+    else if (luck < 0.98) loseRecentData = await snapshotAccount(db, accountId);
     else await loseRecentData();
   }
 

@@ -46,7 +46,11 @@ export function ReportsView({ profile }: { profile: Profile }): ReactNode {
       <View className="gap-2">
         {email}
         <View className="flex-row flex-wrap gap-2">{others}</View>
-        <ReportLinkButton disabled={!form.canMakeFile || actions.running !== null} makeFile={actions.makeFile} />
+        <ReportLinkButton
+          profileId={profile.id}
+          disabled={!form.canMakeFile || actions.running !== null}
+          makeFile={actions.makeFile}
+        />
       </View>
       {actions.chartOrders.map((order) => (
         <LazyChartStage key={order.id} order={order} />

@@ -8,25 +8,28 @@ import type { Form } from '@/hooks/use-form';
 import { t } from '@/src/i18n';
 import { MIN_PASSWORD_LENGTH } from '@/src/validators/api';
 
-interface Props {
-  form: Form<{ password: string }>;
+interface Props<Field extends string> {
+  form: Form<Record<NoInfer<Field>, string>>;
+  field?: Field;
+  label?: string;
   isNew?: boolean;
-  onSubmit(): void;
+  onSubmit?(): void;
 }
 
-export function PasswordField({ form, isNew, onSubmit }: Props): ReactNode {
+export function PasswordField<Field extends string = 'password'>(props: Props<Field>): ReactNode {
+  const { form, field = 'password' as Field, label = t('account.password'), isNew, onSubmit } = props;
   const [isShown, setIsShown] = useState(false);
   return (
     <TextField
-      label={t('account.password')}
+      label={label}
       hint={isNew ? t('account.signIn.passwordHint', { min: MIN_PASSWORD_LENGTH }) : undefined}
       secureTextEntry={!isShown}
       autoCapitalize="none"
       autoCorrect={false}
       autoComplete={isNew ? 'new-password' : 'current-password'}
-      value={form.values.password}
-      error={form.errors.password}
-      onChangeText={(text) => form.set('password', text)}
+      value={form.values[field]}
+      error={form.errors[field]}
+      onChangeText={(text) => form.set(field, text)}
       onSubmitEditing={onSubmit}
       accessory={
         <IconButton

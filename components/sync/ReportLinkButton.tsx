@@ -10,12 +10,13 @@ import { t } from '@/src/i18n';
 import { REPORT_LINK_DAYS } from '@/src/validators/api';
 
 interface Props {
+  profileId: string;
   disabled: boolean;
-  makeFile: Parameters<typeof useReportLink>[0];
+  makeFile: Parameters<typeof useReportLink>[1];
 }
 
-export function ReportLinkButton({ disabled, makeFile }: Props): ReactNode {
-  const { isBusy, link, create } = useReportLink(makeFile);
+export function ReportLinkButton({ profileId, disabled, makeFile }: Props): ReactNode {
+  const { isBusy, link, create } = useReportLink(profileId, makeFile);
   if (!useIsSignedIn()) return null;
   return (
     <>
@@ -29,7 +30,9 @@ export function ReportLinkButton({ disabled, makeFile }: Props): ReactNode {
       />
       {link && (
         <Dialog title={t('account.link.title')} closeLabel={t('common.close')} onClose={link.close}>
-          <Text>{t('account.link.body', { days: REPORT_LINK_DAYS })}</Text>
+          <Text>
+            {t('account.link.body', { days: REPORT_LINK_DAYS })} {t('account.links.whereToWithdraw')}
+          </Text>
           <Text variant="small" tone="secondary" selectable className="web:break-all">
             {link.url}
           </Text>

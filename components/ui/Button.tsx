@@ -20,6 +20,8 @@ const SPRING = { duration: 220, dampingRatio: 0.6 };
 
 interface Props {
   label: string;
+  /** Tells a screen reader which of several like buttons this is. It starts with the label. */
+  spokenLabel?: string;
   onPress(): void;
   kind?: keyof typeof KINDS;
   glyph?: Glyph;
@@ -29,7 +31,16 @@ interface Props {
   grow?: boolean;
 }
 
-export function Button({ label, onPress, kind = 'primary', glyph, disabled, busy, grow }: Props): ReactNode {
+export function Button({
+  label,
+  spokenLabel = label,
+  onPress,
+  kind = 'primary',
+  glyph,
+  disabled,
+  busy,
+  grow,
+}: Props): ReactNode {
   const haptics = useHaptics();
   const shield = useTapShield();
   const palette = usePalette();
@@ -40,7 +51,7 @@ export function Button({ label, onPress, kind = 'primary', glyph, disabled, busy
     <Animated.View style={[pressed, { maxWidth: '100%', flexGrow: grow ? 1 : 0 }]}>
       <Pressable
         role="button"
-        aria-label={label}
+        aria-label={spokenLabel}
         aria-busy={busy}
         disabled={disabled || busy}
         onPressIn={() => scale.set(withSpring(0.97, SPRING))}

@@ -48,7 +48,8 @@ async function requireLinkAllowed(db: Db, accountId: string, profileId: string |
     .select('body')
     .where((where) => where.and({ accountId, kind: 'profiles', id: profileId ?? '' }))
     .executeTakeFirst();
-  if (profile && JSON.parse(profile.body).deleted) throw new HttpError('profileDeleted', 'That profile has been deleted');
+  if (profile && JSON.parse(profile.body).deleted)
+    throw new HttpError('profileDeleted', 'That profile has been deleted');
 }
 
 export async function reportLinkRoutes(api: FastifyInstance): Promise<void> {

@@ -33,7 +33,9 @@ function parsePage(json: Buffer): unknown {
 
 export async function syncRoutes(api: FastifyInstance): Promise<void> {
   api.removeAllContentTypeParsers();
-  api.addContentTypeParser('application/json', { parseAs: 'buffer' }, async (_request: unknown, json: Buffer) => parsePage(json));
+  api.addContentTypeParser('application/json', { parseAs: 'buffer' }, async (_request: unknown, json: Buffer) =>
+    parsePage(json),
+  );
 
   api.post('/sync', { bodyLimit: MAX_SYNC_BYTES }, async ({ db, caller, body }, reply) => {
     const outdated = outdatedSide(namedVersionSchema.parse(body).schemaVersion, SCHEMA_VERSION);

@@ -11,7 +11,6 @@ import { HttpError } from '../errors';
 const MAX_BYTES_BETWEEN_RECORDS = 200_000;
 const SLICE_BYTES = 65_536;
 
-
 const invalid = (problem: string): HttpError => new HttpError('badRequest', `Backup: ${problem}`);
 const newerVersion = (): HttpError => new HttpError('newerBackup', 'Backup: newerVersion');
 
@@ -70,7 +69,8 @@ export class BackupChecker {
     this.lists.set(kind, list);
     if (list.source !== parent) throw invalid(`${kind} is there twice`);
     const { data: record, error } = parseRecord(kind, value);
-    if (!record) throw invalid(`${[kind, list.ids.size, ...error.issues[0].path].join('.')}: ${error.issues[0].message}`);
+    if (!record)
+      throw invalid(`${[kind, list.ids.size, ...error.issues[0].path].join('.')}: ${error.issues[0].message}`);
     if (list.ids.has(record.id)) throw invalid(`${record.id} is there twice`);
     list.ids.add(record.id);
     if (!record.deleted) list.liveCount += 1;

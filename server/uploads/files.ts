@@ -67,7 +67,7 @@ export async function storeFile(db: Db, { accountId, quotaBytes }: Caller, uploa
 }
 
 async function* chunksOf(db: Db, { id, size }: StoredFile): AsyncGenerator<Buffer> {
-  for (let start = 0; start < size; ) {
+  for (let start = 0; start < size;) {
     // If the file is deleted meanwhile, the download fails rather than ending short.
     const { bytes } = await db
       .selectFrom('chunks')
@@ -81,4 +81,5 @@ async function* chunksOf(db: Db, { id, size }: StoredFile): AsyncGenerator<Buffe
   }
 }
 
-export const readFile = (db: Db, file: StoredFile): Readable => Readable.from(chunksOf(db, file), { objectMode: false });
+export const readFile = (db: Db, file: StoredFile): Readable =>
+  Readable.from(chunksOf(db, file), { objectMode: false });

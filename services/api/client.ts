@@ -1,11 +1,16 @@
 import type { OutgoingFile } from '@/services/files/types';
 import {
+  type BackupSummary,
+  backupSummarySchema,
   type Credentials,
   type Drug,
   drugListSchema,
+  linkListSchema,
+  type ListedLink,
   MAX_REPORT_BYTES,
   namedVersionSchema,
   outdatedSide,
+  type PasswordChange,
   reportLinkSchema,
   type Session,
   sessionSchema,
@@ -16,6 +21,11 @@ import {
 import { SCHEMA_VERSION } from '@/src/validators/records';
 
 import { ApiError, type Call, readReply, request } from './request';
+
+/** Some other site's page in reply must not count as done. */
+function requireNoContent(reply: string): void {
+  if (reply !== '') throw new ApiError('notOurServer');
+}
 
 /** The backend's routes. */
 export class Api {
@@ -36,6 +46,10 @@ export class Api {
     await this.post('/auth/logout', {});
   }
 
+  async changePassword(change: PasswordChange): Promise<void> {
+    requireNoContent(await this.post('/auth/password', change));
+  }
+
   async deleteAccount(password: string): Promise<void> {
     await this.post('/auth/delete', { password });
   }
@@ -48,21 +62,31 @@ export class Api {
   }
 
   async putBackup(text: string): Promise<void> {
-    const reply = await this.send({ method: 'PUT', path: '/backup', body: text, isLarge: true });
-    // Some other site's page in reply must not count as a stored backup.
-    if (reply !== '') throw new ApiError('notOurServer');
+    requireNoContent(await this.send({ method: 'PUT', path: '/backup', body: text, isLarge: true }));
   }
 
   getBackup(): Promise<string> {
     return this.send({ method: 'GET', path: '/backup', isLarge: true });
   }
 
-  /** Gives the whole address of the stored file. */
-  async storeReport({ name, mimeType, content }: OutgoingFile): Promise<string> {
+  async backupSummary(): Promise<BackupSummary> {
+    return readReply(await this.send({ method: 'GET', path: '/backup/summary' }), backupSummarySchema);
+  }
+
+  /** Gives the whole address of the stored file. The link ends with its profile. */
+  async storeReport({ name, mimeType, content }: OutgoingFile, profileId?: string): Promise<string> {
     if (content.length > MAX_REPORT_BYTES) throw new ApiError('tooLarge');
-    const path = `/media?name=${encodeURIComponent(name)}`;
+    const path = `/media?name=${encodeURIComponent(name)}${profileId ? `&profileId=${profileId}` : ''}`;
     const reply = await this.send({ method: 'POST', path, body: content, mimeType, isLarge: true });
     return this.server + readReply(reply, reportLinkSchema).url;
+  }
+
+  async listLinks(): Promise<ListedLink[]> {
+    return readReply(await this.send({ method: 'GET', path: '/links' }), linkListSchema).links;
+  }
+
+  async withdrawLink(id: string): Promise<void> {
+    requireNoContent(await this.send({ method: 'DELETE', path: `/links/${id}` }));
   }
 
   async findDrugs(prefix: string): Promise<Drug[]> {

@@ -15,7 +15,7 @@ export const failedWith = (error: unknown, failure: ApiFailure): boolean =>
   error instanceof ApiError && error.failure === failure;
 
 export interface Call {
-  method: 'GET' | 'POST' | 'PUT';
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   path: string;
   body?: string | Uint8Array<ArrayBuffer>;
   mimeType?: string;

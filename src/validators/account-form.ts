@@ -44,5 +44,6 @@ export const signInFormSchema = (isNew: boolean) =>
   });
 
 export const passwordFormSchema = z.object({ password: typedPassword(1) });
+export const passwordChangeFormSchema = passwordFormSchema.extend({ newPassword: typedPassword(MIN_PASSWORD_LENGTH) });
 
 export type SignInValues = z.infer<ReturnType<typeof signInFormSchema>>;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { countRecords, recordSetSchema } from './record-sets';
+import { byKind, countRecords, recordSetSchema } from './record-sets';
 import { idSchema, instantSchema, MAX_LABEL_LENGTH, SCHEMA_VERSION } from './records';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -87,7 +87,12 @@ export const backupSummarySchema = z.object({
 
 export const reportLinkSchema = z.object({ id: idSchema, url: z.string().startsWith('/'), expiresAt: instantSchema });
 /** The server keeps only a digest of a link's address, so it cannot list that. */
-const listedLinkSchema = z.object({ id: idSchema, name: z.string(), profileId: idSchema.nullable(), expiresAt: instantSchema });
+const listedLinkSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  profileId: idSchema.nullable(),
+  expiresAt: instantSchema,
+});
 export const linkListSchema = z.object({ links: z.array(listedLinkSchema) });
 
 export const drugSchema = z.object({ name: z.string().min(1).max(MAX_LABEL_LENGTH), labelRef: idSchema.nullable() });

@@ -1,3 +1,5 @@
+import { links, passwordChange } from './account-access';
+
 const SERVER_FAULT = 'The server had a problem. Please try again later.';
 const NOT_OUR_SERVER = 'That address did not answer like a Glucose Log server. Check the address and your connection.';
 
@@ -11,12 +13,14 @@ export const account = {
   signOut: 'Sign out',
   signOutNote: 'Signing out stops sync. Your logbook stays on this device.',
   drugSuggestions: 'Suggested names',
+  passwordChange,
+  links,
   signIn: {
     title: 'Sign in',
     intro: 'An account keeps your logbook the same on all your devices. The app works fully without one.',
     existing: { choice: 'I have an account', submit: 'Sign in' },
     new: { choice: 'New account', submit: 'Create account' },
-    passwordHint: 'At least {{min}} characters. Keep it safe: it cannot be reset.',
+    passwordHint: 'At least {{min}} characters. Keep it safe: only whoever runs the server can reset it.',
     serverHint: 'Where your Glucose Log server runs, such as logbook.example.org.',
     fetching: 'Fetching your logbook',
     fetchingBody: 'Your profiles and readings are on their way.',
@@ -58,7 +62,6 @@ export const account = {
     unreachable: 'The server could not be reached. Check your connection.',
     notOurServer: NOT_OUR_SERVER,
     notFound: NOT_OUR_SERVER,
-    linkExpired: NOT_OUR_SERVER,
     serverFault: SERVER_FAULT,
     appOutdated: 'The server is newer than this app. Update the app to sync. Your changes wait on this device.',
     serverOutdated: 'The server is older than this app. Ask its owner to update it. Your changes wait on this device.',
@@ -70,7 +73,11 @@ export const account = {
     signUpClosed: 'This server takes no new accounts.',
     emailTaken: 'This e-mail address already has an account. Choose “I have an account”.',
     tooManyAttempts: 'Too many tries. Wait 15 minutes, then try again.',
-    tooManyLinks: 'This account has too many report links. Try again when one has expired.',
+    tooManyLinks: 'This account has too many report links. Withdraw one under Settings, Sync, Report links.',
+    profileDeleted: 'This profile was deleted on another device, so it cannot have a link.',
+    accountFull:
+      'Your account’s storage is full, so new data stays on this device. Withdraw report links, or ask whoever runs the server for more room.',
+    diskFull: 'The server’s disk is full, so it could not store this. Tell whoever runs the server.',
     tooLarge: 'This is more than the server accepts at once.',
     noBackup: 'This account has no backup yet.',
     newerBackup: 'The server needs an update before it can keep backups from this version of the app.',

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LinkList } from '@/components/account/LinkList';
+import { SignedOutNotice } from '@/components/account/SignedOutNotice';
+import { Screen } from '@/components/ui/Screen';
+import { useIsSignedIn } from '@/hooks/use-account';
+
+export default function LinksRoute(): ReactNode {
+  const { t } = useTranslation();
+  return <Screen title={t('account.links.title')}>{useIsSignedIn() ? <LinkList /> : <SignedOutNotice />}</Screen>;
+}

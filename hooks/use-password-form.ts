@@ -1,0 +1,23 @@
+import { accountFailureText } from '@/services/account/failure-text';
+import { withSession } from '@/services/account/session';
+import { t } from '@/src/i18n';
+import { passwordChangeFormSchema } from '@/src/validators/account-form';
+import type { PasswordChange } from '@/src/validators/api';
+
+import { type Form, useForm } from './use-form';
+import { useStore } from './use-store';
+import { useToast } from './use-toast';
+
+export function usePasswordForm(): Form<PasswordChange> {
+  const store = useStore();
+  const toast = useToast();
+  return useForm({
+    initial: { password: '', newPassword: '' },
+    schema: passwordChangeFormSchema,
+    describeFailure: accountFailureText,
+    async save(change) {
+      await withSession(store, (api) => api.changePassword(change));
+      toast.show({ message: t('account.passwordChange.done') });
+    },
+  });
+}

@@ -1,0 +1,22 @@
+export const passwordChange = {
+  title: 'Change password',
+  intro: 'Your other devices are signed out, and keep their logbooks. Sign in on them again with the new password.',
+  current: 'Current password',
+  new: 'New password',
+  done: 'Password changed',
+} as const;
+
+export const links = {
+  title: 'Report links',
+  intro: 'Anyone with one of these links can download its report, until it expires or you withdraw it.',
+  until: 'Works until {{when}}',
+  none: 'No report links',
+  noneBody: 'Make one under Reports, with “Get a link”. It is listed here for as long as it works.',
+  openReports: 'Open Reports',
+  withdraw: 'Withdraw',
+  withdrawNamed: 'Withdraw {{name}}',
+  question: 'Withdraw this link?',
+  questionBody: 'The link to {{name}} stops working at once. A copy that someone has downloaded stays with them.',
+  done: 'Link withdrawn',
+  whereToWithdraw: 'You can withdraw it under Settings, Sync, Report links.',
+} as const;
