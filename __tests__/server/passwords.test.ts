@@ -56,13 +56,16 @@ describe.each(ENGINES)('on %s', (engine) => {
   });
 
   test('one address has only so many tries, and only a trusted proxy can name another', async () => {
-    for (let count = 0; count < ATTEMPTS_PER_NETWORK; count += 1) await countAttempt(server.database.db, '127.0.0.1', 99);
+    for (let count = 0; count < ATTEMPTS_PER_NETWORK; count += 1)
+      await countAttempt(server.database.db, '127.0.0.1', 99);
     await refused(signUp(server.origin), 'tooManyAttempts');
     expect(await signInThroughProxy(OWNER, anEmail(), PASSWORD)).toBe(401);
 
     const trustingAnother = await buildServer({ database: server.database, trustProxy: '192.0.2.1' });
     const origin = await trustingAnother.listen({ port: 0, host: '127.0.0.1' });
-    expect(await signInThroughProxy(OWNER, anEmail(), PASSWORD, origin).finally(() => trustingAnother.close())).toBe(429);
+    expect(await signInThroughProxy(OWNER, anEmail(), PASSWORD, origin).finally(() => trustingAnother.close())).toBe(
+      429,
+    );
   });
 });
 
