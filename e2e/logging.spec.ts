@@ -73,6 +73,7 @@ test('a stray tap outside the sheet asks before the draft is lost', async ({ pag
 
 test('a row is shared and deleted from its menu or by a swipe, and Undo brings it back', async ({ page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.clock.setFixedTime('2026-12-31T23:00Z');
   await openWith(page, WITH_READING);
   await button(page, /^Share or delete/).click();
   await expectAccessible(page);

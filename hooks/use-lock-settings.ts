@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { lock } from '@/services/lock';
 import { hasBiometrics, recogniseOwner } from '@/services/lock/biometrics';
-import type { Grant } from '@/services/lock/lock';
+import type { OwnerAccess } from '@/services/lock/lock';
 import { t } from '@/src/i18n';
 
 import { useToast } from './use-toast';
@@ -11,8 +11,8 @@ type Goal = 'change' | 'remove' | 'biometrics';
 
 type Step =
   | { asks: 'current'; goal: Goal }
-  | { asks: 'new'; grant?: Grant; didDiffer?: boolean }
-  | { asks: 'again'; grant?: Grant; first: string };
+  | { asks: 'new'; access?: OwnerAccess; didDiffer?: boolean }
+  | { asks: 'again'; access?: OwnerAccess; first: string };
 
 export interface LockSettings {
   canUseBiometrics: boolean;
@@ -39,23 +39,23 @@ export function useLockSettings(): LockSettings {
     setStep(null);
   }
 
-  async function pursue(goal: Goal, grant: Grant): Promise<void> {
-    if (goal === 'change') setStep({ asks: 'new', grant });
-    else if (goal === 'remove') await finish(grant.removePasscode(), t('device.lock.removed'));
-    else if (await recogniseOwner()) await finish(grant.allowBiometrics(), t('device.lock.biometricsOn'));
+  async function carryOut(goal: Goal, access: OwnerAccess): Promise<void> {
+    if (goal === 'change') setStep({ asks: 'new', access });
+    else if (goal === 'remove') await finish(access.removePasscode(), t('device.lock.removed'));
+    else if (await recogniseOwner()) await finish(access.allowBiometrics(), t('device.lock.biometricsOn'));
     else await finish(Promise.resolve(), t('device.lock.biometricsFailed'));
   }
 
   async function enter(code: string): Promise<boolean> {
     if (step?.asks === 'current') {
-      const grant = await lock.check(code);
-      if (!grant) return false;
-      await pursue(step.goal, grant);
-    } else if (step?.asks === 'new') setStep({ asks: 'again', grant: step.grant, first: code });
+      const access = await lock.check(code);
+      if (!access) return false;
+      await carryOut(step.goal, access);
+    } else if (step?.asks === 'new') setStep({ asks: 'again', access: step.access, first: code });
     else if (code === step?.first) {
-      await finish(step.grant ? step.grant.replacePasscode(code) : lock.createPasscode(code), t('device.lock.saved'));
+      await finish(step.access ? step.access.replacePasscode(code) : lock.createPasscode(code), t('device.lock.saved'));
     } else {
-      setStep({ asks: 'new', grant: step?.grant, didDiffer: true });
+      setStep({ asks: 'new', access: step?.access, didDiffer: true });
       return false;
     }
     return true;

@@ -29,9 +29,9 @@ export function useLockStart(): LockState & { retry(): void } {
 const unlocking = {
   /** Resolves to whether the passcode was right. */
   async withPasscode(code: string): Promise<boolean> {
-    const grant = await lock.check(code);
-    grant?.unlock();
-    return grant !== null;
+    const access = await lock.check(code);
+    access?.unlock();
+    return access !== null;
   },
   withBiometrics: (): void => void lock.unlockWithBiometrics(recogniseOwner),
 };

@@ -1,43 +1,39 @@
 import { useState } from 'react';
 
-import { dayOf, wallTimeOf } from '@/src/domain/wall-clock';
-import type { Reading } from '@/src/validators/records';
+import { chartWindow } from '@/src/domain/chart-range';
+import { statsOf, type StatsResult } from '@/src/domain/stats';
+import { dayOfMoment } from '@/src/domain/wall-clock';
+import type { Profile, Reading } from '@/src/validators/records';
 
+import { useToday } from './use-clock';
 import { type Loaded, useStoreQuery } from './use-store-query';
 
-export type LogItem = { kind: 'day'; day: number } | { kind: 'reading'; reading: Reading };
-
 interface Logs {
-  items: LogItem[];
+  /** Newest first. */
+  readings: Reading[];
+  /** The same seven days as on Charts. */
+  week: StatsResult;
   loadMore?: () => void;
 }
 
-const FIRST_ROWS = 40;
+const FIRST_ROWS = 20;
 const MORE_ROWS = 200;
 
-function withDayHeadings(newestFirst: readonly Reading[]): LogItem[] {
-  const items: LogItem[] = [];
-  let currentDay: number | undefined;
-  for (const reading of newestFirst) {
-    const day = dayOf(wallTimeOf(reading));
-    if (day !== currentDay) items.push({ kind: 'day', day });
-    items.push({ kind: 'reading', reading });
-    currentDay = day;
-  }
-  return items;
-}
-
-/** A profile's readings, newest first under day headings, read from storage as the user scrolls. */
-export function useLogs(profileId: string): Loaded<Logs> {
+/** A profile's readings, read from storage as the user scrolls. */
+export function useLogs(profile: Profile): Loaded<Logs> {
+  const today = useToday();
   const [wanted, setWanted] = useState(FIRST_ROWS);
   return useStoreQuery({
     kinds: ['readings'],
-    subject: ['logs', profileId],
-    view: [wanted],
-    async load(store) {
-      const { records: readings, hasMore } = await store.readings.latest(profileId, wanted);
+    subject: ['logs', profile.id],
+    view: [profile, today, wanted],
+    async load({ readings: table }) {
+      const { records: readings, hasMore } = await table.latest(profile.id, wanted);
+      // A reading taken further east can be dated after today here.
+      const lastDay = readings.length > 0 ? Math.max(today, dayOfMoment(readings[0])) : today;
       return {
-        items: withDayHeadings(readings),
+        readings,
+        week: statsOf(await table.live(profile.id, chartWindow('week', lastDay, 0)), profile),
         loadMore: hasMore ? () => setWanted(readings.length + MORE_ROWS) : undefined,
       };
     },

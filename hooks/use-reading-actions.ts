@@ -3,38 +3,52 @@ import { useMemo } from 'react';
 import { format } from '@/services/locale';
 import { sendText } from '@/services/share/share-text';
 import { updateReading } from '@/src/db/readings';
+import { dayOf, minuteOfDay, wallTimeOf } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
+import { glucoseText } from '@/src/i18n/glucose-text';
 import { shareText } from '@/src/i18n/phrases';
 import type { Profile, Reading } from '@/src/validators/records';
 
+import { useToday } from './use-clock';
 import { useStore } from './use-store';
 import { useToast } from './use-toast';
 
 export interface ReadingActions {
   remove(reading: Reading): void;
+  textToShare(reading: Reading): string;
   /** Settles once the share sheet has closed. */
   share(reading: Reading): Promise<void>;
 }
 
+function deletedText(reading: Reading, profile: Profile): string {
+  const wallTime = wallTimeOf(reading);
+  return t('readings.deleted', {
+    value: glucoseText(reading, profile.glucoseUnit, format),
+    when: `${format.date(dayOf(wallTime))}, ${format.time(minuteOfDay(wallTime))}`,
+  });
+}
+
 export function useReadingActions(profile: Profile): ReadingActions {
   const store = useStore();
+  const today = useToday();
   const { show, showFailure } = useToast();
   return useMemo(
     () => ({
       remove(reading) {
         const undo = (): void => void updateReading(store, reading, { deleted: false }).catch(showFailure);
         updateReading(store, reading, { deleted: true }).then(
-          () => show({ message: t('readings.deleted'), action: { label: t('common.undo'), run: undo } }),
+          () => show({ message: deletedText(reading, profile), action: { label: t('common.undo'), run: undo } }),
           showFailure,
         );
       },
+      textToShare: (reading) => shareText(reading, profile, today, format),
       share(reading) {
-        const text = shareText(reading, profile, format);
+        const text = shareText(reading, profile, today, format);
         return sendText(text).then((how) => {
           if (how === 'copied') show({ message: t('readings.copied', { text }) });
         }, showFailure);
       },
     }),
-    [store, profile, show, showFailure],
+    [store, profile, today, show, showFailure],
   );
 }

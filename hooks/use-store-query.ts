@@ -25,12 +25,14 @@ interface StoreQuery<Data> {
 export function useStoreQuery<Data>(query: StoreQuery<Data>): Loaded<Data> {
   const { kinds, subject, view = [], load } = query;
   const store = useStore();
+  const isFocused = useIsFocused();
   const { data, error, refetch } = useQuery<{ loaded: Data }>(
     {
       queryKey: [subject, view],
       queryFn: async ({ signal }) => ({ loaded: await load(store, signal) }),
       meta: { kinds },
-      enabled: useIsFocused(),
+      // A screen that opens behind a sheet still needs something to show.
+      enabled: ({ state }) => isFocused || state.data === undefined,
       placeholderData: (last, lastQuery) =>
         hashKey([lastQuery?.queryKey[0]]) === hashKey([subject]) ? last : undefined,
     },

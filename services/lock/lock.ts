@@ -23,7 +23,7 @@ export interface LockState {
 }
 
 /** What the right passcode allows. */
-export interface Grant {
+export interface OwnerAccess {
   unlock(): void;
   replacePasscode(code: string): Promise<void>;
   removePasscode(): Promise<void>;
@@ -71,12 +71,12 @@ export class Lock {
   }
 
   async createPasscode(code: string): Promise<void> {
-    if (this.stored || this.state.get().isLocked) throw new Error('A passcode is replaced only through a grant');
+    if (this.stored || this.state.get().isLocked) throw new Error('A passcode is replaced only with the current one');
     await this.save({ version: 1, passcode: hashPasscode(code), usesBiometrics: false, wrongTries: 0 });
   }
 
   /** Null for a wrong passcode, and for any passcode during the wait. */
-  async check(code: string): Promise<Grant | null> {
+  async check(code: string): Promise<OwnerAccess | null> {
     const { stored } = this;
     if (!stored || stored.wrongTries >= MAX_WRONG_TRIES) return null;
     // Counted before it is checked, so that closing the app at the right moment gains no try.

@@ -1,10 +1,11 @@
 import { StoreError } from '@/src/db/engine/errors';
 import { glucoseScales } from '@/src/domain/units';
-import { minuteOfDay, minuteToText, wallTimeOf } from '@/src/domain/wall-clock';
+import { DAY_MS, minuteOfDay, minuteToText, wallTimeOf } from '@/src/domain/wall-clock';
 import type { Pill, Profile, Reading } from '@/src/validators/records';
 
 import { t } from '.';
 import type { Formatter } from './formatter';
+import { glucoseText } from './glucose-text';
 
 /** What to tell a person about anything that was thrown. */
 export const failureText = (error: unknown): string =>
@@ -29,13 +30,15 @@ export function dayText(day: number, today: number, format: Formatter): string {
 }
 
 /** The time is 24-hour and the month a word, so that a reader in another locale cannot mistake either. */
-export function shareText(reading: Reading, profile: Profile, format: Formatter): string {
+export function shareText(reading: Reading, profile: Profile, today: number, format: Formatter): string {
   const wallTime = wallTimeOf(reading);
-  const [, dayOfMonth, month] = new Date(wallTime).toUTCString().split(' ');
+  const [, dayOfMonth, month, year] = new Date(wallTime).toUTCString().split(' ');
+  const date = `${Number(dayOfMonth)} ${month}`;
+  const isThisYear = Number(year) === new Date(today * DAY_MS).getUTCFullYear();
   return t('readings.shareText', {
-    value: format.quantity(reading.glucoseMgdl, glucoseScales[profile.glucoseUnit]),
+    value: glucoseText(reading, profile.glucoseUnit, format),
     period: t(`readings.period.${reading.period}`).toLowerCase(),
-    when: `${minuteToText(minuteOfDay(wallTime))} ${Number(dayOfMonth)} ${month}`,
+    when: `${minuteToText(minuteOfDay(wallTime))} ${isThisYear ? date : `${date} ${year}`}`,
   });
 }
 

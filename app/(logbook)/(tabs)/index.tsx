@@ -1,20 +1,37 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { LogsView } from '@/components/logs/LogsView';
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
-import { LogList } from '@/components/readings/LogList';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useActiveProfile } from '@/hooks/use-profiles';
-import { t } from '@/src/i18n';
 
 export default function LogsRoute(): ReactNode {
+  const { t } = useTranslation();
   const profile = useActiveProfile();
   const add = <Button glyph={Plus} label={t('readings.add')} onPress={() => router.navigate('/reading')} />;
+  const controls = (
+    <View className="flex-row items-center gap-2">
+      <IconButton
+        glyph={Search}
+        tone="onPrimary"
+        label={t('readings.find.title')}
+        onPress={() => router.navigate('/find')}
+      />
+      <View className="shrink">
+        <ProfileSwitcher />
+      </View>
+    </View>
+  );
   return (
-    <Screen kind="tab" title={t('common.tabs.logs')} headerEnd={<ProfileSwitcher />} footer={add} holdsList>
-      <LogList key={profile.id} profile={profile} />
+    <Screen kind="tab" title={t('common.tabs.logs')} headerEnd={controls} footer={add} holdsList wide>
+      <LogsView key={profile.id} profile={profile} />
     </Screen>
   );
 }

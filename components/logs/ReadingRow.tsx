@@ -1,39 +1,56 @@
 import { router } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import Pill from 'lucide-react-native/icons/pill';
+import PillBottle from 'lucide-react-native/icons/pill-bottle';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/use-format';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { bandOf } from '@/src/domain/bands';
-import { glucoseScales, weightScales } from '@/src/domain/units';
+import { weightScales } from '@/src/domain/units';
 import { minuteOfDay, wallTimeOf } from '@/src/domain/wall-clock';
-import { t } from '@/src/i18n';
+import { glucoseText } from '@/src/i18n/glucose-text';
 import type { Profile, Reading } from '@/src/validators/records';
 
-import { BandBadge } from './BandBadge';
+import { ReadingValue } from './ReadingValue';
 
-interface Props {
+export interface ReadingRowProps {
   reading: Reading;
   profile: Profile;
+  /** Given among search results, which name the pills and show the whole note, since the match may be in either. */
+  pillsText?: string;
   onMenu(reading: Reading): void;
   /** A mouse reports the end of a swipe as a press. */
   isSwiping: boolean;
 }
 
-export function ReadingRow({ reading, profile, onMenu, isSwiping }: Props): ReactNode {
+const PILL_ICON_SIZE = 18;
+
+function PillsTaken({ text }: { text: string }): ReactNode {
+  return (
+    <View className="shrink flex-row items-center gap-1">
+      <Icon glyph={PillBottle} tone="secondary" size={PILL_ICON_SIZE * useTextScale()} />
+      <Text variant="small" tone="secondary" className="shrink">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function ReadingRow({ reading, profile, pillsText, onMenu, isSwiping }: ReadingRowProps): ReactNode {
+  const { t } = useTranslation();
   const format = useFormat();
-  const scale = glucoseScales[profile.glucoseUnit];
-  const band = bandOf(reading, profile);
   const period = t(`readings.period.${reading.period}`);
   const time = format.time(minuteOfDay(wallTimeOf(reading)));
   const weight = reading.weightKg === null ? '' : format.quantity(reading.weightKg, weightScales[profile.weightSystem]);
   const extras = [weight, reading.note].filter(Boolean).join(' · ');
   const hasPills = reading.pillIds.length > 0;
-  const name = [format.quantity(reading.glucoseMgdl, scale), t(`readings.band.${band}`), period, time].join(', ');
+  const band = t(`readings.band.${bandOf(reading, profile)}`);
+  const name = [glucoseText(reading, profile.glucoseUnit, format), band, period, time].join(', ');
   const edit = (): void => router.navigate({ pathname: '/reading', params: { id: reading.id, profileId: profile.id } });
 
   return (
@@ -41,23 +58,17 @@ export function ReadingRow({ reading, profile, onMenu, isSwiping }: Props): Reac
       <Pressable
         role="button"
         testID="reading"
-        aria-label={[name, hasPills && t('readings.pillsTaken'), extras].filter(Boolean).join(', ')}
+        aria-label={[name, hasPills && t('readings.pillsTaken'), pillsText, extras].filter(Boolean).join(', ')}
         onPress={() => isSwiping || edit()}
         className="flex-1 gap-0.5 py-2 pl-4 active:opacity-60"
       >
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="figure" tone={band}>
-            {format.amount(reading.glucoseMgdl, scale)}
-            <Text variant="small" tone="muted" className="font-normal">{` ${scale.symbol}`}</Text>
-          </Text>
-          <BandBadge band={band} />
-        </View>
-        <View className="flex-row items-center gap-2">
+        <ReadingValue reading={reading} profile={profile} />
+        <View className="flex-row flex-wrap items-center gap-x-2">
           <Text variant="small" className="shrink">{`${period} · ${time}`}</Text>
-          {hasPills && <Icon glyph={Pill} tone="secondary" size={16} />}
+          {hasPills && <PillsTaken text={pillsText || t('readings.pills')} />}
         </View>
         {extras !== '' && (
-          <Text variant="small" tone="muted" numberOfLines={1}>
+          <Text variant="small" tone="muted" numberOfLines={pillsText === undefined ? 1 : undefined}>
             {extras}
           </Text>
         )}

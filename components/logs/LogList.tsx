@@ -1,0 +1,91 @@
+import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { useToday } from '@/hooks/use-clock';
+import { useFormat } from '@/hooks/use-format';
+import { useReadingActions } from '@/hooks/use-reading-actions';
+import { dayOfMoment } from '@/src/domain/wall-clock';
+import { dayText } from '@/src/i18n/phrases';
+import type { Profile, Reading } from '@/src/validators/records';
+
+import { ReadingMenu } from './ReadingMenu';
+import { SwipeableReading } from './SwipeableReading';
+
+interface Props {
+  profile: Profile;
+  /** Newest first. */
+  readings?: readonly Reading[];
+  loadMore?: () => void;
+  pillsTextOf?: (reading: Reading) => string;
+  header?: ReactElement;
+  /** Shown in place of the rows when there are none. */
+  empty: ReactElement;
+}
+
+/** A number is the heading of that day. */
+type Item = number | Reading;
+
+const keyOf = (item: Item): string => (typeof item === 'number' ? String(item) : item.id);
+const SCREENS_HELD = 5;
+/** What fits under the header on a phone. The rest follows in the next frames. */
+const FIRST_ITEMS = 7;
+const FILL = { flexGrow: 1 };
+
+function withDayHeadings(readings: readonly Reading[] = []): Item[] {
+  const items: Item[] = [];
+  let currentDay: number | undefined;
+  for (const reading of readings) {
+    const day = dayOfMoment(reading);
+    if (day !== currentDay) items.push(day);
+    items.push(reading);
+    currentDay = day;
+  }
+  return items;
+}
+
+export function LogList({ profile, readings, loadMore, pillsTextOf, header, empty }: Props): ReactNode {
+  const actions = useReadingActions(profile);
+  const today = useToday();
+  const format = useFormat();
+  const [menuReading, setMenuReading] = useState<Reading | null>(null);
+  const items = useMemo(() => withDayHeadings(readings), [readings]);
+
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) =>
+      typeof item === 'number' ? (
+        <Text variant="label" tone="muted" heading={2} className="px-5 pb-2 pt-3">
+          {dayText(item, today, format)}
+        </Text>
+      ) : (
+        <SwipeableReading
+          reading={item}
+          profile={profile}
+          pillsText={pillsTextOf?.(item)}
+          actions={actions}
+          onMenu={setMenuReading}
+        />
+      ),
+    [today, format, profile, actions, pillsTextOf],
+  );
+
+  return (
+    <>
+      {/* FlashList measures its first screen over several passes, which slows every launch. */}
+      <FlatList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        initialNumToRender={FIRST_ITEMS}
+        windowSize={SCREENS_HELD}
+        onEndReached={loadMore}
+        onEndReachedThreshold={1.5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={FILL}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+      />
+      {menuReading && <ReadingMenu reading={menuReading} actions={actions} onClose={() => setMenuReading(null)} />}
+    </>
+  );
+}

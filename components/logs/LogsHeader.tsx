@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ReminderWarning } from '@/components/reminders/ScheduleBanners';
+import type { Profile } from '@/src/validators/records';
+
+import { type Summary, SummaryCard } from './SummaryCard';
+
+/** What stands above the readings, or beside them on a tablet. Without readings there is no summary. */
+export function LogsHeader({ profile, summary }: { profile: Profile; summary?: Summary }): ReactNode {
+  return (
+    <View>
+      <ReminderWarning />
+      <View className="gap-3 px-4 pt-3">{summary && <SummaryCard profile={profile} {...summary} />}</View>
+    </View>
+  );
+}

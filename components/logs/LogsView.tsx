@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import Droplet from 'lucide-react-native/icons/droplet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { Notice } from '@/components/ui/Notice';
+import { Pending } from '@/components/ui/Pending';
+import { useLogs } from '@/hooks/use-logs';
+import type { Profile } from '@/src/validators/records';
+
+import { LogList } from './LogList';
+import { LogsHeader } from './LogsHeader';
+import { SidePane, useHasSidePane } from './SidePane';
+
+export function LogsView({ profile }: { profile: Profile }): ReactNode {
+  const { t } = useTranslation();
+  const logs = useLogs(profile);
+  const hasRoom = useHasSidePane();
+  if (logs.status !== 'ready') {
+    return (
+      <ScrollView contentContainerClassName="grow p-4">
+        <Pending state={logs} />
+      </ScrollView>
+    );
+  }
+
+  const { readings, week, loadMore } = logs.data;
+  const summary = readings.length > 0 ? { latest: readings[0], week } : undefined;
+  const header = <LogsHeader profile={profile} summary={summary} />;
+  const isBeside = hasRoom && summary !== undefined;
+  const empty = (
+    <Notice
+      glyph={Droplet}
+      title={t('readings.empty.title')}
+      body={t('readings.empty.body')}
+      action={{ label: t('readings.import'), run: () => router.navigate('/settings/import') }}
+    />
+  );
+  return (
+    <SidePane side={isBeside && header}>
+      <LogList
+        profile={profile}
+        readings={readings}
+        loadMore={loadMore}
+        header={isBeside ? undefined : header}
+        empty={empty}
+      />
+    </SidePane>
+  );
+}
