@@ -25,9 +25,10 @@ export function FindView({ profile, days }: { profile: Profile; days: Partial<Da
   const isBeside = useHasSidePane();
   const change = (changed: Partial<Search>): void => setSearch((current) => ({ ...current, ...changed }));
 
+  const isOneDay = search.firstDay !== undefined && search.firstDay === search.lastDay;
   const header = (
     <View className="gap-2 px-4 pt-4">
-      <FindControls search={search} onChange={change} />
+      {!isOneDay && <FindControls search={search} onChange={change} />}
       <FindStatus search={search} results={results} onChange={change} />
     </View>
   );

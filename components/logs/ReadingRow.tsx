@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import PillBottle from 'lucide-react-native/icons/pill-bottle';
+import Tablets from 'lucide-react-native/icons/tablets';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -33,7 +33,7 @@ const PILL_ICON_SIZE = 18;
 function PillsTaken({ text }: { text: string }): ReactNode {
   return (
     <View className="shrink flex-row items-center gap-1">
-      <Icon glyph={PillBottle} tone="secondary" size={PILL_ICON_SIZE * useTextScale()} />
+      <Icon glyph={Tablets} tone="secondary" size={PILL_ICON_SIZE * useTextScale()} />
       <Text variant="small" tone="secondary" className="shrink">
         {text}
       </Text>
