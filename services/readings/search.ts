@@ -18,6 +18,8 @@ const FIRST_STEP_DAYS = 4;
 const READINGS_PER_STEP = 2000;
 const FRAME_MS = 16;
 
+const nextTask = (): Promise<void> => new Promise((resume) => setTimeout(resume));
+
 export const pillsTextOf = (store: Store, { pillIds }: Reading): string =>
   pillIds
     .flatMap((id) => store.pills.get(id) ?? [])
@@ -41,12 +43,10 @@ export async function searchReadings(
   let step = FIRST_STEP_DAYS;
   let pausedAt = performance.now();
   while (days.length > 0 && readings.length < count) {
-    if (performance.now() - pausedAt > FRAME_MS) {
-      await new Promise((resume) => setTimeout(resume));
-      pausedAt = performance.now();
-    }
     if (signal?.aborted) throw new Error('The search was replaced by another');
-    const pages = await store.readings.load(profile.id, days.splice(-step));
+    // Days that are in memory arrive at once, which would leave no room for a key press.
+    const pause = performance.now() - pausedAt > FRAME_MS && nextTask().then(() => (pausedAt = performance.now()));
+    const [pages] = await Promise.all([store.readings.load(profile.id, days.splice(-step)), pause]);
     const read = pages.flatMap((page) => page.live).reverse();
     for (const reading of read) if (matches(reading)) readings.push(reading);
     step = Math.ceil(step * Math.min(4, READINGS_PER_STEP / read.length));
