@@ -2,74 +2,101 @@ import { useState } from 'react';
 
 import { accountFailureText } from '@/services/account/failure-text';
 import {
-  acceptGrant,
-  declineGrant,
+  declineSession,
   deleteAccount,
-  type Grant,
-  needsConsent,
-  requestGrant,
+  type NewSession,
+  openSession,
   signOut,
+  signOutAndRemove,
+  takeUpSession,
 } from '@/services/account/session';
+import { finishSignIn, type SignInAnswer } from '@/services/account/sign-in';
 import { defaultServer } from '@/services/api/default-server';
-import { type Account, accountKey } from '@/src/db/account';
+import { type Account, accountKey, syncProgressKey } from '@/src/db/account';
+import { type SignInQuestion, signInQuestion, unsentRecords } from '@/src/db/ownership';
+import { t } from '@/src/i18n';
 import { passwordFormSchema, signInFormSchema, type SignInValues } from '@/src/validators/account-form';
+import { countRecords, RECORD_KINDS } from '@/src/validators/record-sets';
 
+import { type Action, useAction } from './use-action';
 import { type Form, useForm } from './use-form';
 import { useStore, useStoreValue } from './use-store';
+import { useStoreQuery } from './use-store-query';
 import { useToast } from './use-toast';
 
 /** The account that this device last used, whether or not it is still signed in. */
 export const useAccount = (): Account | null => useStoreValue((store) => store.device.get(accountKey));
 export const useIsSignedIn = (): boolean => useAccount()?.session === 'active';
 
-export interface AccountChange {
-  previousEmail: string;
+/** A sign-in that the server has accepted, and that waits for an answer about the logbook on this device. */
+export interface WaitingSignIn {
+  question: SignInQuestion;
   email: string;
-  accept(uploadsLogbook: boolean): void;
+  answer(answer: SignInAnswer): void;
   cancel(): void;
 }
 
-export function useSignInForm(isNew: boolean): { form: Form<SignInValues>; change: AccountChange | null } {
+export function useSignInForm(isNew: boolean): { form: Form<SignInValues>; waiting: WaitingSignIn | null } {
   const store = useStore();
   const account = useAccount();
-  const { showFailure } = useToast();
-  const [waiting, setWaiting] = useState<Grant | null>(null);
+  const [asked, setAsked] = useState<{ session: NewSession; question: SignInQuestion } | null>(null);
+  const finishing = useAction((given: Parameters<typeof finishSignIn>) => finishSignIn(...given), {
+    describeFailure: accountFailureText,
+  });
   const form = useForm({
     initial: { server: account?.server ?? defaultServer(), email: account?.email ?? '', password: '' },
     schema: signInFormSchema(isNew),
     describeFailure: accountFailureText,
     async save(values) {
-      const grant = await requestGrant(values, isNew);
-      if (needsConsent(store, grant)) setWaiting(grant);
-      else await acceptGrant(store, grant);
+      const session = await openSession(values, isNew);
+      const question = await signInQuestion(store, session.accountId, isNew);
+      if (question) setAsked({ session, question });
+      else await takeUpSession(store, session);
     },
   });
+  if (!asked) return { form, waiting: null };
   const close = (): void => {
-    setWaiting(null);
+    setAsked(null);
     form.set('password', '');
   };
-  if (!waiting || !account) return { form, change: null };
   return {
     form,
-    change: {
-      previousEmail: account.email,
-      email: waiting.email,
-      accept(uploadsLogbook) {
+    waiting: {
+      question: asked.question,
+      email: asked.session.email,
+      answer(answer) {
         close();
-        acceptGrant(store, waiting, uploadsLogbook).catch(showFailure);
+        void finishing.run([store, asked.session, answer]);
       },
       cancel() {
         close();
-        declineGrant(waiting);
+        declineSession(asked.session);
       },
     },
   };
 }
 
-export function useSignOut(): () => void {
+export function useSignOut(): Action<'keep' | 'remove', void> {
   const store = useStore();
-  const { showFailure } = useToast();
-  return () => void signOut(store).catch(showFailure);
+  const toast = useToast();
+  return useAction(async (logbook) => {
+    if (logbook === 'keep') return signOut(store);
+    const hadLogbook = store.profiles.live.length > 0;
+    await signOutAndRemove(store);
+    if (hadLogbook) toast.show({ message: t('account.safekeeping.signOut.removed'), stays: true });
+  });
+}
+
+/** How many records the account may lack. */
+export function useUnsentCount(): number {
+  const syncedAt = useStoreValue(({ device }) => device.get(syncProgressKey).lastSyncAt);
+  const unsent = useStoreQuery({
+    kinds: RECORD_KINDS,
+    subject: ['unsent'],
+    view: [syncedAt],
+    load: async (store) => countRecords(await unsentRecords(store)),
+  });
+  return unsent.status === 'ready' ? unsent.data : 0;
 }
 
 export function useAccountDeletionForm(): Form<{ password: string }> {

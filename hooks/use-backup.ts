@@ -1,75 +1,116 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { accountFailureText } from '@/services/account/failure-text';
-import { accountPlace, filePlace, replacedCopy } from '@/services/backup/places';
+import { accountPlace, cloudPlace, filePlace, summaryOf } from '@/services/backup/places';
 import { platformCloud } from '@/services/backup/platform-cloud';
 import { restore } from '@/services/backup/restore';
-import type { BackupPlace } from '@/services/backup/types';
-import { backupText, replacedAtKey } from '@/src/db/backups';
+import type { ReplacingPlace } from '@/services/backup/types';
+import { backupText, currentBackup } from '@/src/db/backups';
+import { type Copy, readCopy } from '@/src/db/copies';
 import { t } from '@/src/i18n';
+import type { BackupSummary } from '@/src/validators/api';
 import { type BackupFile, parseBackup } from '@/src/validators/backup';
 
 import { useAction } from './use-action';
-import { useStore, useStoreValue } from './use-store';
+import { useStore } from './use-store';
 import { useToast } from './use-toast';
 
 export type PlaceName = 'account' | 'file' | 'icloud' | 'android';
-export type SourceName = PlaceName | 'replaced';
+/** A place, or the id of a copy on this device. */
+type Source = PlaceName | Copy['id'];
+
+interface Question {
+  confirm(): void;
+  cancel(): void;
+}
 
 export interface Backups {
   places: PlaceName[];
-  /** When a restore last replaced the logbook, of which a copy is kept. */
-  replacedAt: number | null;
   busy: Pick<Task, 'at' | 'doing'> | null;
-  failure: { at: SourceName; message: string } | null;
+  failure: { at: Source; message: string } | null;
   /** A backup that has been read and checked, and waits for the user's word. */
-  opened: { backup: BackupFile; confirm(): void; cancel(): void } | null;
+  opened: (Question & { backup: BackupFile }) | null;
+  /** A backup that would take the place of another. */
+  overwriting: (Question & { old: BackupSummary; fresh: BackupSummary }) | null;
   backUp(place: PlaceName): void;
-  open(source: SourceName): void;
+  open(source: PlaceName | Copy): void;
+  /** Stops waiting for the server. */
+  cancel(): void;
 }
 
 interface Task {
-  at: SourceName;
+  at: Source;
   doing: 'backUp' | 'restore';
-  work(): Promise<void>;
+  work(signal: AbortSignal): Promise<void>;
 }
 
 export function useBackups(): Backups {
   const store = useStore();
   const toast = useToast();
-  const replacedAt = useStoreValue(({ device }) => device.get(replacedAtKey));
   const [opened, setOpened] = useState<Backups['opened']>(null);
-  const task = useAction(({ work }: Task) => work(), { showsFailureInline: true, describeFailure: accountFailureText });
+  const [overwriting, setOverwriting] = useState<Backups['overwriting']>(null);
+  const running = useRef<AbortController | null>(null);
 
-  const placeNamed = (name: PlaceName): BackupPlace =>
-    name === 'account' ? accountPlace(store) : name === platformCloud?.name ? platformCloud : filePlace;
+  async function perform({ work }: Task): Promise<void> {
+    const { signal } = (running.current = new AbortController());
+    await work(signal).catch((error: unknown) =>
+      signal.aborted ? toast.show({ message: t('account.safekeeping.cancelled') }) : Promise.reject(error),
+    );
+  }
+  const task = useAction(perform, { showsFailureInline: true, describeFailure: accountFailureText });
 
-  const attempt = (at: SourceName, doing: Task['doing'], work: Task['work']): void =>
-    void task.run({ at, doing, work });
+  function placeNamed(name: PlaceName, signal: AbortSignal): ReplacingPlace {
+    if (name === 'account') return accountPlace(store, signal);
+    return name === platformCloud?.name ? cloudPlace(platformCloud) : filePlace;
+  }
 
-  const backUp = (name: PlaceName): void =>
-    attempt(name, 'backUp', async () => {
-      const outcome = await placeNamed(name).write(await backupText(store));
-      if (outcome !== 'offered') toast.show({ message: t(`account.backup.${name}.done`) });
-    });
+  function backUp(at: PlaceName): void {
+    async function write(signal: AbortSignal): Promise<void> {
+      const outcome = await placeNamed(at, signal).write(await backupText(store));
+      if (outcome !== 'offered') toast.show({ message: t(`account.backup.${at}.done`) });
+    }
+    const cancel = (): void => setOverwriting(null);
+    function confirm(): void {
+      cancel();
+      void task.run({ at, doing: 'backUp', work: write });
+    }
+    async function work(signal: AbortSignal): Promise<void> {
+      const old = await placeNamed(at, signal).held();
+      if (old) setOverwriting({ old, fresh: summaryOf(await currentBackup(store)), confirm, cancel });
+      else await write(signal);
+    }
+    void task.run({ at, doing: 'backUp', work });
+  }
 
-  const open = (name: SourceName): void =>
-    attempt(name, 'restore', async () => {
-      const text = await (name === 'replaced' ? replacedCopy(store) : placeNamed(name)).read();
-      if (text === null) return;
-      const backup = parseBackup(text);
-      const cancel = (): void => setOpened(null);
-      const confirm = (): void => {
-        cancel();
-        attempt(name, 'restore', () =>
-          restore(store, backup).then(() => toast.show({ message: t('account.restore.done') })),
-        );
-      };
-      setOpened({ backup, confirm, cancel });
-    });
+  function open(source: PlaceName | Copy): void {
+    const at = typeof source === 'string' ? source : source.id;
+    async function read(signal: AbortSignal): Promise<BackupFile | null> {
+      if (typeof source !== 'string') return readCopy(store, source);
+      const text = await placeNamed(source, signal).read();
+      return text === null ? null : parseBackup(text);
+    }
+    const cancel = (): void => setOpened(null);
+    function replaceWith(backup: BackupFile): void {
+      cancel();
+      const work = (signal: AbortSignal): Promise<void> =>
+        restore(store, backup, signal).then(() => toast.show({ message: t('account.restore.done') }));
+      void task.run({ at, doing: 'restore', work });
+    }
+    async function work(signal: AbortSignal): Promise<void> {
+      const backup = await read(signal);
+      if (backup && !signal.aborted) setOpened({ backup, confirm: () => replaceWith(backup), cancel });
+    }
+    void task.run({ at, doing: 'restore', work });
+  }
 
-  const places: PlaceName[] = ['account', 'file', ...(platformCloud ? [platformCloud.name] : [])];
-  const busy = task.isBusy && task.input ? task.input : null;
-  const failure = task.failure && task.input ? { at: task.input.at, message: task.failure } : null;
-  return { places, replacedAt, busy, failure, opened, backUp, open };
+  return {
+    places: ['account', 'file', ...(platformCloud ? [platformCloud.name] : [])],
+    busy: task.isBusy && task.input ? task.input : null,
+    failure: task.failure && task.input ? { at: task.input.at, message: task.failure } : null,
+    opened,
+    overwriting,
+    backUp,
+    open,
+    cancel: () => running.current?.abort(),
+  };
 }

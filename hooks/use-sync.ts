@@ -1,35 +1,61 @@
-import { router } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { accountFailureText } from '@/services/account/failure-text';
 import { syncQuietly, syncStatus } from '@/services/sync/runner';
 import { keepSyncing } from '@/services/sync/triggers';
+import { mayHaveQueued } from '@/src/db/outbox';
 
 import { useAccount } from './use-account';
 import { useAction } from './use-action';
+import { useIsOverlayOpen } from './use-open-overlays';
 import { useSignal } from './use-signal';
-import { useStore } from './use-store';
+import { useStore, useStoreValue } from './use-store';
 
-/** Keeps the logbook in sync while signed in, and returns to sign-in when the server ends the session. */
-export function useBackgroundSync(): void {
+/** Keeps the logbook in sync while signed in. Says whether the server has ended the session since the app opened. */
+export function useBackgroundSync(): boolean {
   const store = useStore();
   const session = useAccount()?.session;
-  const previous = useRef(session);
+  const [wasActive, setWasActive] = useState(false);
+  if (session === 'active' && !wasActive) setWasActive(true);
+  useEffect(() => (session === 'active' ? keepSyncing(store) : undefined), [store, session]);
+  return wasActive && session === 'expired';
+}
+
+/** Screens on which nothing is being typed or imported. */
+const RESTING_PATHS = ['/', '/charts', '/more', '/settings', '/settings/sync', '/settings/backup', '/sign-in'];
+
+/** Goes to sign-in once, as soon as that interrupts nothing. */
+export function useReturnToSignIn(): void {
+  const isResting = RESTING_PATHS.includes(usePathname());
+  const isFree = !useIsOverlayOpen() && isResting;
+  const [hasBeenFree, setHasBeenFree] = useState(false);
+  if (isFree && !hasBeenFree) setHasBeenFree(true);
   useEffect(() => {
-    if (previous.current === 'active' && session === 'expired') router.navigate('/sign-in');
-    previous.current = session;
-    return session === 'active' ? keepSyncing(store) : undefined;
-  }, [store, session]);
+    if (hasBeenFree) router.navigate('/sign-in');
+  }, [hasBeenFree]);
 }
 
 export type ShownSyncStatus =
-  { state: 'syncing' } | { state: 'idle'; syncedAt: number } | { state: 'error'; message: string };
+  { state: 'syncing' | 'slow' } | { state: 'idle'; syncedAt: number } | { state: 'error'; message: string };
 
 /** For screens that show only while signed in. */
 export function useSyncStatus(): ShownSyncStatus {
   const status = useSignal(syncStatus);
+  const hasQueued = useStoreValue(mayHaveQueued);
   if (status.state === 'error') return { state: 'error', message: accountFailureText(status.error) };
-  return status.state === 'idle' ? status : { state: 'syncing' };
+  if (status.state === 'idle' && !hasQueued) return status;
+  return { state: status.state === 'slow' ? 'slow' : 'syncing' };
+}
+
+/** Why the logbook is not being synced although its owner expects it to be. */
+export function useSyncTrouble(): 'error' | 'slow' | 'expired' | null {
+  const session = useAccount()?.session;
+  const state = useSyncExternalStore(syncStatus.subscribe, () => {
+    const { state: current } = syncStatus.get();
+    return current === 'error' || current === 'slow' ? current : null;
+  });
+  return session === 'expired' ? session : session === 'active' ? state : null;
 }
 
 export function useSyncNow(): { isBusy: boolean; run(): void } {

@@ -72,7 +72,7 @@ test('after a restart, undo removes the readings and pills that the import added
   expect(store.pills.live).toMatchObject([{ name: 'Metformin' }, { name: 'Gliclazide', active: false }]);
 
   const restarted = await Store.open(storage);
-  expect(await undoLastImport(restarted, PROFILE.id, JOB.pace)).toEqual({ imported: 1, weights: 0 });
+  expect(await undoLastImport(restarted, PROFILE.id, JOB.pace)).toEqual({ imported: 1, weights: 0, kept: 0 });
   expect(await restarted.readings.live(PROFILE.id)).toMatchObject([{ id: own.readings[0].id }]);
   expect(restarted.pills.live).toMatchObject([{ id: own.pills[0].id }]);
 });
@@ -128,7 +128,7 @@ describe('a weight without glucose', () => {
     await importInto(store, `${WEIGHTS}\n2026-05-01,12:00,140,mg/dL,,`);
     await updateReading(store, own[2], { weightKg: 79 });
     const restarted = await Store.open(storage);
-    expect(await undoLastImport(restarted, PROFILE.id, JOB.pace)).toEqual({ imported: 1, weights: 1 });
+    expect(await undoLastImport(restarted, PROFILE.id, JOB.pace)).toEqual({ imported: 1, weights: 1, kept: 0 });
     expect(await weightsIn(restarted)).toEqual([null, null, 79]);
   });
 });

@@ -54,7 +54,7 @@ describe.each(readdirSync(FOLDER))('data of release %s', (release) => {
     expect(activeProfile(store).id).toBe(second.id);
     expect(healthLink(store)).toMatchObject({ profileId: first.id, reads: true });
     expect([store.device.get(snoozesKey), Object.keys(store.device.get(notificationIdsKey))].flat()).toHaveLength(2);
-    expect(await undoLastImport(store, first.id, async () => undefined)).toEqual({ imported: 2, weights: 0 });
+    expect(await undoLastImport(store, first.id, async () => undefined)).toEqual({ imported: 2, weights: 0, kept: 0 });
   });
 
   test('the backup restores whole', async () => {

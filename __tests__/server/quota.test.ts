@@ -45,7 +45,7 @@ describe.each(ENGINES)('on %s', (engine) => {
     expect((await pull(api)).changes.readings.map(({ updatedAt }) => updatedAt)).toEqual(Array(100).fill(4));
   });
 
-  test.failing('a full account keeps edits queued, while deletions and downloads go through', async () => {
+  test('a full account keeps edits queued, while deletions and downloads go through', async () => {
     const { api, accountId } = await anAccount(server);
     const [store, other] = [await newStore(), await newStore()];
     const [deleted, fromOther] = [aReading('2026-03-20 08:00'), aReading('2026-03-21 08:00')];

@@ -16,4 +16,6 @@ export const liveIn = (store: Store) => heldBy(store, ({ record }) => !record.de
 export const queuedIn = async (store: Store) => Object.values(await heldBy(store, (entry) => entry.queued));
 
 export const withoutStamps = (held) =>
-  Object.fromEntries(Object.entries(held).map(([key, record]) => [key, { ...record, updatedAt: undefined }]));
+  Object.fromEntries(
+    Object.entries(held).map(([key, record]) => [key, { ...record, updatedAt: undefined, revivedAt: undefined }]),
+  );

@@ -1,5 +1,6 @@
 import { madeUpProfile, madeUpReadings } from '@/scripts/made-up-readings';
-import { backupText, REPLACED_FILE, replaceEverywhere, replaceHere } from '@/src/db/backups';
+import { backupText, replaceEverywhere, replaceHere } from '@/src/db/backups';
+import { ownCopies, readCopy } from '@/src/db/copies';
 import { deleteProfile } from '@/src/db/profiles';
 import { Store } from '@/src/db/store';
 import { BACKUP_VERSION, parseBackup } from '@/src/validators/backup';
@@ -88,8 +89,9 @@ describe.each([replaceHere, replaceEverywhere])('%p', (replace) => {
     const reopened = await Store.open(storage);
     const expected = [...FILE.profiles, ...FILE.pills, ...FILE.reminders, ...FILE.readings];
     expect(Object.values(withoutStamps(await liveIn(reopened)))).toEqual(Object.values(withoutStamps(expected)));
-    await restore(reopened, await reopened.readDeviceFile(REPLACED_FILE));
-    expect(withoutStamps(await liveIn(reopened))).toEqual(withoutStamps(before));
+    await restore(reopened, JSON.stringify(await readCopy(reopened, ownCopies(reopened)[0])));
+    expect(withoutStamps(await liveIn(reopened))).toMatchObject(withoutStamps(before));
+    expect(Object.keys(await liveIn(reopened)).sort()).toEqual(Object.keys(before).sort());
   });
 
   test('changes nothing when any storage call fails', async () => {

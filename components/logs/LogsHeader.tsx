@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ReminderWarning } from '@/components/reminders/ScheduleBanners';
+import { LogbookNotices } from '@/components/sync/LogbookNotices';
 import type { Profile } from '@/src/validators/records';
 
 import { type Summary, SummaryCard } from './SummaryCard';
@@ -11,7 +12,10 @@ export function LogsHeader({ profile, summary }: { profile: Profile; summary?: S
   return (
     <View>
       <ReminderWarning />
-      <View className="gap-3 px-4 pt-3">{summary && <SummaryCard profile={profile} {...summary} />}</View>
+      <View className="gap-3 px-4 pt-3">
+        <LogbookNotices />
+        {summary && <SummaryCard profile={profile} {...summary} />}
+      </View>
     </View>
   );
 }

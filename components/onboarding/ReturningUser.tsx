@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RestoreDialog } from '@/components/backup/RestoreDialog';
+import { OnboardingAccount } from '@/components/sync/OnboardingAccount';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -14,7 +14,7 @@ export function ReturningUser(): ReactNode {
   const backups = useBackups();
   return (
     <Card title={t('profiles.onboarding.returning')}>
-      <Button kind="secondary" label={t('profiles.onboarding.signIn')} onPress={() => router.navigate('/sign-in')} />
+      <OnboardingAccount />
       {backups.places
         .filter((place) => place !== 'account')
         .map((place) => (

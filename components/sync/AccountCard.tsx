@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -6,11 +7,12 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
-import { useAccountDeletionForm, useSignOut } from '@/hooks/use-account';
+import { useAccountDeletionForm } from '@/hooks/use-account';
 import { useToast } from '@/hooks/use-toast';
 import { t } from '@/src/i18n';
 
 import { PasswordField } from './PasswordField';
+import { SignOutButton } from './SignOutButton';
 
 function DeletionDialog({ onClose }: { onClose(): void }): ReactNode {
   const form = useAccountDeletionForm();
@@ -28,7 +30,6 @@ function DeletionDialog({ onClose }: { onClose(): void }): ReactNode {
 }
 
 export function AccountCard({ email, server }: { email: string; server: string }): ReactNode {
-  const signOut = useSignOut();
   const [isDeleting, setIsDeleting] = useState(false);
   return (
     <Card title={t('account.title')}>
@@ -38,8 +39,13 @@ export function AccountCard({ email, server }: { email: string; server: string }
           {server}
         </Text>
       </View>
-      <Text variant="small">{t('account.signOutNote')}</Text>
-      <Button kind="secondary" label={t('account.signOut')} onPress={signOut} />
+      <Button kind="secondary" label={t('account.links.title')} onPress={() => router.navigate('/settings/links')} />
+      <Button
+        kind="secondary"
+        label={t('account.passwordChange.title')}
+        onPress={() => router.navigate('/settings/password')}
+      />
+      <SignOutButton />
       <Button kind="danger" label={t('account.deletion.open')} onPress={() => setIsDeleting(true)} />
       {isDeleting && <DeletionDialog onClose={() => setIsDeleting(false)} />}
     </Card>

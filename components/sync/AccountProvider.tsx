@@ -1,8 +1,18 @@
 import type { ReactNode } from 'react';
 
-import { useBackgroundSync } from '@/hooks/use-sync';
+import { useBackgroundSync, useReturnToSignIn } from '@/hooks/use-sync';
+
+function ReturnToSignIn(): null {
+  useReturnToSignIn();
+  return null;
+}
 
 export function AccountProvider({ children }: { children: ReactNode }): ReactNode {
-  useBackgroundSync();
-  return children;
+  const hasExpired = useBackgroundSync();
+  return (
+    <>
+      {children}
+      {hasExpired && <ReturnToSignIn />}
+    </>
+  );
 }

@@ -11,6 +11,8 @@ import { useSyncNow, useSyncStatus } from '@/hooks/use-sync';
 import { useToast } from '@/hooks/use-toast';
 import { t } from '@/src/i18n';
 
+import { SignOutButton } from './SignOutButton';
+
 /** Holds a new device here until the account's profiles have arrived, so that onboarding does not make another. */
 export function FirstSync(): ReactNode {
   const status = useSyncStatus();
@@ -33,6 +35,7 @@ export function FirstSync(): ReactNode {
       ) : (
         <Notice glyph={CloudDownload} title={t('account.signIn.fetching')} body={t('account.signIn.fetchingBody')} />
       )}
+      {(status.state === 'error' || status.state === 'slow') && <SignOutButton />}
     </Screen>
   );
 }

@@ -1,36 +1,25 @@
 import { type ReactNode, useState } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Segments } from '@/components/ui/Choices';
-import { Dialog } from '@/components/ui/Dialog';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { type AccountChange, useAccount, useSignInForm } from '@/hooks/use-account';
+import { useAccount, useSignInForm } from '@/hooks/use-account';
 import { t } from '@/src/i18n';
 
 import { PasswordField } from './PasswordField';
+import { SignInQuestionDialog } from './SignInQuestionDialog';
 
 const MODES = ['existing', 'new'] as const;
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 
-function AccountChangeDialog({ change }: { change: AccountChange }): ReactNode {
-  return (
-    <Dialog title={t('account.change.title')} onClose={change.cancel}>
-      <Text>{t('account.change.body', { previous: change.previousEmail, email: change.email })}</Text>
-      <Button label={t('account.change.upload')} onPress={() => change.accept(true)} />
-      <Button kind="danger" label={t('account.change.remove')} onPress={() => change.accept(false)} />
-    </Dialog>
-  );
-}
-
 export function SignInForm(): ReactNode {
   const hasExpired = useAccount()?.session === 'expired';
   const [mode, setMode] = useState<(typeof MODES)[number]>('existing');
-  const { form, change } = useSignInForm(mode === 'new');
+  const { form, waiting } = useSignInForm(mode === 'new');
   return (
     <Screen
       title={t('account.signIn.title')}
@@ -68,7 +57,7 @@ export function SignInForm(): ReactNode {
           onChangeText={(text) => form.set('server', text)}
         />
       </Card>
-      {change && <AccountChangeDialog change={change} />}
+      {waiting && <SignInQuestionDialog {...waiting} />}
     </Screen>
   );
 }

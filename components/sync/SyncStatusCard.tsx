@@ -10,7 +10,7 @@ import { useMomentText } from '@/hooks/use-moment-text';
 import { useSyncNow, useSyncStatus } from '@/hooks/use-sync';
 import { t } from '@/src/i18n';
 
-const TONES = { idle: 'inRange', syncing: 'ink', error: 'high' } as const;
+const TONES = { idle: 'inRange', syncing: 'ink', slow: 'high', error: 'high' } as const;
 
 export function SyncStatusCard(): ReactNode {
   const status = useSyncStatus();

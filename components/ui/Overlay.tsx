@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Cover } from '@/components/lock/Cover';
 import { useIsLocked } from '@/hooks/use-lock';
+import { useCountAsOpen } from '@/hooks/use-open-overlays';
 import { useShieldOnChange } from '@/hooks/use-tap-shield';
 
 import { ModalLayer, type ModalLayerProps } from './ModalLayer';
@@ -13,6 +14,7 @@ import { TapShield } from './TapShield';
  */
 export function Overlay({ children, ...layer }: ModalLayerProps): ReactNode {
   useShieldOnChange();
+  useCountAsOpen();
   if (useIsLocked()) return null;
   return (
     <ModalLayer {...layer}>

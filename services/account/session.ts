@@ -1,48 +1,35 @@
 import { Api } from '@/services/api/client';
 import { ApiError, failedWith } from '@/services/api/request';
 import { secrets } from '@/services/secrets';
-import { type Account, accountKey, NO_MARK, syncMarkKey } from '@/src/db/account';
-import { forgetLogbook } from '@/src/db/backups';
+import { type Account, accountKey } from '@/src/db/account';
+import { linkAccount, removeLogbook, type SignInChoice, unlinkAccount } from '@/src/db/ownership';
 import type { Store } from '@/src/db/store';
 import type { SignInValues } from '@/src/validators/account-form';
 
 const TOKEN = 'sessionToken';
 
-/** A session that the server has granted, and that this device has not yet taken up. */
-export interface Grant extends Omit<Account, 'session'> {
+/** A session that the server has opened, and that this device has not yet taken up. */
+export interface NewSession extends Omit<Account, 'session'> {
   token: string;
 }
 
 export const isSignedIn = (store: Store): boolean => store.device.get(accountKey)?.session === 'active';
 
-export async function requestGrant({ server, ...credentials }: SignInValues, isNew: boolean): Promise<Grant> {
+export async function openSession({ server, ...credentials }: SignInValues, isNew: boolean): Promise<NewSession> {
   const api = new Api(server);
   return { server, email: credentials.email, ...(await (isNew ? api.signUp(credentials) : api.signIn(credentials))) };
 }
 
-const belongsElsewhere = (store: Store, { accountId }: Grant): boolean =>
-  (store.device.get(accountKey)?.accountId ?? accountId) !== accountId;
-
-/** Whether taking up the grant would upload a logbook that was synced with a different account. */
-export const needsConsent = (store: Store, grant: Grant): boolean =>
-  belongsElsewhere(store, grant) && store.profiles.live.length > 0;
-
-/** Another account's records are removed from this device unless `uploadsLogbook` is set. */
-export async function acceptGrant(store: Store, grant: Grant, uploadsLogbook = false): Promise<void> {
-  const { token, ...account } = grant;
+/** `choice` answers the `signInQuestion`, where there is one. */
+export async function takeUpSession(store: Store, session: NewSession, choice: SignInChoice = 'keep'): Promise<void> {
+  const { token, ...account } = session;
   await secrets.set(TOKEN, token);
-  await store.write(async (transaction) => {
-    if (belongsElsewhere(store, grant)) {
-      if (!uploadsLogbook) await forgetLogbook(store, transaction);
-      transaction.setDeviceValue(syncMarkKey, NO_MARK);
-    }
-    transaction.setDeviceValue(accountKey, { ...account, session: 'active' });
-  });
+  await linkAccount(store, { ...account, session: 'active' }, choice);
 }
 
 /** Offline, the token is simply forgotten and expires by itself. */
 const revoke = (api: Api): void => void api.signOut().catch(() => undefined);
-export const declineGrant = ({ server, token }: Grant): void => revoke(new Api(server, token));
+export const declineSession = ({ server, token }: NewSession): void => revoke(new Api(server, token));
 
 async function endSession(store: Store, account: Account, session: 'expired' | 'ended'): Promise<void> {
   // A late refusal of an old session must not end a newer one.
@@ -51,30 +38,42 @@ async function endSession(store: Store, account: Account, session: 'expired' | '
   await secrets.remove(TOKEN);
 }
 
-const apiFor = async (account: Account): Promise<Api> => new Api(account.server, await secrets.get(TOKEN));
+const apiFor = async (account: Account, signal?: AbortSignal): Promise<Api> =>
+  new Api(account.server, await secrets.get(TOKEN), signal);
 
 /** Runs calls as the signed-in user. A refused token ends the session and keeps every record. */
-export async function withSession<Result>(store: Store, work: (api: Api) => Promise<Result>): Promise<Result> {
+export async function withSession<Result>(
+  store: Store,
+  work: (api: Api) => Promise<Result>,
+  signal?: AbortSignal,
+): Promise<Result> {
   const account = store.device.get(accountKey);
   if (account?.session !== 'active') throw new ApiError('signedOut');
   try {
-    return await work(await apiFor(account));
+    return await work(await apiFor(account, signal));
   } catch (error) {
     if (failedWith(error, 'signedOut')) await endSession(store, account, 'expired');
     throw error;
   }
 }
 
+/** The logbook stays on this device, and stays the account's. */
 export async function signOut(store: Store): Promise<void> {
   const account = store.device.get(accountKey);
   if (!account) return;
   const api = await apiFor(account);
   await endSession(store, account, 'ended');
-  revoke(api);
+  if (account.session === 'active') revoke(api);
+}
+
+export async function signOutAndRemove(store: Store): Promise<void> {
+  await signOut(store);
+  await store.write((transaction) => removeLogbook(store, transaction));
 }
 
 /** The logbook stays on this device. */
 export async function deleteAccount(store: Store, password: string): Promise<void> {
   await withSession(store, (api) => api.deleteAccount(password));
-  await signOut(store);
+  await unlinkAccount(store);
+  await secrets.remove(TOKEN);
 }

@@ -32,6 +32,8 @@ export class Api {
   constructor(
     readonly server: string,
     private readonly token: string | null = null,
+    /** Stops whatever call is under way. */
+    private readonly signal?: AbortSignal,
   ) {}
 
   async signUp(credentials: Credentials): Promise<Session> {
@@ -99,6 +101,6 @@ export class Api {
   }
 
   private send(call: Call): Promise<string> {
-    return request(this.server, this.token, call);
+    return request(this.server, this.token, { ...call, signal: this.signal });
   }
 }

@@ -21,6 +21,7 @@ export interface Call {
   mimeType?: string;
   /** A whole backup or report, which may take minutes. */
   isLarge?: boolean;
+  signal?: AbortSignal;
 }
 
 const TIMEOUT_MS = 45_000;
@@ -43,9 +44,11 @@ function failureOfStatus(status: number): ApiFailure {
 
 /** Gives the reply's text. Whatever goes wrong is an ApiError. */
 export async function request(server: string, token: string | null, call: Call): Promise<string> {
-  const { method, path, body, mimeType = 'application/json', isLarge } = call;
+  const { method, path, body, mimeType = 'application/json', isLarge, signal } = call;
   const headers = { ...(token && { authorization: `Bearer ${token}` }), ...(body && { 'content-type': mimeType }) };
   const abort = new AbortController();
+  if (signal?.aborted) abort.abort();
+  signal?.addEventListener('abort', () => abort.abort());
   const timer = setTimeout(() => abort.abort(), isLarge ? LARGE_TIMEOUT_MS : TIMEOUT_MS);
   const { ok, status, text } = await fetch(server + path, { method, headers, body, signal: abort.signal })
     .then(async (response) => ({ ok: response.ok, status: response.status, text: await response.text() }))

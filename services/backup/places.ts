@@ -1,20 +1,53 @@
 import { withSession } from '@/services/account/session';
+import { failedWith } from '@/services/api/request';
 import { pickFile } from '@/services/files/pick-file';
 import { sendFile } from '@/services/files/send-file';
 import { deviceZone } from '@/services/time-zone';
-import { REPLACED_FILE } from '@/src/db/backups';
 import type { Store } from '@/src/db/store';
 import { dayOf, dayToText, wallTimeAt } from '@/src/domain/wall-clock';
-import { BackupError, MAX_BACKUP_BYTES } from '@/src/validators/backup';
+import type { BackupSummary } from '@/src/validators/api';
+import {
+  BackupError,
+  type BackupFailure,
+  type BackupFile,
+  MAX_BACKUP_BYTES,
+  parseBackup,
+} from '@/src/validators/backup';
+import { countLive } from '@/src/validators/record-sets';
 
-import type { BackupPlace, BackupSource } from './types';
+import type { BackupPlace, ReplacingPlace } from './types';
 
-export const accountPlace = (store: Store): BackupPlace => ({
-  write: (text) => withSession(store, (api) => api.putBackup(text)).then(() => 'stored'),
-  read: () => withSession(store, (api) => api.getBackup()),
+export const summaryOf = (backup: BackupFile): BackupSummary => ({
+  exportedAt: backup.exportedAt,
+  counts: countLive(backup),
 });
 
-export const filePlace: BackupPlace = {
+export const accountPlace = (store: Store, signal: AbortSignal): ReplacingPlace => ({
+  write: (text) => withSession(store, (api) => api.putBackup(text), signal).then(() => 'stored'),
+  read: () => withSession(store, (api) => api.getBackup(), signal),
+  held: () =>
+    withSession(store, (api) => api.backupSummary(), signal).catch((error: unknown) =>
+      failedWith(error, 'noBackup') ? null : Promise.reject(error),
+    ),
+});
+
+/** What could never be restored is no backup, and may be replaced unasked. */
+const NOTHING_TO_LOSE: BackupFailure[] = ['notFound', 'notABackup', 'cutOff', 'damaged'];
+
+export const cloudPlace = (cloud: BackupPlace): ReplacingPlace => ({
+  ...cloud,
+  async held() {
+    try {
+      return summaryOf(parseBackup((await cloud.read()) ?? ''));
+    } catch (error) {
+      if (error instanceof BackupError && NOTHING_TO_LOSE.includes(error.failure)) return null;
+      throw error;
+    }
+  },
+});
+
+export const filePlace: ReplacingPlace = {
+  held: async () => null,
   async write(text) {
     const content = new TextEncoder().encode(text);
     // A file that restore would refuse is no backup.
@@ -29,5 +62,3 @@ export const filePlace: BackupPlace = {
     return new TextDecoder().decode(await file.bytes());
   },
 };
-
-export const replacedCopy = (store: Store): BackupSource => ({ read: () => store.readDeviceFile(REPLACED_FILE) });

@@ -4,9 +4,15 @@ import { replaceEverywhere, replaceHere } from '@/src/db/backups';
 import type { Store } from '@/src/db/store';
 import { BackupError, type BackupFile } from '@/src/validators/backup';
 
-export async function restore(store: Store, backup: BackupFile): Promise<void> {
+const whenAborted = (signal?: AbortSignal): Promise<never> =>
+  new Promise((_, reject) => signal?.addEventListener('abort', reject));
+
+/** `signal` gives up the wait for the server. Once the logbook is being replaced, it is too late. */
+export async function restore(store: Store, backup: BackupFile, signal?: AbortSignal): Promise<void> {
   if (!isSignedIn(store)) return store.write((transaction) => replaceHere(store, transaction, backup));
   // To win everywhere, whatever the clocks say, the restore must be stamped above all that the account holds.
-  await syncNow(store).catch((cause: unknown) => Promise.reject(new BackupError('notCaughtUp', cause)));
+  await Promise.race([syncNow(store), whenAborted(signal)]).catch((cause: unknown) =>
+    Promise.reject(new BackupError('notCaughtUp', cause)),
+  );
   await store.write((transaction) => replaceEverywhere(store, transaction, backup));
 }

@@ -8,9 +8,12 @@ import { sharingRuns } from '@/src/domain/one-at-a-time';
 import { exchangeChanges } from './exchange';
 
 export type SyncStatus =
-  { state: 'off' } | { state: 'syncing' } | { state: 'idle'; syncedAt: number } | { state: 'error'; error: unknown };
+  { state: 'off' | 'syncing' | 'slow' } | { state: 'idle'; syncedAt: number } | { state: 'error'; error: unknown };
 
 export const syncStatus = createSignal<SyncStatus>({ state: 'off' });
+
+/** A request that takes longer is told of, well before it times out. */
+const SLOW_MS = 5000;
 
 async function syncOnce(store: Store): Promise<void> {
   const account = store.device.get(accountKey);
@@ -25,9 +28,11 @@ async function syncOnce(store: Store): Promise<void> {
           // Signing out stops a long upload at the next page.
           if (!isCurrent()) throw new ApiError('signedOut');
           // A routine check leaves the last result showing, so that the status does not flicker.
+          const hasFailed = syncStatus.get().state === 'error';
           pages += 1;
-          if (pages === 2) report({ state: 'syncing' });
-          return api.sync(page);
+          if (pages > 2 || (pages === 2 && !hasFailed)) report({ state: 'syncing' });
+          const slowness = setTimeout(() => hasFailed || report({ state: 'slow' }), SLOW_MS);
+          return api.sync(page).finally(() => clearTimeout(slowness));
         },
       }),
     );
@@ -38,8 +43,14 @@ async function syncOnce(store: Store): Promise<void> {
   }
 }
 
+const runners = new WeakMap<Store, () => Promise<void>>();
+
 /** Resolves after a whole sync that began no earlier than this call. Only one runs at a time. */
-export const syncNow = sharingRuns(syncOnce);
+export function syncNow(store: Store): Promise<void> {
+  const run = runners.get(store) ?? sharingRuns(() => syncOnce(store));
+  runners.set(store, run);
+  return run();
+}
 
 /** For callers that leave the outcome to `syncStatus`. */
 export const syncQuietly = (store: Store): Promise<void> => syncNow(store).catch(() => undefined);

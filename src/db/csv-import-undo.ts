@@ -1,13 +1,14 @@
 import * as z from 'zod';
 
 import type { AddedWeight } from '@/src/domain/csv/lone-weights';
-import type { Pace } from '@/src/domain/csv/pace';
+import { type Pace, ROWS_PER_STEP } from '@/src/domain/csv/pace';
 import type { Plan } from '@/src/domain/csv/plan';
 import { withoutJoinedWeight } from '@/src/domain/join-weights';
-import { idSchema, instantSchema } from '@/src/validators/records';
+import { idSchema, instantSchema, type Reading } from '@/src/validators/records';
 
 import { parsedJson } from './engine/damage';
 import { type DeviceKey, deviceKey } from './engine/device-values';
+import { asImport } from './stamps';
 import type { Store } from './store';
 import type { Transaction } from './transaction';
 
@@ -40,7 +41,7 @@ const weightsSchema = z.array(z.tuple([idSchema, z.number()]));
 /** All that is stored for undoing an import. */
 export interface UndoRecord {
   last: z.infer<typeof lastImportSchema>;
-  /** Of the readings it added: a line for each step of the write, with spaces between ids. */
+  /** Of the readings it added, in lines of one stamp each: `stamp:id id id`. Release 0.2.0 left the stamp out. */
   ids: string | null;
   weights: string | null;
 }
@@ -59,52 +60,92 @@ function setUndoRecord(transaction: Transaction, profileId: string, { last, ids,
   transaction.setDeviceFile(weightsFile(profileId), weights);
 }
 
+export const forgetImport = (transaction: Transaction, profileId: string): void =>
+  setUndoRecord(transaction, profileId, NOTHING_TO_UNDO);
+
+function idLines(readings: readonly Reading[]): string {
+  const lines: string[] = [];
+  for (let start = 0, end = 1; start < readings.length; end += 1) {
+    const { updatedAt } = readings[start];
+    if (readings[end]?.updatedAt === updatedAt && end - start < ROWS_PER_STEP) continue;
+    lines.push(
+      `${updatedAt}:${readings
+        .slice(start, end)
+        .map(({ id }) => id)
+        .join(' ')}`,
+    );
+    start = end;
+  }
+  return lines.join('\n');
+}
+
+/** Notes what the transaction has added. The readings that only got a weight must have been saved first. */
 export function rememberImport(
   transaction: Transaction,
   profileId: string,
   summary: ImportSummary,
-  idsByStep: readonly string[],
   weights: readonly AddedWeight[],
 ): void {
-  const pills = transaction.changed.pills.map(({ id, updatedAt }) => ({ id, updatedAt }));
+  const { pills, readings } = transaction.changed;
   setUndoRecord(transaction, profileId, {
-    last: { ...summary, version: 1, pills },
-    ids: idsByStep.join('\n'),
+    last: { ...summary, version: 1, pills: pills.map(({ id, updatedAt }) => ({ id, updatedAt })) },
+    ids: idLines(readings.slice(readings.length - summary.imported)),
     weights: weights.length > 0 ? JSON.stringify(weights.map(({ id, weightKg }) => [id, weightKg])) : null,
   });
 }
 
-/**
- * Deletes the readings that the last import added, and its pills and weights unless edited since.
- * `earlier` becomes what Undo removes next.
- */
-export function undoLastImport(store: Store, profileId: string, pace: Pace, earlier = NOTHING_TO_UNDO): Promise<Added> {
+export interface Undone extends Added {
+  /** Readings that were changed since, or that another device imported first. */
+  kept: number;
+}
+
+/** The live readings on one line of the Undo record: those that are as the import left them, and how many are not. */
+async function importedOn(
+  store: Store,
+  profileId: string,
+  line: string,
+): Promise<{ untouched: Reading[]; kept: number }> {
+  const [ids, stamp] = line.split(':').reverse();
+  const held = [...(await store.readings.find(profileId, ids.split(' '))).values()];
+  const importedAt = stamp ? Number(stamp) : Math.min(...held.map(({ updatedAt }) => updatedAt));
+  const live = held.filter(({ deleted }) => !deleted);
+  const untouched = live.filter(({ updatedAt }) => updatedAt === importedAt);
+  return { untouched, kept: live.length - untouched.length };
+}
+
+/** Takes out what the last import added and nobody has changed since. `earlier` becomes what Undo removes next. */
+export function undoLastImport(
+  store: Store,
+  profileId: string,
+  pace: Pace,
+  earlier = NOTHING_TO_UNDO,
+): Promise<Undone> {
   return store.write(async (transaction) => {
+    const undone = { imported: 0, weights: 0, kept: 0 };
     const { last, ids, weights } = await undoRecordOf(store, profileId);
-    if (!last) return { imported: 0, weights: 0 };
-    const steps = ids?.split('\n') ?? [];
-    for (const [step, line] of steps.entries()) {
-      const held = [...(await store.readings.find(profileId, line.split(' '))).values()];
-      await transaction.save({
-        readings: held.flatMap((reading) => (reading.deleted ? [] : { ...reading, deleted: true })),
-      });
-      transaction.prepare();
-      await pace((step + 1) / (steps.length + 1));
+    if (!last) return undone;
+    const stamp = asImport(store.now());
+    const lines = ids?.split('\n') ?? [];
+    for (const [step, line] of lines.entries()) {
+      const { untouched, kept } = await importedOn(store, profileId, line);
+      await transaction.save({ readings: untouched.map((reading) => ({ ...reading, deleted: true })) }, stamp);
+      undone.imported += untouched.length;
+      undone.kept += kept;
+      await pace((step + 1) / (lines.length + 1));
     }
-    const imported = transaction.changed.readings.length;
 
     const added = new Map(weightsSchema.safeParse(parsedJson(weights ?? '[]')).data);
     const weighed = [...(await store.readings.find(profileId, [...added.keys()])).values()].filter(
       ({ id, weightKg, deleted }) => !deleted && weightKg === added.get(id),
     );
-    const untouched = store.pills.live.filter((pill) =>
+    const pills = store.pills.live.filter((pill) =>
       last.pills.some(({ id, updatedAt }) => id === pill.id && updatedAt === pill.updatedAt),
     );
-    await transaction.save({
-      readings: weighed.map(withoutJoinedWeight),
-      pills: untouched.map((pill) => ({ ...pill, deleted: true })),
-    });
+    await transaction.save(
+      { readings: weighed.map(withoutJoinedWeight), pills: pills.map((pill) => ({ ...pill, deleted: true })) },
+      stamp,
+    );
     setUndoRecord(transaction, profileId, earlier);
-    return { imported, weights: weighed.length };
+    return { ...undone, weights: weighed.length };
   });
 }

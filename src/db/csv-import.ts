@@ -10,6 +10,7 @@ import type { Profile, Reading } from '@/src/validators/records';
 
 import { addedBy, addsAnything, type ImportSummary, rememberImport } from './csv-import-undo';
 import { StoreError } from './engine/errors';
+import { asImport } from './stamps';
 import type { Store } from './store';
 
 export interface ReadyPreview {
@@ -91,17 +92,15 @@ export function storeImport(
     const summary = { fileName, day, ...addedBy(plan), skipped: countOf(plan.skipped) };
     if (!addsAnything(summary)) return summary;
 
-    await transaction.save({ pills: plan.pills.added, readings: await withWeights(store, plan) });
+    const stamp = asImport(store.now());
+    await transaction.save({ pills: plan.pills.added, readings: await withWeights(store, plan) }, stamp);
     const steps = inSteps(plan.days, ({ fresh }) => fresh.length);
-    const idsByStep: string[] = [];
     for (const [step, days] of steps.entries()) {
-      const readings = plannedReadings(plan, days, zone);
-      await transaction.save({ readings });
+      await transaction.save({ readings: plannedReadings(plan, days, zone) }, stamp);
       transaction.prepare();
-      idsByStep.push(readings.map(({ id }) => id).join(' '));
       await pace((step + 1) / (steps.length + 1));
     }
-    rememberImport(transaction, profileId, summary, idsByStep, plan.addedWeights);
+    rememberImport(transaction, profileId, summary, plan.addedWeights);
     return summary;
   });
 }

@@ -15,6 +15,7 @@ import {
 import { EARLIEST_TAKEN_AT, type Reading, type Unstamped } from '@/src/validators/records';
 
 import { healthLink, healthLinkKey } from './health-link';
+import { asImport } from './stamps';
 import type { Store } from './store';
 
 export const NO_COUNTS = { imported: 0, known: 0, invalid: 0, weightsJoined: 0, weightsLeftOut: 0 };
@@ -99,7 +100,7 @@ export function storeSamplePage(store: Store, page: SamplePage, zone: Zone): Pro
       return [{ ...sample, amount, utcOffsetMinutes: sample.utcOffsetMinutes ?? zone(sample.takenAt) }];
     });
     const { readings, ...counts } = await (kind === 'glucose' ? newReadings : weighedReadings)(store, profileId, valid);
-    await transaction.save({ readings });
+    await transaction.save({ readings }, asImport(now));
     if (cursor) transaction.setDeviceValue(healthLinkKey, { ...link, cursors: { ...link.cursors, [kind]: cursor } });
     return { ...NO_COUNTS, ...counts, invalid: samples.length - valid.length };
   });

@@ -1,14 +1,17 @@
-import { compareVersions } from '@/src/domain/merge';
-import { loadRecordsBy, RECORD_KINDS } from '@/src/validators/record-sets';
-import type { Records } from '@/src/validators/records';
+import { loadRecordsBy, NO_RECORDS, RECORD_KINDS } from '@/src/validators/record-sets';
+import type { AnyRecord, Profile, RecordKind, Records } from '@/src/validators/records';
 
 import { allRecords } from './all-records';
 import type { Store } from './store';
-import type { ResolveAny, Transaction } from './transaction';
+import type { Transaction } from './transaction';
+
+export type OutboxPart = 'all' | 'deletions' | 'nothing';
 
 export interface OutboxPage {
   records: Records;
   isFull: boolean;
+  /** False when live records were held back. */
+  isWhole: boolean;
 }
 
 export const mayHaveQueued = (store: Store): boolean => RECORD_KINDS.some((kind) => store.table(kind).mayHaveQueued);
@@ -17,18 +20,24 @@ export const mayHaveQueued = (store: Store): boolean => RECORD_KINDS.some((kind)
  * Up to `size` queued records, owners first. A profile's deletion goes last, so whatever another device still holds
  * of that profile when it arrives is something that the deletion did not know of.
  */
-export async function readOutbox(store: Store, size = Infinity): Promise<OutboxPage> {
-  const profiles = await store.profiles.queued(Infinity);
+export async function readOutbox(store: Store, size = Infinity, part: OutboxPart = 'all'): Promise<OutboxPage> {
+  if (part === 'nothing') return { records: NO_RECORDS, isFull: false, isWhole: false };
+  const onlyDeletions = part === 'deletions';
   let room = size;
-  const records = await loadRecordsBy(async (kind) => {
-    const waiting =
-      kind === 'profiles' ? profiles.filter(({ deleted }) => !deleted) : await store.table(kind).queued(room);
-    const taken = waiting.slice(0, room);
+  async function take(kind: RecordKind, test?: (record: AnyRecord) => boolean): Promise<AnyRecord[]> {
+    const waiting = await store.table(kind).queued(test ? Infinity : room);
+    const taken = (test ? waiting.filter(test) : waiting).slice(0, room);
     room -= taken.length;
     return taken;
-  });
-  const deletions = profiles.filter(({ deleted }) => deleted).slice(0, room);
-  return { records: { ...records, profiles: [...records.profiles, ...deletions] }, isFull: room === deletions.length };
+  }
+  const isDeletion = (record: AnyRecord): boolean => record.deleted;
+  const records = await loadRecordsBy((kind) =>
+    kind === 'profiles'
+      ? take(kind, ({ deleted }) => !deleted && !onlyDeletions)
+      : take(kind, onlyDeletions ? isDeletion : undefined),
+  );
+  const profiles = [...records.profiles, ...((await take('profiles', isDeletion)) as Profile[])];
+  return { records: { ...records, profiles }, isFull: room === 0, isWhole: !onlyDeletions };
 }
 
 /** Takes a sent page out of the queue. A record that was edited since it was read stays in. */
@@ -36,9 +45,6 @@ export async function acknowledge(transaction: Transaction, sent: Records): Prom
   await transaction.setQueued(sent, false);
   await transaction.tidyOutbox();
 }
-
-export const newerWins: ResolveAny = (incoming, held) =>
-  !held || compareVersions(incoming, held.record) > 0 ? { record: incoming, queued: false } : null;
 
 export async function queueEverything(store: Store, transaction: Transaction): Promise<void> {
   await transaction.setQueued(await allRecords(store, ({ queued }) => !queued), true);

@@ -1,11 +1,21 @@
 import { compareVersions } from '@/src/domain/merge';
 import { blanked } from '@/src/validators/record-kinds';
 import { filterRecords, recordsBy } from '@/src/validators/record-sets';
-import { type AnyRecord, idSchema, type Profile, type RecordKind, type Unstamped } from '@/src/validators/records';
+import {
+  type AnyRecord,
+  idSchema,
+  type Profile,
+  type RecordKind,
+  type Records,
+  type Unstamped,
+} from '@/src/validators/records';
 
+import { accountKey } from './account';
 import { allRecords } from './all-records';
+import { forgetImport } from './csv-import-undo';
 import { deviceKey } from './engine/device-values';
 import { StoreError } from './engine/errors';
+import { doubtProfile } from './profile-recovery';
 import type { Store } from './store';
 import type { Transaction } from './transaction';
 
@@ -36,13 +46,21 @@ export function updateProfile(store: Store, id: string, fields: Partial<Profile>
   });
 }
 
-/** Deletes a profile with all that it owns, down to the names that its deleted pills had kept. */
-export async function deleteProfileIn(store: Store, transaction: Transaction, id: string): Promise<void> {
-  const owned = await allRecords(store, undefined, id);
+/** The deletions of records whose profile goes too, down to the names that its deleted pills had kept. */
+export function blankedWithProfiles(records: Records): Records {
   const hasContent = (record: AnyRecord, kind: RecordKind): boolean =>
     !record.deleted || compareVersions(record, blanked(kind, record)) !== 0;
-  const left = filterRecords(owned, hasContent);
-  await transaction.save(recordsBy((kind) => left[kind].map((record) => blanked(kind, record))));
+  const left = filterRecords(records, hasContent);
+  return recordsBy((kind) => left[kind].map((record) => blanked(kind, record)));
+}
+
+export async function deleteProfileIn(store: Store, transaction: Transaction, id: string): Promise<void> {
+  const profile = store.profiles.get(id);
+  // The next sync may bring readings that were logged to it elsewhere, and then it is needed again.
+  if (profile?.deleted === false && store.device.get(accountKey)?.session === 'active')
+    doubtProfile(transaction, id, profile);
+  await transaction.save(blankedWithProfiles(await allRecords(store, undefined, id)));
+  forgetImport(transaction, id);
 }
 
 export const deleteProfile = (store: Store, id: string): Promise<void> =>

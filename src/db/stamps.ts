@@ -17,3 +17,39 @@ export const asEdit =
   (now: number): ResolveAny =>
   (record, held) =>
     stamped(record, held ? Math.max(now, held.record.updatedAt + 1) : now, held);
+
+// What an import adds is stamped below any time that a clock shows, so it never outranks a person's edit or deletion.
+// An earlier import gets the higher stamp: a file imported on two devices belongs to the first, whose Undo removes it.
+const LAST_IMPORT_SECOND = 4e9;
+/** Undoing an import and repeating it count up within these. */
+const STAMPS_PER_IMPORT = 100;
+const isImportStamp = (stamp: number): boolean => stamp < LAST_IMPORT_SECOND * STAMPS_PER_IMPORT;
+const importOf = (stamp: number): number => Math.floor(stamp / STAMPS_PER_IMPORT);
+
+/** A change made by an import or its Undo: only just newer than the version it replaces. */
+export function asImport(now: number): ResolveAny {
+  const first = Math.max(1, LAST_IMPORT_SECOND - Math.ceil(now / 1000)) * STAMPS_PER_IMPORT;
+  return (record, held) => stamped(record, held?.record.updatedAt ? held.record.updatedAt + 1 : first, held);
+}
+
+export const wasTyped = (record: AnyRecord): boolean => !isImportStamp(record.updatedAt);
+
+/** Whether `held` has a change, or comes from an import, that the deleting device did not know of. */
+export function isUnknownTo(deletion: AnyRecord, held: AnyRecord): boolean {
+  const known = deletion.deletedVersion;
+  if (known === undefined) return false;
+  if (wasTyped(held)) return held.updatedAt > known;
+  return !wasTyped(deletion) && importOf(held.updatedAt) !== importOf(known);
+}
+
+/** The record as the version after `beaten`. Every device that does this gets the same result. */
+export function broughtBack(record: AnyRecord, beaten: AnyRecord): Entry<AnyRecord> {
+  const updatedAt = beaten.updatedAt + 1;
+  return stamped('profileId' in record ? record : { ...record, revivedAt: updatedAt }, updatedAt, undefined);
+}
+
+/** A deletion that loses to any version in the account, which then comes back to this device. */
+export const withdrawn: ResolveAny = ({ deletedVersion: _, ...record }) => ({
+  record: { ...record, updatedAt: 0 },
+  queued: true,
+});

@@ -13,6 +13,7 @@ import { SmallTable } from './engine/small-table';
 import type { KeyValueStorage } from './engine/storage';
 import type { Table } from './engine/table';
 import { MIGRATIONS } from './format';
+import { repairAfterDamage } from './repair';
 import { type Edits, Transaction } from './transaction';
 
 /** Called after each write, with the records it changed: none when it set only device values. */
@@ -30,6 +31,7 @@ export class Store implements Tables {
   readonly damage = new Damage();
   private readonly listeners = new Set<StoreListener>();
   private readonly inTurn = oneAtATime();
+  private needsRepair = false;
 
   private constructor(
     readonly disk: Disk,
@@ -47,6 +49,8 @@ export class Store implements Tables {
     await bringUpToDate(disk, MIGRATIONS);
     const store = new Store(disk, now);
     await Promise.all([store.device.open(), ...RECORD_KINDS.map((kind) => store.table(kind).open())]);
+    store.damage.onFound = () => void store.repair();
+    if (store.damage.keys.length > 0) await store.repair();
     return store;
   }
 
@@ -58,12 +62,8 @@ export class Store implements Tables {
   /** Runs `work` alone, after earlier writes, then stores its changes in one batch. If it throws, nothing is stored. */
   write<Result>(work: (transaction: Transaction) => Result | Promise<Result>): Promise<Result> {
     return this.inTurn(async () => {
-      const transaction = new Transaction(this);
-      const result = await work(transaction);
-      const changed = await transaction.commit();
-      // Each in its own promise: a listener that throws must not make a stored write look failed.
-      if (changed) for (const listener of this.listeners) void Promise.resolve(changed).then(listener);
-      return result;
+      await this.repairIfNeeded();
+      return this.transact(work);
     });
   }
 
@@ -83,6 +83,27 @@ export class Store implements Tables {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
   };
+
+  private async transact<Result>(work: (transaction: Transaction) => Result | Promise<Result>): Promise<Result> {
+    const transaction = new Transaction(this);
+    const result = await work(transaction);
+    const changed = await transaction.commit();
+    // Each in its own promise: a listener that throws must not make a stored write look failed.
+    if (changed) for (const listener of this.listeners) void Promise.resolve(changed).then(listener);
+    return result;
+  }
+
+  private repair(): Promise<void> {
+    this.needsRepair = true;
+    return this.inTurn(() => this.repairIfNeeded());
+  }
+
+  /** Never rejects. On a full disk the app goes on, and the next write tries again. */
+  private async repairIfNeeded(): Promise<void> {
+    if (!this.needsRepair) return;
+    this.needsRepair = false;
+    await this.transact((transaction) => repairAfterDamage(this, transaction)).catch(() => (this.needsRepair = true));
+  }
 
   private smallTable<Kind extends RecordKind>(kind: Kind): SmallTable<RecordOf<Kind>> {
     return new SmallTable<RecordOf<Kind>>(kind, recordKinds[kind].schema, this.disk, this.damage);

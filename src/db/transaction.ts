@@ -4,7 +4,7 @@ import type { AnyRecord, RecordKind, RecordOf, Records, Unstamped } from '@/src/
 
 import { type DeviceKey, FILE_PREFIX } from './engine/device-values';
 import { StoreError } from './engine/errors';
-import { type Batch, ERASED } from './engine/storage';
+import { type Batch, ERASED, erasing } from './engine/storage';
 import type { Entry, Resolve, Writes } from './engine/table';
 import { asEdit } from './stamps';
 import type { Store } from './store';
@@ -22,7 +22,7 @@ export type ResolveAny = (
 export class Transaction {
   private readonly writes = new Map<RecordKind, Writes<AnyRecord>>();
   private readonly deviceTexts = new Map<string, string>();
-  private readonly files: Batch = {};
+  private readonly rawValues: Batch = {};
 
   constructor(private readonly store: Store) {}
 
@@ -76,8 +76,7 @@ export class Transaction {
   /** Unlike the store, sees what this transaction has set. */
   deviceValue<Value>(key: DeviceKey<Value>): Value {
     const text = this.deviceTexts.get(key.key);
-    if (text === undefined) return this.store.device.get(key);
-    return text === ERASED ? key.initial : key.schema.parse(JSON.parse(text));
+    return text === undefined ? this.store.device.get(key) : key.schema.parse(JSON.parse(text));
   }
 
   setDeviceValue<Value>({ key, schema }: DeviceKey<Value>, value: Value): void {
@@ -87,13 +86,17 @@ export class Transaction {
 
   /** Device-only text of any length, read on demand. Null removes the file. */
   setDeviceFile(name: string, text: string | null): void {
-    this.files[FILE_PREFIX + name] = text ?? ERASED;
+    this.rawValues[FILE_PREFIX + name] = text ?? ERASED;
+  }
+
+  eraseFolder(prefix: string): void {
+    Object.assign(this.rawValues, erasing(this.store.disk.keys.keysUnder(prefix)));
   }
 
   /** Gives the records that changed, or null when there was nothing to write. */
   async commit(): Promise<Records | null> {
     const { damage, disk, device } = this.store;
-    const batch = { ...damage.batchFor(this.store.now()), ...this.files, ...Object.fromEntries(this.deviceTexts) };
+    const batch = { ...damage.batchFor(this.store.now()), ...this.rawValues, ...Object.fromEntries(this.deviceTexts) };
     for (const writes of this.writes.values()) writes.writeTo(batch);
     if (Object.keys(batch).length === 0) return null;
 

@@ -2,9 +2,13 @@
 import * as z from 'zod';
 
 import { blanked, inCurrentForm, recordKinds } from '@/src/validators/record-kinds';
+import { countLive, recordSetSchema } from '@/src/validators/record-sets';
 import type { AnyRecord, Reading, RecordKind } from '@/src/validators/records';
 
+import { accountKey } from './account';
+import { copiesKey, type Copy, copyFile, UNKNOWN_OWNER } from './copies';
 import { parsedJson } from './engine/damage';
+import { FILE_PREFIX } from './engine/device-values';
 import type { Disk } from './engine/disk';
 import { RowCodec } from './engine/row-codec';
 import { type Batch, ERASED, erasing } from './engine/storage';
@@ -12,6 +16,8 @@ import type { Entry } from './engine/table';
 
 /** Version 2 kept what was removed from the device alone as a deletion with this stamp. */
 const isForgotten = ({ record }: Entry<AnyRecord>): boolean => record.deleted && record.updatedAt === 0;
+
+const copiedSchema = recordSetSchema.extend({ version: z.int(), exportedAt: z.int() });
 
 async function renamed(disk: Disk, from: string, to: string): Promise<Batch> {
   const batch: Batch = {};
@@ -86,13 +92,42 @@ async function rewrittenSmallRecords(disk: Disk, usedProfileIds: Set<string>): P
   return batch;
 }
 
+/** The one replaced logbook becomes the first dated copy. After a change of account it is the previous account's. */
+async function datedCopy(disk: Disk, files: Batch): Promise<Batch> {
+  const [oldFile, oldDate] = ['file/replaced-logbook', 'device/replacedAt'];
+  const backup = copiedSchema.safeParse(parsedJson(files[oldFile] ?? '')).data;
+  if (!backup) return {};
+  const account = accountKey.schema.safeParse(
+    parsedJson((await disk.read([accountKey.key])).get(accountKey.key) ?? ''),
+  ).data;
+  const profileIds = backup.profiles.map(({ id }) => id);
+  const isStillHeld = (await smallEntries(disk, 'profiles')).some(
+    ([, entry]) => profileIds.includes(entry.record.id) && !isForgotten(entry),
+  );
+  const copy: Copy = {
+    id: backup.exportedAt,
+    madeAt: backup.exportedAt,
+    holds: 'replaced',
+    owner: account ? (isStillHeld ? account.accountId : UNKNOWN_OWNER) : null,
+    profileIds,
+    counts: countLive(backup),
+  };
+  return {
+    ...erasing([oldFile, oldDate]),
+    [FILE_PREFIX + copyFile(copy.id)]: files[oldFile],
+    [copiesKey.key]: JSON.stringify([copy]),
+  };
+}
+
 export async function toVersion3(disk: Disk): Promise<Batch> {
   const usedProfileIds = new Set<string>();
+  const files = await joinedFiles(disk);
   return {
     ...erasing(['catalog', ...disk.keys.keysUnder('catalog/')]),
     ...(await renamed(disk, 'moved/', 'moved/readings/')),
     ...(await renamed(disk, 'outbox/', 'outbox/readings/')),
-    ...(await joinedFiles(disk)),
+    ...files,
+    ...(await datedCopy(disk, files)),
     ...(await rewrittenPages(disk, usedProfileIds)),
     ...(await rewrittenSmallRecords(disk, usedProfileIds)),
   };

@@ -29,6 +29,11 @@ export const NO_RECORDS = recordsBy(() => []);
 export const countRecords = (records: Records): number =>
   RECORD_KINDS.reduce((count, kind) => count + records[kind].length, 0);
 
+export const countLive = (records: Records): Record<RecordKind, number> =>
+  byKind((kind) => records[kind].filter(({ deleted }) => !deleted).length);
+
+export const sumOf = (counts: Record<string, number>): number => Object.values(counts).reduce((a, b) => a + b, 0);
+
 const compiled = new Map<RecordKind, z.ZodType>();
 
 /** Checks a record from outside, and gives it in its current form. An unknown field is refused, never dropped. */

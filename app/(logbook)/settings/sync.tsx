@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 
+import { SignedOutNotice } from '@/components/account/SignedOutNotice';
 import { AccountCard } from '@/components/sync/AccountCard';
+import { SignOutButton } from '@/components/sync/SignOutButton';
 import { SyncStatusCard } from '@/components/sync/SyncStatusCard';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/use-account';
 import { t } from '@/src/i18n';
@@ -19,12 +18,10 @@ export default function SyncRoute(): ReactNode {
           <AccountCard email={account.email} server={account.server} />
         </>
       ) : (
-        <Notice
-          glyph={CloudOff}
-          title={t('account.sync.off')}
-          body={t(account?.session === 'expired' ? 'account.failure.signedOut' : 'account.signIn.intro')}
-          action={{ label: t('account.signIn.title'), run: () => router.navigate('/sign-in') }}
-        />
+        <>
+          <SignedOutNotice />
+          <SignOutButton />
+        </>
       )}
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { links, passwordChange } from './account-access';
+import { safekeeping } from './safekeeping';
 
 const SERVER_FAULT = 'The server had a problem. Please try again later.';
 const NOT_OUR_SERVER = 'That address did not answer like a Glucose Log server. Check the address and your connection.';
@@ -11,10 +12,10 @@ export const account = {
   hidePassword: 'Hide password',
   server: 'Server address',
   signOut: 'Sign out',
-  signOutNote: 'Signing out stops sync. Your logbook stays on this device.',
   drugSuggestions: 'Suggested names',
   passwordChange,
   links,
+  safekeeping,
   signIn: {
     title: 'Sign in',
     intro: 'An account keeps your logbook the same on all your devices. The app works fully without one.',
@@ -34,12 +35,6 @@ export const account = {
     server: 'Enter the server’s address, such as logbook.example.org.',
     plainHttp: 'Use an https:// address. Over http://, others could read your password and readings.',
   },
-  change: {
-    title: 'Upload this logbook?',
-    body: 'The logbook on this device was synced with a different account ({{previous}}). Add it to {{email}}, or remove it from this device? If you remove it, a copy is kept under Backup and restore.',
-    upload: 'Add to this account',
-    remove: 'Remove from this device',
-  },
   deletion: {
     open: 'Delete account',
     title: 'Delete your account?',
@@ -53,6 +48,7 @@ export const account = {
     off: 'Sync is off',
     idle: 'Up to date',
     syncing: 'Syncing…',
+    slow: 'Waiting for the server',
     error: 'Not synced',
     lastAt: 'Last synced {{when}}',
     keptHere: 'Your changes are kept on this device until the server has them.',
@@ -91,7 +87,7 @@ export const account = {
   },
   backup: {
     title: 'Backup and restore',
-    intro: 'A backup holds every profile with its readings, pills and reminders. One is made only when you ask.',
+    intro: 'A backup holds every profile with all that was logged for it.',
     account: {
       title: 'Your account',
       about: 'The server keeps your latest backup, apart from what it syncs.',
@@ -120,11 +116,6 @@ export const account = {
       backUp: 'Add to Android backup',
       restore: 'Restore from Android backup',
       done: 'Backup saved. Android uploads it with its next backup.',
-    },
-    replaced: {
-      title: 'Replaced logbook',
-      about: 'A copy of the logbook as it was before it was replaced on {{when}}.',
-      restore: 'Bring it back',
     },
     failure: {
       notABackup: 'This is not a Glucose Log backup, so nothing was changed. For a CSV file, use Import CSV.',
@@ -157,6 +148,8 @@ export const account = {
     everywhere: 'Sync is on, so it replaces every profile and record in your account and on all your devices.',
     copyKept: 'A copy of what it replaces is kept on this device.',
     confirm: 'Replace',
+    firstTitle: 'Restore this backup?',
+    firstConfirm: 'Restore',
     done: 'Backup restored',
   },
 } as const;

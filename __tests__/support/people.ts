@@ -1,0 +1,117 @@
+// Devices driven through the services that the screens call. A test that uses them must mock '@/services/secrets'
+// with ./device-secrets. They take turns, so one "device in hand" decides whose secrets and network are used.
+import { declineSession, signOut, signOutAndRemove, withSession } from '@/services/account/session';
+import { finishSignIn } from '@/services/account/sign-in';
+import { restore } from '@/services/backup/restore';
+import { exchangeChanges } from '@/services/sync/exchange';
+import { currentBackup } from '@/src/db/backups';
+import { ownCopies, readCopy } from '@/src/db/copies';
+import { previewImport, storeImport } from '@/src/db/csv-import';
+import { undoLastImport } from '@/src/db/csv-import-undo';
+import { MemoryStorage } from '@/src/db/engine/memory-storage';
+import { noticesKey } from '@/src/db/notices';
+import { signInQuestion } from '@/src/db/ownership';
+import { deleteProfile } from '@/src/db/profiles';
+import { updateReading } from '@/src/db/readings';
+import { Store } from '@/src/db/store';
+import { parseBackup } from '@/src/validators/backup';
+
+import { inHand } from './device-secrets';
+import { aReading, PROFILE } from './records';
+
+const realFetch = globalThis.fetch;
+const JOB = { zone: () => 0, pace: () => undefined };
+let time = Date.UTC(2026, 5, 1);
+/** Every call is a few seconds later than the last. */
+const clock = () => (time += 3000);
+
+/** Each sync request that reached the server. */
+export const uploads: { token: string; changes }[] = [];
+
+beforeAll(() => {
+  globalThis.fetch = async (url, options) => {
+    // Tests reuse one token for an account.
+    if (String(url).endsWith('/auth/logout')) return new Response(null, { status: 204 });
+    if (!inHand.device.isOnline) throw new TypeError('offline');
+    const token = options.headers.authorization.replace('Bearer ', '');
+    if (String(url).endsWith('/sync')) uploads.push({ token, changes: JSON.parse(options.body).changes });
+    const reply = await realFetch(url, options);
+    if (inHand.device.losesReply?.()) throw new TypeError('cut off');
+    return reply;
+  };
+});
+afterAll(() => void (globalThis.fetch = realFetch));
+
+export class Device {
+  secrets = new Map();
+  isOnline = true;
+  losesReply;
+  private opened;
+
+  constructor(readonly storage = new MemoryStorage()) {}
+
+  static async with(...profiles) {
+    const device = await new Device().restart();
+    await device.store.save({ profiles });
+    return device;
+  }
+
+  get store(): Store {
+    inHand.device = this;
+    return this.opened;
+  }
+
+  async restart() {
+    this.opened = await Store.open(this.storage, clock);
+    return this;
+  }
+
+  /** Gives the question that was asked. `answer` may be a function of it, and null cancels. */
+  async signIn({ origin, accountId, token }, answer = 'keep') {
+    const session = { server: origin, email: `${accountId}@example.org`, accountId, token };
+    const question = await signInQuestion(this.store, accountId, false);
+    const given = !question ? 'keep' : typeof answer === 'function' ? await answer(question) : answer;
+    if (given === null) declineSession(session);
+    else await finishSignIn(this.store, session, given);
+    return question;
+  }
+
+  signOut = () => signOut(this.store);
+  signOutAndRemove = () => signOutAndRemove(this.store);
+  /** Small pages, so that one action spans several. */
+  sync = (pageSize = 3) => withSession(this.store, (api) => exchangeChanges(this.store, api, pageSize));
+
+  async log(note: string, profileId = PROFILE.id, when = '2026-03-01 08:00') {
+    const reading = aReading(when, { note, profileId });
+    await this.store.save({ readings: [reading] });
+    return reading;
+  }
+
+  async readings() {
+    const lists = await Promise.all(this.store.profiles.live.map(({ id }) => this.store.readings.live(id)));
+    return lists.flat();
+  }
+
+  notes = async () => (await this.readings()).map(({ note }) => note).sort();
+  find = async (note: string) => (await this.readings()).find((reading) => reading.note === note);
+  edit = async (note: string, fields) => updateReading(this.store, await this.find(note), fields);
+  delete = (note: string) => this.edit(note, { deleted: true });
+  deleteProfile = (id = PROFILE.id) => deleteProfile(this.store, id);
+
+  /** One row for each note. */
+  async import(notes: string[], profile = PROFILE) {
+    const rows = notes.map((note, index) => `2025-02-${10 + index},08:00,bedtime,100,mg/dL,${note}`);
+    const text = ['date,time,period,glucose,unit,note', ...rows].join('\n');
+    return storeImport(this.store, await previewImport(this.store, profile, text, {}, JOB), 'file.csv', JOB);
+  }
+
+  undoImport = (profileId = PROFILE.id) => undoLastImport(this.store, profileId, JOB.pace);
+  backUp = async () => parseBackup(JSON.stringify(await currentBackup(this.store)));
+  restore = (backup) => restore(this.store, backup);
+  copies = () => Promise.all(ownCopies(this.store).map((copy) => readCopy(this.store, copy)));
+  notices = () => this.store.device.get(noticesKey);
+}
+
+export async function syncInTurn(...devices: Device[]) {
+  for (const device of devices) await device.sync();
+}

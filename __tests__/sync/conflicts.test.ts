@@ -1,0 +1,169 @@
+import { updateProfile } from '@/src/db/profiles';
+
+import { Device, syncInTurn, uploads } from '../support/people';
+import { aPill, aReading, aReminder, PROFILE } from '../support/records';
+import { anAccount, serverForTests } from '../support/server';
+
+jest.mock('@/services/secrets', () => require('../support/device-secrets'));
+
+const server = serverForTests();
+const PROFILE_BACK = { about: 'profileBack', profileId: PROFILE.id };
+const ROWS = ['row 1', 'row 2', 'row 3'];
+
+async function twoDevices(...notes: string[]) {
+  const account = { ...(await anAccount(server)), origin: server.origin };
+  const [a, b] = [await Device.with(PROFILE), await Device.with()];
+  for (const note of notes) await a.log(note);
+  for (const device of [a, b]) await device.signIn(account);
+  await syncInTurn(a, b);
+  return { a, b, account };
+}
+
+const ORDERS = [
+  ['A syncs first', (a, b) => syncInTurn(a, b, a, b)],
+  ['B syncs first', (a, b) => syncInTurn(b, a, b, a)],
+] as const;
+
+describe.each(ORDERS)('%s', (_order, settle) => {
+  test('a profile deleted on A is back with what B logged to it, and both are told', async () => {
+    const { a, b } = await twoDevices('old 1', 'old 2', 'old 3', 'old 4');
+    await a.deleteProfile();
+    await b.log('new');
+    await settle(a, b);
+    for (const device of [a, b]) {
+      expect(device.store.profiles.live).toMatchObject([{ name: PROFILE.name }]);
+      expect([await device.notes(), device.notices()]).toEqual([['new'], [PROFILE_BACK]]);
+      expect((await device.backUp()).readings).toHaveLength(1);
+    }
+  });
+
+  test.each(['before', 'after'])('a unit changed on B %s the profile is deleted on A is explained', async (when) => {
+    const { a, b } = await twoDevices('old');
+    if (when === 'after') await a.deleteProfile();
+    await updateProfile(b.store, PROFILE.id, { glucoseUnit: 'mmol' });
+    if (when === 'before') await a.deleteProfile();
+    await settle(a, b);
+    for (const device of [a, b]) {
+      expect(device.store.profiles.live).toMatchObject([{ name: PROFILE.name, glucoseUnit: 'mmol' }]);
+      expect([await device.notes(), device.notices()]).toEqual([[], [PROFILE_BACK]]);
+    }
+  });
+
+  test('a deletion does not take an edit that its device had not seen', async () => {
+    const { a, b } = await twoDevices('first', 'second');
+    await b.edit('first', { note: 'corrected' });
+    await a.delete('first');
+    await a.delete('second');
+    await settle(a, b);
+    expect([await a.notes(), await b.notes()]).toEqual([['corrected'], ['corrected']]);
+    expect(b.notices()).toEqual([{ about: 'keptFromDeletion', count: 1 }]);
+  });
+
+  test.each(['before', 'after'])('a file imported on B %s A does not outrank A’s edit or delete', async (when) => {
+    const { a, b } = await twoDevices();
+    if (when === 'before') await b.import(ROWS);
+    await a.import(ROWS);
+    await a.edit('row 1', { note: 'corrected' });
+    await a.delete('row 2');
+    if (when === 'after') await b.import(ROWS);
+    await settle(a, b);
+    for (const device of [a, b]) expect([await device.notes(), device.notices()]).toEqual([['corrected', 'row 3'], []]);
+  });
+
+  test('Undo on one device leaves what the other imported', async () => {
+    for (const undoer of ['a', 'b']) {
+      const devices = await twoDevices();
+      await devices.a.import(ROWS);
+      await devices.b.import(ROWS);
+      await devices[undoer].undoImport();
+      await settle(devices.a, devices.b);
+      expect([await devices.a.notes(), await devices.b.notes()]).toEqual([ROWS, ROWS]);
+    }
+  });
+});
+
+test('a profile deleted with nothing logged elsewhere stays deleted, and nobody is bothered', async () => {
+  const { a, b } = await twoDevices('1', '2', '3', '4', '5', '6', '7');
+  await a.deleteProfile();
+  // B looks in between the pages of A's upload.
+  let pages = 0;
+  a.losesReply = () => (pages += 1) % 2 === 0;
+  for (let isDone = false; !isDone; await b.sync())
+    isDone = await a.sync().then(
+      () => true,
+      () => false,
+    );
+  for (const device of [a, b]) expect([device.store.profiles.live, device.notices()]).toEqual([[], []]);
+});
+
+test('readings of a deleted profile that no device remembers get a stand-in, which the real profile replaces', async () => {
+  const { a, b } = await twoDevices();
+  await a.deleteProfile();
+  await a.sync();
+  await b.log('new');
+  b.losesReply = () => true;
+  await expect(b.sync()).rejects.toThrow();
+  await a.sync();
+  expect([a.store.profiles.live[0].name, await a.notes()]).toEqual(['Recovered profile', ['new']]);
+  b.losesReply = undefined;
+  await syncInTurn(b, a);
+  for (const device of [a, b]) expect(device.store.profiles.live).toMatchObject([{ name: PROFILE.name }]);
+});
+
+test('Undo keeps readings that were edited or first imported elsewhere, and counts them', async () => {
+  const { a, b } = await twoDevices();
+  await a.import(ROWS);
+  await a.edit('row 1', { note: 'corrected' });
+  await a.sync();
+  await b.import([...ROWS, 'row 4']);
+  await b.sync();
+  expect(await b.undoImport()).toEqual({ imported: 1, weights: 0, kept: 3 });
+  expect(await a.undoImport()).toEqual({ imported: 2, weights: 0, kept: 1 });
+  expect(await a.notes()).toEqual(['corrected']);
+});
+
+test('an import that was undone can be made again, however often, and each reaches the other device', async () => {
+  const { a, b } = await twoDevices();
+  for (let round = 0; round < 3; round += 1) {
+    await a.import(ROWS);
+    await syncInTurn(a, b);
+    expect(await b.notes()).toEqual(ROWS);
+    await a.undoImport();
+    await syncInTurn(a, b, a);
+    expect([await a.notes(), await b.notes()]).toEqual([[], []]);
+  }
+});
+
+test('the device whose edit loses to a later one is shown what it had', async () => {
+  const { a, b } = await twoDevices('first');
+  await b.edit('first', { note: 'earlier' });
+  await a.edit('first', { note: 'later' });
+  await syncInTurn(a, b);
+  expect([await b.notes(), b.notices()]).toMatchObject([
+    ['later'],
+    [{ about: 'editReplaced', reading: { note: 'earlier' } }],
+  ]);
+});
+
+test('a deletion is stored and sent without its content, also one made before there was an account', async () => {
+  const device = await Device.with({ ...PROFILE, name: 'secret name' });
+  const [pill, reminder] = [aPill({ name: 'secret pill', deleted: true }), aReminder({ title: 'secret title' })];
+  const reading = aReading('2026-03-01 08:17', { note: 'secret note', glucoseMgdl: 123.456, weightKg: 77.777 });
+  await device.store.save({ pills: [pill], reminders: [reminder], readings: [reading] });
+  await device.deleteProfile();
+  uploads.length = 0;
+  await device.signIn({ ...(await anAccount(server)), origin: server.origin });
+  await device.sync();
+  expect(uploads.flatMap(({ changes }) => Object.values(changes).flat())).toHaveLength(4);
+  for (const text of [JSON.stringify(uploads), [...device.storage.values.values()].join()]) {
+    expect(text).not.toMatch(new RegExp(`secret|123\\.456|77\\.777|${reading.takenAt}`));
+  }
+});
+
+test('a day far larger than one stored value syncs, deleted rows included', async () => {
+  const { a, b } = await twoDevices();
+  const crowd = Array.from({ length: 9000 }, (_, index) => aReading('2026-03-14 08:00', { deleted: index % 3 > 0 }));
+  await a.store.save({ readings: crowd });
+  for (const device of [a, b]) await device.sync(1000);
+  expect(await (await b.restart()).readings()).toHaveLength(3000);
+});

@@ -1,0 +1,223 @@
+// Three devices and two accounts, driven by a person's own actions. Every typed note and name is a unique word, and
+// the diary, which never reads the app's bookkeeping, records who may have each word and who knowingly removed it.
+import { madeUpId, madeUpProfile, seededRandom } from '@/scripts/made-up-readings';
+import { updateProfile } from '@/src/db/profiles';
+
+import { Device, uploads } from '../support/people';
+import { anAccount, serverForTests } from '../support/server';
+
+jest.mock('@/services/secrets', () => require('../support/device-secrets'));
+
+const server = serverForTests();
+const SEEDS = Array.from({ length: Number(process.env.SIMULATION_SEEDS ?? 25) }, (_, index) => index + 1);
+const STEPS = 150;
+const wordsIn = (value): string[] => JSON.stringify(value).match(/\b(typed|name|row)-[\w-]+/g) ?? [];
+const unlessOffline = (error) => {
+  if ((error.cause ?? error).failure !== 'unreachable') throw error;
+  return 'offline';
+};
+
+class Diary {
+  /** Word → the id of its reading, for what must still be there at the end. */
+  readonly owed = new Map();
+  /** Word → the accounts that may hold it. */
+  private readonly allowed = new Map();
+
+  allow(words, account) {
+    for (const word of words) this.allowed.set(word, (this.allowed.get(word) ?? new Set()).add(account));
+  }
+
+  strangersAmong = (words, account) => words.filter((word) => !this.allowed.get(word)?.has(account));
+
+  release(words) {
+    for (const word of words) this.owed.delete(word);
+  }
+
+  /** Of two edits of one reading the later wins, as the user guide says. */
+  releaseEarlierEdits(readingIds) {
+    for (const [word, id] of this.owed) if (readingIds.includes(id)) this.owed.delete(word);
+  }
+}
+
+async function simulate(seed: number) {
+  const random = seededRandom(seed);
+  const oneOf = (items) => items[Math.floor(random() * items.length)];
+  const diary = new Diary();
+  const accounts = [await anAccount(server), await anAccount(server)].map((each) => ({
+    ...each,
+    origin: server.origin,
+  }));
+  const files = [];
+  const removedRows = new Set();
+  let count = 0;
+  uploads.length = 0;
+
+  const hands = [];
+  while (hands.length < 3) {
+    const device = await Device.with();
+    device.losesReply = () => random() < 0.06;
+    // `account` is whose logbook the person takes it to be. `adopted` goes to the first account that signs in.
+    hands.push({ device, account: null, isSignedIn: false, adopted: [], deletedSignedOut: [] });
+  }
+
+  const shownOn = async ({ device }) => wordsIn([device.store.profiles.live, await device.readings()]);
+  const bring = (hand, words) => (hand.account ? diary.allow(words, hand.account) : hand.adopted.push(...words));
+  const newWord = (hand, prefix) => {
+    const word = `${prefix}-${(count += 1)}`;
+    bring(hand, [word]);
+    return word;
+  };
+
+  function deleted(hand, words) {
+    for (const word of words) removedRows.add(word);
+    if (hand.isSignedIn) diary.release(words);
+    else hand.deletedSignedOut.push(...words);
+  }
+
+  /** Unless the person confirms them, signed-out deletions take only what no account has. */
+  function settleDeletions(hand, areConfirmed = false) {
+    const uploaded = wordsIn(uploads.map(({ changes }) => changes));
+    diary.release(hand.deletedSignedOut.splice(0).filter((word) => areConfirmed || !uploaded.includes(word)));
+  }
+
+  async function signIn(hand, account, answerTo) {
+    const shown = await shownOn(hand);
+    let answer = 'keep';
+    const isSame = hand.account === account;
+    await hand.device.signIn(account, (question) => (answer = answerTo(question))).catch(unlessOffline);
+    settleDeletions(hand, answer === 'sendDeletions');
+    if (!hand.account) diary.allow(hand.adopted.splice(0), account);
+    else if (!isSame && answer === 'keep' && hand.wasAskedToAdd) diary.allow(shown, account);
+    if (answer === 'replaceAccount') diary.releaseEarlierEdits(hand.restoredIds);
+    Object.assign(hand, { account, isSignedIn: true, wasAskedToAdd: false });
+  }
+
+  async function restore(hand, backup) {
+    bring(hand, wordsIn(backup));
+    if ((await hand.device.restore(backup).catch(unlessOffline)) === 'offline') return;
+    // What the restore itself displaced must be in its copy. Only edits that it could not see lose to it.
+    const copied = wordsIn(await hand.device.copies());
+    const ids = backup.readings.map(({ id }) => id);
+    if (!hand.isSignedIn) return settleDeletions(hand);
+    for (const [word, id] of diary.owed) if (ids.includes(id) && !copied.includes(word)) diary.owed.delete(word);
+  }
+
+  const withProfile = (act) => async (hand) => {
+    const profile = oneOf(hand.device.store.profiles.live);
+    if (profile) return act(hand, profile);
+    await hand.device.store.save({ profiles: [madeUpProfile({ id: madeUpId(random), name: newWord(hand, 'name') })] });
+  };
+  const withReading = (act) => async (hand) => {
+    const reading = oneOf(await hand.device.readings());
+    if (reading) await act(hand, reading);
+  };
+
+  const actions = {
+    log: withProfile(async (hand, profile) => {
+      const word = newWord(hand, 'typed');
+      diary.owed.set(word, (await hand.device.log(word, profile.id, `2026-03-0${1 + (count % 5)} 08:00`)).id);
+    }),
+    edit: withReading(async (hand, reading) => {
+      const word = newWord(hand, 'typed');
+      await hand.device.edit(reading.note, { note: word });
+      removedRows.add(reading.note);
+      diary.releaseEarlierEdits([reading.id]);
+      diary.owed.set(word, reading.id);
+    }),
+    delete: withReading(async (hand, reading) => {
+      await hand.device.delete(reading.note);
+      deleted(hand, [reading.note]);
+    }),
+    changeUnit: withProfile((hand, { id }) =>
+      updateProfile(hand.device.store, id, { glucoseUnit: oneOf(['mgdl', 'mmol']) }),
+    ),
+    deleteProfile: withProfile(async (hand, { id }) => {
+      deleted(hand, wordsIn(await hand.device.store.readings.live(id)));
+      await hand.device.deleteProfile(id);
+    }),
+    import: withProfile(async (hand, profile) => {
+      const rows = [1, 2, 3].map((row) => `row-${row}-${profile.id}`);
+      bring(hand, rows);
+      await hand.device.import(rows, profile);
+      // An import does not bring back a row that a person edited or deleted elsewhere.
+      for (const row of rows) if (!removedRows.has(row)) diary.owed.set(row, (await hand.device.find(row)).id);
+    }),
+    undo: withProfile(async (hand, { id }) => {
+      await hand.device.undoImport(id);
+      const rows = [1, 2, 3].map((row) => `row-${row}-${id}`);
+      for (const row of rows) removedRows.add(row);
+      diary.release(rows);
+    }),
+    backUp: async (hand) => files.push(await hand.device.backUp()),
+    restore: (hand) => files.length > 0 && restore(hand, oneOf(files)),
+    async bringBack(hand) {
+      const copy = oneOf(await hand.device.copies());
+      if (copy) await restore(hand, copy);
+    },
+    sync: (hand) => hand.isSignedIn && hand.device.sync().catch(unlessOffline),
+    goOffline: ({ device }) => (device.isOnline = !device.isOnline),
+    restart: ({ device }) => device.restart(),
+    async signInOrOut(hand) {
+      if (hand.isSignedIn) {
+        hand.isSignedIn = false;
+        if (random() < 0.7) return hand.device.signOut();
+        hand.account = null;
+        return hand.device.signOutAndRemove();
+      }
+      hand.restoredIds = (await hand.device.readings()).map(({ id }) => id);
+      const account = hand.account && random() < 0.6 ? hand.account : accounts[random() < 0.75 ? 0 : 1];
+      await signIn(hand, account, ({ about }) => {
+        hand.wasAskedToAdd = about === 'otherAccount';
+        if (about === 'deletions') return oneOf(['keep', 'sendDeletions']);
+        return oneOf(
+          about === 'ownLogbook' ? ['keep', 'keep', 'remove', 'replaceAccount'] : ['keep', 'remove', 'remove'],
+        );
+      });
+    },
+  };
+  const weights = { log: 8, sync: 10, edit: 3, delete: 2, import: 2, signInOrOut: 3, goOffline: 2 };
+  const choices = Object.keys(actions).flatMap((name) => Array(weights[name] ?? 1).fill(name));
+
+  const story = [];
+  for (const hand of hands.slice(0, 2)) await signIn(hand, accounts[0], () => 'keep');
+  for (let step = 0; step < STEPS; step += 1) {
+    const [hand, name] = [oneOf(hands), oneOf(choices)];
+    story.push(`${hands.indexOf(hand)}:${name}`);
+    await actions[name](hand);
+    const inReach = [...(await shownOn(hand)), ...wordsIn(await hand.device.copies())];
+    const strangers = hand.account
+      ? diary.strangersAmong(inReach, hand.account)
+      : inReach.filter((word) => !hand.adopted.includes(word));
+    expect([story.slice(-12).join(' '), strangers]).toEqual([expect.any(String), []]);
+  }
+
+  // In the end each account visits each device, twice over, and looks at its logbook and its copies.
+  const found = [];
+  for (const hand of hands) Object.assign(hand.device, { isOnline: true, losesReply: undefined });
+  for (const isLastRound of [false, true]) {
+    for (const account of accounts) {
+      for (const hand of hands) {
+        if (hand.isSignedIn) await hand.device.sync();
+        await hand.device.signOut();
+        await signIn(hand, account, ({ about }) => (about === 'otherAccount' ? 'remove' : 'keep'));
+        await hand.device.sync();
+        if (isLastRound) found.push(...(await shownOn(hand)), ...wordsIn(await hand.device.copies()));
+      }
+    }
+  }
+  return { diary, found, accounts };
+}
+
+test.each(SEEDS)('nothing is lost and nothing crosses accounts, seed %i', async (seed) => {
+  const { diary, found, accounts } = await simulate(seed);
+  expect(diary.owed.size).toBeGreaterThan(0);
+  expect([...diary.owed.keys()].filter((word) => !found.includes(word))).toEqual([]);
+
+  for (const account of accounts) {
+    const sent = uploads.flatMap(({ token, changes }) =>
+      token === account.token ? Object.values(changes).flat() : [],
+    );
+    expect(diary.strangersAmong(wordsIn(sent), account)).toEqual([]);
+    expect(wordsIn(sent.filter((record) => record.deleted))).toEqual([]);
+  }
+});

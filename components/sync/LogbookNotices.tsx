@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useNotices } from '@/hooks/use-notices';
+import { useSyncTrouble } from '@/hooks/use-sync';
+
+function SyncLine(): ReactNode {
+  const { t } = useTranslation();
+  const trouble = useSyncTrouble();
+  if (!trouble) return null;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => router.navigate(trouble === 'expired' ? '/sign-in' : '/settings/sync')}
+      className="min-h-11 flex-row items-center gap-2 active:opacity-60"
+    >
+      <Icon glyph={CloudOff} tone="muted" size={20} />
+      <Text variant="small" tone="muted" className="flex-1">
+        {t(`account.safekeeping.line.${trouble}`)}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** For the top of Logs: whether sync is in trouble, and what happened to the logbook unasked. */
+export function LogbookNotices(): ReactNode {
+  const { t } = useTranslation();
+  const notices = useNotices();
+  return (
+    <>
+      <SyncLine />
+      {notices.map(({ message, dismiss }, index) => (
+        <Banner
+          key={index}
+          message={message}
+          action={{ label: t('account.safekeeping.notice.dismiss'), run: dismiss }}
+        />
+      ))}
+    </>
+  );
+}

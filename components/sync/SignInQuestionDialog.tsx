@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Text } from '@/components/ui/Text';
+import type { WaitingSignIn } from '@/hooks/use-account';
+import { useFormat } from '@/hooks/use-format';
+import { countsText } from '@/src/i18n/count-text';
+
+import { UnsentNote } from './UnsentNote';
+
+/** The first button of each question loses nothing. */
+export function SignInQuestionDialog({ question, email, answer, cancel }: WaitingSignIn): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Dialog title={t(`account.safekeeping.${question.about}.title`)} onClose={cancel}>
+      {question.about === 'otherAccount' && (
+        <>
+          <Text>{t('account.safekeeping.otherAccount.body', { previous: question.previousEmail, email })}</Text>
+          <UnsentNote count={question.unsent} email={question.previousEmail} />
+          <Button label={t('account.safekeeping.otherAccount.add')} onPress={() => answer('keep')} />
+          <Button kind="danger" label={t('account.safekeeping.signOut.remove')} onPress={() => answer('remove')} />
+        </>
+      )}
+      {question.about === 'ownLogbook' && (
+        <>
+          <Text>{t('account.safekeeping.ownLogbook.body', { email })}</Text>
+          <Button label={t('account.safekeeping.ownLogbook.merge')} onPress={() => answer('keep')} />
+          <Button
+            kind="secondary"
+            label={t('account.safekeeping.ownLogbook.useAccount')}
+            onPress={() => answer('remove')}
+          />
+          <Button
+            kind="danger"
+            label={t('account.safekeeping.ownLogbook.useDevice')}
+            onPress={() => answer('replaceAccount')}
+          />
+        </>
+      )}
+      {question.about === 'deletions' && (
+        <>
+          <Text>
+            {t('account.safekeeping.deletions.body', { email, counts: countsText(question.counts, format, null) })}
+          </Text>
+          <Button label={t('account.safekeeping.deletions.keep')} onPress={() => answer('keep')} />
+          <Button
+            kind="danger"
+            label={t('account.safekeeping.deletions.send')}
+            onPress={() => answer('sendDeletions')}
+          />
+        </>
+      )}
+    </Dialog>
+  );
+}

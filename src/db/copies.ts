@@ -1,0 +1,75 @@
+import * as z from 'zod';
+
+import { type BackupFile, BackupError, parseBackup } from '@/src/validators/backup';
+import { countLive } from '@/src/validators/record-sets';
+import { idSchema, instantSchema } from '@/src/validators/records';
+
+import { accountKey } from './account';
+import { deviceKey } from './engine/device-values';
+import type { Store } from './store';
+import type { Transaction } from './transaction';
+
+/** Release 0.2.0 did not note whose logbook it set aside. */
+export const UNKNOWN_OWNER = 'unknown';
+
+const copySchema = z.object({
+  id: z.int(),
+  madeAt: instantSchema,
+  /** A whole logbook that was replaced, or the changes that had not reached its account when it was removed. */
+  holds: z.enum(['replaced', 'unsent']),
+  /** An account's id. Null for a logbook without one, until an account takes it up. */
+  owner: z.string().nullable(),
+  profileIds: z.array(idSchema),
+  counts: z.record(z.string(), z.int()),
+});
+
+/** Records that left the logbook without being deleted, kept on this device as a backup file. */
+export type Copy = z.infer<typeof copySchema>;
+export const copiesKey = deviceKey('copies', z.array(copySchema), []);
+export const copyFile = (id: number): string => `copy/${id}`;
+
+export function keepCopy(
+  transaction: Transaction,
+  holds: Copy['holds'],
+  backup: BackupFile,
+  counts = countLive(backup),
+): void {
+  const copies = transaction.deviceValue(copiesKey);
+  const id = Math.max(backup.exportedAt, ...copies.map((copy) => copy.id + 1));
+  const owner = transaction.deviceValue(accountKey)?.accountId ?? null;
+  const profileIds = backup.profiles.map((profile) => profile.id);
+  transaction.setDeviceFile(copyFile(id), JSON.stringify(backup));
+  transaction.setDeviceValue(copiesKey, [
+    { id, madeAt: backup.exportedAt, holds, owner, profileIds, counts },
+    ...copies,
+  ]);
+}
+
+/** The replaced logbooks that whoever's logbook is on the device may see, newest first. */
+export function ownCopies(store: Store): Copy[] {
+  const accountId = store.device.get(accountKey)?.accountId ?? null;
+  const isOwn = ({ owner, profileIds }: Copy): boolean =>
+    owner === UNKNOWN_OWNER
+      ? accountId === null || profileIds.some((id) => store.profiles.get(id))
+      : owner === accountId;
+  return store.device.get(copiesKey).filter((copy) => copy.holds === 'replaced' && isOwn(copy));
+}
+
+export async function readCopy(store: Store, { id }: Copy): Promise<BackupFile> {
+  const text = await store.readDeviceFile(copyFile(id));
+  if (text === null) throw new BackupError('notFound');
+  return parseBackup(text);
+}
+
+export function eraseCopy(transaction: Transaction, { id }: Copy): void {
+  transaction.setDeviceFile(copyFile(id), null);
+  const others = transaction.deviceValue(copiesKey).filter((copy) => copy.id !== id);
+  transaction.setDeviceValue(copiesKey, others);
+}
+
+export function handOverCopies(transaction: Transaction, from: string | null, to: string | null): void {
+  const copies = transaction
+    .deviceValue(copiesKey)
+    .map((copy) => (copy.owner === from ? { ...copy, owner: to } : copy));
+  transaction.setDeviceValue(copiesKey, copies);
+}

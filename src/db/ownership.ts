@@ -1,0 +1,110 @@
+// What happens to the logbook on this device as accounts come and go.
+import { compareVersions } from '@/src/domain/merge';
+import { countLive, countRecords, filterRecords, ownerOf, RECORD_KINDS, sumOf } from '@/src/validators/record-sets';
+import type { Records } from '@/src/validators/records';
+
+import { type Account, accountKey, startSyncOver, syncProgressKey } from './account';
+import { allRecords } from './all-records';
+import { backupOf, eraseLogbook } from './backups';
+import { copiesKey, eraseCopy, handOverCopies, keepCopy, readCopy } from './copies';
+import { DAMAGED_PREFIX } from './engine/damage';
+import { addNotice } from './notices';
+import { readOutbox } from './outbox';
+import { withdrawn } from './stamps';
+import type { Store } from './store';
+import type { Transaction } from './transaction';
+
+export type SignInQuestion =
+  | { about: 'otherAccount'; previousEmail: string; unsent: number }
+  | { about: 'ownLogbook' }
+  | { about: 'deletions'; counts: Record<string, number> };
+
+/** "keep" deletes nothing, on the device or in the account. "remove" takes the logbook off the device first. */
+export type SignInChoice = 'keep' | 'remove' | 'sendDeletions';
+
+/** True after a signed-out restore: the logbook is not what its account, if it has one, has seen. */
+const standsAlone = (store: Store): boolean => store.device.get(syncProgressKey).catchingUp === 'merge';
+
+/** The live records that the account may not have. */
+export async function unsentRecords(store: Store): Promise<Records> {
+  const hasSynced = store.device.get(syncProgressKey).lastSyncAt !== null;
+  const records = hasSynced ? (await readOutbox(store)).records : await allRecords(store);
+  return filterRecords(records, ({ deleted }) => !deleted);
+}
+
+const unsentDeletions = async (store: Store): Promise<Records> =>
+  filterRecords((await readOutbox(store)).records, ({ deleted, updatedAt }) => deleted && updatedAt > 0);
+
+/** What must be asked before this account takes up the logbook. */
+export async function signInQuestion(store: Store, accountId: string, isNew: boolean): Promise<SignInQuestion | null> {
+  const previous = store.device.get(accountKey);
+  const hasLogbook = store.profiles.live.length > 0;
+  if (previous && previous.accountId !== accountId) {
+    const unsent = countRecords(await unsentRecords(store));
+    return hasLogbook ? { about: 'otherAccount', previousEmail: previous.email, unsent } : null;
+  }
+  if (standsAlone(store)) return hasLogbook && !isNew ? { about: 'ownLogbook' } : null;
+  const deletions = await unsentDeletions(store);
+  if (!previous || countRecords(deletions) === 0) return null;
+  return { about: 'deletions', counts: Object.fromEntries(RECORD_KINDS.map((kind) => [kind, deletions[kind].length])) };
+}
+
+/** Takes the logbook off this device and deletes nothing in its account. What only this device has is kept for it. */
+export async function removeLogbook(store: Store, transaction: Transaction): Promise<void> {
+  const unsent = await unsentRecords(store);
+  if (standsAlone(store) && store.profiles.live.length > 0) {
+    keepCopy(transaction, 'replaced', backupOf(await allRecords(store), store.now()));
+  } else if (countRecords(unsent) > 0) {
+    const ownerIds = new Set(RECORD_KINDS.flatMap((kind) => unsent[kind].map(ownerOf)));
+    const profiles = store.profiles.live.filter(({ id }) => ownerIds.has(id));
+    keepCopy(transaction, 'unsent', backupOf({ ...unsent, profiles }, store.now()), countLive(unsent));
+  }
+  await eraseLogbook(store, transaction);
+  transaction.eraseFolder(DAMAGED_PREFIX);
+  transaction.setDeviceValue(accountKey, null);
+  transaction.setDeviceValue(syncProgressKey, { lastSyncAt: null });
+}
+
+async function bringBackUnsent(store: Store, transaction: Transaction, accountId: string): Promise<void> {
+  for (const copy of store.device.get(copiesKey)) {
+    if (copy.holds !== 'unsent' || copy.owner !== accountId) continue;
+    // An unreadable one stays where it is, and must not block signing in.
+    const records = await readCopy(store, copy).catch(() => null);
+    if (!records) continue;
+    await transaction.put(records, (record, held) =>
+      held && compareVersions(record, held.record) <= 0 ? null : { record, queued: true },
+    );
+    eraseCopy(transaction, copy);
+    addNotice(transaction, { about: 'unsentBack', count: sumOf(copy.counts) });
+  }
+}
+
+/** Makes the logbook this account's. */
+export function linkAccount(store: Store, account: Account, choice: SignInChoice): Promise<void> {
+  return store.write(async (transaction) => {
+    const previousId = store.device.get(accountKey)?.accountId;
+    const isSameAccount = previousId === account.accountId;
+    const isAnothersEmptyLogbook = previousId && !isSameAccount && store.profiles.live.length === 0;
+    if (choice === 'remove' || isAnothersEmptyLogbook) await removeLogbook(store, transaction);
+    else if (choice === 'keep') {
+      const deletions = isSameAccount
+        ? await unsentDeletions(store)
+        : await allRecords(store, ({ record }) => record.deleted);
+      await transaction.put(deletions, withdrawn);
+    }
+    if (!isSameAccount) startSyncOver(transaction, 'merge');
+    if (!previousId) handOverCopies(transaction, null, account.accountId);
+    await bringBackUnsent(store, transaction, account.accountId);
+    transaction.setDeviceValue(accountKey, account);
+  });
+}
+
+/** For once the account no longer exists. The logbook and its copies stay, and belong to nobody. */
+export function unlinkAccount(store: Store): Promise<void> {
+  return store.write((transaction) => {
+    const account = store.device.get(accountKey);
+    if (account) handOverCopies(transaction, account.accountId, null);
+    transaction.setDeviceValue(accountKey, null);
+    startSyncOver(transaction, 'merge');
+  });
+}

@@ -1,0 +1,66 @@
+// A live record whose profile is deleted or missing would be on no screen, so its profile comes back.
+import * as z from 'zod';
+
+import { DEFAULT_TARGETS } from '@/src/domain/bands';
+import { RECORD_KINDS } from '@/src/validators/record-sets';
+import { idSchema, type Profile, profileSchema } from '@/src/validators/records';
+
+import { isLive } from './all-records';
+import { deviceKey } from './engine/device-values';
+import { addNotice } from './notices';
+import { broughtBack } from './stamps';
+import type { Store } from './store';
+import type { Transaction } from './transaction';
+
+/** The profiles to look at when the next whole sync ends, each as it was before its deletion where that is known. */
+export const profilesInDoubtKey = deviceKey('profilesInDoubt', z.record(idSchema, profileSchema.nullable()), {});
+
+const STAND_IN_NAME = 'Recovered profile';
+export const isStandIn = (profile: Profile): boolean => profile.name === STAND_IN_NAME && profile.createdAt === 0;
+
+/** For a profile whose name is no longer known. The real one outranks it wherever it turns up. */
+const standInFor = (id: string, deletion: Profile | undefined): Profile => ({
+  id,
+  name: STAND_IN_NAME,
+  glucoseUnit: deletion?.glucoseUnit ?? 'mgdl',
+  weightSystem: deletion?.weightSystem ?? 'si',
+  ...DEFAULT_TARGETS,
+  createdAt: 0,
+  updatedAt: 0,
+  deleted: false,
+});
+
+export function doubtProfile(transaction: Transaction, id: string, lastKnown: Profile | null = null): void {
+  const inDoubt = transaction.deviceValue(profilesInDoubtKey);
+  if (lastKnown || !(id in inDoubt)) transaction.setDeviceValue(profilesInDoubtKey, { ...inDoubt, [id]: lastKnown });
+}
+
+async function ownsLiveRecords(store: Store, id: string): Promise<boolean> {
+  for (const kind of RECORD_KINDS) if ((await store.table(kind).entries(id)).some(isLive)) return true;
+  return false;
+}
+
+async function recover(store: Store, transaction: Transaction, id: string, lastKnown: Profile | null): Promise<void> {
+  const held = store.profiles.get(id);
+  const isNeeded = held?.deleted === false ? lastKnown !== null && isStandIn(held) : await ownsLiveRecords(store, id);
+  if (!isNeeded) return;
+  await transaction.put({ profiles: [lastKnown ?? standInFor(id, held)] }, (profile) => {
+    if (!held) return { record: profile, queued: true };
+    // One step further than a stand-in that another device may make meanwhile.
+    return broughtBack(profile, { ...held, updatedAt: held.updatedAt + (lastKnown ? 1 : 0) });
+  });
+  if (held) addNotice(transaction, { about: 'profileBack', profileId: id });
+}
+
+/** Only a whole sync shows what a profile still owns: its records' deletions may be on a later page. */
+export async function settleDoubtedProfiles(store: Store, transaction: Transaction): Promise<void> {
+  const inDoubt = Object.entries(store.device.get(profilesInDoubtKey));
+  for (const [id, lastKnown] of inDoubt) await recover(store, transaction, id, lastKnown);
+  if (inDoubt.length > 0) transaction.setDeviceValue(profilesInDoubtKey, {});
+}
+
+/** For after a stored profile was damaged. */
+export async function recoverMissingProfiles(store: Store, transaction: Transaction): Promise<void> {
+  const ownerIds = new Set(RECORD_KINDS.flatMap((kind) => store.table(kind).profileIds()));
+  for (const id of ownerIds) if (!store.profiles.get(id)) await recover(store, transaction, id, null);
+}

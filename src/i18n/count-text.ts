@@ -1,0 +1,18 @@
+import { RECORD_KINDS } from '@/src/validators/record-sets';
+
+import { t } from '.';
+import type { Formatter } from './formatter';
+
+/** "1 profile, 2 pills, 40 readings". Of the kinds with none, only `always` is named. */
+export function countsText(
+  counts: Record<string, number>,
+  format: Formatter,
+  always: string | null = 'readings',
+): string {
+  return RECORD_KINDS.filter((kind) => counts[kind] > 0 || kind === always)
+    .map((kind) => t(`account.restore.count.${kind}`, { count: counts[kind], shown: format.number(counts[kind]) }))
+    .join(', ');
+}
+
+export const amountOf = (what: 'changes' | 'entries', count: number, format: Formatter): string =>
+  t(`account.safekeeping.${what}`, { count, shown: format.number(count) });
