@@ -38,7 +38,10 @@ export async function startReport({ store, profile, options, drawCharts }: Reque
   const { range, grouping, fileFormat, includesCharts } = options;
   const readings = await store.readings.live(profile.id, range);
   const pillName = (id: string): string | undefined => store.pills.get(id)?.name;
-  const source: ReportSource = { profile, range, grouping, readings, pillName };
+  const medicines = store.pills.live
+    .filter((pill) => pill.profileId === profile.id && pill.active)
+    .sort((a, b) => a.name.localeCompare(b.name));
+  const source: ReportSource = { profile, range, grouping, readings, medicines, pillName };
   const title = reportTitle(source, format);
   const needsPrintDialog = fileFormat === 'pdf' && !outlets.makePdf;
 

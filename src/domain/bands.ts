@@ -37,3 +37,10 @@ export function bandOf(reading: (GlucoseValue & { period: Period }) | number, ta
   if (shown < shownValue(targetLowMgdl, scale)) return 'low';
   return shown > shownValue(targetHighMgdl, scale) ? 'high' : 'inRange';
 }
+
+/** What is in range under all of these at once, if anything is. */
+export function commonRange(ranges: readonly TargetRange[]): TargetRange | undefined {
+  const targetLowMgdl = Math.max(...ranges.map((range) => range.targetLowMgdl));
+  const targetHighMgdl = Math.min(...ranges.map((range) => range.targetHighMgdl));
+  return targetLowMgdl < targetHighMgdl ? { targetLowMgdl, targetHighMgdl } : undefined;
+}

@@ -1,10 +1,11 @@
 import type { Reading } from '@/src/validators/records';
 
-import type { Targets } from './bands';
-import type { Bucket, ChartWindow } from './chart-range';
+import { bandOf, type Targets } from './bands';
+import { type Bucket, type ChartWindow, daysOfBucket } from './chart-range';
 import { type Period, type Series, seriesOfPeriod } from './periods';
 import { statsByPeriod, statsOf, type StatsResult } from './stats';
-import { DAY_MS, dayOf, firstDayOfMonth, monthOf, wallTimeOf } from './wall-clock';
+import type { OffScale } from './units';
+import { DAY_MS, dayOf, wallTimeOf } from './wall-clock';
 
 export const MIN_POINTS_FOR_LINE = 2;
 
@@ -14,6 +15,7 @@ export interface ChartPoint {
   /** The mean, in the stored unit. */
   value: number;
   count: number;
+  offScaleCounts: Record<OffScale, number>;
 }
 
 export interface ChartData {
@@ -21,36 +23,37 @@ export interface ChartData {
   stats: StatsResult;
   byPeriod: Record<Period, StatsResult>;
   glucose: Record<Series, ChartPoint[]>;
+  /** Every low reading, whatever its period, oldest first. */
+  lows: Reading[];
   weight: ChartPoint[];
 }
 
 function bucketAround(wallTime: number, bucket: Bucket): { start: number; end: number } {
   if (bucket === 'reading') return { start: wallTime, end: wallTime };
-  const day = dayOf(wallTime);
-  if (bucket === 'day') return { start: day * DAY_MS, end: (day + 1) * DAY_MS };
-  const month = monthOf(day);
-  return { start: firstDayOfMonth(month) * DAY_MS, end: firstDayOfMonth(month + 1) * DAY_MS };
+  const { firstDay, lastDay } = daysOfBucket(dayOf(wallTime), bucket);
+  return { start: firstDay * DAY_MS, end: (lastDay + 1) * DAY_MS };
 }
 
 class Line {
-  private readonly sums: { at: number; sum: number; count: number }[] = [];
+  private readonly sums: (Omit<ChartPoint, 'value'> & { sum: number })[] = [];
   private bucketEnd = -Infinity;
 
   constructor(private readonly bucket: Bucket) {}
 
-  add(wallTime: number, value: number): void {
+  add(wallTime: number, value: number, offScale?: OffScale | null): void {
     if (wallTime >= this.bucketEnd) {
       const { start, end } = bucketAround(wallTime, this.bucket);
       this.bucketEnd = end;
-      this.sums.push({ at: (start + end) / 2, sum: 0, count: 0 });
+      this.sums.push({ at: (start + end) / 2, sum: 0, count: 0, offScaleCounts: { low: 0, high: 0 } });
     }
     const last = this.sums[this.sums.length - 1];
     last.sum += value;
     last.count += 1;
+    if (offScale) last.offScaleCounts[offScale] += 1;
   }
 
   points(): ChartPoint[] {
-    return this.sums.map(({ at, sum, count }) => ({ at, value: sum / count, count }));
+    return this.sums.map(({ at, sum, count, offScaleCounts }) => ({ at, value: sum / count, count, offScaleCounts }));
   }
 }
 
@@ -58,10 +61,12 @@ class Line {
 export function chartDataOf(readings: readonly Reading[], window: ChartWindow, targets: Targets): ChartData {
   const line = (): Line => new Line(window.bucket);
   const lines = { beforeMeal: line(), afterMeal: line(), bedtime: line(), weight: line() };
+  const lows: Reading[] = [];
   for (const reading of readings) {
     const series = seriesOfPeriod[reading.period];
-    if (series) lines[series].add(wallTimeOf(reading), reading.glucoseMgdl);
+    if (series) lines[series].add(wallTimeOf(reading), reading.glucoseMgdl, reading.offScale);
     if (reading.weightKg !== null) lines.weight.add(wallTimeOf(reading), reading.weightKg);
+    if (bandOf(reading, targets) === 'low') lows.push(reading);
   }
   return {
     window,
@@ -72,6 +77,7 @@ export function chartDataOf(readings: readonly Reading[], window: ChartWindow, t
       afterMeal: lines.afterMeal.points(),
       bedtime: lines.bedtime.points(),
     },
+    lows,
     weight: lines.weight.points(),
   };
 }

@@ -22,3 +22,16 @@ export function chartWindow(range: ChartRange, today: number, stepsBack: number)
   const lastDay = today - length * stepsBack;
   return { firstDay: lastDay - length + 1, lastDay, bucket: range === 'day' ? 'reading' : 'day' };
 }
+
+/** How many windows back from today's lies the one that holds `day`. */
+export function stepsBackTo(day: number, range: ChartRange, today: number): number {
+  const steps = range === 'year' ? (monthOf(today) - monthOf(day)) / 12 : (today - day) / DAYS_IN_RANGE[range];
+  return Math.max(0, Math.floor(steps));
+}
+
+/** The days whose readings make up a point that is drawn on `day`. */
+export function daysOfBucket(day: number, bucket: Bucket): DayRange {
+  if (bucket !== 'month') return { firstDay: day, lastDay: day };
+  const month = monthOf(day);
+  return { firstDay: firstDayOfMonth(month), lastDay: firstDayOfMonth(month + 1) - 1 };
+}

@@ -1,13 +1,15 @@
 import { glucoseScales } from '@/src/domain/units';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
-import { targetText } from '@/src/i18n/phrases';
+import { targetTexts } from '@/src/i18n/glucose-text';
 
 import { logTables } from './log-tables';
+import { lowsTable } from './lows-table';
 import { type Markup, markup } from './markup';
+import { medicineList } from './medicines';
 import { type ChartPicture, dayOfReading, daysIn, type Report, type ReportSource } from './report';
 import { statsTable } from './stats-table';
-import { STYLES } from './styles';
+import { NARROW_SCREEN, STYLES } from './styles';
 
 export const reportTitle = ({ profile, range }: ReportSource, format: Formatter): string =>
   [t('reports.document.title'), profile.name, format.dayRange(range)].join(', ');
@@ -17,7 +19,7 @@ function heading({ profile, range, readings }: Report, format: Formatter): Marku
   const facts = [
     [t('reports.document.range'), format.dayRange(range)],
     [t('reports.document.unit'), glucoseScales[profile.glucoseUnit].symbol],
-    [t('reports.document.target'), targetText(profile, format)],
+    [t('reports.document.target'), targetTexts(profile, format).join(' · ')],
     [t('reports.document.days'), t('reports.document.daysOf', days)],
   ];
   return markup`<h1>${t('reports.document.title')}: <bdi>${profile.name}</bdi></h1>
@@ -26,9 +28,12 @@ function heading({ profile, range, readings }: Report, format: Formatter): Marku
 
 function charts(pictures: readonly ChartPicture[]): Markup {
   if (pictures.length === 0) return markup``;
-  const images = pictures.map(
-    ({ chart, uri }) => markup`<img src="${uri}" alt="${t(`reports.document.picture.${chart}`)}">`,
-  );
+  const narrow = pictures.find(({ chart }) => chart === 'narrowGlucose');
+  const images = pictures.map(({ chart, uri }) => {
+    if (chart === 'narrowGlucose') return markup``;
+    const onPhone = chart === 'glucose' && narrow ? markup`<source media="${NARROW_SCREEN}" srcset="${narrow.uri}">` : '';
+    return markup`<picture>${onPhone}<img src="${uri}" alt="${t(`reports.document.picture.${chart}`)}"></picture>`;
+  });
   return markup`<div class="charts">${images}</div>`;
 }
 
@@ -45,6 +50,8 @@ export function reportDocument(report: Report, pictures: readonly ChartPicture[]
 <body><main aria-label="${t('reports.document.title')}">
 ${heading(report, format)}
 ${statsTable(report, format)}
+${medicineList(report, format)}
+${lowsTable(report, format)}
 ${charts(pictures)}
 ${logTables(report, format)}
 </main></body></html>

@@ -1,7 +1,7 @@
 import { type ChartData, chartDataOf } from '@/src/domain/chart-data';
-import type { ChartWindow } from '@/src/domain/chart-range';
-import { type DayRange, dayOf, firstDayOfMonth, monthOf, wallTimeOf } from '@/src/domain/wall-clock';
-import type { Profile, Reading } from '@/src/validators/records';
+import { type ChartWindow, daysOfBucket } from '@/src/domain/chart-range';
+import { type DayRange, dayOf, wallTimeOf } from '@/src/domain/wall-clock';
+import type { Pill, Profile, Reading } from '@/src/validators/records';
 import type { ReportOptions } from '@/src/validators/report-form';
 
 /** Ten years of four readings a day. Laying out more pages than that would look like a hang. CSV has no limit. */
@@ -12,6 +12,8 @@ export interface ReportSource extends Pick<ReportOptions, 'range' | 'grouping'> 
   profile: Profile;
   /** The range's live readings, oldest first. There is at least one. */
   readings: readonly Reading[];
+  /** The pills that the person takes now. */
+  medicines: readonly Pill[];
   pillName(id: string): string | undefined;
 }
 
@@ -20,7 +22,8 @@ export interface Report extends ReportSource {
 }
 
 export interface ChartPicture {
-  chart: 'glucose' | 'histogram' | 'weight';
+  /** The narrow glucose chart takes the place of the wide one on a phone's screen. */
+  chart: 'glucose' | 'narrowGlucose' | 'histogram' | 'weight';
   /** A data URI. */
   uri: string;
 }
@@ -35,8 +38,8 @@ function chartWindowOf({ range, readings }: ReportSource): ChartWindow {
   if (daysIn(shown) <= MAX_DAYS_AS_POINTS) return { ...shown, bucket: daysIn(shown) === 1 ? 'reading' : 'day' };
   // A month's point sits in its middle, so the axis must cover whole months.
   return {
-    firstDay: firstDayOfMonth(monthOf(shown.firstDay)),
-    lastDay: firstDayOfMonth(monthOf(shown.lastDay) + 1) - 1,
+    firstDay: daysOfBucket(shown.firstDay, 'month').firstDay,
+    lastDay: daysOfBucket(shown.lastDay, 'month').lastDay,
     bucket: 'month',
   };
 }

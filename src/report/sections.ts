@@ -7,10 +7,6 @@ import type { Reading } from '@/src/validators/records';
 
 import { dayOfReading, type Report } from './report';
 
-/** Three blocks with their headers fill a page of Letter or A4. */
-const LINES_PER_BLOCK = 16;
-const NOTE_CHARACTERS_PER_LINE = 22;
-
 export interface Section {
   title: string;
   readings: Reading[];
@@ -39,27 +35,3 @@ function monthSections(readings: readonly Reading[], format: Formatter): Section
 /** One for each month, or each period, that has readings. */
 export const sectionsOf = ({ grouping, readings }: Report, format: Formatter): Section[] =>
   grouping === 'date' ? monthSections(readings, format) : periodSections(readings);
-
-function likelyLines({ note, pillIds }: Reading): number {
-  const noteLines = Math.ceil(note.length / NOTE_CHARACTERS_PER_LINE) + note.split('\n').length - 1;
-  return Math.max(1, noteLines, pillIds.length);
-}
-
-/**
- * WebKit, which prints on iOS, neither repeats a table's header nor keeps a row whole. It does keep a block whole,
- * so a section is printed as short tables that each have a header.
- */
-export function blocksOf(readings: readonly Reading[]): Reading[][] {
-  const blocks: Reading[][] = [];
-  let room = 0;
-  for (const reading of readings) {
-    const lines = likelyLines(reading);
-    if (lines > room) {
-      blocks.push([]);
-      room = LINES_PER_BLOCK;
-    }
-    blocks[blocks.length - 1].push(reading);
-    room -= lines;
-  }
-  return blocks;
-}

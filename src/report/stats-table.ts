@@ -4,19 +4,22 @@ import { MIN_READINGS_FOR_SPREAD, type Stats, type StatsResult } from '@/src/dom
 import { glucoseScales } from '@/src/domain/units';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
-import { glucoseAmountText } from '@/src/i18n/glucose-text';
+import { glucoseAmountText, offScaleNote } from '@/src/i18n/glucose-text';
 
 import { type Markup, markup } from './markup';
 import type { Report } from './report';
 
 const NO_FIGURE = '–';
+const FOOTNOTE_MARK = '*';
 
 export function statsTable({ data, profile }: Report, format: Formatter): Markup {
   const scale = glucoseScales[profile.glucoseUnit];
   const amount = (mgdl: number): string => format.amount(mgdl, scale);
+  const noteOf = (stats: StatsResult): string | undefined =>
+ stats.status === 'ready' ? offScaleNote(stats.offScaleCounts, profile.glucoseUnit, format) : undefined;
   const columns: [title: string, figure: (stats: Stats) => string][] = [
     [t('charts.stats.count'), ({ count }) => format.number(count)],
-    [t('charts.stats.average'), ({ meanMgdl }) => amount(meanMgdl)],
+    [t('charts.stats.average'), (stats) => amount(stats.meanMgdl) + (noteOf(stats) ? FOOTNOTE_MARK : '')],
     [t('charts.stats.min'), ({ lowest }) => glucoseAmountText(lowest, profile.glucoseUnit, format)],
     [t('charts.stats.max'), ({ highest }) => glucoseAmountText(highest, profile.glucoseUnit, format)],
     [t('reports.document.sd'), ({ spread }) => (spread.status === 'ready' ? amount(spread.sdMgdl) : NO_FIGURE)],
@@ -30,20 +33,21 @@ export function statsTable({ data, profile }: Report, format: Formatter): Markup
     ]),
   ];
 
-  function cells(name: string, stats: StatsResult): Markup {
+  function row(name: string, stats: StatsResult): Markup {
     const figures = columns.map(
-      ([, figure]) => markup`<td>${stats.status === 'ready' ? figure(stats) : NO_FIGURE}</td>`,
+      ([title, figure]) => markup`<td data-title="${title}">${stats.status === 'ready' ? figure(stats) : NO_FIGURE}</td>`,
     );
-    return markup`<th scope="row">${name}</th>${figures}`;
+    return markup`<tr class="${stats.status}"><th scope="row">${name}</th>${figures}</tr>\n`;
   }
 
   const title = t('charts.stats.title', { unit: scale.symbol });
+  const footnote = noteOf(data.stats);
   const titles = [t('reports.document.period'), ...columns.map(([name]) => name)];
   return markup`<h2>${title}</h2>
-<div class="stats" role="group" aria-label="${title}" tabindex="0"><table>
+<table class="stats">
 <thead><tr>${titles.map((name) => markup`<th scope="col">${name}</th>`)}</tr></thead>
-<tbody><tr class="all">${cells(t('reports.document.all'), data.stats)}</tr>
-${PERIODS.map((period) => markup`<tr>${cells(t(`readings.period.${period}`), data.byPeriod[period])}</tr>\n`)}</tbody>
-</table></div>
+<tbody>${row(t('reports.document.all'), data.stats)}${PERIODS.map((period) => row(t(`readings.period.${period}`), data.byPeriod[period]))}</tbody>
+</table>
+${footnote ? markup`<p>${FOOTNOTE_MARK} ${footnote}</p>` : ''}
 <p><small>${t('reports.document.statsNote', { needed: MIN_READINGS_FOR_SPREAD })}</small></p>`;
 }

@@ -37,12 +37,17 @@ export const reports = {
     statsNote:
       'Low, In range and High are shares of the readings, not of time. Standard deviation (SD) and coefficient of variation (CV) are given from {{needed}} readings.',
     picture: {
-      glucose: 'Line chart of glucose before meals, after meals and at bedtime',
+      glucose: 'Line chart of glucose before meals, after meals and at bedtime, with a mark for each low',
       histogram: 'Bar chart of average glucose by period',
       weight: 'Line chart of weight',
     },
     log: { date: 'Readings by date', period: 'Readings by period' },
-    continued: 'continued',
+    medicines: { title: 'Current medicines', none: 'None recorded.' },
+    lows: {
+      title: 'Lows',
+      none: 'No reading in this range is below its target.',
+      run: 'Lowest of {{shown}} readings until {{until}}.',
+    },
     glucose: 'Glucose',
     weight: 'Weight',
     pills: 'Pills',
