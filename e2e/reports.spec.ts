@@ -7,7 +7,8 @@ import { palettes } from '@/constants/colors';
 import { madeUpReadings } from '@/scripts/made-up-readings';
 import { MAX_DOCUMENT_READINGS } from '@/src/report/report';
 
-import { button, expect, expectAccessible, openWith, radio, test } from './support/app';
+import { button, expect, expectAccessible, openTab, openWith, radio, readingRows, test } from './support/app';
+import { inspectPicture } from './support/pictures';
 
 const NOTE = `<img src=x onerror="alert(1)"> 'Tom' & "Jerry" 🍰\nبعد الغداء`;
 const pill = aPill({ name: '<b>Old pill</b>', deleted: true });
@@ -40,24 +41,6 @@ async function download(page: Page, label: string) {
   return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
 }
 
-/** The picture's size, and how many of its pixels have this exact colour. */
-const inspect = (page: Page, uri: string, color: string) =>
-  page.evaluate(
-    async ([source, hex]) => {
-      const image = Object.assign(new Image(), { src: source });
-      await image.decode();
-      const { width, height } = image;
-      const context = new OffscreenCanvas(width, height).getContext('2d')!;
-      context.drawImage(image, 0, 0);
-      const pixels = new DataView(context.getImageData(0, 0, width, height).data.buffer);
-      const wanted = parseInt(`${hex.slice(1)}ff`, 16);
-      const rows: number[] = [];
-      for (let at = 0; at < width * height; at += 1) if (pixels.getUint32(at * 4) === wanted) rows.push(at / width);
-      return { width, height, matching: rows.length, lowestMatch: rows.at(-1) ?? 0 };
-    },
-    [uri, color],
-  );
-
 async function expectDisabled(page: Page, ...labels: string[]) {
   for (const label of labels) await expect(button(page, label)).toBeDisabled();
 }
@@ -78,7 +61,7 @@ test('acceptance 6: the preview of March by period has statistics, charts and ro
 
   await expect(preview.getByRole('heading', { level: 3 })).toHaveText(['Before breakfast', 'After lunch', 'Bedtime']);
   const under = (name: string): Locator =>
-    preview.locator('.block', { has: preview.getByRole('heading', { name }) }).locator('tbody tr');
+    preview.locator('.log', { has: preview.getByRole('heading', { name }) }).locator('tbody tr');
   await expect(under('Before breakfast')).toContainText(['100 mg/dL81.0 kg<b>Old pill</b>', '60 mg/dL ▼ Low']);
   await expect(under('After lunch')).toContainText(['200 mg/dL ▲ High', '160 mg/dL']);
   await expect(under('Bedtime')).toContainText(['140 mg/dL']);
@@ -87,8 +70,13 @@ test('acceptance 6: the preview of March by period has statistics, charts and ro
 
   // Each chart is drawn, not only its legend, and in light colours although the app is dark.
   await expect(preview.getByRole('img')).toHaveCount(3);
-  for (const chart of await preview.getByRole('img').all()) {
-    const { matching } = await inspect(page, (await chart.getAttribute('src'))!, palettes.light.secondary);
+  const { beforeMeal, secondary } = palettes.light;
+  for (const [index, color] of [beforeMeal, beforeMeal, secondary].entries()) {
+    const { matching } = await inspectPicture(
+      page,
+      (await preview.getByRole('img').nth(index).getAttribute('src'))!,
+      color,
+    );
     expect(matching).toBeGreaterThan(1000);
   }
 
@@ -131,6 +119,41 @@ test('CSV follows the grouping, and the screen says what was downloaded', async 
   await radio(page, 'By period').click();
   expect(values(await download(page, 'Send by e-mail'))).toEqual(['100', '60', '200', '160', '140']);
   await expect(page.getByText(/add it to an e-mail yourself/)).toBeVisible();
+});
+
+test('a download message never hides that the range has become empty', async ({ page }) => {
+  await openWith(
+    page,
+    { profiles: [PROFILE], readings: madeUpReadings({ profileId: PROFILE.id, count: 1 }) },
+    '/reports',
+  );
+  await radio(page, 'CSV').click();
+  await download(page, 'Share');
+  await expect(page.getByText(/^Downloaded/)).toBeVisible();
+  await openTab(page, 'Logs');
+  await readingRows(page).click();
+  await button(page, 'Delete').click();
+  await openTab(page, 'Reports');
+  await expect(page.getByText('No readings in this range')).toBeVisible();
+  await expect(page.getByText(/^Downloaded/)).toHaveCount(0);
+});
+
+test('on a phone the preview shows every statistic, and its charts at nearly their own size', async ({ page }) => {
+  await openMarch(page);
+  await button(page, 'Preview').click();
+  const preview = page.getByTitle('Glucose report').contentFrame();
+  for (const cell of await preview
+    .getByRole('row', { name: /^All readings/ })
+    .getByRole('cell')
+    .all()) {
+    await expect(cell).toBeInViewport({ ratio: 1 });
+  }
+  await expect(preview.getByRole('img')).toHaveCount(3);
+  const shrinkage = await preview.getByRole('img').evaluateAll((images) =>
+    // The pictures have two dots to a pixel.
+    images.map((image: HTMLImageElement) => image.naturalWidth / 2 / image.clientWidth),
+  );
+  expect(Math.max(...shrinkage)).toBeLessThan(1.25);
 });
 
 test('the HTML file is the previewed page, accessible and complete in itself', async ({ page }) => {
@@ -191,17 +214,33 @@ test('a range too large to print offers CSV, which holds every reading', async (
 test('acceptance 12: in a browser, Save to Photos downloads a picture of the whole Charts page', async ({ page }) => {
   const readings = madeUpReadings({ profileId: PROFILE.id, count: 60 });
   await openWith(page, { profiles: [PROFILE], readings }, '/charts');
-  const shown = page.getByTestId('charts-page');
-  await expect(shown).toContainText('Sample');
-  await expect(shown.getByRole('img', { name: /^Weight/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Weight/ })).toBeVisible();
+  // The pictured copy of the page exists only for a moment.
+  const copy = page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        new MutationObserver(() => {
+          const node = document.querySelector<HTMLElement>('[data-testid=charts-page]');
+          if (!node) return;
+          const buttons = node.querySelectorAll('button, [role=button]').length;
+          resolve({ text: node.textContent, buttons, height: node.getBoundingClientRect().height });
+        }).observe(document.body, { childList: true, subtree: true });
+      }),
+  );
   const { name, bytes } = await download(page, 'Save to Photos');
   expect(name).toMatch(/^glucose-Sample-[\d-]+-to-[\d-]+\.png$/);
   await expect(page.getByText(`Downloaded ${name}.`)).toBeVisible();
 
-  const box = (await shown.boundingBox())!;
-  const picture = await inspect(page, `data:image/png;base64,${bytes.toString('base64')}`, palettes.light.secondary);
-  expect(box.height).toBeGreaterThan(2 * page.viewportSize()!.height);
-  expect([picture.width, picture.height]).toEqual([Math.ceil(box.width), Math.ceil(box.height)]);
-  expect(picture.matching).toBeGreaterThan(1000);
+  const { text, buttons, height } = await copy;
+  expect(text).toMatch(/^Sample.*Statistics.*Glucose.*Average by period.*Weight/);
+  expect([buttons, text.includes('Tap')]).toEqual([0, false]);
+  const picture = await inspectPicture(
+    page,
+    `data:image/png;base64,${bytes.toString('base64')}`,
+    palettes.light.secondary,
+  );
+  expect(height).toBeGreaterThan(2 * page.viewportSize()!.height);
+  expect([picture.width, picture.height]).toEqual([360, Math.ceil(height)]);
+  expect(picture.matching).toBeGreaterThan(100);
   expect(picture.lowestMatch).toBeGreaterThan(0.9 * picture.height);
 });

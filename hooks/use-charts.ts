@@ -2,16 +2,19 @@ import { useEffect } from 'react';
 
 import type { Store } from '@/src/db/store';
 import { type ChartData, chartDataOf } from '@/src/domain/chart-data';
-import { type ChartRange, chartWindow } from '@/src/domain/chart-range';
-import { dayOf, wallTimeOf } from '@/src/domain/wall-clock';
+import { type ChartRange, chartWindow, stepsBackTo } from '@/src/domain/chart-range';
+import { dayOfMoment } from '@/src/domain/wall-clock';
 import type { Profile } from '@/src/validators/records';
 
+import type { ChartDay } from './use-chart-view';
 import { useToday } from './use-clock';
 import { useStore } from './use-store';
 import { type Loaded, useStoreQuery } from './use-store-query';
 
 export interface ChartPage extends ChartData {
-  hasEarlier: boolean;
+  /** A day in the window before this one, and in the one after it, where there is one to see. */
+  earlier?: ChartDay;
+  later?: ChartDay;
 }
 
 const MAX_DAYS_BETWEEN_ZONES = 2;
@@ -20,7 +23,7 @@ const DAYS_PER_READ_AHEAD = 15;
 /** A reading taken further east can be dated after today here; the newest window stretches to hold it. */
 async function newestDay(store: Store, profileId: string, today: number): Promise<number> {
   const ahead = await store.readings.live(profileId, { firstDay: today + 1, lastDay: today + MAX_DAYS_BETWEEN_ZONES });
-  return ahead.length > 0 ? dayOf(wallTimeOf(ahead[ahead.length - 1])) : today;
+  return ahead.length > 0 ? dayOfMoment(ahead[ahead.length - 1]) : today;
 }
 
 /** Reads the last year in small steps while the first chart is being looked at, so that every range opens at once. */
@@ -41,17 +44,21 @@ function useReadAhead(profileId: string, today: number, isReady: boolean): void 
   }, [store, profileId, today, isReady]);
 }
 
-export function useCharts(profile: Profile, range: ChartRange, stepsBack: number): Loaded<ChartPage> {
+export function useCharts(profile: Profile, range: ChartRange, day: ChartDay): Loaded<ChartPage> {
   const today = useToday();
   const page = useStoreQuery({
     kinds: ['readings'],
     subject: ['charts', profile.id],
-    view: [profile, range, stepsBack, today],
+    view: [profile, range, day, today],
     async load(store): Promise<ChartPage> {
-      const window = chartWindow(range, await newestDay(store, profile.id, today), stepsBack);
+      const newest = await newestDay(store, profile.id, today);
+      const stepsBack = day === 'newest' ? 0 : stepsBackTo(day, range, newest);
+      const window = chartWindow(range, newest, stepsBack);
+      const next = stepsBack === 1 ? 'newest' : chartWindow(range, newest, stepsBack - 1).lastDay;
       return {
         ...chartDataOf(await store.readings.live(profile.id, window), window, profile),
-        hasEarlier: store.readings.days(profile.id)[0] < window.firstDay,
+        earlier: store.readings.days(profile.id)[0] < window.firstDay ? window.firstDay - 1 : undefined,
+        later: stepsBack > 0 ? next : undefined,
       };
     },
   });

@@ -1,16 +1,10 @@
 import { useState } from 'react';
 
 import { newId } from '@/services/ids';
-import { format, regionUnits } from '@/services/locale';
+import { regionUnits } from '@/services/locale';
 import { addProfile, updateProfile } from '@/src/db/profiles';
 import { DEFAULT_TARGETS } from '@/src/domain/bands';
-import { glucoseScales } from '@/src/domain/units';
-import {
-  profileFormSchema,
-  type ProfileFormValues,
-  targetFormSchema,
-  type TargetFormValues,
-} from '@/src/validators/profile-form';
+import { profileFormSchema, type ProfileFormValues } from '@/src/validators/profile-form';
 import type { Profile } from '@/src/validators/records';
 
 import { type Form, useForm } from './use-form';
@@ -32,18 +26,5 @@ export function useProfileForm(profile?: Profile): Form<ProfileFormValues> {
       profile
         ? updateProfile(store, id, changed)
         : addProfile(store, { id, ...fields, ...DEFAULT_TARGETS, createdAt: Date.now(), deleted: false }),
-  });
-}
-
-export function useTargetForm(profile: Profile): Form<TargetFormValues> {
-  const store = useStore();
-  const [low, high] = [profile.targetLowMgdl, profile.targetHighMgdl].map((stored) => ({
-    stored,
-    text: format.amount(stored, glucoseScales[profile.glucoseUnit]),
-  }));
-  return useForm({
-    initial: { low: low.text, high: high.text },
-    schema: targetFormSchema(profile.glucoseUnit, low, high),
-    save: (targets) => updateProfile(store, profile.id, targets),
   });
 }

@@ -6,9 +6,9 @@ import { t } from '@/src/i18n';
 import { failureText } from '@/src/i18n/phrases';
 import type { ChartPicture, Report } from '@/src/report/report';
 import type { Profile } from '@/src/validators/records';
-import type { ReportOptions } from '@/src/validators/report-form';
 
 import { useAction } from './use-action';
+import type { ReportForm } from './use-report-form';
 import { useStore } from './use-store';
 
 export type ReportAction = 'preview' | 'email' | 'print' | 'share';
@@ -24,7 +24,7 @@ export interface ReportActions {
   /** Does nothing while another action runs. */
   run(action: ReportAction): void;
   running: ReportAction | null;
-  /** Of the last action, for as long as the choices are the same. */
+  /** Of the last action, for as long as the choices and the number of readings are the same. */
   outcome?: { kind: 'info' | 'error'; message: string };
   makeFile(): Promise<OutgoingFile>;
   previewHtml: string | null;
@@ -34,12 +34,12 @@ export interface ReportActions {
 
 class ChartsError extends Error {}
 
-export function useReportActions(profile: Profile, options: ReportOptions | undefined): ReportActions {
+export function useReportActions(profile: Profile, { options, count }: ReportForm): ReportActions {
   const store = useStore();
   const [previewHtml, setPreviewHtml] = useState<string | null>(null);
   const [chartOrders, setChartOrders] = useState<ChartOrder[]>([]);
   const orderCount = useRef(0);
-  const choices = JSON.stringify([profile.id, options]);
+  const choices = JSON.stringify([profile.id, options, count]);
 
   async function drawCharts(report: Report): Promise<ChartPicture[]> {
     const id = (orderCount.current += 1);

@@ -1,4 +1,4 @@
-import type { RefObject } from 'react';
+import { type RefObject, useState } from 'react';
 import { Linking, type View } from 'react-native';
 
 import { savePicture } from '@/services/photos/save-picture';
@@ -9,15 +9,19 @@ import { useToast } from './use-toast';
 
 interface PhotoSaving {
   save(): void;
+  /** Set while a copy of the page is wanted; to be called once that is drawn. */
+  onCopyDrawn?(): void;
   isSaving: boolean;
   isDenied: boolean;
   openSettings(): void;
 }
 
-export function useSaveToPhotos(page: RefObject<View | null>, name: string): PhotoSaving {
+export function useSaveToPhotos(copy: RefObject<View | null>, name: string): PhotoSaving {
   const { show, showFailure } = useToast();
+  const [waiting, setWaiting] = useState<{ onCopyDrawn(): void }>();
   const saving = useAction(async () => {
-    const result = page.current && (await savePicture(page.current, name));
+    await new Promise<void>((onCopyDrawn) => setWaiting({ onCopyDrawn }));
+    const result = copy.current && (await savePicture(copy.current, name).finally(() => setWaiting(undefined)));
     if (result === 'saved') show({ message: t('reports.photos.saved') });
     if (result === 'downloaded') show({ message: t('reports.outcome.downloaded', { file: name }) });
     return result;
@@ -25,6 +29,7 @@ export function useSaveToPhotos(page: RefObject<View | null>, name: string): Pho
 
   return {
     save: () => void saving.run(),
+    ...waiting,
     isSaving: saving.isBusy,
     isDenied: saving.result === 'denied',
     openSettings: () => void Linking.openSettings().catch(showFailure),

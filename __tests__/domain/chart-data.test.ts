@@ -2,7 +2,8 @@ import * as fc from 'fast-check';
 
 import { timeTicks, valueTicks, wallTimeSpan } from '@/src/domain/chart-axes';
 import { chartDataOf } from '@/src/domain/chart-data';
-import { CHART_RANGES, chartWindow } from '@/src/domain/chart-range';
+import { CHART_RANGES, chartWindow, stepsBackTo } from '@/src/domain/chart-range';
+import { lowsWithin } from '@/src/domain/lows';
 import { PERIODS } from '@/src/domain/periods';
 import { statsOf } from '@/src/domain/stats';
 import { DAY_MS, dayFromText, dayToText, HOUR_MS } from '@/src/domain/wall-clock';
@@ -104,13 +105,16 @@ test('statistics and buckets read from the store equal a naive version', async (
         const inside = rows.filter(({ clock }) => clock.slice(0, 10) >= first && clock.slice(0, 10) <= last);
         const length = { day: 16, week: 10, month: 10, year: 7 }[range];
         const drawnAs = (points) =>
-          points.map(({ at, ...rest }) => ({
+          points.map(({ at, value, count }) => ({
             when: new Date(at).toISOString().replace('T', ' ').slice(0, length),
-            ...rest,
+            value,
+            count,
           }));
 
         expect([dayToText(window.firstDay), dayToText(window.lastDay)]).toEqual([first, last]);
         expect(data.stats).toEqual(naiveStats(inside));
+        const idsOf = (readings) => readings.map(({ id }) => id).sort();
+        expect(idsOf(data.lows)).toEqual(idsOf(inside.filter((row) => row.glucoseMgdl < 69.5)));
         for (const period of PERIODS)
           expect(data.byPeriod[period]).toEqual(naiveStats(inside.filter((row) => row.period === period)));
         for (const [series, prefix] of Object.entries({
@@ -138,6 +142,60 @@ test('spread appears at the thirtieth reading', () => {
   const readings = Array.from({ length: 30 }, (_, index) => aReading('2026-03-14 08:00', { glucoseMgdl: 101 + index }));
   expect(statsOf(readings.slice(1), PROFILE).spread).toEqual({ status: 'notEnoughData' });
   expect(statsOf(readings, PROFILE).spread.sdMgdl).toBeCloseTo(Math.sqrt(77.5));
+});
+
+test('a HI or a LO counts at the limit, is the extreme, and is known to the point that averages it', () => {
+  const readings = [
+    aReading('2026-03-14 07:00', { glucoseMgdl: 20, offScale: 'low' }),
+    aReading('2026-03-14 08:00', { glucoseMgdl: 100 }),
+    aReading('2026-03-14 09:00', { glucoseMgdl: 600, offScale: 'high' }),
+  ];
+  const widest = { ...PROFILE, targetLowMgdl: 20, targetHighMgdl: 600 };
+  const data = chartDataOf(readings, chartWindow('week', dayFromText('2026-03-14'), 0), widest);
+  const offScaleCounts = { low: 1, high: 1 };
+  expect(data).toMatchObject({
+    stats: {
+      meanMgdl: 240,
+      lowest: { offScale: 'low' },
+      highest: { offScale: 'high' },
+      bandCounts: { low: 1, inRange: 1, high: 1 },
+      offScaleCounts,
+    },
+    glucose: { beforeMeal: [{ value: 240, offScaleCounts }] },
+    lows: [readings[0]],
+  });
+  expect(statsOf(readings.slice(2), widest).lowest.offScale).toBe('high');
+});
+
+test('lows that share a mark are all kept, lie close together, and are marked at the lowest', () => {
+  const drawn = fc.array(fc.tuple(fc.nat(5000), fc.integer({ min: 20, max: 69 })), { maxLength: 200, size: 'max' });
+  fc.assert(
+    fc.property(drawn, fc.integer({ min: 1, max: 600 }), (pairs, minutes) => {
+      const lows = pairs
+        .sort(([a], [b]) => a - b)
+        .map(([minute, glucoseMgdl]) => ({ takenAt: minute * 60_000, utcOffsetMinutes: 0, glucoseMgdl }));
+      const groups = lowsWithin(lows, minutes * 60_000);
+      expect(groups.flatMap(({ readings }) => readings)).toEqual(lows);
+      expect(groups.length).toBeLessThanOrEqual(5000 / minutes + 1);
+      for (const { readings, lowest } of groups) {
+        expect(readings.at(-1).takenAt - readings[0].takenAt).toBeLessThan(minutes * 60_000);
+        expect(lowest.glucoseMgdl).toBe(Math.min(...readings.map(({ glucoseMgdl }) => glucoseMgdl)));
+      }
+    }),
+    { seed: 14, numRuns: 40 },
+  );
+});
+
+test('every range has a window that holds a given past day', () => {
+  fc.assert(
+    fc.property(fc.constantFrom(...TODAYS), fc.nat(4000), fc.constantFrom(...CHART_RANGES), (text, daysAgo, range) => {
+      const today = dayFromText(text);
+      const day = today - daysAgo;
+      const { firstDay, lastDay } = chartWindow(range, today, stepsBackTo(day, range, today));
+      expect(day >= firstDay && day <= lastDay).toBe(true);
+    }),
+    { seed: 3, numRuns: 500 },
+  );
 });
 
 test('one low in a thousand is not shown as none', () => {

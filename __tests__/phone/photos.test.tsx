@@ -24,7 +24,13 @@ function fakeLibrary(granted: boolean) {
 
 async function pressSave() {
   await openApp({ profiles: [PROFILE] }, '/charts');
+  const layOut = async (testId: string) =>
+    fireEvent(await screen.findByTestId(testId, { includeHiddenElements: true }), 'layout', {
+      nativeEvent: { layout: { width: 360, height: 1000 } },
+    });
+  await layOut('charts');
   fireEvent.press(await screen.findByRole('button', { name: 'Save to Photos' }));
+  await layOut('chart-stage');
 }
 
 beforeEach(() => {

@@ -56,7 +56,7 @@ test('Send by e-mail attaches one named PDF with the charts, even after a double
   expect(attachments).toEqual([expect.stringMatching(/^file:.*\/glucose-Sample-[\d-]+-to-[\d-]+\.pdf$/)]);
   const content = await new File(attachments![0]).text();
   expect(content).toMatch(/^%PDF <!doctype html>/);
-  expect(content.match(/<img src="data:image\/png;base64,AAAA"/g)).toHaveLength(3);
+  expect(content.match(/ src="data:image\/png;base64,AAAA"/g)).toHaveLength(4);
   expect(rendered().exists).toBe(false);
   expect(screen.queryByTestId('chart-stage', { includeHiddenElements: true })).toBeNull();
 });

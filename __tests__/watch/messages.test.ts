@@ -12,7 +12,7 @@ import receipt from '@/targets/watch/examples/receipt.json';
 import snapshot from '@/targets/watch/examples/snapshot.json';
 
 import { FailingStorage } from '../support/failing-storage';
-import { anId, PROFILE } from '../support/records';
+import { anId, aReading, PROFILE } from '../support/records';
 
 const WEARER = { ...PROFILE, id: entry.profileId, name: 'Sample', glucoseUnit: 'mmol' } as const;
 const NOW = entry.takenAt + 30 * DAY_MS;
@@ -53,6 +53,22 @@ test('entries that repeat, overlap and come in any order are stored once, and th
     }),
     { seed: 7, numRuns: 25 },
   );
+});
+
+test('the watch shows each reading against its own period’s target, and a HI as the word', async () => {
+  const { store, shown } = await phone();
+  await updateProfile(store, WEARER.id, { mealTargets: { beforeMeal: { targetLowMgdl: 70, targetHighMgdl: 95 } } });
+  const readings = [
+    aReading('2026-03-02 07:00', { glucoseMgdl: 104 }),
+    aReading('2026-03-02 09:00', { glucoseMgdl: 104, period: 'after_breakfast' }),
+    aReading('2026-03-02 22:00', { glucoseMgdl: 600, offScale: 'high', period: 'bedtime' }),
+  ];
+  await store.save({ readings: readings.map((reading) => ({ ...reading, profileId: WEARER.id })) });
+  expect((await shown()).readings.map(({ value, bandLabel }) => `${value} ${bandLabel}`)).toEqual([
+    'HI High',
+    '5.8 mmol/L In range',
+    '5.8 mmol/L High',
+  ]);
 });
 
 test('a late repeat undoes neither an edit nor a delete', async () => {

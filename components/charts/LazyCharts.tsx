@@ -6,11 +6,13 @@ import type { Profile } from '@/src/validators/records';
 
 type ChartModule = typeof import('./ChartsView');
 
+let loadedEarlier: ChartModule | undefined;
+
 /** The chart library is a large part of the app, so it stays out of the launch. */
-export const loadCharts = (): Promise<ChartModule> => import('./ChartsView');
+export const loadCharts = async (): Promise<ChartModule> => (loadedEarlier = await import('./ChartsView'));
 
 export function LazyCharts({ profile }: { profile: Profile }): ReactNode {
-  const [loaded, setLoaded] = useState<ChartModule>();
+  const [loaded, setLoaded] = useState(loadedEarlier);
   const [failure, setFailure] = useState<string>();
   useEffect(() => {
     if (failure === undefined) loadCharts().then(setLoaded, (error: unknown) => setFailure(failureText(error)));

@@ -1,40 +1,58 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-theme';
 import { MIN_POINTS_FOR_LINE } from '@/src/domain/chart-data';
-import { t } from '@/src/i18n';
+import { limitsText, rangeText } from '@/src/i18n/glucose-text';
 
-import { type Line, LINE_LOOKS, markerPath } from './lines';
+import { lowCountText } from './chart-text';
+import type { Plotted } from './lines';
+import { LOOKS, type Mark, markerPath } from './marks';
 
-export function Legend({ lines, bandLabel }: { lines: readonly Line[]; bandLabel?: string }): ReactNode {
+function Entry({ sign, children }: { sign: Mark['name'] | 'band'; children: ReactNode }): ReactNode {
   const palette = usePalette();
   return (
+    <View className="max-w-full flex-row items-center gap-1.5">
+      {sign === 'band' ? (
+        <View className="h-3 w-4 border border-inRange bg-inRangeTint" />
+      ) : (
+        <View aria-hidden>
+          <Svg width={14} height={14}>
+            <Path d={markerPath(LOOKS[sign].marker, 7, 7, 5)} fill={palette[LOOKS[sign].tone]} />
+          </Svg>
+        </View>
+      )}
+      <Text variant="small" className="shrink">
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+export function Legend({ lines, lows, band, glucoseUnit }: Plotted): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isByMeal = lines.some((line) => line.target);
+  return (
     <View className="flex-row flex-wrap gap-x-4 gap-y-1">
-      {lines.map(({ name, points }) => (
-        <View key={name} className="max-w-full flex-row items-center gap-1.5">
-          <View aria-hidden>
-            <Svg width={14} height={14}>
-              <Path d={markerPath(LINE_LOOKS[name].marker, 7, 7, 5)} fill={palette[LINE_LOOKS[name].tone]} />
-            </Svg>
-          </View>
-          <Text variant="small" className="shrink">
-            {t(`charts.series.${name}`)}
-            {points.length < MIN_POINTS_FOR_LINE && (
-              <Text variant="small" tone="muted">{`: ${t('charts.notEnoughData')}`}</Text>
-            )}
-          </Text>
-        </View>
+      {lines.map(({ name, points, target }) => (
+        <Entry key={name} sign={name}>
+          {t(`charts.series.${name}`)}
+          {target && ` ${t('charts.ownTarget', { range: limitsText(target, glucoseUnit, format) })}`}
+          {points.length < MIN_POINTS_FOR_LINE && (
+            <Text variant="small" tone="muted">{`: ${t('charts.notEnoughData')}`}</Text>
+          )}
+        </Entry>
       ))}
-      {bandLabel !== undefined && (
-        <View className="max-w-full flex-row items-center gap-1.5">
-          <View className="h-3 w-4 border border-inRange bg-inRangeTint" />
-          <Text variant="small" className="shrink">
-            {bandLabel}
-          </Text>
-        </View>
+      {lows.length > 0 && <Entry sign="low">{lowCountText(lows.length, format)}</Entry>}
+      {band && (
+        <Entry sign="band">
+          {t(isByMeal ? 'charts.commonTarget' : 'charts.target', { range: rangeText(band, glucoseUnit, format) })}
+        </Entry>
       )}
     </View>
   );

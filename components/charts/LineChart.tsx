@@ -1,96 +1,76 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/use-format';
 import { useTextScale } from '@/hooks/use-text-scale';
-import { t } from '@/src/i18n';
+import { dayOf } from '@/src/domain/wall-clock';
 
-import { pointText } from './chart-text';
 import { Legend } from './Legend';
-import { type LinePoint, type Plotted, pointsOf } from './lines';
-import Plot from './Plot';
+import type { Plotted } from './lines';
+import { MarkList, SelectedMark } from './MarkDetails';
+import { type Mark, marksOf } from './marks';
+import { Plot } from './Plot';
+import { plotFrame } from './plot-frame';
 
-interface Props extends Plotted {
+export interface CardOptions {
+  /** Of the whole card. Given from outside, so that the drawing need not wait for the card's own layout. */
+  width: number;
+  /** For a picture of the chart: no hints or buttons. */
+  still?: boolean;
+  onSelectDay?(day: number): void;
+}
+
+interface Props extends CardOptions {
   title: string;
   height: number;
-  bandLabel?: string;
-  footnote?: string;
-  /** For a picture of the chart: no hints or buttons, and standard text size in the drawing. */
-  still?: boolean;
+  plotted: Plotted;
+  footnotes?: readonly (string | false | undefined)[];
 }
 
 const AXIS_FONT_SIZE = 12;
 const MAX_AXIS_SCALE = 1.6;
+/** A card's padding and border, on both sides. */
+const CARD_INSET = 34;
 
-export function LineChart({ title, height, bandLabel, footnote, still, ...plotted }: Props): ReactNode {
+export function LineChart({ title, width, height, plotted, footnotes = [], still, onSelectDay }: Props): ReactNode {
+  const { t } = useTranslation();
   const format = useFormat();
-  const textScale = Math.min(useTextScale(), still ? 1 : MAX_AXIS_SCALE);
-  const [width, setWidth] = useState(0);
-  const [tapped, setTapped] = useState<LinePoint>();
-  const [showsValues, setShowsValues] = useState(false);
-  const points = pointsOf(plotted.lines);
-  const selected = points.find(
+  const fontSize = AXIS_FONT_SIZE * Math.min(useTextScale(), still ? 1 : MAX_AXIS_SCALE);
+  const [tapped, setTapped] = useState<Mark>();
+
+  const isEmpty = plotted.lows.length === 0 && plotted.lines.every((line) => line.points.length === 0);
+  const frame = isEmpty ? null : plotFrame(plotted, { width: width - CARD_INSET, height, fontSize }, format);
+  const marks = frame ? marksOf(plotted, frame.msPerPixel) : [];
+  const selected = marks.find(
     ({ name, at, value }) => name === tapped?.name && at === tapped.at && value === tapped.value,
   );
-  const hasPoints = points.length > 0;
+  const isInteractive = !isEmpty && !still;
+  const notes = [
+    !isEmpty && t(`charts.bucket.${plotted.window.bucket}`),
+    marks.some((mark) => mark.name === 'low' && mark.readings.length > 1) && t('charts.lowsShareMarks'),
+    ...footnotes,
+  ].filter(Boolean);
+
+  function select(mark: Mark): void {
+    setTapped(mark);
+    onSelectDay?.(dayOf(mark.at));
+  }
 
   return (
     <Card title={title}>
-      {/* A screen that is hidden measures as zero wide; keeping the last width avoids a redraw on return. */}
-      <View
-        className="gap-3"
-        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
-      >
-        {hasPoints && (
-          <View style={{ height }}>
-            {width > 0 && (
-              <Plot
-                {...plotted}
-                width={width}
-                height={height}
-                fontSize={AXIS_FONT_SIZE * textScale}
-                selected={selected}
-                onSelect={setTapped}
-              />
-            )}
-          </View>
-        )}
-        <Legend lines={plotted.lines} bandLabel={hasPoints ? bandLabel : undefined} />
-        {hasPoints && (
-          <Text
-            variant="small"
-            tone={selected ? 'ink' : 'muted'}
-            aria-live="polite"
-            className={selected ? 'font-bold' : ''}
-          >
-            {selected
-              ? pointText(selected, plotted, format)
-              : `${t(`charts.bucket.${plotted.window.bucket}`)} ${still ? '' : t('charts.tapHint')}`}
-          </Text>
-        )}
-        {footnote !== undefined && (
+      <View className="gap-3">
+        {frame && <Plot {...{ plotted, frame, marks, selected }} onSelect={select} />}
+        {isInteractive && <SelectedMark mark={selected} plotted={plotted} />}
+        <Legend {...plotted} band={isEmpty ? undefined : plotted.band} />
+        {notes.length > 0 && (
           <Text variant="small" tone="muted">
-            {footnote}
+            {notes.join(' ')}
           </Text>
         )}
-        {hasPoints && !still && (
-          <Button
-            kind="quiet"
-            label={t(showsValues ? 'charts.hideValues' : 'charts.showValues')}
-            onPress={() => setShowsValues(!showsValues)}
-          />
-        )}
-        {showsValues &&
-          points
-            .sort((a, b) => a.at - b.at)
-            .map((point, index) => (
-              <Text key={index} variant="small">
-                {pointText(point, plotted, format)}
-              </Text>
-            ))}
+        {isInteractive && <MarkList marks={marks} plotted={plotted} />}
       </View>
     </Card>
   );

@@ -1,20 +1,23 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-theme';
+import { targetOfPeriod } from '@/src/domain/bands';
 import { PERIODS, seriesOfPeriod } from '@/src/domain/periods';
 import { glucoseScales } from '@/src/domain/units';
-import { t } from '@/src/i18n';
+import { offScaleNote } from '@/src/i18n/glucose-text';
 import { readingCountText } from '@/src/i18n/phrases';
 
-import { LINE_LOOKS } from './lines';
+import { lowCountText } from './chart-text';
 import type { ChartProps } from './TrendCharts';
 
 /** The bars run sideways and their labels are real text, so all eight names fit at any text size. */
 export function PeriodHistogram({ data, profile }: ChartProps): ReactNode {
+  const { t } = useTranslation();
   const format = useFormat();
   const palette = usePalette();
   const scale = glucoseScales[profile.glucoseUnit];
@@ -22,25 +25,35 @@ export function PeriodHistogram({ data, profile }: ChartProps): ReactNode {
     const stats = data.byPeriod[period];
     return stats.status === 'ready' ? [{ period, ...stats }] : [];
   });
-  const longest = Math.max(profile.targetHighMgdl, ...bars.map((bar) => bar.meanMgdl));
+  const longest = Math.max(
+    ...bars.flatMap((bar) => [bar.meanMgdl, targetOfPeriod(bar.period, profile).targetHighMgdl]),
+  );
   return (
     <Card title={t('charts.histogram', { unit: scale.symbol })}>
       {bars.length === 0 && <Text tone="muted">{t('charts.notEnoughData')}</Text>}
-      {bars.map(({ period, meanMgdl, count }) => {
-        const series = seriesOfPeriod[period];
-        const backgroundColor = palette[series ? LINE_LOOKS[series].tone : 'outline'];
+      {bars.map(({ period, meanMgdl, count, bandCounts, offScaleCounts }) => {
+        const backgroundColor = palette[seriesOfPeriod[period] ?? 'outline'];
+        const note = offScaleNote(offScaleCounts, profile.glucoseUnit, format);
         return (
           <View key={period} accessible testID={`bar-${period}`} className="-mt-1 gap-1">
             <View className="flex-row items-end justify-between gap-2">
               <Text variant="small" className="shrink">
                 {t(`readings.period.${period}`)}
                 <Text variant="small" tone="muted">{` · ${readingCountText(count, format)}`}</Text>
+                {bandCounts.low > 0 && (
+                  <Text variant="small" tone="low">{` · ${lowCountText(bandCounts.low, format)}`}</Text>
+                )}
               </Text>
               <Text variant="strong">{format.amount(meanMgdl, scale)}</Text>
             </View>
             <View className="h-2.5 rounded-sm bg-page">
               <View className="h-2.5 rounded-sm" style={{ width: `${(100 * meanMgdl) / longest}%`, backgroundColor }} />
             </View>
+            {note !== undefined && (
+              <Text variant="small" tone="muted">
+                {note}
+              </Text>
+            )}
           </View>
         );
       })}

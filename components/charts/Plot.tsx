@@ -1,54 +1,50 @@
 import type { ReactNode } from 'react';
-import { type GestureResponderEvent, Platform, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
-import { VictoryAxis, VictoryLine } from 'victory-native';
+import { type GestureResponderEvent, View } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+// The package's index would load every kind of chart that it has.
+import { VictoryLine } from 'victory-native/lib/components/victory-line';
 
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-theme';
-import { timeTicks, valueTicks, wallTimeSpan } from '@/src/domain/chart-axes';
 import { MIN_POINTS_FOR_LINE } from '@/src/domain/chart-data';
 
-import { plotText, tickText } from './chart-text';
-import { LINE_LOOKS, type LinePoint, markerPath, type Plotted, pointsOf } from './lines';
+import { Axes } from './Axes';
+import { plotText } from './chart-text';
+import type { Plotted } from './lines';
+import { LOOKS, type Mark, markerPath } from './marks';
+import type { PlotFrame } from './plot-frame';
+import { TargetShading } from './TargetShading';
 
-export interface PlotProps extends Plotted {
-  width: number;
-  height: number;
-  fontSize: number;
-  selected?: LinePoint;
-  onSelect?(point: LinePoint): void;
+interface Props {
+  plotted: Plotted;
+  frame: PlotFrame;
+  marks: readonly Mark[];
+  selected?: Mark;
+  onSelect(mark: Mark): void;
 }
 
-const FONT_FAMILY = Platform.select({ web: 'system-ui, sans-serif', default: 'System' });
-const CHARACTER_WIDTH = 0.6;
+const LOW_RADIUS = 4.5;
+/** In place of the default group, which adds a clip path that no line here needs. */
+const PLAIN_GROUP = <G />;
 
-/** The drawing alone. It needs at least one point. */
-export default function Plot({ width, height, fontSize, selected, onSelect, ...plotted }: PlotProps): ReactNode {
-  const { lines, window, scale, band } = plotted;
+/** The drawing alone. */
+export function Plot({ plotted, frame, marks, selected, onSelect }: Props): ReactNode {
   const palette = usePalette();
   const format = useFormat();
-  const points = pointsOf(lines);
-  const values = [...points.map((point) => point.value), ...(band ?? [])].map(scale.fromStored);
-  const yTicks = valueTicks(Math.min(...values), Math.max(...values));
-  const [start, end] = wallTimeSpan(window);
-  const [bottom, top] = [yTicks[0], yTicks[yTicks.length - 1]];
-
-  const widthOf = (text: string): number => text.length * fontSize * CHARACTER_WIDTH;
-  const left = Math.max(...yTicks.map((tick) => widthOf(format.number(tick)))) + 8;
-  const padding = { left, right: 10, top: fontSize / 2 + 2, bottom: fontSize + 14 };
-  const innerWidth = width - padding.left - padding.right;
-  const xOf = (at: number): number => left + ((at - start) / (end - start)) * innerWidth;
-  const yOf = (stored: number): number =>
-    padding.top + ((top - scale.fromStored(stored)) / (top - bottom)) * (height - padding.top - padding.bottom);
-  const xTicks = timeTicks(window, Math.floor(innerWidth / (widthOf(tickText(end - 1, window, format)) + 10)));
-
-  const frame = { standalone: false, width, height, padding, domain: { x: [start, end], y: [bottom, top] } as Domain };
-  const tickLabels = { fill: palette.muted, fontSize, fontFamily: FONT_FAMILY, padding: 5 };
+  const { lines, scale } = plotted;
+  const { width, height, padding, domain, innerWidth, xOf, yOf } = frame;
   const radius = Math.min(4.5, Math.max(2.5, innerWidth / Math.max(...lines.map((line) => line.points.length)) / 3));
 
+  // One path for each kind: a component per marker makes a month slow to draw on a phone.
+  const markersOf = (name: Mark['name'], size: number): string =>
+    marks
+      .filter((mark) => mark.name === name)
+      .map(({ at, value }) => markerPath(LOOKS[name].marker, xOf(at), yOf(value), size))
+      .join('');
+
   function selectNearest({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): void {
-    const distance = (point: LinePoint): number => Math.hypot(xOf(point.at) - locationX, yOf(point.value) - locationY);
-    onSelect?.(points.reduce((nearest, point) => (distance(point) < distance(nearest) ? point : nearest)));
+    const distance = (mark: Mark): number => Math.hypot(xOf(mark.at) - locationX, yOf(mark.value) - locationY);
+    onSelect(marks.reduce((nearest, mark) => (distance(mark) < distance(nearest) ? mark : nearest)));
   }
 
   return (
@@ -61,57 +57,29 @@ export default function Plot({ width, height, fontSize, selected, onSelect, ...p
     >
       <View aria-hidden pointerEvents="none">
         <Svg width={width} height={height}>
-          {band && (
-            <Rect
-              x={left}
-              y={yOf(band[1])}
-              width={innerWidth}
-              height={yOf(band[0]) - yOf(band[1])}
-              fill={palette.inRangeTint}
-              stroke={palette.inRange}
-              strokeWidth={0.5}
-            />
-          )}
-          <VictoryAxis
-            {...frame}
-            dependentAxis
-            tickValues={yTicks}
-            tickFormat={format.number}
-            style={{ axis: { stroke: 'none' }, grid: { stroke: palette.divider }, tickLabels }}
-          />
-          <VictoryAxis
-            {...frame}
-            tickValues={xTicks}
-            tickFormat={(at: number) => tickText(at, window, format)}
-            style={{ axis: { stroke: palette.outline }, ticks: { stroke: palette.outline, size: 4 }, tickLabels }}
-          />
+          <TargetShading plotted={plotted} frame={frame} />
+          <Axes frame={frame} />
           {lines
             .filter((line) => line.points.length >= MIN_POINTS_FOR_LINE)
-            .map(({ name, points: own }) => (
+            .map(({ name, points }) => (
               <VictoryLine
-                {...frame}
                 key={name}
-                data={own.map(({ at, value }) => ({ x: at, y: scale.fromStored(value) }))}
+                {...{ width, height, padding, domain }}
+                standalone={false}
+                groupComponent={PLAIN_GROUP}
+                data={points.map(({ at, value }) => ({ x: at, y: scale.fromStored(value) }))}
                 style={{
-                  data: {
-                    stroke: palette[LINE_LOOKS[name].tone],
-                    strokeWidth: 2,
-                    strokeDasharray: LINE_LOOKS[name].dash,
-                  },
+                  data: { stroke: palette[LOOKS[name].tone], strokeWidth: 2, strokeDasharray: LOOKS[name].dash },
                 }}
               />
             ))}
-          {/* One path per line: a component per marker makes a month slow to draw on a phone. */}
-          {lines.map(({ name, points: own }) => (
-            <Path
-              key={name}
-              fill={palette[LINE_LOOKS[name].tone]}
-              d={own.map(({ at, value }) => markerPath(LINE_LOOKS[name].marker, xOf(at), yOf(value), radius)).join('')}
-            />
+          {lines.map(({ name }) => (
+            <Path key={name} fill={palette[LOOKS[name].tone]} d={markersOf(name, radius)} />
           ))}
+          {plotted.lows.length > 0 && <Path testID="low-marks" fill={palette.low} d={markersOf('low', LOW_RADIUS)} />}
           {selected && (
             <Path
-              d={markerPath('circle', xOf(selected.at), yOf(selected.value), 9)}
+              d={markerPath('circle', xOf(selected.at), yOf(selected.value), 10)}
               fill="none"
               stroke={palette.ink}
               strokeWidth={2}
@@ -122,5 +90,3 @@ export default function Plot({ width, height, fontSize, selected, onSelect, ...p
     </View>
   );
 }
-
-type Domain = Record<'x' | 'y', [number, number]>;

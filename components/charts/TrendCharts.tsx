@@ -1,55 +1,62 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/use-format';
+import { commonRange, targetOfSeries } from '@/src/domain/bands';
 import type { ChartData } from '@/src/domain/chart-data';
 import { SERIES } from '@/src/domain/periods';
 import { glucoseScales, weightScales } from '@/src/domain/units';
-import { t } from '@/src/i18n';
-import { targetText } from '@/src/i18n/phrases';
+import { offScaleNote } from '@/src/i18n/glucose-text';
 import type { Profile } from '@/src/validators/records';
 
-import { LineChart } from './LineChart';
+import { type CardOptions, LineChart } from './LineChart';
 
 export interface ChartProps {
   data: ChartData;
   profile: Profile;
-  /** For a picture of the chart, as in a report. */
-  still?: boolean;
 }
 
-export function GlucoseChart({ data, profile, still }: ChartProps): ReactNode {
+export function GlucoseChart({ data, profile, ...options }: ChartProps & CardOptions): ReactNode {
+  const { t } = useTranslation();
   const format = useFormat();
-  const scale = glucoseScales[profile.glucoseUnit];
-  const { other } = data.byPeriod;
+  const { glucoseUnit } = profile;
+  const { window, lows, stats, byPeriod } = data;
+  const scale = glucoseScales[glucoseUnit];
+  const isByMeal = SERIES.some((name) => profile.mealTargets?.[name]);
+  const lines = SERIES.map((name) => ({
+    name,
+    points: data.glucose[name],
+    target: isByMeal ? targetOfSeries(name, profile) : undefined,
+  }));
+  // Nothing that is high or low for its own line may sit in the shading.
+  const band = commonRange(SERIES.map((name) => targetOfSeries(name, profile)));
+  const { other } = byPeriod;
   return (
     <LineChart
+      {...options}
       title={t('charts.glucose', { unit: scale.symbol })}
       height={240}
-      still={still}
-      window={data.window}
-      scale={scale}
-      lines={SERIES.map((name) => ({ name, points: data.glucose[name] }))}
-      band={[profile.targetLowMgdl, profile.targetHighMgdl]}
-      bandLabel={t('charts.target', { range: targetText(profile, format) })}
-      footnote={
-        other.status === 'ready'
-          ? t('charts.otherNotDrawn', { count: other.count, shown: format.number(other.count) })
-          : undefined
-      }
+      plotted={{ lines, lows, window, scale, glucoseUnit, band }}
+      footnotes={[
+        isByMeal && t('charts.dottedLimits'),
+        stats.status === 'ready' && offScaleNote(stats.offScaleCounts, glucoseUnit, format),
+        other.status === 'ready' &&
+          t('charts.otherNotDrawn', { count: other.count, shown: format.number(other.count) }),
+      ]}
     />
   );
 }
 
-export function WeightChart({ data, profile, still }: ChartProps): ReactNode {
+export function WeightChart({ data, profile, ...options }: ChartProps & CardOptions): ReactNode {
+  const { t } = useTranslation();
   const scale = weightScales[profile.weightSystem];
+  const lines = [{ name: 'weight', points: data.weight }] as const;
   return (
     <LineChart
+      {...options}
       title={t('charts.weight', { unit: scale.symbol })}
       height={170}
-      still={still}
-      window={data.window}
-      scale={scale}
-      lines={[{ name: 'weight', points: data.weight }]}
+      plotted={{ lines, lows: [], window: data.window, scale, glucoseUnit: profile.glucoseUnit }}
     />
   );
 }

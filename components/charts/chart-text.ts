@@ -1,11 +1,14 @@
-import { MIN_POINTS_FOR_LINE } from '@/src/domain/chart-data';
+import { type ChartPoint, MIN_POINTS_FOR_LINE } from '@/src/domain/chart-data';
 import type { ChartWindow } from '@/src/domain/chart-range';
-import { dayOf, minuteOfDay } from '@/src/domain/wall-clock';
+import { type LowGroup, lowsWithin } from '@/src/domain/lows';
+import { dayOf, minuteOfDay, wallTimeOf } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
+import { glucoseText, offScaleNote } from '@/src/i18n/glucose-text';
 import { readingCountText } from '@/src/i18n/phrases';
 
-import type { LinePoint, Plotted } from './lines';
+import type { Plotted } from './lines';
+import type { Mark } from './marks';
 
 export function tickText(at: number, { bucket, firstDay, lastDay }: ChartWindow, format: Formatter): string {
   if (bucket === 'month') return lastDay - firstDay > 366 ? format.monthAndYear(dayOf(at)) : format.month(dayOf(at));
@@ -13,34 +16,63 @@ export function tickText(at: number, { bucket, firstDay, lastDay }: ChartWindow,
   return lastDay - firstDay < 7 ? format.weekday(dayOf(at)) : format.dayAndMonth(dayOf(at));
 }
 
-export function pointText(point: LinePoint, { window, scale }: Plotted, format: Formatter): string {
-  const day = dayOf(point.at);
-  const when = {
-    reading: () => `${format.dayAndMonth(day)}, ${format.time(minuteOfDay(point.at))}`,
-    day: () => format.dateWithWeekday(day),
-    month: () => format.monthAndYear(day),
-  }[window.bucket]();
-  return t('charts.point', {
-    when,
-    series: t(`charts.series.${point.name}`),
-    value: format.quantity(point.value, scale),
-    readings: readingCountText(point.count, format),
+export const lowCountText = (count: number, format: Formatter): string =>
+  t('charts.lowCount', { count, shown: format.number(count) });
+
+const momentText = (at: number, format: Formatter): string =>
+  `${format.dayAndMonth(dayOf(at))}, ${format.time(minuteOfDay(at))}`;
+
+function lowText({ readings, lowest }: LowGroup, { glucoseUnit }: Plotted, format: Formatter): string {
+  return t('charts.lowMark', {
+    count: readings.length,
+    shown: format.number(readings.length),
+    when: momentText(wallTimeOf(lowest), format),
+    period: t(`readings.period.${lowest.period}`),
+    value: glucoseText(lowest, glucoseUnit, format),
   });
 }
 
+/** A point that is a single HI or LO reads as the word. */
+function valueText({ value, count, offScaleCounts }: ChartPoint, plotted: Plotted, format: Formatter): string {
+  const offScale = (['high', 'low'] as const).find((side) => count === 1 && offScaleCounts[side] === 1);
+  return offScale
+    ? glucoseText({ glucoseMgdl: value, offScale }, plotted.glucoseUnit, format)
+    : format.quantity(value, plotted.scale);
+}
+
+export function markText(mark: Mark, plotted: Plotted, format: Formatter): string {
+  if (mark.name === 'low') return lowText(mark, plotted, format);
+  const when = {
+    reading: () => momentText(mark.at, format),
+    day: () => format.dateWithWeekday(dayOf(mark.at)),
+    month: () => format.monthAndYear(dayOf(mark.at)),
+  }[plotted.window.bucket]();
+  const text = t('charts.point', {
+    when,
+    series: t(`charts.series.${mark.name}`),
+    value: valueText(mark, plotted, format),
+    readings: readingCountText(mark.count, format),
+  });
+  const note = mark.count > 1 && offScaleNote(mark.offScaleCounts, plotted.glucoseUnit, format);
+  return note ? `${text} · ${note}` : text;
+}
+
 /** What a screen reader says in place of the picture. */
-export function plotText({ lines, scale }: Plotted, format: Formatter): string {
-  const sentences = lines.map(({ name, points }) => {
+export function plotText(plotted: Plotted, format: Formatter): string {
+  const sentences = plotted.lines.map(({ name, points }) => {
     const series = t(`charts.series.${name}`);
     if (points.length < MIN_POINTS_FOR_LINE) return t('charts.lineSummaryShort', { series });
-    const values = points.map((point) => point.value);
-    return t('charts.lineSummary', {
-      series,
-      points: points.length,
-      min: format.amount(Math.min(...values), scale),
-      max: format.quantity(Math.max(...values), scale),
-      last: format.amount(values[values.length - 1], scale),
-    });
+    const byValue = [...points].sort((a, b) => a.value - b.value);
+    const [min, max, last] = [byValue[0], byValue[points.length - 1], points[points.length - 1]].map((point) =>
+      valueText(point, plotted, format),
+    );
+    return t('charts.lineSummary', { series, points: points.length, min, max, last });
   });
-  return sentences.join(' ');
+  const lows = lowsWithin(plotted.lows, Infinity).map(({ readings, lowest }) =>
+    t('charts.lowsSummary', {
+      lows: lowCountText(readings.length, format),
+      lowest: glucoseText(lowest, plotted.glucoseUnit, format),
+    }),
+  );
+  return [...sentences, ...lows].join(' ');
 }

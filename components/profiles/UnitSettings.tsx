@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { useFormat } from '@/hooks/use-format';
 import { useActiveProfile, useProfileActions } from '@/hooks/use-profiles';
 import { t } from '@/src/i18n';
-import { targetText } from '@/src/i18n/phrases';
+import { targetTexts } from '@/src/i18n/glucose-text';
 
 import { UnitFields } from './UnitFields';
 
@@ -28,7 +28,7 @@ export function UnitSettings(): ReactNode {
       <Row
         glyph={Target}
         title={t('settings.target.title')}
-        details={[targetText(profile, format)]}
+        details={targetTexts(profile, format)}
         onPress={() => router.navigate('/settings/target')}
       />
     </Card>

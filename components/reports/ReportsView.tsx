@@ -27,7 +27,7 @@ const BUTTONS = [
 
 export function ReportsView({ profile }: { profile: Profile }): ReactNode {
   const form = useReportForm(profile.id);
-  const actions = useReportActions(profile, form.options);
+  const actions = useReportActions(profile, form);
   const [email, ...others] = BUTTONS.map(({ action, needs, ...look }) => (
     <Button
       key={action}
@@ -42,7 +42,8 @@ export function ReportsView({ profile }: { profile: Profile }): ReactNode {
   return (
     <>
       <ReportFields form={form} />
-      {actions.outcome ? <Banner {...actions.outcome} /> : <RangeStatus form={form} />}
+      <RangeStatus form={form} />
+      {actions.outcome && <Banner {...actions.outcome} />}
       <View className="gap-2">
         {email}
         <View className="flex-row flex-wrap gap-2">{others}</View>

@@ -24,9 +24,7 @@ export const targetOfPeriod = (period: Period, targets: Targets): TargetRange =>
   targetOfSeries(seriesOfPeriod[period], targets);
 
 /** Compares the reading and its period's target as they are shown, so a value that reads as a limit is in range. */
-export function bandOf(reading: (GlucoseValue & { period: Period }) | number, targets: Targets): Band {
-  // A bare number has no period. The reading editor is its last caller.
-  if (typeof reading === 'number') return bandOf({ glucoseMgdl: reading, period: 'other' }, targets);
+export function bandOf(reading: GlucoseValue & { period: Period }, targets: Targets): Band {
   if (reading.offScale) return reading.offScale;
   const { glucoseMgdl } = reading;
   const { targetLowMgdl, targetHighMgdl } = targetOfPeriod(reading.period, targets);

@@ -30,7 +30,7 @@ export function statsOf(readings: readonly Reading[], targets: Targets): StatsRe
   let minMgdl = Infinity;
   let maxMgdl = -Infinity;
   for (const reading of readings) {
-    const { glucoseMgdl, offScale }: GlucoseValue = reading;
+    const { glucoseMgdl, offScale } = reading;
     sum += glucoseMgdl;
     if (glucoseMgdl < minMgdl) minMgdl = glucoseMgdl;
     if (glucoseMgdl > maxMgdl) maxMgdl = glucoseMgdl;

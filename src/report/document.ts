@@ -1,4 +1,5 @@
 import { glucoseScales } from '@/src/domain/units';
+import { dayOfMoment } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import { targetTexts } from '@/src/i18n/glucose-text';
@@ -7,20 +8,20 @@ import { logTables } from './log-tables';
 import { lowsTable } from './lows-table';
 import { type Markup, markup } from './markup';
 import { medicineList } from './medicines';
-import { type ChartPicture, dayOfReading, daysIn, type Report, type ReportSource } from './report';
+import { type ChartPicture, daysIn, type Report, type ReportSource } from './report';
 import { statsTable } from './stats-table';
-import { NARROW_SCREEN, STYLES } from './styles';
+import { STYLES } from './styles';
 
 export const reportTitle = ({ profile, range }: ReportSource, format: Formatter): string =>
   [t('reports.document.title'), profile.name, format.dayRange(range)].join(', ');
 
 function heading({ profile, range, readings }: Report, format: Formatter): Markup {
-  const days = { logged: format.number(new Set(readings.map(dayOfReading)).size), all: format.number(daysIn(range)) };
+  const days = { logged: format.number(new Set(readings.map(dayOfMoment)).size), all: format.number(daysIn(range)) };
   const facts = [
     [t('reports.document.range'), format.dayRange(range)],
     [t('reports.document.unit'), glucoseScales[profile.glucoseUnit].symbol],
-    [t('reports.document.target'), targetTexts(profile, format).join(' · ')],
     [t('reports.document.days'), t('reports.document.daysOf', days)],
+    [t('reports.document.target'), targetTexts(profile, format).join(' · ')],
   ];
   return markup`<h1>${t('reports.document.title')}: <bdi>${profile.name}</bdi></h1>
 <dl>${facts.map(([name, value]) => markup`<div><dt>${name}</dt><dd>${value}</dd></div>`)}</dl>`;
@@ -28,11 +29,9 @@ function heading({ profile, range, readings }: Report, format: Formatter): Marku
 
 function charts(pictures: readonly ChartPicture[]): Markup {
   if (pictures.length === 0) return markup``;
-  const narrow = pictures.find(({ chart }) => chart === 'narrowGlucose');
   const images = pictures.map(({ chart, uri }) => {
-    if (chart === 'narrowGlucose') return markup``;
-    const onPhone = chart === 'glucose' && narrow ? markup`<source media="${NARROW_SCREEN}" srcset="${narrow.uri}">` : '';
-    return markup`<picture>${onPhone}<img src="${uri}" alt="${t(`reports.document.picture.${chart}`)}"></picture>`;
+    const description = t(`reports.document.picture.${chart === 'narrowGlucose' ? 'glucose' : chart}`);
+    return markup`<img class="${chart}Chart" src="${uri}" alt="${description}">`;
   });
   return markup`<div class="charts">${images}</div>`;
 }

@@ -1,7 +1,7 @@
 import { bandOf } from '@/src/domain/bands';
 import { PERIODS } from '@/src/domain/periods';
 import { weightScales } from '@/src/domain/units';
-import { minuteOfDay, wallTimeOf } from '@/src/domain/wall-clock';
+import { dayOfMoment, minuteOfDay, wallTimeOf } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import { glucoseText } from '@/src/i18n/glucose-text';
@@ -9,7 +9,7 @@ import { readingCountText } from '@/src/i18n/phrases';
 import type { Reading } from '@/src/validators/records';
 
 import { type Markup, markup } from './markup';
-import { dayOfReading, type Report } from './report';
+import { type Report } from './report';
 import { sectionsOf } from './sections';
 import { longTable } from './table';
 
@@ -23,17 +23,20 @@ function rowWriter(report: Report, format: Formatter): (reading: Reading, previo
     high: markup` <b>▲ ${t('readings.band.high')}</b>`,
   };
   const periodCells = Object.fromEntries(
-    PERIODS.map((period) => [period, grouping === 'date' ? markup`<td class="period">${t(`readings.period.${period}`)}</td>` : '']),
+    PERIODS.map((period) => [
+      period,
+      grouping === 'date' ? markup`<td class="period">${t(`readings.period.${period}`)}</td>` : '',
+    ]),
   );
 
   return (reading, previous) => {
-    const day = dayOfReading(reading);
+    const day = dayOfMoment(reading);
     const date = format.dateWithWeekday(day);
     const band = bandOf(reading, profile);
     const weight = reading.weightKg === null ? '' : format.quantity(reading.weightKg, weightScale);
     const pills = reading.pillIds.flatMap((id) => pillName(id) ?? []).join('\n');
     const start =
-      previous && dayOfReading(previous) === day
+      previous && dayOfMoment(previous) === day
         ? markup`<tr><td class="date again">${date}</td>`
         : markup`<tr class="day"><td class="date">${date}</td>`;
     return markup`${start}<td class="time">${format.time(minuteOfDay(wallTimeOf(reading)))}</td>${periodCells[reading.period]}\

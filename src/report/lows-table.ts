@@ -1,5 +1,5 @@
 import { lowEpisodes, type LowGroup } from '@/src/domain/lows';
-import { minuteOfDay, wallTimeOf } from '@/src/domain/wall-clock';
+import { dayOfMoment, minuteOfDay, wallTimeOf } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import { glucoseText } from '@/src/i18n/glucose-text';
@@ -7,7 +7,7 @@ import { readingCountText } from '@/src/i18n/phrases';
 import type { Reading } from '@/src/validators/records';
 
 import { type Markup, markup } from './markup';
-import { dayOfReading, type Report } from './report';
+import { type Report } from './report';
 import { longTable } from './table';
 
 /** Every low with its note. An unbroken run takes one row, so that a sensor's lows can be taken in at a glance. */
@@ -23,7 +23,7 @@ export function lowsTable({ data: { lows }, profile }: Report, format: Formatter
         ? markup`<small>${t('reports.document.lows.run', { shown: format.number(readings.length), until: timeOf(last) })}</small> `
         : '';
     const notes = [...new Set(readings.map(({ note }) => note))].filter(Boolean).join('\n');
-    return markup`<tr><td class="date">${format.dateWithWeekday(dayOfReading(first))}</td><td class="time">${timeOf(first)}</td>\
+    return markup`<tr><td class="date">${format.dateWithWeekday(dayOfMoment(first))}</td><td class="time">${timeOf(first)}</td>\
 <td class="period">${t(`readings.period.${first.period}`)}</td>\
 <td class="glucose low">${glucoseText(lowest, profile.glucoseUnit, format)}</td><td class="note">${run}${notes && markup`<bdi>${notes}</bdi>`}</td></tr>\n`;
   }

@@ -1,6 +1,6 @@
 import { type ChartData, chartDataOf } from '@/src/domain/chart-data';
 import { type ChartWindow, daysOfBucket } from '@/src/domain/chart-range';
-import { type DayRange, dayOf, wallTimeOf } from '@/src/domain/wall-clock';
+import { type DayRange, dayOfMoment } from '@/src/domain/wall-clock';
 import type { Pill, Profile, Reading } from '@/src/validators/records';
 import type { ReportOptions } from '@/src/validators/report-form';
 
@@ -28,12 +28,11 @@ export interface ChartPicture {
   uri: string;
 }
 
-export const dayOfReading = (reading: Reading): number => dayOf(wallTimeOf(reading));
 export const daysIn = ({ firstDay, lastDay }: DayRange): number => lastDay - firstDay + 1;
 
 function chartWindowOf({ range, readings }: ReportSource): ChartWindow {
   // A long range that is mostly empty would squeeze the readings into a corner.
-  const logged = { firstDay: dayOfReading(readings[0]), lastDay: dayOfReading(readings[readings.length - 1]) };
+  const logged = { firstDay: dayOfMoment(readings[0]), lastDay: dayOfMoment(readings[readings.length - 1]) };
   const shown = daysIn(range) > MAX_DAYS_AS_POINTS ? logged : range;
   if (daysIn(shown) <= MAX_DAYS_AS_POINTS) return { ...shown, bucket: daysIn(shown) === 1 ? 'reading' : 'day' };
   // A month's point sits in its middle, so the axis must cover whole months.

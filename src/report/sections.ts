@@ -1,11 +1,11 @@
 import { PERIODS } from '@/src/domain/periods';
 import { groupByPeriod } from '@/src/domain/stats';
-import { firstDayOfMonth, monthOf } from '@/src/domain/wall-clock';
+import { dayOfMoment, firstDayOfMonth, monthOf } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import type { Reading } from '@/src/validators/records';
 
-import { dayOfReading, type Report } from './report';
+import { type Report } from './report';
 
 export interface Section {
   title: string;
@@ -22,7 +22,7 @@ function monthSections(readings: readonly Reading[], format: Formatter): Section
   const sections: Section[] = [];
   let nextMonthStart = -Infinity;
   for (const reading of readings) {
-    const day = dayOfReading(reading);
+    const day = dayOfMoment(reading);
     if (day >= nextMonthStart) {
       nextMonthStart = firstDayOfMonth(monthOf(day) + 1);
       sections.push({ title: format.monthAndYear(day), readings: [] });

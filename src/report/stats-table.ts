@@ -15,8 +15,7 @@ const FOOTNOTE_MARK = '*';
 export function statsTable({ data, profile }: Report, format: Formatter): Markup {
   const scale = glucoseScales[profile.glucoseUnit];
   const amount = (mgdl: number): string => format.amount(mgdl, scale);
-  const noteOf = (stats: StatsResult): string | undefined =>
- stats.status === 'ready' ? offScaleNote(stats.offScaleCounts, profile.glucoseUnit, format) : undefined;
+  const noteOf = (stats: Stats): string | undefined => offScaleNote(stats.offScaleCounts, profile.glucoseUnit, format);
   const columns: [title: string, figure: (stats: Stats) => string][] = [
     [t('charts.stats.count'), ({ count }) => format.number(count)],
     [t('charts.stats.average'), (stats) => amount(stats.meanMgdl) + (noteOf(stats) ? FOOTNOTE_MARK : '')],
@@ -35,13 +34,14 @@ export function statsTable({ data, profile }: Report, format: Formatter): Markup
 
   function row(name: string, stats: StatsResult): Markup {
     const figures = columns.map(
-      ([title, figure]) => markup`<td data-title="${title}">${stats.status === 'ready' ? figure(stats) : NO_FIGURE}</td>`,
+      ([title, figure]) =>
+        markup`<td data-title="${title}">${stats.status === 'ready' ? figure(stats) : NO_FIGURE}</td>`,
     );
     return markup`<tr class="${stats.status}"><th scope="row">${name}</th>${figures}</tr>\n`;
   }
 
   const title = t('charts.stats.title', { unit: scale.symbol });
-  const footnote = noteOf(data.stats);
+  const footnote = data.stats.status === 'ready' && noteOf(data.stats);
   const titles = [t('reports.document.period'), ...columns.map(([name]) => name)];
   return markup`<h2>${title}</h2>
 <table class="stats">

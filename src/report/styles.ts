@@ -6,8 +6,6 @@ const { ink, muted, primary, low, high, outline, divider, card } = palettes.ligh
 
 export const PAGE_MARGIN_POINTS = 36;
 
-export const NARROW_SCREEN = 'screen and (max-width: 40em)';
-
 // Printers drop backgrounds by default, so low and high rely on weight, a word, an arrow and a border.
 // A list's row is a flex box: a note can then take a whole line, and WebKit keeps a box on one page but not a table row.
 export const STYLES = markup`
@@ -34,7 +32,8 @@ th, td { box-sizing: border-box; padding: 1px 5px; text-align: start; }
 .medicines { margin: 0; padding-left: 1.4em; columns: 22em; overflow-wrap: anywhere; }
 .charts { margin-top: 10px; }
 .charts img { width: 49%; margin: 4px 0.5% 0; vertical-align: top; }
-.charts picture:first-child img { width: 99%; }
+.charts .glucoseChart { width: 99%; }
+.narrowGlucoseChart { display: none; }
 .list { table-layout: fixed; }
 .list tr { display: flex; flex-wrap: wrap; }
 .list td { overflow-wrap: anywhere; }
@@ -43,10 +42,10 @@ th, td { box-sizing: border-box; padding: 1px 5px; text-align: start; }
 .by-date tr + .day { border-top: 1px solid ${outline}; }
 .title td { padding: 10px 0 2px; }
 .title h2, .title h3 { display: inline; margin: 0 8px 0 0; }
-.date { width: 10.2em; } .time { width: 6em; } .period { width: 9.4em; } .glucose { width: 12em; } .weight { width: 5.6em; }
+.date { width: 11em; } .time { width: 6em; } .period { width: 9.8em; } .glucose { width: 12em; } .weight { width: 5.6em; }
 .pills, .note { flex: 1 0 10em; white-space: pre-wrap; }
 .lows .glucose { width: 7.4em; }
-.log .note { flex-basis: 100%; padding-left: calc(10.2em + 5px); font-style: italic; }
+.log .note { flex-basis: 100%; padding-left: calc(11em + 5px); font-style: italic; }
 .log th.note { position: absolute; clip-path: inset(50%); padding: 0; }
 .log .note:empty { display: none; }
 .low, .high { font-weight: bold; }
@@ -70,5 +69,8 @@ th, td { box-sizing: border-box; padding: 1px 5px; text-align: start; }
   .list td.date { width: 100%; padding-top: 6px; font-weight: bold; }
   .list td.pills, .list td.note { flex-basis: 100%; padding-left: 5px; }
 }
-@media ${NARROW_SCREEN} { .charts img { width: 99%; } }
+@media screen and (max-width: 36em) {
+  .charts img { display: block; width: 99%; }
+  .charts .glucoseChart { display: none; }
+}
 `;

@@ -7,9 +7,10 @@ import { useActiveProfile } from '@/hooks/use-profiles';
 import { t } from '@/src/i18n';
 
 export default function ChartsRoute(): ReactNode {
+  const profile = useActiveProfile();
   return (
     <Screen kind="tab" title={t('common.tabs.charts')} headerEnd={<ProfileSwitcher />} wide>
-      <LazyCharts profile={useActiveProfile()} />
+      <LazyCharts key={profile.id} profile={profile} />
     </Screen>
   );
 }

@@ -7,9 +7,10 @@ import { useActiveProfile } from '@/hooks/use-profiles';
 import { t } from '@/src/i18n';
 
 export default function ReportsRoute(): ReactNode {
+  const profile = useActiveProfile();
   return (
     <Screen kind="tab" title={t('common.tabs.reports')} headerEnd={<ProfileSwitcher />}>
-      <ReportsView profile={useActiveProfile()} />
+      <ReportsView key={profile.id} profile={profile} />
     </Screen>
   );
 }

@@ -7,8 +7,15 @@ export const settings = {
     title: 'Target range',
     intro:
       'Readings below the lower limit show as low, and above the upper limit as high. Agree the range with your doctor.',
-    low: 'Lower limit ({{unit}})',
-    high: 'Upper limit ({{unit}})',
+    limitLow: 'Lower limit ({{unit}})',
+    limitHigh: 'Upper limit ({{unit}})',
+    byMeal: {
+      title: 'Targets by meal, optional',
+      intro: 'If your doctor gave you a range for one of these times, it takes the place of the range above.',
+      beforeMeal: 'Own range before meals',
+      afterMeal: 'Own range after meals',
+      bedtime: 'Own range at bedtime',
+    },
     problem: { missing: 'Enter a limit.', order: 'The upper limit must be above the lower limit.' },
   },
   device: 'This device',

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BandBadge } from '@/components/readings/BandBadge';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/use-format';
+import { usePalette } from '@/hooks/use-theme';
+import { BANDS } from '@/src/domain/bands';
+import { MIN_READINGS_FOR_SPREAD, type Stats } from '@/src/domain/stats';
+import { glucoseScales, type GlucoseUnit } from '@/src/domain/units';
+import { readingCountText } from '@/src/i18n/phrases';
+
+import { Figure } from './Figure';
+
+/** How the readings fall into the bands, and how far they scatter. */
+export function SpreadCard({ stats, unit }: { stats: Stats; unit: GlucoseUnit }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const palette = usePalette();
+  const { spread, bandCounts, count } = stats;
+  return (
+    <Card title={t('charts.stats.bands')}>
+      <View className="h-3 flex-row overflow-hidden rounded-full">
+        {BANDS.map((band) => (
+          <View key={band} style={{ flex: bandCounts[band], backgroundColor: palette[band] }} />
+        ))}
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {BANDS.map((band) => (
+          <View key={band} accessible testID={`share-${band}`} className="min-w-[31%] items-start">
+            <BandBadge band={band} />
+            <Text variant="title">{format.percent(bandCounts[band], count)}</Text>
+            <Text variant="small" tone="muted">
+              {readingCountText(bandCounts[band], format)}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {spread.status === 'ready' ? (
+        <View className="flex-row flex-wrap gap-x-6 gap-y-1">
+          <Figure name="sd" value={format.quantity(spread.sdMgdl, glucoseScales[unit])} />
+          <Figure name="cv" value={format.percent(spread.cvPercent, 100)} />
+        </View>
+      ) : (
+        <Text variant="small" tone="muted">
+          {t('charts.stats.spreadLater', { needed: MIN_READINGS_FOR_SPREAD })}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Path, Rect } from 'react-native-svg';
+
+import { usePalette } from '@/hooks/use-theme';
+
+import type { Plotted } from './lines';
+import { LOOKS } from './marks';
+import type { PlotFrame } from './plot-frame';
+
+/** The shaded band, and a dotted rule in a line's colour for each of its limits that lies outside the band. */
+export function TargetShading({ plotted: { band, lines }, frame }: { plotted: Plotted; frame: PlotFrame }): ReactNode {
+  const palette = usePalette();
+  const { padding, innerWidth, yOf } = frame;
+  return (
+    <>
+      {band && (
+        <Rect
+          x={padding.left}
+          y={yOf(band.targetHighMgdl)}
+          width={innerWidth}
+          height={yOf(band.targetLowMgdl) - yOf(band.targetHighMgdl)}
+          fill={palette.inRangeTint}
+          stroke={palette.inRange}
+          strokeWidth={0.5}
+        />
+      )}
+      {lines.map(({ name, target }) => {
+        const rules = (['targetLowMgdl', 'targetHighMgdl'] as const)
+          .flatMap((limit) => (target && target[limit] !== band?.[limit] ? [target[limit]] : []))
+          .map((limit) => `M${padding.left} ${yOf(limit)}h${innerWidth}`);
+        const stroke = { stroke: palette[LOOKS[name].tone], strokeWidth: 1.5, strokeDasharray: '2 3' };
+        return rules.length > 0 && <Path key={name} {...stroke} d={rules.join('')} />;
+      })}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+
+import { format } from '@/services/locale';
+import { updateProfile } from '@/src/db/profiles';
+import { glucoseScales } from '@/src/domain/units';
+import type { Profile } from '@/src/validators/records';
+import { targetFormSchema, targetFormValues, type TargetFormValues } from '@/src/validators/target-form';
+
+import { type Form, useForm } from './use-form';
+import { useStore } from './use-store';
+
+export function useTargetForm(current: Profile): Form<TargetFormValues> & { unit: string } {
+  const store = useStore();
+  // Typed limits stay in the unit that the form opened with, even if a sync changes the profile's.
+  const [profile] = useState(current);
+  const scale = glucoseScales[profile.glucoseUnit];
+  const initial = targetFormValues(profile, (stored) => format.amount(stored, scale));
+  const form = useForm({
+    initial,
+    schema: targetFormSchema(profile, initial),
+    stored: { mealTargets: {}, ...profile },
+    together: [['targetLowMgdl', 'targetHighMgdl']],
+    save: (_targets, changed) => updateProfile(store, profile.id, changed),
+  });
+  return { ...form, unit: scale.symbol };
+}

@@ -1,0 +1,50 @@
+import * as z from 'zod';
+
+import { targetOfSeries, type TargetRange, type Targets } from '@/src/domain/bands';
+import { SERIES, type Series } from '@/src/domain/periods';
+import { glucoseScales, shownValue } from '@/src/domain/units';
+
+import { reject, typedGlucose } from './problems';
+
+export const LIMITS = ['Low', 'High'] as const;
+export type RangeName = Series | 'general';
+export type LimitField = `${RangeName}${(typeof LIMITS)[number]}`;
+
+/** The limits as text, and whether each series has a range of its own. */
+export type TargetFormValues = Record<LimitField, string> & Record<Series, boolean>;
+export type TargetFields = Omit<Targets, 'glucoseUnit'>;
+
+const heldRange = (name: RangeName, targets: Targets): TargetRange =>
+  targetOfSeries(name === 'general' ? null : name, targets);
+
+/** A series without a range of its own starts from the general one. */
+export function targetFormValues(targets: Targets, textOf: (stored: number) => string): TargetFormValues {
+  return Object.fromEntries([
+    ...SERIES.map((name) => [name, targets.mealTargets?.[name] !== undefined]),
+    ...(['general', ...SERIES] as const).flatMap((name) =>
+      LIMITS.map((limit) => [`${name}${limit}`, textOf(heldRange(name, targets)[`target${limit}Mgdl`])]),
+    ),
+  ]) as TargetFormValues;
+}
+
+/** A limit whose text is still as in `initial` keeps its stored value. A range that is switched off is not read. */
+export function targetFormSchema(held: Targets, initial: TargetFormValues): z.ZodType<TargetFields, TargetFormValues> {
+  const scale = glucoseScales[held.glucoseUnit];
+  return z.custom<TargetFormValues>().transform((values, context) => {
+    function typedRange(name: RangeName): TargetRange {
+      const [low, high] = LIMITS.map((limit) => {
+        const field: LimitField = `${name}${limit}`;
+        const shown = { text: initial[field], stored: heldRange(name, held)[`target${limit}Mgdl`] };
+        const typed = typedGlucose(values[field], held.glucoseUnit, 'settings.target.problem.missing', shown);
+        return typeof typed === 'number' ? typed : reject(context, typed, field);
+      });
+      if (shownValue(high, scale) <= shownValue(low, scale)) {
+        reject(context, { key: 'settings.target.problem.order' }, `${name}High`);
+      }
+      return { targetLowMgdl: low, targetHighMgdl: high };
+    }
+    const general = typedRange('general');
+    const byMeal = SERIES.filter((name) => values[name]).map((name) => [name, typedRange(name)]);
+    return { ...general, mealTargets: Object.fromEntries(byMeal) };
+  });
+}
