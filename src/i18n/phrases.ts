@@ -1,5 +1,4 @@
 import { StoreError } from '@/src/db/engine/errors';
-import { glucoseScales } from '@/src/domain/units';
 import { DAY_MS, minuteOfDay, minuteToText, wallTimeOf } from '@/src/domain/wall-clock';
 import type { Pill, Profile, Reading } from '@/src/validators/records';
 
@@ -40,12 +39,6 @@ export function shareText(reading: Reading, profile: Profile, today: number, for
     period: t(`readings.period.${reading.period}`).toLowerCase(),
     when: `${minuteToText(minuteOfDay(wallTime))} ${isThisYear ? date : `${date} ${year}`}`,
   });
-}
-
-/** "70–180 mg/dL". */
-export function targetText(profile: Profile, format: Formatter): string {
-  const scale = glucoseScales[profile.glucoseUnit];
-  return `${format.amount(profile.targetLowMgdl, scale)}–${format.quantity(profile.targetHighMgdl, scale)}`;
 }
 
 /** "Metformin 500 mg". */
