@@ -1,0 +1,63 @@
+import * as fc from 'fast-check';
+
+import { exchangeChanges } from '@/services/sync/exchange';
+import { backupText, replaceHere } from '@/src/db/backups';
+import { MemoryStorage } from '@/src/db/engine/memory-storage';
+import { Store } from '@/src/db/store';
+import { compareVersions } from '@/src/domain/merge';
+import { parseBackup } from '@/src/validators/backup';
+import { RECORD_KINDS } from '@/src/validators/record-sets';
+import { recordSchemas } from '@/src/validators/records';
+
+import { heldBy, newStore } from '../support/devices';
+import { fromSchema } from '../support/from-schema';
+import { PROFILE } from '../support/records';
+import { anAccount, serverForTests } from '../support/server';
+
+const server = serverForTests();
+
+const listOf = (kind) =>
+  fc.uniqueArray(fromSchema(recordSchemas[kind]), { minLength: 1, maxLength: 4, selector: ({ id }) => id });
+const logbooks = fc.record(Object.fromEntries(RECORD_KINDS.map((kind) => [kind, listOf(kind)]))).map((records) => {
+  const owned = ({ deletedVersion: _, ...record }, index) => ({
+    ...record,
+    deleted: false,
+    ...('profileId' in record && { profileId: records.profiles[index % records.profiles.length].id }),
+  });
+  return Object.fromEntries(RECORD_KINDS.map((kind) => [kind, records[kind].map(owned)]));
+});
+
+test('any records that the schemas allow come back equal from the store, sync, a backup and a restore', async () => {
+  await fc.assert(
+    fc.asyncProperty(logbooks, async (records) => {
+      const given = JSON.stringify(
+        RECORD_KINDS.flatMap((kind) => records[kind].map((each) => [`${kind}/${each.id}`, each])),
+      );
+      const expected = Object.fromEntries(JSON.parse(given));
+      const storage = new MemoryStorage();
+      const first = await Store.open(storage);
+      await first.write((transaction) => transaction.put(records, (record) => ({ record, queued: true })));
+
+      const reopened = await Store.open(storage);
+      expect(await heldBy(reopened)).toEqual(expected);
+
+      const [{ api }, second] = [await anAccount(server), await newStore()];
+      for (const store of [reopened, second]) await exchangeChanges(store, api);
+      expect(await heldBy(second)).toEqual(expected);
+
+      await api.putBackup(await backupText(second));
+      const [backup, thirdStorage] = [parseBackup(await api.getBackup()), new MemoryStorage()];
+      const third = await Store.open(thirdStorage);
+      await third.write((transaction) => replaceHere(third, transaction, backup));
+      expect(await heldBy(await Store.open(thirdStorage))).toEqual(expected);
+    }),
+    { seed: 13, numRuns: 40 },
+  );
+});
+
+test('at one stamp, versions that differ only deep inside are told apart, and the order of keys is not', () => {
+  const withTarget = (range) => ({ ...PROFILE, mealTargets: { bedtime: range } });
+  const [low, high] = [{ targetLowMgdl: 80 }, { targetHighMgdl: 150 }];
+  expect(compareVersions(withTarget({ ...low, ...high }), withTarget({ ...high, ...low }))).toBe(0);
+  expect(compareVersions(withTarget({ ...low, ...high }), withTarget({ ...low, targetHighMgdl: 160 }))).not.toBe(0);
+});
