@@ -44,7 +44,7 @@ test('the usual reading is Add, digits, Save, and a double tap saves once', asyn
   await expect(readingRows(page)).toHaveText([/181 mg\/dL.*High.*After lunch · 2:00.PM/]);
 });
 
-test('a value in the other unit gets a hint, and a future time is refused', async ({ page }) => {
+test('a value in the other unit gets a hint, and a future date is refused', async ({ page }) => {
   await openWith(page, { profiles: [PROFILE] }, '/reading');
   await textbox(page, /^Glucose/).fill('5.6');
   await button(page, 'Save').click();
@@ -52,7 +52,9 @@ test('a value in the other unit gets a hint, and a future time is refused', asyn
   await expectAccessible(page);
   await textbox(page, /^Glucose/).fill('100');
   await page.getByLabel('Date').fill('2099-01-01');
-  await expect(page.getByRole('alert')).toHaveText('This time is in the future.');
+  await expect(page.getByRole('alert')).toHaveText('This date is in the future.');
+  await expect(page.getByLabel('Date')).toHaveAttribute('aria-invalid', 'true');
+  await expect(page.getByLabel('Time')).toHaveAttribute('aria-invalid', 'false');
 });
 
 test('a stray tap outside the sheet asks before the draft is lost', async ({ page }) => {

@@ -21,6 +21,11 @@ export interface Form<Values> {
   submit(): Promise<boolean>;
 }
 
+interface Resettable<Values> {
+  /** Starts again from these values, as if just opened with them. */
+  reset(values: Values): void;
+}
+
 interface FormOptions<Values, Parsed> {
   initial: Values;
   /** Its messages are text keys. */
@@ -29,6 +34,8 @@ interface FormOptions<Values, Parsed> {
   stored?: Partial<NoInfer<Parsed>>;
   /** Fields that make sense only as a set: when one has changed, all count as changed. */
   together?: readonly (readonly (keyof NoInfer<Parsed>)[])[];
+  /** A last question before saving. */
+  confirm?(parsed: Parsed): Promise<boolean>;
   /** An edit writes only `changed`, onto the newest version, so that it cannot undo what another device did meanwhile. */
   save(parsed: Parsed, changed: Partial<Parsed>): Promise<unknown>;
   describeFailure?(error: unknown): string;
@@ -47,9 +54,10 @@ function errorsOf<Values>(error: z.ZodError | undefined): Form<Values>['errors']
 
 export function useForm<Values extends object, Parsed extends object>(
   options: FormOptions<Values, Parsed>,
-): Form<Values> {
-  const { schema, save, together, describeFailure } = options;
-  const [{ initial, stored = {} }] = useState(options);
+): Form<Values> & Resettable<Values> {
+  const { schema, confirm, save, together, describeFailure } = options;
+  const [stored = {}] = useState(options.stored);
+  const [initial, setInitial] = useState(options.initial);
   const [values, setValues] = useState(initial);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const saving = useAction((parsed: Parsed) => save(parsed, changedFields(stored, parsed, together)), {
@@ -64,6 +72,10 @@ export function useForm<Values extends object, Parsed extends object>(
     const parsed = schema.safeParse(values);
     setWasSubmitted(!parsed.success);
     submitted.current = values;
+    if (parsed.success && confirm && !(await confirm(parsed.data))) {
+      submitted.current = null;
+      return false;
+    }
     if (parsed.success && (await saving.run(parsed.data))) {
       haptics.saved();
       return true;
@@ -81,5 +93,9 @@ export function useForm<Values extends object, Parsed extends object>(
     isDirty: JSON.stringify(values) !== JSON.stringify(initial),
     isSaving: saving.isBusy,
     submit,
+    reset(fresh) {
+      setInitial(fresh);
+      setValues(fresh);
+    },
   };
 }

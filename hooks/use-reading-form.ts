@@ -1,45 +1,69 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
 import { deviceZone } from '@/services/time-zone';
+import { activeProfile } from '@/src/db/profiles';
 import { updateReading } from '@/src/db/readings';
 import { type Band, bandOf } from '@/src/domain/bands';
-import { likelyPeriod } from '@/src/domain/periods';
+import { entryTime, nextEntry } from '@/src/domain/entry-time';
+import { type Habit, HABIT_READINGS, habitOf } from '@/src/domain/habit';
 import { readingId } from '@/src/domain/reading-id';
-import { glucoseScales, type Scale, weightScales } from '@/src/domain/units';
-import { dayOf, minuteFromText, momentAt, wallTimeOf } from '@/src/domain/wall-clock';
+import { weightScales } from '@/src/domain/units';
+import { dayOf, dayOfMoment, wallTimeAt } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
-import { type Shown, typedAmount } from '@/src/validators/problems';
+import { glucoseAmountText } from '@/src/i18n/glucose-text';
+import { entryText, savedText } from '@/src/i18n/reading-entry-text';
 import {
   dateAndTimeOf,
+  type ReadingDraft,
   type ReadingFields,
   readingFormSchema,
   type ReadingFormValues,
+  typedReading,
 } from '@/src/validators/reading-form';
 import type { Profile, Reading } from '@/src/validators/records';
 
+import { useCurrentMinute } from './use-clock';
 import { type Form, useForm } from './use-form';
 import { useRetestOffer } from './use-reminders';
 import { useStore } from './use-store';
-import { type Loaded, useStoreQuery } from './use-store-query';
+import { useStoreQuery } from './use-store-query';
 import { useToast } from './use-toast';
-
-export function useReading(profileId: string, id: string): Loaded<Reading | undefined> {
-  return useStoreQuery({
-    kinds: ['readings'],
-    subject: ['reading', profileId, id],
-    load: async (store) => (await store.readings.find(profileId, [id])).get(id),
-  });
-}
-
-const shownAs = (stored: number | null | undefined, scale: Scale): Shown | undefined =>
-  stored == null ? undefined : { stored, text: format.amount(stored, scale) };
+import { type TwinQuestion, useTwinQuestion } from './use-twin-question';
 
 export interface ReadingForm extends Form<ReadingFormValues> {
-  /** The profile as it was when the form opened: a unit changed on another device must not reinterpret typed digits. */
+  /** Both as they were when the form opened: a unit changed on another device must not reinterpret typed digits. */
   profile: Profile;
+  reading?: Reading;
   band: Band | null;
+  twinQuestion: TwinQuestion | null;
+  /** Saves, and starts on the next entry of a paper log. */
+  submitAndContinue(): Promise<boolean>;
+  /** Says what `submitAndContinue` last saved. A toast would lie under the sheet. */
+  lastSaved: string | null;
+}
+
+const NO_HABIT: Habit = [];
+const EMPTY: ReadingDraft = { glucose: '', weight: '', pillIds: [], note: '' };
+const wallTimeNow = (): number => wallTimeAt(Date.now(), deviceZone);
+
+/** Read once per opening, so that the entries of a paper log do not shift each other's times. */
+function useHabit(profileId: string, isNeeded: boolean): Habit {
+  const habit = useStoreQuery({
+    kinds: [],
+    subject: ['habit', profileId, isNeeded],
+    load: async (store) =>
+      isNeeded ? habitOf((await store.readings.latest(profileId, HABIT_READINGS)).records) : NO_HABIT,
+  });
+  return habit.status === 'ready' ? habit.data : NO_HABIT;
+}
+
+function draftOf(reading: Reading, { glucoseUnit, weightSystem }: Profile): ReadingDraft {
+  const { weightKg, period, pillIds, note } = reading;
+  const glucose = glucoseAmountText(reading, glucoseUnit, format);
+  const weight = weightKg === null ? '' : format.amount(weightKg, weightScales[weightSystem]);
+  return { glucose, weight, period, pillIds, note, ...dateAndTimeOf(reading) };
 }
 
 /** Edits `existing`, or adds a reading. */
@@ -47,65 +71,84 @@ export function useReadingForm(current: Profile, existing?: Reading): ReadingFor
   const store = useStore();
   const toast = useToast();
   const retestOffer = useRetestOffer();
-  const [{ profile, reading, moment }] = useState(() => ({
+  const [{ profile, reading, initial }] = useState(() => ({
     profile: current,
     reading: existing,
-    moment: existing ?? momentAt(Date.now(), deviceZone),
+    initial: existing ? draftOf(existing, current) : EMPTY,
   }));
-  const [followsClock, setFollowsClock] = useState(!reading);
-  const scale = glucoseScales[profile.glucoseUnit];
-  const shownGlucose = shownAs(reading?.glucoseMgdl, scale);
-  const shownWeight = shownAs(reading?.weightKg, weightScales[profile.weightSystem]);
-  const { date, time } = dateAndTimeOf(moment);
+  const habit = useHabit(profile.id, !reading);
+  const minute = useCurrentMinute();
+  const twins = useTwinQuestion(profile);
+  const [lastSaved, setLastSaved] = useState<string | null>(null);
+  const continues = useRef(false);
+  const unit = profile.glucoseUnit;
+  const shownGlucose = reading && { stored: reading.glucoseMgdl, text: initial.glucose };
+  const shownWeight = reading?.weightKg ? { stored: reading.weightKg, text: initial.weight } : undefined;
 
-  async function save(fields: ReadingFields): Promise<void> {
-    if (reading) await updateReading(store, reading, { ...fields, deleted: false });
-    else {
-      const id = readingId(dayOf(wallTimeOf(fields)), newId());
-      await store.save({
-        readings: [
-          {
-            ...fields,
-            id,
-            profileId: profile.id,
-            source: 'manual',
-            healthSampleId: null,
-            offScale: null,
-            joinedWeightKg: null,
-            deleted: false,
-          },
-        ],
-      });
+  async function save(fields: ReadingFields, changed: Partial<ReadingFields>): Promise<void> {
+    const saved = reading ? await updateReading(store, reading, { ...changed, deleted: false }) : await add(fields);
+    if (continues.current) {
+      setLastSaved(t('readings.saved', { value: entryText(saved, unit, format) }));
+      return form.reset({ ...EMPTY, ...nextEntry({ ...dateAndTimeOf(saved), period: saved.period }, wallTimeNow()) });
     }
+    const name = activeProfile(store)?.id === profile.id ? undefined : profile.name;
     toast.show({
-      message: t('readings.saved', { value: format.quantity(fields.glucoseMgdl, scale) }),
+      message: savedText(saved, unit, format, dayOf(wallTimeNow()), name),
       action: reading ? undefined : retestOffer({ ...fields, profileId: profile.id }),
     });
   }
 
+  async function add(fields: ReadingFields): Promise<ReadingFields> {
+    const id = readingId(dayOfMoment(fields), newId());
+    const origin = { source: 'manual', healthSampleId: null, joinedWeightKg: null } as const;
+    await store.save({ readings: [{ ...fields, ...origin, id, profileId: profile.id, deleted: false }] });
+    return fields;
+  }
+
   const form = useForm({
-    initial: {
-      glucose: shownGlucose?.text ?? '',
-      weight: shownWeight?.text ?? '',
-      date,
-      time,
-      period: reading?.period ?? likelyPeriod(minuteFromText(time)),
-      pillIds: reading?.pillIds ?? [],
-      note: reading?.note ?? '',
-    },
-    schema: readingFormSchema({ profile, moment, shownGlucose, shownWeight, now: Date.now, zone: deviceZone }),
+    initial,
+    stored: reading,
+    together: [
+      ['glucoseMgdl', 'offScale'],
+      ['takenAt', 'utcOffsetMinutes'],
+    ],
+    schema: readingFormSchema({
+      profile,
+      moment: reading,
+      habit,
+      shownGlucose,
+      shownWeight,
+      now: Date.now,
+      zone: deviceZone,
+    }),
+    confirm: reading ? undefined : twins.confirm,
     save,
   });
 
-  const glucose = typedAmount(form.values.glucose, scale, shownGlucose);
+  function submit(thenContinue: boolean): Promise<boolean> {
+    if (!form.isSaving) continues.current = thenContinue;
+    return form.submit();
+  }
+
+  const values = { ...form.values, ...entryTime(form.values, habit, wallTimeAt(minute, deviceZone)) };
+  const glucose = typedReading(values.glucose, unit, shownGlucose);
   return {
     ...form,
+    values,
     profile,
-    band: typeof glucose === 'number' ? bandOf({ glucoseMgdl: glucose, period: form.values.period }, profile) : null,
+    reading,
+    lastSaved,
+    band: 'key' in glucose ? null : bandOf({ ...glucose, period: values.period }, profile),
+    twinQuestion: twins.question,
+    // Moving through a paper log's days and periods types nothing that could be lost.
+    isDirty:
+      lastSaved === null ? form.isDirty : [values.glucose, values.weight, values.note, ...values.pillIds].some(Boolean),
     set(field, value) {
       form.set(field, value);
-      if (field === 'period') setFollowsClock(false);
-      if (field === 'time' && value && followsClock) form.set('period', likelyPeriod(minuteFromText(String(value))));
+      // A time chosen before midnight must keep its day.
+      if (field === 'time') form.set('date', values.date);
     },
+    submit: () => submit(false),
+    submitAndContinue: () => submit(true),
   };
 }

@@ -65,6 +65,35 @@ test('a time may be five minutes ahead and no more', () => {
   expect(problems(form({ time: '12:06' }))).toEqual(['time readings.problem.future']);
 });
 
+test('a future day marks the date, and a few minutes past midnight pass', () => {
+  const late = Date.parse('2026-06-02T03:58Z');
+  const form = formFor(METRIC, { moment: momentAt(late, zone), now: () => late });
+  expect(problems(form({ date: '2026-06-02', time: '00:02' }))).toEqual([]);
+  expect(problems(form({ date: '2026-06-02' }))).toEqual(['date readings.entry.problem.futureDate']);
+});
+
+test('what was not chosen is that of the moment of saving', () => {
+  let now = Date.parse('2026-06-01T11:00:20Z');
+  const schema = readingFormSchema({ profile: METRIC, now: () => now, zone });
+  const draft = { glucose: '100', weight: '', pillIds: [], note: '' };
+  expect(schema.parse(draft)).toMatchObject({ takenAt: now, period: 'before_breakfast' });
+  now += 7 * 3_600_000;
+  expect(schema.parse(draft)).toMatchObject({ takenAt: now, period: 'after_lunch' });
+  expect(schema.parse({ ...draft, period: 'other' })).toMatchObject({ takenAt: now, period: 'other' });
+});
+
+test.each([METRIC, BRITISH])('HI and LO are stored at the limit with a mark, which a number clears (%j)', (profile) => {
+  expect(formFor(profile)({ glucose: ' lo' }).data).toMatchObject({ glucoseMgdl: 20, offScale: 'low' });
+  const edit = formFor(profile, { shownGlucose: { text: 'HI', stored: 600 } });
+  expect(edit({ glucose: 'HI', note: 'x' }).data).toMatchObject({ glucoseMgdl: 600, offScale: 'high' });
+  expect(edit({ glucose: '25' }).data.offScale).toBeNull();
+});
+
+test('15 mg/dL points to LO, and 5.6 only to the other unit', () => {
+  expect(problems(formFor(METRIC)({ glucose: '15' }))).toEqual(['glucose readings.entry.problem.lowOrOtherUnit']);
+  expect(problems(formFor(METRIC)({ glucose: '5.6' }))).toEqual(['glucose common.problem.otherUnit']);
+});
+
 test('a note may have 500 characters and no more', () => {
   expect(problems(formFor(METRIC)({ note: 'x'.repeat(500) }))).toEqual([]);
   expect(problems(formFor(METRIC)({ note: 'x'.repeat(501) }))).toEqual(['note common.problem.tooLong']);

@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
+import type { TextInput } from 'react-native';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Button } from '@/components/ui/Button';
@@ -10,28 +11,43 @@ import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { goBack, useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useReadingActions } from '@/hooks/use-reading-actions';
-import { useReading, useReadingForm } from '@/hooks/use-reading-form';
+import { useReadingForm } from '@/hooks/use-reading-form';
+import { useStoredReading } from '@/hooks/use-stored-reading';
 import { t } from '@/src/i18n';
 import type { Profile, Reading } from '@/src/validators/records';
 
+import { EntryDay } from './EntryDay';
+import { GlucoseField } from './GlucoseField';
 import { ReadingFields } from './ReadingFields';
+import { TwinDialog } from './TwinDialog';
 
 export function ReadingEditor({ profile, reading }: { profile: Profile; reading?: Reading }): ReactNode {
   const form = useReadingForm(profile, reading);
   const guard = useLeaveGuard(form.isDirty);
   const { remove } = useReadingActions(profile);
+  const glucoseInput = useRef<TextInput>(null);
+  const isPaperLog = form.lastSaved !== null;
+
+  const save = (): void => void form.submit().then((isSaved) => isSaved && guard.leave());
+  const saveAndContinue = (): void =>
+    void form.submitAndContinue().then((isSaved) => isSaved && glucoseInput.current?.focus());
   return (
     <Sheet
       title={t(reading ? 'readings.editor.editTitle' : 'readings.editor.addTitle')}
       subtitle={t('readings.editor.forProfile', { name: profile.name })}
       onClose={goBack}
-      footer={<SaveBar form={form} onSaved={guard.leave} />}
+      scrollsToTopOn={form.lastSaved}
+      footer={
+        <SaveBar form={form} onSaved={guard.leave} done={form.lastSaved}>
+          {!reading && (
+            <Button grow kind="secondary" label={t('readings.entry.saveAndNext')} onPress={saveAndContinue} />
+          )}
+        </SaveBar>
+      }
     >
-      <ReadingFields
-        form={form}
-        isNew={!reading}
-        onSubmit={() => void form.submit().then((isSaved) => isSaved && guard.leave())}
-      />
+      {isPaperLog && <EntryDay form={form} />}
+      <GlucoseField ref={glucoseInput} form={form} onSubmit={isPaperLog ? saveAndContinue : save} />
+      <ReadingFields form={form} />
       {reading && (
         <Button
           kind="danger"
@@ -43,13 +59,14 @@ export function ReadingEditor({ profile, reading }: { profile: Profile; reading?
           }}
         />
       )}
+      {form.twinQuestion && <TwinDialog {...form.twinQuestion} unit={form.profile.glucoseUnit} />}
       <DiscardDialog guard={guard} />
     </Sheet>
   );
 }
 
 export function StoredReadingEditor({ profile, id }: { profile: Profile; id: string }): ReactNode {
-  const reading = useReading(profile.id, id);
+  const reading = useStoredReading(profile.id, id);
   if (reading.status === 'loading') return null;
   if (reading.status === 'ready')
     return reading.data ? <ReadingEditor profile={profile} reading={reading.data} /> : <NotFoundScreen />;

@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactNode, type RefAttributes, useRef } from 'react';
+import { type ComponentType, type ReactNode, type RefAttributes, useEffect, useRef } from 'react';
 import { type LayoutChangeEvent, Platform, ScrollView, type ScrollViewProps, TextInput, View } from 'react-native';
 
 /** Leaves room for the field's error under it. */
@@ -7,13 +7,24 @@ const MARGIN = 40;
 interface Props extends ScrollViewProps {
   /** In place of React Native's ScrollView. */
   as?: ComponentType<ScrollViewProps & RefAttributes<ScrollView>>;
+  scrollsToTopOn?: unknown;
 }
 
 /** Scrolls its content. When the keyboard shrinks it on iOS, it keeps the focused field in view, as Android does itself. */
-export function FormScroll({ as: Scroller = ScrollView, className, children, ...scroll }: Props): ReactNode {
+export function FormScroll({
+  as: Scroller = ScrollView,
+  scrollsToTopOn,
+  className,
+  children,
+  ...scroll
+}: Props): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const offset = useRef(0);
+
+  useEffect(() => {
+    if (scrollsToTopOn) scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollsToTopOn]);
 
   function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (Platform.OS !== 'ios' || !content.current) return;

@@ -17,6 +17,8 @@ interface Props {
   subtitle: string;
   /** The sheet never closes itself: it is a route, and leaving the route removes it. */
   onClose(): void;
+  /** Each new value brings the top of the content into view. */
+  scrollsToTopOn?: unknown;
   footer: ReactNode;
   children: ReactNode;
 }
@@ -31,7 +33,7 @@ export function Sheet(props: Props): ReactNode {
   return useIsLocked() ? null : <OpenSheet {...props} />;
 }
 
-function OpenSheet({ title, subtitle, onClose, footer, children }: Props): ReactNode {
+function OpenSheet({ title, subtitle, onClose, scrollsToTopOn, footer, children }: Props): ReactNode {
   const palette = usePalette();
   const actionSheet = useRef<ActionSheetRef>(null);
   useEffect(() => actionSheet.current?.show(), []);
@@ -57,7 +59,7 @@ function OpenSheet({ title, subtitle, onClose, footer, children }: Props): React
         </View>
         <IconButton label={t('common.close')} glyph={X} onPress={onClose} />
       </View>
-      <FormScroll as={SCROLLER} style={{ flexShrink: 1 }} className="gap-4 px-4 pb-3">
+      <FormScroll as={SCROLLER} scrollsToTopOn={scrollsToTopOn} style={{ flexShrink: 1 }} className="gap-4 px-4 pb-3">
         {children}
       </FormScroll>
       <View className="gap-2 border-t border-divider px-4 py-2">{footer}</View>

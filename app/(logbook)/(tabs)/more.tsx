@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
-import Pill from 'lucide-react-native/icons/pill';
 import Settings from 'lucide-react-native/icons/settings';
 import Shield from 'lucide-react-native/icons/shield';
+import Tablets from 'lucide-react-native/icons/tablets';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
@@ -18,7 +18,7 @@ export default function MoreRoute(): ReactNode {
     <Screen kind="tab" title={t('common.tabs.more')} headerEnd={<ProfileSwitcher />}>
       <Card flush>
         <Row glyph={Bell} title={t('settings.links.reminders')} onPress={() => router.navigate('/reminders')} />
-        <Row glyph={Pill} title={t('settings.links.pills')} onPress={() => router.navigate('/pills')} />
+        <Row glyph={Tablets} title={t('settings.links.pills')} onPress={() => router.navigate('/pills')} />
         <Row glyph={Users} title={t('profiles.title')} onPress={() => router.navigate('/profiles')} />
         <Row glyph={Settings} title={t('settings.title')} onPress={() => router.navigate('/settings')} />
         <Row glyph={Shield} title={t('settings.links.privacy')} onPress={() => router.navigate('/privacy')} />

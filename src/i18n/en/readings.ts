@@ -1,3 +1,5 @@
+import { readingEntry } from './reading-entry';
+
 export const readings = {
   period: {
     before_breakfast: 'Before breakfast',
@@ -60,6 +62,7 @@ export const readings = {
     noteLength: '{{length}} of {{max}}',
     noPills: 'Pills that you add under More appear here.',
   },
+  entry: readingEntry,
   problem: {
     glucoseMissing: 'Enter the number on your meter.',
     future: 'This time is in the future.',

@@ -1,0 +1,202 @@
+import { readFileSync } from 'node:fs';
+
+import type { Page } from '@playwright/test';
+
+import { anId, aReading, PROFILE } from '@/__tests__/support/records';
+
+import { createAccount, signInFromOnboarding, test } from './support/account';
+import {
+  addReading,
+  backToTab,
+  button,
+  expect,
+  expectAccessible,
+  openMore,
+  openWith,
+  radio,
+  readingRows,
+  textbox,
+} from './support/app';
+
+const glucose = (page: Page) => textbox(page, /^Glucose/);
+
+async function save(page: Page) {
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+async function download(page: Page, name: string) {
+  const started = page.waitForEvent('download');
+  await button(page, name).click();
+  return readFileSync(await (await started).path());
+}
+
+const backUp = async (page: Page) => {
+  await openMore(page, 'Settings', /^Backup/);
+  return download(page, 'Back up to a file');
+};
+
+async function pair(page: Page, other: Page, readings = []) {
+  await openWith(page, { profiles: [PROFILE], readings }, '/settings/sync');
+  await signInFromOnboarding(other, await createAccount(page));
+  await backToTab(page, 'Logs');
+}
+
+test('acceptance 15: a HI survives restart, sync, backup and CSV export', async ({
+  page,
+  secondDevice,
+  browser,
+  baseURL,
+}) => {
+  const HIGH = [/^HI\s*High/];
+  await pair(page, secondDevice);
+  await button(page, 'Add reading').click();
+  await glucose(page).fill('700');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('20 to 600 mg/dL');
+  await button(page, 'Meter shows HI').click();
+  await save(page);
+  await expect(page.getByText('Saved HI', { exact: true })).toBeVisible();
+  await page.reload();
+  await expect(readingRows(page)).toHaveText(HIGH);
+  await expect(readingRows(secondDevice)).toHaveText(HIGH, { timeout: 30_000 });
+
+  const buffer = await backUp(secondDevice);
+  const restored = await browser.newPage({ baseURL });
+  await restored.goto('/');
+  const chooser = restored.waitForEvent('filechooser');
+  await button(restored, 'Restore from a file').click();
+  await (await chooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+  await restored.getByRole('dialog').getByRole('button').first().click();
+  await expect(readingRows(restored)).toHaveText(HIGH);
+
+  await openMore(restored, 'Settings', 'Export CSV');
+  expect(
+    String(await download(restored, 'Export file'))
+      .split('\n')[1]
+      .split(',')[3],
+  ).toBe('HI');
+  await restored.close();
+});
+
+test('15 mg/dL offers LO, which a note keeps and a number replaces', async ({ page }) => {
+  await openWith(page, { profiles: [PROFILE] }, '/reading');
+  await glucose(page).fill('15');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('A meter shows anything lower as LO');
+  await expectAccessible(page);
+  await button(page, 'Meter shows LO').click();
+  await save(page);
+  for (const [field, text, row] of [
+    [/^Note/, 'Shaky', /^LO\s*Low/],
+    [/^Glucose/, '20', /^20 mg\/dL/],
+  ] as const) {
+    await readingRows(page).click();
+    await expect(glucose(page)).toHaveValue('LO');
+    await textbox(page, field).fill(text);
+    await save(page);
+    await expect(readingRows(page)).toHaveText(row);
+  }
+});
+
+test('acceptance 17: a week of paper entries needs no date or time picker after the first', async ({ page }) => {
+  const TESTS = [
+    ['Before breakfast', 'before_breakfast', '07:00'],
+    ['After breakfast', 'after_breakfast', '09:30'],
+    ['Bedtime', 'bedtime', '22:30'],
+  ];
+  await page.clock.setFixedTime('2026-03-14T08:40Z');
+  await openWith(page, { profiles: [PROFILE] }, '/reading');
+  await page.getByLabel('Date').fill('2026-03-02');
+  const paper = [];
+  for (let day = 2; day <= 8; day += 1) {
+    // Nothing was written down on the fifth.
+    if (day === 5) await button(page, 'Day after').click();
+    for (const [label, period, time] of day === 5 ? [] : TESTS) {
+      const value = 100 + paper.length;
+      paper.push([`2026-03-0${day}T${time}`, period, value]);
+      if (label === 'Bedtime') await radio(page, label).click();
+      await glucose(page).fill(String(value));
+      if (day === 8 && label === 'Bedtime') break;
+      await button(page, 'Save and add next').click();
+      await expect(page.getByRole('dialog').getByRole('status')).toContainText(`Saved ${value} mg/dL`);
+      await expect(glucose(page)).toBeFocused();
+    }
+  }
+  await expectAccessible(page);
+  await save(page);
+  await expect(page.getByText('Saved 117 mg/dL on Sun, Mar 8, 2026')).toBeVisible();
+
+  const { readings } = JSON.parse(String(await backUp(page)));
+  const stored = readings.map((each) => [
+    new Date(each.takenAt).toISOString().slice(0, 16),
+    each.period,
+    each.glucoseMgdl,
+  ]);
+  expect(stored.sort()).toEqual(paper);
+});
+
+test('an identical second entry gets a question, and a paper log closes without one', async ({ page }) => {
+  await page.clock.setFixedTime('2026-03-14T08:40Z');
+  await openWith(page, { profiles: [PROFILE], readings: [aReading('2026-03-02 07:10')] }, '/reading');
+  await page.getByLabel('Date').fill('2026-03-02');
+  await glucose(page).fill('100');
+  await button(page, 'Save').click();
+  await expect(
+    page.getByText(/100 mg\/dL, before breakfast, Mon, Mar 2, 2026, 7:10.AM is already logged/),
+  ).toBeVisible();
+  await button(page, 'Don’t save').click();
+  await expect(glucose(page)).toHaveValue('100');
+  await button(page, 'Save and add next').click();
+  await button(page, 'Save both').click();
+  await expect(glucose(page)).toHaveValue('');
+  await button(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(readingRows(page)).toHaveCount(2);
+});
+
+test('the period follows habit, and a sheet left open saves the moment of saving', async ({ page }) => {
+  const readings = [11, 12, 13].map((day) => aReading(`2026-03-${day} 10:30`));
+  await page.clock.setFixedTime('2026-03-14T10:40Z');
+  await openWith(page, { profiles: [PROFILE], readings }, '/reading');
+  await expect(radio(page, 'Before breakfast')).toBeChecked();
+  await glucose(page).fill('140');
+  await page.clock.setFixedTime('2026-03-14T17:40Z');
+  await save(page);
+  await expect(readingRows(page).first()).toHaveText(/140.*Before dinner · 5:40.PM/);
+});
+
+test('a toast ends with its profile', async ({ page }) => {
+  const relative = { ...PROFILE, id: anId(), name: 'Relative', createdAt: PROFILE.createdAt + 1 };
+  await openWith(page, { profiles: [PROFILE, relative] });
+  await addReading(page, '140');
+  await readingRows(page).click();
+  await button(page, 'Delete').click();
+  await button(page, 'Undo').waitFor();
+  await button(page, /switch profile/).click();
+  await radio(page, /^Relative/).click();
+  await button(page, 'Relative, switch profile').waitFor();
+  expect(await button(page, 'Undo').count()).toBe(0);
+});
+
+test('an editor saves only what was changed in it, so a correction made elsewhere stays', async ({
+  page,
+  secondDevice,
+}) => {
+  await pair(page, secondDevice, [aReading('2026-03-01 08:00', { glucoseMgdl: 101 })]);
+  await readingRows(secondDevice).click();
+  await textbox(secondDevice, /^Note/).fill('After a walk');
+  await readingRows(page).click();
+  await glucose(page).fill('110');
+  const arrived = secondDevice.waitForResponse(async (response) => /"glucoseMgdl":110/.test(await response.text()), {
+    timeout: 30_000,
+  });
+  await save(page);
+  await arrived;
+  // Logs does not refresh behind the sheet. The next poll shows that the correction has been stored.
+  await secondDevice.waitForRequest('**/sync', { timeout: 30_000 });
+  await save(secondDevice);
+  for (const device of [secondDevice, page]) {
+    await expect(readingRows(device)).toHaveText(/110 mg\/dL.*After a walk/, { timeout: 30_000 });
+  }
+});

@@ -1,0 +1,21 @@
+export const readingEntry = {
+  saveAndNext: 'Save and add next',
+  dayBefore: 'Day before',
+  dayAfter: 'Day after',
+  when: '{{date}}, {{time}}',
+  whole: '{{value}}, {{period}}, {{date}}, {{time}}',
+  onDate: '{{value}} on {{date}}',
+  savedFor: 'Saved {{value}} for {{name}}',
+  offScale: 'Meter shows {{word}}',
+  twin: {
+    title: 'Already in the logbook',
+    body: '{{reading}} is already logged. Is this another reading?',
+    confirm: 'Save both',
+    cancel: 'Don’t save',
+  },
+  problem: {
+    lowOrOtherUnit:
+      'Enter a value from {{min}} to {{max}} {{unit}}. A meter shows anything lower as LO. If yours measures in {{otherUnit}}, change the unit in Settings.',
+    futureDate: 'This date is in the future.',
+  },
+} as const;

@@ -1,0 +1,27 @@
+import type { GlucoseUnit } from '@/src/domain/units';
+import { dayOfMoment, minuteOfDay, wallTimeOf } from '@/src/domain/wall-clock';
+import type { ReadingFields } from '@/src/validators/reading-form';
+
+import { t } from '.';
+import type { Formatter } from './formatter';
+import { glucoseText } from './glucose-text';
+
+type Entry = Pick<ReadingFields, 'glucoseMgdl' | 'offScale' | 'period' | 'takenAt' | 'utcOffsetMinutes'>;
+
+/** "112 mg/dL, before breakfast, Sat, 14 Mar 2026, 7:00 AM". */
+export const entryText = (entry: Entry, unit: GlucoseUnit, format: Formatter): string =>
+  t('readings.entry.whole', {
+    value: glucoseText(entry, unit, format),
+    period: t(`readings.period.${entry.period}`).toLowerCase(),
+    date: format.dateWithWeekday(dayOfMoment(entry)),
+    time: format.time(minuteOfDay(wallTimeOf(entry))),
+  });
+
+/** Names the date unless it is today, and the person when another's logbook is showing. */
+export function savedText(entry: Entry, unit: GlucoseUnit, format: Formatter, today: number, name?: string): string {
+  const glucose = glucoseText(entry, unit, format);
+  const day = dayOfMoment(entry);
+  const value =
+    day === today ? glucose : t('readings.entry.onDate', { value: glucose, date: format.dateWithWeekday(day) });
+  return name === undefined ? t('readings.saved', { value }) : t('readings.entry.savedFor', { value, name });
+}
