@@ -82,16 +82,12 @@ test('a strange file is asked about, previewed, imported and undone after a rest
   await expect(page.getByRole('alert')).toContainText('rich text');
   await expectAccessible(page);
 
-  await chooseFile(page, 'pvm;klo;arvo\n02/05/2026;07:00;25\n03/05/2026;22:00;21\n04/05/2026;22:00;x');
-  for (const [column, role] of [
-    ['pvm', 'Date, or date and time'],
-    ['klo', 'Time'],
-    ['arvo', 'Glucose'],
-  ]) {
-    await button(page, new RegExp(`^${column}:`)).click();
-    if (column === 'pvm') await expectAccessible(page);
-    await radio(page, role).click();
-  }
+  await chooseFile(page, 'siku;saa;umri;kipimo\n02/05/2026;07:00;30;25\n03/05/2026;22:00;30;21\n04/05/2026;22:00;30;x');
+  await button(page, /^umri:/).click();
+  await expectAccessible(page);
+  await button(page, 'It holds something else').click();
+  await expectAccessible(page);
+  await radio(page, 'Not imported').click();
   await expectAccessible(page);
   await button(page, 'Use these columns').click();
   await radio(page, 'Day first: May 2, 2026').click();
@@ -99,6 +95,11 @@ test('a strange file is asked about, previewed, imported and undone after a rest
   await page.getByRole('switch', { name: 'Set periods by time of day' }).click();
   await expect(page.getByTestId('previewed-reading').first()).toHaveText(/450 mg\/dL.*May 2, 2026.*Before breakfast/);
   await expect(page.getByTestId('finding')).toHaveText(/unreadable.*Line 4/);
+  await button(page, 'Change columns').click();
+  await button(page, /^kipimo:/).click();
+  await radio(page, 'After lunch').click();
+  // The answers about the dates and the unit still hold.
+  await expect(page.getByTestId('previewed-reading').first()).toHaveText(/450 mg\/dL.*May 2, 2026.*After lunch/);
   await expectAccessible(page);
   await button(page, 'Import 2 readings').click();
   await expect(page.getByText('2 imported, 1 skipped')).toBeVisible();
@@ -114,6 +115,59 @@ test('a strange file is asked about, previewed, imported and undone after a rest
   await expect(page.getByText('2 readings removed')).toBeVisible();
   await page.goto('/');
   await expect(page.getByText('No readings yet')).toBeVisible();
+});
+
+test('acceptance 18: a hand-kept grid comes in whole, and the preview names what is left out', async ({ page }) => {
+  await openWith(page, { profiles: [madeUpProfile({ glucoseUnit: 'mmol' })] }, '/settings/import');
+  await chooseFile(
+    page,
+    `Mum's sugars;;;;;
+Date;Before breakfast;Insulin (units);Before dinner;Bedtime;During the night
+March 2026;;;;;
+14.03.2026;6,1;12;7,4;7,7;3,2
+new strips from here;;;;;
+15.03.2026;5,9;10;HI;8,1;`,
+  );
+  await expect(page.getByText('7 new, 0 to skip')).toBeVisible();
+  await expect(page.getByText('Before breakfast, Before dinner, Bedtime, During the night')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Columns left out' })).toBeVisible();
+  await expect(page.getByRole('switch', { name: /^Keep/ })).toHaveText([/Insulin \(units\).*12 · 10/]);
+  await expect(page.getByTestId('finding').filter({ hasText: 'A remark' })).toContainText('Line 5');
+  await expectAccessible(page);
+
+  await page.getByRole('switch', { name: 'Keep “Insulin (units)” in the note' }).click();
+  await expect(page.getByTestId('previewed-reading').nth(1)).toContainText('Insulin (units): 12');
+  await button(page, 'Import 7 readings').click();
+  await expect(page.getByText('7 imported, 0 skipped')).toBeVisible();
+  await page.goto('/');
+  expect(
+    String(await exportFile(page))
+      .split('\r\n')
+      .slice(1, -1),
+  ).toEqual([
+    '2026-03-14,03:00,other,3.2,mmol/L,,,,',
+    '2026-03-14,07:00,before_breakfast,6.1,mmol/L,,,,Insulin (units): 12',
+    '2026-03-14,18:00,before_dinner,7.4,mmol/L,,,,',
+    '2026-03-14,22:00,bedtime,7.7,mmol/L,,,,',
+    '2026-03-15,07:00,before_breakfast,5.9,mmol/L,,,,Insulin (units): 10',
+    '2026-03-15,18:00,before_dinner,HI,mmol/L,,,,',
+    '2026-03-15,22:00,bedtime,8.1,mmol/L,,,,',
+  ]);
+});
+
+test('the person, the year, the clock and the unit are asked in turn', async ({ page }) => {
+  await openWith(page, { profiles: [madeUpProfile()] }, '/settings/import');
+  await chooseFile(
+    page,
+    'Qui;Jour;Heure;Taux\nMamie;31 déc.;7:05;1,12\nPapi;31 déc.;7:10;2,01\nMamie;31 déc.;6:30;1,40',
+  );
+  for (const answer of ['Mamie', '2024', '12-hour clock without AM and PM', 'g/L']) {
+    await expect(page.getByRole('alert')).toBeInViewport();
+    await expectAccessible(page);
+    await radio(page, answer).click();
+  }
+  await expect(page.getByTestId('previewed-reading')).toHaveText([/^112.*Dec 31, 2024.*7:05.AM/, /^140.*6:30.PM/]);
+  await expect(page.getByTestId('finding').filter({ hasText: 'Someone else’s' })).toContainText('Line 3');
 });
 
 test('a large import shows moving progress, and Cancel stores nothing', async ({ page }) => {

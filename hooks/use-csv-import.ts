@@ -1,8 +1,10 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 
+import { loadImporter } from '@/services/csv/load-importer';
 import { Cancelled, createPacer, type Pacer } from '@/services/csv/pacer';
-import { refusalText } from '@/services/csv/refusal-text';
+import { problemText } from '@/services/csv/problem-text';
 import { pickFile } from '@/services/files/pick-file';
+import { language } from '@/services/locale';
 import { deviceZone } from '@/services/time-zone';
 import type { ReadyPreview } from '@/src/db/csv-import';
 import {
@@ -13,9 +15,10 @@ import {
   undoLastImport,
   undoRecordOf,
 } from '@/src/db/csv-import-undo';
+import type { CsvText } from '@/src/domain/csv/decode';
+import { MAX_FILE_BYTES, UnusableFileError } from '@/src/domain/csv/file-limits';
 import { stageOf } from '@/src/domain/csv/pace';
 import type { Choices, Question } from '@/src/domain/csv/read-file';
-import { MAX_FILE_BYTES, Refusal } from '@/src/domain/csv/refusal';
 import { t } from '@/src/i18n';
 import { addedText, failureText } from '@/src/i18n/phrases';
 import type { Profile } from '@/src/validators/records';
@@ -30,7 +33,7 @@ export type { ImportSummary, ReadyPreview };
 
 export interface Review {
   name: 'review';
-  file: { name: string; text: string };
+  file: { name: string; texts: CsvText[] };
   choices: Choices;
   preview: Question | ReadyPreview;
 }
@@ -58,7 +61,6 @@ export interface CsvImport {
 type Job = (pacer: Pacer) => Promise<ImportStep>;
 
 const START = { name: 'start' } as const;
-const loadImporter = (): Promise<typeof import('@/services/csv/importer')> => import('@/services/csv/importer');
 
 export function useCsvImport(profile: Profile): CsvImport {
   const store = useStore();
@@ -75,7 +77,7 @@ export function useCsvImport(profile: Profile): CsvImport {
 
   const action = useAction((start: () => Promise<void>) => start(), {
     showsFailureInline: true,
-    describeFailure: (error) => (error instanceof Refusal ? refusalText(error) : failureText(error)),
+    describeFailure: (error) => (error instanceof UnusableFileError ? problemText(error) : failureText(error)),
   });
 
   /** When a job fails or is cancelled, the screen stays on the step it was on. */
@@ -96,7 +98,7 @@ export function useCsvImport(profile: Profile): CsvImport {
 
   async function review(file: Review['file'], choices: Choices, pace: Pacer['pace']): Promise<Review> {
     const { previewImport } = await loadImporter();
-    const preview = await previewImport(store, profile, file.text, choices, { zone: deviceZone, pace });
+    const preview = await previewImport(store, profile, file.texts, choices, { zone: deviceZone, pace });
     return { name: 'review', file, choices, preview };
   }
 
@@ -105,8 +107,8 @@ export function useCsvImport(profile: Profile): CsvImport {
     if (!picked) return;
     setStep(START);
     await run('reading', async ({ pace }) => {
-      const text = await (await loadImporter()).textOfFile(picked, stageOf(pace, 0, 0.1));
-      return review({ name: picked.name, text }, {}, stageOf(pace, 0.1, 1));
+      const texts = await (await loadImporter()).textsOfFile(picked, language, stageOf(pace, 0, 0.1));
+      return review({ name: picked.name, texts }, {}, stageOf(pace, 0.1, 1));
     });
   }
 
@@ -118,8 +120,7 @@ export function useCsvImport(profile: Profile): CsvImport {
     chooseFile: () => void chooseFile().catch(showFailure),
     choose(changed) {
       if (step.name !== 'review') return;
-      // Answers about the dates and the unit were given for the old columns.
-      const choices = changed.roles ? changed : { ...step.choices, ...changed };
+      const choices = { ...step.choices, ...changed, columns: { ...step.choices.columns, ...changed.columns } };
       void run('reading', ({ pace }) => review(step.file, choices, pace));
     },
     confirm() {
@@ -140,7 +141,9 @@ export function useCsvImport(profile: Profile): CsvImport {
     undo: () =>
       void run('undoing', async ({ pace }) => {
         const removed = await undoLastImport(store, profile.id, pace);
-        show({ message: t('csv.last.undone', { readings: addedText(removed, format) }) });
+        const counts = { readings: addedText(removed, format), kept: format.number(removed.kept) };
+        const stays = removed.kept > 0;
+        show({ message: t(stays ? 'csv.last.undoneAndKept' : 'csv.last.undone', counts), stays });
         return START;
       }),
   };

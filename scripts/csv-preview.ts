@@ -5,79 +5,104 @@ import { parseArgs } from 'node:util';
 
 import * as z from 'zod';
 
-import { previewImport, storeImport, textOfFile } from '@/services/csv/importer';
-import { refusalText } from '@/services/csv/refusal-text';
+import { previewImport, storeImport, textsOfFile } from '@/services/csv/importer';
+import { problemText } from '@/services/csv/problem-text';
 import type { ReadyPreview } from '@/src/db/csv-import';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { Store } from '@/src/db/store';
+import { FILE_UNITS } from '@/src/domain/csv/file-units';
+import { CLOCK_KINDS, EVERYONE } from '@/src/domain/csv/answers';
 import { DATE_ORDERS } from '@/src/domain/csv/dates';
-import { SKIP_REASONS } from '@/src/domain/csv/findings';
+import type { CsvText } from '@/src/domain/csv/decode';
+import { UnusableFileError } from '@/src/domain/csv/file-limits';
+import { countOf, SKIP_REASONS } from '@/src/domain/csv/findings';
 import { plannedReadings } from '@/src/domain/csv/plan';
-import { Refusal } from '@/src/domain/csv/refusal';
-import { GLUCOSE_UNITS } from '@/src/domain/units';
+import { isLeftOut } from '@/src/domain/csv/roles';
 import { runtimeZone } from '@/src/domain/wall-clock';
+import { t } from '@/src/i18n';
 import { dateAndTimeOf } from '@/src/validators/reading-form';
 
 import { madeUpProfile } from './made-up-readings';
 
-const USAGE = 'Usage: npm run -s csv:preview -- FILE [--after EARLIER] [--date-order dmy|mdy|ymd] [--unit mgdl|mmol]';
+const USAGE = `Usage: npm run -s csv:preview -- FILE [--after EARLIER] [--date-order dmy|mdy|ymd] [--unit mgdl|mmol|gl]
+  [--year N] [--clock 12|24] [--person NAME | --one-person]`;
 const argumentsSchema = z.object({
   positionals: z.tuple([z.string()]),
   values: z.object({
     after: z.string().optional(),
     'date-order': z.enum(DATE_ORDERS).optional(),
-    unit: z.enum(GLUCOSE_UNITS).optional(),
+    unit: z.enum(FILE_UNITS).optional(),
+    year: z.coerce.number().int().min(1971).max(9999).optional(),
+    clock: z.enum(CLOCK_KINDS).optional(),
+    person: z.string().trim().optional(),
+    'one-person': z.boolean().optional(),
   }),
 });
 
 const job = { zone: runtimeZone, pace: (): void => undefined };
+const [language] = Intl.DateTimeFormat().resolvedOptions().locale.split('-');
 const profile = madeUpProfile();
 
-async function textAt(given: string): Promise<string> {
+async function textsAt(given: string): Promise<CsvText[]> {
   // npm runs scripts in the project's root, wherever the command was typed.
   const path = resolve(process.env.INIT_CWD ?? '.', given);
-  return textOfFile({ name: given, size: (await stat(path)).size, bytes: () => readFile(path) }, job.pace);
+  return textsOfFile({ name: given, size: (await stat(path)).size, bytes: () => readFile(path) }, language, job.pace);
 }
 
 function readyOutput(store: Store, { plan, file }: ReadyPreview): object {
   const pillNames = new Map([...store.pills.live, ...plan.pills.added].map(({ id, name }) => [id, name]));
+  const leftOut = file.tables.flatMap(({ columns }) =>
+    columns.flatMap((column, at) =>
+      isLeftOut(column) ? column.name || t('csv.columns.unnamed', { number: at + 1 }) : [],
+    ),
+  );
   return {
     status: 'ready',
     readings: plannedReadings(plan, plan.days, job.zone).map((reading) => ({
       ...dateAndTimeOf(reading),
       period: reading.period,
       glucoseMgdl: reading.glucoseMgdl,
+      offScale: reading.offScale,
       weightKg: reading.weightKg,
       pills: reading.pillIds.map((id) => pillNames.get(id)),
       note: reading.note,
     })),
     skipped: Object.fromEntries(SKIP_REASONS.map((reason) => [reason, plan.skipped[reason].length])),
-    ignored: file.ignored,
+    ignored: countOf({ ...file.passedOver, heading: [] }),
+    leftOut: [...new Set(leftOut)],
   };
 }
 
 async function run(): Promise<object> {
   const text = { type: 'string' } as const;
-  const given = parseArgs({ allowPositionals: true, options: { after: text, 'date-order': text, unit: text } });
+  const options = { after: text, 'date-order': text, unit: text, year: text, clock: text, person: text };
+  const given = parseArgs({ allowPositionals: true, options: { ...options, 'one-person': { type: 'boolean' } } });
   const checked = argumentsSchema.safeParse(given);
   if (!checked.success) throw new Error(USAGE);
   const { positionals, values } = checked.data;
-  const choices = { dateOrder: values['date-order'], unit: values.unit };
+  const { unit, year, clock } = values;
+  const choices = {
+    dateOrder: values['date-order'],
+    unit,
+    year,
+    clock,
+    person: values['one-person'] ? EVERYONE : values.person,
+  };
 
   const store = await Store.open(new MemoryStorage());
   await store.save({ profiles: [profile] });
   if (values.after !== undefined) {
-    const earlier = await previewImport(store, profile, await textAt(values.after), choices, job);
+    const earlier = await previewImport(store, profile, await textsAt(values.after), choices, job);
     if (earlier.status === 'question') return { status: 'question', about: earlier.about };
     await storeImport(store, earlier, values.after, job);
   }
-  const preview = await previewImport(store, profile, await textAt(positionals[0]), choices, job);
+  const preview = await previewImport(store, profile, await textsAt(positionals[0]), choices, job);
   return preview.status === 'ready' ? readyOutput(store, preview) : { status: 'question', about: preview.about };
 }
 
 run()
   .catch((error: unknown) => {
-    if (error instanceof Refusal) return { status: 'refused', message: refusalText(error) };
+    if (error instanceof UnusableFileError) return { status: 'refused', message: problemText(error) };
     throw error;
   })
   .then(

@@ -112,6 +112,21 @@ Index,Date,Time,Sensor Glucose (mg/dL),ISIG Value
     'type,unit,creationDate,startDate,endDate,value\nHKQuantityTypeIdentifierBloodGlucose,mmol<180.1558800000541>/L,2026-05-09 10:00:00 -0700,2026-05-06 23:30:00 -0700,2026-05-06 23:30:00 -0700,6.7\nHKQuantityTypeIdentifierDietarySugar,g,2026-05-09 10:00:00 -0700,2026-05-06 12:00:00 -0700,2026-05-06 12:00:00 -0700,25',
     ['2026-05-06 23:30 other 6.7'],
   ],
+  'LibreView in Spanish': [
+    'Datos de glucosa,Generado el,30-05-2026 10:00 UTC\nDispositivo,Número de serie,Sello de tiempo del dispositivo,Tipo de registro,Historial de glucosa mmol/L,Escaneo de glucosa mmol/L,Insulina de acción rápida (unidades),Tira reactiva para glucosa mmol/L,Cuerpos cetónicos mmol/L\nL,S,21-05-2026 07:00,0,"5,1",,,,\nL,S,21-05-2026 07:09,1,,"5,4",,,\nL,S,21-05-2026 07:20,2,,,,"5,6",\nL,S,21-05-2026 07:21,4,,,6,,',
+    ['2026-05-21 07:00 other 5.1', '2026-05-21 07:09 other 5.4', '2026-05-21 07:20 other 5.6'],
+  ],
+  Nightscout: [
+    `_id,device,date,dateString,sgv,direction,type,filtered,rssi,noise,utcOffset,mbg
+a1,xDrip,1778742000000,2026-05-14T09:00:00.000+0200,112,Flat,sgv,141000,100,1,120,NA
+a2,xDrip,1778742300000,2026-05-14T09:05:00.000+0200,10,NONE,sgv,0,98,4,120,NA
+a3,meter,1778742600000,2026-05-14T09:10:00.000+0200,NA,NA,mbg,NA,NA,NA,120,31`,
+    ['2026-05-14 09:00 other 112', '2026-05-14 09:10 other 31'],
+  ],
+  'Diaguard’s backup': [
+    '"meta";"25"\n"food";"Apple";"";"";"12.0"\n"entry";"2026-05-14 08:05:00";"tired"\n"measurement";"pulse";"88.0"\n"measurement";"bloodsugar";"31.0"\n"entryTag";"walk"\n"entry";"2026-05-14 12:00:00";\n"measurement";"meal";"45.0"',
+    ['2026-05-14 08:05 other 31'],
+  ],
   'a paper grid': [
     'Date,Fasting,2 hours after lunch,Before Bed,Insulin before dinner\n2026-05-02,5.1|5.1,9.0,-,8',
     ['2026-05-02 07:00 before_breakfast 5.1', '2026-05-02 14:30 after_lunch 9.0'],

@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 
 import { storeImport } from '@/services/csv/importer';
 import { Store } from '@/src/db/store';
-import { Refusal } from '@/src/domain/csv/refusal';
+import { UnusableFileError } from '@/src/domain/csv/file-limits';
 import { PERIODS } from '@/src/domain/periods';
-import { GLUCOSE_UNITS, WEIGHT_SYSTEMS } from '@/src/domain/units';
+import { GLUCOSE_UNITS, OFF_SCALE, WEIGHT_SYSTEMS } from '@/src/domain/units';
 import { readingSchema } from '@/src/validators/records';
 
 import { exportOf, importInto, JOB, lineOf, newStore, NOW, preview, readyPreview } from '../support/csv';
@@ -24,6 +24,7 @@ const row = fc.record({
   minute: fc.oneof(fc.nat(2), fc.nat(4000)),
   period: fc.constantFrom(...PERIODS),
   glucoseMgdl: fc.integer({ min: 20, max: 600 }),
+  offScale: fc.constantFrom(null, null, null, 'high' as const, 'low' as const),
   weightKg: fc.option(fc.integer({ min: 20, max: 4000 }).map((tenths) => tenths / 10)),
   note: text(30),
   pillCount: fc.nat(2),
@@ -43,6 +44,7 @@ async function storeOf({ rows, names }: typeof logbook extends fc.Arbitrary<infe
   const readings = rows.map(({ minute, pillCount, ...fields }) =>
     aReading(new Date(Date.UTC(2026, 2, 7, 0, minute)).toISOString().slice(0, 16), {
       ...fields,
+      ...(fields.offScale && { glucoseMgdl: OFF_SCALE[fields.offScale].glucoseMgdl }),
       pillIds: pills.slice(0, pillCount).map(({ id }) => id),
     }),
   );
@@ -116,7 +118,7 @@ test('mangled bytes are refused, asked about or stored as valid readings', () =>
       for (const [at, removed, added] of splices) bytes.splice((at * 7919) % bytes.length, removed, ...added);
       const store = await newStore();
       const result = await preview(store, Uint8Array.from(bytes)).catch((error) =>
-        expect(error).toBeInstanceOf(Refusal),
+        expect(error).toBeInstanceOf(UnusableFileError),
       );
       if (result?.status !== 'ready') return;
       await storeImport(store, result, 'a.csv', JOB);

@@ -1,5 +1,7 @@
-import { textOfFile } from '@/services/csv/importer';
-import { MAX_FILE_BYTES, MAX_ROWS } from '@/src/domain/csv/refusal';
+import { zipSync } from 'fflate';
+
+import { textsOfFile } from '@/services/csv/importer';
+import { MAX_FILE_BYTES, MAX_ROWS } from '@/src/domain/csv/file-limits';
 
 import { imported, JOB, newStore, preview } from '../support/csv';
 import { zoneNamed } from '../support/zones';
@@ -55,16 +57,17 @@ test.each([
   ['unit', 'date,time,glucose\n2026-05-02,08:00,28'],
   ['unit', 'date,time,glucose\n2026-05-02,08:00,5.5\n2026-05-03,08:00,99'],
   ['unit', 'date,time,glucose (mmol/L)\n2026-05-02,08:00,140'],
-  ['columns', 'a,b,c\n2026-05-02,08:00,100'],
-  ['columns', 'date,kello,glucose\n2026-05-02,08:00,100'],
+  ['columns', 'a,b,c,d\n2026-05-02,08:00,100,120'],
+  ['columns', 'date,kello,glucose\n2026-05-02,08.00,100'],
   ['columns', 'date,time,glucose,glucose at the clinic\n2026-05-02,08:00,100,120'],
 ])('asks about %s for %j', async (about, file) => {
   expect(await preview(await newStore(), file)).toMatchObject({ status: 'question', about });
 });
 
 test('answers settle the columns, the date order, the unit and the periods', async () => {
-  const choices = { roles: ['date', 'time', 'glucose'], dateOrder: 'mdy', unit: 'mmol', periodsByClock: true } as const;
-  expect((await imported('a,b,c\n02/05/2026,07:00,28', choices)).lines).toEqual([
+  const uses = (['date', 'time', 'unused', 'glucose'] as const).map((role) => ({ role }));
+  const choices = { columns: { 'a\nb\nc\nd': uses }, dateOrder: 'mdy', unit: 'mmol', periodsByClock: true } as const;
+  expect((await imported('a,b,c,d\n02/05/2026,07:00,30,28', choices)).lines).toEqual([
     '2026-02-05 07:00 before_breakfast 28.0',
   ]);
 });
@@ -77,7 +80,7 @@ lines"
 2026-02-29,08:00,5.5,
 2026-05-01,,5.5,
 2026-10-01,12:06,5.5,
-2026-05-02,08:00,LO,
+2026-05-02,08:00,0.5,
 2026-05-02,09:00,High,
 2026-05-03,08:00,5,6,
 2026-05-04,08:00,5,6
@@ -108,19 +111,22 @@ test('a time in UTC moves to the device zone, and one with an offset stays as wr
 test.each([
   ['empty', '\ufeff \r\n,,\r\n'],
   ['noHeader', 'My log\n2026-05-01,08:00,100\n2026-05-02,08:00,100'],
-  ['zip', 'PK\x03\x04....bg_data.csv'],
-  ['workbook', 'PK\x03\x04....[Content_Types].xml'],
+  ['damagedArchive', zipSync({ 'bg_data.csv': Buffer.from(CLEAN) }).slice(0, 90)],
+  ['workbook', Buffer.from(zipSync({ '[Content_Types].xml': Buffer.from('<Types/>') }))],
+  ['noCsvInArchive', Buffer.from(zipSync({ 'report.pdf': Buffer.from('%PDF') }))],
+  ['noReadings', 'Dear doctor, here is my log.\nKind regards, Sam'],
+  ['tooManyColumns', `${'a,'.repeat(1000)}date\n${'1,'.repeat(1000)}2026-05-01`],
   ['richText', '{\\rtf1 date,time,glucose}'],
   ['pdf', '%PDF-1.7'],
   ['notText', 'GIF89a\0\0\0'],
-])('refuses as %s', async (reason, file) => {
-  await expect(preview(await newStore(), file)).rejects.toMatchObject({ reason });
+])('refuses as %s', async (problem, file) => {
+  await expect(preview(await newStore(), file)).rejects.toMatchObject({ problem });
 });
 
 test('a file past a limit is refused, and one too large is never read', async () => {
   const tooLong = `date,time,glucose\n${'2026-05-01,08:00,100\n'.repeat(MAX_ROWS + 1)}`;
-  await expect(preview(await newStore(), tooLong)).rejects.toMatchObject({ reason: 'tooManyRows' });
+  await expect(preview(await newStore(), tooLong)).rejects.toMatchObject({ problem: 'tooManyRows' });
   const huge = { name: 'a.csv', size: MAX_FILE_BYTES + 1, bytes: jest.fn() };
-  await expect(textOfFile(huge, JOB.pace)).rejects.toMatchObject({ reason: 'tooLarge' });
+  await expect(textsOfFile(huge, 'en', JOB.pace)).rejects.toMatchObject({ problem: 'tooLarge' });
   expect(huge.bytes).not.toHaveBeenCalled();
 });

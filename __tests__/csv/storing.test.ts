@@ -49,7 +49,7 @@ test('ids are fixed for a profile and a row, and differ between profiles', async
   expect((await imported(FILE)).readings).toEqual(readings);
   const other = madeUpProfile({}, 2);
   await store.save({ profiles: [other] });
-  const ready = await previewImport(store, other, FILE, {}, JOB);
+  const ready = await previewImport(store, other, [{ name: '', text: FILE }], {}, JOB);
   if (ready.status === 'ready') await storeImport(store, ready, 'a.csv', JOB);
   const [theirs] = await store.readings.live(other.id);
   expect(theirs.id).not.toBe(readings[0].id);

@@ -1,7 +1,8 @@
-import { previewImport, storeImport, textOfFile } from '@/services/csv/importer';
+import { previewImport, storeImport, textsOfFile } from '@/services/csv/importer';
 import type { Store } from '@/src/db/store';
 import { readingsToCsv } from '@/src/domain/csv/export';
 import type { Choices } from '@/src/domain/csv/read-file';
+import { isLeftOut } from '@/src/domain/csv/roles';
 import { glucoseScales, type GlucoseUnit, shownText } from '@/src/domain/units';
 import type { Zone } from '@/src/domain/wall-clock';
 import { dateAndTimeOf } from '@/src/validators/reading-form';
@@ -15,8 +16,8 @@ export const newStore = async () => (await storeWithProfile(() => NOW)).store;
 
 export async function preview(store: Store, file: string | Uint8Array, choices: Choices = {}, job = JOB) {
   const bytes = typeof file === 'string' ? Buffer.from(file) : file;
-  const text = await textOfFile({ name: 'a.csv', size: bytes.length, bytes: async () => bytes }, job.pace);
-  return previewImport(store, PROFILE, text, choices, job);
+  const texts = await textsOfFile({ name: 'a.csv', size: bytes.length, bytes: async () => bytes }, 'en', job.pace);
+  return previewImport(store, PROFILE, texts, choices, job);
 }
 
 export async function readyPreview(...given: Parameters<typeof preview>) {
@@ -34,7 +35,7 @@ export const exportOf = async (store: Store, profile = PROFILE) =>
 /** "2026-03-14 08:05 bedtime 112". */
 export function lineOf(reading: Reading, unit: GlucoseUnit = 'mgdl') {
   const { date, time } = dateAndTimeOf(reading);
-  return `${date} ${time} ${reading.period} ${shownText(reading.glucoseMgdl, glucoseScales[unit])}`;
+  return `${date} ${time} ${reading.period} ${reading.offScale ?? shownText(reading.glucoseMgdl, glucoseScales[unit])}`;
 }
 
 /** Imports into an empty profile. `skipped` and `remarks` hold only the reasons that occurred. */
@@ -44,11 +45,15 @@ export async function imported(file: string | Uint8Array, choices?: Choices, job
   await storeImport(store, ready, 'a.csv', job);
   const readings = await store.readings.live(PROFILE.id);
   const occurring = (lines: Record<string, number[]>) =>
-    Object.fromEntries(Object.entries(lines).filter(([, each]) => each.length > 0));
+    Object.fromEntries(
+      Object.entries(lines).flatMap(([key, each]) => (each.length > 0 ? [[key, [...each].sort((a, b) => a - b)]] : [])),
+    );
   return {
     store,
     readings,
-    lines: readings.map((reading) => lineOf(reading, ready.file.unit.units[0])),
+    lines: readings.map((reading) => lineOf(reading, ready.file.unit.units[0] === 'mmol' ? 'mmol' : 'mgdl')),
+    leftOut: ready.file.tables.flatMap(({ columns }) => columns.filter(isLeftOut).map(({ name }) => name)),
+    passedOver: occurring(ready.file.passedOver),
     skipped: occurring(ready.plan.skipped),
     remarks: occurring(ready.plan.remarks),
   };

@@ -28,7 +28,13 @@ const FILE = ['01', '02', '03'].map((day) => `2025-02-${day},08:00,bedtime,100,m
 async function importFile(store: Store) {
   if (store.profiles.get(PROFILE.id)?.deleted !== false) return;
   const job = { zone: () => 0, pace: async () => undefined };
-  const preview = await previewImport(store, PROFILE, ['date,time,period,glucose,unit', ...FILE].join('\n'), {}, job);
+  const preview = await previewImport(
+    store,
+    PROFILE,
+    [{ name: '', text: ['date,time,period,glucose,unit', ...FILE].join('\n') }],
+    {},
+    job,
+  );
   await storeImport(store, preview, 'file.csv', job);
 }
 

@@ -2,31 +2,35 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Segments } from '@/components/ui/Choices';
-import { Dialog } from '@/components/ui/Dialog';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import type { Columns } from '@/src/domain/csv/read-file';
-import { hasWhatIsNeeded, type Role, ROLES, withRole } from '@/src/domain/csv/roles';
+import type { ColumnSummary, TableSummary } from '@/src/domain/csv/read-file';
+import { type ColumnUse, hasWhatIsNeeded, withUse } from '@/src/domain/csv/roles';
 import { t } from '@/src/i18n';
 
+import { columnName, examplesText } from './column-text';
+import { ColumnDialog } from './ColumnDialog';
+
 interface Props {
-  columns: Columns;
-  /** The columns wait for a confirmation. Otherwise a preview is showing, and follows each change at once. */
-  isAsked: boolean;
-  onUse(roles: readonly Role[]): void;
+  table: TableSummary;
+  /** It is one of several, so it may well hold no readings. */
+  mayLackReadings: boolean;
+  onUse(uses: readonly ColumnUse[]): void;
 }
 
-export function ColumnAssigner({ columns, isAsked, onUse }: Props): ReactNode {
-  const [unconfirmed, setUnconfirmed] = useState<readonly Role[] | null>(null);
+function roleText({ role, period }: ColumnUse, { namedPeriod }: ColumnSummary): string {
+  const shown = role === 'glucose' ? (period ?? namedPeriod) : null;
+  return shown ? t('csv.columns.glucoseIn', { period: t(`readings.period.${shown}`) }) : t(`csv.columns.role.${role}`);
+}
+
+/** Changes wait for a confirmation while the columns are in doubt or incomplete. Otherwise the preview follows at once. */
+export function ColumnAssigner({ table: { columns, doubt }, mayLackReadings, onUse }: Props): ReactNode {
+  const [unconfirmed, setUnconfirmed] = useState<readonly ColumnUse[] | null>(null);
   const [editing, setEditing] = useState<number | null>(null);
-  const roles = unconfirmed ?? columns.roles;
-  const nameOf = (column: number): string => columns.names[column] || t('csv.columns.unnamed', { number: column + 1 });
-  const examplesOf = (column: number): string[] =>
-    columns.examples[column].length > 0
-      ? [t('csv.columns.examples', { examples: columns.examples[column].join(' · ') })]
-      : [];
-  const confirm = (chosen: readonly Role[]): void => {
+  const uses = unconfirmed ?? columns;
+  const isUsable = (some: readonly ColumnUse[]): boolean =>
+    hasWhatIsNeeded(some) || (mayLackReadings && some.every(({ role }) => role !== 'glucose'));
+  const confirm = (chosen: readonly ColumnUse[]): void => {
     setUnconfirmed(null);
     onUse(chosen);
   };
@@ -34,36 +38,37 @@ export function ColumnAssigner({ columns, isAsked, onUse }: Props): ReactNode {
   return (
     <>
       <View className="-mx-4">
-        {roles.map((role, column) => (
+        {columns.map((column, index) => (
           <Row
-            key={column}
-            title={`${nameOf(column)}: ${t(`csv.columns.role.${role}`)}`}
-            details={examplesOf(column)}
-            onPress={() => setEditing(column)}
+            key={index}
+            title={`${columnName(column, index)}: ${roleText(uses[index], column)}`}
+            details={[examplesText(column), doubt && column.mayBeReadings ? t('csv.columns.check') : undefined].filter(
+              (detail) => detail !== undefined,
+            )}
+            onPress={() => setEditing(index)}
           />
         ))}
       </View>
-      {!hasWhatIsNeeded(roles) && (
+      {!isUsable(uses) && (
         <Text variant="small" tone="muted">
           {t('csv.columns.missing')}
         </Text>
       )}
-      {isAsked && (
-        <Button label={t('csv.columns.use')} disabled={!hasWhatIsNeeded(roles)} onPress={() => confirm(roles)} />
+      {doubt !== null && (
+        <Button label={t('csv.columns.use')} disabled={!isUsable(uses)} onPress={() => confirm(uses)} />
       )}
       {editing !== null && (
-        <Dialog title={t('csv.columns.holds', { name: nameOf(editing) })} onClose={() => setEditing(null)}>
-          <Text tone="muted">{examplesOf(editing)}</Text>
-          <Segments
-            label={nameOf(editing)}
-            options={ROLES.map((value) => ({ value, label: t(`csv.columns.role.${value}`) }))}
-            value={roles[editing]}
-            onChange={(role) => {
-              setEditing(null);
-              (isAsked ? setUnconfirmed : confirm)(withRole(roles, editing, role));
-            }}
-          />
-        </Dialog>
+        <ColumnDialog
+          name={columnName(columns[editing], editing)}
+          examples={examplesText(columns[editing])}
+          use={uses[editing]}
+          onClose={() => setEditing(null)}
+          onChoose={(use) => {
+            const changed = withUse(uses, editing, use);
+            setEditing(null);
+            (doubt === null && isUsable(changed) ? confirm : setUnconfirmed)(changed);
+          }}
+        />
       )}
     </>
   );

@@ -2,47 +2,96 @@ import type { ReactNode } from 'react';
 
 import { ChoiceField } from '@/components/ui/Choices';
 import { useFormat } from '@/hooks/use-format';
-import type { DateOrder, DateOrderFinding } from '@/src/domain/csv/dates';
-import type { Question } from '@/src/domain/csv/read-file';
-import type { UnitFinding } from '@/src/domain/csv/unit-finding';
-import { GLUCOSE_UNITS, glucoseScales, type GlucoseUnit, otherGlucoseUnit } from '@/src/domain/units';
+import type { DateOrderFinding } from '@/src/domain/csv/date-order';
+import { CLOCK_KINDS, EVERYONE } from '@/src/domain/csv/answers';
+import { FILE_UNITS, fileScales } from '@/src/domain/csv/file-units';
+import type { PersonFinding } from '@/src/domain/csv/people';
+import type { Choices, FileFindings } from '@/src/domain/csv/read-file';
+import type { YearFinding } from '@/src/domain/csv/years';
 import { t } from '@/src/i18n';
 
-export function questionText({ about, dates, unit }: Question): string {
-  if (about === 'columns') return t('csv.question.columns');
-  if (about === 'dateOrder') return t('csv.question.dateOrder', { example: dates?.doubt?.example.text ?? '' });
-  const examples = unit?.doubt?.examples.join(', ') ?? '';
-  const label = unit?.doubt?.label;
-  if (!label) return t('csv.question.unit', { examples });
-  const other = glucoseScales[otherGlucoseUnit(label)].symbol;
-  return t('csv.question.wrongUnit', { examples, label: glucoseScales[label].symbol, other });
+interface Props<Finding> {
+  finding: Finding;
+  onChoose(choices: Choices): void;
 }
 
-interface Props<Finding, Choice> {
-  finding: Finding;
-  onChoose(choice: Choice): void;
+const UNITS = FILE_UNITS.map((value) => ({ value, label: fileScales[value].symbol }));
+const OFFERED_YEARS = 20;
+const OFFERED_PEOPLE = 100;
+
+function PersonChoice({ finding: { names, chosen }, onChoose }: Props<PersonFinding>): ReactNode {
+  const options = [
+    ...names.slice(0, OFFERED_PEOPLE).map((value) => ({ value, label: value || t('csv.person.unnamed') })),
+    { value: EVERYONE, label: t('csv.person.everyone') },
+  ];
+  return (
+    <ChoiceField
+      label={t('csv.person.label')}
+      options={options}
+      value={chosen}
+      onChange={(person) => onChoose({ person })}
+    />
+  );
 }
 
 /** Each order is shown as the day it gives, which is easier to recognise than a pattern. */
-export function DateOrderChoice({
-  finding: { order, doubt },
-  onChoose,
-}: Props<DateOrderFinding, DateOrder>): ReactNode {
+function DateOrderChoice({ finding: { order, doubt }, onChoose }: Props<DateOrderFinding>): ReactNode {
   const format = useFormat();
   if (!doubt) return null;
   const { example, orders } = doubt;
+  const dayText = example.hasYear ? format.date : format.dayAndMonth;
   const options = orders.map((value) => ({
     value,
-    label: [t(`csv.order.${value}`), ...(example[value] > 0 ? [format.date(example[value])] : [])].join(': '),
+    label: [t(`csv.order.${value}`), ...(example[value] > 0 ? [dayText(example[value])] : [])].join(': '),
   }));
   const label = t('csv.question.dateExample', { example: example.text });
-  return <ChoiceField label={label} options={options} value={order} onChange={onChoose} />;
+  return (
+    <ChoiceField label={label} options={options} value={order} onChange={(dateOrder) => onChoose({ dateOrder })} />
+  );
 }
 
-const UNITS = GLUCOSE_UNITS.map((value) => ({ value, label: glucoseScales[value].symbol }));
-
-export function UnitChoice({ finding: { doubt }, onChoose }: Props<UnitFinding, GlucoseUnit>): ReactNode {
+function YearChoice({ finding: { year, latestYear }, onChoose }: Props<YearFinding>): ReactNode {
+  const options = Array.from({ length: OFFERED_YEARS }, (_, ago) => ({
+    value: latestYear - ago,
+    label: String(latestYear - ago),
+  }));
   return (
-    doubt && <ChoiceField paired label={t('csv.preview.unit')} options={UNITS} value={doubt.unit} onChange={onChoose} />
+    <ChoiceField
+      label={t('csv.year')}
+      options={options}
+      value={year}
+      onChange={(chosen) => onChoose({ year: chosen })}
+    />
+  );
+}
+
+/** A field for each thing that the file leaves open, answered or not, in the order in which they are asked. */
+export function FileChoices({
+  finding: { person, dates, year, clock, unit },
+  onChoose,
+}: Props<FileFindings>): ReactNode {
+  return (
+    <>
+      {person && <PersonChoice finding={person} onChoose={onChoose} />}
+      {dates && <DateOrderChoice finding={dates} onChoose={onChoose} />}
+      {year && <YearChoice finding={year} onChoose={onChoose} />}
+      {clock && (
+        <ChoiceField
+          label={t('csv.clock.label')}
+          hint={t('csv.clock.hint')}
+          options={CLOCK_KINDS.map((value) => ({ value, label: t(`csv.clock.${value}`) }))}
+          value={clock.kind}
+          onChange={(kind) => onChoose({ clock: kind })}
+        />
+      )}
+      {unit?.doubt && (
+        <ChoiceField
+          label={t('csv.preview.unit')}
+          options={UNITS}
+          value={unit.doubt.unit}
+          onChange={(chosen) => onChoose({ unit: chosen })}
+        />
+      )}
+    </>
   );
 }

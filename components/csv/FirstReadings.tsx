@@ -7,8 +7,9 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/use-format';
 import { bandOf } from '@/src/domain/bands';
 import type { Plan } from '@/src/domain/csv/plan';
-import { glucoseScales, weightScales } from '@/src/domain/units';
+import { weightScales } from '@/src/domain/units';
 import { t } from '@/src/i18n';
+import { glucoseText } from '@/src/i18n/glucose-text';
 import type { Profile } from '@/src/validators/records';
 
 const SHOWN = 3;
@@ -29,14 +30,14 @@ export function FirstReadings({ profile, plan }: { profile: Profile; plan: Plan 
         return (
           <View key={index} accessible testID="previewed-reading" className="gap-0.5">
             <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-              <Text variant="title">{format.quantity(row.glucoseMgdl, glucoseScales[profile.glucoseUnit])}</Text>
+              <Text variant="title">{glucoseText(row, profile.glucoseUnit, format)}</Text>
               <BandBadge band={bandOf(row, profile)} />
             </View>
             <Text variant="small">
               {[format.date(day), format.time(row.minute), t(`readings.period.${row.period}`)].join(' · ')}
             </Text>
             {extras !== '' && (
-              <Text variant="small" tone="muted" numberOfLines={1}>
+              <Text variant="small" tone="muted" numberOfLines={2}>
                 {extras}
               </Text>
             )}

@@ -1,20 +1,25 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import type { Review } from '@/hooks/use-csv-import';
+import { useFormat } from '@/hooks/use-format';
 import type { Choices } from '@/src/domain/csv/read-file';
 import { t } from '@/src/i18n';
 import type { Profile } from '@/src/validators/records';
 
 import { ColumnAssigner } from './ColumnAssigner';
 import { Fact } from './Fact';
-import { DateOrderChoice, questionText, UnitChoice } from './FileChoices';
+import { FileChoices } from './FileChoices';
 import { FirstReadings } from './FirstReadings';
-import { Remarks, Skipped } from './LineFindings';
+import { LeftOutColumns } from './LeftOutColumns';
+import { PassedOver, Remarks, Skipped } from './LineFindings';
 import { PreviewSummary } from './PreviewSummary';
+import { questionText } from './question-text';
 
 interface Props {
   review: Review;
@@ -22,26 +27,32 @@ interface Props {
   onChoose(choices: Choices): void;
 }
 
+const SHOWN_TABLES = 24;
+
 export function ImportReview({ review: { file, choices, preview }, profile, onChoose }: Props): ReactNode {
+  const format = useFormat();
   const [showsColumns, setShowsColumns] = useState(false);
-  const { columns, dates, unit } = preview.status === 'ready' ? preview.file : preview;
-  const asksColumns = preview.status === 'question' && preview.about === 'columns';
+  const findings = preview.status === 'ready' ? preview.file : preview;
+  const { tables } = findings;
+  const asked = tables.find(({ doubt }) => doubt);
+  const shownTables = asked ? [asked] : tables.slice(0, showsColumns ? SHOWN_TABLES : 0);
   return (
     <>
       {preview.status === 'ready' ? (
         <>
           <PreviewSummary fileName={file.name} profile={profile} preview={preview} />
           <FirstReadings profile={profile} plan={preview.plan} />
-          <Skipped plan={preview.plan} />
+          <Skipped preview={preview} />
+          <LeftOutColumns tables={tables} onChoose={onChoose} />
+          <PassedOver preview={preview} />
           <Remarks profile={profile} preview={preview} />
         </>
       ) : (
-        <Banner kind="warning" message={questionText(preview)} />
+        <Banner kind="warning" message={questionText(preview, profile.name, format)} />
       )}
       <Card title={t('csv.preview.howRead')}>
         {preview.status === 'question' && <Fact name={t('csv.preview.file')} value={file.name} />}
-        {dates && <DateOrderChoice finding={dates} onChoose={(dateOrder) => onChoose({ dateOrder })} />}
-        {unit && <UnitChoice finding={unit} onChoose={(chosen) => onChoose({ unit: chosen })} />}
+        <FileChoices finding={findings} onChoose={onChoose} />
         {preview.status === 'ready' && preview.file.mayAssignPeriods && (
           <Toggle
             label={t('csv.preview.byClock')}
@@ -50,9 +61,19 @@ export function ImportReview({ review: { file, choices, preview }, profile, onCh
             onChange={(periodsByClock) => onChoose({ periodsByClock })}
           />
         )}
-        {asksColumns || showsColumns ? (
-          <ColumnAssigner columns={columns} isAsked={asksColumns} onUse={(roles) => onChoose({ roles })} />
-        ) : (
+        {shownTables.map((table) => (
+          <View key={table.key} className="gap-3">
+            {tables.length > 1 && (
+              <Text variant="label">{t('csv.columns.heading', { number: tables.indexOf(table) + 1 })}</Text>
+            )}
+            <ColumnAssigner
+              table={table}
+              mayLackReadings={tables.length > 1}
+              onUse={(uses) => onChoose({ columns: { [table.key]: uses } })}
+            />
+          </View>
+        ))}
+        {shownTables.length === 0 && (
           <Button kind="secondary" label={t('csv.columns.change')} onPress={() => setShowsColumns(true)} />
         )}
       </Card>

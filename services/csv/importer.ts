@@ -1,12 +1,15 @@
-// Loaded when the first file is chosen: the parser and the character tables are heavy.
+// Loaded on first use: the parser, the vocabulary and the character tables are heavy.
+import './text-decoder';
+
 import type { PickedFile } from '@/services/files/types';
-import { textOf } from '@/src/domain/csv/decode';
+import { type CsvText, textsOf } from '@/src/domain/csv/decode';
+import { MAX_FILE_BYTES, UnusableFileError } from '@/src/domain/csv/file-limits';
 import type { Pace } from '@/src/domain/csv/pace';
-import { MAX_FILE_BYTES, Refusal } from '@/src/domain/csv/refusal';
 
 export { previewImport, storeImport } from '@/src/db/csv-import';
+export { CSV_MIME_TYPE, readingsToCsv } from '@/src/domain/csv/export';
 
-export async function textOfFile(file: PickedFile, pace: Pace): Promise<string> {
-  if (file.size > MAX_FILE_BYTES) throw new Refusal('tooLarge');
-  return textOf(await file.bytes(), pace);
+export async function textsOfFile(file: PickedFile, language: string, pace: Pace): Promise<CsvText[]> {
+  if (file.size > MAX_FILE_BYTES) throw new UnusableFileError('tooLarge');
+  return textsOf(await file.bytes(), language, pace);
 }

@@ -1,3 +1,5 @@
+import type { CsvText } from '@/src/domain/csv/decode';
+import type { HeldReading } from '@/src/domain/csv/duplicates';
 import { countOf } from '@/src/domain/csv/findings';
 import { ImportedIds } from '@/src/domain/csv/imported-id';
 import { type Pace, stageOf } from '@/src/domain/csv/pace';
@@ -26,6 +28,16 @@ export interface ImportJob {
   pace: Pace;
 }
 
+const heldReading = (reading: Reading): HeldReading => ({
+  id: reading.id,
+  minute: minuteOfDay(wallTimeOf(reading)),
+  utcOffsetMinutes: reading.utcOffsetMinutes,
+  period: reading.period,
+  glucoseMgdl: reading.glucoseMgdl,
+  weightKg: reading.weightKg,
+  joinedWeightKg: reading.joinedWeightKg,
+});
+
 async function logbookOf(store: Store, profileId: string): Promise<Logbook> {
   const ids = new ImportedIds(profileId);
   const movedIds = (await store.readings.moved.ids()).filter((id) => ids.read(id));
@@ -38,7 +50,7 @@ async function logbookOf(store: Store, profileId: string): Promise<Logbook> {
     livePills: store.pills.live.filter((pill) => pill.profileId === profileId),
     heldOn: async (days) =>
       (await store.readings.load(profileId, days)).map(({ live }, at) => ({
-        present: live.map((reading) => ({ ...reading, minute: minuteOfDay(wallTimeOf(reading)) })),
+        present: live.map(heldReading),
         movedAway: movedFrom.get(days[at]),
       })),
   };
@@ -49,16 +61,16 @@ async function previewOf(store: Store, profileId: string, file: ReadFile, pace: 
   return { status: 'ready', file, basis, plan: await planImport(file, await logbookOf(store, profileId), pace) };
 }
 
-/** What importing this text would do, or what must be asked first. Stores nothing. Throws a `Refusal`. */
+/** What importing a file would do, or what must be asked first. Stores nothing. Throws an `UnusableFileError`. */
 export async function previewImport(
   store: Store,
   profile: Profile,
-  text: string,
+  texts: readonly CsvText[],
   choices: Choices,
   { zone, pace }: ImportJob,
 ): Promise<Question | ReadyPreview> {
-  const around = { weightSystem: profile.weightSystem, now: store.now(), zone, pace: stageOf(pace, 0, 0.7) };
-  const file = await readFile(text, choices, around);
+  const options = { weightSystem: profile.weightSystem, now: store.now(), zone, pace: stageOf(pace, 0, 0.7) };
+  const file = await readFile(texts, choices, options);
   return file.status === 'question' ? file : previewOf(store, profile.id, file, stageOf(pace, 0.7, 1));
 }
 

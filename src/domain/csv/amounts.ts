@@ -1,47 +1,59 @@
-import { type GlucoseUnit, isWithinScale, type WeightSystem, weightScales } from '@/src/domain/units';
+import { isWithinScale, type WeightSystem, weightScales } from '@/src/domain/units';
 
-import { ABOVE_SENSOR_WORDS, BELOW_SENSOR_WORDS } from './vocabulary';
-import { phrasesOf, squash } from './words';
+import type { FileUnit } from './file-units';
+import { ABOVE_SENSOR_WORDS, BELOW_SENSOR_WORDS, OTHER_UNITS } from './vocabulary';
+import { oneOf, squash } from './words';
 
-/** Grams per litre is usual in France. Unrecognised, its values would pass for very low mmol/L. */
-export type UnitLabel = GlucoseUnit | 'gramsPerLitre';
-
-const UNIT_LABELS: [UnitLabel, RegExp][] = [
+const UNIT_LABELS: [FileUnit, RegExp][] = [
   ['mmol', /mmol(?![ /]*mol)(?:<[\d.]+>)?(?:[ /_]*l(?![a-z]))?|ммоль(?:\/л)?/i],
   ['mgdl', /mg[ /_.-]*(?:per )?d[ _]?l|mg ?%|мг\/дл/i],
-  ['gramsPerLitre', /\bg\/l\b/i],
+  ['gl', /\bg\/l\b/i],
 ];
 
 /** The glucose unit named anywhere in the text, and the text without it. */
-export function splitUnit(text: string): { label: UnitLabel | null; rest: string } {
+export function splitUnit(text: string): { label: FileUnit | null; rest: string } {
   const found = UNIT_LABELS.find(([, pattern]) => pattern.test(text));
   return found ? { label: found[0], rest: text.replace(found[1], '') } : { label: null, rest: text };
 }
 
+const isOtherUnitWord = oneOf(OTHER_UNITS);
+export const isOtherUnit = (text: string): boolean => text.trim() === '%' || isOtherUnitWord(text);
+
+export function readUnitCell(cell: string): FileUnit | 'otherQuantity' | 'unknown' | null {
+  if (isBlank(cell)) return null;
+  const { label, rest } = splitUnit(cell);
+  if (label && squash(rest) === '') return label;
+  return isOtherUnit(cell) ? 'otherQuantity' : 'unknown';
+}
+
 export interface Amount {
-  /** A meter that is past its range shows a word or a sign, and so does a sensor. */
-  kind: 'number' | 'pastMeter' | 'belowSensor' | 'aboveSensor' | 'unreadable';
+  /** `high` and `low` are a meter's HI and LO. A sensor has words of its own, and `pastOtherLimit` is ">400". */
+  kind: 'number' | 'high' | 'low' | 'pastOtherLimit' | 'belowSensor' | 'aboveSensor' | 'unreadable';
   value: number;
-  label: UnitLabel | null;
+  label: FileUnit | null;
 }
 
 const NUMBER = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]\d\d?)?$/i;
 const NOTHING_WRITTEN = /^(?:[-–—.]*|n\/?a|#n\/a|null|none|nan|nil)$/i;
-const BELOW_SENSOR = phrasesOf(BELOW_SENSOR_WORDS);
-const ABOVE_SENSOR = phrasesOf(ABOVE_SENSOR_WORDS);
+const isBelowSensor = oneOf(BELOW_SENSOR_WORDS);
+const isAboveSensor = oneOf(ABOVE_SENSOR_WORDS);
 const MAX_CELL_LENGTH = 100;
 
 const numberIn = (text: string): number => (NUMBER.test(text) ? Number(text.replace(',', '.')) : NaN);
 export const isBlank = (cell: string): boolean => NOTHING_WRITTEN.test(cell.trim());
 
+function kindOfWord(text: string): Amount['kind'] {
+  if (/^(hi|> ?(600|33[.,]3))\W*$/i.test(text)) return 'high';
+  if (/^(lo|< ?(20|10|1[.,]1|0[.,]6))\W*$/i.test(text)) return 'low';
+  if (/^[<>] ?\d/.test(text)) return 'pastOtherLimit';
+  return isBelowSensor(text) ? 'belowSensor' : isAboveSensor(text) ? 'aboveSensor' : 'unreadable';
+}
+
 function readAmount(text: string): Amount {
   const { label, rest } = NUMBER.test(text) ? { label: null, rest: text } : splitUnit(text);
   const value = numberIn(rest.trim());
   if (!Number.isNaN(value)) return { kind: 'number', value, label };
-  const word = squash(rest);
-  if (BELOW_SENSOR.includes(word)) return { kind: 'belowSensor', value, label };
-  if (ABOVE_SENSOR.includes(word)) return { kind: 'aboveSensor', value, label };
-  return { kind: word === 'hi' || word === 'lo' || /^[<>] ?\d/.test(rest) ? 'pastMeter' : 'unreadable', value, label };
+  return { kind: kindOfWord(rest.trim()), value, label };
 }
 
 /** The values in a glucose cell: none when it is blank, and several where a paper log squeezed in a retest. */
@@ -53,7 +65,8 @@ export function readAmounts(cell: string): Amount[] {
     .flatMap((part) => (isBlank(part) ? [] : [readAmount(part.trim().replace(/^'/, ''))]));
 }
 
-export const holdsNumber = (cell: string): boolean => readAmounts(cell).some((amount) => amount.kind === 'number');
+export const holdsAmount = (cell: string): boolean =>
+  readAmounts(cell).some(({ kind }) => kind === 'number' || kind === 'high' || kind === 'low');
 
 const WEIGHT_UNIT = /(kgs?|kilo(?:gram)?s?)$|(lbs?|pounds?)$/i;
 

@@ -9,7 +9,7 @@ export const guardFormulas = (text: string): string => text.replace(FORMULA_STAR
 export const unguardFormulas = (text: string): string =>
   text.includes("'") ? text.replace(GUARDED_START, '$1') : text;
 
-/** Names separated by ";". A backslash marks a ";" or backslash that is part of a name. */
+/** Names separated by ";". A backslash precedes a ";" or backslash that is part of a name. */
 export const joinNames = (names: readonly string[]): string =>
   names.map((name) => name.replace(/[\\;]/g, '\\$&')).join(';');
 

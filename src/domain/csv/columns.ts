@@ -1,152 +1,165 @@
-import { holdsNumber, isBlank, splitUnit, type UnitLabel } from './amounts';
-import { hasWhatIsNeeded, type Role, SHARED_ROLES } from './roles';
-import { type Meaning, meaningsOf, namesMealTime, NO_TAG, readTag, type Tag, tagFrom } from './tags';
-import { CALIBRATION_WORDS, COLUMN_NAMES, NOT_GLUCOSE_WORDS, PHRASES, TIMESTAMP_WORDS } from './vocabulary';
-import { createWhenReader } from './when';
-import { phrasesOf, squash } from './words';
-
-type NamedRole = keyof typeof COLUMN_NAMES;
-
-const NAMES = new Map<string, { role: NamedRole; rank: number }>();
-for (const role of Object.keys(COLUMN_NAMES) as NamedRole[]) {
-  phrasesOf(COLUMN_NAMES[role]).forEach((name, rank) => NAMES.set(name, { role, rank }));
-}
-const anyOf = (phrases: string[]): RegExp => new RegExp(phrases.join('|'));
-const TIMESTAMP = anyOf(phrasesOf(TIMESTAMP_WORDS));
-export const NOT_GLUCOSE = anyOf(phrasesOf(NOT_GLUCOSE_WORDS));
-export const CALIBRATION = anyOf(phrasesOf(CALIBRATION_WORDS));
-const GLUCOSE_WORDS = phrasesOf(PHRASES.glucose);
-// "bg" counts only as a word of its own.
-const LONG_GLUCOSE_WORD = anyOf(GLUCOSE_WORDS.filter((word) => word.length > 3));
-const MAX_NAME_LENGTH = 120;
-
-export const mentionsGlucose = (text: string): boolean =>
-  LONG_GLUCOSE_WORD.test(squash(text)) ||
-  text
-    .toLowerCase()
-    .split(/[^a-z]+/)
-    .some((word) => GLUCOSE_WORDS.includes(word));
-
-function namedRole(name: string): { role: NamedRole; rank: number } | undefined {
-  if (name.length > MAX_NAME_LENGTH) return undefined;
-  const bare = squash(
-    name
-      .normalize('NFKC')
-      .replace(/[([].*/, '')
-      .replace(/[ _]?(kg|lbs?|utc)\s*$/i, ''),
-  );
-  return NAMES.get(bare) ?? (TIMESTAMP.test(bare) ? { role: 'date', rank: NAMES.size } : undefined);
-}
-
-export const namesDateOrTime = (name: string): boolean => ['date', 'time'].includes(namedRole(name)?.role ?? '');
-
-/** What the name of a column says about the numbers in it. */
-export interface ValueName {
-  /**
-   * `glucose`: says so and nothing else. `mealTime`: "Before lunch". `meal`: "Lunch", which could hold carbs.
-   * `value`: "Result". `perhaps`: mentions glucose or its unit among words that are not known.
-   */
-  kind: 'glucose' | 'mealTime' | 'meal' | 'value' | 'perhaps' | null;
-  label: UnitLabel | null;
-  tag: Tag;
-}
-
-export function readValueName(name: string): ValueName {
-  const { label, rest } = splitUnit(name.slice(0, MAX_NAME_LENGTH));
-  const squashed = squash(rest);
-  const meanings = meaningsOf(squashed);
-  if (!meanings) {
-    const isRuledOut = NOT_GLUCOSE.test(squashed) || CALIBRATION.test(squashed) || /\bid\b/i.test(rest);
-    return { kind: !isRuledOut && (label || mentionsGlucose(rest)) ? 'perhaps' : null, label, tag: NO_TAG };
-  }
-  const has = (...some: Meaning[]): boolean => some.some((meaning) => meanings.includes(meaning));
-  const tag = tagFrom(meanings);
-  let kind: ValueName['kind'] = null;
-  if (tag.isControlTest) kind = null;
-  else if (has('glucose')) kind = 'glucose';
-  else if (namesMealTime(tag) || has('night')) kind = 'mealTime';
-  else if (has('breakfast', 'lunch', 'dinner', 'snack', 'other')) kind = 'meal';
-  else if (has('value') || label) kind = 'value';
-  return { kind, label, tag };
-}
+// Gives each column of a table a role, from what it holds and with its name as a hint.
+import { readUnitCell, weightSystemIn } from './amounts';
+import { cellsOf, type Column, describeColumns, sampleOf, shareOf } from './column-contents';
+import { type NamedRole, readKind } from './column-names';
+import { findDateColumns } from './date-columns';
+import { findGlucoseColumns } from './glucose-columns';
+import { type ColumnDoubt, RoleSheet } from './role-sheet';
+import type { ColumnUse, Role } from './roles';
+import type { Table } from './tables';
+import { namesMealTime, NO_TAG, readTag } from './tags';
+import type { WhenReader } from './when';
 
 export interface ColumnGuess {
-  roles: Role[];
-  /** False when a person should look: something needed is missing, or a column left out may hold readings. */
-  isSure: boolean;
+  columns: Column[];
+  uses: ColumnUse[];
+  /** Empty unless a person should look. */
+  doubts: ColumnDoubt[];
+  /** The columns whose numbers may or may not be readings. */
+  mayBeReadings: number[];
 }
 
-type CellsOf = (column: number) => string[];
+const MAX_UNNAMED_PEOPLE = 6;
+// Capitalised, or in a script without capitals.
+const PERSON_NAME = /^[^\sa-z\u00df-\u00ff\u0430-\u045f\d][^\s\d,;:]*( [^\s,;:]+){0,2}$/;
 
-function namedRoles(names: readonly string[], cellsOf: CellsOf): Role[] {
-  const found = names.map(namedRole);
-  found.forEach((named, column) => {
-    if (named?.role === 'unit' && found[column - 1]?.role === 'weight') found[column] = { role: 'weightUnit', rank: 0 };
-    else if (named?.role === 'unit') {
-      // "Units" may be insulin.
-      const cells = cellsOf(column);
-      if (cells.some(holdsNumber) && !cells.some((cell) => splitUnit(cell).label)) found[column] = undefined;
-    } else if (named?.role === 'time') {
-      // "Time" may be "Before lunch".
-      const cells = cellsOf(column);
-      const isWords = !cells.some((cell) => /\d\d/.test(cell)) && cells.some((cell) => readTag(cell) !== NO_TAG);
-      if (isWords) found[column] = { role: 'period', rank: 0 };
-    }
-  });
-  const best = new Map<Role, number>();
-  found.forEach((named, column) => {
-    if (named && named.rank < (found[best.get(named.role) ?? -1]?.rank ?? Infinity)) best.set(named.role, column);
-  });
-  return found.map((named, column) =>
-    named && (SHARED_ROLES.includes(named.role) || best.get(named.role) === column) ? named.role : 'unused',
-  );
+const isWords = ({ content }: Column): boolean => content === 'text' || content === 'empty';
+const isUnnamed = ({ hint }: Column): boolean => hint.role === null && hint.values !== 'somethingElse';
+const isTag = (cell: string): boolean => readTag(cell) !== NO_TAG;
+
+function giveBest(sheet: RoleSheet, role: Role & NamedRole, fits: (column: Column) => boolean): void {
+  const named = sheet.free().filter((column) => column.hint.role === role && fits(column));
+  sheet.give(role, ...named.sort((a, b) => a.hint.rank - b.hint.rank).slice(0, 1));
 }
 
-export const isMark = (cell: string): boolean => /^(x|1|y|yes|true|ja|✓|✔)$/i.test(cell.trim());
+function giveFirst(sheet: RoleSheet, role: Role, fits: (column: Column) => boolean): void {
+  if (!sheet.has(role)) sheet.give(role, ...sheet.free().filter(fits).slice(0, 1));
+}
 
-/** Gives each column a role from its name. `sample` is the first rows under the header. */
-export function guessColumns(names: readonly string[], sample: readonly string[][]): ColumnGuess {
-  const cellsOf: CellsOf = (column) => sample.map((row) => row[column] ?? '').filter((cell) => !isBlank(cell));
-  const hasNumbers = (column: number): boolean => cellsOf(column).some((cell) => !isMark(cell) && holdsNumber(cell));
-  const roles = namedRoles(names, cellsOf);
-  const values = names.map((name, column) =>
-    roles[column] === 'unused' && !namedRole(name) ? readValueName(name) : null,
+function findAmountColumns(sheet: RoleSheet): void {
+  giveBest(sheet, 'weight', () => true);
+  giveFirst(
+    sheet,
+    'weight',
+    (column) => isUnnamed(column) && shareOf(column.cells, (cell) => /^\d/.test(cell) && weightSystemIn(cell)) > 0.5,
   );
-  const columnsOf = (kind: ValueName['kind']): number[] =>
-    values.flatMap((value, column) => (value?.kind === kind ? [column] : []));
+  giveBest(sheet, 'weightUnit', () => true);
+  const isAfterWeight = ({ index, hint }: Column): boolean =>
+    hint.role === 'unit' && sheet.roles[index - 1] === 'weight';
+  giveFirst(sheet, 'weightUnit', (column) => column.content !== 'number' && isAfterWeight(column));
+  giveFirst(
+    sheet,
+    'weightUnit',
+    ({ content, cells }) => sheet.has('weight') && content === 'unit' && cells.every(weightSystemIn),
+  );
+  // "Units" may be insulin, and so may a column of "u" beside the doses.
+  const namesGlucoseUnit = ({ cells }: Column): boolean =>
+    cells.some((cell) => !/^(otherQuantity|unknown)$/.test(readUnitCell(cell) ?? ''));
+  giveBest(sheet, 'unit', namesGlucoseUnit);
+  giveFirst(sheet, 'unit', (column) => column.content === 'unit' && isUnnamed(column) && namesGlucoseUnit(column));
+  giveBest(sheet, 'unit', (column) => !sheet.has('unit') && column.content === 'text');
+}
 
-  const mealTimes = columnsOf('mealTime');
-  const meals = columnsOf('meal').filter(hasNumbers);
-  const perhaps = columnsOf('perhaps');
-  const general = columnsOf('value');
-  const labelled = general.filter((column) => values[column]?.label);
-  const plain = [columnsOf('glucose'), labelled, general].find((columns) => columns.length > 0) ?? [];
-  const isGrid = plain.length === 0 && mealTimes.length + meals.length > 0;
-
-  let glucose = [...plain, ...mealTimes.filter((column) => isGrid || hasNumbers(column))];
-  // Beside "Before lunch", a column called "Lunch" is more likely the meal itself.
-  if (isGrid && !mealTimes.some((column) => values[column]?.tag.side)) glucose = [...glucose, ...meals];
-  if (glucose.length === 0 && perhaps.length === 1) glucose = perhaps;
-  for (const column of glucose) roles[column] = 'glucose';
-  values.forEach((value, column) => {
-    const isFlag = value && roles[column] === 'unused' && (value.kind === 'mealTime' || value.tag.isControlTest);
-    if (isFlag) roles[column] = 'flag';
+function findTagColumns(sheet: RoleSheet): void {
+  const kindsOf = ({ cells }: Column): Set<string> => new Set([...new Set(cells)].map(readKind));
+  const namesQuantities = (column: Column): boolean =>
+    ['glucose', 'weight', 'somethingElse'].some((kind) => kindsOf(column).has(kind));
+  giveBest(sheet, 'kind', namesQuantities);
+  giveFirst(sheet, 'kind', (column) => {
+    const isNamed = column.hint.role === 'period' || isUnnamed(column);
+    const isList =
+      isNamed &&
+      column.content === 'text' &&
+      column.filledShare > 0.5 &&
+      column.cells.every((cell) => cell.split(' ').length <= 3);
+    return (
+      isList &&
+      kindsOf(column).has('glucose') &&
+      (kindsOf(column).has('somethingElse') || kindsOf(column).has('weight'))
+    );
   });
+  for (const column of sheet.free()) {
+    const { hint, content, cells } = column;
+    if (content === 'yesNo' && (namesMealTime(hint.tag) || hint.tag.isControlTest)) sheet.give('flag', column);
+    else if (hint.role === 'period' || hint.role === 'kind') {
+      if (content === 'empty' ? hint.role === 'period' : cells.some((cell) => /\D/.test(cell) && isTag(cell)))
+        sheet.give('period', column);
+    } else if (
+      content === 'text' &&
+      hint.role !== 'person' &&
+      hint.values !== 'somethingElse' &&
+      shareOf(cells, isTag) >= 0.5
+    )
+      sheet.give('period', column);
+  }
+}
 
-  // A grid with a time beside each period does not say which time is whose.
-  const hasManyTimes = names.filter((name) => namedRole(name)?.role === 'time').length > 1;
-  if (isGrid && hasManyTimes && roles.includes('time')) roles[roles.indexOf('time')] = 'unused';
+/** A few capitalised names that recur, and that differ within a day as weekdays and months do not. */
+function looksLikePeople(column: Column, sheet: RoleSheet): boolean {
+  const { rows } = sheet;
+  const names = new Set(column.cells);
+  const isFewNames = names.size > 1 && names.size <= MAX_UNNAMED_PEOPLE && names.size < column.cells.length;
+  if (!isFewNames || column.filledShare < 0.8 || !column.cells.every((cell) => PERSON_NAME.test(cell))) return false;
+  const dateColumns = (['date', 'day', 'month'] as const).flatMap((role) => sheet.columnsOf(role));
+  const nameOn = new Map<string, string>();
+  let date = '';
+  return (rows.length > 20_000 ? sampleOf(rows) : rows).some((cells) => {
+    date = dateColumns.map(({ index }) => (cells[index] ?? '').replace(/\d\d?:\d\d.*/, '').trim()).join('') || date;
+    const name = cells[column.index]?.trim();
+    if (name && !nameOn.has(date)) nameOn.set(date, name);
+    return name && nameOn.get(date) !== name;
+  });
+}
 
-  const { read } = createWhenReader();
-  const isUnused = (column: number): boolean => roles[column] === 'unused';
-  const hasClock = (column: number): boolean =>
-    cellsOf(column).some((cell) => /\D/.test(cell) && !holdsNumber(cell) && read(cell).clock);
-  const missesTime =
-    !isGrid &&
-    !roles.includes('time') &&
-    !hasClock(roles.indexOf('date')) &&
-    names.some((_, column) => isUnused(column) && hasClock(column));
-  const missesValues = [...perhaps, ...(isGrid ? meals : [])].some((column) => isUnused(column) && hasNumbers(column));
-  const hasRivals = plain === general && general.length > 1;
-  return { roles, isSure: hasWhatIsNeeded(roles) && !missesTime && !missesValues && !hasRivals };
+function findWordColumns(sheet: RoleSheet): void {
+  giveBest(sheet, 'person', (column) => {
+    const names = new Set(cellsOf(sheet.rows, column.index).map((name) => name.toLowerCase()));
+    return names.size > 1;
+  });
+  giveFirst(
+    sheet,
+    'person',
+    (column) => isUnnamed(column) && column.content === 'text' && looksLikePeople(column, sheet),
+  );
+  const isProse = ({ cells }: Column): boolean =>
+    new Set(cells).size * 2 > cells.length &&
+    cells.some((cell) => /[^\s\d]{2} [^\sA-Z\d]{2}|[\u3040-\u9fff]{5}/.test(cell));
+  giveFirst(sheet, 'note', (column) => isUnnamed(column) && column.content === 'text' && isProse(column));
+}
+
+/** With several columns of readings, each may have a column of times beside it. Otherwise the best one serves all. */
+function keepTimes(sheet: RoleSheet, times: readonly Column[]): void {
+  const glucose = sheet.columnsOf('glucose');
+  const isBesideGlucose = ({ index }: Column): boolean =>
+    glucose.some((column) => Math.abs(column.index - index) === 1);
+  const paired = times.length === glucose.length ? times : times.filter(isBesideGlucose);
+  const kept = glucose.length > 1 && paired.length > 1 ? paired : times.slice(0, 1);
+  sheet.give('unused', ...times.filter((column) => !kept.includes(column)));
+  const hasRivals = kept.length === 1 && times.filter(({ content }) => content !== 'empty').length > 1;
+  if (hasRivals && (kept[0].hint.role !== 'time' || times[1].name === kept[0].name)) sheet.doubt('times');
+}
+
+export function guessColumns(
+  table: Pick<Table, 'names' | 'rows' | 'titles' | 'roles'>,
+  readWhen: WhenReader,
+): ColumnGuess {
+  const columns = describeColumns(table.names, table.rows, readWhen);
+  if (table.roles) return { columns, uses: table.roles.map((role) => ({ role })), doubts: [], mayBeReadings: [] };
+  const sheet = new RoleSheet(columns, table.rows);
+  // This app's own "pills" may be called "5"; under any other name, numbers are doses.
+  giveBest(sheet, 'pills', (column) => isWords(column) || column.name === 'pills');
+  sheet.give('note', ...columns.filter(({ hint }) => hint.role === 'note'));
+  const times = findDateColumns(sheet, table.titles, readWhen);
+  sheet.give('time', ...times);
+  findAmountColumns(sheet);
+  findGlucoseColumns(sheet);
+  keepTimes(sheet, times);
+  findTagColumns(sheet);
+  findWordColumns(sheet);
+  return {
+    columns,
+    uses: sheet.roles.map((role) => ({ role })),
+    doubts: [...sheet.doubts],
+    mayBeReadings: sheet.mayBeReadings.map(({ index }) => index),
+  };
 }

@@ -1,29 +1,35 @@
 import { homeDayOf } from '@/src/domain/reading-id';
 import { glucoseScales, shownValue } from '@/src/domain/units';
+import type { Reading } from '@/src/validators/records';
 
 import { type AsImported, hundredths, type ImportedIds } from './imported-id';
-import type { FileReading } from './read-file';
+import type { FileReading } from './file-days';
 
 const byMinute = (a: { minute: number }, b: { minute: number }): number => a.minute - b.minute;
 
-function isSame(row: FileReading, other: AsImported): boolean {
+type Compared = AsImported & { utcOffsetMinutes: number | null };
+
+/** Clocks go back by an hour between 23:00 and 04:00. At other times, two offsets only mean that someone travelled. */
+export const mayOccurTwice = ({ minute, utcOffsetMinutes }: Compared): boolean =>
+  utcOffsetMinutes !== null && (minute < 4 * 60 || minute >= 23 * 60);
+
+function isSame(row: FileReading, other: Compared): boolean {
+  const shift = (row.utcOffsetMinutes ?? NaN) - (other.utcOffsetMinutes ?? NaN);
+  if (Math.abs(shift) === 60 && mayOccurTwice(row)) return false;
   if (row.period !== other.period && row.tag.period !== null) return false;
   // Values this close would share an id, even where they round apart.
   if (row.glucoseMgdl === other.glucoseMgdl || hundredths(row.glucoseMgdl) === hundredths(other.glucoseMgdl))
     return true;
-  const scale = glucoseScales[row.evidence.unit];
+  const scale = glucoseScales[row.evidence.unit === 'mmol' ? 'mmol' : 'mgdl'];
   return shownValue(row.glucoseMgdl, scale) === shownValue(other.glucoseMgdl, scale);
 }
 
 /** What an import needs to know of a stored reading. */
-export interface Outline extends AsImported {
-  id: string;
-  weightKg: number | null;
-  joinedWeightKg: number | null;
-}
+export type HeldReading = AsImported & Pick<Reading, 'id' | 'utcOffsetMinutes' | 'weightKg' | 'joinedWeightKg'>;
+type MovedReading = Pick<Reading, 'id' | 'utcOffsetMinutes'>;
 
 /** Whether any of `list`, from `start` and for as long as the minute is the row's, is the same reading. */
-function hasSame(list: readonly AsImported[], start: number, step: 1 | -1, row: FileReading): boolean {
+function hasSame(list: readonly Compared[], start: number, step: 1 | -1, row: FileReading): boolean {
   for (let at = start; at >= 0 && at < list.length && list[at].minute === row.minute; at += step) {
     if (isSame(row, list[at])) return true;
   }
@@ -31,7 +37,7 @@ function hasSame(list: readonly AsImported[], start: number, step: 1 | -1, row: 
 }
 
 /** The rows that `list` does not hold. Both are in order of time. Adds the lines of the others to `duplicateLines`. */
-function without(rows: FileReading[], list: readonly AsImported[], duplicateLines: number[]): FileReading[] {
+function without(rows: FileReading[], list: readonly Compared[], duplicateLines: number[]): FileReading[] {
   if (list.length === 0) return rows;
   const left: FileReading[] = [];
   for (let at = 0, start = 0; at < rows.length; at += 1) {
@@ -45,11 +51,12 @@ function without(rows: FileReading[], list: readonly AsImported[], duplicateLine
 }
 
 /** What the rows said from which any of these readings were imported on this day, in order of time. */
-function asImported(day: number, readings: readonly { id: string }[], ids: ImportedIds): AsImported[] {
-  const rows: AsImported[] = [];
+function asImported(day: number, readings: readonly MovedReading[], ids: ImportedIds): Compared[] {
+  const rows: Compared[] = [];
   for (let at = 0; at < readings.length; at += 1) {
     const row = ids.read(readings[at].id);
-    if (row && homeDayOf(readings[at].id) === day) rows.push(row);
+    if (row && homeDayOf(readings[at].id) === day)
+      rows.push({ ...row, utcOffsetMinutes: readings[at].utcOffsetMinutes });
   }
   return rows.length > 1 ? rows.sort(byMinute) : rows;
 }
@@ -62,9 +69,9 @@ function isRising(rows: readonly FileReading[]): boolean {
 /** The live readings that a day's rows are compared with. */
 export interface HeldDay {
   /** Those now on that day, oldest first. */
-  present: readonly Outline[];
+  present: readonly HeldReading[];
   /** Those first stored on that day, whose date was then changed. */
-  movedAway?: readonly { id: string }[];
+  movedAway?: readonly MovedReading[];
 }
 
 /** The new readings among one day's rows, oldest first. Adds the lines of the others to `duplicateLines`. */
@@ -87,4 +94,17 @@ export function freshRows(
     else fresh.push(row);
   }
   return fresh;
+}
+
+/** The new readings that differ from another only in their offset, and so cannot have the usual id. */
+export function secondPassRows(
+  day: number,
+  fresh: readonly FileReading[],
+  { present, movedAway = [] }: HeldDay,
+  ids: ImportedIds,
+): Set<FileReading> | undefined {
+  if (!fresh.some(mayOccurTwice)) return undefined;
+  const idOf = ids.on(day);
+  const taken = new Set([...present, ...movedAway].map(({ id }) => id));
+  return new Set(fresh.filter((row) => mayOccurTwice(row) && taken.size === taken.add(idOf(row)).size));
 }

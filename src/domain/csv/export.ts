@@ -1,21 +1,19 @@
-import { glucoseScales, shownText, weightScales } from '@/src/domain/units';
-import { dayOf, dayToText, minuteOfDay, minuteToText, wallTimeOf } from '@/src/domain/wall-clock';
+import Papa from 'papaparse';
+
+import { glucoseScales, OFF_SCALE, shownText, weightScales } from '@/src/domain/units';
+import { dayOfMoment, dayToText, minuteOfDay, minuteToText, wallTimeOf } from '@/src/domain/wall-clock';
 import type { Profile, Reading } from '@/src/validators/records';
 
 import { guardFormulas, joinNames } from './cell-text';
 
 export const CSV_MIME_TYPE = 'text/csv';
 
-const HEADER = 'date,time,period,glucose,unit,weight,weight_unit,pills,note';
-// Without the mark, Excel reads UTF-8 as the system's code page.
+const HEADER = ['date', 'time', 'period', 'glucose', 'unit', 'weight', 'weight_unit', 'pills', 'note'];
+// Without it, Excel reads UTF-8 as the system's code page.
 const BYTE_ORDER_MARK = '\ufeff';
 
-// Quoted here and not by Papa Parse, so that a screen that exports does not load the parser.
-function textCell(text: string): string {
-  if (text === '') return text;
-  const guarded = guardFormulas(text);
-  return /[",;\t\r\n]|^\s|\s$/.test(guarded) ? `"${guarded.replace(/"/g, '""')}"` : guarded;
-}
+// A spreadsheet in another locale would start a new cell at these.
+const hasOtherSeparator = (cell: string): boolean => /[;\t]/.test(cell);
 
 /** The whole file, in the profile's units and the same in every locale. Rows keep the order given. */
 export function readingsToCsv(
@@ -25,18 +23,23 @@ export function readingsToCsv(
 ): string {
   const glucose = glucoseScales[profile.glucoseUnit];
   const weight = weightScales[profile.weightSystem];
-  const lines = [BYTE_ORDER_MARK + HEADER];
   let day = NaN;
   let date = '';
-  for (const reading of readings) {
-    const wallTime = wallTimeOf(reading);
-    if (dayOf(wallTime) !== day) date = dayToText((day = dayOf(wallTime)));
-    const when = `${date},${minuteToText(minuteOfDay(wallTime))},${reading.period}`;
-    const weighed = reading.weightKg === null ? ',' : `${shownText(reading.weightKg, weight)},${weight.symbol}`;
-    const pills = reading.pillIds.length > 0 ? joinNames(reading.pillIds.flatMap((id) => pillName(id) ?? [])) : '';
-    lines.push(
-      `${when},${shownText(reading.glucoseMgdl, glucose)},${glucose.symbol},${weighed},${textCell(pills)},${textCell(reading.note)}`,
-    );
-  }
-  return `${lines.join('\r\n')}\r\n`;
+  const rows = readings.map((reading) => {
+    const { offScale, weightKg } = reading;
+    if (dayOfMoment(reading) !== day) date = dayToText((day = dayOfMoment(reading)));
+    return [
+      date,
+      minuteToText(minuteOfDay(wallTimeOf(reading))),
+      reading.period,
+      offScale ? OFF_SCALE[offScale].word : shownText(reading.glucoseMgdl, glucose),
+      glucose.symbol,
+      weightKg === null ? '' : shownText(weightKg, weight),
+      weightKg === null ? '' : weight.symbol,
+      // Not Papa's `escapeFormulae`, which guards only the start of a cell and cannot be told from a real apostrophe.
+      guardFormulas(joinNames(reading.pillIds.flatMap((id) => pillName(id) ?? []))),
+      guardFormulas(reading.note),
+    ];
+  });
+  return `${BYTE_ORDER_MARK}${Papa.unparse([HEADER, ...rows], { quotes: hasOtherSeparator })}\r\n`;
 }

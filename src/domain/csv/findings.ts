@@ -1,11 +1,32 @@
+import type { ArchivedFile } from './tables';
+
 export const SKIP_REASONS = ['duplicate', 'badDate', 'future', 'outOfRange', 'unreadable'] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
+
+/** Why a row is no reading, and so is neither imported nor skipped. */
+export const PASSED_OVER_REASONS = [
+  'otherPerson',
+  'otherQuantity',
+  'controlTest',
+  'sensorError',
+  'weightOnly',
+  'noGlucose',
+  'setting',
+  'summary',
+  'noDateOrGlucose',
+  'heading',
+] as const;
+export type PassedOverReason = (typeof PASSED_OVER_REASONS)[number];
 
 /** What happens to part of a row without costing its reading. */
 export const REMARKS = [
   'sensorLimit',
+  'dateFromAbove',
+  'yearFromRows',
   'usualTime',
+  'laterHalfDay',
   'utcTime',
+  'unknownTag',
   'badWeight',
   'weightUnitAssumed',
   'weightAdded',
@@ -40,4 +61,17 @@ export function lineRuns(lines: readonly number[], maxRuns: number): { runs: [nu
     previous = line;
   }
   return { runs, more };
+}
+
+/** Sorts lines, which are numbered on through an archive, into its files. Outside an archive there is one, unnamed. */
+export function linesByFile(
+  lines: readonly number[],
+  archived: readonly ArchivedFile[],
+): { name: string; lines: readonly number[] }[] {
+  const files = archived.flatMap(({ name, firstLine }) => (firstLine === null ? [] : { name, firstLine }));
+  if (files.length === 0) return [{ name: '', lines }];
+  return files.flatMap(({ name, firstLine }, nth) => {
+    const own = lines.filter((line) => line >= firstLine && line < (files[nth + 1]?.firstLine ?? Infinity));
+    return own.length > 0 ? { name, lines: own.map((line) => line - firstLine + 1) } : [];
+  });
 }

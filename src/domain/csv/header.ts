@@ -1,86 +1,123 @@
-import { holdsNumber } from './amounts';
-import { type ColumnGuess, guessColumns, namesDateOrTime } from './columns';
-import { Refusal } from './refusal';
-import { hasWhatIsNeeded } from './roles';
-import { afterLines, rowBatches } from './rows';
-import { createWhenReader } from './when';
-
-export interface Header extends ColumnGuess {
-  names: string[];
-  delimiter: string;
-  /** The first rows under the header. */
-  sample: string[][];
-  /** Where the rows under the header start: a position in the text, and its line. */
-  bodyStart: number;
-  bodyLine: number;
-}
+// Finds the header under any title rows, and with it the separator.
+import { holdsAmount } from './amounts';
+import { readName } from './column-names';
+import { MAX_COLUMNS, UnusableFileError } from './file-limits';
+import { afterLines, isBlankRow, rowBatches } from './rows';
+import { meaningsOf } from './tags';
+import type { WhenReader } from './when';
+import { squash } from './words';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const HEAD_LINES = 120;
+const HEAD_LINES = 200;
 const HEAD_CHARACTERS = 200_000;
-const SAMPLE_ROWS = 40;
-const MAX_COLUMNS = 1000;
+const ROWS_BELOW = 40;
 
-export const isBlankRow = (cells: readonly string[]): boolean => cells.every((cell) => cell.trim() === '');
+// A number, or something with the digits of a date. "3 AM" and "07:00" may be names, and so may "7.00" after a word.
+const DATA_CELL = /^\s*[+-]?\d+(?:[.,]\d+)?\s*$|^\W*\d+[-/.] ?\w+[-/.] ?\d+/;
+const DOTTED_HOUR = /^\s*\d\d?\.[03]0\s*$/;
 
-interface Head {
+export const isDataCell = (cell: string): boolean => DATA_CELL.test(cell);
+const filledCells = (cells: readonly string[]): string[] => cells.filter((cell) => cell.trim() !== '');
+
+/** Two or more names, and neither a number nor a date among them. */
+export function mayBeHeader(cells: readonly string[], readWhen: WhenReader): boolean {
+  const filled = filledCells(cells);
+  const mayNameHours = filled.length > 2 && readName(filled[0]).role === 'date';
+  const isData = (cell: string): boolean =>
+    (isDataCell(cell) && !(mayNameHours && DOTTED_HOUR.test(cell))) || readWhen(cell).date !== null;
+  return filled.length > 1 && !filled.some(isData);
+}
+
+export const namesDate = (cells: readonly string[]): boolean =>
+  cells.some((cell) => /^(date|day|time)$/.test(readName(cell).role ?? ''));
+
+export const namesReadings = (cells: readonly string[]): boolean =>
+  cells.some((cell) => !/^(unknown|somethingElse)$/.test(readName(cell).values));
+
+/** Whether the lower of two rows of names divides up the upper, as "Before" and "After" do "Lunch". */
+export function isTwoRowHeader(upper: readonly string[], lower: readonly string[], readWhen: WhenReader): boolean {
+  const [above, below] = [filledCells(upper), filledCells(lower)];
+  const isNames = (cells: string[]): boolean => cells.length > 0 && mayBeHeader([...cells, 'name'], readWhen);
+  if (!isNames(above) || !isNames(below) || String(above) === String(below)) return false;
+  // A title stands alone in the first column, and so does a remark.
+  if ([upper, lower].some((cells) => filledCells(cells.slice(1)).length === 0)) return false;
+  const isKnown = (cell: string): boolean => {
+    const { role, label, values } = readName(cell);
+    return role !== null || label !== null || values !== 'unknown';
+  };
+  const isShared = (at: number): boolean => Boolean(upper[at]?.trim() && lower[at]?.trim());
+  const hasGroups = new Set(below).size < below.length && lower.some((_, at) => isShared(at));
+  const fillsGaps = lower.some((cell, at) => cell.trim() !== '' && !upper[at]?.trim());
+  const isUnits = below.every(
+    (cell) => readName(cell).label !== null || /^\s*(\(.*\)|\[.*]|kg|lbs?|g|u|units)\s*$/i.test(cell),
+  );
+  return (
+    hasGroups ||
+    isUnits ||
+    (fillsGaps && above.every(isKnown) && below.some(isKnown) && !(namesDate(above) && namesDate(below)))
+  );
+}
+
+/** One name for each column. A name in the upper row also covers the parts to its right, as a merged cell did. */
+export function joinedNames(upper: readonly string[], lower: readonly string[]): string[] {
+  const parts = lower.map((cell) => cell.trim());
+  const isPart = (name: string): boolean =>
+    parts.indexOf(name) !== parts.lastIndexOf(name) || (meaningsOf(squash(name)) ?? []).join() === 'after';
+  let group = '';
+  let inGroup: string[] = [];
+  return Array.from({ length: Math.max(upper.length, lower.length) }, (_, at) => {
+    const [own, part] = [upper[at]?.trim() ?? '', parts[at] ?? ''];
+    const isGlucoseGroup = readName(group).values === 'glucose' && readName(part).role === null;
+    if (own || !part || inGroup.includes(part) || !(isPart(part) || isGlucoseGroup)) [group, inGroup] = [own, []];
+    inGroup.push(part);
+    // A date or a note stays one, whatever is written above it.
+    return /^(date|note|weight|pills)$/.test(readName(part).role ?? '') ? part : `${group} ${part}`.trim();
+  });
+}
+
+export interface HeaderPlace {
   delimiter: string;
-  rows: string[][];
-  lines: number[];
+  /** Its position among the rows that are not blank. For a header over two rows, that of either. */
+  index: number;
+  /** It names both a date and readings, which a title or another table's header does not. */
+  isKnown: boolean;
 }
 
-function headOf(text: string, delimiter: string): Head {
-  const batches = [...rowBatches(text, delimiter)];
-  return { delimiter, rows: batches.flatMap(({ rows }) => rows), lines: batches.flatMap(({ lines }) => lines) };
-}
-
-/** A header has no numbers among its names, which a title such as "Generated on 3/20/2026" or a reading has. */
-export const mayBeHeader = (cells: readonly string[]): boolean =>
-  cells.length > 1 && cells.length <= MAX_COLUMNS && !cells.some((cell) => /^\s*\d[\d\s.,:/-]{2,}$/.test(cell));
-
-function headerAt(text: string, { delimiter, rows, lines }: Head, index: number): Header {
-  const names = rows[index].map((name) => name.trim());
-  const sample = rows.slice(index + 1, index + 1 + SAMPLE_ROWS).filter((row) => !isBlankRow(row));
-  const bodyLine = lines[index + 1] ?? lines[index] + rows[index].join('').split('\n').length;
-  const bodyStart = afterLines(text, 0, bodyLine - 1);
-  return { ...guessColumns(names, sample), names, delimiter, sample, bodyStart, bodyLine };
-}
-
-/** For names that are not known: the widest row of words that has a row with a date and a number under it. */
-function unknownHeader(text: string, heads: readonly Head[]): Header | undefined {
-  const { read } = createWhenReader();
-  const hasDate = (cells: string[]): boolean => cells.some((cell) => read(cell).date);
-  let best: { head: Head; index: number; width: number } | undefined;
-  for (const head of heads) {
-    head.rows.forEach((cells, index) => {
-      const width = cells.filter((cell) => cell.trim() !== '').length;
-      if (width < 2 || width <= (best?.width ?? 0) || !mayBeHeader(cells) || hasDate(cells)) return;
-      const below = head.rows.slice(index + 1, index + 1 + SAMPLE_ROWS);
-      if (below.some((row) => hasDate(row) && row.some(holdsNumber))) best = { head, index, width };
-    });
-  }
-  return best && headerAt(text, best.head, best.index);
-}
-
-/** Finds the header under any title rows, and with it the separator. */
-export function findHeader(text: string): Header {
+function headsOf(text: string): { delimiter: string; rows: string[][] }[] {
   const firstFilled = text.search(/[^\s,;"]/);
-  if (firstFilled < 0) throw new Refusal('empty');
-  const opening = text.slice(0, Math.min(afterLines(text, firstFilled, HEAD_LINES), HEAD_CHARACTERS));
+  if (firstFilled < 0) throw new UnusableFileError('empty');
+  const start = text.lastIndexOf('\n', firstFilled) + 1;
+  const opening = text.slice(start, Math.min(afterLines(text, start, HEAD_LINES), start + HEAD_CHARACTERS));
+  if (/^[^\n]*\0/.test(opening)) throw new UnusableFileError('notText');
+  return DELIMITERS.filter((delimiter) => opening.includes(delimiter)).map((delimiter) => ({
+    delimiter,
+    rows: [...rowBatches(opening, delimiter)].flatMap(({ rows }) => rows).filter((cells) => !isBlankRow(cells)),
+  }));
+}
 
-  const heads: Head[] = [];
-  for (const delimiter of DELIMITERS.filter((each) => opening.includes(each))) {
-    const head = headOf(opening, delimiter);
-    heads.push(head);
-    for (let index = 0; index < head.rows.length; index += 1) {
-      const cells = head.rows[index];
-      if (!mayBeHeader(cells) || !cells.some(namesDateOrTime)) continue;
-      const header = headerAt(text, head, index);
-      if (hasWhatIsNeeded(header.roles)) return header;
+/** The first row that names a date and readings, or else the widest row of names that has numbers under it. */
+export function findHeader(text: string, readWhen: WhenReader): HeaderPlace {
+  const hasDate = (cells: string[]): boolean => cells.some((cell) => readWhen(cell).date);
+  const hasAmount = (cells: string[]): boolean => cells.some(holdsAmount);
+  let best: (HeaderPlace & { score: number }) | undefined;
+  let hasReadings = false;
+  for (const { delimiter, rows } of headsOf(text)) {
+    const widths = rows.map((cells) => filledCells(cells).length);
+    if (widths.some((width) => width > MAX_COLUMNS)) throw new UnusableFileError('tooManyColumns');
+    const readings = rows.map((cells, at) => widths[at] > 1 && hasAmount(cells) && hasDate(cells));
+    for (const [index, cells] of rows.entries()) {
+      if (!mayBeHeader(cells, readWhen)) continue;
+      if (namesDate(cells) && namesReadings(cells)) return { delimiter, index, isKnown: true };
+      // Rows of readings above it show a remark, unless they are as narrow as "Born,1/2/1950,Age,76".
+      if (widths.some((width, at) => at < index && readings[at] && width >= widths[index])) continue;
+      const isOverReadings = readings.slice(index + 1, index + 1 + ROWS_BELOW).includes(true);
+      const isOverNumbers = rows.slice(index + 1, index + 4).some((row) => row.length > 1 && hasAmount(row));
+      const score = (isOverReadings ? 2 * MAX_COLUMNS : 0) + (namesDate(cells) ? MAX_COLUMNS : 0) + widths[index];
+      if ((isOverReadings || isOverNumbers) && score > (best?.score ?? 0))
+        best = { delimiter, index, isKnown: false, score };
     }
+    hasReadings ||= readings.includes(true);
   }
-  if (opening.includes('\0')) throw new Refusal('notText');
-  const header = unknownHeader(text, heads);
-  if (!header) throw new Refusal('noHeader');
-  return header;
+  if (!best) throw new UnusableFileError(hasReadings ? 'noHeader' : 'noReadings');
+  return best;
 }

@@ -1,29 +1,45 @@
-import type { WeightSystem } from '@/src/domain/units';
+import { type WeightSystem } from '@/src/domain/units';
 
-import { type UnitLabel, weightSystemIn } from './amounts';
-import { CALIBRATION, mentionsGlucose, NOT_GLUCOSE, readValueName } from './columns';
-import type { Header } from './header';
-import type { Role } from './roles';
-import { namesMealTime, NO_TAG, readTag, type Tag } from './tags';
-import { HABITS } from './vocabulary';
+import { weightSystemIn } from './amounts';
+import { type FileUnit } from './file-units';
+import { cellsOf, type Column, sampleOf } from './column-contents';
+import { readKind } from './column-names';
+import type { ColumnUse, Role } from './roles';
+import type { Table } from './tables';
+import { NO_TAG, type Tag, withPeriod } from './tags';
+import { APP_CONVENTIONS } from './vocabulary';
+import type { Clock } from './when';
 import { squash } from './words';
 
 export interface GlucoseColumn {
   index: number;
-  label: UnitLabel | null;
-  /** In a grid, the column names the period. */
+  label: FileUnit | null;
+  /** In a grid, the column names the period or the time. */
   tag: Tag | null;
+  clock: Clock | null;
+  /** The column of its times, or -1. */
+  time: number;
+  /** Anything lower is a sensor's error code. */
+  lowest: number;
 }
 
+type SingleRole = Exclude<Role, 'glucose' | 'period' | 'note' | 'labelledNote' | 'flag' | 'unused'>;
+
 /** Where each thing is in a row. An absent column is -1. */
-export interface Layout extends Record<Exclude<Role, 'glucose' | 'period' | 'flag' | 'unused'>, number> {
+export interface Layout extends Record<SingleRole, number> {
   names: readonly string[];
   roles: readonly Role[];
+  delimiter: string;
   glucose: GlucoseColumn[];
+  /** Its columns, and not its rows, say when in the day a reading was taken. */
+  isGrid: boolean;
   periods: number[];
   flags: number[];
+  notes: number[];
   /** The value column is not named as glucose, so it may also hold insulin or carbs. */
   sharesValues: boolean;
+  /** Some rows say that they hold glucose, so one that says something unknown does not. */
+  kindNamesGlucose: boolean;
   /** Columns in different units hold the same reading twice. */
   repeatsValues: boolean;
   /** Null when the weight's name has no unit, and 'unknown' when it has one such as stones. */
@@ -37,74 +53,96 @@ export interface Layout extends Record<Exclude<Role, 'glucose' | 'period' | 'fla
 }
 
 const REGULAR_SHARE = 0.75;
+const LOWEST_NIGHTSCOUT_SGV = 39;
 
-function widths({ names, sample }: Pick<Header, 'names' | 'sample'>): Pick<Layout, 'usualWidth' | 'isRegular'> {
+function widths({ names, rows }: Table): Pick<Layout, 'usualWidth' | 'isRegular'> {
+  const sample = sampleOf(rows);
   const rowsOf = (width: number): number => sample.filter((row) => row.length === width).length;
   const longer = [...new Set(sample.map((row) => row.length))].filter((width) => width > names.length);
   const usualWidth = longer.find((width) => rowsOf(width) * 2 > sample.length) ?? names.length;
   return { usualWidth, isRegular: rowsOf(usualWidth) >= sample.length * REGULAR_SHARE };
 }
 
-export function layoutOf(header: Pick<Header, 'names' | 'sample'>, roles: readonly Role[]): Layout {
-  const { names } = header;
-  const all = (role: Role): number[] => roles.flatMap((each, index) => (each === role ? [index] : []));
-  const has = (habit: keyof typeof HABITS): boolean => names.some((name) => HABITS[habit].test(squash(name)));
-  const values = all('glucose').map((index) => ({ index, ...readValueName(names[index]) }));
-  const glucose = values.map(({ index, label, tag }) => ({
-    index,
-    label: label ?? (has('isMgdl') ? 'mgdl' : null),
-    tag: namesMealTime(tag) || tag.usualMinute !== NO_TAG.usualMinute ? tag : null,
-  }));
-  const time = roles.indexOf('time');
-  const date = roles.indexOf('date');
-  const weight = roles.indexOf('weight');
+/** The column of times for each column of readings: the only one, the one of the same period, or the one beside it. */
+function timesFor(glucose: readonly Column[], times: readonly Column[]): (Column | undefined)[] {
+  const comeFirst = times[0]?.index < glucose[0]?.index;
+  return glucose.map((column, nth) => {
+    if (times.length < 2) return times[0];
+    const { tag } = column.hint;
+    const namesakes = times.filter(({ hint }) => tag !== NO_TAG && hint.tag.usualMinute === tag.usualMinute);
+    if (namesakes.length === 1) return namesakes[0];
+    if (times.length === glucose.length) return times[nth];
+    const [from, to] = comeFirst
+      ? [glucose[nth - 1]?.index ?? -1, column.index]
+      : [column.index, glucose[nth + 1]?.index ?? Infinity];
+    const between = times.filter(({ index }) => index > from && index < to);
+    return between[comeFirst ? between.length - 1 : 0];
+  });
+}
+
+export function layoutOf(table: Table, columns: readonly Column[], uses: readonly ColumnUse[]): Layout {
+  const { names } = table;
+  const roles = uses.map(({ role }) => role);
+  const all = (...wanted: Role[]): Column[] => columns.filter(({ index }) => wanted.includes(roles[index]));
+  const indexes = (...wanted: Role[]): number[] => all(...wanted).map(({ index }) => index);
+  const follows = (convention: keyof typeof APP_CONVENTIONS): boolean =>
+    names.some((name) => APP_CONVENTIONS[convention].test(squash(name)));
+
+  const times = timesFor(all('glucose'), all('time'));
+  const glucose = all('glucose').map(({ index, name, hint }, nth): GlucoseColumn => {
+    const { period } = uses[index];
+    const named = hint.tag === NO_TAG && all('time').length > 1 ? (times[nth]?.hint.tag ?? NO_TAG) : hint.tag;
+    return {
+      index,
+      label: hint.label ?? (follows('isMgdl') ? 'mgdl' : null),
+      tag: period ? withPeriod(named, period) : named === NO_TAG ? null : named,
+      clock: hint.clock,
+      time: hint.clock && all('time').length < 2 ? -1 : (times[nth]?.index ?? -1),
+      lowest: name === 'sgv' ? LOWEST_NIGHTSCOUT_SGV : -Infinity,
+    };
+  });
+  const [date, time, kind, weight] = (['date', 'time', 'kind', 'weight'] as const).map((role) => roles.indexOf(role));
   const weightName = names[weight] ?? '';
+  const isGrid = glucose.length > 1 && glucose.some((column) => column.tag || column.clock || column.time !== time);
+  const labels = new Set(glucose.map(({ label }) => label));
   return {
     names,
     roles,
+    delimiter: table.delimiter,
     date,
     time,
+    kind,
     weight,
+    day: roles.indexOf('day'),
+    month: roles.indexOf('month'),
+    year: roles.indexOf('year'),
     meridiem: roles.indexOf('meridiem'),
+    person: roles.indexOf('person'),
     unit: roles.indexOf('unit'),
-    kind: roles.indexOf('kind'),
     weightUnit: roles.indexOf('weightUnit'),
     pills: roles.indexOf('pills'),
-    note: roles.indexOf('note'),
     glucose,
-    periods: all('period'),
-    flags: all('flag'),
-    sharesValues: values.every((value) => value.kind !== 'glucose' && value.kind !== 'mealTime'),
-    repeatsValues: glucose.every(({ tag }) => !tag) && new Set(glucose.map(({ label }) => label)).size > 1,
+    isGrid,
+    periods: indexes('period'),
+    flags: indexes('flag'),
+    notes: indexes('note', 'labelledNote'),
+    sharesValues: all('glucose').every(({ hint }) => hint.values !== 'glucose' && hint.values !== 'period'),
+    kindNamesGlucose: kind >= 0 && [...new Set(cellsOf(table.rows, kind))].some((cell) => readKind(cell) === 'glucose'),
+    repeatsValues: !isGrid && labels.size > 1 && !labels.has(null),
     weightSystem: weightSystemIn(weightName) ?? (/[([]/.test(weightName) ? 'unknown' : null),
     isUtc: /utc\W*$/i.test(names[time] ?? names[date] ?? ''),
-    zeroIsBlank: has('zeroIsBlank'),
-    isSensorReport: has('isSensorReport'),
-    ...widths(header),
+    // A grid's formulas leave zeros where no test was made.
+    zeroIsBlank: follows('zeroIsBlank') || isGrid,
+    isSensorReport: follows('isSensorReport'),
+    ...widths(table),
   };
-}
-
-export type RowKind = 'glucose' | 'weight' | 'somethingElse' | 'unknown';
-
-/** What a "Type" cell says that its row holds. Home-made files also put "Fasting" there. */
-export function readKind(cell: string): RowKind {
-  const squashed = squash(cell);
-  if (NOT_GLUCOSE.test(squashed) || readTag(cell).isControlTest) return 'somethingElse';
-  if (/^(body)?weight$|bodymass$/.test(squashed)) return 'weight';
-  const isGlucose =
-    squashed === '' ||
-    mentionsGlucose(cell) ||
-    CALIBRATION.test(squashed) ||
-    namesMealTime(readTag(cell)) ||
-    /^(random|general|recheck)$/.test(squashed);
-  return isGlucose ? 'glucose' : 'unknown';
 }
 
 const TEXT_ROLES: readonly Role[] = ['note', 'pills', 'period', 'unit', 'kind'];
 
 /** Whether a separator too many or too few may have moved another cell into the glucose column. */
-export function isShifted(cells: readonly string[], column: number, layout: Layout, delimiter: string): boolean {
-  const { names, roles, usualWidth } = layout;
+export function isShifted(cells: readonly string[], column: number, layout: Layout): boolean {
+  const { names, roles, usualWidth, delimiter } = layout;
   const isLong = cells.length > names.length;
   if (isLong && (cells.length > usualWidth || cells.slice(names.length).some((cell) => cell.trim() !== '')))
     return true;

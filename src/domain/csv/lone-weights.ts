@@ -1,8 +1,8 @@
 import { joinWeights } from '@/src/domain/join-weights';
 import { wallTimeFrom } from '@/src/domain/wall-clock';
 
-import type { Outline } from './duplicates';
-import type { FileReading, FileWeight } from './read-file';
+import type { HeldReading } from './duplicates';
+import type { FileReading, FileWeight } from './file-days';
 
 /** Each weight is held against the whole day, so a file with thousands on one day would take hours. */
 const MAX_WEIGHTS_PER_DAY = 50;
@@ -24,7 +24,7 @@ export function placeWeights(
   day: number,
   weights: readonly FileWeight[],
   fresh: readonly FileReading[],
-  present: readonly Outline[],
+  present: readonly HeldReading[],
 ): PlacedWeights {
   // A day that has or had a weight may hold the user's correction of this one, so its stored readings take no more.
   const wasWeighed = present.some((each) => each.weightKg !== null || each.joinedWeightKg !== null);

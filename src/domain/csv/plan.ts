@@ -1,13 +1,14 @@
 import { DAY_MS, type DayRange, MINUTE_MS, momentAtWallTime, wallTimeFrom, type Zone } from '@/src/domain/wall-clock';
 import type { Pill, Reading } from '@/src/validators/records';
 
-import { freshRows, type HeldDay } from './duplicates';
+import { freshRows, type HeldDay, secondPassRows } from './duplicates';
+import type { FileReading } from './file-days';
 import type { Lines, Remark, SkipReason } from './findings';
 import { ImportedIds } from './imported-id';
 import { type AddedWeight, placeWeights } from './lone-weights';
 import { type Pace, ROWS_PER_STEP } from './pace';
 import { PillMatcher } from './pill-matcher';
-import type { FileReading, ReadFile } from './read-file';
+import type { ReadFile } from './read-file';
 
 /** The profile that a file goes into. */
 export interface Logbook {
@@ -21,6 +22,7 @@ export interface PlannedDay {
   /** Oldest first. */
   fresh: FileReading[];
   joinedWeights?: Map<FileReading, number>;
+  secondPass?: Set<FileReading>;
 }
 
 /** What importing a file would add. Records are made from it only as they are shown or stored. */
@@ -76,7 +78,13 @@ export async function planImport(file: ReadFile, logbook: Logbook, pace: Pace): 
       plan.addedWeights.push(added);
       remarks.weightAdded.push(added.line);
     });
-    if (fresh.length > 0) plan.days.push({ day, fresh, joinedWeights: placed?.onFresh });
+    if (fresh.length > 0)
+      plan.days.push({
+        day,
+        fresh,
+        joinedWeights: placed?.onFresh,
+        secondPass: secondPassRows(day, fresh, heldDay, ids),
+      });
     if (rows) (plan.range ??= { firstDay: day, lastDay: day }).lastDay = day;
     plan.count += fresh.length;
   }
@@ -94,7 +102,7 @@ export async function planImport(file: ReadFile, logbook: Logbook, pace: Pace): 
 /** The records for some of a plan's days. */
 export function plannedReadings(plan: Plan, days: readonly PlannedDay[], zone: Zone): Reading[] {
   const readings: Reading[] = [];
-  for (const { day, fresh, joinedWeights } of days) {
+  for (const { day, fresh, joinedWeights, secondPass } of days) {
     const idOf = plan.ids.on(day);
     // Asking for the zone is slow on phones, and only a day near a clock change needs it for each reading.
     const dayOffset = zone((day - 1) * DAY_MS);
@@ -104,7 +112,7 @@ export function plannedReadings(plan: Plan, days: readonly PlannedDay[], zone: Z
       const offset = row.utcOffsetMinutes ?? (isSteady ? dayOffset : momentAtWallTime(wallTime, zone).utcOffsetMinutes);
       const joinedKg = joinedWeights?.get(row);
       readings.push({
-        id: idOf(row),
+        id: idOf(row, secondPass?.has(row)),
         // The store sets it. Replacing a field there is far cheaper than adding one.
         updatedAt: 0,
         deleted: false,
@@ -118,7 +126,7 @@ export function plannedReadings(plan: Plan, days: readonly PlannedDay[], zone: Z
         pillIds: row.pills.length > 0 ? plan.pills.match(row.pills).ids : [],
         note: row.note,
         healthSampleId: null,
-        offScale: null,
+        offScale: row.offScale,
         joinedWeightKg: joinedKg ?? null,
       });
     });

@@ -1,186 +1,220 @@
-import type { LoneWeight } from '@/src/domain/join-weights';
-import { glucoseScales, type GlucoseUnit, type WeightSystem } from '@/src/domain/units';
-import {
-  dayOf,
-  isInFuture,
-  MINUTE_MS,
-  minuteOfDay,
-  momentAtWallTime,
-  wallTimeFrom,
-  type Zone,
-} from '@/src/domain/wall-clock';
+import type { WeightSystem } from '@/src/domain/units';
+import type { Period } from '@/src/domain/periods';
+import { dayOf, type Zone } from '@/src/domain/wall-clock';
 
-import { type DateOrder, type DateOrderFinding, findDateOrder } from './dates';
-import type { Lines, Remark, SkipReason } from './findings';
-import { findHeader, type Header } from './header';
+import type { FileUnit } from './file-units';
+import type { ClockKind } from './answers';
+import { type ColumnGuess, guessColumns } from './columns';
+import { type DateOrderFinding, findDateOrder } from './date-order';
+import type { DateOrder } from './dates';
+import type { CsvText } from './decode';
+import { type FileDays, listByDay } from './file-days';
+import { MAX_ROWS, UnusableFileError } from './file-limits';
+import type { Lines, PassedOverReason, Remark, SkipReason } from './findings';
+import { type ClockFinding, settleHalfDays } from './half-days';
+import { layoutOf } from './layout';
 import { type Pace, ROWS_PER_STEP, stageOf } from './pace';
-import { MAX_ROWS, Refusal } from './refusal';
-import { hasWhatIsNeeded, type Role } from './roles';
-import { hasTooManyRows, rowBatches, withLineFeeds } from './rows';
-import { type Dated, type Draft, Scanner } from './scanner';
-import { NO_TAG, periodOf } from './tags';
+import { People, type PersonFinding } from './people';
+import type { ColumnDoubt } from './role-sheet';
+import { type ColumnUse, hasWhatIsNeeded } from './roles';
+import type { RowDate } from './row-dates';
+import { RowReader, RowResults } from './row-reader';
+import { type ArchivedFile, type Table, tablesOf } from './tables';
+import { namesTimeOfDay } from './tags';
 import { settleUnits, type UnitFinding } from './unit-finding';
+import { createWhenReader, type WhenReader } from './when';
 import { cutTo } from './words';
+import { settleDays, type YearFinding } from './years';
 
-/** The user's answers. Whatever is left out is taken from the file. */
+/** The user's answers. Whatever is left out is taken from the file, and one that no longer applies is not used. */
 export interface Choices {
-  roles?: readonly Role[];
+  /** By the key of each table. */
+  columns?: Record<string, readonly ColumnUse[]>;
+  person?: string;
   dateOrder?: DateOrder;
-  unit?: GlucoseUnit;
+  /** Of the earliest reading. */
+  year?: number;
+  clock?: ClockKind;
+  unit?: FileUnit;
   periodsByClock?: boolean;
 }
 
-export interface Surroundings {
+export interface ReadOptions {
+  /** The profile's, for weights without a unit. */
   weightSystem: WeightSystem;
   now: number;
   zone: Zone;
   pace: Pace;
 }
 
-/** A valid reading from the file, on the day under which it is listed. */
-export type FileReading = Readonly<Draft>;
-
-export type FileWeight = LoneWeight & { line: number };
-
-export interface Columns {
-  names: readonly string[];
-  roles: readonly Role[];
-  /** Some of each column's cells. */
-  examples: readonly string[][];
+export interface ColumnSummary extends ColumnUse {
+  name: string;
+  /** Some of its cells. None when it is empty. */
+  examples: string[];
+  /** What its name says. */
+  namedPeriod: Period | null;
+  /** Its numbers are like readings, and its name does not settle it. */
+  mayBeReadings: boolean;
 }
 
-/** How the file is being read, as far as that has been worked out. */
-export interface Understanding {
-  columns: Columns;
+export interface TableSummary {
+  key: string;
+  columns: ColumnSummary[];
+  /** What the user is asked to look at. Null when the columns are settled. */
+  doubt: ColumnDoubt | 'incomplete' | null;
+}
+
+/** How the file is being read, as far as that has been worked out. A finding is null where there is no choice. */
+export interface FileFindings {
+  tables: TableSummary[];
+  person?: PersonFinding | null;
   dates?: DateOrderFinding;
+  year?: YearFinding | null;
+  clock?: ClockFinding | null;
   unit?: UnitFinding;
 }
 
-export interface Question extends Understanding {
+export interface Question extends FileFindings {
   status: 'question';
-  about: 'columns' | 'dateOrder' | 'unit';
+  about: 'columns' | 'person' | 'dateOrder' | 'year' | 'clock' | 'unit';
 }
 
-export interface ReadFile extends Required<Understanding> {
+export interface ReadFile extends Required<FileFindings>, FileDays {
   status: 'read';
-  /** Each day's readings in the order of the file. */
-  readingsByDay: Map<number, FileReading[]>;
-  /** Weights from rows that have no glucose. */
-  weightsByDay: Map<number, FileWeight[]>;
+  archived: ArchivedFile[];
   skipped: Lines<SkipReason>;
+  passedOver: Lines<PassedOverReason>;
   remarks: Lines<Remark>;
-  /** Rows that are not glucose readings. */
-  ignored: number;
   mayAssignPeriods: boolean;
 }
 
 const EXAMPLES_PER_COLUMN = 2;
 const EXAMPLE_LENGTH = 40;
 
-function columnsOf({ names, sample }: Header, roles: readonly Role[]): Columns {
-  const cellsOf = (column: number): string[] =>
-    sample.map((row) => cutTo(row[column]?.trim() ?? '', EXAMPLE_LENGTH)).filter(Boolean);
-  return { names, roles, examples: names.map((_, column) => cellsOf(column).slice(0, EXAMPLES_PER_COLUMN)) };
+function summariesOf(tables: readonly Table[], guesses: readonly ColumnGuess[], choices: Choices): TableSummary[] {
+  const summaries = tables.map(({ key }, nth): TableSummary => {
+    const { columns, uses, doubts, mayBeReadings } = guesses[nth];
+    const chosen = choices.columns?.[key];
+    // Under a later header, numbers that no name vouches for may be the doses that go with the readings above.
+    const unnamed = columns.filter(
+      ({ index, hint }) =>
+        nth > 0 &&
+        uses[index].role === 'glucose' &&
+        hint.values === 'unknown' &&
+        !tables[0].names.includes(columns[index].name),
+    );
+    const hasReadings = uses.some(({ role }) => role === 'glucose');
+    const doubt = hasWhatIsNeeded(uses)
+      ? (doubts[0] ?? (unnamed.length > 0 ? 'readings' : null))
+      : hasReadings
+        ? 'incomplete'
+        : null;
+    return {
+      key,
+      doubt: chosen ? null : doubt,
+      columns: columns.map((column) => ({
+        ...(chosen ?? uses)[column.index],
+        name: column.name,
+        examples: column.cells.slice(0, EXAMPLES_PER_COLUMN).map((cell) => cutTo(cell, EXAMPLE_LENGTH)),
+        namedPeriod: column.hint.tag.period,
+        mayBeReadings: mayBeReadings.includes(column.index) || unnamed.includes(column),
+      })),
+    };
+  });
+  if (!summaries.some(({ columns, doubt }) => doubt || hasWhatIsNeeded(columns))) summaries[0].doubt = 'incomplete';
+  return summaries;
 }
 
-async function scan(text: string, header: Header, scanner: Scanner, pace: Pace): Promise<void> {
-  for (const { rows, lines, end } of rowBatches(text, header.delimiter, header.bodyStart, header.bodyLine)) {
-    for (let at = 0; at < rows.length; at += 1) scanner.readRow(rows[at], lines[at]);
-    // A grid holds several readings in a row.
-    if (scanner.drafts.length > MAX_ROWS) throw new Refusal('tooManyRows');
-    await pace(end / text.length);
+async function readRows(
+  tables: readonly { table: Table; guess: ColumnGuess; uses: readonly ColumnUse[] }[],
+  results: RowResults,
+  readWhen: WhenReader,
+  { weightSystem, pace }: ReadOptions,
+): Promise<void> {
+  const total = tables.reduce((sum, { table }) => sum + table.rows.length, 0);
+  let done = 0;
+  for (const { table, guess, uses } of tables) {
+    const { rows, lines } = table;
+    const reader = new RowReader(table, layoutOf(table, guess.columns, uses), results, readWhen, weightSystem);
+    for (let start = 0; start < rows.length; start += ROWS_PER_STEP) {
+      const end = Math.min(start + ROWS_PER_STEP, rows.length);
+      for (let at = start; at < end; at += 1) reader.read(rows[at], lines[at]);
+      // A grid holds several readings in a row.
+      if (results.drafts.length > MAX_ROWS) throw new UnusableFileError('tooManyRows');
+      await pace((done += end - start) / total);
+    }
+    reader.finish();
   }
 }
 
-function listOn<Item>(byDay: Map<number, Item[]>, day: number): Item[] {
-  let items = byDay.get(day);
-  if (!items) byDay.set(day, (items = []));
-  return items;
+/** The dates that readings and weights stand under, in the order of the file. */
+function datesOf({ drafts, weighings }: RowResults): RowDate[] {
+  const dates: RowDate[] = [];
+  const all = weighings.length > 0 ? [...drafts, ...weighings].sort((a, b) => a.line - b.line) : drafts;
+  for (let at = 0; at < all.length; at += 1)
+    if (at === 0 || all[at].date !== all[at - 1].date) dates.push(all[at].date);
+  return dates;
 }
 
-/** Applies the file's date order and unit to each draft, and sorts out those that are then no valid reading. */
-async function settle(
-  scanner: Scanner,
-  order: DateOrder,
-  isByClock: boolean,
-  { now, zone, pace }: Surroundings,
-): Promise<Pick<ReadFile, 'readingsByDay' | 'weightsByDay'>> {
-  const { drafts, skipped, remarks, hasTimes } = scanner;
-  const readingsByDay = new Map<number, FileReading[]>();
-  const weightsByDay = new Map<number, FileWeight[]>();
-  const surelyPast = dayOf(now) - 2;
-  let listedDay = NaN;
-  let listed: FileReading[] = [];
-
-  function localFromUtc({ date, clock }: Dated): { day: number; minute: number; offset: number } {
-    const instant = wallTimeFrom(date[order], clock?.minute ?? 0);
-    const offset = zone(instant);
-    const wallTime = instant + offset * MINUTE_MS;
-    return { day: dayOf(wallTime), minute: minuteOfDay(wallTime), offset };
+/** Reads the whole file, or stops at the first thing that only the user can settle. Throws an `UnusableFileError`. */
+export async function readFile(
+  files: readonly CsvText[],
+  choices: Choices,
+  options: ReadOptions,
+): Promise<Question | ReadFile> {
+  const { pace, now } = options;
+  const readWhen = createWhenReader();
+  const found = await tablesOf(files, readWhen, stageOf(pace, 0, 0.4));
+  const guesses: ColumnGuess[] = [];
+  for (const table of found.tables) {
+    guesses.push(guessColumns(table, readWhen));
+    await pace(0.4);
   }
+  const tables = summariesOf(found.tables, guesses, choices);
+  if (tables.some(({ doubt }) => doubt)) return { status: 'question', about: 'columns', tables };
 
-  function isFuture(day: number, minute: number, offset: number | null): boolean {
-    const wallTime = wallTimeFrom(day, minute);
-    return isInFuture(offset === null ? momentAtWallTime(wallTime, zone).takenAt : wallTime - offset * MINUTE_MS, now);
+  const results = new RowResults(new People(choices.person));
+  const described = found.tables.map((table, nth) => ({ table, guess: guesses[nth], uses: tables[nth].columns }));
+  await readRows(described, results, readWhen, { ...options, pace: stageOf(pace, 0.4, 0.85) });
+  const { drafts, skipped, remarks } = results;
+  const person = results.people.finding();
+  if (person && person.chosen === null) return { status: 'question', about: 'person', tables, person };
+
+  const rowDates = datesOf(results);
+  const written = findDateOrder([...new Set(rowDates.map((date) => date.written))]);
+  const dates = {
+    ...written,
+    order:
+      (choices.dateOrder && written.doubt?.orders.includes(choices.dateOrder) && choices.dateOrder) || written.order,
+  };
+  if (!dates.order) return { status: 'question', about: 'dateOrder', tables, person, dates };
+  const year = settleDays(rowDates, dates.order, choices.year, dayOf(now));
+  if (year && !year.year) return { status: 'question', about: 'year', tables, person, dates, year };
+  const clock = settleHalfDays(drafts, choices.clock, remarks.laterHalfDay);
+  if (clock && !clock.kind) return { status: 'question', about: 'clock', tables, person, dates, year, clock };
+  const unit = settleUnits(Object.values(results.evidence), choices.unit);
+  const findings = { tables, person, dates, year, clock, unit };
+  if (unit.doubt && !unit.doubt.unit) return { status: 'question', about: 'unit', ...findings };
+
+  if (!year && rowDates.some((date) => !date.written.hasYear)) {
+    for (const { date, line } of drafts) if (!date.written.hasYear) remarks.yearFromRows.push(line);
   }
-
-  function settleDraft(draft: Draft): void {
-    const { line, clock, tag, value } = draft;
-    const scale = glucoseScales[draft.evidence.unit];
-    let day = draft.date[order];
-    // Where other rows have a time, a missing one is a gap and not a paper log's habit.
-    if (!(day > 0) || (!clock && hasTimes)) return void skipped.badDate.push(line);
-    let minute = clock ? clock.minute : tag.usualMinute;
-    let offset = clock ? clock.offset : null;
-    if (offset === 'utc') ({ day, minute, offset } = localFromUtc(draft));
-    if (day > surelyPast && isFuture(day, minute, offset)) return void skipped.future.push(line);
-    if (value < scale.min || value > scale.max) return void skipped.outOfRange.push(line);
-    if (!clock) remarks.usualTime.push(line);
-    else if (clock.offset === 'utc') remarks.utcTime.push(line);
-    draft.minute = minute;
-    draft.utcOffsetMinutes = offset;
-    draft.period = periodOf(tag, minute, isByClock);
-    draft.glucoseMgdl = scale.toStored(value);
-    if (day !== listedDay) listed = listOn(readingsByDay, (listedDay = day));
-    listed.push(draft);
-  }
-
-  for (let start = 0; start < drafts.length; start += ROWS_PER_STEP) {
-    drafts.slice(start, start + ROWS_PER_STEP).forEach(settleDraft);
-    await pace(start / drafts.length);
-  }
-  for (const weighing of scanner.weighings) {
-    const { line, date, clock, weightKg } = weighing;
-    const written = { day: date[order], minute: clock?.minute ?? NO_TAG.usualMinute };
-    const { day, minute } = clock?.offset === 'utc' ? localFromUtc(weighing) : written;
-    if (day > 0) listOn(weightsByDay, day).push({ line, wallTime: wallTimeFrom(day, minute), weightKg });
-    else remarks.badWeight.push(line);
-  }
-  return { readingsByDay, weightsByDay };
-}
-
-/** Reads the whole file, or stops at the first thing that only the user can settle. Throws a `Refusal`. */
-export async function readFile(fileText: string, choices: Choices, around: Surroundings): Promise<Question | ReadFile> {
-  const text = withLineFeeds(fileText.replace(/^\ufeff+/, ''));
-  const header = findHeader(text);
-  if (hasTooManyRows(text, header.bodyStart)) throw new Refusal('tooManyRows');
-  const columns = columnsOf(header, choices.roles ?? header.roles);
-  if (!(choices.roles ? hasWhatIsNeeded(choices.roles) : header.isSure)) {
-    return { status: 'question', about: 'columns', columns };
-  }
-
-  const scanner = new Scanner(header, columns.roles, around.weightSystem);
-  await scan(text, header, scanner, stageOf(around.pace, 0, 0.85));
-
-  const found = findDateOrder(scanner.when.dates);
-  const dates = { ...found, order: (found.doubt && choices.dateOrder) ?? found.order };
-  if (!dates.order) return { status: 'question', about: 'dateOrder', columns, dates };
-  const unit = settleUnits(Object.values(scanner.evidence), choices.unit);
-  if (unit.doubt && !unit.doubt.unit) return { status: 'question', about: 'unit', columns, dates, unit };
-
-  const { skipped, remarks, ignored, hasTimes, hasPeriods } = scanner;
-  const mayAssignPeriods = hasTimes && !hasPeriods;
-  const isByClock = mayAssignPeriods && choices.periodsByClock === true;
-  const days = await settle(scanner, dates.order, isByClock, { ...around, pace: stageOf(around.pace, 0.85, 1) });
-  return { status: 'read', columns, dates, unit, ...days, skipped, remarks, ignored, mayAssignPeriods };
+  const mayAssignPeriods =
+    !drafts.some(({ tag }) => tag.side || (tag.period ?? 'other') !== 'other') &&
+    drafts.some((draft) => !draft.tag.period && (draft.clock || namesTimeOfDay(draft.tag)));
+  const days = await listByDay(results, mayAssignPeriods && choices.periodsByClock === true, {
+    ...options,
+    pace: stageOf(pace, 0.85, 1),
+  });
+  const passedOver = { ...results.passedOver, heading: [...found.headingLines, ...results.passedOver.heading] };
+  return {
+    status: 'read',
+    ...findings,
+    ...days,
+    archived: found.archived,
+    skipped,
+    passedOver,
+    remarks,
+    mayAssignPeriods,
+  };
 }

@@ -1,19 +1,39 @@
 import Papa from 'papaparse';
 
-import { MAX_ROWS } from './refusal';
+import { MAX_LINES, UnusableFileError } from './file-limits';
 
-/** Some rows, the line on which each starts, and how far into the text they reach. */
-export interface RowBatch {
+/** Rows of cells, and the line on which each starts. */
+export interface Rows {
   rows: string[][];
   lines: number[];
-  end: number;
 }
 
 const BATCH_CHARACTERS = 32_768;
 
-/** Rows are split at "\n" alone and cells are trimmed, which reads LF, CRLF and a mix. This adds the old Mac CR. */
-export const withLineFeeds = (text: string): string =>
-  /^[^\r\n]*\r+[^\r\n]/.test(text) ? text.replace(/\r\n?/g, '\n') : text;
+/** What the parser is given beside the separator. Rows are split at "\n" alone, and cells are trimmed later. */
+export const PARSER_OPTIONS = { newline: '\n' } as const;
+
+function countOf(character: string, text: string): number {
+  let count = 0;
+  for (let at = text.indexOf(character); at >= 0 && count <= MAX_LINES; at = text.indexOf(character, at + 1))
+    count += 1;
+  return count;
+}
+
+const lineFeedsIn = (text: string): number => countOf('\n', text);
+
+/** Without byte order marks, and with the old Mac CR made a line feed. LF, CRLF and a mix are read as they are. */
+export function plainLines(fileText: string): string {
+  const text = fileText.replace(/^\ufeff+/, '');
+  const lineEnd = /^[^\r\n]*\r+[^\r\n]/.test(text) ? '\r' : '\n';
+  if (text.length > MAX_LINES && countOf(lineEnd, text) > MAX_LINES) throw new UnusableFileError('tooManyRows');
+  return lineEnd === '\r' ? text.replace(/\r\n?/g, '\n') : text;
+}
+
+export function isBlankRow(cells: readonly string[]): boolean {
+  for (let at = 0; at < cells.length; at += 1) if (cells[at] !== '' && cells[at].trim() !== '') return false;
+  return true;
+}
 
 /** Where the line that is `count` lines after the one at `from` starts. */
 export function afterLines(text: string, from: number, count: number): number {
@@ -22,38 +42,17 @@ export function afterLines(text: string, from: number, count: number): number {
   return at;
 }
 
-function lineFeedsIn(text: string): number {
-  let count = 0;
-  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) count += 1;
-  return count;
-}
-
-/** Counts without parsing, so that the answer is quick. Blank lines and line breaks inside quotes are not rows. */
-export function hasTooManyRows(text: string, from: number): boolean {
-  if (text.length - from < 2 * MAX_ROWS) return false;
-  let rows = 0;
-  let quote = text.indexOf('"', from);
-  let isQuoted = false;
-  for (let at = from; at < text.length && rows <= MAX_ROWS;) {
-    const next = text.indexOf('\n', at) + 1 || text.length;
-    for (; quote >= 0 && quote < next; quote = text.indexOf('"', quote + 1)) isQuoted = !isQuoted;
-    if (!isQuoted && next - at > 2) rows += 1;
-    at = next;
-  }
-  return rows > MAX_ROWS;
-}
-
 /**
  * Parses a slice at a time. A stray quote would make the parser take the rows after it for one cell,
  * so its line is read with the quotes as plain text, and parsing starts afresh on the next.
  */
-export function* rowBatches(text: string, delimiter: string, from = 0, firstLine = 1): Generator<RowBatch> {
+export function* rowBatches(text: string, delimiter: string, firstLine = 1): Generator<Rows & { end: number }> {
   let line = firstLine;
   let size = BATCH_CHARACTERS;
-  for (let start = from; start < text.length;) {
+  for (let start = 0; start < text.length;) {
     let end = afterLines(text, Math.min(start + size, text.length), 1);
     const slice = text.slice(start, end);
-    const { data: rows, errors } = Papa.parse<string[]>(slice, { delimiter, newline: '\n' });
+    const { data: rows, errors } = Papa.parse<string[]>(slice, { ...PARSER_OPTIONS, delimiter });
     const [error] = errors;
     if (error) rows.length = error.row ?? 0;
     else if (slice.endsWith('\n')) rows.pop();

@@ -1,7 +1,7 @@
 import { likelyPeriod, mealPeriodByClock, type Period } from '@/src/domain/periods';
 
 import { PHRASES } from './vocabulary';
-import { phraseReader, squash } from './words';
+import { phraseReader, squash, wordsOf } from './words';
 
 export type Meaning = keyof typeof PHRASES;
 export const meaningsOf = phraseReader(PHRASES);
@@ -19,18 +19,25 @@ export interface Tag {
 // Part of every timeless reading's identity: changing one would let old files be imported twice.
 const USUAL_HOURS = {
   night: 3,
+  morning: 7.5,
   before_breakfast: 7,
   breakfast: 8,
   after_breakfast: 9.5,
   before_lunch: 12,
+  noon: 12.25,
   lunch: 12.5,
   after_lunch: 14.5,
   other: 15,
+  afternoon: 16,
   before_dinner: 18,
   dinner: 18.5,
+  evening: 19,
   after_dinner: 20.5,
   bedtime: 22,
 };
+
+export const DAY_PARTS = ['morning', 'noon', 'afternoon', 'evening'] as const;
+const MEAL_OF = { morning: 'breakfast', noon: 'lunch', afternoon: null, evening: 'dinner' } as const;
 
 export const NO_TAG: Tag = { period: null, side: null, isControlTest: false, usualMinute: USUAL_HOURS.other * 60 };
 
@@ -40,23 +47,54 @@ export function tagFrom(meanings: readonly Meaning[]): Tag {
     const found = choices.filter(has);
     return found.length === 1 ? found[0] : null;
   };
-  const meal = only('breakfast', 'lunch', 'dinner');
-  const side = meal || !(has('snack') || has('night') || has('bedtime')) ? only('before', 'after') : null;
+  const dayPart = only(...DAY_PARTS);
+  // "Morning, before" is before breakfast, but "before noon" has nothing to do with lunch.
+  const isMealByDayPart = dayPart !== null && (has('meal') || meanings[0] === dayPart);
+  const meal = only('breakfast', 'lunch', 'dinner') ?? (isMealByDayPart ? MEAL_OF[dayPart] : null);
+  const side = meal || !(dayPart || has('snack') || has('night') || has('bedtime')) ? only('before', 'after') : null;
   let period: Period | null = null;
   if (side && meal) period = `${side}_${meal}`;
   else if (has('fasting')) period = 'before_breakfast';
   else if (has('bedtime') && (has('meal') || !has('after'))) period = 'bedtime';
   else if (has('other') && !side) period = 'other';
 
-  const slot = period ?? meal ?? (has('night') ? 'night' : side ? (`${side}_lunch` as const) : 'other');
+  const timeOfDay = dayPart ?? meal ?? (has('night') ? 'night' : null);
+  const slot = period ?? timeOfDay ?? (side ? (`${side}_lunch` as const) : 'other');
   return { period, side, isControlTest: has('control'), usualMinute: USUAL_HOURS[slot] * 60 };
 }
 
 /** Reads a list of tags. Each counts only when understood whole, so "After sports" says nothing about meals. */
 export function readTag(text: string): Tag {
   const meanings = text.split(/[,;|()]/).flatMap((item) => meaningsOf(squash(item)) ?? []);
-  return meanings.length > 0 ? tagFrom(meanings) : NO_TAG;
+  const saysWhen = meanings.some((meaning) => !['filler', 'value', 'glucose'].includes(meaning));
+  return saysWhen ? tagFrom(meanings) : NO_TAG;
 }
+
+const MAX_PHRASE_WORDS = 3;
+
+/** The tag in a name that also has unknown words. A side alone is not taken: "Pre-gym" is no meal. */
+export function tagAmongWords(text: string): Tag {
+  const words = wordsOf(text);
+  const meanings: Meaning[] = [];
+  for (let at = 0, length = MAX_PHRASE_WORDS; at < words.length; length -= 1) {
+    const found = meaningsOf(words.slice(at, at + length).join(''));
+    if (!found && length > 1) continue;
+    meanings.push(...(found ?? []));
+    at += length;
+    length = MAX_PHRASE_WORDS + 1;
+  }
+  const tag = tagFrom(meanings);
+  return tag.period || !tag.side ? tag : NO_TAG;
+}
+
+/** The tag for a period that the user chose. "Other" keeps the time of day that the column's name gave. */
+export const withPeriod = (tag: Tag, period: Period): Tag => ({
+  ...NO_TAG,
+  period,
+  usualMinute: period === 'other' ? tag.usualMinute : USUAL_HOURS[period] * 60,
+});
+
+export const namesTimeOfDay = (tag: Tag): boolean => tag.usualMinute !== NO_TAG.usualMinute;
 
 export const namesMealTime = (tag: Tag): boolean => tag.side !== null || (tag.period ?? 'other') !== 'other';
 

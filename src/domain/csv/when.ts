@@ -1,12 +1,14 @@
-import { DAY_MS, dayOf, minuteOfDay, MINUTES_IN_DAY, minuteToText } from '@/src/domain/wall-clock';
+import { DAY_MS, dayOf, minuteOfDay } from '@/src/domain/wall-clock';
 
-import { knownDate, readDate, readIsoDate, type WrittenDate } from './dates';
+import { knownDate, readDate, type WrittenDate } from './dates';
 import { remembering } from './words';
 
 export interface Clock {
   minute: number;
   /** Minutes east of UTC when written beside the time. A time in 'utc' does not say what the wall clock showed. */
   offset: number | 'utc' | null;
+  /** "7:05" and "07:05" would be written the same in the evening on a 12-hour clock. "19:05" and "0:05" are `fullDay`. */
+  spelling: 'withHalfDay' | 'fullDay' | 'oneDigit' | 'twoDigits';
 }
 
 /** A date cell, a time cell, or one that holds both. With neither, the cell was not understood. */
@@ -24,15 +26,7 @@ const MAX_OFFSET_MINUTES = 14 * 60;
 const MAX_CELL_LENGTH = 100;
 const SPREADSHEET_DAY_OF_1970 = 25_569;
 
-/** Every "08:05". */
-const PLAIN_TIMES = new Map(
-  Array.from({ length: MINUTES_IN_DAY }, (_, minute): [string, When] => [
-    minuteToText(minute),
-    { date: null, clock: { minute, offset: null } },
-  ]),
-);
-
-function readClock(text: string): Clock | null {
+export function readClock(text: string): Clock | null {
   const match = CLOCK.exec(text);
   if (!match) return null;
   const [, hours, minutes, compactMinutes, halfDay, utc, sign, offsetHours, offsetMinutes] = match;
@@ -47,12 +41,19 @@ function readClock(text: string): Clock | null {
   }
   const east = sign ? +offsetHours * 60 + +(offsetMinutes ?? 0) : null;
   if (east !== null && east > MAX_OFFSET_MINUTES) return null;
-  return { minute: hour * 60 + minute, offset: utc ? 'utc' : east !== null && sign === '-' ? 0 - east : east };
+  const offset = utc ? 'utc' : east !== null && sign === '-' ? 0 - east : east;
+  const isFullDay = hour === 0 || hour > 12 || offset !== null;
+  const spelling = halfDay ? 'withHalfDay' : isFullDay ? 'fullDay' : hours.length === 1 ? 'oneDigit' : 'twoDigits';
+  return { minute: hour * 60 + minute, offset, spelling };
 }
 
 /** A spreadsheet's day count or share of a day, or a Unix time. Undefined when the text is none of them. */
 function readCount(text: string): When | undefined {
-  const at = (time: number, offset: Clock['offset']): Clock => ({ minute: minuteOfDay(time), offset });
+  const at = (time: number, offset: Clock['offset']): Clock => ({
+    minute: minuteOfDay(time),
+    offset,
+    spelling: 'fullDay',
+  });
   if (/^1\d{9}(\d{3})?$/.test(text)) {
     const instant = text.length === 10 ? +text * 1000 : +text;
     return { date: knownDate(text, dayOf(instant)), clock: at(instant, 'utc') };
@@ -69,20 +70,12 @@ function readCount(text: string): When | undefined {
   return fraction?.length === 3 || time >= DAY_MS ? NOT_UNDERSTOOD : { date: null, clock: at(time, null) };
 }
 
-export interface WhenReader {
-  read(text: string): When;
-  /** Every distinct date met so far whose order may be in doubt. */
-  dates: WrittenDate[];
-}
+export type WhenReader = (cell: string) => When;
 
+/** Each reader remembers the spellings that it has met, so one is made for each file. */
 export function createWhenReader(): WhenReader {
-  const dates: WrittenDate[] = [];
   const clockOf = remembering((text) => readClock(text.trim()));
-  const dateOf = remembering((text) => {
-    const date = readDate(text.trim());
-    if (date) dates.push(date);
-    return date;
-  });
+  const dateOf = remembering((text) => readDate(text.trim()));
 
   function both(dateText: string, clockText: string): When {
     const date = dateOf(dateText);
@@ -97,30 +90,23 @@ export function createWhenReader(): WhenReader {
     const hasColon = text.includes(':');
     const counted = hasColon ? undefined : readCount(text);
     if (counted) return counted;
-    // "08.05.26" is a date more often than it is a time with seconds.
-    const date = hasColon ? null : dateOf(text);
-    if (date) return { date, clock: null };
-    const clock = readClock(text);
+    // "08.05.26" is a date more often than it is a time with seconds, and "08.05" a time more often than a date.
+    const date = hasColon ? null : readDate(text);
+    const clock = date?.hasYear ? null : readClock(text);
     if (clock) return { date: null, clock };
+    if (date) return { date, clock: null };
     const parts = CLOCK_AT_END.exec(text) ?? /^(\d{8})T?(\d{4})(?:\d\d)?$/.exec(text);
     return parts ? both(parts[1], parts[2]) : NOT_UNDERSTOOD;
   });
 
   // Whole timestamps never repeat, but their dates do, and so do their times once the seconds are dropped.
-  function read(text: string): When {
-    if (text.length <= 5) return PLAIN_TIMES.get(text) ?? readShort(text);
-    const isoDate = text.length === 10 && readIsoDate(text);
-    if (isoDate) return { date: isoDate, clock: null };
+  return (text) => {
     const colon = text.indexOf(':');
     if (colon < 1 || text.length > MAX_CELL_LENGTH) return readShort(text);
+    const withoutSeconds = text[colon + 3] === ':' ? text.slice(0, colon + 3) + text.slice(colon + 6) : text;
     const before = text.charCodeAt(colon - 2);
     const start = before >= 48 && before <= 57 ? colon - 2 : colon - 1;
-    const clockText =
-      text[colon + 3] === ':' ? text.slice(start, colon + 3) + text.slice(colon + 6) : text.slice(start);
-    return start < 2 && text.slice(0, start).trim() === ''
-      ? readShort(clockText)
-      : both(text.slice(0, start), clockText);
-  }
-
-  return { read, dates };
+    const dateText = text.slice(0, start);
+    return dateText.trim() === '' ? readShort(withoutSeconds) : both(dateText, withoutSeconds.slice(start));
+  };
 }

@@ -5,8 +5,32 @@ export const squash = (text: string): string =>
     .toLowerCase()
     .replace(/[^a-z0-9\u00df-\u024f\u0370-\u1fff\u3040-\ud7ff]/g, '');
 
+/** The squashed words of a name, which may be joined by capitals or signs: "bgTarget.low" has three. */
+export const wordsOf = (text: string): string[] =>
+  text
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .split(/[\s!-/:-@[-`{-~]+/)
+    .map(squash)
+    .filter((word) => word !== '');
+
 /** A list as the tables write it: phrases separated by commas. */
 export const phrasesOf = (list: string): string[] => list.split(',').map(squash);
+
+/** Tests whether a text is one of the phrases of a list. */
+export function oneOf(list: string): (text: string) => boolean {
+  const phrases = new Set(phrasesOf(list));
+  return (text) => phrases.has(squash(text));
+}
+
+const MIN_INNER_STEM = 5;
+
+/** Tests whether a text holds one of the stems of a list. A short one must start a word: "karate" holds no "rate". */
+export function mentioning(list: string): (text: string) => boolean {
+  const stems = phrasesOf(list);
+  const anywhere = new RegExp(stems.filter((stem) => stem.length >= MIN_INNER_STEM).join('|') || '^ ');
+  const atStart = new RegExp(`^(${stems.join('|')})`);
+  return (text) => anywhere.test(squash(text)) || wordsOf(text).some((word) => atStart.test(word));
+}
 
 const MAX_PHRASE_RUN = 80;
 

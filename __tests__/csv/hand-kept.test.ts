@@ -1,0 +1,289 @@
+import { EVERYONE } from '@/src/domain/csv/answers';
+import type { Choices } from '@/src/domain/csv/read-file';
+
+import { imported, newStore, preview, readyPreview } from '../support/csv';
+
+/** Readings of May 2026, as "14 07:00 other 112". */
+const inMay = (...readings: string[]) => readings.map((reading) => `2026-05-${reading}`);
+
+// Invented spreadsheets, and the readings that they hold. None may need a question.
+const SHAPES: Record<string, [file: string, readings: string[]]> = {
+  'names in a language that is not known': [
+    'Siku,Saa,Kipimo,Maelezo\n2026-05-14,07:10,112,baada ya kutembea\n2026-05-15,19:40,140,',
+    inMay('14 07:10 other 112', '15 19:40 other 140'),
+  ],
+  'no names above some columns': [',,Level,Other\n14/05/2026,07:10,5.5,', inMay('14 07:10 other 5.5')],
+  'a column that counts the rows': [
+    'Sıra;Gün ve an;Ölçülen\n1;14.05.2026 07:10;5,4\n2;14.05.2026 19:00;6,1\n3;15.05.2026 07:00;5,9',
+    inMay('14 07:10 other 5.4', '14 19:00 other 6.1', '15 07:00 other 5.9'),
+  ],
+  'numbers unlike the readings': [
+    'Date,Glucose,Passi,Chili\n2026-05-14 07:00,5.5,9120,81.5\n2026-05-15 07:00,6.5,4300,81.2',
+    inMay('14 07:00 other 5.5', '15 07:00 other 6.5'),
+  ],
+  'a weekday beside the date': [
+    'Tag;Datum;Nüchtern;Abends\nDo;14.05.2026;101;150\nFr;15.05.2026;99;',
+    inMay('14 07:00 before_breakfast 101', '14 19:00 other 150', '15 07:00 before_breakfast 99'),
+  ],
+  'parts of the day in French': [
+    'Jour;Matin;Midi;Soir;Nuit\n14/05/2026;110;110;110;64',
+    inMay('14 03:00 other 64', '14 07:30 other 110', '14 12:15 other 110', '14 19:00 other 110'),
+  ],
+  'periods in Russian': [
+    'Дата;Натощак;После обеда;Перед сном;Ночью\n14.05.2026;5,5;8,1;7,0;3,9',
+    inMay('14 03:00 other 3.9', '14 07:00 before_breakfast 5.5', '14 14:30 after_lunch 8.1', '14 22:00 bedtime 7.0'),
+  ],
+  'periods in Japanese': [
+    '日付,朝食前,夕食後,就寝前\n2026年5月14日,101,160,130',
+    inMay('14 07:00 before_breakfast 101', '14 20:30 after_dinner 160', '14 22:00 bedtime 130'),
+  ],
+  'only clock times as names': [
+    'Datum;07:00;12 Uhr;18h;22.30\n14.05.2026;101;120;130;140',
+    inMay('14 07:00 other 101', '14 12:00 other 120', '14 18:00 other 130', '14 22:30 other 140'),
+  ],
+  'a period and a time in one name': [
+    'Date,Fasting (6:30 am),Night 2am\n2026-05-14,101,70',
+    inMay('14 02:00 other 70', '14 06:30 before_breakfast 101'),
+  ],
+  'equal values in columns without times': [
+    'Date,Reading 1,Reading 2\n2026-05-14,110,110',
+    inMay('14 15:00 other 110', '14 15:01 other 110'),
+  ],
+  'zeros where no test was made': ['Date,Fasting,Bedtime\n2026-05-14,101,0', inMay('14 07:00 before_breakfast 101')],
+  'two header rows, with the date in the upper': [
+    'Datum;Frühstück;;Abendessen;;Notiz\n;vor;nach;vor;nach;\n14.05.2026;90;130;95;150;gut',
+    inMay(
+      '14 07:00 before_breakfast 90',
+      '14 09:30 after_breakfast 130',
+      '14 18:00 before_dinner 95',
+      '14 20:30 after_dinner 150',
+    ),
+  ],
+  'two header rows, with a time and a dose for each period': [
+    'My log,,,,,,\n,Before breakfast,,,Bedtime,,\nDate,Time,BG,Insulin,Time,BG,Insulin\n2026-05-14,06:40,5.5,8,22:50,7.1,14',
+    inMay('14 06:40 before_breakfast 5.5', '14 22:50 bedtime 7.1'),
+  ],
+  'two header rows, with parts of the day above the sides': [
+    ';Matin;;Soir;\nDate;Avant;Après;Avant;Après\n14/05/2026;90;130;;150',
+    inMay('14 07:00 before_breakfast 90', '14 09:30 after_breakfast 130', '14 20:30 after_dinner 150'),
+  ],
+  'units under the names': [
+    'Date,Time,Glucose,Weight\n,,mmol/L,kg\n2026-05-14,07:00,25,80',
+    inMay('14 07:00 other 25.0'),
+  ],
+  'a time after each reading, and one missing': [
+    'Fecha,Ayunas,Hora,Al acostarse,Hora,Noche\n14/05/2026,98,06:45,120,,66',
+    inMay('14 03:00 other 66', '14 06:45 before_breakfast 98', '14 22:00 bedtime 120'),
+  ],
+  'pairs of unknown names': [
+    'Siku,Saa,Kipimo,Saa,Kipimo\n2026-05-14,06:45,98,20:10,141',
+    inMay('14 06:45 other 98', '14 20:10 other 141'),
+  ],
+  'two months side by side': [
+    'Date,Glucose,,Date,Glucose\n2026-04-14,101,,2026-05-14,120\n2026-04-15,102,,,',
+    ['2026-04-14 15:00 other 101', '2026-04-15 15:00 other 102', '2026-05-14 15:00 other 120'],
+  ],
+  'a date on a row of its own': [
+    'Date,Time,Glucose\n2026-05-14,,\n,07:00,98\n,19:00,120\n2026-05-15,,\n,07:05,99',
+    inMay('14 07:00 other 98', '14 19:00 other 120', '15 07:05 other 99'),
+  ],
+  'a ditto for the date': [
+    'Date,When,Glucose\n2026-05-14,Fasting,98\n〃,Bedtime,120',
+    inMay('14 07:00 before_breakfast 98', '14 22:00 bedtime 120'),
+  ],
+  'a date in three unknown columns': [
+    'Mwaka,Mwezi,Siku,Kipimo\n2026,5,4,131\n2026,5,6,97',
+    inMay('04 15:00 other 131', '06 15:00 other 97'),
+  ],
+  'a month name and a year written once': [
+    'Tag;Monat;Jahr;Wert\n4;Mai;2026;131\n5;;;97',
+    inMay('04 15:00 other 131', '05 15:00 other 97'),
+  ],
+  'day numbers under month titles': [
+    'April 2026,,\nDay,Fasting,Bedtime\n30,101,\nAverage,101,\nMay,,\nDay,Fasting,Bedtime\n1,99,140',
+    ['2026-04-30 07:00 before_breakfast 101', ...inMay('01 07:00 before_breakfast 99', '01 22:00 bedtime 140')],
+  ],
+  'the year only in a month title': [
+    'Datum;Wert\nDezember 2025;\n31.12.;101\n01.01.;102',
+    ['2025-12-31 15:00 other 101', '2026-01-01 15:00 other 102'],
+  ],
+  'the year only in the first date': [
+    'Date,Glucose\n31 Dec 2025,101\n1 Jan,102',
+    ['2025-12-31 15:00 other 101', '2026-01-01 15:00 other 102'],
+  ],
+  'a yes or no in another language': [
+    'Datum;Zeit;Wert;Nüchtern\n14.05.2026;07:50;104;ja\n14.05.2026;19:10;126;nein',
+    inMay('14 07:50 before_breakfast 104', '14 19:10 other 126'),
+  ],
+  'a one or a zero for fasting': [
+    'Date,Result,Fasting\n2026-05-14 07:50,5.4,1\n2026-05-14 19:10,7.0,0',
+    inMay('14 07:50 before_breakfast 5.4', '14 19:10 other 7.0'),
+  ],
+  'tags under an unknown name': [
+    'Fecha,Cuándo fue,Valor\n14/05/2026,Antes del desayuno,98\n14/05/2026,Después de la cena,150',
+    inMay('14 07:00 before_breakfast 98', '14 20:30 after_dinner 150'),
+  ],
+  'doses among the readings': [
+    'Date,Type,Value\n2026-05-14 07:00,Fasting,5.6\n2026-05-14 07:05,Insulin,12\n2026-05-14 16:00,Shaky,3.1',
+    inMay('14 07:00 before_breakfast 5.6', '14 16:00 other 3.1'),
+  ],
+  'a later table of doses': [
+    'Date,Time,Glucose\n2026-05-14,07:00,5.6\n\nDate,Time,Insulin\n2026-05-14,07:05,12',
+    inMay('14 07:00 other 5.6'),
+  ],
+  'a remark that starts like a header': [
+    'Date;Time;Glucose;Note\n14.05.2026;07:00;5,7;\nDate;;;of new insulin\n15.05.2026;07:00;5,8;',
+    inMay('14 07:00 other 5.7', '15 07:00 other 5.8'),
+  ],
+  'mornings only': [
+    'Date,Time,Glucose\n2026-05-14,7:05,98\n2026-05-14,9:10,140',
+    inMay('14 07:05 other 98', '14 09:10 other 140'),
+  ],
+  'mornings only, newest first': [
+    'Date,Time,Glucose\n2026-05-15,9:00,130\n2026-05-15,7:00,99\n2026-05-14,9:10,140\n2026-05-14,7:05,98',
+    inMay('14 07:05 other 98', '14 09:10 other 140', '15 07:00 other 99', '15 09:00 other 130'),
+  ],
+  'past the meter’s range': [
+    'Date,Fasting,Bedtime\n2026-05-14,lo,Hi!\n2026-05-15,<1.1,>600',
+    inMay(
+      '14 07:00 before_breakfast low',
+      '14 22:00 bedtime high',
+      '15 07:00 before_breakfast low',
+      '15 22:00 bedtime high',
+    ),
+  ],
+};
+
+test.each(Object.entries(SHAPES))('%s', async (_, [file, readings]) => {
+  const { lines, skipped } = await imported(file);
+  expect({ lines, skipped }).toEqual({ lines: readings, skipped: {} });
+});
+
+const QUESTIONS: Record<string, [about: string, file: string, answer: Choices, readings: string[]]> = {
+  'a log that passes New Year, newest first': [
+    'year',
+    'Date,Glucose\nJan 2,103\nDec 31,102\nDec 30,101',
+    { year: 2024 },
+    ['2024-12-30 15:00 other 101', '2024-12-31 15:00 other 102', '2025-01-02 15:00 other 103'],
+  ],
+  'days and months that look like numbers': [
+    'year',
+    'Datum;Wert\n28.02;5,1\n29.02;5,2',
+    { year: 2024 },
+    ['2024-02-28 15:00 other 5.1', '2024-02-29 15:00 other 5.2'],
+  ],
+  'people under an unknown name': [
+    'person',
+    'Nani,Siku,Kipimo\nBibi,2026-05-14 07:00,5.5\nBabu,2026-05-14 07:05,212\nBibi,2026-05-15 07:00,6.0',
+    { person: 'Bibi' },
+    inMay('14 07:00 other 5.5', '15 07:00 other 6.0'),
+  ],
+  'a name written once': [
+    'person',
+    'Patient,Date,Glucose\nAnn,2026-05-14,101\n,2026-05-15,102\n,2026-05-16,103\nBo,2026-05-14,201\n,2026-05-15,202',
+    { person: 'bo' },
+    inMay('14 15:00 other 201', '15 15:00 other 202'),
+  ],
+  'names that are not people': [
+    'person',
+    'Name,Date,Glucose\nMeter A,2026-05-14,101\nMeter B,2026-05-15,102',
+    { person: EVERYONE },
+    inMay('14 15:00 other 101', '15 15:00 other 102'),
+  ],
+  'times that fall within a day': [
+    'clock',
+    'Date,Time,Glucose\n2026-05-14,7:05,101\n2026-05-14,1:30,102\n2026-05-14,9:45,103',
+    { clock: '12' },
+    inMay('14 07:05 other 101', '14 13:30 other 102', '14 21:45 other 103'),
+  ],
+  'a bedtime in the morning': [
+    'clock',
+    'Date,Time,Period,Glucose\n2026-05-14,7:05,Fasting,101\n2026-05-14,10:15,Bedtime,103',
+    { clock: '12' },
+    inMay('14 07:05 before_breakfast 101', '14 22:15 bedtime 103'),
+  ],
+  'a night reading written last': [
+    'clock',
+    'Date,Time,Glucose\n2026-05-14,7:05,101\n2026-05-14,3:00,60',
+    { clock: '24' },
+    inMay('14 03:00 other 60', '14 07:05 other 101'),
+  ],
+  'one date the other way round': [
+    'dateOrder',
+    'Date,Glucose\n5/1/2026,101\n5/2/2026,102\n13/5/2026,113\n5/4/2026,104',
+    { dateOrder: 'mdy' },
+    inMay('01 15:00 other 101', '02 15:00 other 102', '04 15:00 other 104'),
+  ],
+  'grams per litre, all under 1.1': [
+    'unit',
+    'Date;Glycémie\n14/05/2026;0,92\n15/05/2026;1,05',
+    { unit: 'gl' },
+    inMay('14 15:00 other 92', '15 15:00 other 105'),
+  ],
+};
+
+test.each(Object.entries(QUESTIONS))('asks about %s', async (_, [about, file, answer, readings]) => {
+  expect(await preview(await newStore(), file)).toMatchObject({ status: 'question', about });
+  expect((await imported(file, answer)).lines).toEqual(readings);
+});
+
+test('a name that the file lacks is asked again, and does not import someone else', async () => {
+  const file = 'Name,Date,Glucose\nAnn,2026-05-14,101\nBo,2026-05-14,201';
+  expect(await preview(await newStore(), file, { person: 'Cy' })).toMatchObject({ about: 'person' });
+});
+
+test('numbers like readings are asked about, however late and seldom they occur, and can be given a period', async () => {
+  const days = Array.from({ length: 900 }, (_, day) => new Date(Date.UTC(2023, 0, 1 + day)).toISOString().slice(0, 10));
+  const file = ['Date,Fasting,Usiku', ...days.map((day, at) => `${day},5.${at % 10},${at === 777 ? '3.1' : ''}`)].join(
+    '\n',
+  );
+  const question = await preview(await newStore(), file);
+  expect(question).toMatchObject({ about: 'columns', tables: [{ columns: [{}, {}, { mayBeReadings: true }] }] });
+  const uses = [{ role: 'date' }, { role: 'glucose' }, { role: 'glucose', period: 'bedtime' }] as const;
+  const { lines } = await imported(file, { columns: { 'Date\nFasting\nUsiku': uses } });
+  expect(lines).toHaveLength(901);
+  expect(lines).toContain(`${days[777]} 22:00 bedtime 3.1`);
+});
+
+test('every row and column that is not stored is named, with its lines and its reason', async () => {
+  const { lines, leftOut, passedOver, skipped, remarks } = await imported(`My log
+Date,Time,Tag,Glucose,Insulin (u),Carbs,Empty,Weight (kg)
+May 2026,,,,,,,
+2026-05-14,07:00,Tired,101,6,,,
+2026-05-14,07:05,Control test,120,,,,
+2026-05-14,12:00,,,4,45,,
+2026-05-14,13:00,,,,,,80
+on holiday,,,,,,,
+2026-05-32,07:00,,102,,,,
+,19:00,,103,,,,
+Average,,,101,,,,`);
+  expect({ lines, leftOut, skipped, remarks }).toEqual({
+    lines: inMay('14 07:00 other 101'),
+    leftOut: ['Insulin (u)', 'Carbs'],
+    skipped: { badDate: [9, 10] },
+    remarks: { unknownTag: [4] },
+  });
+  expect(passedOver).toEqual({
+    heading: [1, 2, 3],
+    controlTest: [5],
+    noGlucose: [6],
+    weightOnly: [7],
+    noDateOrGlucose: [8],
+    summary: [11],
+  });
+});
+
+test('one missing date in a log that dates every row is skipped, not guessed', async () => {
+  const file =
+    'Date,Time,Glucose\n2026-05-14,07:00,101\n2026-05-14,19:00,102\n,07:00,103\n2026-05-15,19:00,104\n2026-05-15,22:00,105';
+  expect((await imported(file)).skipped).toEqual({ badDate: [4] });
+});
+
+test('a column kept in the note goes with the reading before it', async () => {
+  const file = 'Date,Fasting,Insulin,Before dinner,Insulin,Bedtime,Note\n2026-05-14,5.5,8,6.5,10,7.5,long day';
+  const [{ key, columns }] = (await readyPreview(await newStore(), file)).file.tables;
+  const uses = columns.map(({ role }) => ({ role: role === 'unused' ? ('labelledNote' as const) : role }));
+  const { readings, leftOut } = await imported(file, { columns: { [key]: uses } });
+  expect(readings.map(({ note }) => note)).toEqual(['Insulin: 8; long day', 'Insulin: 10', '']);
+  expect(leftOut).toEqual([]);
+});

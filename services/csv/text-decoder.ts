@@ -1,0 +1,2 @@
+// Browsers and Node have a full TextDecoder.
+export {};

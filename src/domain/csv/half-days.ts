@@ -1,0 +1,101 @@
+// Times from a 12-hour clock that were written without AM and PM.
+import { MINUTES_IN_DAY } from '@/src/domain/wall-clock';
+
+import type { ClockKind } from './answers';
+import type { Draft } from './draft';
+import { namesTimeOfDay } from './tags';
+import type { Clock } from './when';
+import { directionOf } from './years';
+
+export interface ClockFinding {
+  /** Null until the user has chosen. */
+  kind: ClockKind | null;
+  /** A time that is in the morning as written, and seems to be meant for later. */
+  exampleMinute: number;
+}
+
+type Timed = Draft & { clock: Clock };
+
+const HALF_DAY = MINUTES_IN_DAY / 2;
+const WAKING_MINUTE = 5 * 60;
+/** So many tests between one and five are likelier in the afternoon. */
+const SMALL_HOURS_SHARE = 0.25;
+
+const isOpen = ({ clock }: Timed): boolean => clock.spelling === 'oneDigit' || clock.spelling === 'twoDigits';
+
+/** The timed readings of each day, in the order in which they were written down. */
+function dayLists(drafts: readonly Draft[]): Timed[][] {
+  const lists: Timed[][] = [];
+  for (const draft of drafts) {
+    if (!draft.clock || !(draft.date.day > 0)) continue;
+    if (lists[lists.length - 1]?.[0].date.day !== draft.date.day) lists.push([]);
+    lists[lists.length - 1].push(draft as Timed);
+  }
+  if (directionOf(lists.map(([first]) => first.date.day)) > 0) return lists;
+  // Days may be listed newest first while the rows within a day, or the columns of a row, still run forwards.
+  // The likelier way is the one that has the days end sooner.
+  const ends = (some: Timed[][]): number =>
+    some.reduce((sum, list) => sum + (minutesFrom(WAKING_MINUTE, list).pop() ?? 0), 0);
+  const newestFirst = lists.map((list) => [...list].sort((a, b) => b.line - a.line));
+  return ends(newestFirst) <= ends(lists) ? newestFirst : lists;
+}
+
+/** Each time is the one nearest to its period, or else the earliest that follows the time before it. */
+function minutesFrom(start: number, list: readonly Timed[]): number[] {
+  let previous = start;
+  return list.map((draft) => {
+    const { clock, tag } = draft;
+    const morning = clock.minute % HALF_DAY;
+    if (!isOpen(draft)) previous = clock.minute;
+    else if (namesTimeOfDay(tag) && (tag.period || !tag.side)) {
+      const isLater = Math.abs(morning + HALF_DAY - tag.usualMinute) < Math.abs(morning - tag.usualMinute);
+      return morning + (isLater ? HALF_DAY : 0);
+    } else previous = morning + HALF_DAY * Math.max(0, Math.ceil((previous - morning) / HALF_DAY));
+    return previous;
+  });
+}
+
+function minutesOf(list: readonly Timed[]): number[] {
+  const tries = [WAKING_MINUTE, 0].map((start) => minutesFrom(start, list));
+  return (tries.find((minutes) => minutes.every((at) => at < MINUTES_IN_DAY)) ?? tries[0]).map(
+    (at) => at % MINUTES_IN_DAY,
+  );
+}
+
+function seemsTwelveHour(lists: readonly Timed[][], moved: readonly Timed[]): boolean {
+  const timed = lists.flat();
+  const falling = lists.filter((list) =>
+    list.some(({ clock }, at) => at > 0 && clock.minute < list[at - 1].clock.minute),
+  );
+  if (timed.some(({ clock, isClockFromName }) => clock.spelling === 'withHalfDay' && !isClockFromName)) return true;
+  // "07:05" is how a 24-hour clock is written, so it takes a habit of falling times to doubt it.
+  if (!timed.some(({ clock }) => clock.spelling === 'oneDigit')) {
+    return falling.length >= Math.max(2, lists.filter((list) => list.length > 1).length / 2);
+  }
+  return (
+    falling.length > 0 ||
+    moved.some(({ tag }) => namesTimeOfDay(tag)) ||
+    moved.length >= timed.length * SMALL_HOURS_SHARE
+  );
+}
+
+/** Null when the times are plainly as written. On a 12-hour clock, sets each reading's time and lists those moved. */
+export function settleHalfDays(
+  drafts: readonly Draft[],
+  chosen: ClockKind | undefined,
+  movedLines: number[],
+): ClockFinding | null {
+  if (drafts.some(({ clock }) => clock?.spelling === 'fullDay')) return null;
+  const lists = dayLists(drafts);
+  const moves = lists.flatMap((list) =>
+    minutesOf(list).flatMap((minute, at) => (minute === list[at].clock.minute ? [] : { draft: list[at], minute })),
+  );
+  const moved = moves.map(({ draft }) => draft);
+  if (moves.length === 0 || !seemsTwelveHour(lists, moved)) return null;
+  const finding = { kind: chosen ?? null, exampleMinute: moved[0].clock.minute };
+  for (const { draft, minute } of chosen === '12' ? moves : []) {
+    draft.clock = { ...draft.clock, minute };
+    movedLines.push(draft.line);
+  }
+  return finding;
+}

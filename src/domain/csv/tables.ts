@@ -1,0 +1,175 @@
+// Cuts a file into tables: a header each, with all the rows that stand under it.
+import { readName } from './column-names';
+import type { CsvText } from './decode';
+import { diaguardTable, isDiaguardBackup } from './diaguard';
+import { MAX_COLUMNS, MAX_ROWS, UnusableFileError } from './file-limits';
+import {
+  findHeader,
+  type HeaderPlace,
+  isDataCell,
+  isTwoRowHeader,
+  joinedNames,
+  mayBeHeader,
+  namesDate,
+} from './header';
+import { type Pace, stageOf } from './pace';
+import type { Role } from './roles';
+import { isBlankRow, plainLines, rowBatches, type Rows } from './rows';
+import type { WhenReader } from './when';
+
+export interface Table extends Rows {
+  /** The same each time that the file is read. */
+  key: string;
+  names: string[];
+  delimiter: string;
+  /** What is written above the rows, where a month may be named. */
+  titles: string[];
+  /** Set where the format leaves no doubt. */
+  roles?: Role[];
+}
+
+/** A file of an archive. Lines are numbered on through all of them, and `firstLine` is where this one starts. */
+export interface ArchivedFile {
+  name: string;
+  /** Null for a file that holds no readings. */
+  firstLine: number | null;
+}
+
+export interface Tables {
+  tables: Table[];
+  /** Lines that hold titles or the names of columns. */
+  headingLines: number[];
+  archived: ArchivedFile[];
+}
+
+async function filledRows(text: string, delimiter: string, firstLine: number, pace: Pace): Promise<Rows> {
+  const filled: Rows = { rows: [], lines: [] };
+  for (const { rows, lines, end } of rowBatches(text, delimiter, firstLine)) {
+    for (let at = 0; at < rows.length; at += 1) {
+      if (isBlankRow(rows[at])) continue;
+      filled.rows.push(rows[at]);
+      filled.lines.push(lines[at]);
+    }
+    // With room for the header.
+    if (filled.rows.length > MAX_ROWS + 1) throw new UnusableFileError('tooManyRows');
+    await pace(end / text.length);
+  }
+  return filled;
+}
+
+/** Unlike a remark, a later header names a date or repeats names, and has one above each cell of the next row. */
+function isLaterHeader(
+  cells: readonly string[],
+  next: readonly string[],
+  first: readonly string[],
+  readWhen: WhenReader,
+): boolean {
+  const names = cells.map((cell) => cell.trim()).filter(Boolean);
+  if (names.length < 2) return false;
+  const repeated = names.filter((name) => first.some((cell) => cell.trim() === name)).length;
+  const coversNext = next.every((cell, at) => cell.trim() === '' || cells[at]?.trim());
+  return (
+    (repeated === names.length || (coversNext && (repeated * 2 > names.length || namesDate(names)))) &&
+    mayBeHeader(cells, readWhen)
+  );
+}
+
+/** Two months side by side, each with its own column of dates, are two tables. */
+function sideBySide(table: Table): Table[] {
+  const { names, rows, lines, key } = table;
+  const dateName = names.find((name) => readName(name).role === 'date');
+  const starts = names.flatMap((name, at) => (name === dateName ? at - names.indexOf(dateName) : []));
+  if (starts.length < 2 || starts[1] < 2) return [table];
+  return starts.map((start, nth) => {
+    const cut = (cells: string[]): string[] => cells.slice(start, starts[nth + 1]);
+    const kept = rows.map(cut).flatMap((cells, at) => (isBlankRow(cells) ? [] : { cells, line: lines[at] }));
+    return {
+      ...table,
+      key: `${key}\n${nth}`,
+      names: cut(names),
+      rows: kept.map(({ cells }) => cells),
+      lines: kept.map(({ line }) => line),
+    };
+  });
+}
+
+function splitAtHeaders(
+  { rows, lines }: Rows,
+  { delimiter, index }: HeaderPlace,
+  found: Tables,
+  readWhen: WhenReader,
+): void {
+  const byKey = new Map<string, Table>();
+  const first = rows[index];
+  let table: Table | undefined;
+
+  /** Returns the position of the header's last row. */
+  function openTable(at: number): number {
+    const isOver = (upper: number): boolean =>
+      Boolean(rows[upper] && rows[upper + 1]) && isTwoRowHeader(rows[upper], rows[upper + 1], readWhen);
+    const [top, bottom] = isOver(at) ? [at, at + 1] : isOver(at - 1) ? [at - 1, at] : [at, at];
+    if (table && top < at && table.rows[table.rows.length - 1] === rows[top])
+      [table.rows, table.lines].forEach((list) => list.pop());
+    const names = (top < bottom ? joinedNames(rows[top], rows[bottom]) : rows[at].map((name) => name.trim())).slice(
+      0,
+      MAX_COLUMNS,
+    );
+    const key = names.join('\n');
+    const above = table ? table.rows.slice(-1) : rows.slice(0, top);
+    lines.slice(table ? top : 0, bottom + 1).forEach((line) => found.headingLines.push(line));
+    table = byKey.get(key) ?? { key, names, delimiter, titles: [...above.flat(), names[0]], rows: [], lines: [] };
+    byKey.set(key, table);
+    return bottom;
+  }
+
+  // The column that showed the last row to hold data nearly always shows it for the next.
+  let dataColumn = 0;
+  for (let at = openTable(index) + 1; at < rows.length; at += 1) {
+    const cells = rows[at];
+    if (!isDataCell(cells[dataColumn] ?? '')) dataColumn = cells.findIndex(isDataCell);
+    if (dataColumn < 0 && isLaterHeader(cells, rows[at + 1] ?? [], first, readWhen)) at = openTable(at);
+    else {
+      table?.rows.push(cells);
+      table?.lines.push(lines[at]);
+    }
+  }
+  for (const each of byKey.values()) found.tables.push(...sideBySide(each));
+}
+
+/** In an archive, a file that is no table is passed over. */
+function headerOf({ name, text }: CsvText, readWhen: WhenReader): HeaderPlace | null {
+  try {
+    return isDiaguardBackup(text) ? { delimiter: ';', index: 0, isKnown: true } : findHeader(text, readWhen);
+  } catch (error) {
+    if (name === '' || !(error instanceof UnusableFileError)) throw error;
+    return null;
+  }
+}
+
+/** Of an archive's files, those that name glucose are read; where none does, any that holds a table. */
+export async function tablesOf(files: readonly CsvText[], readWhen: WhenReader, pace: Pace): Promise<Tables> {
+  const found: Tables = { tables: [], headingLines: [], archived: [] };
+  const texts = files.map(({ name, text }) => ({ name, text: plainLines(text) }));
+  const headers = texts.map((file) => headerOf(file, readWhen));
+  const hasKnown = headers.some((header) => header?.isKnown);
+  let firstLine = 1;
+  let rowCount = 0;
+  for (const [nth, { name, text }] of texts.entries()) {
+    const header = headers[nth];
+    const isRead = header !== null && header.isKnown === hasKnown;
+    if (name !== '') found.archived.push({ name, firstLine: isRead ? firstLine : null });
+    if (!isRead) continue;
+    const rows = await filledRows(
+      text,
+      header.delimiter,
+      firstLine,
+      stageOf(pace, nth / texts.length, (nth + 1) / texts.length),
+    );
+    if ((rowCount += rows.rows.length - 1) > MAX_ROWS) throw new UnusableFileError('tooManyRows');
+    if (isDiaguardBackup(text)) found.tables.push(diaguardTable(rows));
+    else splitAtHeaders(rows, header, found, readWhen);
+    firstLine = rows.lines[rows.lines.length - 1] + 1;
+  }
+  if (found.tables.length === 0) throw new UnusableFileError('noCsvInArchive');
+  return found;
+}
