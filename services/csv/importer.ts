@@ -7,7 +7,7 @@ import { MAX_FILE_BYTES, UnusableFileError } from '@/src/domain/csv/file-limits'
 import type { Pace } from '@/src/domain/csv/pace';
 
 export { previewImport, storeImport } from '@/src/db/csv-import';
-export { CSV_MIME_TYPE, readingsToCsv } from '@/src/domain/csv/export';
+export { readingsToCsv } from '@/src/domain/csv/export';
 
 export async function textsOfFile(file: PickedFile, language: string, pace: Pace): Promise<CsvText[]> {
   if (file.size > MAX_FILE_BYTES) throw new UnusableFileError('tooLarge');

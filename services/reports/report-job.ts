@@ -1,8 +1,9 @@
+import { loadImporter } from '@/services/csv/load-importer';
 import { sendFile } from '@/services/files/send-file';
 import type { OutgoingFile } from '@/services/files/types';
 import { format } from '@/services/locale';
 import type { Store } from '@/src/db/store';
-import { CSV_MIME_TYPE, readingsToCsv } from '@/src/domain/csv/export';
+import { CSV_MIME_TYPE } from '@/src/domain/csv/mime-type';
 import { groupByPeriod } from '@/src/domain/stats';
 import { t } from '@/src/i18n';
 import { reportDocument, reportTitle } from '@/src/report/document';
@@ -58,6 +59,7 @@ export async function startReport({ store, profile, options, drawCharts }: Reque
 
   async function file(): Promise<OutgoingFile> {
     if (fileFormat === 'csv') {
+      const { readingsToCsv } = await loadImporter();
       const ordered = grouping === 'period' ? Object.values(groupByPeriod(readings)).flat() : readings;
       return fileOf('csv', readingsToCsv(ordered, profile, pillName));
     }

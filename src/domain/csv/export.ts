@@ -6,8 +6,6 @@ import type { Profile, Reading } from '@/src/validators/records';
 
 import { guardFormulas, joinNames } from './cell-text';
 
-export const CSV_MIME_TYPE = 'text/csv';
-
 const HEADER = ['date', 'time', 'period', 'glucose', 'unit', 'weight', 'weight_unit', 'pills', 'note'];
 // Without it, Excel reads UTF-8 as the system's code page.
 const BYTE_ORDER_MARK = '\ufeff';

@@ -1,0 +1,1 @@
+export const CSV_MIME_TYPE = 'text/csv';
