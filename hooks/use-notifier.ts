@@ -1,12 +1,15 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
+import { notifierFor } from '@/services/reminders/device-notifier';
+import { tappedItem } from '@/services/reminders/events';
 import { exactAlarmSettings } from '@/services/reminders/exact-alarms';
 import type { Notifier } from '@/services/reminders/notifier';
 import type { ScheduleStatus } from '@/services/reminders/refill';
-import { notifierFor, profileToMeasure, startReminders } from '@/services/reminders/service';
+import { startReminders } from '@/services/reminders/service';
 import { activeProfileKey } from '@/src/db/profiles';
 import { exactAlarmsVisitedKey } from '@/src/db/reminders';
+import { dayOf, dayToText } from '@/src/domain/wall-clock';
 
 import { useIsLocked } from './use-lock';
 import { useSignal } from './use-signal';
@@ -22,19 +25,23 @@ export function useReminderService(): void {
   useEffect(() => startReminders(store), [store]);
 }
 
-/** Opens the editor for the person whose measure reminder was tapped, once the app is unlocked. */
-export function useMeasureReminderTaps(): void {
+/** Once the app is unlocked, opens the day of a tapped medicine, or the editor for the person who is to test. */
+export function useNotificationTaps(): void {
   const store = useStore();
   const { showFailure } = useToast();
-  const profileId = useSignal(profileToMeasure);
+  const tapped = useSignal(tappedItem);
   const isLocked = useIsLocked();
   useEffect(() => {
-    if (profileId === null || isLocked) return;
-    profileToMeasure.set(null);
-    store.setDeviceValue(activeProfileKey, profileId).catch(showFailure);
+    if (tapped === null || isLocked) return;
+    tappedItem.set(null);
+    const { type, profileId, wallTime } = tapped;
     // Pushed, so that an editor which is already open keeps its draft.
-    router.push({ pathname: '/reading', params: { profileId } });
-  }, [store, showFailure, profileId, isLocked]);
+    if (type === 'medicine') router.push({ pathname: '/today', params: { date: dayToText(dayOf(wallTime)) } });
+    else if (type === 'measure' && store.profiles.live.some(({ id }) => id === profileId)) {
+      store.setDeviceValue(activeProfileKey, profileId).catch(showFailure);
+      router.push({ pathname: '/reading', params: { profileId } });
+    }
+  }, [store, showFailure, tapped, isLocked]);
 }
 
 /** Null except on Android 12 and later. */

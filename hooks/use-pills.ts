@@ -1,14 +1,12 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
-import { newId } from '@/services/ids';
-import { savePill } from '@/src/db/reminders';
-import { dueFirst } from '@/src/domain/reminders/pill-schedule';
-import { minuteFromText } from '@/src/domain/wall-clock';
-import type { Pill } from '@/src/validators/records';
-import { pillFormSchema, type PillFormValues } from '@/src/validators/reminder-form';
+import { deviceZone } from '@/services/time-zone';
+import { type PillChoice, pillChoices } from '@/src/domain/reminders/pill-choices';
+import { dayFromText, minuteFromText, wallTimeAt, wallTimeFrom } from '@/src/domain/wall-clock';
+import { isClockTime, type Pill, type Reading } from '@/src/validators/records';
+import { isUsableDate } from '@/src/validators/recurrence-form';
 
-import { type Form, useForm } from './use-form';
-import { useNotifier } from './use-notifier';
+import { useCurrentMinute } from './use-clock';
 import { useStore, useStoreValue } from './use-store';
 
 export function usePills(profileId: string): Pill[] {
@@ -22,28 +20,25 @@ export function usePills(profileId: string): Pill[] {
 export const useStoredPill = (id: string | undefined): Pill | undefined =>
   useStoreValue((store) => (id === undefined ? undefined : store.pills.get(id)));
 
-/** The active pills, those due near `time` first, then any paused or deleted ones that the reading already names. */
-export function usePillChoices(profileId: string, time: string, takenIds: readonly string[]): Pill[] {
-  const store = useStore();
-  const [namedAtOpening] = useState(takenIds);
-  const active = usePills(profileId).filter((pill) => pill.active);
-  const former = namedAtOpening.filter((id) => !active.some((pill) => pill.id === id));
-  return [...dueFirst(active, minuteFromText(time)), ...former.flatMap((id) => store.pills.get(id) ?? [])];
+/** A pill's times whose reminder is switched off. */
+export function useSilentTimes(): (pill: Pill) => string[] {
+  const reminders = useStoreValue((store) => store.reminders.live);
+  return ({ id }) => reminders.flatMap(({ pillId, enabled, time }) => (pillId === id && !enabled ? time : []));
 }
 
-/** Edits `pill`, or adds one. */
-export function usePillForm(profileId: string, pill?: Pill): Form<PillFormValues> & { remove(): Promise<void> } {
+/** What a reading at this date and time can tick. */
+export function usePillChoices(
+  profileId: string,
+  when: { date: string; time: string },
+  reading?: Reading,
+): PillChoice[] {
   const store = useStore();
-  const notifier = useNotifier();
-  const [id] = useState(() => pill?.id ?? newId());
-  const { name = '', dose = '', times = [], active = true, labelRef = null } = pill ?? {};
-  const form = useForm({
-    initial: { name, dose, times, active, labelRef },
-    schema: pillFormSchema,
-    async save(fields) {
-      await savePill(store, { ...fields, id, profileId, deleted: false });
-      if (fields.active && fields.times.length > 0) void notifier.askPermission();
-    },
-  });
-  return { ...form, remove: async () => pill && savePill(store, { ...pill, deleted: true }) };
+  const pills = usePills(profileId);
+  const now = useCurrentMinute();
+  const wallTime =
+    isUsableDate(when.date) && isClockTime(when.time)
+      ? wallTimeFrom(dayFromText(when.date), minuteFromText(when.time))
+      : wallTimeAt(now, deviceZone);
+  const draft = { wallTime, pillIds: reading?.pillIds ?? [], pillLabels: reading?.pillLabels };
+  return pillChoices(pills, draft, (id) => store.pills.get(id), deviceZone);
 }

@@ -9,6 +9,7 @@ import { type Band, bandOf } from '@/src/domain/bands';
 import { entryTime, nextEntry } from '@/src/domain/entry-time';
 import { type Habit, HABIT_READINGS, habitOf } from '@/src/domain/habit';
 import { readingId } from '@/src/domain/reading-id';
+import { pillsTakenWith } from '@/src/domain/reminders/pill-labels';
 import { weightScales } from '@/src/domain/units';
 import { dayOf, dayOfMoment, wallTimeAt } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
@@ -26,7 +27,7 @@ import type { Profile, Reading } from '@/src/validators/records';
 
 import { useCurrentMinute } from './use-clock';
 import { type Form, useForm } from './use-form';
-import { useRetestOffer } from './use-reminders';
+import { useRetestOffer } from './use-retest';
 import { useStore } from './use-store';
 import { useStoreQuery } from './use-store-query';
 import { useToast } from './use-toast';
@@ -86,7 +87,11 @@ export function useReadingForm(current: Profile, existing?: Reading): ReadingFor
   const shownWeight = reading?.weightKg ? { stored: reading.weightKg, text: initial.weight } : undefined;
 
   async function save(fields: ReadingFields, changed: Partial<ReadingFields>): Promise<void> {
-    const saved = reading ? await updateReading(store, reading, { ...changed, deleted: false }) : await add(fields);
+    const pills = pillsTakenWith({ ...reading, ...fields }, (id) => store.pills.get(id));
+    const labels = changed.pillIds && { pillLabels: pills.length > 0 ? pills : undefined };
+    const saved = reading
+      ? await updateReading(store, reading, { ...changed, ...labels, deleted: false })
+      : await add({ ...fields, ...labels });
     if (continues.current) {
       setLastSaved(t('readings.saved', { value: entryText(saved, unit, format) }));
       return form.reset({ ...EMPTY, ...nextEntry({ ...dateAndTimeOf(saved), period: saved.period }, wallTimeNow()) });
@@ -94,11 +99,11 @@ export function useReadingForm(current: Profile, existing?: Reading): ReadingFor
     const name = activeProfile(store)?.id === profile.id ? undefined : profile.name;
     toast.show({
       message: savedText(saved, unit, format, dayOf(wallTimeNow()), name),
-      action: reading ? undefined : retestOffer({ ...fields, profileId: profile.id }),
+      ...(!reading && retestOffer(fields, profile)),
     });
   }
 
-  async function add(fields: ReadingFields): Promise<ReadingFields> {
+  async function add(fields: ReadingFields & Pick<Reading, 'pillLabels'>): Promise<ReadingFields> {
     const id = readingId(dayOfMoment(fields), newId());
     const origin = { source: 'manual', healthSampleId: null, joinedWeightKg: null } as const;
     await store.save({ readings: [{ ...fields, ...origin, id, profileId: profile.id, deleted: false }] });

@@ -3,35 +3,46 @@ import type * as z from 'zod';
 
 import { newId } from '@/services/ids';
 import { deviceZone } from '@/services/time-zone';
-import { EVERY_DAY } from '@/src/domain/reminders/pill-schedule';
+import { replaceRetest } from '@/src/db/reminders';
+import { DAILY } from '@/src/domain/reminders/recurrence';
+import { isRetest } from '@/src/domain/reminders/retest';
 import { dayToText } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
 import type { Reminder } from '@/src/validators/records';
+import { RECURRENCE_FIELDS, recurrenceValues } from '@/src/validators/recurrence-form';
 import { reminderFormSchema, type ReminderFormValues } from '@/src/validators/reminder-form';
 
 import { useToday } from './use-clock';
 import { type Form, useForm } from './use-form';
 import { useNotifier } from './use-notifier';
+import { useStore } from './use-store';
 
-/** Edits `reminder`, or adds one. Saving turns it on, as it does an alarm clock. */
-export function useReminderForm(profileId: string, reminder?: Reminder): Form<ReminderFormValues> {
+/** Edits `existing`, or adds a reminder. */
+export function useReminderForm(profileId: string, existing?: Reminder): Form<ReminderFormValues> {
+  const store = useStore();
   const notifier = useNotifier();
   const today = useToday();
-  const [id] = useState(() => reminder?.id ?? newId());
+  const [reminder] = useState(existing);
+  const retest = reminder && isRetest(reminder) ? reminder : undefined;
+  const [id] = useState(() => (reminder && !retest ? reminder.id : newId()));
   const schema = reminderFormSchema(Date.now, deviceZone);
   const form = useForm<ReminderFormValues, z.output<typeof schema>>({
     initial: {
+      ...recurrenceValues(reminder ?? DAILY),
       type: reminder?.type ?? 'measure',
       title: reminder?.title ?? t('reminders.usualTitle.measure'),
       time: reminder?.time ?? '08:00',
-      repeat: reminder?.repeatDays.length === 0 ? 'once' : 'days',
-      repeatDays: reminder?.repeatDays.length ? reminder.repeatDays : EVERY_DAY,
       date: reminder?.date ?? dayToText(today),
+      enabled: reminder?.enabled ?? true,
+      followUp: reminder?.followUp ?? false,
     },
     schema,
-    async save(fields) {
-      await notifier.schedule({ ...fields, id, profileId, enabled: true, pillId: null, deleted: false });
-      void notifier.askPermission();
+    stored: reminder,
+    together: [[...RECURRENCE_FIELDS, 'date']],
+    async save(fields, changes) {
+      const edited = { ...fields, id, profileId, pillId: null, deleted: false };
+      await (retest ? replaceRetest(store, retest, edited) : notifier.schedule(edited, changes));
+      if (fields.enabled) void notifier.askPermission();
     },
   });
   return {
@@ -42,7 +53,7 @@ export function useReminderForm(profileId: string, reminder?: Reminder): Form<Re
       const type = value as Reminder['type'];
       if (form.values.title === t(`reminders.usualTitle.${form.values.type}`))
         form.set('title', t(`reminders.usualTitle.${type}`));
-      if (type === 'doctor' && !reminder) form.set('repeat', 'once');
+      if (type === 'doctor' && !reminder && form.values.repeat === 'daily') form.set('repeat', 'once');
     },
   };
 }

@@ -1,4 +1,5 @@
 import type { Edits } from '@/src/db/transaction';
+import { PILL_DEFAULTS } from '@/src/domain/reminders/pill-history';
 import type { Pill } from '@/src/validators/records';
 
 import { madeUpId, madeUpProfile, madeUpReadings, seededRandom } from './made-up-readings';
@@ -8,13 +9,11 @@ export function demoRecords(now = Date.now()): Edits {
   const sample = madeUpProfile({ name: 'Sample' }, 1);
   const relative = madeUpProfile({ name: 'Sample relative', glucoseUnit: 'mmol' }, 2);
   const pill: Pill = {
+    ...PILL_DEFAULTS,
     id: madeUpId(seededRandom(3)),
     profileId: sample.id,
     name: 'Metformin',
     dose: '500 mg',
-    times: [],
-    active: true,
-    labelRef: null,
     updatedAt: now,
     deleted: false,
   };

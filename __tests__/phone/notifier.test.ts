@@ -1,17 +1,23 @@
+import { AndroidImportance } from 'expo-notifications';
+import { Platform } from 'react-native';
+
 import { madeUpProfile } from '@/scripts/made-up-readings';
+import { deviceSystem } from '@/services/reminders/device-system';
 import { deleteProfile } from '@/src/db/profiles';
-import { savePill } from '@/src/db/reminders';
-import { HOUR_MS, MINUTE_MS } from '@/src/domain/wall-clock';
+import { deletePill, notificationIdsKey, savePill, snoozesKey } from '@/src/db/reminders';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/src/domain/wall-clock';
 
 import { FailingStorage } from '../support/failing-storage';
 import { phone } from '../support/fake-notifications';
 import { notifierOn } from '../support/notifier';
-import { aPill, aReminder, PROFILE, storeWithProfile } from '../support/records';
+import { aPill, aReading, aReminder, PROFILE, storeWithProfile } from '../support/records';
 import { zoneNamed } from '../support/zones';
 
 const [LONDON, NEW_YORK] = ['Europe/London', 'America/New_York'].map(zoneNamed);
 const RELATIVE = madeUpProfile({ name: 'Ana' }, 2);
 const pending = () => [...phone.pending.values()].sort((a, b) => a.at - b.at);
+const dueOf = ({ request }) => request.content.data.due;
+const addPill = async (store, fields) => savePill(store, { pill: aPill({ times: ['08:00'], ...fields }) }, LONDON);
 const hourly = (count: number, fields = {}) =>
   Array.from({ length: count }, (_, index) =>
     aReminder({ time: `${String(index % 24).padStart(2, '0')}:30`, ...fields }),
@@ -36,7 +42,7 @@ test('acceptance 8: a measure reminder two minutes ahead arrives then, with its 
   expect(phone.shown).toMatchObject([{ request: { content: { title: 'Check sugar' } } }]);
 
   const { trigger, content } = phone.shown[0].request;
-  expect(phone.channels).toContain(trigger.channelId);
+  expect(phone.channels.has(trigger.channelId)).toBe(Platform.OS === 'android');
   expect(phone.categories.get(content.categoryIdentifier)).toMatchObject([{ options: { opensAppToForeground: true } }]);
 });
 
@@ -48,12 +54,12 @@ test('twelve a day last five days, and only the last three say to open the app',
     ...Array(57).fill(false),
     ...Array(3).fill(true),
   ]);
-  expect(notifier.status.get().through.at).toBe(Date.parse('2026-01-19T05:30Z'));
+  expect(notifier.status.get().through).toBe(Date.parse('2026-01-19T05:30Z'));
 });
 
 test('the text names the pill and dose, and the person once there are several', async () => {
   const { store, notifier } = await setUp();
-  await savePill(store, aPill({ times: ['08:00'] }));
+  await addPill(store, {});
   await notifier.refill();
   expect(pending()[0].request.content).toMatchObject({ title: 'Metformin', body: 'Metformin 500 mg' });
   await store.save({ profiles: [RELATIVE] });
@@ -68,14 +74,14 @@ test('deleting a pill or a profile frees its places for the others', async () =>
     profiles: [RELATIVE],
     reminders: [aReminder({ title: 'Mine' }), ...hourly(5, { profileId: RELATIVE.id, title: 'Hers' })],
   });
-  await savePill(store, pill);
+  await addPill(store, pill);
   const titlesAfterRefill = async () => {
     await notifier.refill();
     expect(phone.pending.size).toBe(60);
     return [...new Set(pending().map(({ request }) => request.content.title))].sort();
   };
   expect(await titlesAfterRefill()).toEqual(['Hers', 'Metformin', 'Mine']);
-  await savePill(store, { ...pill, deleted: true });
+  await deletePill(store, pill.id);
   expect(await titlesAfterRefill()).toEqual(['Hers', 'Mine']);
   await deleteProfile(store, RELATIVE.id);
   expect(await titlesAfterRefill()).toEqual(['Mine']);
@@ -117,12 +123,115 @@ test('a snooze takes one of the 60 places and fires ten minutes later', async ()
   const { notifier, wait } = await setUp();
   const reminder = aReminder();
   await notifier.schedule(reminder);
-  await notifier.snooze(reminder.id);
+  await notifier.snooze(dueOf(pending()[0]));
   expect(phone.mostPending).toBe(60);
   wait(10 * MINUTE_MS);
   await notifier.refill();
   wait(HOUR_MS);
   expect(phone.shown.map(({ at }) => at)).toEqual([Date.parse('2026-01-14T06:10Z')]);
+});
+
+test('a snooze outlasts a change of its pill’s time, and ends with an answer', async () => {
+  const { store, notifier, wait } = await setUp();
+  const pill = aPill({ times: ['08:00'] });
+  await addPill(store, pill);
+  await notifier.refill();
+  wait(2 * HOUR_MS);
+  await notifier.snooze(dueOf(phone.shown[0]));
+  await addPill(store, { ...pill, times: ['07:00'] });
+  await notifier.refill();
+  expect(pending()[0]).toMatchObject({ at: Date.parse('2026-01-14T08:10Z') });
+  await notifier.answer(dueOf(pending()[0]), 'taken');
+  await notifier.refill();
+  expect(pending()[0].at).toBe(Date.parse('2026-01-15T07:00Z'));
+});
+
+test('twelve doses at three times stay scheduled for 20 days, each notification naming its four', async () => {
+  const { store, notifier } = await setUp();
+  for (const name of 'DCBA') await addPill(store, { name, dose: '5 mg', times: ['08:00', '13:00', '20:00'] });
+  await notifier.refill();
+  expect(notifier.status.get().through).toBe(Date.parse('2026-02-02T20:00Z'));
+  const { content } = pending()[0].request;
+  expect(content).toMatchObject({ title: '4 medicines', body: 'A 5 mg, B 5 mg, C 5 mg, D 5 mg' });
+  expect(
+    phone.categories.get(content.categoryIdentifier).map(({ buttonTitle, options }) => [buttonTitle, options]),
+  ).toEqual(['Taken', 'Skip', 'Snooze 10 min'].map((title) => [title, { opensAppToForeground: true }]));
+});
+
+test('medicines, and only they, are time-sensitive', async () => {
+  const { store, notifier } = await setUp();
+  await addPill(store, {});
+  await store.save({ reminders: [aReminder({ type: 'medicine', time: '09:00' }), aReminder({ time: '10:00' })] });
+  await notifier.refill();
+  const levels = pending().map(({ request }) => request.content.interruptionLevel);
+  expect(levels.slice(0, 3)).toEqual(['timeSensitive', 'timeSensitive', 'active']);
+});
+
+test.each(['NONE', 'LOW'])('an Android channel set to %s is reported, and stays filled', async (level) => {
+  const { notifier } = await setUp();
+  await notifier.schedule(aReminder());
+  for (const id of phone.channels.keys()) phone.channels.set(id, AndroidImportance[level]);
+  await notifier.refill();
+  expect(notifier.status.get().permission).toBe(Platform.OS === 'android' ? 'silenced' : 'granted');
+  expect(phone.pending.size).toBe(60);
+});
+
+test('one follow-up names what is still unanswered, and a full answer takes the notifications off the screen', async () => {
+  const { store, notifier, wait } = await setUp();
+  for (const name of 'AB') await addPill(store, { name, followUp: true });
+  await addPill(store, { name: 'C' });
+  await notifier.refill();
+  wait(2 * HOUR_MS);
+  const [a, ...others] = dueOf(phone.shown[0]);
+  await notifier.answer([a], 'taken');
+  await notifier.refill();
+  wait(3 * HOUR_MS);
+  await notifier.refill();
+  expect(
+    phone.shown.map(({ at, request }) => [new Date(at).toISOString().slice(11, 16), request.content.title]),
+  ).toEqual([
+    ['08:00', '3 medicines'],
+    ['08:30', 'Not recorded yet: B'],
+  ]);
+  expect(phone.presented.size).toBe(2);
+  await notifier.answer(others, 'skipped');
+  await notifier.refill();
+  expect(phone.presented.size).toBe(0);
+});
+
+test('a pill ticked on a reading does not ring', async () => {
+  const { store, notifier } = await setUp('2026-01-14T07:45Z');
+  const pill = aPill({ times: ['08:00'] });
+  await addPill(store, pill);
+  await store.save({ readings: [aReading('2026-01-14 07:45', { pillIds: [pill.id] })] });
+  await notifier.refill();
+  expect(pending()[0].at).toBe(Date.parse('2026-01-15T08:00Z'));
+});
+
+test('what 0.2.0 left scheduled, shown or snoozed neither doubles, dangles nor goes missing', async () => {
+  const { world, store, notifier, wait } = await setUp();
+  for (const name of 'AB') await addPill(store, { name, times: ['08:00', '09:00'] });
+  const released = {};
+  for (const { id, time } of store.reminders.live) {
+    for (const at of [0, 1].map((days) => Date.parse(`2026-01-14T${time}Z`) + days * DAY_MS)) {
+      released[`${id}@${at / MINUTE_MS}`] = at;
+      await deviceSystem.arm({ id: `${id}@${at / MINUTE_MS}`, at, title: 'Old', body: '', due: [{}] });
+    }
+  }
+  // 08:00 was shown, 09:00 is overdue, and one pill is snoozed.
+  wait(2 * HOUR_MS);
+  world.now += 90 * MINUTE_MS;
+  await store.setDeviceValue(notificationIdsKey, released);
+  await store.setDeviceValue(snoozesKey, [{ reminderId: store.reminders.live[0].id, at: world.now + MINUTE_MS }]);
+  await notifier.refill();
+  wait(2 * MINUTE_MS);
+  world.zone = NEW_YORK;
+  await notifier.refill();
+  wait(DAY_MS + 6 * HOUR_MS);
+  const shown = phone.shown
+    .slice(2)
+    .map(({ at, request }) => `${new Date(at).toISOString().slice(8, 16)} ${request.content.title}`);
+  expect(shown).toEqual(['14T09:30 2 medicines', '14T09:31 A', '15T13:00 2 medicines', '15T14:00 2 medicines']);
 });
 
 test.each(['permission', 'list', 'cancel', 'channel', 'schedule'])(

@@ -1,12 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { startActivityAsync } from 'expo-intent-launcher';
+import { AndroidImportance } from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
 
 import { madeUpProfile } from '@/scripts/made-up-readings';
+import { deviceSystem } from '@/services/reminders/device-system';
+import { openStore } from '@/services/storage/open-store';
+import { currentToast } from '@/services/toasts';
+import { HOUR_MS } from '@/src/domain/wall-clock';
 
 import { phone } from '../support/fake-notifications';
 import { openApp } from '../support/phone-app';
-import { aReminder, PROFILE } from '../support/records';
+import { aPill, aReminder, PROFILE } from '../support/records';
 
 const RELATIVE = madeUpProfile({ name: 'Ana' }, 2);
 const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -18,6 +23,7 @@ const returnToApp = () =>
 jest.spyOn(Platform, 'Version', 'get').mockReturnValue(Platform.OS === 'android' ? 34 : '18.0');
 beforeEach(() => {
   phone.reset();
+  currentToast.set(null);
   AppState.addEventListener.mockClear();
 });
 
@@ -53,6 +59,47 @@ test('a measure reminder that launches the app opens the editor for its person',
   await openApp({ profiles: [RELATIVE], reminders: [reminder] });
   expect(await screen.findByText('For Ana')).toBeTruthy();
   expect(phone.lastResponse).toBeNull();
+});
+
+test('a switched-off Android channel shows the banner on Pills', async () => {
+  phone.channels.set('reminders', AndroidImportance.NONE);
+  await openApp({ pills: [aPill({ times: ['08:00'] })] }, '/pills');
+  await waitFor(() => expect(phone.pending.size).toBe(60));
+  await returnToApp();
+  expect(screen.queryAllByText(/switched off or set to silent/).length > 0).toBe(Platform.OS === 'android');
+});
+
+/** Shows the notification of a dose, and presses one of its buttons while the app is closed. */
+async function pressWhileClosed(button: string) {
+  const { id: sourceId, profileId, name, dose } = aPill();
+  const wallTime = Math.floor(Date.now() / HOUR_MS) * HOUR_MS;
+  const due = [{ sourceId, profileId, name, dose, wallTime, type: 'medicine' }];
+  await deviceSystem.arm({ id: 'dose', at: Date.now() + HOUR_MS, title: name, body: '', due });
+  phone.deliver(Infinity);
+  phone.respond('dose', button);
+  const store = await openStore();
+  return async () => (await store.doses.live(profileId)).filter((each) => each.sourceId === sourceId);
+}
+
+test('Skip that launches the app records the dose, with Undo', async () => {
+  const stored = await pressWhileClosed('skip');
+  await openApp({});
+  await screen.findByText(/Metformin 500 mg skipped$/);
+  expect(await stored()).toMatchObject([{ answer: 'skipped', name: 'Metformin', dose: '500 mg' }]);
+  expect([phone.lastResponse, phone.presented.size]).toEqual([null, 0]);
+  await press('Undo');
+  await waitFor(async () => expect(await stored()).toEqual([]));
+});
+
+test('Taken that cannot be stored is shown, keeps its notification, and can be tried again', async () => {
+  const stored = await pressWhileClosed('taken');
+  const fullDisk = jest.spyOn((await openStore()).disk, 'write').mockRejectedValue(new Error('disk full'));
+  await openApp({});
+  await screen.findByLabelText('Dismiss');
+  expect([await stored(), phone.presented.size, phone.lastResponse?.actionIdentifier]).toEqual([[], 1, 'taken']);
+  fullDisk.mockRestore();
+  await act(async () => currentToast.get().action.run());
+  await waitFor(async () => expect(await stored()).toMatchObject([{ answer: 'taken' }]));
 });
 
 test('the Snooze button that launches the app sets a snooze', async () => {

@@ -1,55 +1,36 @@
-import { seededRandom } from '@/scripts/made-up-readings';
+import { madeUpProfile, seededRandom } from '@/scripts/made-up-readings';
+import { answerDoses, clearAnswer } from '@/src/db/doses';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
+import { deletePill, savePill } from '@/src/db/reminders';
 import { Store } from '@/src/db/store';
 
+import { bruteForce, DAY, isoOf, MINUTE, QUARTER } from '../support/brute-force-reminders';
 import { phone } from '../support/fake-notifications';
 import { notifierOn } from '../support/notifier';
-import { aReminder, PROFILE } from '../support/records';
+import { anId, aPill, aReminder, PROFILE } from '../support/records';
 import { zoneNamed } from '../support/zones';
 
-const MINUTE = 60_000;
-const QUARTER = 15 * MINUTE;
-const HOUR = 60 * MINUTE;
-const DAY = 24 * HOUR;
 const ZONES = ['America/New_York', 'Europe/London', 'Australia/Lord_Howe'].map(zoneNamed);
-const isoOf = (wallTime: number) => new Date(wallTime).toISOString();
+const PEOPLE = [PROFILE, madeUpProfile({ name: 'Ana' }, 2)];
+const WEEK = [0, 1, 2, 3, 4, 5, 6];
+const DAILY = { repeatDays: WEEK, interval: null, firstDate: null, lastDate: null, date: null };
+const everyMonths = (count: number, firstDate: string) => ({ interval: { count, unit: 'months' }, firstDate });
+/** These stay all year: in the hours that daylight saving skips and repeats, on the 31st and on 29 February. */
+const FIXED = [
+  { times: ['01:30'] },
+  { times: ['01:45', '02:15'], type: 'medicine', isPill: true, followUp: true },
+  { times: ['09:00'], name: 'Month end', ...everyMonths(1, '2027-12-31') },
+  { times: ['09:00'], name: 'Leap day', ...everyMonths(6, '2024-02-29') },
+];
 
-function isDue(reminder, wallTime: number) {
-  const iso = isoOf(wallTime);
-  const isTheDay = reminder.date
-    ? iso.startsWith(reminder.date)
-    : reminder.repeatDays.includes(new Date(wallTime).getUTCDay());
-  return reminder.enabled && iso.slice(11, 16) === reminder.time && isTheDay;
-}
+const describeExpected = ({ id, at, due }) =>
+  `${id} ${Math.floor(at / MINUTE)} ${due.map(({ name, dose }) => `${name} ${dose}`.trim()).sort()}`;
 
-/** Watches a clock tick by quarters of an hour. Each wall time fires when the clock first reaches or passes it. */
-function bruteForce({ reminders, snoozes, zone, now }, shownIds: Set<string>) {
-  const wallAt = (instant: number) => instant + zone(instant) * MINUTE;
-  const start = Math.floor(now / QUARTER) * QUARTER;
-  let reached = Math.max(...[0, 1, 2, 3, 4, 5].map((back) => wallAt(start - back * QUARTER)));
-  const expected = [];
-  for (const id of phone.pending.keys()) {
-    const [reminderId, minute] = id.split('@');
-    const reminder = reminders.get(reminderId);
-    if (reminder && minute * MINUTE <= reached && isDue(reminder, minute * MINUTE))
-      expected.push({ id, at: now, wall: minute * MINUTE });
-  }
-  for (const [reminderId, at] of snoozes) {
-    if (at > now && reminders.get(reminderId)?.enabled)
-      expected.push({ id: `${reminderId}@snooze-${at}`, at, wall: wallAt(at) });
-  }
-  const byQuarter = Array.from({ length: 96 }, () => []);
-  for (const each of reminders.values()) byQuarter[Date.parse(`1970-01-01T${each.time}Z`) / QUARTER].push(each);
-  for (let at = start + QUARTER; expected.length < 70 || at < now + HOUR; at += QUARTER) {
-    for (; reached < wallAt(at);) {
-      reached += QUARTER;
-      for (const reminder of byQuarter[(reached % DAY) / QUARTER]) {
-        const id = `${reminder.id}@${reached / MINUTE}`;
-        if (isDue(reminder, reached) && !shownIds.has(id)) expected.push({ id, at, wall: reached });
-      }
-    }
-  }
-  return expected.sort((a, b) => a.at - b.at || a.wall - b.wall || (a.id < b.id ? -1 : 1)).slice(0, 60);
+/** From the words that the person would read. */
+function describeHeld({ request: { identifier, content }, at }) {
+  const isMedicine = content.categoryIdentifier === 'medicine';
+  const names = isMedicine ? content.body.split('\n')[0].split(': ')[1].split(', ') : [content.title];
+  return `${identifier} ${Math.floor(at / MINUTE)} ${names.sort()}`;
 }
 
 test.each([
@@ -57,11 +38,14 @@ test.each([
   ['at home in London', 1, 0],
   ['at home on Lord Howe', 2, 0],
   ['travelling', 1, 0.08],
-])('a year %s: the pending set is always the next 60, and each fires once', async (_name, home, travelChance) => {
+])('a leap year %s: the pending set is always the next 60, and each fires once', async (_name, home, travelChance) => {
   const random = seededRandom(home + travelChance * 100);
-  const pick = (items) => items[Math.floor(random() * items.length)];
-  const world = { now: Date.parse('2026-01-01T00:07Z'), zone: ZONES[home], reminders: new Map(), snoozes: new Map() };
-  const end = world.now + 365 * DAY;
+  const below = (limit: number) => Math.floor(random() * limit);
+  const pick = (items) => items[below(items.length)];
+  const [items, snoozes, answers, rangAt] = [new Map(), new Map(), new Map(), new Map()];
+  const world = { now: Date.parse('2028-01-01T00:07Z'), zone: ZONES[home], items, snoozes, answers, rangAt };
+  const zone = (instant: number) => world.zone(instant);
+  const end = world.now + 366 * DAY;
   phone.reset();
   phone.now = () => world.now;
 
@@ -71,49 +55,106 @@ test.each([
   async function launch() {
     storage = new MemoryStorage(storage.values);
     store = await Store.open(storage, () => world.now);
-    notifier = notifierOn(store, (instant) => world.zone(instant));
+    notifier = notifierOn(store, zone);
   }
-  async function save(reminder) {
-    await store.save({ reminders: [reminder] });
-    if (reminder.deleted) world.reminders.delete(reminder.id);
-    else world.reminders.set(reminder.id, reminder);
+
+  async function save(item) {
+    const { isPill, isOn, name, dose, times, type, date, deleted = false, ...shared } = item;
+    if (deleted) items.delete(item.id);
+    else items.set(item.id, item);
+    if (!isPill) {
+      const reminder = aReminder({ ...shared, type, title: name, time: times[0], date, enabled: isOn, deleted });
+      return store.save({ reminders: [reminder] });
+    }
+    const changes = { ...shared, name, dose, times, active: isOn };
+    return deleted ? deletePill(store, item.id) : savePill(store, { pill: aPill(changes), changes }, zone);
   }
-  function randomSchedule() {
-    const time = isoOf(Math.floor(random() * (random() < 0.4 ? 14 : 96)) * QUARTER).slice(11, 16);
-    if (random() < 0.25) return { time, repeatDays: [], date: isoOf(world.now + random() * 6 * DAY).slice(0, 10) };
-    return { time, date: null, repeatDays: [0, 1, 2, 3, 4, 5, 6].filter((day) => day === 0 || random() < 0.7) };
+  let named = 0;
+  function add(fields) {
+    const plain = { type: 'measure', name: `Item ${(named += 1)}`, dose: '', isOn: true, followUp: false };
+    return save({ id: anId(), profileId: pick(PEOPLE).id, ...DAILY, ...plain, ...fields });
+  }
+  function randomSchedule(isPill: boolean) {
+    const dateIn = (days: number) => isoOf(world.now + days * DAY).slice(0, 10);
+    const aTime = () => isoOf(pick([32, 80, below(14), below(96)]) * QUARTER).slice(11, 16);
+    const rule = pick([
+      {},
+      { repeatDays: WEEK.filter((day) => day === 0 || random() < 0.5) },
+      { firstDate: dateIn(below(5)), lastDate: dateIn(5 + below(20)) },
+      {
+        interval: { count: 2 + below(9), unit: 'days' },
+        firstDate: dateIn(below(20) - 10),
+        lastDate: dateIn(below(60)),
+      },
+      everyMonths(1 + below(3), dateIn(below(40) - 35)),
+      isPill ? {} : { repeatDays: [], date: dateIn(below(6)) },
+    ]);
+    return { ...DAILY, ...rule, times: [...new Set(Array.from({ length: isPill ? 1 + below(3) : 1 }, aTime))] };
+  }
+
+  const tally = { refills: 0, kills: 0, snoozes: 0, answers: 0, undone: 0, late: 0, compared: 0 };
+  async function edit() {
+    const editable = [...items.values()].slice(FIXED.length);
+    if (random() < 0.55 && editable.length < 14) {
+      const type = pick(['medicine', 'medicine', 'medicine', 'doctor']);
+      const isPill = type === 'medicine' && random() < 0.7;
+      const followUp = type === 'medicine' && random() < 0.4;
+      return add({ type, isPill, followUp, dose: isPill ? '5 mg' : '', ...randomSchedule(isPill) });
+    }
+    const item = pick(editable);
+    const dose = item?.isPill ? `${below(100)} mg` : '';
+    if (item)
+      await save({
+        ...item,
+        ...pick([randomSchedule(item.isPill), { isOn: !item.isOn }, { dose }, { deleted: true }]),
+      });
+  }
+  async function snooze({ request }) {
+    await notifier.snooze(request.content.data.due);
+    for (const { sourceId: itemId, wallTime: wall } of request.content.data.due)
+      snoozes.set(`${itemId} ${wall}`, { itemId, wall, at: world.now + 10 * MINUTE });
+    tally.snoozes += 1;
+  }
+  /** Answers some of the medicines of the last notification, or of the next if that is today. */
+  async function answer({ request }) {
+    const today = isoOf(world.now + zone(world.now) * MINUTE).slice(0, 10);
+    for (const due of request.content.data.due) {
+      const key = `${due.sourceId} ${due.wallTime}`;
+      if (due.type !== 'medicine' || isoOf(due.wallTime).slice(0, 10) > today || random() < 0.2) continue;
+      if (answers.delete(key)) {
+        await clearAnswer(store, due);
+        tally.undone += 1;
+      } else {
+        answers.set(key, pick(['taken', 'skipped']));
+        await answerDoses(store, [due], answers.get(key), zone);
+        tally.answers += 1;
+      }
+    }
   }
 
   await launch();
-  await store.save({ profiles: [PROFILE] });
-  // These stay all year, in the hours that daylight saving skips and repeats.
-  for (const time of ['01:30', '01:45', '02:15']) await save(aReminder({ time }));
+  await store.save({ profiles: PEOPLE });
+  for (const fields of FIXED) await add(fields);
 
-  const shownIds = new Set<string>();
-  // After a kill, the app cannot tell these from ones that were shown, and rightly prefers not to repeat a dose.
-  const inDoubt = new Map<string, number>();
-  const tally = { refills: 0, kills: 0, late: 0, snoozes: 0 };
+  // After a kill, the app cannot tell whether these were shown. Either outcome is allowed for them, but never twice.
+  const atKill = new Map<string, number>();
+  const inDoubt = new Set<string>();
+  const isCertain = (id: string) => !inDoubt.has(id) && !inDoubt.has(id.replace(/-again$/, ''));
   while (world.now < end) {
-    const editable = [...world.reminders.values()].slice(3);
+    for (const [id, at] of atKill) if (at <= world.now && rangAt.get(id) !== at) inDoubt.add(id);
     const chance = random();
-    if (chance < 0.15 && editable.length < 14) await save(aReminder(randomSchedule()));
-    else if (chance < 0.3 && editable.length > 0) {
-      const reminder = pick(editable);
-      await save({ ...reminder, ...pick([randomSchedule(), { enabled: !reminder.enabled }, { deleted: true }]) });
-    } else if (chance < 0.4 && phone.shown.length > 0) {
-      const [reminderId] = phone.shown.at(-1).request.identifier.split('@');
-      await notifier.snooze(reminderId);
-      world.snoozes.set(reminderId, world.now + 10 * MINUTE);
-      tally.snoozes += 1;
-    }
+    const next = [...phone.pending.values()].sort((a, b) => a.at - b.at)[0];
+    if (chance < 0.3) await edit();
+    else if (chance < 0.4 && phone.shown.length > 0) await snooze(phone.shown.at(-1));
+    else if (chance < 0.75 && phone.shown.length > 0) await answer(pick([phone.shown.at(-1), next ?? phone.shown[0]]));
     if (random() < travelChance) world.zone = pick(ZONES);
 
+    const expected = bruteForce(world, [...phone.pending.keys()]);
     let promised = [];
-    if (random() < 0.15) {
+    if (random() < 0.12) {
       const before = [...phone.pending].map(([id, { at }]) => ({ id, at }));
-      for (const { id, at } of [...before, ...bruteForce(world, shownIds)])
-        inDoubt.set(id, Math.min(at, inDoubt.get(id) ?? at));
-      const lastCall = phone.calls + 1 + Math.floor(random() * 60);
+      for (const { id, at } of [...before, ...expected]) atKill.set(id, Math.min(at, atKill.get(id) ?? at));
+      const lastCall = phone.calls + 1 + below(60);
       await new Promise<void>((died) => {
         phone.beforeCall = () => phone.calls === lastCall && new Promise(() => died());
         void notifier.refill().then(died);
@@ -122,29 +163,44 @@ test.each([
       await launch();
       tally.kills += 1;
     } else {
-      for (const [id, at] of inDoubt) if (at <= world.now && !phone.pending.has(id)) shownIds.add(id);
-      inDoubt.clear();
-      promised = bruteForce(world, shownIds);
+      atKill.clear();
       const first = notifier.refill();
       if (random() < 0.2) await Promise.resolve().then(() => notifier.refill());
       await first;
-      const actual = [...phone.pending].map(([id, { at }]) => `${id} ${Math.floor(at / MINUTE)}`);
-      expect(actual.sort()).toEqual(promised.map(({ id, at }) => `${id} ${at / MINUTE}`).sort());
+      const held = [...phone.pending.values()].filter(({ request }) => isCertain(request.identifier));
+      promised = expected.filter(({ id }) => isCertain(id)).slice(0, held.length);
+      expect(phone.pending.size).toBe(60);
+      expect(held.map(describeHeld).sort()).toEqual(promised.map(describeExpected).sort());
       tally.refills += 1;
+      tally.compared += held.length;
       tally.late += promised.filter(({ at }) => at === world.now).length;
     }
 
     const shownBefore = phone.shown.length;
-    world.now += MINUTE * (1 + Math.floor(random() * pick([20, 20, 300, 1500, 3000])));
+    world.now += MINUTE * (1 + below(pick([20, 20, 300, 1500, 3000])));
+    phone.presented.clear();
     phone.deliver();
-    const justShown = phone.shown.slice(shownBefore).map(({ request }) => request.identifier);
-    expect(promised.filter(({ id, at }) => at <= world.now && !justShown.includes(id))).toEqual([]);
-    for (const id of justShown) shownIds.add(id);
+    for (const { request, at } of phone.shown.slice(shownBefore)) rangAt.set(request.identifier, at);
+    expect(promised.filter(({ id, at }) => at < world.now && !rangAt.has(id))).toEqual([]);
   }
 
-  const everShown = phone.shown.map(({ request }) => request.identifier);
-  expect(new Set(everShown).size).toBe(everShown.length);
+  expect(rangAt.size).toBe(phone.shown.length);
   expect(phone.mostPending).toBe(60);
-  expect(Math.min(tally.refills / 10, tally.kills, tally.snoozes)).toBeGreaterThan(40);
+  const stored = (await Promise.all(PEOPLE.map(({ id }) => store.doses.live(id)))).flat();
+  expect(stored.map((dose) => `${dose.sourceId} ${dose.dueWallTime} ${dose.answer}`).sort()).toEqual(
+    [...answers].map((entry) => entry.join(' ')).sort(),
+  );
+
+  // The year did hold what it claims to test.
+  const shown = phone.shown.map(({ request }) => request);
+  const dates = shown.map(({ content }) => `${content.title} ${isoOf(content.data.due[0].wallTime).slice(5, 10)}`);
+  expect(dates).toEqual(expect.arrayContaining(['Month end 02-29', 'Month end 03-31', 'Leap day 02-29']));
+  const followUps = shown.filter(({ identifier }) => identifier.endsWith('-again')).length;
+  const grouped = shown.filter(({ content }) => content.data.due.length > 1).length;
+  expect(Math.min(tally.refills / 10, tally.kills, tally.snoozes, tally.answers, followUps, grouped)).toBeGreaterThan(
+    40,
+  );
+  expect(tally.undone).toBeGreaterThan(0);
+  expect(tally.compared / tally.refills).toBeGreaterThan(59);
   expect(tally.late > 0 || travelChance === 0).toBe(true);
 });

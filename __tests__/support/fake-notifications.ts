@@ -19,7 +19,10 @@ export class FakePhone {
   /** What the user will answer to the prompt. */
   willAllow = true;
   prompts = 0;
-  channels = new Set<string>();
+  /** Shown, and still in the notification centre. */
+  presented = new Map<string, Held>();
+  /** The importance of each Android channel. Once it exists, only the user can change that. */
+  channels = new Map<string, number>();
   categories = new Map<string, Notifications.NotificationAction[]>();
   lastResponse: Notifications.NotificationResponse | null = null;
   /** Runs before each call takes effect; it may throw, or never settle. */
@@ -36,15 +39,14 @@ export class FakePhone {
     for (const held of [...this.pending.values()].filter(({ at }) => at <= until).sort((a, b) => a.at - b.at)) {
       this.pending.delete(held.request.identifier);
       this.shown.push(held);
+      this.presented.set(held.request.identifier, held);
       this.arrivalListeners.forEach((listener) => listener({ date: held.at, request: held.request } as never));
     }
   }
 
   respond(identifier: string, actionIdentifier = 'expo.modules.notifications.actions.DEFAULT') {
-    const response = {
-      actionIdentifier,
-      notification: { request: { identifier } },
-    } as Notifications.NotificationResponse;
+    const request = this.presented.get(identifier)?.request ?? { identifier, content: { data: {} } };
+    const response = { actionIdentifier, notification: { request } } as Notifications.NotificationResponse;
     this.lastResponse = response;
     this.responseListeners.forEach((listener) => listener(response));
   }
@@ -90,12 +92,18 @@ export const fakeNotifications = () => ({
     phone.prompts += 1;
     return (phone.permission = { granted: phone.willAllow, canAskAgain: phone.willAllow });
   }),
-  setNotificationChannelAsync: native('channel', (id: string) => phone.channels.add(id)),
+  setNotificationChannelAsync: native('channel', (id: string, { importance }: { importance: number }) => {
+    if (Platform.OS === 'android' && !phone.channels.has(id)) phone.channels.set(id, importance);
+  }),
+  getNotificationChannelAsync: native('readChannel', (id: string) =>
+    phone.channels.has(id) ? { id, importance: phone.channels.get(id) } : null,
+  ),
   setNotificationCategoryAsync: native('category', (id: string, actions: never) => phone.categories.set(id, actions)),
   getAllScheduledNotificationsAsync: native('list', () => [...phone.pending.values()].map(({ request }) => request)),
   scheduleNotificationAsync: native('schedule', schedule),
   cancelScheduledNotificationAsync: native('cancel', (id: string) => void phone.pending.delete(id)),
-  dismissNotificationAsync: async () => undefined,
+  getPresentedNotificationsAsync: native('presented', () => [...phone.presented.values()]),
+  dismissNotificationAsync: native('dismiss', (id: string) => void phone.presented.delete(id)),
   setNotificationHandler: () => undefined,
   getLastNotificationResponse: () => phone.lastResponse,
   clearLastNotificationResponse: () => (phone.lastResponse = null),

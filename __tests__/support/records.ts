@@ -2,6 +2,8 @@ import { madeUpId, madeUpProfile, seededRandom } from '@/scripts/made-up-reading
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { Store } from '@/src/db/store';
 import { readingId } from '@/src/domain/reading-id';
+import { PILL_DEFAULTS } from '@/src/domain/reminders/pill-history';
+import { DAILY } from '@/src/domain/reminders/recurrence';
 import { dayOf, MINUTE_MS } from '@/src/domain/wall-clock';
 import type { Pill, Reading, Reminder } from '@/src/validators/records';
 
@@ -34,11 +36,9 @@ export function aReading(wallClock: string, fields: Partial<Reading> = {}): Read
 
 export const aPill = (fields: Partial<Pill> = {}): Pill => ({
   ...common(),
+  ...PILL_DEFAULTS,
   name: 'Metformin',
   dose: '500 mg',
-  times: [],
-  active: true,
-  labelRef: null,
   ...fields,
 });
 
@@ -47,7 +47,8 @@ export const aReminder = (fields: Partial<Reminder> = {}): Reminder => ({
   type: 'measure',
   title: 'Test glucose',
   time: '08:00',
-  repeatDays: [0, 1, 2, 3, 4, 5, 6],
+  ...DAILY,
+  followUp: false,
   date: null,
   enabled: true,
   pillId: null,

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { DueDoses } from '@/components/doses/DueDoses';
 import { ReminderWarning } from '@/components/reminders/ScheduleBanners';
 import { LogbookNotices } from '@/components/sync/LogbookNotices';
 import type { Profile } from '@/src/validators/records';
 
-import { type Summary, SummaryCard } from './SummaryCard';
+import { type Summary, SummaryCard, TINTED_CARD } from './SummaryCard';
 
 /** What stands above the readings, or beside them on a tablet. Without readings there is no summary. */
 export function LogsHeader({ profile, summary }: { profile: Profile; summary?: Summary }): ReactNode {
@@ -14,7 +15,7 @@ export function LogsHeader({ profile, summary }: { profile: Profile; summary?: S
       <ReminderWarning />
       <View className="gap-3 px-4 pt-3">
         <LogbookNotices />
-        {summary && <SummaryCard profile={profile} {...summary} />}
+        {summary ? <SummaryCard profile={profile} {...summary} /> : <DueDoses className={TINTED_CARD} />}
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DueDoses } from '@/components/doses/DueDoses';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/use-clock';
@@ -14,6 +15,8 @@ import { dayText, readingCountText } from '@/src/i18n/phrases';
 import type { Profile, Reading } from '@/src/validators/records';
 
 import { ReadingValue } from './ReadingValue';
+
+export const TINTED_CARD = 'rounded-2xl border-2 border-primaryEdge bg-primaryTint px-4';
 
 export interface Summary {
   latest: Reading;
@@ -45,7 +48,7 @@ export function SummaryCard({ profile, latest, week }: Summary & { profile: Prof
       ? offScaleNote(week.offScaleCounts, profile.glucoseUnit, format)
       : t('readings.summary.quietWeek');
   return (
-    <View testID="summary" className="gap-2 rounded-2xl border-2 border-primaryEdge bg-primaryTint px-4 py-3">
+    <View testID="summary" className={`gap-2 py-3 ${TINTED_CARD}`}>
       <View>
         <Text variant="label" tone="primary" heading={2}>
           {t('readings.summary.latest')}
@@ -72,6 +75,7 @@ export function SummaryCard({ profile, latest, week }: Summary & { profile: Prof
           {note}
         </Text>
       )}
+      <DueDoses className="-mb-2 border-t border-primaryEdge" />
     </View>
   );
 }

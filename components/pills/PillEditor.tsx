@@ -1,19 +1,26 @@
 import type { ReactNode } from 'react';
 
+import { RecurrenceFields } from '@/components/reminders/RecurrenceFields';
 import { Card } from '@/components/ui/Card';
+import { ChoiceField } from '@/components/ui/Choices';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
-import { usePillForm } from '@/hooks/use-pills';
+import { usePillForm } from '@/hooks/use-pill-form';
+import { useSilentTimes } from '@/hooks/use-pills';
 import { t } from '@/src/i18n';
+import { pillText } from '@/src/i18n/phrases';
 import type { Pill, Profile } from '@/src/validators/records';
+import { REPEATS } from '@/src/validators/recurrence-form';
 
 import { PillNameField } from './PillNameField';
 import { PillTimes } from './PillTimes';
 
 export function PillEditor({ profile, pill }: { profile: Profile; pill?: Pill }): ReactNode {
   const form = usePillForm(profile.id, pill);
-  const { values, errors } = form;
+  const silentTimesOf = useSilentTimes();
+  const { values, errors, namesake, replacedLabel } = form;
+  const past = values.isCorrection ? 'correct' : 'keep';
   const deletion = pill && {
     label: t('pills.delete'),
     title: t('pills.deleteTitle', { name: pill.name }),
@@ -32,6 +39,14 @@ export function PillEditor({ profile, pill }: { profile: Profile; pill?: Pill })
             form.set('labelRef', labelRef);
           }}
         />
+        {namesake && (
+          <Toggle
+            label={t('pills.secondEntry')}
+            hint={t('pills.secondEntryHint', { label: pillText(namesake) })}
+            isOn={values.isSecondEntry}
+            onChange={(isOn) => form.set('isSecondEntry', isOn)}
+          />
+        )}
         <TextField
           label={t('pills.dose')}
           hint={t('pills.doseExample')}
@@ -39,6 +54,16 @@ export function PillEditor({ profile, pill }: { profile: Profile; pill?: Pill })
           error={errors.dose}
           onChangeText={(dose) => form.set('dose', dose)}
         />
+        {replacedLabel && (
+          <ChoiceField
+            paired
+            label={t('pills.past.label')}
+            hint={t(`pills.past.${past}Hint`, { label: pillText(replacedLabel) })}
+            options={(['keep', 'correct'] as const).map((value) => ({ value, label: t(`pills.past.${value}`) }))}
+            value={past}
+            onChange={(choice) => form.set('isCorrection', choice === 'correct')}
+          />
+        )}
         <Toggle
           label={t('pills.active')}
           hint={t('pills.activeHint')}
@@ -46,7 +71,25 @@ export function PillEditor({ profile, pill }: { profile: Profile; pill?: Pill })
           onChange={(active) => form.set('active', active)}
         />
       </Card>
-      <PillTimes times={values.times} error={errors.times} onChange={(times) => form.set('times', times)} />
+      <Card title={t('pills.times')}>
+        <PillTimes
+          times={values.times}
+          silentTimes={pill ? silentTimesOf(pill) : []}
+          showsProblems={errors.times !== undefined}
+          onChange={(times) => form.set('times', times)}
+        />
+        {values.times.length > 0 && (
+          <>
+            <RecurrenceFields form={form} repeats={REPEATS} />
+            <Toggle
+              label={t('reminders.followUp')}
+              hint={t('reminders.followUpHint')}
+              isOn={values.followUp}
+              onChange={(followUp) => form.set('followUp', followUp)}
+            />
+          </>
+        )}
+      </Card>
     </FormScreen>
   );
 }

@@ -4,44 +4,53 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/src/i18n';
+import { timeProblems } from '@/src/validators/pill-form';
 import { MAX_PILL_TIMES } from '@/src/validators/records';
 
 interface Props {
   times: readonly string[];
-  error?: string;
+  /** Those whose reminder is switched off. */
+  silentTimes: readonly string[];
+  showsProblems: boolean;
   onChange(times: string[]): void;
 }
 
 const USUAL_TIMES = ['08:00', '20:00', '13:00', '22:00'];
 
-export function PillTimes({ times, error, onChange }: Props): ReactNode {
+export function PillTimes({ times, silentTimes, showsProblems, onChange }: Props): ReactNode {
   const add = (): void => onChange([...times, USUAL_TIMES.find((time) => !times.includes(time)) ?? '12:00']);
+  const errors = showsProblems ? timeProblems(times).map((key) => (key ? t(key) : undefined)) : [];
   return (
-    <Card title={t('pills.times')}>
+    <>
       {times.map((time, index) => (
-        <View key={index} className="flex-row items-end gap-2">
+        <View key={index} className="flex-row items-start gap-2">
           <DateTimeField
             mode="time"
             className="flex-1"
             label={t('pills.time', { number: index + 1 })}
             value={time}
+            error={errors[index]}
+            hint={silentTimes.includes(time) ? t('pills.timeOffHint') : undefined}
             onChange={(changed) => onChange(times.map((each, at) => (at === index ? changed : each)))}
           />
-          <IconButton
-            glyph={X}
-            label={t('pills.removeTime', { number: index + 1 })}
-            onPress={() => onChange(times.filter((_, at) => at !== index))}
-          />
+          <View className="pt-6">
+            <IconButton
+              glyph={X}
+              label={t('pills.removeTime', { number: index + 1 })}
+              onPress={() => onChange(times.filter((_, at) => at !== index))}
+            />
+          </View>
         </View>
       ))}
-      <Text variant="small" tone={error ? 'low' : 'muted'} role={error ? 'alert' : undefined}>
-        {error ?? t('pills.timesHint')}
-      </Text>
+      {times.length === 0 && (
+        <Text variant="small" tone="muted">
+          {t('pills.timesHint')}
+        </Text>
+      )}
       <Button
         kind="secondary"
         glyph={Plus}
@@ -49,6 +58,6 @@ export function PillTimes({ times, error, onChange }: Props): ReactNode {
         disabled={times.length >= MAX_PILL_TIMES}
         onPress={add}
       />
-    </Card>
+    </>
   );
 }

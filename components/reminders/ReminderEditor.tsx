@@ -1,20 +1,22 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/Card';
-import { ChoiceField, MultiChoiceField } from '@/components/ui/Choices';
+import { ChoiceField } from '@/components/ui/Choices';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
+import { Toggle } from '@/components/ui/Toggle';
 import { useNotifier } from '@/hooks/use-notifier';
 import { useReminderForm } from '@/hooks/use-reminder-form';
-import { useWeekdays } from '@/hooks/use-reminders';
 import { t } from '@/src/i18n';
 import { type Profile, type Reminder, REMINDER_TYPES } from '@/src/validators/records';
+import { REPEATS } from '@/src/validators/recurrence-form';
+
+import { RecurrenceFields } from './RecurrenceFields';
 
 export function ReminderEditor({ profile, reminder }: { profile: Profile; reminder?: Reminder }): ReactNode {
   const form = useReminderForm(profile.id, reminder);
   const notifier = useNotifier();
-  const weekdays = useWeekdays();
   const { values, errors } = form;
   const deletion = reminder && {
     label: t('reminders.delete'),
@@ -38,6 +40,16 @@ export function ReminderEditor({ profile, reminder }: { profile: Profile; remind
           error={errors.title}
           onChangeText={(title) => form.set('title', title)}
         />
+        {reminder && (
+          <Toggle
+            label={t('reminders.isOn')}
+            hint={values.enabled ? undefined : t('reminders.isOffHint')}
+            isOn={values.enabled}
+            onChange={(enabled) => form.set('enabled', enabled)}
+          />
+        )}
+      </Card>
+      <Card title={t('pills.times')}>
         <DateTimeField
           mode="time"
           label={t('common.time')}
@@ -45,28 +57,22 @@ export function ReminderEditor({ profile, reminder }: { profile: Profile; remind
           error={errors.time}
           onChange={(time) => form.set('time', time)}
         />
-        <ChoiceField
-          paired
-          label={t('reminders.repeat.label')}
-          options={(['days', 'once'] as const).map((value) => ({ value, label: t(`reminders.repeat.${value}`) }))}
-          value={values.repeat}
-          onChange={(repeat) => form.set('repeat', repeat)}
-        />
-        {values.repeat === 'days' ? (
-          <MultiChoiceField
-            label={t('reminders.days')}
-            options={weekdays}
-            values={values.repeatDays}
-            error={errors.repeatDays}
-            onChange={(days) => form.set('repeatDays', days)}
-          />
-        ) : (
+        <RecurrenceFields form={form} repeats={[...REPEATS, 'once']} />
+        {values.repeat === 'once' && (
           <DateTimeField
             mode="date"
             label={t('common.date')}
             value={values.date}
             error={errors.date}
             onChange={(date) => form.set('date', date)}
+          />
+        )}
+        {values.type === 'medicine' && (
+          <Toggle
+            label={t('reminders.followUp')}
+            hint={t('reminders.followUpHint')}
+            isOn={values.followUp}
+            onChange={(followUp) => form.set('followUp', followUp)}
           />
         )}
       </Card>

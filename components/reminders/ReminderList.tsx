@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { useToday } from '@/hooks/use-clock';
@@ -14,11 +13,11 @@ import { ScheduleBanners } from './ScheduleBanners';
 export function ReminderList({ profileId }: { profileId: string }): ReactNode {
   const today = useToday();
   return (
-    <FlashList
+    <FlatList
       data={useReminders(profileId)}
       keyExtractor={({ reminder }) => reminder.id}
       renderItem={({ item }) => <ReminderRow {...item} today={today} />}
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={5}
       ListHeaderComponent={
         <View className="gap-2 px-4 py-3">
           <ScheduleBanners />

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { useMeasureReminderTaps, useReminderService } from '@/hooks/use-notifier';
+import { useNotificationTaps, useReminderService } from '@/hooks/use-notifier';
 
-/** Mounted outside the lock: reminders are refilled and snoozed whether or not the app is unlocked. */
+/** Mounted outside the lock: reminders are refilled, answered and snoozed whether or not the app is unlocked. */
 export function ReminderService(): ReactNode {
   useReminderService();
   return null;
@@ -10,6 +10,6 @@ export function ReminderService(): ReactNode {
 
 /** Mounted beside the logbook's screens, which it navigates. */
 export function ReminderLinks(): ReactNode {
-  useMeasureReminderTaps();
+  useNotificationTaps();
   return null;
 }

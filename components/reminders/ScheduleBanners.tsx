@@ -3,7 +3,8 @@ import { Linking, Platform, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { useCurrentMinute, useToday } from '@/hooks/use-clock';
+import { useToday } from '@/hooks/use-clock';
+import { useWallNow } from '@/hooks/use-doses';
 import { useFormat } from '@/hooks/use-format';
 import { useExactAlarms, useNotifier, useScheduleStatus } from '@/hooks/use-notifier';
 import { DAY_MS, dayOf, minuteOfDay } from '@/src/domain/wall-clock';
@@ -16,8 +17,9 @@ function useObstacle(): { message: string; action?: { label: string; run(): void
   const status = useScheduleStatus();
   const notifier = useNotifier();
   const exactAlarms = useExactAlarms();
+  const action = { label: t('reminders.status.openSettings'), run: () => void Linking.openSettings() };
+  if (status?.permission === 'silenced') return { message: t('reminders.status.silenced'), action };
   if (status?.permission === 'denied') {
-    const action = { label: t('reminders.status.openSettings'), run: () => void Linking.openSettings() };
     return IS_BROWSER
       ? { message: t('reminders.status.deniedInBrowser') }
       : { message: t('reminders.status.denied'), action };
@@ -45,12 +47,12 @@ function useObstacle(): { message: string; action?: { label: string; run(): void
 }
 
 /** For screens that people see daily: shows only when a reminder that is set would not arrive. */
-export function ReminderWarning(): ReactNode {
+export function ReminderWarning({ className = 'px-4 pt-3' }: { className?: string }): ReactNode {
   const obstacle = useObstacle();
   const isNeeded = useScheduleStatus()?.isNeeded;
   if (!obstacle || !isNeeded) return null;
   return (
-    <View className="px-4 pt-3">
+    <View className={className}>
       <Banner kind="warning" {...obstacle} />
     </View>
   );
@@ -63,21 +65,22 @@ export function ScheduleBanners(): ReactNode {
   const exactAlarms = useExactAlarms();
   const format = useFormat();
   const today = useToday();
-  const now = useCurrentMinute();
+  const wallNow = useWallNow();
   if (obstacle) return <Banner kind="warning" {...obstacle} />;
   if (!status?.isNeeded) return null;
 
-  const { through } = status;
+  const { through, hasMore } = status;
+  if (hasMore && through === undefined) return <Banner kind="warning" message={t('reminders.status.crowded')} />;
   const reach = through
     ? t('reminders.status.through', {
-        day: dayText(dayOf(through.wallTime), today, format),
-        time: format.time(minuteOfDay(through.wallTime)),
+        day: dayText(dayOf(through), today, format),
+        time: format.time(minuteOfDay(through)),
       })
     : t('reminders.status.all');
   return (
     <>
       <Banner
-        kind={through && through.at < now + DAY_MS ? 'warning' : 'info'}
+        kind={through && through < wallNow + DAY_MS ? 'warning' : 'info'}
         message={IS_BROWSER ? `${t('reminders.status.browser')} ${reach}` : reach}
       />
       {exactAlarms && <Button kind="quiet" label={t('reminders.status.checkExact')} onPress={exactAlarms.open} />}

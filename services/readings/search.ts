@@ -1,5 +1,6 @@
 import type { Store } from '@/src/db/store';
 import { matcherOf, type ReadingFilter } from '@/src/domain/reading-filter';
+import { pillsTakenWith } from '@/src/domain/reminders/pill-labels';
 import type { DayRange } from '@/src/domain/wall-clock';
 import { pillText } from '@/src/i18n/phrases';
 import type { Profile, Reading } from '@/src/validators/records';
@@ -20,9 +21,8 @@ const FRAME_MS = 16;
 
 const nextTask = (): Promise<void> => new Promise((resume) => setTimeout(resume));
 
-export const pillsTextOf = (store: Store, { pillIds }: Reading): string =>
-  pillIds
-    .flatMap((id) => store.pills.get(id) ?? [])
+export const pillsTextOf = (store: Store, reading: Reading): string =>
+  pillsTakenWith(reading, (id) => store.pills.get(id))
     .map(pillText)
     .join(', ');
 

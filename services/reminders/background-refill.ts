@@ -3,7 +3,7 @@ import { defineTask } from 'expo-task-manager';
 
 import { openStore } from '@/services/storage/open-store';
 
-import { notifierFor } from './service';
+import { notifierFor } from './device-notifier';
 
 const TASK = 'refill-reminders';
 const INTERVAL_MINUTES = 6 * 60;

@@ -1,50 +1,56 @@
 import { createSignal } from '@/services/signal';
-import { addSnooze, deleteReminders } from '@/src/db/reminders';
+import { type AnswerableDose, answerDoses, type DoseChange } from '@/src/db/doses';
+import { addSnoozes, deleteReminders, saveReminder } from '@/src/db/reminders';
+import { sharingRuns } from '@/src/domain/one-at-a-time';
 import { SNOOZE_MS } from '@/src/domain/reminders/occurrences';
-import type { Reminder, Unstamped } from '@/src/validators/records';
+import type { Dose, DueItem, Reminder, Unstamped } from '@/src/validators/records';
 
-import { refill, type ScheduleStatus, type Surroundings } from './refill';
+import { refill, type ScheduleStatus, type NotifierDependencies } from './refill';
 
 /** Keeps the device's notifications in step with the stored reminders. */
 export class Notifier {
   /** Null until the first refill ends. */
   readonly status = createSignal<ScheduleStatus | null>(null);
-  private running: Promise<void> = Promise.resolve();
-  private queued: Promise<void> | null = null;
 
-  constructor(private readonly surroundings: Surroundings) {}
+  constructor(private readonly dependencies: NotifierDependencies) {}
 
   /** Stores a new or changed reminder and schedules it. */
-  async schedule(reminder: Unstamped<Reminder>): Promise<void> {
-    await this.surroundings.store.save({ reminders: [reminder] });
+  async schedule(reminder: Unstamped<Reminder>, changes?: Partial<Reminder>): Promise<void> {
+    await saveReminder(this.dependencies.store, reminder, changes);
     await this.refill();
   }
 
   /** Deletes these reminders and their notifications. */
   async cancel(ids: readonly string[]): Promise<void> {
-    await deleteReminders(this.surroundings.store, ids);
+    await deleteReminders(this.dependencies.store, ids);
     await this.refill();
   }
 
-  async snooze(reminderId: string): Promise<void> {
-    const { store } = this.surroundings;
-    await addSnooze(store, reminderId, store.now() + SNOOZE_MS);
+  async snooze(due: readonly DueItem[]): Promise<void> {
+    const { store } = this.dependencies;
+    const at = store.now() + SNOOZE_MS;
+    await addSnoozes(
+      store,
+      due.map(({ sourceId, wallTime }) => ({ sourceId, wallTime, at })),
+    );
     await this.refill();
+  }
+
+  /** Records the doses, and withdraws their notifications. */
+  async answer(due: readonly AnswerableDose[], answer: Dose['answer']): Promise<DoseChange[]> {
+    const changes = await answerDoses(this.dependencies.store, due, answer, this.dependencies.zone);
+    void this.refill();
+    return changes;
   }
 
   /** Never rejects: a failure shows in `status`. Calls made during a refill share one more run after it. */
-  refill(): Promise<void> {
-    this.queued ??= this.running.then(async () => {
-      this.queued = null;
-      this.status.set(await refill(this.surroundings).catch(() => this.failedStatus()));
-    });
-    this.running = this.queued;
-    return this.queued;
-  }
+  readonly refill = sharingRuns(async () => {
+    this.status.set(await refill(this.dependencies).catch(() => this.failedStatus()));
+  });
 
   /** Shows the system's prompt, if it will still show one. */
   async askPermission(): Promise<void> {
-    const { system } = this.surroundings;
+    const { system } = this.dependencies;
     try {
       if ((await system.permission()) === 'undetermined') await system.askPermission();
     } catch {
@@ -54,6 +60,6 @@ export class Notifier {
   }
 
   private failedStatus(): ScheduleStatus {
-    return { permission: this.status.get()?.permission ?? 'granted', isNeeded: true, hasFailed: true };
+    return { permission: this.status.get()?.permission ?? 'granted', isNeeded: true, hasMore: false, hasFailed: true };
   }
 }

@@ -1,26 +1,25 @@
+import { readDoses } from '@/src/db/doses';
 import { firingReminders, notificationIdsKey, snoozesKey } from '@/src/db/reminders';
 import type { Store } from '@/src/db/store';
-import { MAX_PENDING, nextOccurrences, type Occurrence } from '@/src/domain/reminders/occurrences';
-import { DAY_MS, MINUTE_MS, minuteOfDay, type Zone } from '@/src/domain/wall-clock';
-import { t } from '@/src/i18n';
+import { answeredKeys, doseKey } from '@/src/domain/reminders/doses';
+import { MAX_PENDING, nextOccurrences, type Plan } from '@/src/domain/reminders/occurrences';
+import { DAY_MS, dayOf, MINUTE_MS, wallTimeAt, type Zone } from '@/src/domain/wall-clock';
 import type { Formatter } from '@/src/i18n/formatter';
 
 import type { NotificationSystem, Permission } from './system';
-import { reminderDetail } from './wording';
+import { notificationFor } from './wording';
 
-export interface Surroundings {
+export interface NotifierDependencies {
   store: Store;
   system: NotificationSystem;
   zone: Zone;
   format: Formatter;
 }
 
-export interface ScheduleStatus {
+export interface ScheduleStatus extends Omit<Plan, 'occurrences'> {
   permission: Permission;
   /** Whether any reminder is still to come. */
   isNeeded: boolean;
-  /** Set when more are waiting than fit: the last one that does. */
-  through?: { at: number; wallTime: number };
   hasFailed: boolean;
 }
 
@@ -36,11 +35,18 @@ const succeeds = (call: Promise<unknown>): Promise<boolean> =>
     () => false,
   );
 
-function bodyOf(occurrence: Occurrence, isLastCall: boolean, { store, format }: Surroundings): string {
-  const wasDue = occurrence.isLate && t('reminders.wasDue', { time: format.time(minuteOfDay(occurrence.wallTime)) });
-  return [reminderDetail(store, occurrence.reminder), wasDue, isLastCall && t('reminders.lastCall')]
-    .filter(Boolean)
-    .join('\n');
+/** The doses that can have both an answer and a notification. Null when they cannot be read. */
+function readAnswered({ store, zone }: NotifierDependencies): Promise<Set<string> | null> {
+  const today = dayOf(wallTimeAt(store.now(), zone));
+  const snoozedDays = store.device.get(snoozesKey).map(({ wallTime }) => (wallTime === null ? today : dayOf(wallTime)));
+  const range = { firstDay: Math.min(today - 1, ...snoozedDays), lastDay: today + 1 };
+  return readDoses(store, range, zone).then(answeredKeys, () => null);
+}
+
+async function dismissAnswered(system: NotificationSystem, answered: ReadonlySet<string>): Promise<void> {
+  for (const { id, due } of await system.shown()) {
+    if (due.length > 0 && due.every((item) => answered.has(doseKey(item)))) await system.dismiss(id);
+  }
 }
 
 function remember(store: Store, setFor: ReadonlyMap<string, number>): Promise<boolean> {
@@ -55,9 +61,10 @@ function remember(store: Store, setFor: ReadonlyMap<string, number>): Promise<bo
  * Makes the system's pending notifications equal to the next 60 occurrences. It starts from what the system really
  * holds, so it repairs whatever an interrupted run left. Runs must not overlap.
  */
-export async function refill(surroundings: Surroundings): Promise<ScheduleStatus> {
-  const { store, system, zone } = surroundings;
+export async function refill(dependencies: NotifierDependencies): Promise<ScheduleStatus> {
+  const { store, system, zone } = dependencies;
   const permission = await system.permission();
+  const answered = await readAnswered(dependencies);
   const pendingIds = await system.pendingIds();
   const now = store.now();
   const known = store.device.get(notificationIdsKey);
@@ -69,12 +76,15 @@ export async function refill(surroundings: Surroundings): Promise<ScheduleStatus
   const plan = nextOccurrences({
     reminders: firingReminders(store),
     snoozes: store.device.get(snoozesKey),
-    delivered: new Set(delivered.keys()),
+    // Unreadable answers must not silence the reminders.
+    answered: answered ?? undefined,
+    delivered,
     waiting,
     now,
     zone,
   });
-  const wanted = permission === 'granted' ? plan.occurrences : [];
+  // A silenced channel is still filled, so that it rings as soon as it is switched back on.
+  const wanted = permission === 'granted' || permission === 'silenced' ? plan.occurrences : [];
 
   // Noted first, with the earliest instant each could fire at: if this run dies, the next still knows what was shown.
   const earliest = wanted.map(({ id, at }) => [id, Math.min(at, waiting.get(id) ?? at)] as const);
@@ -90,23 +100,26 @@ export async function refill(surroundings: Surroundings): Promise<ScheduleStatus
   if (wanted.length > 0) outcomes.push(await succeeds(system.prepare()));
   // Android's list outlives alarms that the system has cancelled, so everything is armed again.
   for (const [index, occurrence] of wanted.entries()) {
-    const { id, at, reminder } = occurrence;
+    const { id, at } = occurrence;
     const soonest = store.now() + MIN_LEAD_MS;
     const setFor = id in known ? waiting.get(id) : undefined;
     const isFiringNow = setFor !== undefined && at <= soonest && setFor <= soonest && setFor > now - MINUTE_MS;
     if (isFiringNow || (!held.has(id) && held.size >= MAX_PENDING)) continue;
-    const body = bodyOf(occurrence, plan.hasMore && index >= wanted.length - LAST_CALLS, surroundings);
-    const notification = { id, at: Math.max(at, soonest), title: reminder.title, body };
+    const isLastCall = plan.hasMore && index >= wanted.length - LAST_CALLS;
+    const notification = { ...notificationFor(occurrence, isLastCall, dependencies), at: Math.max(at, soonest) };
     const isArmed = await succeeds(system.arm(notification));
     if (isArmed) held.set(id, notification.at);
     outcomes.push(isArmed);
   }
   outcomes.push(await remember(store, new Map([...delivered, ...held])));
+  // One that stays on the screen does no harm: its buttons leave an answered dose alone.
+  if (answered?.size) await succeeds(dismissAnswered(system, answered));
 
   return {
     permission,
     isNeeded: plan.occurrences.length > 0,
-    through: plan.hasMore ? plan.occurrences[MAX_PENDING - 1] : undefined,
+    hasMore: plan.hasMore,
+    through: plan.through,
     hasFailed: outcomes.includes(false),
   };
 }

@@ -1,16 +1,29 @@
 import * as z from 'zod';
 
-import { MAX_LATENESS_MS } from '@/src/domain/reminders/occurrences';
+import { MAX_LATENESS_MS, type Snooze } from '@/src/domain/reminders/occurrences';
+import { withHistory } from '@/src/domain/reminders/pill-history';
 import { effectiveReminders, reminderEditsFor } from '@/src/domain/reminders/pill-schedule';
+import { RETEST_MINUTES } from '@/src/domain/reminders/retest';
+import type { Zone } from '@/src/domain/wall-clock';
 import { idSchema, instantSchema, type Pill, type Reminder, type Unstamped } from '@/src/validators/records';
 
 import { deviceKey } from './engine/device-values';
 import type { Store } from './store';
 
+const snoozeSchema = z.union([
+  z.object({ sourceId: idSchema, at: instantSchema, wallTime: instantSchema.nullable() }),
+  // As 0.2.0 stored it.
+  z
+    .object({ reminderId: idSchema, at: instantSchema })
+    .transform(({ reminderId, at }) => ({ sourceId: reminderId, at, wallTime: null })),
+]);
+
 /** The ids of this device's notifications, pending and recently shown, each with the instant it was set for. */
 export const notificationIdsKey = deviceKey('notificationIds', z.record(z.string(), instantSchema), {});
-export const snoozesKey = deviceKey('snoozes', z.array(z.object({ reminderId: idSchema, at: instantSchema })), []);
+export const snoozesKey = deviceKey<Snooze[]>('snoozes', z.array(snoozeSchema), []);
 export const exactAlarmsVisitedKey = deviceKey('exactAlarmsVisited', z.boolean(), false);
+/** The wait that each profile last chose for a retest after a meal. */
+export const retestChoicesKey = deviceKey('retestChoices', z.record(idSchema, z.literal(RETEST_MINUTES)), {});
 
 /** Every profile's reminders that should fire. */
 export function firingReminders(store: Store): Reminder[] {
@@ -21,11 +34,49 @@ export function firingReminders(store: Store): Reminder[] {
   );
 }
 
-/** Stores a pill, or its deletion, together with its reminders. */
-export function savePill(store: Store, pill: Unstamped<Pill>): Promise<void> {
-  return store.write((transaction) =>
-    transaction.save({ pills: [pill], reminders: reminderEditsFor(pill, store.reminders.live) }),
-  );
+export interface PillEdit {
+  /** The pill to store where there is none yet. */
+  pill: Unstamped<Pill>;
+  /** What to change in a stored one, which may be newer than the editor's. All of `pill` unless given. */
+  changes?: Partial<Pill>;
+  isCorrection?: boolean;
+}
+
+/** Stores a pill, or its deletion, together with its history and its reminders. */
+export function savePill(store: Store, { pill, changes = pill, isCorrection }: PillEdit, zone: Zone): Promise<void> {
+  return store.write((transaction) => {
+    const stored = store.pills.get(pill.id);
+    // A pill that another device has deleted has lost its schedule, so the editor's copy comes back whole.
+    const edited = stored && !stored.deleted ? { ...stored, ...changes } : pill;
+    const saved = withHistory(edited, stored, { now: store.now(), zone, isCorrection });
+    return transaction.save({ pills: [saved], reminders: reminderEditsFor(saved, store.reminders.live) });
+  });
+}
+
+export function deletePill(store: Store, id: string): Promise<void> {
+  return store.write(async (transaction) => {
+    const pill = store.pills.live.find((each) => each.id === id);
+    if (!pill) return;
+    const deleted = { ...pill, deleted: true };
+    await transaction.save({ pills: [deleted], reminders: reminderEditsFor(deleted, store.reminders.live) });
+  });
+}
+
+/** `changes` go onto the stored reminder, which may be newer than the editor's. */
+export function saveReminder(
+  store: Store,
+  reminder: Unstamped<Reminder>,
+  changes: Partial<Reminder> = reminder,
+): Promise<void> {
+  return store.write((transaction) => {
+    const stored = store.reminders.get(reminder.id);
+    return transaction.save({ reminders: [stored && !stored.deleted ? { ...stored, ...changes } : reminder] });
+  });
+}
+
+/** An edited retest becomes a reminder of its own, since the next retest, on any device, reuses the old id. */
+export function replaceRetest(store: Store, retest: Reminder, reminder: Unstamped<Reminder>): Promise<void> {
+  return store.save({ reminders: [{ ...retest, deleted: true }, reminder] });
 }
 
 export function deleteReminders(store: Store, ids: readonly string[]): Promise<void> {
@@ -35,12 +86,14 @@ export function deleteReminders(store: Store, ids: readonly string[]): Promise<v
   });
 }
 
-/** Replaces any earlier snooze of that reminder. */
-export function addSnooze(store: Store, reminderId: string, at: number): Promise<void> {
+/** Replaces any earlier snooze of the same dose or reminder. */
+export function addSnoozes(store: Store, snoozes: readonly Snooze[]): Promise<void> {
+  const isReplaced = ({ sourceId, wallTime }: Snooze): boolean =>
+    snoozes.some((snooze) => snooze.sourceId === sourceId && snooze.wallTime === wallTime);
   return store.write((transaction) => {
     const kept = store.device
       .get(snoozesKey)
-      .filter((snooze) => snooze.reminderId !== reminderId && snooze.at > store.now() - MAX_LATENESS_MS);
-    transaction.setDeviceValue(snoozesKey, [...kept, { reminderId, at }]);
+      .filter((snooze) => !isReplaced(snooze) && snooze.at > store.now() - MAX_LATENESS_MS);
+    transaction.setDeviceValue(snoozesKey, [...kept, ...snoozes]);
   });
 }

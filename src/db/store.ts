@@ -27,6 +27,7 @@ export class Store implements Tables {
   readonly pills: SmallTable<RecordOf<'pills'>>;
   readonly reminders: SmallTable<RecordOf<'reminders'>>;
   readonly readings: DayTable<RecordOf<'readings'>>;
+  readonly doses: DayTable<RecordOf<'doses'>>;
   readonly device: DeviceValues;
   readonly damage = new Damage();
   private readonly listeners = new Set<StoreListener>();
@@ -42,6 +43,7 @@ export class Store implements Tables {
     this.pills = this.smallTable('pills');
     this.reminders = this.smallTable('reminders');
     this.readings = this.dayTable('readings');
+    this.doses = this.dayTable('doses');
   }
 
   static async open(storage: KeyValueStorage, now = (): number => Date.now()): Promise<Store> {

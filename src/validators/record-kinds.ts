@@ -1,9 +1,12 @@
 import { DEFAULT_TARGETS } from '@/src/domain/bands';
 import { PERIODS } from '@/src/domain/periods';
-import { DAY_MS, dayOfMoment, wallTimeOf } from '@/src/domain/wall-clock';
+import { PILL_DEFAULTS } from '@/src/domain/reminders/pill-history';
+import { DAILY } from '@/src/domain/reminders/recurrence';
+import { DAY_MS, dayOf, dayOfMoment, wallTimeOf } from '@/src/domain/wall-clock';
 
 import { AS_IS, type KindRules } from './kind-rules';
 import {
+  DOSE_ANSWERS,
   EARLIEST_TAKEN_AT,
   type Reading,
   READING_SOURCES,
@@ -41,8 +44,8 @@ export const recordKinds: { [Kind in RecordKind]: KindRules<RecordOf<Kind>> } = 
   pills: {
     schema: recordSchemas.pills,
     sinceVersion: 1,
-    blank: ({ profileId }) => ({ profileId, name: NO_NAME, dose: '', times: [], active: false, labelRef: null }),
-    keptWhenDeleted: ['name', 'dose'],
+    blank: ({ profileId }) => ({ ...PILL_DEFAULTS, profileId, name: NO_NAME, active: false }),
+    keptWhenDeleted: ['name', 'dose', 'formerLabels'],
   },
   reminders: {
     schema: recordSchemas.reminders,
@@ -52,9 +55,11 @@ export const recordKinds: { [Kind in RecordKind]: KindRules<RecordOf<Kind>> } = 
       type: 'other',
       title: NO_NAME,
       time: '00:00',
+      ...DAILY,
       repeatDays: [],
       date: null,
       enabled: false,
+      followUp: false,
       pillId: null,
     }),
   },
@@ -92,6 +97,32 @@ export const recordKinds: { [Kind in RecordKind]: KindRules<RecordOf<Kind>> } = 
         deletedVersion: AS_IS,
         offScale: AS_IS,
         joinedWeightKg: AS_IS,
+        pillLabels: AS_IS,
+      },
+    },
+  },
+  doses: {
+    schema: recordSchemas.doses,
+    sinceVersion: 2,
+    blank: ({ profileId, dueWallTime }) => ({
+      profileId,
+      sourceId: profileId,
+      name: NO_NAME,
+      dose: '',
+      dueWallTime: dayOf(dueWallTime) * DAY_MS,
+      answer: 'skipped',
+      answeredAt: 0,
+    }),
+    paging: {
+      wallTimeOf: ({ dueWallTime }) => dueWallTime,
+      columns: {
+        sourceId: AS_IS,
+        name: AS_IS,
+        dose: AS_IS,
+        dueWallTime: AS_IS,
+        answer: DOSE_ANSWERS,
+        answeredAt: AS_IS,
+        deletedVersion: AS_IS,
       },
     },
   },

@@ -10,12 +10,17 @@ export const MAX_NOTE_LENGTH = 500;
 export const MAX_LABEL_LENGTH = 120;
 export const MAX_PILLS_PER_READING = 100;
 export const MAX_PILL_TIMES = 48;
+/** How many former labels, and how many former schedules, a pill remembers. */
+export const MAX_PILL_CHANGES = 200;
+/** In days or months. */
+export const MAX_INTERVAL = 999;
 /** A day's margin keeps the wall-clock day from going negative in any zone. */
 export const EARLIEST_TAKEN_AT = DAY_MS;
 const LATEST_INSTANT = Date.UTC(9999, 0, 1);
 
 export const READING_SOURCES = ['manual', 'health', 'csv', 'watch'] as const;
 export const REMINDER_TYPES = ['medicine', 'doctor', 'measure', 'other'] as const;
+export const DOSE_ANSWERS = ['taken', 'skipped'] as const;
 
 export const idSchema = z.string().regex(/^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$/);
 /** Milliseconds since 1970 UTC. */
@@ -35,6 +40,28 @@ const synced = {
   /** On a deletion, the `updatedAt` of the version that its device knew. */
   deletedVersion: instantSchema.optional(),
 };
+
+const pillLabelSchema = z.object({ name: label.min(1), dose: label });
+const takenPillSchema = pillLabelSchema.extend({ pillId: idSchema });
+
+/** The days on which a pill or a reminder is due. */
+const recurrenceSchema = z.object({
+  /** 0 is Sunday. */
+  repeatDays: z
+    .array(z.int().min(0).max(6))
+    .max(7)
+    .default(() => [0, 1, 2, 3, 4, 5, 6]),
+  /** Takes the place of `repeatDays`, counting from `firstDate`. */
+  interval: z
+    .object({ count: z.int().min(1).max(MAX_INTERVAL), unit: z.enum(['days', 'months']) })
+    .nullable()
+    .default(null),
+  firstDate: z.iso.date().nullable().default(null),
+  lastDate: z.iso.date().nullable().default(null),
+});
+const pillScheduleSchema = recurrenceSchema.extend({ times: z.array(clockTimeSchema).max(MAX_PILL_TIMES) });
+/** Whether an unanswered medicine rings once more. */
+const followUp = z.boolean().default(false);
 
 export const profileSchema = z.object({
   ...synced,
@@ -62,6 +89,8 @@ export const readingSchema = z.object({
   /** The weight that an import gave this reading. It is not written to a health store, nor joined again once cleared. */
   joinedWeightKg: weightKg.nullable().default(null),
   pillIds: z.array(idSchema).max(MAX_PILLS_PER_READING),
+  /** What the editor showed for the ticked pills. Read both through `pillsTakenWith`. */
+  pillLabels: z.array(takenPillSchema).max(MAX_PILLS_PER_READING).optional(),
   note: z.string().max(MAX_NOTE_LENGTH),
   source: z.enum(READING_SOURCES),
   healthSampleId: z.string().max(200).nullable(),
@@ -70,11 +99,20 @@ export const readingSchema = z.object({
 export const pillSchema = z.object({
   ...synced,
   profileId: idSchema,
-  name: label.min(1),
-  dose: label,
-  times: z.array(clockTimeSchema).max(MAX_PILL_TIMES),
+  ...pillLabelSchema.shape,
+  ...pillScheduleSchema.shape,
   active: z.boolean(),
+  followUp,
   labelRef: z.string().max(200).nullable(),
+  /** Oldest first, each with the instant at which it was replaced. A mistake is read as the label after it. */
+  formerLabels: z
+    .array(pillLabelSchema.extend({ until: instantSchema, wasMistake: z.boolean() }))
+    .max(MAX_PILL_CHANGES)
+    .default([]),
+  formerSchedules: z
+    .array(pillScheduleSchema.extend({ until: instantSchema }))
+    .max(MAX_PILL_CHANGES)
+    .default([]),
 });
 
 /** The ids of a reminder's notifications belong to one device, so they are not part of the record. */
@@ -84,11 +122,32 @@ export const reminderSchema = z.object({
   type: z.enum(REMINDER_TYPES),
   title: label.min(1),
   time: clockTimeSchema,
-  /** 0 is Sunday. With none, the reminder fires once, on `date`. */
-  repeatDays: z.array(z.int().min(0).max(6)).max(7),
+  ...recurrenceSchema.shape,
+  /** With no `repeatDays` and no `interval`, the reminder fires once, on this date. */
   date: z.iso.date().nullable(),
   enabled: z.boolean(),
+  followUp,
   pillId: idSchema.nullable(),
+});
+
+/** The answer to one dose. A dose that has none has no record. */
+export const doseSchema = z.object({
+  ...synced,
+  profileId: idSchema,
+  /** The pill, or a medicine reminder that has none. */
+  sourceId: idSchema,
+  ...pillLabelSchema.shape,
+  dueWallTime: instantSchema,
+  answer: z.enum(DOSE_ANSWERS),
+  answeredAt: instantSchema,
+});
+
+/** A dose or another reminder at one wall time. It is no record, but notifications carry it. */
+export const dueItemSchema = pillLabelSchema.extend({
+  sourceId: idSchema,
+  profileId: idSchema,
+  type: z.enum(REMINDER_TYPES),
+  wallTime: instantSchema,
 });
 
 /** Names these schemas in sync and in backup files. Raise it in any release that changes one. */
@@ -100,12 +159,20 @@ export const recordSchemas = {
   pills: pillSchema,
   reminders: reminderSchema,
   readings: readingSchema,
+  doses: doseSchema,
 };
 
 export type Profile = z.infer<typeof profileSchema>;
 export type Reading = z.infer<typeof readingSchema>;
 export type Pill = z.infer<typeof pillSchema>;
 export type Reminder = z.infer<typeof reminderSchema>;
+export type Dose = z.infer<typeof doseSchema>;
+
+export type PillLabel = z.infer<typeof pillLabelSchema>;
+export type TakenPill = z.infer<typeof takenPillSchema>;
+export type Recurrence = z.infer<typeof recurrenceSchema>;
+export type PillSchedule = z.infer<typeof pillScheduleSchema>;
+export type DueItem = z.infer<typeof dueItemSchema>;
 
 export type RecordKind = keyof typeof recordSchemas;
 export type RecordOf<Kind extends RecordKind> = z.infer<(typeof recordSchemas)[Kind]>;

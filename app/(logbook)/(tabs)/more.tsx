@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Settings from 'lucide-react-native/icons/settings';
 import Shield from 'lucide-react-native/icons/shield';
 import Tablets from 'lucide-react-native/icons/tablets';
@@ -17,6 +18,7 @@ export default function MoreRoute(): ReactNode {
   return (
     <Screen kind="tab" title={t('common.tabs.more')} headerEnd={<ProfileSwitcher />}>
       <Card flush>
+        <Row glyph={CalendarCheck} title={t('doses.today')} onPress={() => router.navigate('/today')} />
         <Row glyph={Bell} title={t('settings.links.reminders')} onPress={() => router.navigate('/reminders')} />
         <Row glyph={Tablets} title={t('settings.links.pills')} onPress={() => router.navigate('/pills')} />
         <Row glyph={Users} title={t('profiles.title')} onPress={() => router.navigate('/profiles')} />

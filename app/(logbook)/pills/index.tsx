@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
 import { PillList } from '@/components/pills/PillList';
+import { ReminderWarning } from '@/components/reminders/ScheduleBanners';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useActiveProfile } from '@/hooks/use-profiles';
@@ -13,6 +14,7 @@ export default function PillsRoute(): ReactNode {
   const add = <Button glyph={Plus} label={t('pills.add')} onPress={() => router.navigate('/pills/edit')} />;
   return (
     <Screen title={t('pills.title')} headerEnd={<ProfileSwitcher />} footer={add}>
+      <ReminderWarning className="" />
       <PillList profileId={useActiveProfile().id} />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { MAX_LABEL_LENGTH, MAX_PILLS_PER_READING, type Pill, type Unstamped } from '@/src/validators/records';
 
+import { PILL_DEFAULTS } from '../reminders/pill-history';
 import type { ImportedIds } from './imported-id';
 import { cutTo } from './words';
 
@@ -52,7 +53,7 @@ export class PillMatcher {
     // An earlier import made this pill, and the user has renamed it since.
     const renamed = this.livePills.find((pill) => pill.id === id);
     const { profileId } = this;
-    const pill = renamed ?? { id, profileId, name, dose: '', times: [], active: false, labelRef: null, deleted: false };
+    const pill = renamed ?? { ...PILL_DEFAULTS, id, profileId, name, active: false, deleted: false };
     if (!renamed) this.added.push(pill);
     this.byName.set(fold(name), [pill]);
     return [pill];

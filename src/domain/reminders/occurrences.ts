@@ -2,135 +2,198 @@ import type { Reminder } from '@/src/validators/records';
 
 import {
   DAY_MS,
-  dayFromText,
   dayOf,
   HOUR_MS,
   MINUTE_MS,
   minuteFromText,
   minuteOfDay,
-  momentAtWallTime,
   wallTimeAt,
   wallTimeFrom,
-  weekdayOf,
   type Zone,
 } from '../wall-clock';
+import { doseKey } from './doses';
+import { firingInstant } from './firing-time';
+import { followUpId, notificationId, ownerIdOf, readNotificationId, snoozeId, sourceIdOf } from './notification-ids';
+import { isDueOn } from './recurrence';
+import { addToGroup, upcomingTimes } from './upcoming';
 
 /** iOS holds 64 pending notifications, and overflowing it can silence them all. */
 export const MAX_PENDING = 60;
 export const SNOOZE_MS = 10 * MINUTE_MS;
+export const FOLLOW_UP_MS = 30 * MINUTE_MS;
 /** A notification that the system still holds this long after its time is no longer worth showing. */
 export const MAX_LATENESS_MS = 12 * HOUR_MS;
 
-export interface Occurrence {
-  /** The notification's identifier. It names a wall time, so it is the same in every zone. */
-  id: string;
+export interface DueReminder {
   reminder: Reminder;
   wallTime: number;
+}
+
+/** One notification. */
+export interface Occurrence {
+  id: string;
+  /** `late`: its wall time went by without it being shown, after a flight east or a delay by the system. */
+  kind: 'onTime' | 'late' | 'snooze' | 'followUp';
   at: number;
-  /** Its wall time has gone by without it being shown, after a flight east or a delay by the system. */
-  isLate: boolean;
+  /** One reminder, or one person's unanswered medicines. */
+  due: DueReminder[];
 }
 
 export interface Snooze {
-  reminderId: string;
+  sourceId: string;
   at: number;
+  /** When the snoozed reminder was due. Null in a snooze that 0.2.0 stored. */
+  wallTime: number | null;
 }
 
-export interface Situation {
+/** Notification ids, with the instant that each was set for. */
+type SetFor = ReadonlyMap<string, number>;
+
+export interface PlanInput {
   /** Only those that should fire. */
   reminders: readonly Reminder[];
   now: number;
   zone: Zone;
   snoozes?: readonly Snooze[];
+  /** The `doseKey` of each dose that needs no notification. */
+  answered?: ReadonlySet<string>;
   /** Already shown, so not to be shown again when a flight west repeats the hour. */
-  delivered?: ReadonlySet<string>;
-  /** What the system holds and has not shown, with the instant that each is set for. */
-  waiting?: ReadonlyMap<string, number>;
+  delivered?: SetFor;
+  /** What the system holds and has not shown. */
+  waiting?: SetFor;
 }
 
-const occurrenceId = (reminder: Reminder, wallTime: number): string => `${reminder.id}@${wallTime / MINUTE_MS}`;
-export const reminderIdOf = (notificationId: string): string => notificationId.split('@')[0];
-
-/** A time that daylight saving repeats is the first; one that it skips is the moment of the jump. */
-export function firingInstant(wallTime: number, zone: Zone): number {
-  let at = momentAtWallTime(wallTime, zone).takenAt;
-  while (wallTimeAt(at - MINUTE_MS, zone) >= wallTime) at -= MINUTE_MS;
-  return at;
-}
-
-function isSetFor(reminder: Reminder, wallTime: number): boolean {
-  if (minuteFromText(reminder.time) !== minuteOfDay(wallTime)) return false;
-  if (reminder.repeatDays.length > 0) return reminder.repeatDays.includes(weekdayOf(dayOf(wallTime)));
-  return reminder.date !== null && dayFromText(reminder.date) === dayOf(wallTime);
-}
+type Input = Required<PlanInput>;
 
 const inFiringOrder = (a: Occurrence, b: Occurrence): number =>
-  a.at - b.at || a.wallTime - b.wallTime || (a.id < b.id ? -1 : 1);
+  a.at - b.at || a.due[0].wallTime - b.due[0].wallTime || (a.id < b.id ? -1 : 1);
 
-/** The first `count` occurrences still to come, in one pass over the reminders for each day that is needed. */
-function upcoming({ reminders, now, zone, delivered }: Situation, count: number): Occurrence[] {
-  const wallNow = wallTimeAt(now, zone);
-  const soonest: Occurrence[] = [];
+const isOpen = ({ reminder, wallTime }: DueReminder, { answered }: Input): boolean =>
+  !answered.has(doseKey({ sourceId: sourceIdOf(reminder), wallTime }));
 
-  function consider(reminder: Reminder, day: number): void {
-    const wallTime = wallTimeFrom(day, minuteFromText(reminder.time));
-    const last = soonest[count - 1];
-    if (wallTime <= wallNow || (last && wallTime > last.wallTime)) return;
-    if (last && wallTime === last.wallTime && reminder.id > last.reminder.id) return;
-    const occurrence = {
-      id: occurrenceId(reminder, wallTime),
-      reminder,
-      wallTime,
-      at: firingInstant(wallTime, zone),
-      isLate: false,
-    };
-    if (occurrence.at <= now || delivered?.has(occurrence.id)) return;
-    let index = soonest.length;
-    while (index > 0 && inFiringOrder(occurrence, soonest[index - 1]) < 0) index -= 1;
-    soonest.splice(index, 0, occurrence);
-    if (soonest.length > count) soonest.pop();
-  }
+const isStillToShow = (id: string, at: number, { now, waiting }: Input): boolean =>
+  at > now || (waiting.has(id) && at > now - MAX_LATENESS_MS);
 
-  const repeating = reminders.filter((reminder) => reminder.repeatDays.length > 0);
-  const needs = (day: number): boolean => soonest.length < count || day * DAY_MS <= soonest[count - 1].wallTime;
-  for (let day = dayOf(wallNow); repeating.length > 0 && needs(day); day += 1) {
-    const weekday = weekdayOf(day);
-    for (const reminder of repeating) if (reminder.repeatDays.includes(weekday)) consider(reminder, day);
-  }
+/** The reminders that these ids name, as their own, their pill's or their owner's. */
+function remindersNamed(ids: readonly string[], reminders: readonly Reminder[]): Map<string, Reminder[]> {
+  const named = new Map<string, Reminder[]>(ids.map((id) => [id, []]));
+  if (named.size === 0) return named;
   for (const reminder of reminders) {
-    if (reminder.repeatDays.length === 0 && reminder.date !== null) consider(reminder, dayFromText(reminder.date));
+    named.get(reminder.id)?.push(reminder);
+    if (reminder.pillId !== null) named.get(reminder.pillId)?.push(reminder);
+    if (reminder.type === 'medicine') named.get(reminder.profileId)?.push(reminder);
   }
-  return soonest;
+  return named;
 }
 
-/** Snoozes, and whatever the system was given but has not shown although its wall time is past. */
-function owed({ reminders, now, zone, snoozes = [], waiting = new Map() }: Situation): Occurrence[] {
-  const named = new Set([...[...waiting.keys()].map(reminderIdOf), ...snoozes.map((snooze) => snooze.reminderId)]);
-  const byId = new Map(reminders.filter(({ id }) => named.has(id)).map((reminder) => [reminder.id, reminder]));
+/** A notification keeps its past when its owner changes: a reminder became a medicine, or 0.2.0 scheduled it. */
+function underCurrentOwners(setFor: SetFor, named: Map<string, Reminder[]>): SetFor {
+  return new Map(
+    [...setFor].map(([id, at]) => {
+      const { ownerId, when } = readNotificationId(id);
+      const reminder = named.get(ownerId)?.[0];
+      return [reminder ? `${ownerIdOf(reminder)}@${when}` : id, at];
+    }),
+  );
+}
+
+function upcoming(input: Input): Occurrence[] {
   const found: Occurrence[] = [];
-  for (const { reminderId, at } of snoozes) {
-    const reminder = byId.get(reminderId);
-    const id = `${reminderId}@snooze-${at}`;
-    const isOwed = at > now || (waiting.has(id) && at > now - MAX_LATENESS_MS);
-    if (reminder && isOwed) found.push({ id, reminder, wallTime: wallTimeAt(at, zone), at, isLate: false });
-  }
-  for (const [id, setFor] of waiting) {
-    const reminder = byId.get(reminderIdOf(id));
-    const wallTime = Number(id.split('@')[1]) * MINUTE_MS;
-    if (!reminder || !isSetFor(reminder, wallTime) || setFor <= now - MAX_LATENESS_MS) continue;
-    if (firingInstant(wallTime, zone) <= now)
-      found.push({ id, reminder, wallTime, at: Math.min(setFor, now), isLate: true });
+  for (const { wallTime, at, reminders } of upcomingTimes(input.reminders, input.now, input.zone)) {
+    if (found.length > MAX_PENDING) break;
+    const byId = new Map<string, DueReminder[]>();
+    for (const reminder of reminders) {
+      const id = notificationId(ownerIdOf(reminder), wallTime);
+      const due = { reminder, wallTime };
+      if (!input.delivered.has(id) && isOpen(due, input)) addToGroup(byId, id, due);
+    }
+    for (const [id, due] of byId) found.push({ id, kind: 'onTime', at, due });
   }
   return found;
 }
 
-/** What the system should hold: the next 60 occurrences over all reminders, soonest first. */
-export function nextOccurrences(situation: Situation): { occurrences: Occurrence[]; hasMore: boolean } {
-  const all = [...owed(situation), ...upcoming(situation, MAX_PENDING + 1)].sort(inFiringOrder);
-  return { occurrences: all.slice(0, MAX_PENDING), hasMore: all.length > MAX_PENDING };
+/** Those of the given first notifications that still stand for something. */
+function stillOpen(setFor: SetFor, input: Input): Occurrence[] {
+  const named = remindersNamed(
+    [...setFor.keys()].map((id) => readNotificationId(id).ownerId),
+    input.reminders,
+  );
+  return [...setFor].flatMap(([id, at]): Occurrence[] => {
+    const { ownerId, wallTime } = readNotificationId(id);
+    const due = (named.get(ownerId) ?? [])
+      .filter(({ time }) => minuteFromText(time) === minuteOfDay(wallTime))
+      .map((reminder) => ({ reminder, wallTime }))
+      .filter((each) => isDueOn(each.reminder, dayOf(wallTime)) && isOpen(each, input));
+    return due.length > 0 ? [{ id, kind: 'late', at: Math.min(at, input.now), due }] : [];
+  });
 }
 
-/** When one reminder next fires; undefined for a one-off whose time has passed. */
-export function nextWallTime(reminder: Reminder, situation: Omit<Situation, 'reminders'>): number | undefined {
-  return upcoming({ ...situation, reminders: [reminder] }, 1)[0]?.wallTime;
+function late(input: Input): Occurrence[] {
+  const { now, zone, waiting } = input;
+  const passed = [...waiting].filter(([id, at]) => {
+    const { wallTime } = readNotificationId(id);
+    return !Number.isNaN(wallTime) && at > now - MAX_LATENESS_MS && firingInstant(wallTime, zone) <= now;
+  });
+  return stillOpen(new Map(passed), input);
+}
+
+function snoozed(input: Input, named: Map<string, Reminder[]>): Occurrence[] {
+  const byId = new Map<string, Occurrence>();
+  for (const { sourceId, at, wallTime } of input.snoozes) {
+    const reminder = named.get(sourceId)?.[0];
+    if (!reminder) continue;
+    const id = snoozeId(ownerIdOf(reminder), at);
+    const due = { reminder, wallTime: wallTime ?? lastWallTime(reminder, wallTimeAt(at, input.zone)) };
+    if (isStillToShow(id, at, input) && isOpen(due, input))
+      byId.set(id, { id, kind: 'snooze', at, due: [...(byId.get(id)?.due ?? []), due] });
+  }
+  return [...byId.values()];
+}
+
+/** When the clock last showed the reminder's time, at or before `wallTime`. */
+export function lastWallTime({ time }: Reminder, wallTime: number): number {
+  const sameDay = wallTimeFrom(dayOf(wallTime), minuteFromText(time));
+  return sameDay <= wallTime ? sameDay : sameDay - DAY_MS;
+}
+
+function followUpTo(first: Occurrence, rangAt: number, input: Input): Occurrence[] {
+  const id = followUpId(first.id);
+  const at = rangAt + FOLLOW_UP_MS;
+  const due = first.due.filter(({ reminder }) => reminder.followUp && reminder.type === 'medicine');
+  const isWanted = due.length > 0 && !input.delivered.has(id) && isStillToShow(id, at, input);
+  return isWanted ? [{ id, kind: 'followUp', at, due }] : [];
+}
+
+export interface Plan {
+  /** What the system should hold: the next 60 over all reminders, soonest first. */
+  occurrences: Occurrence[];
+  hasMore: boolean;
+  /** With more than fit: the last wall time whose notifications all do. Unset when not even the first one's do. */
+  through?: number;
+}
+
+export function nextOccurrences(given: PlanInput): Plan {
+  const { snoozes = [], answered = new Set(), delivered = new Map(), waiting = new Map() } = given;
+  const owners = [...delivered.keys(), ...waiting.keys()].map((id) => readNotificationId(id).ownerId);
+  const named = remindersNamed([...owners, ...snoozes.map(({ sourceId }) => sourceId)], given.reminders);
+  const input: Input = {
+    ...given,
+    snoozes,
+    answered,
+    delivered: underCurrentOwners(delivered, named),
+    waiting: underCurrentOwners(waiting, named),
+  };
+  const firsts = [...late(input), ...upcoming(input)];
+  const shown = stillOpen(input.delivered, input).filter(({ id }) => !firsts.some((first) => first.id === id));
+  const all = [
+    ...firsts,
+    ...snoozed(input, named),
+    ...firsts.flatMap((first) => followUpTo(first, Math.max(first.at, input.now), input)),
+    ...shown.flatMap((first) => followUpTo(first, first.at, input)),
+  ].sort(inFiringOrder);
+
+  const occurrences = all.slice(0, MAX_PENDING);
+  if (all.length <= MAX_PENDING) return { occurrences, hasMore: false };
+  const last = occurrences.findLast(({ at }) => at < all[MAX_PENDING].at);
+  return { occurrences, hasMore: true, through: last && wallTimeAt(last.at, input.zone) };
 }

@@ -2,16 +2,15 @@ import { v5 as uuidFromName } from 'uuid';
 
 import type { Pill, Reminder, Unstamped } from '@/src/validators/records';
 
-import { minuteFromText, MINUTES_IN_DAY } from '../wall-clock';
+import { recurrenceOf } from './recurrence';
 
-export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 const ID_SPACE = '0f8f6a52-6d1c-4c8e-9a43-5b7f1c2d9e60';
 
 /** Two devices that make the same reminder give it the same id, so sync leaves one. */
 export const derivedReminderId = (ownerId: string, purpose: string): string =>
   uuidFromName(`${ownerId}/${purpose}`, ID_SPACE);
 
-/** One daily reminder for each of the pill's times. Of a stored one, only the id and the switch are kept. */
+/** One reminder for each of the pill's times. Of a stored one, only the id and the switch are kept. */
 function remindersOf(pill: Pill, stored: readonly Reminder[]): Reminder[] {
   return [...new Set(pill.times)].map((time) => {
     const held = stored.find((reminder) => reminder.time === time);
@@ -21,7 +20,8 @@ function remindersOf(pill: Pill, stored: readonly Reminder[]): Reminder[] {
       type: 'medicine',
       title: pill.name,
       time,
-      repeatDays: EVERY_DAY,
+      ...recurrenceOf(pill),
+      followUp: pill.followUp,
       date: null,
       enabled: held?.enabled ?? true,
       pillId: pill.id,
@@ -50,16 +50,4 @@ export function effectiveReminders(pills: readonly Pill[], reminders: readonly R
     ...reminders.filter((reminder) => reminder.pillId === null),
     ...pills.flatMap((pill) => remindersOf(pill, byPill.get(pill.id) ?? [])),
   ];
-}
-
-const DUE_WITHIN_MINUTES = 120;
-
-/** Pills due within two hours of `minute` first, nearest first; the rest keep their order. */
-export function dueFirst(pills: readonly Pill[], minute: number): Pill[] {
-  const minutesFrom = (time: string): number => {
-    const apart = Math.abs(minuteFromText(time) - minute);
-    return Math.min(apart, MINUTES_IN_DAY - apart);
-  };
-  const rank = (pill: Pill): number => Math.min(DUE_WITHIN_MINUTES + 1, ...pill.times.map(minutesFrom));
-  return [...pills].sort((a, b) => rank(a) - rank(b));
 }

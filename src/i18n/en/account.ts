@@ -143,6 +143,8 @@ export const account = {
       pills_other: '{{shown}} pills',
       reminders_one: '{{shown}} reminder',
       reminders_other: '{{shown}} reminders',
+      doses_one: '{{shown}} dose',
+      doses_other: '{{shown}} doses',
     },
     here: 'It replaces every profile and record on this device.',
     everywhere: 'Sync is on, so it replaces every profile and record in your account and on all your devices.',

@@ -3,6 +3,7 @@ import { charts } from './charts';
 import { common } from './common';
 import { csv } from './csv';
 import { device } from './device';
+import { doses } from './doses';
 import { pills } from './pills';
 import { profiles } from './profiles';
 import { readings } from './readings';
@@ -16,6 +17,7 @@ export const en = {
   common,
   csv,
   device,
+  doses,
   pills,
   profiles,
   readings,

@@ -1,0 +1,100 @@
+import { useMemo } from 'react';
+
+import { answerDue, clearDue, snoozeDue } from '@/services/reminders/answers';
+import { deviceZone } from '@/services/time-zone';
+import { readDay, readDoses, readDosesOf } from '@/src/db/doses';
+import { snoozesKey } from '@/src/db/reminders';
+import type { AgendaEntry } from '@/src/domain/reminders/agenda';
+import type { DoseStatus } from '@/src/domain/reminders/doses';
+import { firingWallTime } from '@/src/domain/reminders/firing-time';
+import { type DayRange, dayOf, minuteOfDay, wallTimeAt } from '@/src/domain/wall-clock';
+import type { Dose, DueItem, Pill } from '@/src/validators/records';
+
+import { useCurrentMinute, useToday } from './use-clock';
+import { useFormat } from './use-format';
+import { useProfiles } from './use-profiles';
+import { useStore, useStoreValue } from './use-store';
+import { type Loaded, useStoreQuery } from './use-store-query';
+
+const KINDS = ['profiles', 'pills', 'reminders', 'doses', 'readings'] as const;
+
+export const useWallNow = (): number => wallTimeAt(useCurrentMinute(), deviceZone);
+
+/** Everyone's doses of yesterday and today. */
+export function useRecentDoses(): Loaded<DoseStatus[]> {
+  const today = useToday();
+  const range = { firstDay: today - 1, lastDay: today };
+  return useStoreQuery({
+    kinds: KINDS,
+    subject: ['recentDoses'],
+    view: [range],
+    load: (store) => readDoses(store, range, deviceZone),
+  });
+}
+
+/** Everyone's doses and reminders of one day. */
+export const useDay = (day: number): Loaded<DoseStatus[]> =>
+  useStoreQuery({ kinds: KINDS, subject: ['day', day], load: (store) => readDay(store, day, deviceZone) });
+
+export const usePillDoses = ({ id, profileId }: Pill, range: DayRange): Loaded<DoseStatus[]> =>
+  useStoreQuery({
+    kinds: KINDS,
+    subject: ['pillDoses', id, range],
+    load: async (store) =>
+      (await readDosesOf(store, profileId, range, deviceZone)).filter(({ sourceId }) => sourceId === id),
+  });
+
+interface DoseActions {
+  answer(doses: readonly DoseStatus[], answer: Dose['answer']): void;
+  clear(dose: DoseStatus): void;
+  snooze(due: readonly DueItem[]): void;
+}
+
+export function useDoseActions(): DoseActions {
+  const store = useStore();
+  return useMemo(
+    () => ({
+      answer: (doses, answer) => void answerDue(store, doses, answer),
+      clear: (dose) => void clearDue(store, dose),
+      snooze: (due) => void snoozeDue(store, due),
+    }),
+    [store],
+  );
+}
+
+/** The time that the clock shows when a wall time is due, which daylight saving can make a later one. */
+export function useDueTimeText(): (wallTime: number) => string {
+  const format = useFormat();
+  return (wallTime) => format.time(minuteOfDay(firingWallTime(wallTime, deviceZone)));
+}
+
+/** The time at which a snooze of this dose or reminder ends, while one is running. */
+export function useSnoozeTimeText(): (due: Pick<DueItem, 'sourceId' | 'wallTime'>) => string | undefined {
+  const snoozes = useStoreValue((store) => store.device.get(snoozesKey));
+  const now = useCurrentMinute();
+  const format = useFormat();
+  return ({ sourceId, wallTime }) => {
+    const snooze = snoozes.find((each) => each.sourceId === sourceId && each.wallTime === wallTime && each.at > now);
+    return snooze && format.time(minuteOfDay(wallTimeAt(snooze.at, deviceZone)));
+  };
+}
+
+/** An instant's time, with its date unless that is `day`. */
+export function useAnswerTimeText(): (instant: number, day: number) => string {
+  const format = useFormat();
+  return (instant, day) => {
+    const wallTime = wallTimeAt(instant, deviceZone);
+    const time = format.time(minuteOfDay(wallTime));
+    return dayOf(wallTime) === day ? time : `${format.dayAndMonth(dayOf(wallTime))}, ${time}`;
+  };
+}
+
+/** "8:00 PM", and whose when there are several people. */
+export function useEntryTitle(): (entry: AgendaEntry) => string {
+  const profiles = useProfiles();
+  const timeText = useDueTimeText();
+  return ({ wallTime, profileId }) => {
+    const person = profiles.length > 1 ? profiles.find(({ id }) => id === profileId) : undefined;
+    return person ? `${timeText(wallTime)} · ${person.name}` : timeText(wallTime);
+  };
+}

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+
+import { newId } from '@/services/ids';
+import { deviceZone } from '@/services/time-zone';
+import { deletePill, savePill } from '@/src/db/reminders';
+import { PILL_DEFAULTS } from '@/src/domain/reminders/pill-history';
+import { isSameLabel } from '@/src/domain/reminders/pill-labels';
+import { pillFormSchema, type PillFormValues, pillNamed } from '@/src/validators/pill-form';
+import type { Pill, PillLabel } from '@/src/validators/records';
+import { RECURRENCE_FIELDS, recurrenceValues } from '@/src/validators/recurrence-form';
+
+import { useToday } from './use-clock';
+import { type Form, useForm } from './use-form';
+import { useNotifier } from './use-notifier';
+import { usePills } from './use-pills';
+import { useStore } from './use-store';
+
+export interface PillForm extends Form<PillFormValues> {
+  /** Another of the person's pills that has the typed name. */
+  namesake?: Pill;
+  /** The stored name and dose, once either has been edited. */
+  replacedLabel?: PillLabel;
+  remove(): Promise<void>;
+}
+
+/** Edits `existing`, or adds a pill. */
+export function usePillForm(profileId: string, existing?: Pill): PillForm {
+  const store = useStore();
+  const notifier = useNotifier();
+  const today = useToday();
+  const [{ id, opened }] = useState(() => ({ id: existing?.id ?? newId(), opened: existing }));
+  const blank = { ...PILL_DEFAULTS, id, profileId, name: '', deleted: false };
+  const pill = opened ?? blank;
+  // The name that it already has was asked about when it was given.
+  const namesakes = usePills(profileId).filter((other) => other.id !== id && !pillNamed(pill.name, [other]));
+  const { name, dose, times, active, followUp, labelRef } = pill;
+  const choices = { isCorrection: false, isSecondEntry: false };
+  const form = useForm({
+    initial: { name, dose, times, active, followUp, labelRef, ...recurrenceValues(pill), ...choices },
+    schema: pillFormSchema(today, namesakes),
+    stored: opened,
+    together: [RECURRENCE_FIELDS, ['name', 'labelRef']],
+    async save({ isCorrection, ...fields }, { isCorrection: _choice, ...changes }) {
+      await savePill(store, { pill: { ...blank, ...fields }, changes, isCorrection }, deviceZone);
+      if (fields.active && fields.times.length > 0) void notifier.askPermission();
+    },
+  });
+  const typed = { name: form.values.name.trim(), dose: form.values.dose.trim() };
+  return {
+    ...form,
+    namesake: pillNamed(typed.name, namesakes),
+    replacedLabel: opened && !isSameLabel(opened, typed) ? opened : undefined,
+    remove: () => deletePill(store, id),
+  };
+}

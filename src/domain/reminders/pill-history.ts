@@ -1,0 +1,69 @@
+import { MAX_PILL_CHANGES, type Pill, type PillSchedule, type Unstamped } from '@/src/validators/records';
+
+import { dayFromText, dayOf, wallTimeAt, wallTimeFrom, type Zone } from '../wall-clock';
+import { firingInstant } from './firing-time';
+import { isSameLabel } from './pill-labels';
+import { DAILY, recurrenceOf } from './recurrence';
+
+/** The fields of a pill that has nothing but a name. */
+export const PILL_DEFAULTS: Omit<Unstamped<Pill>, 'id' | 'profileId' | 'name' | 'deleted'> = {
+  ...DAILY,
+  dose: '',
+  times: [],
+  active: true,
+  followUp: false,
+  labelRef: null,
+  formerLabels: [],
+  formerSchedules: [],
+};
+
+const scheduleOf = (pill: Unstamped<Pill>): PillSchedule => ({
+  times: pill.active ? pill.times : [],
+  ...recurrenceOf(pill),
+});
+
+const nothingDueUntil = (until: number): Pill['formerSchedules'] => [{ times: [], ...DAILY, until }];
+
+/** Of a pill that has no history, all that is known is its schedule since it was last saved. */
+const formerSchedulesOf = (pill: Pill): Pill['formerSchedules'] =>
+  pill.formerSchedules.length > 0 ? pill.formerSchedules : nothingDueUntil(pill.updatedAt);
+
+/** A schedule, and the instants between which it held. */
+export interface SchedulePeriod extends PillSchedule {
+  after: number;
+  until: number;
+}
+
+/** The oldest former schedule only marks where the history begins. */
+export function schedulePeriodsOf(pill: Pill): SchedulePeriod[] {
+  const schedules = [...formerSchedulesOf(pill), { ...scheduleOf(pill), until: Infinity }];
+  return schedules.slice(1).map((schedule, index) => ({ ...schedule, after: schedules[index].until }));
+}
+
+export interface PillChange {
+  now: number;
+  zone: Zone;
+  /** The old name or dose was never right, so the past takes the new one too. */
+  isCorrection?: boolean;
+}
+
+/** A new pill is due from now on, or from a first date that has gone by, so that those days can be filled in. */
+function dueAfter({ firstDate }: Unstamped<Pill>, { now, zone }: PillChange): number {
+  if (firstDate === null || dayFromText(firstDate) >= dayOf(wallTimeAt(now, zone))) return now;
+  return Math.max(0, firingInstant(wallTimeFrom(dayFromText(firstDate), 0), zone) - 1);
+}
+
+/** The edited pill, remembering what the stored one was called and when it was due. */
+export function withHistory(pill: Unstamped<Pill>, stored: Pill | undefined, change: PillChange): Unstamped<Pill> {
+  if (!stored) return { ...pill, formerSchedules: nothingDueUntil(dueAfter(pill, change)) };
+  const { now: until, isCorrection: wasMistake = false } = change;
+  const labels = [...stored.formerLabels];
+  if (!isSameLabel(stored, pill)) labels.push({ name: stored.name, dose: stored.dose, until, wasMistake });
+  // The first label stays: readings that carry none of their own depend on it.
+  if (labels.length > MAX_PILL_CHANGES) labels.splice(1, 1);
+
+  const schedules = [...formerSchedulesOf(stored)];
+  if (JSON.stringify(scheduleOf(stored)) !== JSON.stringify(scheduleOf(pill)))
+    schedules.push({ ...scheduleOf(stored), until: Math.max(until, schedules[schedules.length - 1].until) });
+  return { ...pill, formerLabels: labels, formerSchedules: schedules.slice(-MAX_PILL_CHANGES) };
+}

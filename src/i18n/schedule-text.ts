@@ -1,0 +1,34 @@
+import type { DoseCounts } from '@/src/domain/reminders/doses';
+import { EVERY_DAY, type DayRule, isOneOff } from '@/src/domain/reminders/recurrence';
+import { dayFromText } from '@/src/domain/wall-clock';
+
+import type { Formatter } from './formatter';
+import { t } from './index';
+
+// Day 3 of the count was a Sunday.
+const A_SUNDAY = 3;
+
+/** 0 is Sunday. */
+export const weekdayText = (weekday: number, format: Formatter): string => format.weekday(A_SUNDAY + weekday);
+
+export const weekdaysFrom = (firstWeekday: number): number[] => EVERY_DAY.map((day) => (firstWeekday + day) % 7);
+
+function repeatText({ repeatDays, interval }: DayRule, format: Formatter, firstWeekday: number): string {
+  if (interval) return t(`reminders.every.${interval.unit}`, { count: interval.count });
+  const days = weekdaysFrom(firstWeekday).filter((day) => repeatDays.includes(day));
+  return days.length === 7 ? t('reminders.repeat.daily') : days.map((day) => weekdayText(day, format)).join(', ');
+}
+
+/** "Every day", "Mon, Thu", "Every 2 days, 3 Mar 2026 – 12 Mar 2026", or the one date. */
+export function recurrenceText(rule: DayRule, format: Formatter, firstWeekday = 1): string {
+  if (isOneOff(rule)) return rule.date ? format.date(dayFromText(rule.date)) : t('reminders.repeat.once');
+  const repeat = repeatText(rule, format, firstWeekday);
+  const [first, last] = [rule.firstDate, rule.lastDate].map((date) => date && format.date(dayFromText(date)));
+  if (first && last) return t('reminders.course.between', { repeat, first, last });
+  if (first) return t('reminders.course.from', { repeat, first });
+  return last ? t('reminders.course.until', { repeat, last }) : repeat;
+}
+
+/** "3 of 5 taken, 1 skipped". */
+export const doseCountText = (counts: DoseCounts): string =>
+  t(counts.skipped > 0 ? 'doses.progressWithSkips' : 'doses.progress', { ...counts });
