@@ -1,5 +1,5 @@
 import { aReading, PROFILE } from '../__tests__/support/records';
-import { anEmail, createAccount, PASSWORD, signInFromOnboarding, submitSignIn, test } from './support/account';
+import { anEmail, createAccount, PASSWORD, signInFromOnboarding, signOut, submitSignIn, test } from './support/account';
 import {
   addReading,
   backToTab,
@@ -59,7 +59,7 @@ test('a 401 returns to sign-in, and what was queued is sent afterwards', async (
   await expectAccessible(page);
   faults.status = 500;
   await button(page, 'Sync now').click();
-  await expect(page.getByText('Not synced')).toBeVisible();
+  await expect(page.getByText('Not synced', { exact: true })).toBeVisible();
   await expectAccessible(page);
   await backToTab(page, 'Logs');
   await addReading(page, '143');
@@ -97,7 +97,7 @@ for (const [choice, arrives] of [
 ] as const) {
   test(`a different account asks first: ${choice}`, async ({ page, secondDevice }) => {
     await signedIn(page);
-    await button(page, 'Sign out').click();
+    await signOut(page);
     await button(page, 'Sign in').click();
     const email = anEmail();
     await submitSignIn(page, email, { isNew: true });

@@ -14,7 +14,6 @@ import { finishSignIn, type SignInAnswer } from '@/services/account/sign-in';
 import { defaultServer } from '@/services/api/default-server';
 import { type Account, accountKey, syncProgressKey } from '@/src/db/account';
 import { type SignInQuestion, signInQuestion, unsentRecords } from '@/src/db/ownership';
-import { t } from '@/src/i18n';
 import { passwordFormSchema, signInFormSchema, type SignInValues } from '@/src/validators/account-form';
 import { countRecords, RECORD_KINDS } from '@/src/validators/record-sets';
 
@@ -22,7 +21,6 @@ import { type Action, useAction } from './use-action';
 import { type Form, useForm } from './use-form';
 import { useStore, useStoreValue } from './use-store';
 import { useStoreQuery } from './use-store-query';
-import { useToast } from './use-toast';
 
 /** The account that this device last used, whether or not it is still signed in. */
 export const useAccount = (): Account | null => useStoreValue((store) => store.device.get(accountKey));
@@ -78,13 +76,7 @@ export function useSignInForm(isNew: boolean): { form: Form<SignInValues>; waiti
 
 export function useSignOut(): Action<'keep' | 'remove', void> {
   const store = useStore();
-  const toast = useToast();
-  return useAction(async (logbook) => {
-    if (logbook === 'keep') return signOut(store);
-    const hadLogbook = store.profiles.live.length > 0;
-    await signOutAndRemove(store);
-    if (hadLogbook) toast.show({ message: t('account.safekeeping.signOut.removed'), stays: true });
-  });
+  return useAction((logbook) => (logbook === 'keep' ? signOut(store) : signOutAndRemove(store)));
 }
 
 /** How many records the account may lack. */

@@ -65,3 +65,16 @@ export async function signInFromOnboarding(page: Page, email: string) {
   await button(page, /sign in/i).click();
   await submitSignIn(page, email);
 }
+
+/** From the Sync screen. */
+export async function signOut(page: Page, how = 'Sign out and keep it here') {
+  await button(page, 'Sign out').click();
+  await button(page, how).click();
+}
+
+/** Waits until this device has sent and fetched everything, and leaves it on Logs. */
+export async function syncAndShowLogs(page: Page) {
+  await page.goto('/settings/sync');
+  await expect(page.getByText('Up to date')).toBeVisible();
+  await page.goto('/');
+}

@@ -29,7 +29,6 @@ export const safekeeping = {
     remove: 'Remove from this device',
     removeTitle: 'Remove the logbook from this device?',
     removeBody: 'Nothing is deleted in {{email}}. Sign in again to get it back.',
-    removed: 'The logbook was removed from this device',
     signedInAs: 'Signed in as {{email}}',
   },
   unsent:

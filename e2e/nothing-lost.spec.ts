@@ -1,0 +1,164 @@
+import { aReading, PROFILE } from '../__tests__/support/records';
+import {
+  anEmail,
+  createAccount,
+  signInFromOnboarding,
+  signOut,
+  submitSignIn,
+  syncAndShowLogs,
+  test,
+} from './support/account';
+import {
+  addReading,
+  backToTab,
+  button,
+  expect,
+  expectAccessible,
+  onboard,
+  openMore,
+  openWith,
+  readingRows,
+  textbox,
+} from './support/app';
+
+const LOGBOOK = { profiles: [PROFILE], readings: [aReading('2026-03-01 08:00', { glucoseMgdl: 101 })] };
+
+async function signedIn(page) {
+  await openWith(page, LOGBOOK, '/settings/sync');
+  return createAccount(page);
+}
+
+async function deleteProfile(page) {
+  await backToTab(page, 'More');
+  await openMore(page, /^Profiles/, 'Edit Sample', 'Delete profile', 'Delete');
+  await expect(button(page, 'Start logging')).toBeVisible();
+}
+
+test('a profile deleted while another device logs to it offline is back on both, and both are told', async ({
+  page,
+  secondDevice,
+}) => {
+  const email = await signedIn(page);
+  await signInFromOnboarding(secondDevice, email);
+  await expect(readingRows(secondDevice)).toHaveCount(1);
+  await secondDevice.context().setOffline(true);
+  await addReading(secondDevice, '143');
+  await expect(button(secondDevice, /^Not synced/)).toBeVisible();
+  await expectAccessible(secondDevice);
+  await deleteProfile(page);
+
+  await secondDevice.context().setOffline(false);
+  for (const device of [secondDevice, page]) {
+    await expect(device.getByText('Sample was deleted on one device')).toBeVisible({ timeout: 30_000 });
+    await expect(readingRows(device)).toHaveText([/^143/]);
+  }
+  await expectAccessible(page);
+  await button(page, 'Got it').click();
+  await expect(page.getByText('Sample was deleted')).toHaveCount(0);
+});
+
+test('a borrowed device is cleared by signing out, and deleting there while signed out is asked about', async ({
+  page,
+}) => {
+  const email = await signedIn(page);
+  await button(page, 'Sign out').click();
+  await expectAccessible(page);
+  await button(page, 'Remove from this device').click();
+  await button(page, 'Sign in to sync').click();
+  await expect(textbox(page, 'E-mail')).toHaveValue('');
+  await submitSignIn(page, email);
+  await expect(readingRows(page)).toHaveCount(1);
+
+  await page.goto('/settings/sync');
+  await signOut(page);
+  await deleteProfile(page);
+  await signInFromOnboarding(page, email);
+  await expect(page.getByRole('dialog')).toContainText('has deleted 1 profile, 1 reading');
+  await expectAccessible(page);
+  await button(page, 'Keep them and bring them back').click();
+  await expect(readingRows(page)).toHaveCount(1);
+});
+
+test('unsent readings and replaced logbooks wait for their own account, out of the next one’s sight', async ({
+  page,
+}) => {
+  const email = await signedIn(page);
+  await page.goto('/settings/backup');
+  await button(page, 'Back up to account').click();
+  await expect(page.getByText('Backup saved')).toBeVisible();
+  await button(page, 'Restore from account').click();
+  await button(page, 'Replace').click();
+  await expect(button(page, 'Bring it back')).toBeVisible();
+  await page.goto('/settings/sync');
+  await expect(page.getByText('Up to date')).toBeVisible();
+  await signOut(page);
+  await backToTab(page, 'Logs');
+  for (const value of ['143', '144']) await addReading(page, value);
+
+  await page.goto('/sign-in');
+  await submitSignIn(page, anEmail(), { isNew: true });
+  await expect(page.getByRole('dialog')).toContainText(`Not yet sent to ${email}: 2 changes`);
+  await button(page, 'Remove from this device').click();
+  await expect(button(page, 'Start logging')).toBeVisible();
+  await onboard(page, 'Next');
+  await page.goto('/settings/backup');
+  await expect(button(page, 'Back up to account')).toBeVisible();
+  await expect(button(page, 'Bring it back')).toHaveCount(0);
+
+  await page.goto('/settings/sync');
+  await signOut(page);
+  await button(page, 'Sign in').click();
+  await submitSignIn(page, email);
+  await button(page.getByRole('dialog'), 'Remove from this device').click();
+  await expect(page.getByText('Signed in', { exact: true })).toBeVisible();
+  await syncAndShowLogs(page);
+  await expect(readingRows(page)).toHaveCount(3);
+  await expect(page.getByText('now back in your logbook: 2 changes')).toBeVisible();
+});
+
+test('a 401 waits for an open sheet or dialog, whose reading is saved', async ({ page, faults }) => {
+  const email = await signedIn(page);
+  await backToTab(page, 'Logs');
+  const endSession = async () => {
+    faults.status = 401;
+    await page.waitForResponse((reply) => reply.status() === 401, { timeout: 30_000 });
+    faults.status = undefined;
+  };
+  await button(page, 'Add reading').click();
+  await textbox(page, /^Glucose/).fill('143');
+  await endSession();
+  await button(page, 'Save').click();
+  await expect(page.getByText('You were signed out')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(readingRows(page)).toHaveCount(2);
+  await button(page, /^Signed out, so not syncing/).click();
+  await submitSignIn(page, email);
+
+  await button(page, /switch profile/).click();
+  await endSession();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await submitSignIn(page, email);
+  await expect(readingRows(page)).toHaveCount(2);
+});
+
+test('a hanging server shows on Logs, and the status is not "Up to date" with an edit queued', async ({ page }) => {
+  await signedIn(page);
+  await backToTab(page, 'Logs');
+  await page.route('**/sync', () => undefined);
+  await addReading(page, '143');
+  await openMore(page, /^Settings/, /^Sync/);
+  await expect(page.getByText(/^Syncing|^Waiting for the server$/)).toBeVisible();
+  await backToTab(page, 'Logs');
+  await expect(button(page, /^Waiting for the server/)).toBeVisible();
+});
+
+test('an account made from onboarding can be signed out of there', async ({ page }) => {
+  await page.goto('/');
+  await button(page, 'Sign in to sync').click();
+  const email = anEmail();
+  await submitSignIn(page, email, { isNew: true });
+  await expect(page.getByText(`Signed in as ${email}`)).toBeVisible();
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Sign in to sync')).toBeVisible();
+});
