@@ -1,3 +1,5 @@
+import { madeUpProfile } from '@/scripts/made-up-readings';
+
 import { aReading, PROFILE } from '../__tests__/support/records';
 import {
   anEmail,
@@ -161,4 +163,26 @@ test('an account made from onboarding can be signed out of there', async ({ page
   await expect(page.getByText(`Signed in as ${email}`)).toBeVisible();
   await button(page, 'Sign out').click();
   await expect(button(page, 'Sign in to sync')).toBeVisible();
+});
+
+test('two devices that each made a profile of one name are offered a merge, which doubles nothing', async ({
+  page,
+  secondDevice,
+}) => {
+  const email = await signedIn(page);
+  const namesake = madeUpProfile({}, 2);
+  const readings = [101, 143].map((glucoseMgdl) =>
+    aReading('2026-03-01 08:00', { glucoseMgdl, profileId: namesake.id }),
+  );
+  await openWith(secondDevice, { profiles: [namesake], readings }, '/sign-in');
+  await submitSignIn(secondDevice, email);
+  await button(secondDevice, 'Merge or keep both').click();
+  await expectAccessible(secondDevice);
+  await button(secondDevice, 'Merge').click();
+  await expect(secondDevice.getByText('Profiles merged')).toBeVisible();
+  for (const device of [secondDevice, page]) {
+    await syncAndShowLogs(device);
+    await expect(readingRows(device)).toHaveCount(2);
+    await expect(device.getByText('Two profiles are called')).toHaveCount(0);
+  }
 });

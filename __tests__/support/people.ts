@@ -102,7 +102,12 @@ export class Device {
   async import(notes: string[], profile = PROFILE) {
     const rows = notes.map((note, index) => `2025-02-${10 + index},08:00,bedtime,100,mg/dL,${note}`);
     const text = ['date,time,period,glucose,unit,note', ...rows].join('\n');
-    return storeImport(this.store, await previewImport(this.store, profile, text, {}, JOB), 'file.csv', JOB);
+    return storeImport(
+      this.store,
+      await previewImport(this.store, profile, [{ name: 'file.csv', text }], {}, JOB),
+      'file.csv',
+      JOB,
+    );
   }
 
   undoImport = (profileId = PROFILE.id) => undoLastImport(this.store, profileId, JOB.pace);

@@ -10,6 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { useNotices } from '@/hooks/use-notices';
 import { useSyncTrouble } from '@/hooks/use-sync';
 
+import { NamesakesOffer } from './NamesakesOffer';
+
 function SyncLine(): ReactNode {
   const { t } = useTranslation();
   const trouble = useSyncTrouble();
@@ -35,6 +37,7 @@ export function LogbookNotices(): ReactNode {
   return (
     <>
       <SyncLine />
+      <NamesakesOffer />
       {notices.map(({ message, dismiss }, index) => (
         <Banner
           key={index}

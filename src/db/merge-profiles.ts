@@ -1,0 +1,133 @@
+import { v5 as uuidFromName } from 'uuid';
+
+import { ImportedIds } from '@/src/domain/csv/imported-id';
+import { contentOf } from '@/src/domain/merge';
+import { combined, type Namesakes, pillKey, readingKey, reminderKey } from '@/src/domain/namesakes';
+import { homeDayOf, readingId } from '@/src/domain/reading-id';
+import { doseId } from '@/src/domain/reminders/doses';
+import { glucoseScales } from '@/src/domain/units';
+import { dayOfMoment } from '@/src/domain/wall-clock';
+import type { Dose, Profile, Reading, Records } from '@/src/validators/records';
+
+import { allRecords } from './all-records';
+import { StoreError } from './engine/errors';
+import { healthLinkKey } from './health-link';
+import { activeProfileKey, deleteProfileIn } from './profiles';
+import { wasTyped } from './stamps';
+import type { Store } from './store';
+
+const ID_SPACE = 'c1f0a4de-3b6a-4f0c-9d57-8e2b7a61d4f3';
+
+/** For each live record of `moving` that `staying` has too, the id that it has there. */
+function twinIds<Held extends { id: string; deleted: boolean }>(
+  moving: readonly Held[],
+  staying: readonly Held[],
+  keyOf: (record: Held) => string,
+): [string, string][] {
+  const byKey = new Map(staying.flatMap((record) => (record.deleted ? [] : [[keyOf(record), record.id] as const])));
+  return moving.flatMap((record) => {
+    const twinId = !record.deleted && byKey.get(keyOf(record));
+    return twinId ? [[record.id, twinId]] : [];
+  });
+}
+
+/** The readings to add, under ids that every device derives alike, and the held ones that gain from a twin. */
+function mergedReadings(
+  moving: Reading[],
+  staying: readonly Reading[],
+  from: Profile,
+  into: Profile,
+): Record<'added' | 'changed', Reading[]> {
+  const scale = glucoseScales[into.glucoseUnit];
+  const [idsFrom, idsInto] = [new ImportedIds(from.id), new ImportedIds(into.id)];
+  const rowOf = ({ id }: Reading, ids: ImportedIds): string | null => {
+    const row = ids.read(id);
+    return row && `${homeDayOf(id)} ${row.minute} ${row.period} ${row.glucoseMgdl}`;
+  };
+  const byRow = new Map(staying.map((reading) => [rowOf(reading, idsInto), reading]));
+  const byKey = new Map(staying.flatMap((each) => (each.deleted ? [] : [[readingKey(each, scale), each] as const])));
+  const added: Reading[] = [];
+  const changed = new Map<string, Reading>();
+
+  for (const reading of moving) {
+    const row = rowOf(reading, idsFrom);
+    const sameRow = row ? byRow.get(row) : undefined;
+    const twin = byKey.get(readingKey(reading, scale));
+    // Of one file's row in both profiles, the version that a person corrected or deleted counts.
+    if (sameRow && wasTyped(sameRow) && !wasTyped(reading)) continue;
+    const isCorrection = sameRow && !wasTyped(sameRow) && wasTyped(reading);
+    const both = isCorrection
+      ? { ...reading, id: sameRow.id }
+      : twin && !reading.deleted && combined(changed.get(twin.id) ?? twin, reading);
+    if (both) {
+      if (contentOf(both) !== contentOf(twin)) changed.set(both.id, both);
+    } else if (!reading.deleted) {
+      added.push({ ...reading, id: readingId(dayOfMoment(reading), uuidFromName(into.id + reading.id, ID_SPACE)) });
+    }
+  }
+  return { added, changed: [...changed.values()] };
+}
+
+/** Moves all that the newer profile owns to the older, keeping once what both have, and deletes the newer. */
+export function mergeProfiles(store: Store, { older, newer }: Namesakes): Promise<void> {
+  return store.write(async (transaction) => {
+    const gone = [older, newer].find(({ id }) => store.profiles.get(id)?.deleted !== false);
+    if (gone) throw new StoreError('profileGone', gone.id);
+    const [moving, staying] = [
+      await allRecords(store, undefined, newer.id),
+      await allRecords(store, undefined, older.id),
+    ];
+    const profileId = older.id;
+    const ownReminders = ({ reminders }: Records): Records['reminders'] => reminders.filter(({ pillId }) => !pillId);
+    const twins = new Map([
+      ...twinIds(moving.pills, staying.pills, pillKey),
+      ...twinIds(ownReminders(moving), ownReminders(staying), reminderKey),
+    ]);
+    const idAfter = (id: string): string => twins.get(id) ?? id;
+
+    const movedReading = (reading: Reading): Reading => ({
+      ...reading,
+      profileId,
+      pillIds: reading.pillIds.map(idAfter),
+      ...(reading.pillLabels && {
+        pillLabels: reading.pillLabels.map((each) => ({ ...each, pillId: idAfter(each.pillId) })),
+      }),
+    });
+    function movedDose(dose: Dose): Dose {
+      const moved = { ...dose, profileId, sourceId: idAfter(dose.sourceId) };
+      return { ...moved, id: doseId(moved) };
+    }
+    const readings = mergedReadings(moving.readings.map(movedReading), staying.readings, newer, older);
+    const keepsId = ({ id }: { id: string }): boolean => !twins.has(id);
+    const edited = {
+      pills: moving.pills.filter(keepsId).map((pill) => ({ ...pill, profileId })),
+      reminders: moving.reminders
+        .filter((reminder) => !reminder.deleted && keepsId(reminder) && !twins.has(reminder.pillId ?? ''))
+        .map((reminder) => ({ ...reminder, profileId })),
+    };
+    // The type names any kind that a merge would leave behind.
+    const copied: Omit<Records, 'profiles' | keyof typeof edited> = {
+      readings: readings.added,
+      doses: moving.doses.filter(({ deleted }) => !deleted).map(movedDose),
+    };
+
+    await deleteProfileIn(store, transaction, newer.id);
+    await transaction.save({ ...edited, readings: readings.changed });
+    // Copies keep their stamps, so that a second device merging later undoes no edit made meanwhile.
+    await transaction.put(copied, (record, held) =>
+      held && !held.record.deleted && held.record.updatedAt >= record.updatedAt
+        ? null
+        : {
+            record: { ...record, updatedAt: Math.max(record.updatedAt, (held?.record.updatedAt ?? 0) + 1) },
+            queued: true,
+          },
+    );
+
+    if (store.device.get(activeProfileKey) === newer.id) transaction.setDeviceValue(activeProfileKey, profileId);
+    const link = store.device.get(healthLinkKey);
+    // What the health store has of these readings stays, and must not be written again under their new ids.
+    if (link?.profileId === newer.id) {
+      transaction.setDeviceValue(healthLinkKey, { ...link, profileId, writesSince: link.writesSince && store.now() });
+    }
+  });
+}
