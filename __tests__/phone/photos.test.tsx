@@ -24,13 +24,9 @@ function fakeLibrary(granted: boolean) {
 
 async function pressSave() {
   await openApp({ profiles: [PROFILE] }, '/charts');
-  const layOut = async (testId: string) =>
-    fireEvent(await screen.findByTestId(testId, { includeHiddenElements: true }), 'layout', {
-      nativeEvent: { layout: { width: 360, height: 1000 } },
-    });
-  await layOut('charts');
   fireEvent.press(await screen.findByRole('button', { name: 'Save to Photos' }));
-  await layOut('chart-stage');
+  const stage = await screen.findByTestId('chart-stage', { includeHiddenElements: true });
+  fireEvent(stage, 'layout', { nativeEvent: { layout: { width: 360, height: 1000 } } });
 }
 
 beforeEach(() => {

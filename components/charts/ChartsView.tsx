@@ -1,19 +1,21 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Segments } from '@/components/ui/Choices';
 import { IconButton } from '@/components/ui/IconButton';
-import { Pending, Skeleton } from '@/components/ui/Pending';
+import { Pending } from '@/components/ui/Pending';
 import { Text } from '@/components/ui/Text';
 import { useChartView } from '@/hooks/use-chart-view';
 import { useCharts } from '@/hooks/use-charts';
+import { useColumnWidth } from '@/hooks/use-column-width';
 import { useFormat } from '@/hooks/use-format';
 import { CHART_RANGES } from '@/src/domain/chart-range';
 import type { Profile } from '@/src/validators/records';
 
+import { BelowFold } from './BelowFold';
 import { ChartCards } from './ChartCards';
 import { SaveToPhotos } from './SaveToPhotos';
 
@@ -25,14 +27,9 @@ export function ChartsView({ profile }: { profile: Profile }): ReactNode {
   const format = useFormat();
   const view = useChartView();
   const page = useCharts(profile, view.range, view.day);
-  const [width, setWidth] = useState(0);
+  const { width, onLayout } = useColumnWidth();
   return (
-    // A screen that is hidden measures as zero wide; keeping the last width avoids a redraw on return.
-    <View
-      testID="charts"
-      className="gap-4"
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-    >
+    <View className="gap-4" onLayout={onLayout}>
       <Segments
         label={t('charts.range.label')}
         options={CHART_RANGES.map((value) => ({ value, label: t(`charts.range.${value}`) }))}
@@ -41,8 +38,6 @@ export function ChartsView({ profile }: { profile: Profile }): ReactNode {
       />
       {page.status !== 'ready' ? (
         <Pending state={page} />
-      ) : width === 0 ? (
-        <Skeleton />
       ) : (
         <>
           <View className="-my-3 flex-row items-center">
@@ -65,7 +60,9 @@ export function ChartsView({ profile }: { profile: Profile }): ReactNode {
             />
           </View>
           <ChartCards data={page.data} profile={profile} width={width} onSelectDay={view.keepInView} />
-          <SaveToPhotos data={page.data} profile={profile} width={width} />
+          <BelowFold>
+            <SaveToPhotos data={page.data} profile={profile} width={width} />
+          </BelowFold>
         </>
       )}
     </View>

@@ -8,6 +8,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useTextScale } from '@/hooks/use-text-scale';
 import { dayOf } from '@/src/domain/wall-clock';
 
+import { BelowFold } from './BelowFold';
 import { Legend } from './Legend';
 import type { Plotted } from './lines';
 import { MarkList, SelectedMark } from './MarkDetails';
@@ -70,7 +71,11 @@ export function LineChart({ title, width, height, plotted, footnotes = [], still
             {notes.join(' ')}
           </Text>
         )}
-        {isInteractive && <MarkList marks={marks} plotted={plotted} />}
+        {isInteractive && (
+          <BelowFold>
+            <MarkList marks={marks} plotted={plotted} />
+          </BelowFold>
+        )}
       </View>
     </Card>
   );
