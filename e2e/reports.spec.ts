@@ -176,6 +176,24 @@ test('the HTML file is the previewed page, accessible and complete in itself', a
   await expectAccessible(page);
 });
 
+test('on paper a note has most of a line, the chart is the wide one, and a month has one header', async ({ page }) => {
+  const readings = madeUpReadings({ profileId: PROFILE.id, count: 100, now: Date.UTC(2026, 2, 31) });
+  readings[50].note = 'A long note';
+  await openWith(page, { profiles: [PROFILE], readings }, '/reports');
+  await chooseRange(page, '2026-03-01', '2026-03-31');
+  await radio(page, 'HTML').click();
+  const { bytes } = await download(page, 'Share');
+  await page.setViewportSize({ width: 700, height: 1000 });
+  await page.emulateMedia({ media: 'print' });
+  await page.route('**/saved.html', (route) => route.fulfill({ contentType: 'text/html', body: bytes }));
+  await page.goto('/saved.html');
+
+  expect((await page.getByText('A long note').boundingBox())!.width).toBeGreaterThan(600);
+  const chart = (await page.getByRole('img', { name: /^Line chart of glucose/ }).boundingBox())!;
+  expect(chart.width).toBeGreaterThan(1.5 * chart.height);
+  await expect(page.locator('.log thead')).toHaveCount(1);
+});
+
 test('printing, and making a PDF, print the report and not the app', async ({ page }) => {
   await openMarch(page);
   await page.getByRole('switch', { name: 'Include charts' }).click();
