@@ -9,7 +9,7 @@ import { glucoseScales } from '@/src/domain/units';
 import { dayOfMoment } from '@/src/domain/wall-clock';
 import type { Dose, Profile, Reading, Records } from '@/src/validators/records';
 
-import { allRecords } from './all-records';
+import { allRecords, isLive } from './all-records';
 import { StoreError } from './engine/errors';
 import { healthLinkKey } from './health-link';
 import { activeProfileKey, deleteProfileIn } from './profiles';
@@ -18,15 +18,15 @@ import type { Store } from './store';
 
 const ID_SPACE = 'c1f0a4de-3b6a-4f0c-9d57-8e2b7a61d4f3';
 
-/** For each live record of `moving` that `staying` has too, the id that it has there. */
-function twinIds<Held extends { id: string; deleted: boolean }>(
+/** For each record of `moving` that `staying` has too, the id that it has there. */
+function twinIds<Held extends { id: string }>(
   moving: readonly Held[],
   staying: readonly Held[],
   keyOf: (record: Held) => string,
 ): [string, string][] {
-  const byKey = new Map(staying.flatMap((record) => (record.deleted ? [] : [[keyOf(record), record.id] as const])));
+  const byKey = new Map(staying.map((record) => [keyOf(record), record.id]));
   return moving.flatMap((record) => {
-    const twinId = !record.deleted && byKey.get(keyOf(record));
+    const twinId = byKey.get(keyOf(record));
     return twinId ? [[record.id, twinId]] : [];
   });
 }
@@ -45,7 +45,7 @@ function mergedReadings(
     return row && `${homeDayOf(id)} ${row.minute} ${row.period} ${row.glucoseMgdl}`;
   };
   const byRow = new Map(staying.map((reading) => [rowOf(reading, idsInto), reading]));
-  const byKey = new Map(staying.flatMap((each) => (each.deleted ? [] : [[readingKey(each, scale), each] as const])));
+  const byKey = new Map(staying.map((reading) => [readingKey(reading, scale), reading]));
   const added: Reading[] = [];
   const changed = new Map<string, Reading>();
 
@@ -53,17 +53,15 @@ function mergedReadings(
     const row = rowOf(reading, idsFrom);
     const sameRow = row ? byRow.get(row) : undefined;
     const twin = byKey.get(readingKey(reading, scale));
-    // Of one file's row in both profiles, the version that a person corrected or deleted counts.
+    // Of one file's row in both profiles, the version that a person corrected counts.
     if (sameRow && wasTyped(sameRow) && !wasTyped(reading)) continue;
     const isCorrection = sameRow && !wasTyped(sameRow) && wasTyped(reading);
     const both = isCorrection
       ? { ...reading, id: sameRow.id }
-      : twin && !reading.deleted && combined(changed.get(twin.id) ?? twin, reading);
-    if (both) {
-      if (contentOf(both) !== contentOf(twin)) changed.set(both.id, both);
-    } else if (!reading.deleted) {
+      : twin && combined(changed.get(twin.id) ?? twin, reading);
+    if (!both)
       added.push({ ...reading, id: readingId(dayOfMoment(reading), uuidFromName(into.id + reading.id, ID_SPACE)) });
-    }
+    else if (contentOf(both) !== contentOf(twin)) changed.set(both.id, both);
   }
   return { added, changed: [...changed.values()] };
 }
@@ -73,10 +71,7 @@ export function mergeProfiles(store: Store, { older, newer }: Namesakes): Promis
   return store.write(async (transaction) => {
     const gone = [older, newer].find(({ id }) => store.profiles.get(id)?.deleted !== false);
     if (gone) throw new StoreError('profileGone', gone.id);
-    const [moving, staying] = [
-      await allRecords(store, undefined, newer.id),
-      await allRecords(store, undefined, older.id),
-    ];
+    const [moving, staying] = [await allRecords(store, isLive, newer.id), await allRecords(store, isLive, older.id)];
     const profileId = older.id;
     const ownReminders = ({ reminders }: Records): Records['reminders'] => reminders.filter(({ pillId }) => !pillId);
     const twins = new Map([
@@ -100,15 +95,18 @@ export function mergeProfiles(store: Store, { older, newer }: Namesakes): Promis
     const readings = mergedReadings(moving.readings.map(movedReading), staying.readings, newer, older);
     const keepsId = ({ id }: { id: string }): boolean => !twins.has(id);
     const edited = {
-      pills: moving.pills.filter(keepsId).map((pill) => ({ ...pill, profileId })),
+      // Removed ones too, whose names old readings show.
+      pills: store.pills.all
+        .filter((pill) => pill.profileId === newer.id && keepsId(pill))
+        .map((pill) => ({ ...pill, profileId })),
       reminders: moving.reminders
-        .filter((reminder) => !reminder.deleted && keepsId(reminder) && !twins.has(reminder.pillId ?? ''))
+        .filter((reminder) => keepsId(reminder) && !twins.has(reminder.pillId ?? ''))
         .map((reminder) => ({ ...reminder, profileId })),
     };
     // The type names any kind that a merge would leave behind.
     const copied: Omit<Records, 'profiles' | keyof typeof edited> = {
       readings: readings.added,
-      doses: moving.doses.filter(({ deleted }) => !deleted).map(movedDose),
+      doses: moving.doses.map(movedDose),
     };
 
     await deleteProfileIn(store, transaction, newer.id);
