@@ -1,8 +1,20 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { madeUpProfile, madeUpReadings } from '@/scripts/made-up-readings';
+import { readingsToCsv } from '@/src/domain/csv/export';
 
-import { button, expect, openWith, readingRows, test, textbox } from './support/app';
+import {
+  addReading,
+  backToTab,
+  button,
+  expect,
+  openMore,
+  openWith,
+  radio,
+  readingRows,
+  test,
+  textbox,
+} from './support/app';
 
 const profile = madeUpProfile();
 const readings = madeUpReadings({ profileId: profile.id, count: 12 });
@@ -53,6 +65,23 @@ test('a second tap on Delete leaves Undo in reach', async ({ page }) => {
   const deleted = () => button(page, 'Undo').waitFor();
   expect(await doubleTap(page, button(page, 'Delete'), deleted)).toEqual(['a control', 'nothing']);
   await button(page, 'Undo').click();
+});
+
+test('a second tap on Import does not cancel it, and ten years are then charted', async ({ page }) => {
+  await addReading(page, '123');
+  const years = madeUpReadings({ profileId: profile.id, count: 14_600, now: Date.now() - 10 * 86_400_000 });
+  const buffer = Buffer.from(readingsToCsv(years, profile, () => undefined));
+  await openMore(page, 'Settings', 'Import CSV');
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose file').click();
+  await (await chooser).setFiles({ name: 'log.csv', mimeType: 'text/csv', buffer });
+  const start = button(page, 'Import 14,600 readings');
+  expect(await doubleTap(page, start, () => start.waitFor({ state: 'detached' }))).toEqual(['a control', 'nothing']);
+  await expect(page.getByText('14,600 imported, 0 skipped')).toBeVisible();
+  await backToTab(page, 'Charts');
+  await radio(page, 'Year').click();
+  await expect(page.getByRole('img').locator('svg').first()).toBeVisible();
+  await expect(page.getByText(/\b1,\d{3}\b/).first()).toBeVisible();
 });
 
 test('quick taps on a control that stays in place all count', async ({ page }) => {

@@ -1,7 +1,7 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { ScrollView as SheetScrollView } from 'react-native-actions-sheet';
 
-import { deleteProfile } from '@/src/db/profiles';
+import { deleteProfile, updateProfile } from '@/src/db/profiles';
 import { openStore } from '@/services/storage/open-store';
 
 import { aReading, PROFILE } from '../support/records';
@@ -23,6 +23,25 @@ test("the editor's fields are in the sheet's own scroll view, the only one that 
   await openApp({ profiles: [PROFILE] }, '/reading');
   await screen.findByLabelText(/^Note/);
   expect(within(screen.UNSAFE_getByType(SheetScrollView)).getByLabelText(/^Note/)).toBeTruthy();
+});
+
+test('a tap that opens the editor is covered for a moment', async () => {
+  await openApp({ profiles: [PROFILE] });
+  const add = await screen.findByRole('button', { name: 'Add reading' });
+  fireEvent(add, 'touchStart', { nativeEvent: { pageX: 180, pageY: 600 } });
+  fireEvent.press(add);
+  const shield = () => screen.queryByTestId('tap-shield', { includeHiddenElements: true });
+  expect(shield()).toHaveStyle({ position: 'absolute', left: 148, top: 568, width: 64, height: 64 });
+  await act(() => jest.advanceTimersByTimeAsync(450));
+  expect(shield()).toBeNull();
+});
+
+test('a renamed profile keeps the unit that was changed while its editor was open', async () => {
+  const store = await openApp({ profiles: [PROFILE] }, `/profiles/edit?id=${PROFILE.id}`);
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Renamed');
+  await act(() => updateProfile(store, PROFILE.id, { glucoseUnit: 'mmol' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await waitFor(() => expect(store.profiles.get(PROFILE.id)).toMatchObject({ name: 'Renamed', glucoseUnit: 'mmol' }));
 });
 
 test('a swipe uncovers Delete, which removes the reading', async () => {

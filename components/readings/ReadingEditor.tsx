@@ -13,13 +13,16 @@ import { goBack, useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useReadingActions } from '@/hooks/use-reading-actions';
 import { useReadingForm } from '@/hooks/use-reading-form';
 import { useStoredReading } from '@/hooks/use-stored-reading';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { t } from '@/src/i18n';
 import type { Profile, Reading } from '@/src/validators/records';
 
-import { EntryDay } from './EntryDay';
 import { GlucoseField } from './GlucoseField';
+import { PaperLogBar } from './PaperLogBar';
 import { ReadingFields } from './ReadingFields';
 import { TwinDialog } from './TwinDialog';
+
+const LARGE_TEXT = 1.3;
 
 export function ReadingEditor({ profile, reading }: { profile: Profile; reading?: Reading }): ReactNode {
   const form = useReadingForm(profile, reading);
@@ -27,10 +30,15 @@ export function ReadingEditor({ profile, reading }: { profile: Profile; reading?
   const { remove } = useReadingActions(profile);
   const glucoseInput = useRef<TextInput>(null);
   const isPaperLog = form.lastSaved !== null;
+  // With large text, a second button would leave no room for the value above the keyboard.
+  const isNextInFooter = useTextScale() < LARGE_TEXT && isPaperLog;
 
   const save = (): void => void form.submit().then((isSaved) => isSaved && guard.leave());
   const saveAndContinue = (): void =>
     void form.submitAndContinue().then((isSaved) => isSaved && glucoseInput.current?.focus());
+  const next = !reading && (
+    <Button grow kind="secondary" label={t('readings.entry.saveAndNext')} onPress={saveAndContinue} />
+  );
   return (
     <Sheet
       title={t(reading ? 'readings.editor.editTitle' : 'readings.editor.addTitle')}
@@ -38,16 +46,14 @@ export function ReadingEditor({ profile, reading }: { profile: Profile; reading?
       onClose={goBack}
       scrollsToTopOn={form.lastSaved}
       footer={
-        <SaveBar form={form} onSaved={guard.leave} done={form.lastSaved}>
-          {!reading && (
-            <Button grow kind="secondary" label={t('readings.entry.saveAndNext')} onPress={saveAndContinue} />
-          )}
+        <SaveBar form={form} onSaved={guard.leave}>
+          {isNextInFooter && next}
         </SaveBar>
       }
     >
-      {isPaperLog && <EntryDay form={form} />}
+      {form.lastSaved !== null && <PaperLogBar form={form} lastSaved={form.lastSaved} />}
       <GlucoseField ref={glucoseInput} form={form} onSubmit={isPaperLog ? saveAndContinue : save} />
-      <ReadingFields form={form} />
+      <ReadingFields form={form} underDate={!isNextInFooter && next} />
       {reading && (
         <Button
           kind="danger"

@@ -13,7 +13,7 @@ import { MAX_NOTE_LENGTH } from '@/src/validators/records';
 import { PillPicker } from './PillPicker';
 
 /** Everything about a reading but its value. */
-export function ReadingFields({ form }: { form: ReadingForm }): ReactNode {
+export function ReadingFields({ form, underDate }: { form: ReadingForm; underDate?: ReactNode }): ReactNode {
   const { values, errors, profile } = form;
   return (
     <>
@@ -36,6 +36,7 @@ export function ReadingFields({ form }: { form: ReadingForm }): ReactNode {
           />
         ))}
       </FieldRow>
+      {underDate}
       <PillPicker form={form} />
       <TextField
         inputMode="decimal"

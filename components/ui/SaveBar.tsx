@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { Form } from '@/hooks/use-form';
 import { t } from '@/src/i18n';
@@ -12,24 +12,14 @@ interface Props<Values> {
   form: Form<Values>;
   label?: string;
   onSaved?(): void;
-  /** What a form that stays open has just saved. */
-  done?: string | null;
   /** Another button, before Save. */
   children?: ReactNode;
 }
 
 /** The Save button with whatever stopped it. The field at fault may be scrolled out of view, so the bar says so too. */
-export function SaveBar<Values>({ form, label = t('common.save'), onSaved, done, children }: Props<Values>): ReactNode {
-  useEffect(() => {
-    if (done) AccessibilityInfo.announceForAccessibility(done);
-  }, [done]);
+export function SaveBar<Values>({ form, label = t('common.save'), onSaved, children }: Props<Values>): ReactNode {
   return (
     <>
-      {done && !form.isDirty && (
-        <Text variant="small" tone="inRange" role="status" className="text-center">
-          {done}
-        </Text>
-      )}
       {form.failure !== null && <Banner kind="error" message={form.failure} />}
       {Object.keys(form.errors).length > 0 && (
         <Text variant="small" tone="low" className="text-center">

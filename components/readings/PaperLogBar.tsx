@@ -1,8 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -11,8 +11,8 @@ import { useFormat } from '@/hooks/use-format';
 import type { ReadingForm } from '@/hooks/use-reading-form';
 import { dayFromText, dayToText, minuteFromText } from '@/src/domain/wall-clock';
 
-/** For a paper log: keeps the entry's day in view above the keyboard, and steps it without a picker. */
-export function EntryDay({ form }: { form: ReadingForm }): ReactNode {
+/** Keeps the entry's day in view above the keyboard, and steps it without a picker. */
+function EntryDay({ form }: { form: ReadingForm }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -38,6 +38,19 @@ export function EntryDay({ form }: { form: ReadingForm }): ReactNode {
         disabled={day >= today}
         onPress={stepTo(day + 1)}
       />
+    </View>
+  );
+}
+
+/** Tops the editor from the second entry of a paper log on. */
+export function PaperLogBar({ form, lastSaved }: { form: ReadingForm; lastSaved: string }): ReactNode {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(lastSaved), [lastSaved]);
+  return (
+    <View className="gap-2">
+      <Text variant="small" tone="inRange" role="status">
+        {lastSaved}
+      </Text>
+      <EntryDay form={form} />
     </View>
   );
 }
