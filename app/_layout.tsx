@@ -1,4 +1,5 @@
 import '../global.css';
+import '@/src/i18n';
 
 import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import type { ReactNode } from 'react';

@@ -8,7 +8,7 @@ import type { Profile, Reading } from '@/src/validators/records';
 import { useToday } from './use-clock';
 import { type Loaded, useStoreQuery } from './use-store-query';
 
-interface Logs {
+export interface Logs {
   /** Newest first. */
   readings: Reading[];
   /** The same seven days as on Charts. */

@@ -1,34 +1,25 @@
 import { router } from 'expo-router';
 import Droplet from 'lucide-react-native/icons/droplet';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { Pending } from '@/components/ui/Pending';
-import { useLogs } from '@/hooks/use-logs';
+import { type Logs, useLogs } from '@/hooks/use-logs';
 import type { Profile } from '@/src/validators/records';
 
 import { LogList } from './LogList';
 import { LogsHeader } from './LogsHeader';
 import { SidePane, useHasSidePane } from './SidePane';
 
-export function LogsView({ profile }: { profile: Profile }): ReactNode {
+// Opening and closing the editor renders the tab again, with the same readings.
+const LoadedLogs = memo(function LoadedLogs({ profile, logs }: { profile: Profile; logs: Logs }): ReactNode {
   const { t } = useTranslation();
-  const logs = useLogs(profile);
-  const hasRoom = useHasSidePane();
-  if (logs.status !== 'ready') {
-    return (
-      <ScrollView contentContainerClassName="grow p-4">
-        <Pending state={logs} />
-      </ScrollView>
-    );
-  }
-
-  const { readings, week, loadMore } = logs.data;
+  const { readings, week, loadMore } = logs;
   const summary = readings.length > 0 ? { latest: readings[0], week } : undefined;
   const header = <LogsHeader profile={profile} summary={summary} />;
-  const isBeside = hasRoom && summary !== undefined;
+  const isBeside = useHasSidePane() && summary !== undefined;
   const empty = (
     <Notice
       glyph={Droplet}
@@ -47,5 +38,15 @@ export function LogsView({ profile }: { profile: Profile }): ReactNode {
         empty={empty}
       />
     </SidePane>
+  );
+});
+
+export function LogsView({ profile }: { profile: Profile }): ReactNode {
+  const logs = useLogs(profile);
+  if (logs.status === 'ready') return <LoadedLogs profile={profile} logs={logs.data} />;
+  return (
+    <ScrollView contentContainerClassName="grow p-4">
+      <Pending state={logs} />
+    </ScrollView>
   );
 }
