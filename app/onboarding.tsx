@@ -1,5 +1,6 @@
 import { Redirect, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ReturningUser } from '@/components/onboarding/ReturningUser';
 import { ArrivedCopies } from '@/components/phone-copy/ArrivedCopies';
@@ -10,9 +11,9 @@ import { Text } from '@/components/ui/Text';
 import { usePhoneCopy } from '@/hooks/use-phone-copy';
 import { useProfileForm } from '@/hooks/use-profile-form';
 import { useActiveProfileIfAny } from '@/hooks/use-profiles';
-import { t } from '@/src/i18n';
 
 export default function OnboardingRoute(): ReactNode {
+  const { t } = useTranslation();
   const form = useProfileForm();
   const phoneCopy = usePhoneCopy();
   const isFocused = useIsFocused();

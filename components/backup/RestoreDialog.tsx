@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { useIsSignedIn } from '@/hooks/use-account';
@@ -6,11 +7,11 @@ import type { Backups } from '@/hooks/use-backup';
 import { useFormat } from '@/hooks/use-format';
 import { useMomentText } from '@/hooks/use-moment-text';
 import { useActiveProfileIfAny } from '@/hooks/use-profiles';
-import { t } from '@/src/i18n';
 import { countsText } from '@/src/i18n/count-text';
 import { countLive } from '@/src/validators/record-sets';
 
 export function RestoreDialog({ backup, confirm, cancel }: NonNullable<Backups['opened']>): ReactNode {
+  const { t } = useTranslation();
   const format = useFormat();
   const momentText = useMomentText();
   const isSignedIn = useIsSignedIn();

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ChoiceField, Segments } from '@/components/ui/Choices';
@@ -6,7 +7,6 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 import { type ColumnUse, ROLES } from '@/src/domain/csv/roles';
 import { PERIODS } from '@/src/domain/periods';
-import { t } from '@/src/i18n';
 
 interface Props {
   name: string;
@@ -20,6 +20,7 @@ const FROM_FILE = 'fromFile';
 
 /** Asks what a column holds and, for glucose, for which period. */
 export function ColumnDialog({ name, examples, use, onChoose, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
   const [isGlucose, setIsGlucose] = useState(use.role === 'glucose');
   const periods = [
     ...PERIODS.map((value) => ({ value, label: t(`readings.period.${value}`) })),

@@ -1,5 +1,6 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -11,12 +12,12 @@ import { Text } from '@/components/ui/Text';
 import { useCsvExport } from '@/hooks/use-csv-export';
 import { useFormat } from '@/hooks/use-format';
 import { glucoseScales, weightScales } from '@/src/domain/units';
-import { t } from '@/src/i18n';
 import type { Profile } from '@/src/validators/records';
 
 import { Fact } from './Fact';
 
 export function ExportScreen({ profile }: { profile: Profile }): ReactNode {
+  const { t } = useTranslation();
   const format = useFormat();
   const { contents, isBusy, send } = useCsvExport(profile);
   const { name } = profile;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/ui/Choices';
 import { useFormat } from '@/hooks/use-format';
@@ -8,7 +9,6 @@ import { FILE_UNITS, fileScales } from '@/src/domain/csv/file-units';
 import type { PersonFinding } from '@/src/domain/csv/people';
 import type { Choices, FileFindings } from '@/src/domain/csv/read-file';
 import type { YearFinding } from '@/src/domain/csv/years';
-import { t } from '@/src/i18n';
 
 interface Props<Finding> {
   finding: Finding;
@@ -20,6 +20,7 @@ const OFFERED_YEARS = 20;
 const OFFERED_PEOPLE = 100;
 
 function PersonChoice({ finding: { names, chosen }, onChoose }: Props<PersonFinding>): ReactNode {
+  const { t } = useTranslation();
   const options = [
     ...names.slice(0, OFFERED_PEOPLE).map((value) => ({ value, label: value || t('csv.person.unnamed') })),
     { value: EVERYONE, label: t('csv.person.everyone') },
@@ -36,6 +37,7 @@ function PersonChoice({ finding: { names, chosen }, onChoose }: Props<PersonFind
 
 /** Each order is shown as the day it gives, which is easier to recognise than a pattern. */
 function DateOrderChoice({ finding: { order, doubt }, onChoose }: Props<DateOrderFinding>): ReactNode {
+  const { t } = useTranslation();
   const format = useFormat();
   if (!doubt) return null;
   const { example, orders } = doubt;
@@ -51,6 +53,7 @@ function DateOrderChoice({ finding: { order, doubt }, onChoose }: Props<DateOrde
 }
 
 function YearChoice({ finding: { year, latestYear }, onChoose }: Props<YearFinding>): ReactNode {
+  const { t } = useTranslation();
   const options = Array.from({ length: OFFERED_YEARS }, (_, ago) => ({
     value: latestYear - ago,
     label: String(latestYear - ago),
@@ -70,6 +73,7 @@ export function FileChoices({
   finding: { person, dates, year, clock, unit },
   onChoose,
 }: Props<FileFindings>): ReactNode {
+  const { t } = useTranslation();
   return (
     <>
       {person && <PersonChoice finding={person} onChoose={onChoose} />}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BandBadge } from '@/components/readings/BandBadge';
@@ -8,13 +9,13 @@ import { useFormat } from '@/hooks/use-format';
 import { bandOf } from '@/src/domain/bands';
 import type { Plan } from '@/src/domain/csv/plan';
 import { weightScales } from '@/src/domain/units';
-import { t } from '@/src/i18n';
 import { glucoseText } from '@/src/i18n/glucose-text';
 import type { Profile } from '@/src/validators/records';
 
 const SHOWN = 3;
 
 export function FirstReadings({ profile, plan }: { profile: Profile; plan: Plan }): ReactNode {
+  const { t } = useTranslation();
   const format = useFormat();
   const first = plan.days
     .slice(0, SHOWN)

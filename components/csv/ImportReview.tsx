@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
@@ -9,7 +10,6 @@ import { Toggle } from '@/components/ui/Toggle';
 import type { Review } from '@/hooks/use-csv-import';
 import { useFormat } from '@/hooks/use-format';
 import type { Choices } from '@/src/domain/csv/read-file';
-import { t } from '@/src/i18n';
 import type { Profile } from '@/src/validators/records';
 
 import { ColumnAssigner } from './ColumnAssigner';
@@ -30,6 +30,7 @@ interface Props {
 const SHOWN_TABLES = 24;
 
 export function ImportReview({ review: { file, choices, preview }, profile, onChoose }: Props): ReactNode {
+  const { t } = useTranslation();
   const format = useFormat();
   const [showsColumns, setShowsColumns] = useState(false);
   const findings = preview.status === 'ready' ? preview.file : preview;

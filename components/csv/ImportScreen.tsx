@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileDown from 'lucide-react-native/icons/file-down';
 import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
@@ -10,7 +11,6 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { addedBy, addsAnything, type CsvImport, type ImportSummary, useCsvImport } from '@/hooks/use-csv-import';
 import { useFormat } from '@/hooks/use-format';
-import { t } from '@/src/i18n';
 import { addedText } from '@/src/i18n/phrases';
 import type { Profile } from '@/src/validators/records';
 
@@ -19,6 +19,7 @@ import { LastImport } from './LastImport';
 import { WorkProgress } from './WorkProgress';
 
 function Result({ summary, profile }: { summary: ImportSummary; profile: Profile }): ReactNode {
+  const { t } = useTranslation();
   const { number } = useFormat();
   const title = t('csv.import.result', { imported: number(summary.imported), skipped: number(summary.skipped) });
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
@@ -27,6 +28,7 @@ function Result({ summary, profile }: { summary: ImportSummary; profile: Profile
 }
 
 function Actions({ step, work, chooseFile, confirm, cancel }: CsvImport): ReactNode {
+  const { t } = useTranslation();
   const format = useFormat();
   if (work) return <WorkProgress work={work} onCancel={cancel} />;
   if (step.name === 'start') return <Button glyph={FileDown} label={t('csv.import.choose')} onPress={chooseFile} />;
@@ -40,6 +42,7 @@ function Actions({ step, work, chooseFile, confirm, cancel }: CsvImport): ReactN
 }
 
 export function ImportScreen({ profile }: { profile: Profile }): ReactNode {
+  const { t } = useTranslation();
   const csv = useCsvImport(profile);
   const { step, work, failure, last } = csv;
   // Beside "0 imported", Undo would seem to be about this file and remove the one before.

@@ -1,5 +1,6 @@
 import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -7,7 +8,6 @@ import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 import type { ImportSummary } from '@/hooks/use-csv-import';
 import { useFormat } from '@/hooks/use-format';
-import { t } from '@/src/i18n';
 import { addedText } from '@/src/i18n/phrases';
 
 interface Props {
@@ -17,6 +17,7 @@ interface Props {
 }
 
 export function LastImport({ last, isBusy, onUndo }: Props): ReactNode {
+  const { t } = useTranslation();
   const format = useFormat();
   const [isConfirming, setIsConfirming] = useState(false);
   const facts = {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import type { Choices, TableSummary } from '@/src/domain/csv/read-file';
 import { isLeftOut } from '@/src/domain/csv/roles';
-import { t } from '@/src/i18n';
 
 import { columnName, examplesText } from './column-text';
 
@@ -16,6 +16,7 @@ interface Props {
 
 /** Names each filled column that is not stored, with a switch to keep it. One switch serves every table that has it. */
 export function LeftOutColumns({ tables, onChoose }: Props): ReactNode {
+  const { t } = useTranslation();
   const offered = new Map(
     tables
       .flatMap(({ columns }) => columns.map((column, index) => [columnName(column, index), column] as const))

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -6,7 +7,6 @@ import { addedBy, addsAnything, type ReadyPreview } from '@/hooks/use-csv-import
 import { useFormat } from '@/hooks/use-format';
 import { fileScales } from '@/src/domain/csv/file-units';
 import { countOf } from '@/src/domain/csv/findings';
-import { t } from '@/src/i18n';
 import type { Profile } from '@/src/validators/records';
 
 import { columnName, shortList } from './column-text';
@@ -19,6 +19,7 @@ interface Props {
 }
 
 export function PreviewSummary({ fileName, profile, preview: { file, plan } }: Props): ReactNode {
+  const { t } = useTranslation();
   const format = useFormat();
   const skipped = countOf(plan.skipped);
   const units = file.unit.units.map((unit) => fileScales[unit].symbol).join(', ');

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { Work } from '@/hooks/use-csv-import';
-import { t } from '@/src/i18n';
 
 export function WorkProgress({ work, onCancel }: { work: Work; onCancel(): void }): ReactNode {
+  const { t } = useTranslation();
   const label = t(`csv.working.${work.task}`);
   const percent = Math.floor(work.done * 100);
   return (

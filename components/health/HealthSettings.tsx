@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -8,11 +9,11 @@ import { Toggle } from '@/components/ui/Toggle';
 import { useFormat } from '@/hooks/use-format';
 import { type HealthStore, useHealthSettings } from '@/hooks/use-health';
 import { useProfiles } from '@/hooks/use-profiles';
-import { t } from '@/src/i18n';
 
 import { ImportSummary } from './ImportSummary';
 
 export function HealthSettings({ health }: { health: HealthStore }): ReactNode {
+  const { t } = useTranslation();
   const format = useFormat();
   const profiles = useProfiles();
   const settings = useHealthSettings(health);

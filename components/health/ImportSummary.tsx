@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { useFormat } from '@/hooks/use-format';
 import type { ImportResult } from '@/hooks/use-health';
-import { t } from '@/src/i18n';
 import { failureText } from '@/src/i18n/phrases';
 
 const DETAILS = ['known', 'invalid', 'weightsJoined', 'weightsLeftOut'] as const;
@@ -15,6 +15,7 @@ interface Props {
 }
 
 export function ImportSummary({ result: { counts, failure }, mayBeHidden }: Props): ReactNode {
+  const { t } = useTranslation();
   const format = useFormat();
   const lines: string[] = [
     t('device.health.counts.summary', {

@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -6,7 +7,6 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ScreenFrame } from '@/components/ui/Screen';
 import { useLockState, useUnlocking } from '@/hooks/use-lock';
-import { t } from '@/src/i18n';
 
 import { CurrentPasscodePad } from './PasscodePad';
 
@@ -26,6 +26,7 @@ function holdInput(): () => void {
 }
 
 export function LockScreen(): ReactNode {
+  const { t } = useTranslation();
   const { usesBiometrics, isInFront } = useLockState();
   const { withPasscode, withBiometrics } = useUnlocking();
   const [showsHelp, setShowsHelp] = useState(false);

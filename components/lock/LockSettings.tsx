@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -6,11 +7,11 @@ import { Card } from '@/components/ui/Card';
 import { Toggle } from '@/components/ui/Toggle';
 import { useLockState } from '@/hooks/use-lock';
 import { useLockSettings } from '@/hooks/use-lock-settings';
-import { t } from '@/src/i18n';
 
 import { CurrentPasscodePad, PasscodePad } from './PasscodePad';
 
 export function LockSettings(): ReactNode {
+  const { t } = useTranslation();
   const { hasPasscode, usesBiometrics } = useLockState();
   const { step, canUseBiometrics, create, begin, cancel, enter, forbidBiometrics } = useLockSettings();
 

@@ -1,6 +1,7 @@
 import Delete from 'lucide-react-native/icons/delete';
 import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, Pressable, View } from 'react-native';
 
 import { type Glyph, Icon } from '@/components/ui/Icon';
@@ -8,7 +9,6 @@ import { Text } from '@/components/ui/Text';
 import { useHaptics } from '@/hooks/use-haptics';
 import { useLockState } from '@/hooks/use-lock';
 import { MAX_WRONG_TRIES, PASSCODE_LENGTH } from '@/src/domain/lock';
-import { t } from '@/src/i18n';
 
 interface KeyProps {
   label: string;
@@ -55,6 +55,7 @@ interface Props {
 }
 
 export function PasscodePad({ title, problem, countdown, onEnter, onBiometrics }: Props): ReactNode {
+  const { t } = useTranslation();
   const haptics = useHaptics();
   // State would be a render late for fast typing.
   const digits = useRef('');
@@ -130,6 +131,7 @@ export function PasscodePad({ title, problem, countdown, onEnter, onBiometrics }
 
 /** Asks for the passcode in force, and shows the tries left and the wait. */
 export function CurrentPasscodePad(props: Omit<Props, 'problem' | 'countdown'>): ReactNode {
+  const { t } = useTranslation();
   const { triesLeft, waitSeconds } = useLockState();
   if (waitSeconds > 0) {
     const countdown = t('device.lock.wait', { count: waitSeconds });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { RecurrenceFields } from '@/components/reminders/RecurrenceFields';
 import { Card } from '@/components/ui/Card';
@@ -8,7 +9,6 @@ import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
 import { usePillForm } from '@/hooks/use-pill-form';
 import { useSilentTimes } from '@/hooks/use-pills';
-import { t } from '@/src/i18n';
 import { pillText } from '@/src/i18n/phrases';
 import type { Pill, Profile } from '@/src/validators/records';
 import { REPEATS } from '@/src/validators/recurrence-form';
@@ -17,6 +17,7 @@ import { PillNameField } from './PillNameField';
 import { PillTimes } from './PillTimes';
 
 export function PillEditor({ profile, pill }: { profile: Profile; pill?: Pill }): ReactNode {
+  const { t } = useTranslation();
   const form = usePillForm(profile.id, pill);
   const silentTimesOf = useSilentTimes();
   const { values, errors, namesake, replacedLabel } = form;

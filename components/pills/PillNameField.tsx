@@ -1,12 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useDrugNames } from '@/hooks/use-drug-names';
-import { t } from '@/src/i18n';
 
 interface Props {
   label: string;
@@ -16,6 +16,7 @@ interface Props {
 }
 
 export function PillNameField({ onChange, ...field }: Props): ReactNode {
+  const { t } = useTranslation();
   const [isTyping, setIsTyping] = useState(false);
   const suggestions = useDrugNames(isTyping ? field.value : '');
   const change = (name: string, labelRef: string | null, isTyped: boolean): void => {

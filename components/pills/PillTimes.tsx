@@ -1,13 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { t } from '@/src/i18n';
 import { timeProblems } from '@/src/validators/pill-form';
 import { MAX_PILL_TIMES } from '@/src/validators/records';
 
@@ -22,6 +22,7 @@ interface Props {
 const USUAL_TIMES = ['08:00', '20:00', '13:00', '22:00'];
 
 export function PillTimes({ times, silentTimes, showsProblems, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
   const add = (): void => onChange([...times, USUAL_TIMES.find((time) => !times.includes(time)) ?? '12:00']);
   const errors = showsProblems ? timeProblems(times).map((key) => (key ? t(key) : undefined)) : [];
   return (

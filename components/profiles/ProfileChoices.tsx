@@ -2,13 +2,13 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { useActiveProfile, useProfileActions, useProfiles } from '@/hooks/use-profiles';
 import { glucoseScales, weightScales } from '@/src/domain/units';
-import { t } from '@/src/i18n';
 
 interface Props {
   onChosen?(): void;
@@ -17,6 +17,7 @@ interface Props {
 
 /** The profiles as a list in which a tap makes one active. */
 export function ProfileChoices({ onChosen, onEdit }: Props): ReactNode {
+  const { t } = useTranslation();
   const active = useActiveProfile();
   const { activate } = useProfileActions();
   return (

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '@/components/ui/FormScreen';
 import { useProfileForm } from '@/hooks/use-profile-form';
 import { useProfileActions } from '@/hooks/use-profiles';
-import { t } from '@/src/i18n';
 import type { Profile } from '@/src/validators/records';
 
 import { ProfileFields } from './ProfileFields';
 
 export function ProfileEditor({ profile }: { profile?: Profile }): ReactNode {
+  const { t } = useTranslation();
   const form = useProfileForm(profile);
   const { remove } = useProfileActions();
   const deletion = profile && {

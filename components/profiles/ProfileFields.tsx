@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { TextField } from '@/components/ui/TextField';
 import type { Form } from '@/hooks/use-form';
-import { t } from '@/src/i18n';
 import type { ProfileFormValues } from '@/src/validators/profile-form';
 
 import { UnitFields } from './UnitFields';
 
 export function ProfileFields({ form }: { form: Form<ProfileFormValues> }): ReactNode {
+  const { t } = useTranslation();
   return (
     <Card>
       <TextField

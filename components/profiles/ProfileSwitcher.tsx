@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -8,12 +9,12 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useActiveProfile } from '@/hooks/use-profiles';
-import { t } from '@/src/i18n';
 
 import { ProfileChoices } from './ProfileChoices';
 
 /** For a screen's header: names the active profile and switches to another. */
 export function ProfileSwitcher(): ReactNode {
+  const { t } = useTranslation();
   const { name } = useActiveProfile();
   const [isOpen, setIsOpen] = useState(false);
   const close = (): void => setIsOpen(false);

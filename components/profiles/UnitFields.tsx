@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/ui/Choices';
 import { GLUCOSE_UNITS, glucoseScales, type GlucoseUnit, WEIGHT_SYSTEMS, type WeightSystem } from '@/src/domain/units';
-import { t } from '@/src/i18n';
 
 interface Props {
   units: { glucoseUnit: GlucoseUnit; weightSystem: WeightSystem };
@@ -11,6 +11,7 @@ interface Props {
 }
 
 export function UnitFields({ units, onGlucoseUnit, onWeightSystem }: Props): ReactNode {
+  const { t } = useTranslation();
   return (
     <>
       <ChoiceField

@@ -1,18 +1,19 @@
 import { router } from 'expo-router';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useFormat } from '@/hooks/use-format';
 import { useActiveProfile, useProfileActions } from '@/hooks/use-profiles';
-import { t } from '@/src/i18n';
 import { targetTexts } from '@/src/i18n/glucose-text';
 
 import { UnitFields } from './UnitFields';
 
 export function UnitSettings(): ReactNode {
+  const { t } = useTranslation();
   const profile = useActiveProfile();
   const format = useFormat();
   const { update } = useProfileActions();

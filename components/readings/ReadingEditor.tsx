@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
@@ -14,7 +15,6 @@ import { useReadingActions } from '@/hooks/use-reading-actions';
 import { useReadingForm } from '@/hooks/use-reading-form';
 import { useStoredReading } from '@/hooks/use-stored-reading';
 import { useTextScale } from '@/hooks/use-text-scale';
-import { t } from '@/src/i18n';
 import type { Profile, Reading } from '@/src/validators/records';
 
 import { GlucoseField } from './GlucoseField';
@@ -25,6 +25,7 @@ import { TwinDialog } from './TwinDialog';
 const LARGE_TEXT = 1.3;
 
 export function ReadingEditor({ profile, reading }: { profile: Profile; reading?: Reading }): ReactNode {
+  const { t } = useTranslation();
   const form = useReadingForm(profile, reading);
   const guard = useLeaveGuard(form.isDirty);
   const { remove } = useReadingActions(profile);
@@ -72,6 +73,7 @@ export function ReadingEditor({ profile, reading }: { profile: Profile; reading?
 }
 
 export function StoredReadingEditor({ profile, id }: { profile: Profile; id: string }): ReactNode {
+  const { t } = useTranslation();
   const reading = useStoredReading(profile.id, id);
   if (reading.status === 'loading') return null;
   if (reading.status === 'ready')

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/ui/Choices';
 import { DateTimeField } from '@/components/ui/DateTimeField';
@@ -7,13 +8,13 @@ import { TextField } from '@/components/ui/TextField';
 import type { ReadingForm } from '@/hooks/use-reading-form';
 import { PERIODS } from '@/src/domain/periods';
 import { weightScales } from '@/src/domain/units';
-import { t } from '@/src/i18n';
 import { MAX_NOTE_LENGTH } from '@/src/validators/records';
 
 import { PillPicker } from './PillPicker';
 
 /** Everything about a reading but its value. */
 export function ReadingFields({ form, underDate }: { form: ReadingForm; underDate?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
   const { values, errors, profile } = form;
   return (
     <>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/Choices';
@@ -8,13 +9,13 @@ import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
 import { useNotifier } from '@/hooks/use-notifier';
 import { useReminderForm } from '@/hooks/use-reminder-form';
-import { t } from '@/src/i18n';
 import { type Profile, type Reminder, REMINDER_TYPES } from '@/src/validators/records';
 import { REPEATS } from '@/src/validators/recurrence-form';
 
 import { RecurrenceFields } from './RecurrenceFields';
 
 export function ReminderEditor({ profile, reminder }: { profile: Profile; reminder?: Reminder }): ReactNode {
+  const { t } = useTranslation();
   const form = useReminderForm(profile.id, reminder);
   const notifier = useNotifier();
   const { values, errors } = form;

@@ -4,6 +4,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Pill from 'lucide-react-native/icons/tablets';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -13,7 +14,6 @@ import { useFormat } from '@/hooks/use-format';
 import { useRecurrenceText, useReminderSwitch } from '@/hooks/use-reminders';
 import type { ListedReminder } from '@/src/domain/reminders/listing';
 import { dayOf, minuteFromText, minuteOfDay } from '@/src/domain/wall-clock';
-import { t } from '@/src/i18n';
 import { dayText, pillText } from '@/src/i18n/phrases';
 
 export const REMINDER_GLYPHS = { medicine: Pill, doctor: Stethoscope, measure: Droplet, other: Bell };
@@ -25,6 +25,7 @@ export function ReminderRow({
   snoozeWallTime,
   today,
 }: ListedReminder & { today: number }): ReactNode {
+  const { t } = useTranslation();
   const format = useFormat();
   const setEnabled = useReminderSwitch();
   const recurrenceText = useRecurrenceText();

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Linking, Platform, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
@@ -8,12 +9,12 @@ import { useWallNow } from '@/hooks/use-doses';
 import { useFormat } from '@/hooks/use-format';
 import { useExactAlarms, useNotifier, useScheduleStatus } from '@/hooks/use-notifier';
 import { DAY_MS, dayOf, minuteOfDay } from '@/src/domain/wall-clock';
-import { t } from '@/src/i18n';
 import { dayText } from '@/src/i18n/phrases';
 
 const IS_BROWSER = Platform.OS === 'web';
 
 function useObstacle(): { message: string; action?: { label: string; run(): void } } | null {
+  const { t } = useTranslation();
   const status = useScheduleStatus();
   const notifier = useNotifier();
   const exactAlarms = useExactAlarms();
@@ -60,6 +61,7 @@ export function ReminderWarning({ className = 'px-4 pt-3' }: { className?: strin
 
 /** Says whether reminders will arrive, and through when. */
 export function ScheduleBanners(): ReactNode {
+  const { t } = useTranslation();
   const status = useScheduleStatus();
   const obstacle = useObstacle();
   const exactAlarms = useExactAlarms();

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { useFormat } from '@/hooks/use-format';
 import type { ReportForm } from '@/hooks/use-report-form';
-import { t } from '@/src/i18n';
 import { readingCountText } from '@/src/i18n/phrases';
 import { MAX_DOCUMENT_READINGS } from '@/src/report/report';
 
 /** Says what the range holds, which is also why buttons are disabled when they are. */
 export function RangeStatus({ form: { options, count, set } }: { form: ReportForm }): ReactNode {
+  const { t } = useTranslation();
   const format = useFormat();
   if (!options) return null;
   if (count.status === 'loading') return <Banner message={t('common.loading')} />;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/Choices';
@@ -6,10 +7,10 @@ import { DateTimeField } from '@/components/ui/DateTimeField';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { Toggle } from '@/components/ui/Toggle';
 import type { ReportForm } from '@/hooks/use-report-form';
-import { t } from '@/src/i18n';
 import { REPORT_FORMATS, REPORT_GROUPINGS } from '@/src/validators/report-form';
 
 export function ReportFields({ form: { values, errors, set } }: { form: ReportForm }): ReactNode {
+  const { t } = useTranslation();
   return (
     <Card>
       <FieldRow>

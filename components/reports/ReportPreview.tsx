@@ -1,16 +1,17 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
-import { t } from '@/src/i18n';
 
 import { DocumentView } from './DocumentView';
 
 export function ReportPreview({ html, onClose }: { html: string; onClose(): void }): ReactNode {
+  const { t } = useTranslation();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const sides = { paddingLeft: left, paddingRight: right };
   return (

@@ -3,6 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ReportLinkButton } from '@/components/sync/ReportLinkButton';
@@ -10,7 +11,6 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useReportActions } from '@/hooks/use-report-actions';
 import { useReportForm } from '@/hooks/use-report-form';
-import { t } from '@/src/i18n';
 import type { Profile } from '@/src/validators/records';
 
 import { LazyChartStage } from './LazyChartStage';
@@ -26,6 +26,7 @@ const BUTTONS = [
 ] as const;
 
 export function ReportsView({ profile }: { profile: Profile }): ReactNode {
+  const { t } = useTranslation();
   const form = useReportForm(profile.id);
   const actions = useReportActions(profile, form);
   const [email, ...others] = BUTTONS.map(({ action, needs, ...look }) => (

@@ -1,13 +1,14 @@
 import AppWindow from 'lucide-react-native/icons/app-window';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { StoreContext, useStoreOpening } from '@/hooks/use-store';
-import { t } from '@/src/i18n';
 
 import { BlockedScreen, FailureScreen } from './BlockedScreen';
 
 /** Shows its children once the logbook is open, or else why it is not. */
 export function StoreGate({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
   const opening = useStoreOpening();
   switch (opening.status) {
     case 'opening':

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
@@ -9,12 +10,12 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 import { useAccountDeletionForm } from '@/hooks/use-account';
 import { useToast } from '@/hooks/use-toast';
-import { t } from '@/src/i18n';
 
 import { PasswordField } from './PasswordField';
 import { SignOutButton } from './SignOutButton';
 
 function DeletionDialog({ onClose }: { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
   const form = useAccountDeletionForm();
   const toast = useToast();
   const submit = (): void =>
@@ -30,6 +31,7 @@ function DeletionDialog({ onClose }: { onClose(): void }): ReactNode {
 }
 
 export function AccountCard({ email, server }: { email: string; server: string }): ReactNode {
+  const { t } = useTranslation();
   const [isDeleting, setIsDeleting] = useState(false);
   return (
     <Card title={t('account.title')}>

@@ -1,11 +1,11 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import type { Form } from '@/hooks/use-form';
-import { t } from '@/src/i18n';
 import { MIN_PASSWORD_LENGTH } from '@/src/validators/api';
 
 interface Props<Field extends string> {
@@ -17,6 +17,7 @@ interface Props<Field extends string> {
 }
 
 export function PasswordField<Field extends string = 'password'>(props: Props<Field>): ReactNode {
+  const { t } = useTranslation();
   const { form, field = 'password' as Field, label = t('account.password'), isNew, onSubmit } = props;
   const [isShown, setIsShown] = useState(false);
   return (

@@ -1,12 +1,12 @@
 import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 import { useIsSignedIn } from '@/hooks/use-account';
 import { useReportLink } from '@/hooks/use-report-link';
-import { t } from '@/src/i18n';
 import { REPORT_LINK_DAYS } from '@/src/validators/api';
 
 interface Props {
@@ -16,6 +16,7 @@ interface Props {
 }
 
 export function ReportLinkButton({ profileId, disabled, makeFile }: Props): ReactNode {
+  const { t } = useTranslation();
   const { isBusy, link, create } = useReportLink(profileId, makeFile);
   if (!useIsSignedIn()) return null;
   return (

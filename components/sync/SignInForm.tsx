@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
@@ -8,7 +9,6 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useAccount, useSignInForm } from '@/hooks/use-account';
-import { t } from '@/src/i18n';
 
 import { PasswordField } from './PasswordField';
 import { SignInQuestionDialog } from './SignInQuestionDialog';
@@ -17,6 +17,7 @@ const MODES = ['existing', 'new'] as const;
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 export function SignInForm(): ReactNode {
+  const { t } = useTranslation();
   const hasExpired = useAccount()?.session === 'expired';
   const [mode, setMode] = useState<(typeof MODES)[number]>('existing');
   const { form, waiting } = useSignInForm(mode === 'new');

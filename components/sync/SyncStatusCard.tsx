@@ -1,5 +1,6 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
@@ -8,11 +9,11 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useMomentText } from '@/hooks/use-moment-text';
 import { useSyncNow, useSyncStatus } from '@/hooks/use-sync';
-import { t } from '@/src/i18n';
 
 const TONES = { idle: 'inRange', syncing: 'ink', slow: 'high', error: 'high' } as const;
 
 export function SyncStatusCard(): ReactNode {
+  const { t } = useTranslation();
   const status = useSyncStatus();
   const { isBusy, run } = useSyncNow();
   const momentText = useMomentText();

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { LeaveGuard } from '@/hooks/use-leave-guard';
-import { t } from '@/src/i18n';
 
 import { ConfirmDialog } from './Dialog';
 
 export function DiscardDialog({ guard }: { guard: LeaveGuard }): ReactNode {
+  const { t } = useTranslation();
   if (!guard.isAsking) return null;
   return (
     <ConfirmDialog

@@ -1,10 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Form } from '@/hooks/use-form';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useToast } from '@/hooks/use-toast';
-import { t } from '@/src/i18n';
 
 import { Button } from './Button';
 import { ConfirmDialog } from './Dialog';
@@ -22,6 +22,7 @@ interface Props<Values> {
 
 /** A page that edits one thing: it goes back once saved, and asks before typed text is lost. */
 export function FormScreen<Values>({ title, form, deletion, children }: Props<Values>): ReactNode {
+  const { t } = useTranslation();
   const guard = useLeaveGuard(form.isDirty);
   const { showFailure } = useToast();
   const [isConfirming, setIsConfirming] = useState(false);

@@ -1,13 +1,14 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Loaded } from '@/hooks/use-store-query';
-import { t } from '@/src/i18n';
 
 import { Notice } from './Notice';
 
 export function Skeleton(): ReactNode {
+  const { t } = useTranslation();
   return (
     <View role="progressbar" aria-label={t('common.loading')} className="gap-3">
       {[0, 1, 2].map((index) => (
@@ -19,6 +20,7 @@ export function Skeleton(): ReactNode {
 
 /** What shows in place of data that is still loading or could not be read. */
 export function Pending({ state }: { state: Exclude<Loaded<unknown>, { status: 'ready' }> }): ReactNode {
+  const { t } = useTranslation();
   if (state.status === 'loading') return <Skeleton />;
   const action = { label: t('common.tryAgain'), run: state.retry };
   return <Notice glyph={TriangleAlert} title={t('common.failure.title')} body={state.message} action={action} />;

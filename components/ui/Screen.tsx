@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/hooks/use-leave-guard';
-import { t } from '@/src/i18n';
 
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
@@ -34,6 +34,7 @@ export function ScreenFrame({
   wide,
   children,
 }: ScreenProps): ReactNode {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const column = `w-full self-center ${wide ? 'max-w-wide' : 'max-w-form'}`;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };

@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef, ScrollView as SheetScrollView } from 'react-native-actions-sheet';
 
 import { useIsLocked } from '@/hooks/use-lock';
 import { usePalette } from '@/hooks/use-theme';
-import { t } from '@/src/i18n';
 
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
@@ -34,6 +34,7 @@ export function Sheet(props: Props): ReactNode {
 }
 
 function OpenSheet({ title, subtitle, onClose, scrollsToTopOn, footer, children }: Props): ReactNode {
+  const { t } = useTranslation();
   const palette = usePalette();
   const actionSheet = useRef<ActionSheetRef>(null);
   useEffect(() => actionSheet.current?.show(), []);

@@ -1,5 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,7 +8,6 @@ import { useIsLocked } from '@/hooks/use-lock';
 import { useShieldOnChange } from '@/hooks/use-tap-shield';
 import { useTextScale } from '@/hooks/use-text-scale';
 import { useCurrentToast, useToast } from '@/hooks/use-toast';
-import { t } from '@/src/i18n';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -17,6 +17,7 @@ const WITH_ACTION_MS = 12_000;
 
 /** Shows the latest toast, clear of the tab bar and the main button. An error stays until dismissed. */
 export function ToastHost(): ReactNode {
+  const { t } = useTranslation();
   const current = useCurrentToast();
   // A toast can name a reading, so it waits for the unlock.
   const toast = useIsLocked() ? null : current;

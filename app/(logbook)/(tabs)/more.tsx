@@ -6,15 +6,16 @@ import Shield from 'lucide-react-native/icons/shield';
 import Tablets from 'lucide-react-native/icons/tablets';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { t } from '@/src/i18n';
 
 export default function MoreRoute(): ReactNode {
+  const { t } = useTranslation();
   return (
     <Screen kind="tab" title={t('common.tabs.more')} headerEnd={<ProfileSwitcher />}>
       <Card flush>

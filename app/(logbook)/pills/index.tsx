@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
 import { PillList } from '@/components/pills/PillList';
@@ -8,9 +9,9 @@ import { ReminderWarning } from '@/components/reminders/ScheduleBanners';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useActiveProfile } from '@/hooks/use-profiles';
-import { t } from '@/src/i18n';
 
 export default function PillsRoute(): ReactNode {
+  const { t } = useTranslation();
   const add = <Button glyph={Plus} label={t('pills.add')} onPress={() => router.navigate('/pills/edit')} />;
   return (
     <Screen title={t('pills.title')} headerEnd={<ProfileSwitcher />} footer={add}>

@@ -1,15 +1,16 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ProfileChoices } from '@/components/profiles/ProfileChoices';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { t } from '@/src/i18n';
 
 export default function ProfilesRoute(): ReactNode {
+  const { t } = useTranslation();
   const add = <Button glyph={Plus} label={t('profiles.add')} onPress={() => router.navigate('/profiles/edit')} />;
   return (
     <Screen title={t('profiles.title')} footer={add}>

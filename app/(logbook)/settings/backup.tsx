@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { BackupCard } from '@/components/backup/BackupCard';
 import { CopiesCard } from '@/components/backup/CopiesCard';
@@ -8,9 +9,9 @@ import { PhoneCopyCards } from '@/components/phone-copy/PhoneCopyCards';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useBackups } from '@/hooks/use-backup';
-import { t } from '@/src/i18n';
 
 export default function BackupRoute(): ReactNode {
+  const { t } = useTranslation();
   const backups = useBackups();
   return (
     <Screen title={t('account.backup.title')}>

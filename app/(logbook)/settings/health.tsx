@@ -1,13 +1,14 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { HealthSettings } from '@/components/health/HealthSettings';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useHealthStore } from '@/hooks/use-health';
-import { t } from '@/src/i18n';
 
 export default function HealthRoute(): ReactNode {
+  const { t } = useTranslation();
   const health = useHealthStore();
   return (
     <Screen title={t('settings.links.health')}>

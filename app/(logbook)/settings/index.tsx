@@ -6,12 +6,12 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { UnitSettings } from '@/components/profiles/UnitSettings';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { t } from '@/src/i18n';
 
 const SECTIONS = [
   { title: 'settings.data', links: { import: FileDown, export: FileUp, sync: RefreshCw, backup: Archive } },
@@ -21,6 +21,7 @@ const SECTIONS = [
 type Link = 'import' | 'export' | 'sync' | 'backup' | 'lock' | 'health';
 
 export default function SettingsRoute(): ReactNode {
+  const { t } = useTranslation();
   return (
     <Screen title={t('settings.title')}>
       <UnitSettings />

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { LockSettings } from '@/components/lock/LockSettings';
 import { Screen } from '@/components/ui/Screen';
-import { t } from '@/src/i18n';
 
 export default function LockRoute(): ReactNode {
+  const { t } = useTranslation();
   return (
     <Screen title={t('settings.links.lock')}>
       <LockSettings />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { SignedOutNotice } from '@/components/account/SignedOutNotice';
 import { AccountCard } from '@/components/sync/AccountCard';
@@ -6,9 +7,9 @@ import { SignOutButton } from '@/components/sync/SignOutButton';
 import { SyncStatusCard } from '@/components/sync/SyncStatusCard';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/use-account';
-import { t } from '@/src/i18n';
 
 export default function SyncRoute(): ReactNode {
+  const { t } = useTranslation();
   const account = useAccount();
   return (
     <Screen title={t('account.sync.title')}>
