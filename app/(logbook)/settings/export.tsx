@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { ExportScreen } from '@/components/csv/ExportScreen';
-import { useActiveProfile } from '@/hooks/use-profiles';
+import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { useEditorParams } from '@/hooks/use-editor-params';
 
 export default function ExportRoute(): ReactNode {
-  return <ExportScreen profile={useActiveProfile()} />;
+  const params = useEditorParams();
+  return params ? <ExportScreen key={params.profile.id} profile={params.profile} /> : <NotFoundScreen />;
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { ImportScreen } from '@/components/csv/ImportScreen';
-import { useActiveProfile } from '@/hooks/use-profiles';
+import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { useEditorParams } from '@/hooks/use-editor-params';
 
 export default function ImportRoute(): ReactNode {
-  const profile = useActiveProfile();
-  // A preview made for one person must never be confirmed under another's name.
-  return <ImportScreen key={profile.id} profile={profile} />;
+  const params = useEditorParams();
+  return params ? <ImportScreen key={params.profile.id} profile={params.profile} /> : <NotFoundScreen />;
 }
