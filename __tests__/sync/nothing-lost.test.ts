@@ -19,7 +19,7 @@ const unlessOffline = (error) => {
 
 class Diary {
   /** Word → the id of its reading, for what must still be there at the end. */
-  readonly owed = new Map();
+  readonly mustSurvive = new Map();
   /** Word → the accounts that may hold it. */
   private readonly allowed = new Map();
 
@@ -30,12 +30,12 @@ class Diary {
   strangersAmong = (words, account) => words.filter((word) => !this.allowed.get(word)?.has(account));
 
   release(words) {
-    for (const word of words) this.owed.delete(word);
+    for (const word of words) this.mustSurvive.delete(word);
   }
 
   /** Of two edits of one reading the later wins, as the user guide says. */
   releaseEarlierEdits(readingIds) {
-    for (const [word, id] of this.owed) if (readingIds.includes(id)) this.owed.delete(word);
+    for (const [word, id] of this.mustSurvive) if (readingIds.includes(id)) this.mustSurvive.delete(word);
   }
 }
 
@@ -49,6 +49,9 @@ async function simulate(seed: number) {
   }));
   const files = [];
   const removedRows = new Set();
+  const editedIds = new Set();
+  const deletedWords = [];
+  const timesDeleted = (word) => deletedWords.filter((each) => each === word).length;
   let count = 0;
   uploads.length = 0;
 
@@ -70,14 +73,19 @@ async function simulate(seed: number) {
 
   function deleted(hand, words) {
     for (const word of words) removedRows.add(word);
+    deletedWords.push(...words);
     if (hand.isSignedIn) diary.release(words);
     else hand.deletedSignedOut.push(...words);
   }
 
-  /** Unless the person confirms them, signed-out deletions take only what no account has. */
+  /** Unless the person confirms them, signed-out deletions take only what no account still has. */
   function settleDeletions(hand, areConfirmed = false) {
     const uploaded = wordsIn(uploads.map(({ changes }) => changes));
-    diary.release(hand.deletedSignedOut.splice(0).filter((word) => areConfirmed || !uploaded.includes(word)));
+    diary.release(
+      hand.deletedSignedOut
+        .splice(0)
+        .filter((word) => areConfirmed || !uploaded.includes(word) || timesDeleted(word) > 1),
+    );
   }
 
   async function signIn(hand, account, answerTo) {
@@ -92,14 +100,26 @@ async function simulate(seed: number) {
     Object.assign(hand, { account, isSignedIn: true, wasAskedToAdd: false });
   }
 
+  /** Deleted once, never edited, and with no deletion still on its way: only a restore can bring it back. */
+  const isDeletedForGood = (id, word) =>
+    word.startsWith('typed') &&
+    !editedIds.has(id) &&
+    timesDeleted(word) === 1 &&
+    uploads.some(({ changes }) =>
+      changes.readings.some((each) => each.id === id && each.deleted && each.updatedAt > 0),
+    );
+
   async function restore(hand, backup) {
     bring(hand, wordsIn(backup));
     if ((await hand.device.restore(backup).catch(unlessOffline)) === 'offline') return;
     // What the restore itself displaced must be in its copy. Only edits that it could not see lose to it.
     const copied = wordsIn(await hand.device.copies());
     const ids = backup.readings.map(({ id }) => id);
-    if (!hand.isSignedIn) return settleDeletions(hand);
-    for (const [word, id] of diary.owed) if (ids.includes(id) && !copied.includes(word)) diary.owed.delete(word);
+    if (!hand.isSignedIn) settleDeletions(hand);
+    for (const { id, note } of backup.readings) if (isDeletedForGood(id, note)) diary.mustSurvive.set(note, id);
+    if (!hand.isSignedIn) return;
+    for (const [word, id] of diary.mustSurvive)
+      if (ids.includes(id) && !copied.includes(word)) diary.mustSurvive.delete(word);
   }
 
   const withProfile = (act) => async (hand) => {
@@ -115,14 +135,15 @@ async function simulate(seed: number) {
   const actions = {
     log: withProfile(async (hand, profile) => {
       const word = newWord(hand, 'typed');
-      diary.owed.set(word, (await hand.device.log(word, profile.id, `2026-03-0${1 + (count % 5)} 08:00`)).id);
+      diary.mustSurvive.set(word, (await hand.device.log(word, profile.id, `2026-03-0${1 + (count % 5)} 08:00`)).id);
     }),
     edit: withReading(async (hand, reading) => {
       const word = newWord(hand, 'typed');
       await hand.device.edit(reading.note, { note: word });
       removedRows.add(reading.note);
+      editedIds.add(reading.id);
       diary.releaseEarlierEdits([reading.id]);
-      diary.owed.set(word, reading.id);
+      diary.mustSurvive.set(word, reading.id);
     }),
     delete: withReading(async (hand, reading) => {
       await hand.device.delete(reading.note);
@@ -140,7 +161,7 @@ async function simulate(seed: number) {
       bring(hand, rows);
       await hand.device.import(rows, profile);
       // An import does not bring back a row that a person edited or deleted elsewhere.
-      for (const row of rows) if (!removedRows.has(row)) diary.owed.set(row, (await hand.device.find(row)).id);
+      for (const row of rows) if (!removedRows.has(row)) diary.mustSurvive.set(row, (await hand.device.find(row)).id);
     }),
     undo: withProfile(async (hand, { id }) => {
       await hand.device.undoImport(id);
@@ -175,7 +196,17 @@ async function simulate(seed: number) {
       });
     },
   };
-  const weights = { log: 8, sync: 10, edit: 3, delete: 2, import: 2, signInOrOut: 3, goOffline: 2 };
+  const weights = {
+    log: 8,
+    sync: 10,
+    edit: 3,
+    delete: 4,
+    import: 2,
+    backUp: 2,
+    restore: 2,
+    signInOrOut: 3,
+    goOffline: 2,
+  };
   const choices = Object.keys(actions).flatMap((name) => Array(weights[name] ?? 1).fill(name));
 
   const story = [];
@@ -210,8 +241,8 @@ async function simulate(seed: number) {
 
 test.each(SEEDS)('nothing is lost and nothing crosses accounts, seed %i', async (seed) => {
   const { diary, found, accounts } = await simulate(seed);
-  expect(diary.owed.size).toBeGreaterThan(0);
-  expect([...diary.owed.keys()].filter((word) => !found.includes(word))).toEqual([]);
+  expect(diary.mustSurvive.size).toBeGreaterThan(0);
+  expect([...diary.mustSurvive.keys()].filter((word) => !found.includes(word))).toEqual([]);
 
   for (const account of accounts) {
     const sent = uploads.flatMap(({ token, changes }) =>
