@@ -14,24 +14,14 @@ import {
   test,
   textbox,
 } from './support/app';
+import { START, watchNotifications as watchEverything } from './support/notifications';
 
-const START = Date.parse('2026-03-14T08:00:00Z');
-
-/** Stops the clock at START, and keeps each real Notification that the page makes. */
 async function watchNotifications(page: Page) {
-  await page.context().grantPermissions(['notifications']);
-  await page.clock.install({ time: START });
-  await page.addInitScript(() => {
-    const shown = (window.shown = []);
-    window.Notification = class extends Notification {
-      constructor(title, options) {
-        super(title, options);
-        shown.push(Object.assign(this, { shownAt: new Date().toISOString().slice(11, 16) }));
-      }
-    };
-  });
-  return () => page.evaluate(() => window.shown.map(({ shownAt, title }) => `${shownAt} ${title}`));
+  const shown = await watchEverything(page);
+  return async () => (await shown()).map(({ time, title }) => `${time} ${title}`);
 }
+
+const rows = (page: Page) => page.getByTestId('reminder').filter({ visible: true });
 
 test('acceptance 8: a measure reminder two minutes ahead arrives on time, offline', async ({ page, context }) => {
   const shown = await watchNotifications(page);
@@ -43,7 +33,7 @@ test('acceptance 8: a measure reminder two minutes ahead arrives on time, offlin
   await radio(page, 'Once').click();
   await expectAccessible(page);
   await button(page, 'Save').click();
-  await expect(page.getByText('Next: Today, 8:02 AM')).toBeVisible();
+  await expect(button(page, /^Check sugar, 8:02.AM · Mar 14, 2026, Next: Today$/)).toBeVisible();
   await expect(page.getByText(/only while this page stays open/)).toBeVisible();
   await expectAccessible(page);
 
@@ -56,6 +46,7 @@ test('acceptance 8: a measure reminder two minutes ahead arrives on time, offlin
 
   await button(page, 'Snooze 10 min').click();
   await expect(page.getByText('Snoozed for 10 minutes')).toBeVisible();
+  await expect(rows(page)).toContainText('Snoozed until 8:12');
   await page.clock.runFor(10 * 60_000);
   expect(await shown()).toEqual(['08:02 Check sugar', '08:12 Check sugar']);
 
@@ -69,9 +60,10 @@ test('a pill makes its reminders, pauses them, and keeps its name on a reading o
   await openMore(page, 'Pills', 'Add pill');
   await page.getByLabel('Name', { exact: true }).fill('Zinc');
   await button(page, 'Add a time').click();
+  await page.getByLabel('Time 1', { exact: true }).fill('08:30');
   await expectAccessible(page);
   await button(page, 'Save').click();
-  await expect(button(page, /^Zinc, 8:00.AM/)).toBeVisible();
+  await expect(button(page, /^Zinc, 8:30.AM/)).toBeVisible();
   await expectAccessible(page);
 
   await backToTab(page, 'Logs');
@@ -88,7 +80,7 @@ test('a pill makes its reminders, pauses them, and keeps its name on a reading o
   await button(page, /^Zinc.*Off while the pill is paused/).click();
   await button(page, 'Delete pill').click();
   await button(page, 'Delete').click();
-  await expect(page.getByTestId('reminder').filter({ visible: true })).toHaveText([/^Aspirin/]);
+  await expect(rows(page)).toHaveText([/^Aspirin/]);
 
   await backToTab(page, 'Logs');
   await button(page, /^100 mg\/dL.*Pills taken/).click();
@@ -104,6 +96,55 @@ test('one tap after a before-meal reading reminds two hours later', async ({ pag
   await page.clock.pauseAt(START + 119 * 60_000);
   await page.clock.runFor(60_000);
   expect(await shown()).toEqual(['10:00 Test after the meal']);
+});
+
+test('the retest offer starts with 15 minutes after a low, and otherwise with the last choice', async ({ page }) => {
+  await watchNotifications(page);
+  await openWith(page, { profiles: [PROFILE] });
+  const offered = page.getByRole('status').getByRole('button', { name: /minutes|hour/ });
+  await addReading(page, '100', 'Before breakfast');
+  await button(page, '1 hour').click();
+  await expect(page.getByText(/Reminder set for 9:00/)).toBeVisible();
+  await addReading(page, '45', 'After breakfast');
+  await expect(offered).toHaveText(['Remind me in 15 minutes', '1 hour', '2 hours']);
+  await offered.first().click();
+  await expect(page.getByText(/Reminder set for 8:15/)).toBeVisible();
+  await addReading(page, '110', 'Before lunch');
+  await expect(offered).toHaveText(['Remind me in 1 hour', '15 minutes', '2 hours']);
+});
+
+test('a retest that was edited into a daily reminder outlasts the next retest', async ({ page }) => {
+  await watchNotifications(page);
+  await openWith(page, { profiles: [PROFILE] });
+  await addReading(page, '100', 'Before breakfast');
+  await button(page, 'Remind me in 2 hours').click();
+  await button(page, 'Dismiss').click();
+  await openMore(page, 'Reminders', /^Test after the meal/);
+  await radio(page, 'Every day').click();
+  await button(page, 'Save').click();
+  await expect(rows(page)).toContainText(['Every day']);
+  await backToTab(page, 'Logs');
+  await addReading(page, '120', 'Before lunch');
+  await button(page, '1 hour').click();
+  await openMore(page, 'Reminders');
+  await expect(rows(page)).toContainText([/9:00.AM · Mar 14/, /10:00.AM · Every day/]);
+});
+
+test('a switched-off reminder stays off when saved, and the list can be emptied without an error', async ({ page }) => {
+  const reminders = ['A', 'B', 'C', 'D'].map((title) => aReminder({ title, enabled: false }));
+  await openWith(page, { profiles: [PROFILE], reminders }, '/reminders');
+  await button(page, /^A, /).click();
+  await textbox(page, 'Title').fill('Renamed');
+  await button(page, 'Save').click();
+  await expect(button(page, /^Renamed, .*Off$/)).toBeVisible();
+
+  for (let left = reminders.length - 1; left >= 0; left -= 1) {
+    await rows(page).last().getByRole('button').click();
+    await button(page, 'Delete reminder').click();
+    await button(page, 'Delete').click();
+    await expect(rows(page)).toHaveCount(left);
+  }
+  await expect(page.getByText('No reminders yet')).toBeVisible();
 });
 
 test('Logs warns while notifications are not allowed, and recovers by itself', async ({ page, context }) => {

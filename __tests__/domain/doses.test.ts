@@ -8,6 +8,7 @@ import { dayFromText } from '@/src/domain/wall-clock';
 import { pillText } from '@/src/i18n/phrases';
 import { MAX_PILL_CHANGES } from '@/src/validators/records';
 
+import { exportOf, importInto } from '../support/csv';
 import { aPill, aReading, aReminder, PROFILE, storeWithProfile } from '../support/records';
 
 const UTC = () => 0;
@@ -93,6 +94,15 @@ test('readings keep what was taken, and a change to the pill writes none of them
   await deletePill(store, pill.id);
   expect([before, after, notSynced].map(namesOn)).toEqual(expected);
   expect(await store.readings.live(PROFILE.id)).toEqual(stored);
+});
+
+test('a CSV keeps the name that each row had, out and in', async () => {
+  const { store, pill, at, edit } = await setUp();
+  await store.save({ readings: [aReading('2026-03-01 08:00', { pillIds: [pill.id] })] });
+  at('03 12:00');
+  await edit({ name: 'Gliclazide' });
+  await importInto(store, 'date,time,period,glucose,unit,pills\n2026-03-02,22:00,bedtime,120,mg/dL,Gliclazide');
+  expect((await exportOf(store)).match(/Metformin|Gliclazide/g)).toEqual(['Metformin', 'Gliclazide']);
 });
 
 test('a correction reaches every earlier reading and dose, and not a later, real change to the same words', async () => {

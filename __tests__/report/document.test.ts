@@ -19,7 +19,8 @@ const report = (fields: Partial<ReportSource>) =>
     grouping: 'date',
     readings: [aReading('2026-03-02 08:00')],
     medicines: [],
-    pillName: (id) => id,
+    doses: [],
+    pillById: (name) => ({ name, dose: '', formerLabels: [] }),
     ...fields,
   });
 const documentOf = (fields: Partial<ReportSource>) => reportDocument(report(fields), [], format);
@@ -118,7 +119,7 @@ test('whatever is typed as a name, pill or note comes out as that text and adds 
     fc.property(typed, (text) => {
       const html = documentWith(text);
       expect(html.match(/<[^>]*>/g)).toEqual(plainTags);
-      expect(logRows(html)[0].slice(-2)).toEqual([text, text]);
+      expect(logRows(html)[0].slice(-2)).toEqual([text.trim(), text]);
       expect(lowRows(html)[0].at(-1)).toBe(text);
       expect(matches(html, /<h1>(.*)<\/h1>/gs).map(textOf)).toEqual([`Glucose report: ${text}`]);
     }),

@@ -3,6 +3,8 @@
 export const MINUTE = 60_000;
 export const QUARTER = 15 * MINUTE;
 export const DAY = 96 * QUARTER;
+/** Follow-ups are listed before their turn, and some entries cannot be compared. */
+const SPARE = 30;
 export const isoOf = (wallTime: number) => new Date(wallTime).toISOString();
 
 function isDueOnDate({ date, repeatDays, interval, firstDate, lastDate }, today: string) {
@@ -61,7 +63,7 @@ export function bruteForce({ items, snoozes, answers, rangAt, zone, now }, heldI
     if (!expected.some((each) => each.id === id)) expected.push({ id, at, wall, due: [] });
     expected.find((each) => each.id === id).due.push(item);
   }
-  for (let at = start + QUARTER; expected.length < 100; at += QUARTER) {
+  for (let at = start + QUARTER; expected.length < 60 + SPARE; at += QUARTER) {
     while (reached < wallAt(at)) {
       reached += QUARTER;
       for (const owner of new Set(dueAt(reached).map(ownerOf))) ring(owner, reached, at);

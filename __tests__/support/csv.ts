@@ -30,7 +30,7 @@ export const importInto = async (store: Store, file: string | Uint8Array, choice
   storeImport(store, await readyPreview(store, file, choices, job), 'a.csv', job);
 
 export const exportOf = async (store: Store, profile = PROFILE) =>
-  readingsToCsv(await store.readings.live(PROFILE.id), profile, (id) => store.pills.get(id)?.name);
+  readingsToCsv(await store.readings.live(PROFILE.id), profile, (id) => store.pills.get(id));
 
 /** "2026-03-14 08:05 bedtime 112". */
 export function lineOf(reading: Reading, unit: GlucoseUnit = 'mgdl') {

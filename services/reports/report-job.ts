@@ -2,9 +2,15 @@ import { loadImporter } from '@/services/csv/load-importer';
 import { sendFile } from '@/services/files/send-file';
 import type { OutgoingFile } from '@/services/files/types';
 import { format } from '@/services/locale';
+import { deviceZone } from '@/services/time-zone';
+import { readDosesOf } from '@/src/db/doses';
 import type { Store } from '@/src/db/store';
 import { CSV_MIME_TYPE } from '@/src/domain/csv/mime-type';
+import { dueBy } from '@/src/domain/reminders/doses';
+import type { PillById } from '@/src/domain/reminders/pill-labels';
+import { hasEnded } from '@/src/domain/reminders/recurrence';
 import { groupByPeriod } from '@/src/domain/stats';
+import { dayOf, wallTimeAt } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
 import { reportDocument, reportTitle } from '@/src/report/document';
 import { reportFileName } from '@/src/report/file-names';
@@ -38,11 +44,14 @@ interface Request {
 export async function startReport({ store, profile, options, drawCharts }: Request): Promise<ReportJob> {
   const { range, grouping, fileFormat, includesCharts } = options;
   const readings = await store.readings.live(profile.id, range);
-  const pillName = (id: string): string | undefined => store.pills.get(id)?.name;
+  const pillById: PillById = (id) => store.pills.get(id);
+  const wallNow = wallTimeAt(store.now(), deviceZone);
+  const soFar = { ...range, lastDay: Math.min(range.lastDay, dayOf(wallNow)) };
+  const doses = dueBy(await readDosesOf(store, profile.id, soFar, deviceZone), wallNow);
   const medicines = store.pills.live
-    .filter((pill) => pill.profileId === profile.id && pill.active)
+    .filter((pill) => pill.profileId === profile.id && pill.active && !hasEnded(pill, dayOf(wallNow)))
     .sort((a, b) => a.name.localeCompare(b.name));
-  const source: ReportSource = { profile, range, grouping, readings, medicines, pillName };
+  const source: ReportSource = { profile, range, grouping, readings, medicines, doses, pillById };
   const title = reportTitle(source, format);
   const needsPrintDialog = fileFormat === 'pdf' && !outlets.makePdf;
 
@@ -61,7 +70,7 @@ export async function startReport({ store, profile, options, drawCharts }: Reque
     if (fileFormat === 'csv') {
       const { readingsToCsv } = await loadImporter();
       const ordered = grouping === 'period' ? Object.values(groupByPeriod(readings)).flat() : readings;
-      return fileOf('csv', readingsToCsv(ordered, profile, pillName));
+      return fileOf('csv', readingsToCsv(ordered, profile, pillById));
     }
     if (fileFormat === 'pdf' && outlets.makePdf) return fileOf('pdf', await outlets.makePdf(await html()));
     return fileOf('html', await html());

@@ -1,11 +1,12 @@
 import { bandOf } from '@/src/domain/bands';
 import { PERIODS } from '@/src/domain/periods';
+import { pillsTakenWith } from '@/src/domain/reminders/pill-labels';
 import { weightScales } from '@/src/domain/units';
 import { dayOfMoment, minuteOfDay, wallTimeOf } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import { glucoseText } from '@/src/i18n/glucose-text';
-import { readingCountText } from '@/src/i18n/phrases';
+import { pillText, readingCountText } from '@/src/i18n/phrases';
 import type { Reading } from '@/src/validators/records';
 
 import { type Markup, markup } from './markup';
@@ -15,7 +16,7 @@ import { longTable } from './table';
 
 /** Text is looked up once here, because `t` is too slow to call for each row. */
 function rowWriter(report: Report, format: Formatter): (reading: Reading, previous?: Reading) => Markup {
-  const { profile, grouping, pillName } = report;
+  const { profile, grouping, pillById } = report;
   const weightScale = weightScales[profile.weightSystem];
   const flags = {
     low: markup` <b>▼ ${t('readings.band.low')}</b>`,
@@ -34,7 +35,7 @@ function rowWriter(report: Report, format: Formatter): (reading: Reading, previo
     const date = format.dateWithWeekday(day);
     const band = bandOf(reading, profile);
     const weight = reading.weightKg === null ? '' : format.quantity(reading.weightKg, weightScale);
-    const pills = reading.pillIds.flatMap((id) => pillName(id) ?? []).join('\n');
+    const pills = pillsTakenWith(reading, pillById).map(pillText).join('\n');
     const start =
       previous && dayOfMoment(previous) === day
         ? markup`<tr><td class="date again">${date}</td>`

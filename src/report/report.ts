@@ -1,5 +1,7 @@
 import { type ChartData, chartDataOf } from '@/src/domain/chart-data';
 import { type ChartWindow, daysOfBucket } from '@/src/domain/chart-range';
+import type { DoseStatus } from '@/src/domain/reminders/doses';
+import type { PillById } from '@/src/domain/reminders/pill-labels';
 import { type DayRange, dayOfMoment } from '@/src/domain/wall-clock';
 import type { Pill, Profile, Reading } from '@/src/validators/records';
 import type { ReportOptions } from '@/src/validators/report-form';
@@ -14,7 +16,9 @@ export interface ReportSource extends Pick<ReportOptions, 'range' | 'grouping'> 
   readings: readonly Reading[];
   /** The pills that the person takes now. */
   medicines: readonly Pill[];
-  pillName(id: string): string | undefined;
+  /** The range's doses that have been due so far, in time order. */
+  doses: readonly DoseStatus[];
+  pillById: PillById;
 }
 
 export interface Report extends ReportSource {

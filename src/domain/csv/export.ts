@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { type PillById, pillsTakenWith } from '@/src/domain/reminders/pill-labels';
 import { glucoseScales, OFF_SCALE, shownText, weightScales } from '@/src/domain/units';
 import { dayOfMoment, dayToText, minuteOfDay, minuteToText, wallTimeOf } from '@/src/domain/wall-clock';
 import type { Profile, Reading } from '@/src/validators/records';
@@ -14,11 +15,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 const hasOtherSeparator = (cell: string): boolean => /[;\t]/.test(cell);
 
 /** The whole file, in the profile's units and the same in every locale. Rows keep the order given. */
-export function readingsToCsv(
-  readings: readonly Reading[],
-  profile: Profile,
-  pillName: (id: string) => string | undefined,
-): string {
+export function readingsToCsv(readings: readonly Reading[], profile: Profile, pillById: PillById): string {
   const glucose = glucoseScales[profile.glucoseUnit];
   const weight = weightScales[profile.weightSystem];
   let day = NaN;
@@ -35,7 +32,7 @@ export function readingsToCsv(
       weightKg === null ? '' : shownText(weightKg, weight),
       weightKg === null ? '' : weight.symbol,
       // Not Papa's `escapeFormulae`, which guards only the start of a cell and cannot be told from a real apostrophe.
-      guardFormulas(joinNames(reading.pillIds.flatMap((id) => pillName(id) ?? []))),
+      guardFormulas(joinNames(pillsTakenWith(reading, pillById).map(({ name }) => name))),
       guardFormulas(reading.note),
     ];
   });

@@ -7,7 +7,7 @@ import type { Lines, Remark, SkipReason } from './findings';
 import { ImportedIds } from './imported-id';
 import { type AddedWeight, placeWeights } from './lone-weights';
 import { type Pace, ROWS_PER_STEP } from './pace';
-import { PillMatcher } from './pill-matcher';
+import { labelsToKeep, PillMatcher } from './pill-matcher';
 import type { ReadFile } from './read-file';
 
 /** The profile that a file goes into. */
@@ -111,19 +111,22 @@ export function plannedReadings(plan: Plan, days: readonly PlannedDay[], zone: Z
       const wallTime = wallTimeFrom(day, row.minute);
       const offset = row.utcOffsetMinutes ?? (isSteady ? dayOffset : momentAtWallTime(wallTime, zone).utcOffsetMinutes);
       const joinedKg = joinedWeights?.get(row);
+      const takenAt = wallTime - offset * MINUTE_MS;
+      const pills = row.pills.length > 0 ? plan.pills.match(row.pills) : undefined;
       readings.push({
         id: idOf(row, secondPass?.has(row)),
         // The store sets it. Replacing a field there is far cheaper than adding one.
         updatedAt: 0,
         deleted: false,
         profileId: plan.profileId,
-        takenAt: wallTime - offset * MINUTE_MS,
+        takenAt,
         utcOffsetMinutes: offset,
         period: row.period,
         glucoseMgdl: row.glucoseMgdl,
         source: 'csv',
         weightKg: row.weightKg ?? joinedKg ?? null,
-        pillIds: row.pills.length > 0 ? plan.pills.match(row.pills).ids : [],
+        pillIds: pills?.ids ?? [],
+        pillLabels: pills && labelsToKeep(pills, takenAt),
         note: row.note,
         healthSampleId: null,
         offScale: row.offScale,

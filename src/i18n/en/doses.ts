@@ -31,6 +31,13 @@ export const doses = {
     body: 'Give a pill its times, or add a reminder, and it is listed here to tick off.',
     action: 'Go to Pills',
   },
+  report: {
+    taken_one: '{{taken}} of {{due}} dose taken',
+    taken_other: '{{taken}} of {{due}} doses taken',
+    skipped: '{{shown}} skipped',
+    notRecorded: '{{shown}} not recorded',
+    others: 'Other medicines in this range',
+  },
   history: {
     title: 'History',
     open: 'History of {{name}}',
