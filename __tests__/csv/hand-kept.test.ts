@@ -135,6 +135,59 @@ const SHAPES: Record<string, [file: string, readings: string[]]> = {
     'Date;Time;Glucose;Note\n14.05.2026;07:00;5,7;\nDate;;;of new insulin\n15.05.2026;07:00;5,8;',
     inMay('14 07:00 other 5.7', '15 07:00 other 5.8'),
   ],
+  'a time or a remark in the value’s cell': [
+    'Date,Fasting (70-100),Bedtime\n2026-05-14,98 @ 6:40am,120 (cake)\n2026-05-15,(6:50 AM) 99,121*',
+    inMay(
+      '14 06:40 before_breakfast 98',
+      '14 22:00 bedtime 120',
+      '15 06:50 before_breakfast 99',
+      '15 22:00 bedtime 121',
+    ),
+  ],
+  'a word in place of a time': [
+    'Date,Time,Glucose\n2026-05-14,07:10,98\n2026-05-14,13:00,99\n2026-05-14,bedtime,120',
+    inMay('14 07:10 other 98', '14 13:00 other 99', '14 22:00 bedtime 120'),
+  ],
+  'an "after" that follows its meal': [
+    'Date,Fasting,2 h after,Before dinner,2 h after\n2026-05-14,90,130,95,150',
+    inMay(
+      '14 07:00 before_breakfast 90',
+      '14 09:30 after_breakfast 130',
+      '14 18:00 before_dinner 95',
+      '14 20:30 after_dinner 150',
+    ),
+  ],
+  'AM and PM as columns': ['Date,AM,PM\n2026-05-14,110,110', inMay('14 07:30 other 110', '14 19:00 other 110')],
+  'AM and PM as rows': [
+    'Date,AM/PM,Glucose\n2026-05-14,AM,110\n2026-05-14,PM,110',
+    inMay('14 07:30 other 110', '14 19:00 other 110'),
+  ],
+  'doses under a name of their own': [
+    ',Blood sugar,,Insulin,\nDate,Fasting,Bedtime,Morning,Evening\n2026-05-14,5.5,7.5,8,12',
+    inMay('14 07:00 before_breakfast 5.5', '14 22:00 bedtime 7.5'),
+  ],
+  'a title like a header': ['Blood sugar,Date:\nDate,Time,Glucose\n2026-05-14,07:10,98', inMay('14 07:10 other 98')],
+  'one name in the header': [',Glucose\n2026-05-14,98', inMay('14 15:00 other 98')],
+  'the finger that was pricked': [
+    'Date,Glucose,Finger,Tag\n2026-05-14 07:00,98,Left,N/A\n2026-05-14 19:00,99,Right,Bedtime\n2026-05-15 07:00,97,Left,NA',
+    inMay('14 07:00 other 98', '14 19:00 bedtime 99', '15 07:00 other 97'),
+  ],
+  'numbers with exponents': [
+    'Date,Fasting,Bedtime\n2026-05-14,1.01E+02,140',
+    inMay('14 07:00 before_breakfast 101', '14 22:00 bedtime 140'),
+  ],
+  'hours and minutes in two columns': [
+    'Year,Month,Day,Hour,Minute,Glucose\n2026,5,14,8,5,112',
+    inMay('14 08:05 other 112'),
+  ],
+  'one time for several periods': [
+    'Date,Time,Fasting,Bedtime\n2026-05-14,06:40,98,120\n2026-05-15,23:10,,121',
+    inMay('14 06:40 before_breakfast 98', '14 22:00 bedtime 120', '15 23:10 bedtime 121'),
+  ],
+  'weekdays that recur': [
+    'Wd,Date,Glucose\nThu,2026-05-07,98\nFri,2026-05-08,99\nThu,2026-05-14,97',
+    inMay('07 15:00 other 98', '08 15:00 other 99', '14 15:00 other 97'),
+  ],
   'mornings only': [
     'Date,Time,Glucose\n2026-05-14,7:05,98\n2026-05-14,9:10,140',
     inMay('14 07:05 other 98', '14 09:10 other 140'),
@@ -177,6 +230,24 @@ const QUESTIONS: Record<string, [about: string, file: string, answer: Choices, r
     'Nani,Siku,Kipimo\nBibi,2026-05-14 07:00,5.5\nBabu,2026-05-14 07:05,212\nBibi,2026-05-15 07:00,6.0',
     { person: 'Bibi' },
     inMay('14 07:00 other 5.5', '15 07:00 other 6.0'),
+  ],
+  'one person after the other': [
+    'person',
+    'Nani,Date,Glucose\nBibi,2026-05-14,101\nBibi,2026-05-15,102\nBabu,2026-05-16,201',
+    { person: 'Babu' },
+    inMay('16 15:00 other 201'),
+  ],
+  'names in lower case': [
+    'person',
+    'Who tested,Date,Glucose\nmum,2026-05-14,101\ndad,2026-05-14,201',
+    { person: 'dad' },
+    inMay('14 15:00 other 201'),
+  ],
+  'rows of a type that is not known': [
+    'columns',
+    'Date,Type,Value\n2026-05-14,Glucose,5.6\n2026-05-15,Pre-gym,4.1\n2026-05-15,Insulin,12',
+    { columns: { 'Date\nType\nValue': [{ role: 'date' }, { role: 'period' }, { role: 'glucose' }] } },
+    inMay('14 15:00 other 5.6', '15 15:00 other 4.1'),
   ],
   'a name written once': [
     'person',
@@ -225,6 +296,18 @@ const QUESTIONS: Record<string, [about: string, file: string, answer: Choices, r
 test.each(Object.entries(QUESTIONS))('asks about %s', async (_, [about, file, answer, readings]) => {
   expect(await preview(await newStore(), file)).toMatchObject({ status: 'question', about });
   expect((await imported(file, answer)).lines).toEqual(readings);
+});
+
+test.each([
+  'Date,Fasting,Sugar before insulin\n2026-05-14,101,140',
+  'Date,Fasting,Before dinner,Bedtime\n2026-05-14,101,140,12',
+  'Date,Glucose,Usiku\n2026-05-14,5.5,4\n2026-05-15,5.6,4',
+])('asks about the numbers in %j', async (file) => {
+  expect(await preview(await newStore(), file)).toMatchObject({ about: 'columns', tables: [{ doubt: 'readings' }] });
+});
+
+test.each(['110/145', '05. Jun'])('a column of values like %s is listed as skipped, and not lost', async (cell) => {
+  expect((await imported(`Date,Fasting,Bedtime\n2026-05-14,101,${cell}`)).skipped).toEqual({ unreadable: [2] });
 });
 
 test('a name that the file lacks is asked again, and does not import someone else', async () => {

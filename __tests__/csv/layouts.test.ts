@@ -123,6 +123,10 @@ a2,xDrip,1778742300000,2026-05-14T09:05:00.000+0200,10,NONE,sgv,0,98,4,120,NA
 a3,meter,1778742600000,2026-05-14T09:10:00.000+0200,NA,NA,mbg,NA,NA,NA,120,31`,
     ['2026-05-14 09:00 other 112', '2026-05-14 09:10 other 31'],
   ],
+  'Nightscout without a header': [
+    '"2026-05-14T07:00:00.000Z"\t1778742000000\t112\t"Flat"\t"xDrip"\n"2026-05-14T06:55:00.000Z"\t1778741700000\t5\t"NOT COMPUTABLE"\t"xDrip"',
+    ['2026-05-14 07:00 other 112'],
+  ],
   'Diaguard’s backup': [
     '"meta";"25"\n"food";"Apple";"";"";"12.0"\n"entry";"2026-05-14 08:05:00";"tired"\n"measurement";"pulse";"88.0"\n"measurement";"bloodsugar";"31.0"\n"entryTag";"walk"\n"entry";"2026-05-14 12:00:00";\n"measurement";"meal";"45.0"',
     ['2026-05-14 08:05 other 31'],

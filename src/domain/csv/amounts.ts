@@ -2,6 +2,7 @@ import { isWithinScale, type WeightSystem, weightScales } from '@/src/domain/uni
 
 import type { FileUnit } from './file-units';
 import { ABOVE_SENSOR_WORDS, BELOW_SENSOR_WORDS, OTHER_UNITS } from './vocabulary';
+import { type Clock, readClock } from './when';
 import { oneOf, squash } from './words';
 
 const UNIT_LABELS: [FileUnit, RegExp][] = [
@@ -31,6 +32,9 @@ export interface Amount {
   kind: 'number' | 'high' | 'low' | 'pastOtherLimit' | 'belowSensor' | 'aboveSensor' | 'unreadable';
   value: number;
   label: FileUnit | null;
+  /** Written beside the value, as in "98 @ 7:10" and "98 (after a walk)". */
+  clock?: Clock;
+  remark?: string;
 }
 
 const NUMBER = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]\d\d?)?$/i;
@@ -56,13 +60,25 @@ function readAmount(text: string): Amount {
   return { kind: kindOfWord(rest.trim()), value, label };
 }
 
+const CLOCK_BESIDE = /(?:[(@]|\bat )?\s*\b(\d\d?(?::\d\d(?: ?[ap]\.?m\.?)?| ?[ap]\.?m\.?))\s*[)-]?/i;
+const REMARK_AFTER = /\s*(?:\((\D+)\)|([*!?]+))$/;
+
+function readAnnotatedAmount(text: string): Amount {
+  const plain = readAmount(text);
+  if (plain.kind !== 'unreadable') return plain;
+  const clock = readClock(CLOCK_BESIDE.exec(text)?.[1] ?? '') ?? undefined;
+  const rest = (clock ? text.replace(CLOCK_BESIDE, ' ') : text).trim().replace(/ ?[-,]$/, '');
+  const [, words, signs] = REMARK_AFTER.exec(rest) ?? [];
+  return { ...readAmount(rest.replace(REMARK_AFTER, '')), clock, remark: words ?? signs };
+}
+
 /** The values in a glucose cell: none when it is blank, and several where a paper log squeezed in a retest. */
 export function readAmounts(cell: string): Amount[] {
   if (cell.length > MAX_CELL_LENGTH) return [readAmount('')];
   return cell
     .normalize('NFKC')
-    .split('|')
-    .flatMap((part) => (isBlank(part) ? [] : [readAmount(part.trim().replace(/^'/, ''))]));
+    .split(/[|\n](?!\s*[(@]|\s*\d\d?:\d\d\s*$)/)
+    .flatMap((part) => (isBlank(part) ? [] : [readAnnotatedAmount(part.trim().replace(/^'/, ''))]));
 }
 
 export const holdsAmount = (cell: string): boolean =>

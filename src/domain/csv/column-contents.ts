@@ -1,9 +1,9 @@
 // What the cells of a column hold, whatever it is called.
 import { holdsAmount, isBlank, readAmounts, readUnitCell } from './amounts';
-import { type NameHint, readName } from './column-names';
+import { type NameHint, readNames } from './column-names';
 import { NO_WORDS, YES_WORDS } from './vocabulary';
 import type { WhenReader } from './when';
-import { oneOf } from './words';
+import { oneOf, remembering } from './words';
 
 const CONTENTS = ['date', 'number', 'clock', 'meridiem', 'unit', 'yesNo', 'text'] as const;
 export type Content = (typeof CONTENTS)[number] | 'empty';
@@ -55,7 +55,7 @@ export function cellsOf(rows: readonly string[][], index: number, limit = Infini
 
 function contentOfCell(cell: string, readWhen: WhenReader): Content {
   const { date, clock } = readWhen(cell);
-  if (date?.hasYear) return 'date';
+  if (date?.hasYear || (date && clock)) return 'date';
   // Before the next two, because "8.05" is also a time and a day.
   if (holdsAmount(cell)) return 'number';
   if (date || clock) return date ? 'date' : 'clock';
@@ -66,7 +66,7 @@ function contentOfCell(cell: string, readWhen: WhenReader): Content {
 function contentOf(cells: readonly string[], readWhen: WhenReader): Content {
   if (cells.length === 0) return 'empty';
   if (cells.every(isYesOrNo)) return 'yesNo';
-  const contents = cells.map((cell) => contentOfCell(cell, readWhen));
+  const contents = cells.map(remembering((cell) => contentOfCell(cell, readWhen)));
   // Remarks such as "forgot" stand among any cells, so text counts for half.
   const weights = CONTENTS.map(
     (content) => shareOf(contents, (each) => each === content) / (content === 'text' ? 2 : 1),
@@ -76,6 +76,7 @@ function contentOf(cells: readonly string[], readWhen: WhenReader): Content {
 
 export function describeColumns(names: readonly string[], rows: readonly string[][], readWhen: WhenReader): Column[] {
   const sample = sampleOf(rows).filter(holdsData);
+  const hints = readNames(names);
   return names.map((name, index) => {
     const sampled = cellsOf(sample, index);
     // A column that is seldom filled is searched from end to end.
@@ -89,8 +90,8 @@ export function describeColumns(names: readonly string[], rows: readonly string[
           .filter((cell) => readWhen(cell).date),
       );
     const content = contentOf(cells, readWhen);
-    const amounts = content === 'date' || content === 'yesNo' ? [] : cells.flatMap(readAmounts);
+    const amounts = content === 'number' || content === 'text' ? cells.flatMap(remembering(readAmounts)) : [];
     const numbers = amounts.filter(({ kind }) => kind === 'number').map(({ value }) => value);
-    return { index, name, hint: readName(name), cells, filledShare: sampled.length / sample.length, content, numbers };
+    return { index, name, hint: hints[index], cells, filledShare: sampled.length / sample.length, content, numbers };
   });
 }

@@ -13,10 +13,11 @@ import {
   tagFrom,
 } from './tags';
 import {
-  BOOKKEEPING_NAMES,
-  BOOKKEEPING_WORDS,
   CALIBRATION_WORDS,
+  CIRCUMSTANCE_WORDS,
   COLUMN_NAMES,
+  IDENTIFIER_NAMES,
+  IDENTIFIER_WORDS,
   NOT_GLUCOSE_WORDS,
   PHRASES,
   TIMESTAMP_WORDS,
@@ -60,12 +61,14 @@ for (const role of Object.keys(COLUMN_NAMES) as NamedRole[]) {
 }
 const MAX_NAME_LENGTH = 120;
 const CLOCK_IN_NAME = /\b(\d\d?(?:[:.h]\d\d)?\s?[ap]\.?m\b\.?|\d\d?[:.h]\d\d\b(?::00)?)(?:\s?(?:uhr|h)\b)?/i;
+const TARGET_IN_NAME = /\((?:target|goal)?[\s:]*(?:[<≤]|[\d.,]+ ?[-–])\s*[\d.,]+\s*\)/i;
 // "2h" is two hours after a meal.
 const HOUR_AS_NAME = /^(?:kl\.? ?(\d\d?)|(\d\d?) ?(?:uhr|o'clock)|(0\d|[3-9]|\d\d) ?h)$/i;
 
 const mentionsTimestamp = mentioning(TIMESTAMP_WORDS);
-const mentionsBookkeeping = mentioning(BOOKKEEPING_WORDS);
-const isBookkeepingName = oneOf(BOOKKEEPING_NAMES);
+export const mentionsCircumstance = mentioning(CIRCUMSTANCE_WORDS);
+const mentionsIdentifier = mentioning(IDENTIFIER_WORDS);
+const isIdentifierName = oneOf(IDENTIFIER_NAMES);
 export const mentionsOtherQuantity = mentioning(NOT_GLUCOSE_WORDS);
 export const mentionsCalibration = mentioning(CALIBRATION_WORDS);
 
@@ -98,33 +101,56 @@ function knownValues(meanings: readonly Meaning[], tag: Tag): ValueKind {
   if (has('glucose')) return 'glucose';
   if (namesMealTime(tag) || has('night')) return 'period';
   if (has(...DAY_PARTS)) return 'dayPart';
-  if (has('breakfast', 'lunch', 'dinner', 'snack', 'other')) return 'meal';
+  if (has('breakfast', 'lunch', 'dinner', 'snack', 'other', 'occasion')) return 'meal';
   return has('value') ? 'value' : 'unknown';
 }
 
 function unknownValues(name: string, label: FileUnit | null): ValueKind {
   const words = wordsOf(name);
-  // "Before insulin" may well be a reading.
-  if (words.length === 2 && tagFrom(meaningsOf(words[0]) ?? []).side) return 'unknown';
-  if (mentionsOtherQuantity(name) || mentionsCalibration(name) || words.includes('id')) return 'somethingElse';
+  // "Before insulin" and "Sugar after correction" may well be readings.
+  const endsInEvent = tagFrom(meaningsOf(words[words.length - 2] ?? '') ?? []).side !== null;
+  if (
+    mentionsOtherQuantity(endsInEvent ? words.slice(0, -2).join(' ') : name) ||
+    mentionsCalibration(name) ||
+    words.includes('id')
+  )
+    return 'somethingElse';
   if (label) return 'perhaps';
   const bracketed = /[([](.*)[)\]]/.exec(name)?.[1] ?? (words.length > 1 ? words[words.length - 1] : name);
-  if (isOtherUnit(bracketed)) return 'somethingElse';
+  if (name.length > 1 && isOtherUnit(bracketed)) return 'somethingElse';
   if (mentionsGlucose(name)) return 'perhaps';
-  return mentionsBookkeeping(name) || isBookkeepingName(name) || name.trim() === '#' ? 'somethingElse' : 'unknown';
+  return mentionsIdentifier(name) || isIdentifierName(name) || name.trim() === '#' ? 'somethingElse' : 'unknown';
 }
 
 export function readName(written: string): NameHint {
   const name = written.slice(0, MAX_NAME_LENGTH).normalize('NFKC');
-  const { label, rest: withClock } = splitUnit(name);
+  const { label, rest: withTarget } = splitUnit(name);
+  const withClock = withTarget.replace(TARGET_IN_NAME, '');
   const { clock, rest } = splitClock(withClock);
-  const meanings = meaningsOf(squash(rest));
+  const meanings = isIdentifierName(name) ? null : meaningsOf(squash(rest));
   const tag = meanings ? tagFrom(meanings) : tagAmongWords(rest);
   let values = meanings ? knownValues(meanings, tag) : unknownValues(rest, label);
   if (meanings && clock && values !== 'glucose') values = 'period';
   else if (meanings && values === 'unknown' && label) values = 'value';
   const isTagged = namesMealTime(tag) || namesTimeOfDay(tag) || (meanings && tag.isControlTest);
   return { ...namedRole(name), values, label, tag: isTagged ? tag : NO_TAG, clock };
+}
+
+/** On a paper log, "2 h after" follows the meal that the column before it names, and "Before" precedes the next. */
+export function readNames(names: readonly string[]): NameHint[] {
+  const hints = names.map(readName);
+  const isBareSide = ({ tag }: NameHint): boolean => tag.side !== null && tag.period === null;
+  const slots = hints.filter((hint) => hint.tag !== NO_TAG && hint.values !== 'somethingElse');
+  return hints.map((hint) => {
+    const { side } = hint.tag;
+    if (!side || !isBareSide(hint) || !slots.includes(hint)) return hint;
+    const at = slots.indexOf(hint);
+    const neighbour = side === 'after' ? slots.slice(0, at).findLast((each) => !isBareSide(each)) : slots[at + 1];
+    const meal = neighbour?.tag.meal;
+    return meal && (side === 'after' || neighbour.tag.side !== 'before')
+      ? { ...hint, tag: tagFrom([side, meal]) }
+      : hint;
+  });
 }
 
 export type RowKind = 'glucose' | 'weight' | 'somethingElse' | 'tag' | 'unknown';

@@ -1,9 +1,10 @@
 // Gives each column of a table a role, from what it holds and with its name as a hint.
 import { readUnitCell, weightSystemIn } from './amounts';
-import { cellsOf, type Column, describeColumns, sampleOf, shareOf } from './column-contents';
-import { type NamedRole, readKind } from './column-names';
+import { type Column, describeColumns, shareOf } from './column-contents';
+import { mentionsCircumstance, type NamedRole, readKind } from './column-names';
 import { findDateColumns } from './date-columns';
 import { findGlucoseColumns } from './glucose-columns';
+import { findPersonColumn } from './person-column';
 import { type ColumnDoubt, RoleSheet } from './role-sheet';
 import type { ColumnUse, Role } from './roles';
 import type { Table } from './tables';
@@ -19,12 +20,9 @@ export interface ColumnGuess {
   mayBeReadings: number[];
 }
 
-const MAX_UNNAMED_PEOPLE = 6;
-// Capitalised, or in a script without capitals.
-const PERSON_NAME = /^[^\sa-z\u00df-\u00ff\u0430-\u045f\d][^\s\d,;:]*( [^\s,;:]+){0,2}$/;
-
 const isWords = ({ content }: Column): boolean => content === 'text' || content === 'empty';
-const isUnnamed = ({ hint }: Column): boolean => hint.role === null && hint.values !== 'somethingElse';
+const isUnnamed = ({ hint, name }: Column): boolean =>
+  hint.role === null && hint.values !== 'somethingElse' && !mentionsCircumstance(name);
 const isTag = (cell: string): boolean => readTag(cell) !== NO_TAG;
 
 function giveBest(sheet: RoleSheet, role: Role & NamedRole, fits: (column: Column) => boolean): void {
@@ -85,42 +83,29 @@ function findTagColumns(sheet: RoleSheet): void {
       if (content === 'empty' ? hint.role === 'period' : cells.some((cell) => /\D/.test(cell) && isTag(cell)))
         sheet.give('period', column);
     } else if (
-      content === 'text' &&
-      hint.role !== 'person' &&
+      (content === 'text' || content === 'meridiem') &&
       hint.values !== 'somethingElse' &&
-      shareOf(cells, isTag) >= 0.5
+      shareOf(cells, isTag) >= (hint.role === 'person' ? 1 : 0.5)
     )
       sheet.give('period', column);
   }
 }
 
-/** A few capitalised names that recur, and that differ within a day as weekdays and months do not. */
-function looksLikePeople(column: Column, sheet: RoleSheet): boolean {
-  const { rows } = sheet;
-  const names = new Set(column.cells);
-  const isFewNames = names.size > 1 && names.size <= MAX_UNNAMED_PEOPLE && names.size < column.cells.length;
-  if (!isFewNames || column.filledShare < 0.8 || !column.cells.every((cell) => PERSON_NAME.test(cell))) return false;
-  const dateColumns = (['date', 'day', 'month'] as const).flatMap((role) => sheet.columnsOf(role));
-  const nameOn = new Map<string, string>();
-  let date = '';
-  return (rows.length > 20_000 ? sampleOf(rows) : rows).some((cells) => {
-    date = dateColumns.map(({ index }) => (cells[index] ?? '').replace(/\d\d?:\d\d.*/, '').trim()).join('') || date;
-    const name = cells[column.index]?.trim();
-    if (name && !nameOn.has(date)) nameOn.set(date, name);
-    return name && nameOn.get(date) !== name;
-  });
+/** Beside rows called "Glucose", those called "Pre-gym" may be readings too, unless a unit tells. */
+function doubtUnknownKinds(sheet: RoleSheet): void {
+  const [kind] = sheet.columnsOf('kind');
+  const [value] = sheet.columnsOf('glucose');
+  if (!kind || !value || value.hint.values === 'glucose' || sheet.has('unit')) return;
+  const kinds = [
+    ...new Set(
+      sheet.rows.filter((cells) => /\d/.test(cells[value.index] ?? '')).map((cells) => cells[kind.index] ?? ''),
+    ),
+  ].map(readKind);
+  if (kinds.includes('glucose') && kinds.includes('unknown')) sheet.doubt('kinds');
 }
 
 function findWordColumns(sheet: RoleSheet): void {
-  giveBest(sheet, 'person', (column) => {
-    const names = new Set(cellsOf(sheet.rows, column.index).map((name) => name.toLowerCase()));
-    return names.size > 1;
-  });
-  giveFirst(
-    sheet,
-    'person',
-    (column) => isUnnamed(column) && column.content === 'text' && looksLikePeople(column, sheet),
-  );
+  findPersonColumn(sheet, sheet.free().filter(isUnnamed));
   const isProse = ({ cells }: Column): boolean =>
     new Set(cells).size * 2 > cells.length &&
     cells.some((cell) => /[^\s\d]{2} [^\sA-Z\d]{2}|[\u3040-\u9fff]{5}/.test(cell));
@@ -155,6 +140,7 @@ export function guessColumns(
   findGlucoseColumns(sheet);
   keepTimes(sheet, times);
   findTagColumns(sheet);
+  doubtUnknownKinds(sheet);
   findWordColumns(sheet);
   return {
     columns,

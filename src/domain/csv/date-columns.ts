@@ -107,9 +107,8 @@ function timeCandidates(sheet: RoleSheet, readWhen: WhenReader): Column[] {
           hint.role !== 'pills'
         );
       }
-      return content === 'date'
-        ? !dateHasTimes
-        : content === 'empty' || cells.some((cell) => /\d\d|\d ?[ap]/i.test(cell));
+      if (dateHasTimes) return content === 'clock';
+      return content === 'empty' || cells.some((cell) => /\d\d|\d ?[ap]/i.test(cell));
     })
     .sort((a, b) => rankAs('time', a) - rankAs('time', b));
 }
@@ -119,7 +118,17 @@ export function findDateColumns(sheet: RoleSheet, titles: readonly string[], rea
   findDate(sheet, titles, readWhen);
   const times = timeCandidates(sheet, readWhen);
   const meridiem = sheet.free().find(({ hint, content }) => hint.role === 'meridiem' || content === 'meridiem');
-  if (meridiem) sheet.give('meridiem', meridiem);
+  const dateHasClock = sheet.columnsOf('date').some((date) => isMostly(date, (cell) => readWhen(cell).clock));
+  // With no times to go with, AM and PM are parts of the day.
+  if (meridiem && (times.length > 0 || dateHasClock)) sheet.give('meridiem', meridiem);
+  const minute = sheet.free().find(({ hint }) => hint.role === 'minute');
+  const hour =
+    minute &&
+    sheet.free().find(({ hint, cells }) => hint.role === 'time' && cells.every((cell) => /^\d\d?$/.test(cell)));
+  if (hour) {
+    sheet.give('minute', minute);
+    return [hour];
+  }
   if (times.length > 0) return times;
 
   // "08.05" and "0805" pass for numbers.
@@ -128,12 +137,7 @@ export function findDateColumns(sheet: RoleSheet, titles: readonly string[], rea
   const time = numbers.find(
     (column) => column.hint.values === 'unknown' && !column.hint.role && column.cells.every(isTime),
   );
-  if (
-    !time ||
-    numbers.length < 2 ||
-    sheet.columnsOf('date').some((date) => isMostly(date, (cell) => readWhen(cell).clock))
-  )
-    return [];
+  if (!time || numbers.length < 2 || dateHasClock) return [];
   sheet.doubt('times');
   return [time];
 }

@@ -22,6 +22,7 @@ const THREE_NUMBERS = /^(\d{1,4})[-/.] ?(\d\d?)[-/.] ?(\d{1,4})[ T,.]*$/;
 // With room for a weekday on either side.
 const TWO_NUMBERS = /^(?:[^\d\s]+ )?(\d\d?)([-/.月월]) ?(\d\d?)[ ,.日일]*(?:\(\D+\)|[^\d\s]{2,3})?$/;
 const WORDS = /[A-Za-z\u00c0-\u024f\u0370-\u04ff]{3,}/g;
+const EXPONENT = /\de[+-]\d/i;
 const MAX_DATE_LENGTH = 60;
 
 /** NaN for a day that the calendar lacks. */
@@ -74,7 +75,8 @@ const HALF_DAY_WORDS = /\b[ap]\.?m\b|\d[ap]m|[午오]/i;
 export function readDate(text: string): WrittenDate | null {
   const plain = THREE_NUMBERS.exec(text) ?? /^(\d{4})(\d\d)(\d\d)[ T]*$/.exec(text);
   if (plain) return fromThreeNumbers(text, plain[1], plain[2], plain[3]);
-  const numbers = text.length > MAX_DATE_LENGTH || HALF_DAY_WORDS.test(text) ? null : text.match(/\d+/g);
+  const numbers =
+    text.length > MAX_DATE_LENGTH || HALF_DAY_WORDS.test(text) || EXPONENT.test(text) ? null : text.match(/\d+/g);
   if (!numbers || numbers.length > 3 || numbers.some((digits) => digits.length > 4)) return null;
 
   const [first, second, third] = numbers;

@@ -6,8 +6,7 @@ import type { RoleSheet } from './role-sheet';
 import { NO_TAG } from './tags';
 import { squash } from './words';
 
-/** With this many values, a pattern among them is no accident. */
-const TELLING_COUNT = 8;
+const HIGHEST_CODE = 6;
 const TYPICAL_GL_BELOW = 2.6;
 
 function likelyUnit(numbers: readonly number[]): FileUnit {
@@ -16,31 +15,34 @@ function likelyUnit(numbers: readonly number[]): FileUnit {
   return median > fileScales.mmol.max ? 'mgdl' : median < TYPICAL_GL_BELOW ? 'gl' : 'mmol';
 }
 
-/** Numbers that count the rows, or never change. */
-function isCounterOrConstant(numbers: readonly number[]): boolean {
-  const steps = numbers.slice(1).map((value, at) => value - numbers[at]);
-  const isLong = numbers.length >= TELLING_COUNT;
-  if (steps.every((step) => step === 0)) return isLong || numbers[0] === 1;
-  return numbers.every(Number.isInteger) && steps.every((step) => step > 0) && (isLong || numbers[0] <= 1);
+/** Numbers that count the rows from one, or small codes such as a record type of 0 to 6. */
+function isCounterOrCode(numbers: readonly number[]): boolean {
+  if (!numbers.every(Number.isInteger) || Math.min(...numbers) > 1) return false;
+  const steps = numbers.slice(1).map((value, at) => Math.sign(value - numbers[at]));
+  return Math.max(...numbers) <= HIGHEST_CODE || steps.every((step) => step !== 0 && step === steps[0]);
 }
 
 /** Whether a column's numbers could be readings like `known`, or in any unit when none are known. */
 function isLikeReadings(column: Column, known: readonly number[]): boolean {
   const numbers = column.numbers.filter((value) => value !== 0);
-  if (numbers.length === 0) return column.content === 'number' && column.numbers.length === 0;
-  if (isCounterOrConstant(column.numbers)) return false;
+  if (numbers.length === 0) {
+    // Only HI and LO, or numbers that cannot be read under a name that vouches for them.
+    return (
+      column.numbers.length === 0 &&
+      (column.hint.values === 'unknown' ? column.content === 'number' : holdsNumbers(column))
+    );
+  }
+  if (isCounterOrCode(column.numbers)) return false;
   const units = known.length > 0 && !column.hint.label ? [likelyUnit(known)] : FILE_UNITS;
   const fits = (value: number): boolean =>
     units.some((unit) => value >= fileScales[unit].min && value <= fileScales[unit].max);
-  // Whole numbers beside readings with decimals are doses or codes.
-  const isCoarser =
-    column.hint.values === 'unknown' &&
-    numbers.length >= TELLING_COUNT &&
-    numbers.every(Number.isInteger) &&
-    known.length > 0 &&
-    shareOf(known, Number.isInteger) < 0.5;
-  return shareOf(numbers, fits) >= 0.5 && !isCoarser;
+  return shareOf(numbers, fits) >= 0.5;
 }
+
+/** Also where they cannot be read, as in "110/145" or a 5.6 that a spreadsheet made "05. Jun". */
+const holdsNumbers = ({ content, cells }: Column): boolean =>
+  content === 'number' ||
+  ((content === 'text' || content === 'date') && shareOf(cells, (cell) => /^\d/.test(cell)) >= 0.5);
 
 const haveOneName = (columns: readonly Column[]): boolean =>
   new Set(columns.map(({ name }) => squash(name).replace(/\d/g, ''))).size <= 1;
@@ -48,8 +50,8 @@ const haveOneName = (columns: readonly Column[]): boolean =>
 /** The columns whose names settle that they hold readings. */
 function namedColumns(sheet: RoleSheet, free: readonly Column[]): Column[] {
   const ofKind = (kind: ValueKind): Column[] => free.filter(({ hint }) => hint.values === kind);
-  const withNumbers = (kind: ValueKind): Column[] => ofKind(kind).filter(({ content }) => content === 'number');
-  const general = ofKind('value').filter(({ content }) => content === 'number' || content === 'empty');
+  const withNumbers = (kind: ValueKind): Column[] => ofKind(kind).filter(holdsNumbers);
+  const general = ofKind('value').filter((column) => holdsNumbers(column) || column.content === 'empty');
   const labelled = general.filter(({ hint }) => hint.label);
   const plain = [ofKind('glucose'), labelled, general].find((columns) => columns.length > 0) ?? [];
   if (plain === general && !haveOneName(general)) askAbout(sheet, general);
@@ -110,8 +112,15 @@ export function findGlucoseColumns(sheet: RoleSheet): void {
   sheet.give('glucose', ...named);
 
   const known = named.flatMap(({ numbers }) => numbers);
+  // "Bedtime" may be a dose.
+  const isOdd = ({ hint, numbers }: Column): boolean =>
+    hint.values !== 'glucose' &&
+    !hint.label &&
+    numbers.length > 0 &&
+    (likelyUnit(numbers) === 'mgdl') !== (likelyUnit(known) === 'mgdl');
+  askAbout(sheet, named.filter(isOdd));
   const candidates = free
-    .filter((column) => !named.includes(column) && (column.content === 'number' || column.numbers.length > 1))
+    .filter((column) => !named.includes(column) && (holdsNumbers(column) || column.numbers.length > 1))
     .filter((column) => column.hint.values === 'perhaps' || isLikeReadings(column, known));
   if (named.length === 0) return chooseAmong(sheet, candidates);
   askAbout(sheet, candidates);

@@ -48,7 +48,8 @@ function minutesFrom(start: number, list: readonly Timed[]): number[] {
     const morning = clock.minute % HALF_DAY;
     if (!isOpen(draft)) previous = clock.minute;
     else if (namesTimeOfDay(tag) && (tag.period || !tag.side)) {
-      const isLater = Math.abs(morning + HALF_DAY - tag.usualMinute) < Math.abs(morning - tag.usualMinute);
+      const apart = Math.abs(morning - tag.usualMinute);
+      const isLater = Math.min(apart, MINUTES_IN_DAY - apart) > HALF_DAY / 2;
       return morning + (isLater ? HALF_DAY : 0);
     } else previous = morning + HALF_DAY * Math.max(0, Math.ceil((previous - morning) / HALF_DAY));
     return previous;

@@ -13,7 +13,7 @@ const HEAD_CHARACTERS = 200_000;
 const ROWS_BELOW = 40;
 
 // A number, or something with the digits of a date. "3 AM" and "07:00" may be names, and so may "7.00" after a word.
-const DATA_CELL = /^\s*[+-]?\d+(?:[.,]\d+)?\s*$|^\W*\d+[-/.] ?\w+[-/.] ?\d+/;
+const DATA_CELL = /^\s*[+-]?\d+(?:[.,]\d+)?\s*$|^[\s"']*\d+[-/.] ?\w+[-/.] ?\d+/;
 const DOTTED_HOUR = /^\s*\d\d?\.[03]0\s*$/;
 
 export const isDataCell = (cell: string): boolean => DATA_CELL.test(cell);
@@ -24,7 +24,7 @@ export function mayBeHeader(cells: readonly string[], readWhen: WhenReader): boo
   const filled = filledCells(cells);
   const mayNameHours = filled.length > 2 && readName(filled[0]).role === 'date';
   const isData = (cell: string): boolean =>
-    (isDataCell(cell) && !(mayNameHours && DOTTED_HOUR.test(cell))) || readWhen(cell).date !== null;
+    (isDataCell(cell) && !(mayNameHours && DOTTED_HOUR.test(cell))) || readWhen(cell).date?.hasYear === true;
   return filled.length > 1 && !filled.some(isData);
 }
 
@@ -46,7 +46,10 @@ export function isTwoRowHeader(upper: readonly string[], lower: readonly string[
     return role !== null || label !== null || values !== 'unknown';
   };
   const isShared = (at: number): boolean => Boolean(upper[at]?.trim() && lower[at]?.trim());
-  const hasGroups = new Set(below).size < below.length && lower.some((_, at) => isShared(at));
+  const isRepeated = (at: number): boolean => below.filter((cell) => cell === lower[at]).length > 1;
+  const hasGroups =
+    lower.some((_, at) => isShared(at) && isRepeated(at)) &&
+    upper.every((cell, at) => at === 0 || !isShared(at) || isRepeated(at) || isKnown(cell));
   const fillsGaps = lower.some((cell, at) => cell.trim() !== '' && !upper[at]?.trim());
   const isUnits = below.every(
     (cell) => readName(cell).label !== null || /^\s*(\(.*\)|\[.*]|kg|lbs?|g|u|units)\s*$/i.test(cell),
@@ -60,15 +63,15 @@ export function isTwoRowHeader(upper: readonly string[], lower: readonly string[
 
 /** One name for each column. A name in the upper row also covers the parts to its right, as a merged cell did. */
 export function joinedNames(upper: readonly string[], lower: readonly string[]): string[] {
-  const parts = lower.map((cell) => cell.trim());
+  const parts = lower.map((cell) => (/^\s*-*\s*$/.test(cell) ? '' : cell.trim()));
   const isPart = (name: string): boolean =>
     parts.indexOf(name) !== parts.lastIndexOf(name) || (meaningsOf(squash(name)) ?? []).join() === 'after';
   let group = '';
   let inGroup: string[] = [];
   return Array.from({ length: Math.max(upper.length, lower.length) }, (_, at) => {
     const [own, part] = [upper[at]?.trim() ?? '', parts[at] ?? ''];
-    const isGlucoseGroup = readName(group).values === 'glucose' && readName(part).role === null;
-    if (own || !part || inGroup.includes(part) || !(isPart(part) || isGlucoseGroup)) [group, inGroup] = [own, []];
+    const isQuantity = /^(glucose|somethingElse)$/.test(readName(group).values) && readName(part).role === null;
+    if (own || !part || inGroup.includes(part) || !(isPart(part) || isQuantity)) [group, inGroup] = [own, []];
     inGroup.push(part);
     // A date or a note stays one, whatever is written above it.
     return /^(date|note|weight|pills)$/.test(readName(part).role ?? '') ? part : `${group} ${part}`.trim();
@@ -97,26 +100,32 @@ function headsOf(text: string): { delimiter: string; rows: string[][] }[] {
 
 /** The first row that names a date and readings, or else the widest row of names that has numbers under it. */
 export function findHeader(text: string, readWhen: WhenReader): HeaderPlace {
-  const hasDate = (cells: string[]): boolean => cells.some((cell) => readWhen(cell).date);
-  const hasAmount = (cells: string[]): boolean => cells.some(holdsAmount);
+  const heads = headsOf(text);
+  if (heads.some(({ rows }) => rows.some((cells) => filledCells(cells).length > MAX_COLUMNS))) {
+    throw new UnusableFileError('tooManyColumns');
+  }
+  for (const { delimiter, rows } of heads) {
+    const index = rows.findIndex((cells) => mayBeHeader(cells, readWhen) && namesDate(cells) && namesReadings(cells));
+    if (index >= 0) return { delimiter, index, isKnown: true };
+  }
+
   let best: (HeaderPlace & { score: number }) | undefined;
   let hasReadings = false;
-  for (const { delimiter, rows } of headsOf(text)) {
+  for (const { delimiter, rows } of heads) {
     const widths = rows.map((cells) => filledCells(cells).length);
-    if (widths.some((width) => width > MAX_COLUMNS)) throw new UnusableFileError('tooManyColumns');
-    const readings = rows.map((cells, at) => widths[at] > 1 && hasAmount(cells) && hasDate(cells));
-    for (const [index, cells] of rows.entries()) {
-      if (!mayBeHeader(cells, readWhen)) continue;
-      if (namesDate(cells) && namesReadings(cells)) return { delimiter, index, isKnown: true };
-      // Rows of readings above it show a remark, unless they are as narrow as "Born,1/2/1950,Age,76".
-      if (widths.some((width, at) => at < index && readings[at] && width >= widths[index])) continue;
-      const isOverReadings = readings.slice(index + 1, index + 1 + ROWS_BELOW).includes(true);
-      const isOverNumbers = rows.slice(index + 1, index + 4).some((row) => row.length > 1 && hasAmount(row));
-      const score = (isOverReadings ? 2 * MAX_COLUMNS : 0) + (namesDate(cells) ? MAX_COLUMNS : 0) + widths[index];
-      if ((isOverReadings || isOverNumbers) && score > (best?.score ?? 0))
-        best = { delimiter, index, isKnown: false, score };
-    }
+    const amounts = rows.map((cells, at) => widths[at] > 1 && cells.some(holdsAmount));
+    const readings = rows.map((cells, at) => amounts[at] && cells.some((cell) => readWhen(cell).date));
     hasReadings ||= readings.includes(true);
+    rows.forEach((cells, index) => {
+      // The column of dates often has no name.
+      if (!mayBeHeader([cells[0].trim() || 'name', ...cells.slice(1)], readWhen)) return;
+      // Rows of readings above it show a remark, unless they are as narrow as "Born,1/2/1950,Age,76".
+      if (widths.some((width, at) => at < index && readings[at] && width >= widths[index])) return;
+      const isOverReadings = readings.slice(index + 1, index + 1 + ROWS_BELOW).includes(true);
+      if (!isOverReadings && !amounts.slice(index + 1, index + 4).includes(true)) return;
+      const score = (isOverReadings ? 2 * MAX_COLUMNS : 0) + (namesDate(cells) ? MAX_COLUMNS : 0) + widths[index];
+      if (score >= (best?.score ?? 0)) best = { delimiter, index, isKnown: false, score };
+    });
   }
   if (!best) throw new UnusableFileError(hasReadings ? 'noHeader' : 'noReadings');
   return best;

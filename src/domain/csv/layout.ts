@@ -33,6 +33,8 @@ export interface Layout extends Record<SingleRole, number> {
   glucose: GlucoseColumn[];
   /** Its columns, and not its rows, say when in the day a reading was taken. */
   isGrid: boolean;
+  /** One time in a row, and columns for different times of day. */
+  sharesTime: boolean;
   periods: number[];
   flags: number[];
   notes: number[];
@@ -101,7 +103,9 @@ export function layoutOf(table: Table, columns: readonly Column[], uses: readonl
       lowest: name === 'sgv' ? LOWEST_NIGHTSCOUT_SGV : -Infinity,
     };
   });
-  const [date, time, kind, weight] = (['date', 'time', 'kind', 'weight'] as const).map((role) => roles.indexOf(role));
+  const [date, time, weight] = (['date', 'time', 'weight'] as const).map((role) => roles.indexOf(role));
+  // Read as tags, a "Type" column still shows which rows are insulin.
+  const kind = (all('kind')[0] ?? all('period').find(({ hint }) => hint.role === 'kind'))?.index ?? -1;
   const weightName = names[weight] ?? '';
   const isGrid = glucose.length > 1 && glucose.some((column) => column.tag || column.clock || column.time !== time);
   const labels = new Set(glucose.map(({ label }) => label));
@@ -116,6 +120,7 @@ export function layoutOf(table: Table, columns: readonly Column[], uses: readonl
     day: roles.indexOf('day'),
     month: roles.indexOf('month'),
     year: roles.indexOf('year'),
+    minute: roles.indexOf('minute'),
     meridiem: roles.indexOf('meridiem'),
     person: roles.indexOf('person'),
     unit: roles.indexOf('unit'),
@@ -123,11 +128,16 @@ export function layoutOf(table: Table, columns: readonly Column[], uses: readonl
     pills: roles.indexOf('pills'),
     glucose,
     isGrid,
+    sharesTime:
+      isGrid &&
+      all('time').length < 2 &&
+      glucose.every(({ tag, clock }) => clock || (tag && (tag.period || !tag.side))),
     periods: indexes('period'),
     flags: indexes('flag'),
     notes: indexes('note', 'labelledNote'),
     sharesValues: all('glucose').every(({ hint }) => hint.values !== 'glucose' && hint.values !== 'period'),
-    kindNamesGlucose: kind >= 0 && [...new Set(cellsOf(table.rows, kind))].some((cell) => readKind(cell) === 'glucose'),
+    kindNamesGlucose:
+      roles[kind] === 'kind' && [...new Set(cellsOf(table.rows, kind))].some((cell) => readKind(cell) === 'glucose'),
     repeatsValues: !isGrid && labels.size > 1 && !labels.has(null),
     weightSystem: weightSystemIn(weightName) ?? (/[([]/.test(weightName) ? 'unknown' : null),
     isUtc: /utc\W*$/i.test(names[time] ?? names[date] ?? ''),

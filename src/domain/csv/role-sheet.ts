@@ -2,7 +2,7 @@ import type { Column } from './column-contents';
 import type { Role } from './roles';
 
 /** What about a table's columns a person should look at. */
-export type ColumnDoubt = 'dates' | 'dateParts' | 'times' | 'readings';
+export type ColumnDoubt = 'dates' | 'dateParts' | 'times' | 'kinds' | 'readings';
 
 /** The roles given so far to a table's columns. */
 export class RoleSheet {

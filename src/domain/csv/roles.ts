@@ -19,6 +19,7 @@ export const ROLES = [
   'day',
   'month',
   'year',
+  'minute',
   'meridiem',
   'kind',
   'flag',

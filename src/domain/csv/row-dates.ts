@@ -109,12 +109,14 @@ export class RowDates {
 
   /** The time in a column, or else the one beside the date. Undefined when the cell is filled and is no time. */
   clockIn(cells: readonly string[], column: number): Clock | null | undefined {
-    const { meridiem, isUtc } = this.layout;
+    const { minute, meridiem, isUtc, isGrid } = this.layout;
     const cell = column < 0 ? '' : (cells[column] ?? '');
-    let clock = this.stampClock;
+    // A spreadsheet adds midnight to a grid's dates.
+    let clock = isGrid && this.stampClock?.minute === 0 ? null : this.stampClock;
     if (cell !== '') {
       // Beside a date, the Nordic "12.05.10" is a time.
-      const text = cell.length > 6 ? cell.replace(DOTTED_TIME, '$1:$2') : cell;
+      let text = cell.length > 6 ? cell.replace(DOTTED_TIME, '$1:$2') : cell;
+      if (minute >= 0) text = `${text.trim()}:${(cells[minute] ?? '').trim().padStart(2, '0')}`;
       const when = this.readWhen(meridiem < 0 ? text : text + (cells[meridiem] ?? ''));
       if (when.clock) clock = when.clock;
       else if (!isBlank(cell)) return undefined;

@@ -1,8 +1,9 @@
 import { OFF_SCALE, type WeightSystem } from '@/src/domain/units';
+import { MINUTES_IN_DAY } from '@/src/domain/wall-clock';
 
 import { type Amount, isBlank, readAmounts, readUnitCell } from './amounts';
 import { type FileUnit } from './file-units';
-import { cellsOf, isYes } from './column-contents';
+import { isYes } from './column-contents';
 import { readKind } from './column-names';
 import type { Draft, Weighing } from './draft';
 import {
@@ -14,12 +15,12 @@ import {
   SKIP_REASONS,
 } from './findings';
 import { type GlucoseColumn, isShifted, type Layout } from './layout';
-import type { People } from './people';
+import { isNameWrittenOnce, type People } from './people';
 import { type RowDate, RowDates } from './row-dates';
 import { RowExtras } from './row-extras';
 import { isBlankRow } from './rows';
 import type { Table } from './tables';
-import { NO_TAG, readTag, type Tag } from './tags';
+import { namesTimeOfDay, NO_TAG, readTag, type Tag } from './tags';
 import { UnitEvidence } from './unit-finding';
 import { SUMMARY_WORDS } from './vocabulary';
 import type { Clock, WhenReader } from './when';
@@ -48,6 +49,22 @@ const NO_AMOUNTS: Amount[] = [];
 const AT_A_LIMIT = new UnitEvidence('mgdl');
 const mentionsSummary = mentioning(SUMMARY_WORDS);
 
+/** Equal values in two columns are two tests, so they must not be given one minute and taken for duplicates. */
+function keepApart(draft: Draft, earlierInRow: readonly Draft[]): void {
+  const taken = new Set(earlierInRow.filter(({ value }) => value === draft.value).map(({ tag }) => tag.usualMinute));
+  let { usualMinute } = draft.tag;
+  while (taken.has(usualMinute)) usualMinute += 1;
+  draft.tag = { ...draft.tag, usualMinute: usualMinute % MINUTES_IN_DAY };
+}
+
+/** One time on a row with a fasting and a bedtime reading is that of only one of them. */
+function giveTimeToNearest(inRow: readonly Draft[], clock: Clock | null | undefined): void {
+  const timed = inRow.filter((draft) => clock && draft.clock?.minute === clock.minute && !draft.isClockFromName);
+  const distance = ({ tag }: Draft): number => Math.abs(tag.usualMinute - (clock?.minute ?? 0));
+  const nearest = Math.min(...timed.map(distance));
+  for (const draft of timed) if (distance(draft) > nearest) draft.clock = null;
+}
+
 /** Reads one table's rows from the top down, and accounts for each in the results. */
 export class RowReader {
   private readonly dates: RowDates;
@@ -73,7 +90,7 @@ export class RowReader {
     this.dates = new RowDates(table, layout, readWhen);
     this.extras = new RowExtras(layout, profileWeightSystem, results.remarks);
     this.firstDraft = results.drafts.length;
-    this.isNameWrittenOnce = layout.person >= 0 && cellsOf(table.rows, layout.person).length * 2 < table.rows.length;
+    this.isNameWrittenOnce = isNameWrittenOnce(table.rows, layout.person);
   }
 
   read(cells: readonly string[], line: number): void {
@@ -82,8 +99,7 @@ export class RowReader {
     const tag = this.rowTag(cells);
     const unit = layout.unit < 0 ? null : this.unitOf(cells[layout.unit] ?? '');
     const kind = layout.kind < 0 ? 'glucose' : this.kindOf(cells[layout.kind] ?? '');
-    const isOtherKind =
-      kind === 'weight' || (kind === 'unknown' && layout.kindNamesGlucose && (!unit || unit === 'unknown'));
+    const isOtherKind = kind === 'weight' || (kind === 'unknown' && layout.kindNamesGlucose);
     const isOtherRow = kind === 'somethingElse' || (layout.sharesValues && (isOtherKind || unit === 'otherQuantity'));
 
     if (!ownDate && layout.isSensorReport && isBlank(this.dates.dateCell(cells))) return this.passOver('setting', line);
@@ -128,8 +144,11 @@ export class RowReader {
   }
 
   private isSummary(cells: readonly string[]): boolean {
-    const { notes, time } = this.layout;
-    return !this.dates.clockIn(cells, time) && cells.some((cell, at) => !notes.includes(at) && mentionsSummary(cell));
+    const { notes, time, person } = this.layout;
+    return (
+      !this.dates.clockIn(cells, time) &&
+      cells.some((cell, at) => at !== person && !notes.includes(at) && mentionsSummary(cell))
+    );
   }
 
   private isWantedPerson(cells: readonly string[]): boolean {
@@ -191,33 +210,30 @@ export class RowReader {
         return void skipped.unreadable.push(line);
       }
       const rowClock = this.dates.clockIn(cells, column.time);
-      if (rowClock === undefined) {
+      // "Bedtime" in place of a time.
+      const wordForTime = rowClock === undefined ? this.tagOf(cells[column.time]) : null;
+      if (wordForTime && !namesTimeOfDay(wordForTime)) {
         skipped.badDate.push(line);
         continue;
       }
-      const clock = column.time < 0 ? (column.clock ?? rowClock) : (rowClock ?? column.clock);
+      const clock = (column.time < 0 ? (column.clock ?? rowClock) : (rowClock ?? column.clock)) ?? null;
       const before = drafts.length;
       for (let nth = 0; nth < amounts.length; nth += 1) {
-        const draft = this.draftOf(amounts[nth], unit, column, rowTag, line, date, clock);
+        const amount = amounts[nth];
+        const draft = this.draftOf(amount, unit, column, wordForTime ?? rowTag, line, date, amount.clock ?? clock);
         if (!draft) continue;
-        if (!clock) this.placeWithoutTime(draft, drafts.slice(first, before));
+        if (!draft.clock && !wordForTime && !layout.isGrid) this.timeless.push(draft);
+        if (!draft.clock && before > first) keepApart(draft, drafts.slice(first, before));
         draftColumns[drafts.length - first] = column.index;
         drafts.push(draft);
       }
       this.dates.noteReading(clock);
     }
     if (drafts.length === first) return;
+    if (layout.sharesTime) giveTimeToNearest(drafts.slice(first), this.dates.clockIn(cells, layout.time));
     this.extras.addTo(drafts, first, draftColumns, cells);
     if (rowTag === NO_TAG && layout.periods.some((index) => cells[index] && !isBlank(cells[index])))
       remarks.unknownTag.push(line);
-  }
-
-  /** Equal values in two columns are two tests, so they must not be given one minute and taken for duplicates. */
-  private placeWithoutTime(draft: Draft, earlierInRow: readonly Draft[]): void {
-    if (!this.layout.isGrid) this.timeless.push(draft);
-    while (earlierInRow.some(({ value, tag }) => value === draft.value && tag.usualMinute === draft.tag.usualMinute)) {
-      draft.tag = { ...draft.tag, usualMinute: draft.tag.usualMinute + 1 };
-    }
   }
 
   private draftOf(
@@ -233,7 +249,7 @@ export class RowReader {
     const offScale = kind === 'high' || kind === 'low' ? kind : null;
     let { value } = amount;
     let evidence = AT_A_LIMIT;
-    let note = '';
+    let note = amount.remark ?? '';
     if (kind === 'number') {
       if (value < column.lowest) return (this.passOver('sensorError', line), null);
       evidence = this.results.evidence[amount.label ?? rowLabel ?? column.label ?? 'none'];

@@ -1,7 +1,6 @@
 // Cuts a file into tables: a header each, with all the rows that stand under it.
 import { readName } from './column-names';
 import type { CsvText } from './decode';
-import { diaguardTable, isDiaguardBackup } from './diaguard';
 import { MAX_COLUMNS, MAX_ROWS, UnusableFileError } from './file-limits';
 import {
   findHeader,
@@ -12,6 +11,7 @@ import {
   mayBeHeader,
   namesDate,
 } from './header';
+import { headerlessFormatOf } from './headerless';
 import { type Pace, stageOf } from './pace';
 import type { Role } from './roles';
 import { isBlankRow, plainLines, rowBatches, type Rows } from './rows';
@@ -133,13 +133,20 @@ function splitAtHeaders(
       table?.lines.push(lines[at]);
     }
   }
-  for (const each of byKey.values()) found.tables.push(...sideBySide(each));
+  // A title such as "Blood sugar,Date:" passes for a header until the real one follows.
+  const tables = [...byKey.values()];
+  const filled = tables.filter((each) => each.rows.some((cells) => cells.some((cell) => /\d/.test(cell))));
+  for (const each of tables) {
+    if (filled.length === 0 || filled.includes(each)) found.tables.push(...sideBySide(each));
+    else each.lines.forEach((line) => found.headingLines.push(line));
+  }
 }
 
 /** In an archive, a file that is no table is passed over. */
 function headerOf({ name, text }: CsvText, readWhen: WhenReader): HeaderPlace | null {
   try {
-    return isDiaguardBackup(text) ? { delimiter: ';', index: 0, isKnown: true } : findHeader(text, readWhen);
+    const format = headerlessFormatOf(text);
+    return format ? { delimiter: format.delimiter, index: 0, isKnown: true } : findHeader(text, readWhen);
   } catch (error) {
     if (name === '' || !(error instanceof UnusableFileError)) throw error;
     return null;
@@ -166,7 +173,8 @@ export async function tablesOf(files: readonly CsvText[], readWhen: WhenReader, 
       stageOf(pace, nth / texts.length, (nth + 1) / texts.length),
     );
     if ((rowCount += rows.rows.length - 1) > MAX_ROWS) throw new UnusableFileError('tooManyRows');
-    if (isDiaguardBackup(text)) found.tables.push(diaguardTable(rows));
+    const format = headerlessFormatOf(text);
+    if (format) found.tables.push(format.tableOf(rows, format.delimiter));
     else splitAtHeaders(rows, header, found, readWhen);
     firstLine = rows.lines[rows.lines.length - 1] + 1;
   }

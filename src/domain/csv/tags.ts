@@ -11,6 +11,7 @@ export interface Tag {
   /** Set only when the file states the whole period. */
   period: Period | null;
   side: 'before' | 'after' | null;
+  meal: 'breakfast' | 'lunch' | 'dinner' | null;
   isControlTest: boolean;
   /** The time given to a reading that has none. */
   usualMinute: number;
@@ -39,7 +40,13 @@ const USUAL_HOURS = {
 export const DAY_PARTS = ['morning', 'noon', 'afternoon', 'evening'] as const;
 const MEAL_OF = { morning: 'breakfast', noon: 'lunch', afternoon: null, evening: 'dinner' } as const;
 
-export const NO_TAG: Tag = { period: null, side: null, isControlTest: false, usualMinute: USUAL_HOURS.other * 60 };
+export const NO_TAG: Tag = {
+  period: null,
+  side: null,
+  meal: null,
+  isControlTest: false,
+  usualMinute: USUAL_HOURS.other * 60,
+};
 
 export function tagFrom(meanings: readonly Meaning[]): Tag {
   const has = (meaning: Meaning): boolean => meanings.includes(meaning);
@@ -60,12 +67,23 @@ export function tagFrom(meanings: readonly Meaning[]): Tag {
 
   const timeOfDay = dayPart ?? meal ?? (has('night') ? 'night' : null);
   const slot = period ?? timeOfDay ?? (side ? (`${side}_lunch` as const) : 'other');
-  return { period, side, isControlTest: has('control'), usualMinute: USUAL_HOURS[slot] * 60 };
+  return {
+    period,
+    side,
+    meal: has('fasting') ? 'breakfast' : meal,
+    isControlTest: has('control'),
+    usualMinute: USUAL_HOURS[slot] * 60,
+  };
 }
+
+// "Na" is also Dutch for "after".
+const NOT_AVAILABLE = /^\s*#?(NA|[nN]\/[aA])\s*$/;
 
 /** Reads a list of tags. Each counts only when understood whole, so "After sports" says nothing about meals. */
 export function readTag(text: string): Tag {
-  const meanings = text.split(/[,;|()]/).flatMap((item) => meaningsOf(squash(item)) ?? []);
+  const meanings = text
+    .split(/[,;|()]/)
+    .flatMap((item) => (NOT_AVAILABLE.test(item) ? [] : (meaningsOf(squash(item)) ?? [])));
   const saysWhen = meanings.some((meaning) => !['filler', 'value', 'glucose'].includes(meaning));
   return saysWhen ? tagFrom(meanings) : NO_TAG;
 }

@@ -14,7 +14,8 @@ export const COLUMN_NAMES = {
   year: 'year, yyyy, yy, jahr, année, año, anno, jaar, år, rok, év, vuosi, yıl, год, 年, 년',
   time: `time, zeit, uhrzeit, tid, tijd, heure, hora, ora, godzina, czas, klokkeslæt, klockan, kl, klo, aika, saat,
     время, ώρα, 時刻, 時間, 时间, 시간, time text, reading time, measurement time, test time, time of reading, time taken,
-    time of day, hour, clock`,
+    time of day, hour, stunde, clock`,
+  minute: 'minute, minutes, minuto, minuut, minut',
   meridiem: 'am pm',
   unit: `unit, units, glucose unit, glucose units, preferred glucose unit, bg unit, bg units, unit of measure,
     unit of measurement, measurement unit, uom, einheit, enhed, enhet, eenheid, unité, unidad, unidade, jednostka`,
@@ -58,7 +59,7 @@ export const PHRASES = {
   filler: `blood, blut, blod, bloed, sang, sanguine, sangre, kan, historic, historical, history, historique, histórico,
     historial, historische, historisk, storico, verlauf, scan, scanned, numérisation, escaneada, escanear, scansione,
     strip, teststreifen, bandelette, tira, banda, striscia, sensor, meter, finger, fingerstick, test, the, a, in, of, at,
-    during, early, late, mid, middle, de, la, le, du, par, del, el, dem, der, am, het, da, do, di, il, por, 1, 2, 3, 4,
+    during, early, late, mid, middle, de, la, le, du, par, del, el, dem, der, het, da, do, di, il, por, 1, 2, 3, 4,
     h, hr, hrs, hour, hours, std, one, two`,
   before:
     'before, pre, vor, vorher, før, före, voor, avant, antes, prima, przed, před, ennen, önce, öncesi, до, перед, 前, 전',
@@ -73,7 +74,7 @@ export const PHRASES = {
     obiedzie, oběd, obědem, obědě, lounas, lounasta, lounaan, обед, обеда, обедом, 昼食, 午餐`,
   dinner: `dinner, supper, evening meal, abendessen, abendbrot, aftensmad, avondeten, dîner, souper, cena, cenar, jantar,
     kolacja, kolacją, kolacji, večeře, večeří, päivällinen, päivällistä, päivällisen, ужин, ужина, ужином, 夕食, 晚餐`,
-  fasting: `fasting, fasted, fbs, fbg, out of bed, foot on the floor, waking, wake up, on waking, nüchtern, fastende,
+  fasting: `fasting, fasted, fbs, fbg, out of bed, foot on the floor, waking, wake, wake up, on waking, nüchtern, fastende,
     fastande, nuchter, à jeun, réveil, au réveil, ayunas, en ayunas, a digiuno, digiuno, jejum, em jejum, na czczo, nalačno,
     paasto, éhgyomri, açlık, натощак, 空腹, 空腹時, 공복`,
   bedtime: `bedtime, at bedtime, bed, sleep, schlafenszeit, schlafen, schlafengehen, sengetid, leggetid, läggdags, bedtijd,
@@ -81,16 +82,17 @@ export const PHRASES = {
     сном, 就寝, 睡前`,
   night: `night, overnight, nighttime, nocturnal, nacht, nachts, s nachts, nuit, noche, madrugada, notte, noite, nat, natt,
     natten, noc, nocy, w nocy, yö, éjjel, gece, ночь, ночью, νύχτα, 夜間, 深夜, 夜间`,
-  morning: `morning, morgen, morgens, früh, vormittag, vormittags, ochtend, s ochtends, matin, mañana, mattina, mattino,
+  morning: `morning, am, morgen, morgens, früh, vormittag, vormittags, ochtend, s ochtends, matin, mañana, mattina, mattino,
     manhã, morgon, rano, aamu, reggel, sabah, утро, утром, πρωί, 朝, 早上, 아침`,
-  noon: `noon, midday, mittag, mittags, middag, s middags, midi, mediodía, mezzogiorno, meio dia, południe, poledne, päivä,
+  noon: `noon, midday, mittag, am mittag, mittags, middag, s middags, midi, mediodía, mezzogiorno, meio dia, południe, poledne, päivä,
     dél, öğle, öğlen, день, днём, μεσημέρι, 昼, 中午, 점심`,
-  afternoon: `afternoon, nachmittag, nachmittags, namiddag, après midi, tarde, pomeriggio, eftermiddag, ettermiddag,
+  afternoon: `afternoon, nachmittag, am nachmittag, nachmittags, namiddag, après midi, tarde, pomeriggio, eftermiddag, ettermiddag,
     popołudnie, odpoledne, iltapäivä, délután, απόγευμα, 下午`,
-  evening: `evening, abend, abends, avond, s avonds, soir, sera, aften, kveld, kväll, wieczór, wieczorem, večer, ilta, este,
+  evening: `evening, pm, abend, am abend, abends, avond, s avonds, soir, sera, aften, kveld, kväll, wieczór, wieczorem, večer, ilta, este,
     akşam, вечер, вечером, βράδυ, 夕, 夕方, 夜, 晚上, 저녁`,
   snack: 'snack, zwischenmahlzeit, mellemmåltid, goûter, merienda',
-  other: 'other, random, general, recheck, retest, no mark, hypo, hyper',
+  other: 'other',
+  occasion: 'random, general, recheck, retest, no mark, hypo, hyper',
   control: `control, control solution, kontrolle, kontrolllösung, kontrollmessung, funktionskontrolle,
     solution de contrôle, kontrolopløsning, roztwór kontrolny`,
 };
@@ -104,13 +106,14 @@ export const NOT_GLUCOSE_WORDS = `target, ziel, doel, cible, objetivo, bwz, wiza
   blutdruck, systol, diastol, sistol, pulse, puls, heart, steps, schritte, temperature, duration, dauer, offset, source,
   isig, rssi, noise, filtered, slope, intercept`;
 
-/** Names of columns that describe the device or the row, and so hold neither readings, people nor notes. */
-export const BOOKKEEPING_WORDS = `index, serial, serie, device, dispositivo, appareil, gerät, apparaat, urządzenie, model,
-  transmitter, record type, aufzeichnungstyp, tipo de regist, type d'enregistrement, direction, weekday, wochentag, week,
-  location, place, site, hand, zone, status, version, manual, mood`;
+/** Names of columns whose numbers count or identify something: stems, and then whole names. */
+export const IDENTIFIER_WORDS = `index, serial, serie, transmitter, record type, aufzeichnungstyp, tipo de regist,
+  type d'enregistrement, version`;
+export const IDENTIFIER_NAMES = 'no, nr, row, week, age, sys, dia, bp, bmi, be, ke, kh, ch gr, scale';
 
-/** Names that mean the same, but only as whole words. */
-export const BOOKKEEPING_NAMES = 'id, no, nr, row, age, sys, dia, bp, bmi, be, ke, kh, ch gr, meter, finger, scale';
+/** Names of columns whose words are neither people nor notes. */
+export const CIRCUMSTANCE_WORDS = `device, dispositivo, appareil, gerät, apparaat, urządzenie, model, meter, direction,
+  weekday, wochentag, location, place, site, hand, finger, zone, status, manual, mood, feeling, activity, exercise, food`;
 
 export const OTHER_UNITS = `u, iu, ie, ui, unit, units, einheiten, unités, unidades, g, gram, grams, mg, kg, lb, lbs, min,
   minutes, mmhg, bpm, steps, kcal, mmol mol, percent, cm, km, ml`;
@@ -137,6 +140,11 @@ export const APP_CONVENTIONS = {
   /** Dexcom: settings sit on undated rows, and Low and High stand for values past the sensor's range. */
   isSensorReport: /thhmmss$|^eventsubtype$|^transmitter(id|time)/,
 };
+
+export const WEEKDAY_NAMES = `monday, tuesday, wednesday, thursday, friday, saturday, sunday, montag, dienstag, mittwoch,
+  donnerstag, freitag, samstag, sonntag, lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche, lunes, martes,
+  miércoles, jueves, viernes, sábado, domingo, lunedì, martedì, mercoledì, giovedì, venerdì, sabato, domenica, maandag,
+  dinsdag, woensdag, donderdag, vrijdag, zaterdag, zondag`;
 
 /** January first. Any start of a name, of three letters or more, is read too. */
 export const MONTH_NAMES = [

@@ -118,6 +118,8 @@ export const csv = {
     columns: {
       incomplete: 'Some columns were not recognised. Say what each one holds: a date and a glucose value are needed.',
       readings: 'These may or may not be glucose readings: {{names}}. Check what each column holds, then go on.',
+      kinds:
+        'Some rows have a type other than glucose, and will be left out. If they are readings too, change the “Type of row” column to “Period or meal tag”.',
       dates: 'It is not clear which column holds the date. Check what each column holds, then go on.',
       dateParts: 'It is not clear which column is the day and which the month. Check both, then go on.',
       times: 'It is not clear which column holds the time of the readings. Check what each column holds, then go on.',
@@ -153,6 +155,7 @@ export const csv = {
       month: 'Month',
       year: 'Year',
       time: 'Time',
+      minute: 'Minutes past the hour',
       meridiem: 'AM or PM',
       glucose: 'Glucose',
       unit: 'Glucose unit',

@@ -1,21 +1,19 @@
-// Diaguard's backup has no header: each "entry" row, with the time and note, is followed by its "measurement" rows.
+// Apps' files that have no header, each known by its first line.
 import { MAX_COLUMNS } from './file-limits';
 import type { Role } from './roles';
 import type { Rows } from './rows';
 import type { Table } from './tables';
 
-export const isDiaguardBackup = (text: string): boolean => /^"?meta"?;"?\d+"?;*\r?\n/.test(text);
-
-const COLUMNS: { kind: string; name: string; role: Role }[] = [
+const DIAGUARD_COLUMNS: { kind: string; name: string; role: Role }[] = [
   { kind: '', name: 'Date', role: 'date' },
   { kind: '', name: 'Note', role: 'note' },
   { kind: 'bloodsugar', name: 'Blood sugar (mg/dL)', role: 'glucose' },
   { kind: 'weight', name: 'Weight (kg)', role: 'weight' },
 ];
 
-/** One row for each entry, with a column for each kind of measurement. */
-export function diaguardTable({ rows, lines }: Rows): Table {
-  const columns = [...COLUMNS];
+/** Each "entry" row, with the time and note, is followed by its "measurement" rows. They are made one row. */
+function diaguardTable({ rows, lines }: Rows, delimiter: string): Table {
+  const columns = [...DIAGUARD_COLUMNS];
   const table: Rows = { rows: [], lines: [] };
   let entry: string[] | undefined;
 
@@ -39,9 +37,39 @@ export function diaguardTable({ rows, lines }: Rows): Table {
     key: 'Diaguard',
     names: columns.map(({ name }) => name),
     roles: columns.map(({ role }) => role),
-    delimiter: ';',
+    delimiter,
     titles: [],
     rows: table.rows.map((cells) => columns.map((_, column) => cells[column] ?? '')),
     lines: table.lines,
   };
+}
+
+function nightscoutTable(rows: Rows, delimiter: string): Table {
+  const names = ['dateString', 'date', 'sgv', 'direction', 'device'];
+  return {
+    ...rows,
+    key: 'Nightscout',
+    names,
+    roles: ['date', 'unused', 'glucose', 'unused', 'unused'],
+    delimiter,
+    titles: [],
+  };
+}
+
+/** Each pattern captures the separator. */
+const FORMATS = [
+  { firstLine: /^"?meta"?(;)"?\d+"?;*\r?\n/, tableOf: diaguardTable },
+  { firstLine: /^"?\d{4}-\d\d-\d\dT[\d:.Z+-]+"?([,\t])1\d{12}\1\d*\1"?[A-Za-z ]*"?\1/, tableOf: nightscoutTable },
+];
+
+export interface HeaderlessFormat {
+  delimiter: string;
+  tableOf(rows: Rows, delimiter: string): Table;
+}
+
+export function headerlessFormatOf(text: string): HeaderlessFormat | undefined {
+  return FORMATS.flatMap(({ firstLine, tableOf }) => {
+    const delimiter = firstLine.exec(text)?.[1];
+    return delimiter ? { delimiter, tableOf } : [];
+  })[0];
 }
