@@ -31,7 +31,7 @@ export async function openSqlite(folder?: string, afterFirstTables?: AfterFirstT
   const sqlite = new Libsql(file ?? ':memory:');
   const dialect = new LibsqlDialect(sqlite);
   await dialect.configure(`
-    pragma journal_mode = wal; ${DURABLE}; pragma journal_size_limit = 16000000;
+    pragma page_size = 16384; pragma journal_mode = wal; ${DURABLE}; pragma journal_size_limit = 20000000;
     pragma foreign_keys = on; pragma secure_delete = fast; pragma cache_size = -16000`);
   const db = new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin()] });
   await migrate(db, 'sqlite', afterFirstTables);

@@ -15,7 +15,7 @@ const MAX_SYNC_VALUES = 200_000;
 /** Records are stored as JSON, so they go out without being parsed. */
 function replyText({ lastSyncAt, hasMore, stored }: Page): string {
   const lists = RECORD_KINDS.map(
-    (kind) => `"${kind}":[${stored.flatMap((record) => (record.kind === kind ? record.body : [])).join()}]`,
+    (kind) => `"${kind}":[${stored.flatMap((records) => (records.kind === kind ? records.json : [])).join()}]`,
   );
   return `{"schemaVersion":${SCHEMA_VERSION},"lastSyncAt":"${lastSyncAt}","hasMore":${hasMore},"changes":{${lists.join()}}}`;
 }

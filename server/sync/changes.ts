@@ -16,9 +16,10 @@ const REMEMBERED_POSITIONS = 1_000_000;
 /** The deletion of a record that never reached the server takes a row, and must not be refused for that. */
 const QUOTA_FACTOR_FOR_DELETIONS = 1.2;
 
-export interface StoredRecord {
+/** The JSON of one or more records, with commas between. */
+export interface StoredRecords {
   kind: RecordKind;
-  body: string;
+  json: string;
 }
 
 interface SentRecord {
@@ -30,6 +31,12 @@ interface Change extends SentRecord {
   /** The stored version, if there is one. */
   storedBody: string | null;
 }
+
+/**
+ * Rows as one parameter, which is far quicker than a parameter per value. Both databases read an object this way:
+ * `key` is the row's index as text, and `value ->> 0` its first column.
+ */
+const tableOf = (rows: string[][]) => sql`json_each(${JSON.stringify({ ...rows })})`;
 
 function newestOfEach(changes: Records): SentRecord[] {
   const newest = new Map<string, SentRecord>();
@@ -43,14 +50,15 @@ function newestOfEach(changes: Records): SentRecord[] {
 }
 
 async function withStoredVersions(tx: Db, accountId: string, sent: SentRecord[]): Promise<Change[]> {
-  const keys = sent.map(({ kind, record }, index) => sql`(${sql.lit(index)}, ${kind}, ${record.id})`);
   // A subquery keeps this a lookup per record. Given a join, PostgreSQL may scan the whole account for each page.
-  const { rows } = await sql<{ place: number; body: string }>`
-    with sent (place, kind, id) as (values ${sql.join(keys)}), found as materialized (
-      select place, (select body from records where account_id = ${accountId} and id = sent.id and kind = sent.kind) as body
-      from sent)
+  const { rows } = await sql<{ place: string; body: string }>`
+    with found as materialized (
+      select key as place, (
+        select body from records where account_id = ${accountId} and kind = value ->> 0 and id = value ->> 1
+      ) as body
+      from ${tableOf(sent.map(({ kind, record }) => [kind, record.id]))})
     select place, body from found where body is not null`.execute(tx);
-  const bodies = new Map(rows.map(({ place, body }) => [place, body]));
+  const bodies = new Map(rows.map(({ place, body }) => [Number(place), body]));
   return sent.map(({ kind, record }, index) => ({ kind, record, storedBody: bodies.get(index) ?? null }));
 }
 
@@ -66,10 +74,10 @@ function compareWithStored({ kind, record, storedBody }: Change): number {
 async function commit(tx: Db, account: LockedAccount, quotaBytes: number, changes: Change[]): Promise<Head> {
   const accountId = account.id;
   let addedBytes = 0;
-  const rows = changes.map(({ kind, record, storedBody }, index) => {
+  const rows = changes.map(({ kind, record, storedBody }) => {
     const body = JSON.stringify(record);
     addedBytes += recordBytes(body) - (storedBody === null ? 0 : recordBytes(storedBody));
-    return { accountId, kind, id: record.id, position: account.head + index + 1, body };
+    return [kind, record.id, body];
   });
   const deletions = changes.filter(({ record }) => record.deleted);
   const deletedProfileIds = deletions.flatMap(({ kind, record }) => (kind === 'profiles' ? record.id : []));
@@ -78,15 +86,12 @@ async function commit(tx: Db, account: LockedAccount, quotaBytes: number, change
   await requireRoom(tx, account, addedBytes, quotaBytes * (isOnlyDeletions ? QUOTA_FACTOR_FOR_DELETIONS : 1));
 
   const latest = { head: account.head + rows.length, headTag: newToken(9) };
-  await tx
-    .insertInto('records')
-    .values(rows)
-    .onConflict((conflict) =>
-      conflict
-        .columns(['accountId', 'id', 'kind'])
-        .doUpdateSet(({ ref }) => ({ position: ref('excluded.position'), body: ref('excluded.body') })),
-    )
-    .execute();
+  // Without the "where", SQLite takes "on conflict" for the start of a join's condition.
+  await sql`
+    insert into records (account_id, position, kind, id, body)
+    select ${accountId}, cast(${account.head} as bigint) + cast(key as bigint) + 1, value ->> 0, value ->> 1, value ->> 2
+    from ${tableOf(rows)} where true
+    on conflict (account_id, id, kind) do update set position = excluded.position, body = excluded.body`.execute(tx);
   await tx.insertInto('commits').values({ accountId, position: latest.head, tag: latest.headTag }).execute();
   await tx
     .deleteFrom('commits')
@@ -107,13 +112,13 @@ export async function storeChanges(
   account: LockedAccount,
   quotaBytes: number,
   sent: Records,
-): Promise<{ latest: Head; newerStored: StoredRecord[] }> {
+): Promise<{ latest: Head; newerStored: StoredRecords[] }> {
   const newerSent: Change[] = [];
-  const newerStored: StoredRecord[] = [];
+  const newerStored: StoredRecords[] = [];
   for (const change of await withStoredVersions(tx, account.id, newestOfEach(sent))) {
     const order = compareWithStored(change);
     if (order > 0) newerSent.push(change);
-    if (order < 0) newerStored.push({ kind: change.kind, body: change.storedBody as string });
+    if (order < 0) newerStored.push({ kind: change.kind, json: change.storedBody as string });
   }
   return { latest: newerSent.length > 0 ? await commit(tx, account, quotaBytes, newerSent) : account, newerStored };
 }

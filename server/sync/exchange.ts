@@ -1,32 +1,36 @@
+import { sql } from 'kysely';
+
 import { RECORDS_PER_PAGE, type SyncRequest } from '@/src/validators/api';
 import { countRecords } from '@/src/validators/record-sets';
 
 import { withAccountLocked } from '../accounts';
 import type { Caller } from '../auth/sessions';
 import type { Db } from '../database';
-import { storeChanges, type StoredRecord } from './changes';
+import { storeChanges, type StoredRecords } from './changes';
 import { cursorText, type Head, positionOf } from './cursor';
 
 export interface Page {
   lastSyncAt: string;
   hasMore: boolean;
-  stored: StoredRecord[];
+  stored: StoredRecords[];
 }
 
 /** Reads up to `end`. What lies between `end` and `latest` came from this device, and is not sent back to it. */
 async function readPage(db: Db, accountId: string, start: number, end: number, latest: Head): Promise<Page> {
   // Positions are unique, so a window of them bounds the work whatever plan the database picks.
-  const stored: StoredRecord[] = [];
-  let reached = start;
-  while (reached < end && stored.length < RECORDS_PER_PAGE / 2) {
-    const next = Math.min(end, reached + RECORDS_PER_PAGE - stored.length);
-    const inWindow = db
+  const stored: StoredRecords[] = [];
+  let [reached, count] = [start, 0];
+  while (reached < end && count < RECORDS_PER_PAGE / 2) {
+    const next = Math.min(end, reached + RECORDS_PER_PAGE - count);
+    const inWindow = await db
       .selectFrom('records')
-      .select(['kind', 'body'])
+      .select(['kind', sql<string>`string_agg(body, ',')`.as('json'), sql<number>`count(*)`.as('count')])
       .where('accountId', '=', accountId)
       .where('position', '>', reached)
-      .where('position', '<=', next);
-    stored.push(...(await inWindow.execute()));
+      .where('position', '<=', next)
+.groupBy('kind').execute();
+    stored.push(...inWindow);
+    for (const ofKind of inWindow) count += ofKind.count;
     reached = next;
   }
   const hasMore = reached < end;
