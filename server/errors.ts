@@ -1,12 +1,12 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 
-import { type RefusalCode, REFUSALS } from '@/src/validators/api';
+import { type ErrorCode, ERROR_STATUS } from '@/src/validators/api';
 
 /** Thrown by a route, it becomes the reply. */
 export class HttpError extends Error {
   constructor(
-    readonly code: RefusalCode,
+    readonly code: ErrorCode,
     message: string,
   ) {
     super(message);
@@ -25,7 +25,7 @@ function asClientError(error: FastifyError): HttpError | null {
     return new HttpError('badRequest', path.length > 0 ? `${path.join('.')}: ${message}` : message);
   }
   if (!error.statusCode || error.statusCode >= 500) return null;
-  return new HttpError(error.statusCode === REFUSALS.tooLarge ? 'tooLarge' : 'badRequest', error.message);
+  return new HttpError(error.statusCode === ERROR_STATUS.tooLarge ? 'tooLarge' : 'badRequest', error.message);
 }
 
 /** A database error's message can quote the query's values, so only its kind and code are safe to log. */
@@ -42,5 +42,5 @@ function asServerError(error: FastifyError, request: FastifyRequest): HttpError 
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const { code, message } = asClientError(error) ?? asServerError(error, request);
-  return reply.status(REFUSALS[code]).send({ error: code, message });
+  return reply.status(ERROR_STATUS[code]).send({ error: code, message });
 }

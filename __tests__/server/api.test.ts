@@ -126,7 +126,7 @@ describe.each(ENGINES)('on %s', (engine) => {
       await send('POST', '/auth/delete', other.token, JSON.stringify({ email: owner.email, password: PASSWORD }));
 
       await refused(pull(other.api), 'signedOut');
-      expect((await pull(owner.api)).changes).toEqual(mine);
+      expect((await pull(owner.api)).changes).toEqual({ ...NO_RECORDS, ...mine });
       expect(await owner.api.getBackup()).toBe(backupOf());
       expect((await fetch(link)).status).toBe(200);
     });

@@ -60,7 +60,10 @@ test.each(ENGINES)('two instances that start and write at once miss nothing, on 
   const writing = Promise.all(
     writers.map(async (store, index) => {
       const own = madeUpReadings({ profileId: PROFILE.id, count: 400, seed: index + 2 });
-      await store.save({ readings: [...own, ...shared.map((reading) => ({ ...reading, note: `From ${index}` }))] });
+      await store.save({
+        profiles: [PROFILE],
+        readings: [...own, ...shared.map((reading) => ({ ...reading, note: `From ${index}` }))],
+      });
       await exchangeChanges(store, apis[index % 2], 7);
     }),
   ).finally(() => (isWriting = false));
@@ -69,7 +72,7 @@ test.each(ENGINES)('two instances that start and write at once miss nothing, on 
 
   for (const store of [reader, ...writers]) await exchangeChanges(store, apis[0]);
   const held = await heldBy(reader);
-  expect(Object.keys(held)).toHaveLength(1620);
+  expect(Object.keys(held)).toHaveLength(1621);
   for (const store of writers) expect([await heldBy(store), await queuedIn(store)]).toEqual([held, []]);
 });
 

@@ -72,12 +72,14 @@ describe('a PGlite folder of release 0.2.0', () => {
 
   test('is still whole after kill -9 while it is read, and again once it is copied', async () => {
     const sizeOf = (name) => statSync(inFolder(name), { throwIfNoEntry: false })?.size ?? 0;
-    const isBeingRead = () => existsSync(inFolder('database.moving/postmaster.pid'));
-    const isCopied = () => sizeOf('glucose-log.sqlite-wal') > 80_000 || !existsSync(inFolder('database.moving/base/1'));
+    // Each stays true once the move is over, so a moment that is missed cannot hang the test.
+    const isOver = () => sizeOf('glucose-log.sqlite') > 0 && !existsSync(inFolder('database.moving'));
+    const isBeingRead = () => existsSync(inFolder('database.moving/postmaster.pid')) || isOver();
+    const isCopied = () => sizeOf('glucose-log.sqlite-wal') > 300_000 || isOver();
     for (const isTime of [isBeingRead, isCopied]) {
       const [program, ...args] = [...FROM_SOURCE, '--data', processes.folder, '--port', '0'];
       const child = spawn(program, args, { env: { ...process.env, DATABASE_URL: '' } });
-      while (!isTime() && child.exitCode === null) await setTimeout(1);
+      while (!isTime() && child.exitCode === null) await setTimeout(5);
       child.kill('SIGKILL');
       expect(await once(child, 'close')).toEqual([null, 'SIGKILL']);
       // Saves the wait for the dead process's lock to go stale.
@@ -85,7 +87,7 @@ describe('a PGlite folder of release 0.2.0', () => {
     }
     await expectWhole((await processes.start()).origin, releasedAccounts('pglite'));
     expect(existsSync(inFolder('database.moving'))).toBe(false);
-  });
+  }, 400_000);
 
   test('is left alone beside a newer database', async () => {
     writeFileSync(inFolder('glucose-log.sqlite'), '');

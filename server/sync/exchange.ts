@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import { RECORDS_PER_PAGE, type SyncRequest } from '@/src/validators/api';
-import { countRecords } from '@/src/validators/record-sets';
+import { countRecords, RECORD_KINDS } from '@/src/validators/record-sets';
 
 import { withAccountLocked } from '../accounts';
 import type { Caller } from '../auth/sessions';
@@ -15,6 +15,11 @@ export interface Page {
   stored: StoredRecords[];
 }
 
+// One text for each kind is far quicker to fetch than a row for each record.
+const JSON_OF_EACH_KIND = RECORD_KINDS.map((kind) =>
+  sql<string | null>`string_agg(body, ',') filter (where kind = ${sql.lit(kind)})`.as(kind),
+);
+
 /** Reads up to `end`. What lies between `end` and `latest` came from this device, and is not sent back to it. */
 async function readPage(db: Db, accountId: string, start: number, end: number, latest: Head): Promise<Page> {
   // Positions are unique, so a window of them bounds the work whatever plan the database picks.
@@ -24,13 +29,13 @@ async function readPage(db: Db, accountId: string, start: number, end: number, l
     const next = Math.min(end, reached + RECORDS_PER_PAGE - count);
     const inWindow = await db
       .selectFrom('records')
-      .select(['kind', sql<string>`string_agg(body, ',')`.as('json'), sql<number>`count(*)`.as('count')])
+      .select([sql<number>`count(*)`.as('count'), ...JSON_OF_EACH_KIND])
       .where('accountId', '=', accountId)
       .where('position', '>', reached)
       .where('position', '<=', next)
-.groupBy('kind').execute();
-    stored.push(...inWindow);
-    for (const ofKind of inWindow) count += ofKind.count;
+      .executeTakeFirstOrThrow();
+    for (const kind of RECORD_KINDS) if (inWindow[kind] !== null) stored.push({ kind, json: inWindow[kind] });
+    count += inWindow.count;
     reached = next;
   }
   const hasMore = reached < end;

@@ -1,8 +1,8 @@
 import type * as z from 'zod';
 
-import { type RefusalCode, refusalSchema, REFUSALS } from '@/src/validators/api';
+import { type ErrorCode, errorReplySchema, ERROR_STATUS } from '@/src/validators/api';
 
-export type ApiFailure = RefusalCode | 'unreachable' | 'notOurServer';
+export type ApiFailure = ErrorCode | 'unreachable' | 'notOurServer';
 
 export class ApiError extends Error {
   constructor(readonly failure: ApiFailure) {
@@ -37,8 +37,8 @@ function parseJson<Value>(text: string, schema: z.ZodType<Value>): Value | undef
 
 /** A proxy in front of the server answers with a status of its own and no code. */
 function failureOfStatus(status: number): ApiFailure {
-  if (status === REFUSALS.signedOut) return 'signedOut';
-  if (status === REFUSALS.tooLarge) return 'tooLarge';
+  if (status === ERROR_STATUS.signedOut) return 'signedOut';
+  if (status === ERROR_STATUS.tooLarge) return 'tooLarge';
   return status >= 500 || status === 429 ? 'serverFault' : 'notOurServer';
 }
 
@@ -54,7 +54,7 @@ export async function request(server: string, token: string | null, call: Call):
     .then(async (response) => ({ ok: response.ok, status: response.status, text: await response.text() }))
     .catch(() => Promise.reject(new ApiError('unreachable')))
     .finally(() => clearTimeout(timer));
-  if (!ok) throw new ApiError(parseJson(text, refusalSchema)?.error ?? failureOfStatus(status));
+  if (!ok) throw new ApiError(parseJson(text, errorReplySchema)?.error ?? failureOfStatus(status));
   return text;
 }
 

@@ -13,7 +13,7 @@ export const MAX_REPORT_LINKS = 50;
 export const DRUG_PREFIX_LENGTH = 3;
 
 /** Each way that the server refuses a request, with its HTTP status. */
-export const REFUSALS = {
+export const ERROR_STATUS = {
   badRequest: 400,
   signedOut: 401,
   wrongCredentials: 401,
@@ -34,8 +34,8 @@ export const REFUSALS = {
   accountFull: 507,
   diskFull: 507,
 } as const;
-export type RefusalCode = keyof typeof REFUSALS;
-export const refusalSchema = z.object({ error: z.enum(Object.keys(REFUSALS) as RefusalCode[]) });
+export type ErrorCode = keyof typeof ERROR_STATUS;
+export const errorReplySchema = z.object({ error: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]) });
 
 export const emailSchema = z
   .string()
@@ -52,8 +52,8 @@ export const passwordChangeSchema = z.object({ password: passwordSchema, newPass
 export const accountDeletionSchema = z.object({ password: passwordSchema });
 export const sessionSchema = z.object({ token: z.string(), accountId: idSchema });
 
-/** Only the server reads what is inside a mark. */
-export const markSchema = z.string().max(100);
+/** Only the server reads what is inside a cursor. */
+export const cursorSchema = z.string().max(100);
 /** Release 0.2.0 names no version. */
 export const namedVersionSchema = z.object({ schemaVersion: z.int().default(1) });
 
@@ -66,7 +66,7 @@ export function outdatedSide(appVersion: number, serverVersion: number): 'appOut
 const schemaVersion = z.literal(SCHEMA_VERSION);
 export const syncRequestSchema = z.object({
   schemaVersion,
-  lastSyncAt: markSchema.nullable(),
+  lastSyncAt: cursorSchema.nullable(),
   changes: recordSetSchema.refine(
     (changes) => countRecords(changes) <= RECORDS_PER_PAGE,
     `Send at most ${RECORDS_PER_PAGE} records at a time`,
@@ -74,7 +74,7 @@ export const syncRequestSchema = z.object({
 });
 export const syncReplySchema = z.object({
   schemaVersion,
-  lastSyncAt: markSchema,
+  lastSyncAt: cursorSchema,
   hasMore: z.boolean(),
   changes: recordSetSchema,
 });
