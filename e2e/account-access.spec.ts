@@ -18,7 +18,7 @@ test('changing the password signs out the other device, which takes the new one'
   await expect(page.getByText('Use at least 8 characters.')).toBeVisible();
   await next.fill('battery staple');
   await button(page, 'Save').click();
-  await expect(page.getByText('That password is wrong.')).toBeVisible();
+  await expect(page.getByText('The current password is wrong.')).toBeVisible();
   await expectAccessible(page);
   await shot(page, 'password');
   await current.fill(PASSWORD);

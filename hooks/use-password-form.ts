@@ -1,5 +1,6 @@
 import { accountFailureText } from '@/services/account/failure-text';
 import { withSession } from '@/services/account/session';
+import { failedWith } from '@/services/api/request';
 import { t } from '@/src/i18n';
 import { passwordChangeFormSchema } from '@/src/validators/account-form';
 import type { PasswordChange } from '@/src/validators/api';
@@ -14,7 +15,8 @@ export function usePasswordForm(): Form<PasswordChange> {
   return useForm({
     initial: { password: '', newPassword: '' },
     schema: passwordChangeFormSchema,
-    describeFailure: accountFailureText,
+    describeFailure: (error) =>
+      failedWith(error, 'wrongPassword') ? t('account.passwordChange.currentIsWrong') : accountFailureText(error),
     async save(change) {
       await withSession(store, (api) => api.changePassword(change));
       toast.show({ message: t('account.passwordChange.done') });

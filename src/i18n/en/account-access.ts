@@ -1,8 +1,9 @@
 export const passwordChange = {
   title: 'Change password',
-  intro: 'Your other devices are signed out, and keep their logbooks. Sign in on them again with the new password.',
+  intro: 'This signs out your other devices. They keep their logbooks, and sync again once you sign in there.',
   current: 'Current password',
   new: 'New password',
+  currentIsWrong: 'The current password is wrong.',
   done: 'Password changed',
 } as const;
 
