@@ -37,6 +37,9 @@ const phone = (platform) => ({
   moduleNameMapper: {
     '\\.css$': '<rootDir>/__tests__/support/phone-styles.ts',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    // Phones build it from source, where its gesture callbacks become worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
     ...shared.moduleNameMapper,
   },
 });
