@@ -84,6 +84,18 @@ test('Go to date starts the list there, and a link shows just its days', async (
   await expect(page.getByText('Nothing here').last()).toBeVisible();
 });
 
+test('on a tablet, a new search shows its first result even when the list was scrolled', async ({ page }) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  const readings = madeUpReadings({ profileId: PROFILE.id, count: 400, now: NOW, zone: () => 0 });
+  await openWith(page, { profiles: [PROFILE], readings }, '/find?to=2026-01-10');
+  const heading = (name) => page.getByRole('heading', { name });
+  await heading('Sat, Jan 10, 2026').hover();
+  await page.mouse.wheel(0, 600);
+  await expect(heading('Sat, Jan 10, 2026')).not.toBeInViewport();
+  await button(page, 'Later days').click();
+  await expect(heading('Sat, Jan 17, 2026')).toBeInViewport();
+});
+
 test('the summary covers seven days, follows a delete while offline, and stands beside the list on a tablet', async ({
   page,
   context,

@@ -54,7 +54,7 @@ test('a value in the other unit gets a hint, and a future date is refused', asyn
   await page.getByLabel('Date').fill('2099-01-01');
   await expect(page.getByRole('alert')).toHaveText('This date is in the future.');
   await expect(page.getByLabel('Date')).toHaveAttribute('aria-invalid', 'true');
-  await expect(page.getByLabel('Time')).toHaveAttribute('aria-invalid', 'false');
+  await expect(page.getByLabel('Time', { exact: true })).toHaveAttribute('aria-invalid', 'false');
 });
 
 test('a stray tap outside the sheet asks before the draft is lost', async ({ page }) => {

@@ -56,6 +56,7 @@ export function FindView({ profile, days }: { profile: Profile; days: Partial<Da
         readings={results?.readings}
         loadMore={results?.loadMore}
         pillsTextOf={pillsTextOf}
+        scrollKey={isBeside ? search : undefined}
         header={isBeside ? undefined : header}
         empty={empty}
       />

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -18,6 +18,8 @@ interface Props {
   readings?: readonly Reading[];
   loadMore?: () => void;
   pillsTextOf?: (reading: Reading) => string;
+  /** The list returns to its top when this changes. */
+  scrollKey?: unknown;
   header?: ReactElement;
   /** Shown in place of the rows when there are none. */
   empty: ReactElement;
@@ -44,12 +46,16 @@ function withDayHeadings(readings: readonly Reading[] = []): Item[] {
   return items;
 }
 
-export function LogList({ profile, readings, loadMore, pillsTextOf, header, empty }: Props): ReactNode {
+export function LogList({ profile, readings, loadMore, pillsTextOf, scrollKey, header, empty }: Props): ReactNode {
   const actions = useReadingActions(profile);
   const today = useToday();
   const format = useFormat();
   const [menuReading, setMenuReading] = useState<Reading | null>(null);
   const items = useMemo(() => withDayHeadings(readings), [readings]);
+  const list = useRef<FlatList<Item>>(null);
+  useEffect(() => {
+    if (scrollKey !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollKey]);
 
   const renderItem = useCallback(
     ({ item }: { item: Item }) =>
@@ -73,6 +79,7 @@ export function LogList({ profile, readings, loadMore, pillsTextOf, header, empt
     <>
       {/* FlashList measures its first screen over several passes, which slows every launch. */}
       <FlatList
+        ref={list}
         data={items}
         renderItem={renderItem}
         keyExtractor={keyOf}
