@@ -12,23 +12,13 @@ const server = serverForTests();
 const SEEDS = Array.from({ length: Number(process.env.SIMULATION_SEEDS ?? 40) }, (_, index) => index + 1);
 const STEPS = 150;
 // A copy made by a later restore can hide a loss, so most mixes lean on a few actions and leave restoring out.
-const NO_RESTORES = { restore: 0, bringBack: 0 };
+const NO_RESTORES = { restore: 0, bringBack: 0, restoreAndSignIn: 0 };
 const MIXES = [
   { edit: 3, delete: 3, import: 2, backUp: 2, restore: 2, signInOrOut: 3, goOffline: 2 },
   { ...NO_RESTORES, log: 1, import: 6, edit: 5, delete: 2, undo: 3, deleteProfile: 0, goOffline: 2, signInOrOut: 0 },
   { ...NO_RESTORES, edit: 4, delete: 4, deleteProfile: 2, goOffline: 3, signInOrOut: 0 },
   { ...NO_RESTORES, delete: 4, signInOrOut: 5, edit: 0, import: 0 },
-  {
-    delete: 8,
-    backUp: 4,
-    restore: 1,
-    bringBack: 0,
-    signInOrOut: 6,
-    edit: 0,
-    import: 0,
-    goOffline: 0,
-    deleteProfile: 0,
-  },
+  { ...NO_RESTORES, restoreAndSignIn: 3, delete: 3, backUp: 4, signInOrOut: 2, edit: 0, import: 0, goOffline: 0 },
 ];
 const wordsIn = (value): string[] => JSON.stringify(value).match(/\b(typed|name|row)-[\w-]+/g) ?? [];
 const unlessOffline = (error) => {
@@ -190,6 +180,14 @@ async function simulate(seed: number) {
     }),
     backUp: async (hand) => files.push(await hand.device.backUp()),
     restore: (hand) => files.length > 0 && restore(hand, oneOf(files)),
+    /** What a person does after deleting something by mistake on a device that is then signed out. */
+    async restoreAndSignIn(hand) {
+      const file = files.findLast(({ readings }) => readings.some(({ id, note }) => isDeletedForGood(id, note)));
+      if (!file || hand.isSignedIn || hand.hasRestored) return;
+      hand.hasRestored = true;
+      await restore(hand, file);
+      await signIn(hand, hand.account ?? accounts[0], () => 'keep');
+    },
     async bringBack(hand) {
       const copy = oneOf(await hand.device.copies());
       if (copy) await restore(hand, copy);

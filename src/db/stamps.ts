@@ -42,9 +42,10 @@ export function isUnknownTo(deletion: AnyRecord, held: AnyRecord): boolean {
   return !wasTyped(deletion) && importOf(held.updatedAt) !== importOf(known);
 }
 
-/** The record as the version after `beaten`. Every device that does this gets the same result. */
+/** The record as a version just after `beaten`. Every device that does this gets the same result. */
 export function broughtBack(record: AnyRecord, beaten: AnyRecord): Entry<AnyRecord> {
-  const updatedAt = beaten.updatedAt + 1;
+  // Clear of an import that puts the deleted row back, and of its Undo.
+  const updatedAt = beaten.updatedAt + STAMPS_PER_IMPORT;
   return stamped('profileId' in record ? record : { ...record, revivedAt: updatedAt }, updatedAt, undefined);
 }
 
