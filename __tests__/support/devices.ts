@@ -17,5 +17,8 @@ export const queuedIn = async (store: Store) => Object.values(await heldBy(store
 
 export const withoutStamps = (held) =>
   Object.fromEntries(
-    Object.entries(held).map(([key, record]) => [key, { ...record, updatedAt: undefined, revivedAt: undefined }]),
+    Object.entries(held).map(([key, record]) => [
+      key,
+      { ...record, updatedAt: undefined, revivedAt: undefined, deletedVersion: undefined },
+    ]),
   );

@@ -110,17 +110,20 @@ test('readings of a deleted profile that no device remembers get a stand-in, whi
   for (const device of [a, b]) expect(device.store.profiles.live).toMatchObject([{ name: PROFILE.name }]);
 });
 
-test('an edit that was kept from a deletion also outranks the row imported again', async () => {
-  const { a, b } = await twoDevices();
-  await a.import(ROWS);
-  await syncInTurn(a, b);
-  await b.edit('row 1', { note: 'corrected' });
-  await a.delete('row 1');
-  await syncInTurn(a, b);
-  await a.import(ROWS);
-  await syncInTurn(a, b);
-  expect([await a.find('corrected'), await b.find('corrected')]).not.toContain(undefined);
-});
+test.each([true, false])(
+  'an edit outranks a row deleted and imported again (synced between: %s)',
+  async (syncsBetween) => {
+    const { a, b } = await twoDevices();
+    await a.import(ROWS);
+    await syncInTurn(a, b);
+    await b.edit('row 1', { note: 'corrected' });
+    await a.delete('row 1');
+    if (syncsBetween) await syncInTurn(a, b);
+    await a.import(ROWS);
+    await syncInTurn(a, b, a);
+    expect([await a.find('corrected'), await b.find('corrected')]).not.toContain(undefined);
+  },
+);
 
 test('Undo keeps readings that were edited or first imported elsewhere, and counts them', async () => {
   const { a, b } = await twoDevices();

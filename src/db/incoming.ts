@@ -19,13 +19,13 @@ export async function takeIn(store: Store, transaction: Transaction, changes: Re
   const keptCounts = { keptFromDeletion: 0, mergedBack: 0 };
   const tellOfProfile = ({ id }: AnyRecord): void => addNotice(transaction, { about: 'profileBack', profileId: id });
 
-  function keepFrom(deletion: AnyRecord, held: AnyRecord, kind: RecordKind): Entry<AnyRecord> | null {
-    const isMerging = catchingUp === 'merge';
-    if (!isMerging && !isUnknownTo(deletion, held)) return null;
+  function keepFrom(incoming: AnyRecord, held: AnyRecord, kind: RecordKind): Entry<AnyRecord> | null {
+    const isMerging = catchingUp === 'merge' && incoming.deleted;
+    if (!isMerging && !isUnknownTo(incoming, held)) return null;
     if (isMerging) keptCounts.mergedBack += 1;
     else if (kind === 'profiles') tellOfProfile(held);
     else if (wasTyped(held)) keptCounts.keptFromDeletion += 1;
-    return broughtBack(held, deletion);
+    return broughtBack(held, incoming);
   }
 
   function takeProfile(incoming: Profile, held: Profile): Entry<AnyRecord> | null {
@@ -52,7 +52,7 @@ export async function takeIn(store: Store, transaction: Transaction, changes: Re
     const taken = { record: incoming, queued: false };
     if (!held) return taken;
     if (compareVersions(incoming, held.record) <= 0) return null;
-    const kept = incoming.deleted && !held.record.deleted && keepFrom(incoming, held.record, kind);
+    const kept = !held.record.deleted && keepFrom(incoming, held.record, kind);
     if (kept) return kept;
     if (kind === 'profiles') return takeProfile(incoming as Profile, held.record as Profile) ?? taken;
     if (held.queued) tellOfLostChange(incoming, held.record, kind);

@@ -8,7 +8,7 @@ export function stamped(record: AnyRecord, updatedAt: number, held: Entry<AnyRec
   const next = { ...record, updatedAt };
   if (!record.deleted) {
     if (next.deletedVersion !== undefined) delete next.deletedVersion;
-  } else if (held && !held.record.deleted) next.deletedVersion = held.record.updatedAt;
+  } else if (held && !held.record.deleted) next.deletedVersion = held.record.deletedVersion ?? held.record.updatedAt;
   return { record: next, queued: true };
 }
 
@@ -29,17 +29,24 @@ const importOf = (stamp: number): number => Math.floor(stamp / STAMPS_PER_IMPORT
 /** A change made by an import or its Undo: only just newer than the version it replaces. */
 export function asImport(now: number): ResolveAny {
   const first = Math.max(1, LAST_IMPORT_SECOND - Math.ceil(now / 1000)) * STAMPS_PER_IMPORT;
-  return (record, held) => stamped(record, held?.record.updatedAt ? held.record.updatedAt + 1 : first, held);
+  return (record, held) => {
+    const entry = stamped(record, held?.record.updatedAt ? held.record.updatedAt + 1 : first, held);
+    // To outrank a person's deletion it needs a recent stamp, but it knows no more than that deletion did.
+    const known = held?.record.deleted && wasTyped(held.record) ? held.record.deletedVersion : undefined;
+    if (known !== undefined) entry.record.deletedVersion = known;
+    return entry;
+  };
 }
 
-export const wasTyped = (record: AnyRecord): boolean => !isImportStamp(record.updatedAt);
+export const wasTyped = ({ updatedAt, deleted, deletedVersion }: AnyRecord): boolean =>
+  !isImportStamp(updatedAt) && (deleted || deletedVersion === undefined);
 
-/** Whether `held` has a change, or comes from an import, that the deleting device did not know of. */
-export function isUnknownTo(deletion: AnyRecord, held: AnyRecord): boolean {
-  const known = deletion.deletedVersion;
+/** Whether `held` has a change, or comes from an import, that the device which deleted the record did not know of. */
+export function isUnknownTo(incoming: AnyRecord, held: AnyRecord): boolean {
+  const known = incoming.deletedVersion;
   if (known === undefined) return false;
   if (wasTyped(held)) return held.updatedAt > known;
-  return !wasTyped(deletion) && importOf(held.updatedAt) !== importOf(known);
+  return isImportStamp(incoming.updatedAt) && importOf(held.updatedAt) !== importOf(known);
 }
 
 /** The record as a version just after `beaten`. Every device that does this gets the same result. */

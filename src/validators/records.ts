@@ -37,7 +37,7 @@ const synced = {
   id: idSchema,
   updatedAt: instantSchema,
   deleted: z.boolean(),
-  /** On a deletion, the `updatedAt` of the version that its device knew. */
+  /** On a deletion, and on a row imported again after one: the `updatedAt` of the version that was deleted. */
   deletedVersion: instantSchema.optional(),
 };
 
