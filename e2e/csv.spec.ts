@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { madeUpProfile, madeUpReadings } from '@/scripts/made-up-readings';
 import { readingsToCsv } from '@/src/domain/csv/export';
+import { dayOfMoment, dayToText } from '@/src/domain/wall-clock';
 
 import {
   backToTab,
@@ -15,6 +16,7 @@ import {
   radio,
   readingRows,
   test,
+  textbox,
 } from './support/app';
 
 async function chooseFile(page: Page, content: string | Buffer) {
@@ -204,12 +206,15 @@ test('a Cancel during the final write takes the import back, and the import befo
   page,
 }) => {
   const fileOf = (...rows: string[]) => ['date,time,glucose,unit,weight,weight_unit', ...rows].join('\n');
-  await openWith(page, { profiles: [madeUpProfile()] }, '/settings/import');
+  const profile = madeUpProfile();
+  const [made] = madeUpReadings({ profileId: profile.id, count: 1, now: Date.UTC(2026, 1, 20), zone: () => 0 });
+  const typed = { ...made, glucoseMgdl: 99, weightKg: null };
+  await openWith(page, { profiles: [profile], readings: [typed] }, '/settings/import');
   await chooseFile(page, fileOf('2026-03-01,08:00,101,mg/dL,,'));
   await button(page, 'Import 1 reading').click();
   await expect(page.getByText('1 imported, 0 skipped')).toBeVisible();
 
-  await chooseFile(page, fileOf('2026-03-01,09:00,,,80,kg', '2026-03-02,08:00,102,mg/dL,,'));
+  await chooseFile(page, fileOf(`${dayToText(dayOfMoment(typed))},09:00,,,80,kg`, '2026-03-02,08:00,102,mg/dL,,'));
   await expect(page.getByText(/^A weight is added to the nearest reading/)).toBeVisible();
   await page.evaluate(() => {
     const { put } = IDBObjectStore.prototype;
@@ -222,10 +227,28 @@ test('a Cancel during the final write takes the import back, and the import befo
   await button(page, 'Import 1 reading and 1 weight').click();
   await expect(page.getByText('Cancelled. Nothing was changed.')).toBeVisible();
   await page.goto('/');
-  await expect(readingRows(page)).toHaveText([/^101(?!.*kg)/]);
+  await expect(readingRows(page)).toHaveText([/^101/, /^99(?!.*kg)/]);
 
   await page.goto('/settings/import');
   await button(page, 'Undo import').click();
   await button(page, 'Remove them').click();
   await expect(page.getByText('1 reading removed')).toBeVisible();
+});
+
+test('Undo keeps an imported reading that was changed since, and says so', async ({ page }) => {
+  await openWith(page, { profiles: [madeUpProfile()] }, '/settings/import');
+  await chooseFile(page, 'date,time,glucose\n2026-03-01,08:00,101\n2026-03-02,08:00,102');
+  await button(page, 'Import 2 readings').click();
+  await button(page, 'Show logs').click();
+  await readingRows(page).first().click();
+  await textbox(page, /^Glucose/).fill('120');
+  await button(page, 'Save').click();
+  await expect(readingRows(page)).toHaveText([/^120/, /^101/]);
+
+  await page.goto('/settings/import');
+  await button(page, 'Undo import').click();
+  await button(page, 'Remove them').click();
+  await expect(page.getByText(/^1 reading removed\. 1 kept: changed since/)).toBeVisible();
+  await page.goto('/');
+  await expect(readingRows(page)).toHaveText([/^120/]);
 });

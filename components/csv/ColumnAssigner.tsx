@@ -1,11 +1,12 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import type { ColumnSummary, TableSummary } from '@/src/domain/csv/read-file';
 import { type ColumnUse, hasWhatIsNeeded, withUse } from '@/src/domain/csv/roles';
+import type { ColumnSummary, TableSummary } from '@/src/domain/csv/table-summary';
 import { t } from '@/src/i18n';
 
 import { columnName, examplesText } from './column-text';
@@ -42,9 +43,8 @@ export function ColumnAssigner({ table: { columns, doubt }, mayLackReadings, onU
           <Row
             key={index}
             title={`${columnName(column, index)}: ${roleText(uses[index], column)}`}
-            details={[examplesText(column), doubt && column.mayBeReadings ? t('csv.columns.check') : undefined].filter(
-              (detail) => detail !== undefined,
-            )}
+            details={[examplesText(column) ?? []].flat()}
+            glyph={doubt && column.mayBeReadings ? TriangleAlert : undefined}
             onPress={() => setEditing(index)}
           />
         ))}

@@ -16,7 +16,7 @@ interface Props<Finding> {
 }
 
 const UNITS = FILE_UNITS.map((value) => ({ value, label: fileScales[value].symbol }));
-const OFFERED_YEARS = 20;
+const OFFERED_YEARS = 16;
 const OFFERED_PEOPLE = 100;
 
 function PersonChoice({ finding: { names, chosen }, onChoose }: Props<PersonFinding>): ReactNode {

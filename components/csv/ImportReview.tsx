@@ -28,6 +28,7 @@ interface Props {
 }
 
 const SHOWN_TABLES = 24;
+const FINDING_ASKED = { person: 'person', dateOrder: 'dates', year: 'year', clock: 'clock', unit: 'unit' } as const;
 
 export function ImportReview({ review: { file, choices, preview }, profile, onChoose }: Props): ReactNode {
   const { t } = useTranslation();
@@ -36,6 +37,7 @@ export function ImportReview({ review: { file, choices, preview }, profile, onCh
   const findings = preview.status === 'ready' ? preview.file : preview;
   const { tables } = findings;
   const asked = tables.find(({ doubt }) => doubt);
+  const open = preview.status === 'question' && preview.about !== 'columns' ? FINDING_ASKED[preview.about] : null;
   const shownTables = asked ? [asked] : tables.slice(0, showsColumns ? SHOWN_TABLES : 0);
   return (
     <>
@@ -51,9 +53,14 @@ export function ImportReview({ review: { file, choices, preview }, profile, onCh
       ) : (
         <Banner kind="warning" message={questionText(preview, profile.name, format)} />
       )}
+      {open && (
+        <Card>
+          <FileChoices finding={{ tables, [open]: findings[open] }} onChoose={onChoose} />
+        </Card>
+      )}
       <Card title={t('csv.preview.howRead')}>
         {preview.status === 'question' && <Fact name={t('csv.preview.file')} value={file.name} />}
-        <FileChoices finding={findings} onChoose={onChoose} />
+        <FileChoices finding={open ? { ...findings, [open]: undefined } : findings} onChoose={onChoose} />
         {preview.status === 'ready' && preview.file.mayAssignPeriods && (
           <Toggle
             label={t('csv.preview.byClock')}

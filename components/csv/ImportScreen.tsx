@@ -53,8 +53,10 @@ export function ImportScreen({ profile }: { profile: Profile }): ReactNode {
       <Actions {...csv} />
     </>
   );
+  // Each question, and then the preview, starts at the top of the screen.
+  const page = step.name === 'review' && step.preview.status === 'question' ? step.preview.about : step.name;
   return (
-    <Screen title={t('csv.import.title')} footer={footer}>
+    <Screen key={page} title={t('csv.import.title')} footer={footer}>
       {failure !== null && step.name === 'start' && <Banner kind="error" message={failure} />}
       {step.name === 'start' && (
         <Notice glyph={FileDown} title={t('csv.import.heading')} body={t('csv.import.intro', { name: profile.name })} />

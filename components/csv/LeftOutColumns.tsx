@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
-import type { Choices, TableSummary } from '@/src/domain/csv/read-file';
+import type { Choices } from '@/src/domain/csv/read-file';
 import { isLeftOut } from '@/src/domain/csv/roles';
+import type { TableSummary } from '@/src/domain/csv/table-summary';
 
 import { columnName, examplesText } from './column-text';
 

@@ -1,4 +1,4 @@
-import type { ColumnSummary } from '@/src/domain/csv/read-file';
+import type { ColumnSummary } from '@/src/domain/csv/table-summary';
 import { t } from '@/src/i18n';
 
 const SHOWN_NAMES = 10;

@@ -1,6 +1,7 @@
 import {
   MAX_COLUMNS,
   MAX_FILE_MEGABYTES,
+  MAX_HEADERS,
   MAX_LINES,
   MAX_ROWS,
   type UnusableFileError,
@@ -14,5 +15,6 @@ export const problemText = ({ problem }: UnusableFileError): string =>
     megabytes: MAX_FILE_MEGABYTES,
     rows: grouped(MAX_ROWS),
     lines: grouped(MAX_LINES),
+    headers: MAX_HEADERS,
     columns: grouped(MAX_COLUMNS),
   });

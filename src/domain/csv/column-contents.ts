@@ -20,8 +20,9 @@ export interface Column {
   numbers: number[];
 }
 
-const SAMPLE_ROWS = 120;
+const SAMPLE_ROWS = 72;
 const MIN_SAMPLE_CELLS = 20;
+const MAX_CELL_LENGTH = 120;
 
 const isYesWord = oneOf(YES_WORDS);
 const isNoWord = oneOf(NO_WORDS);
@@ -48,7 +49,8 @@ export function cellsOf(rows: readonly string[][], index: number, limit = Infini
   const cells: string[] = [];
   for (let at = 0; at < rows.length && cells.length < limit; at += 1) {
     const cell = rows[at][index];
-    if (cell && cell !== '\r' && !isBlank(cell) && holdsData(rows[at])) cells.push(cell.trim());
+    if (cell && cell !== '\r' && !isBlank(cell) && holdsData(rows[at]))
+      cells.push(cell.trim().slice(0, MAX_CELL_LENGTH));
   }
   return cells;
 }

@@ -79,7 +79,8 @@ const LONG_GLUCOSE_WORD = new RegExp(GLUCOSE_WORDS.filter((word) => !/^[a-z]{1,3
 export const mentionsGlucose = (text: string): boolean =>
   LONG_GLUCOSE_WORD.test(squash(text)) || wordsOf(text).some((word) => GLUCOSE_WORDS.includes(word));
 
-function namedRole(name: string): Pick<NameHint, 'role' | 'rank'> {
+export function namedRole(written: string): Pick<NameHint, 'role' | 'rank'> {
+  const name = written.slice(0, MAX_NAME_LENGTH).normalize('NFKC');
   const bare = name.replace(/[([].*/, '').replace(/[ _,]*(\b(in|en) )?(kg|lbs?|pounds|utc)\s*$/i, '');
   const named = NAMES.get(squash(bare));
   if (named) return named;

@@ -63,12 +63,11 @@ function findDate(sheet: RoleSheet, titles: readonly string[], readWhen: WhenRea
   const isNamed = ({ hint }: Column): boolean => hint.role === 'date' || hint.role === 'day';
   const holdsDates = (column: Column): boolean =>
     column.content === 'date' || (isNamed(column) && isMostly(column, readDate));
-  const order = (column: Column): number =>
-    column.hint.role === 'date' ? column.hint.rank : isNamed(column) ? 1e4 : column.hint.role === 'time' ? 2e4 : 3e4;
+  const order = ({ hint }: Column): number => ['date', 'day', 'time', hint.role].indexOf(hint.role);
   const dated = sheet
     .free()
     .filter((column) => holdsDates(column) && column.hint.role !== 'note' && column.hint.role !== 'pills')
-    .sort((a, b) => order(a) - order(b) || variety(b) - variety(a));
+    .sort((a, b) => order(a) - order(b) || rankAs('date', a) - rankAs('date', b) || variety(b) - variety(a));
   const [best, second] = dated;
   if (best) {
     if (second && !best.hint.role && variety(second) > 1) sheet.doubt('dates');

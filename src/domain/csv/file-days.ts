@@ -12,7 +12,7 @@ import {
 import { fileScales } from './file-units';
 import type { Dated, Draft } from './draft';
 import { type Pace, ROWS_PER_STEP } from './pace';
-import type { RowResults } from './row-reader';
+import type { RowResults } from './row-results';
 import { NO_TAG, periodOf } from './tags';
 
 /** A valid reading from the file, on the day under which it is listed. */

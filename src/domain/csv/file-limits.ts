@@ -4,6 +4,8 @@ export const MAX_ROWS = 500_000;
 /** Blank ones included. A spreadsheet may save all of its 1,048,576. */
 export const MAX_LINES = 2_000_000;
 export const MAX_COLUMNS = 1000;
+/** Different ones; a header may be repeated any number of times. */
+export const MAX_HEADERS = 500;
 
 export type FileProblem =
   | 'empty'

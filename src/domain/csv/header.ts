@@ -1,6 +1,6 @@
 // Finds the header under any title rows, and with it the separator.
 import { holdsAmount } from './amounts';
-import { readName } from './column-names';
+import { namedRole, readName } from './column-names';
 import { MAX_COLUMNS, UnusableFileError } from './file-limits';
 import { afterLines, isBlankRow, rowBatches } from './rows';
 import { meaningsOf } from './tags';
@@ -22,14 +22,14 @@ const filledCells = (cells: readonly string[]): string[] => cells.filter((cell) 
 /** Two or more names, and neither a number nor a date among them. */
 export function mayBeHeader(cells: readonly string[], readWhen: WhenReader): boolean {
   const filled = filledCells(cells);
-  const mayNameHours = filled.length > 2 && readName(filled[0]).role === 'date';
+  const mayNameHours = filled.length > 2 && namedRole(filled[0]).role === 'date';
   const isData = (cell: string): boolean =>
     (isDataCell(cell) && !(mayNameHours && DOTTED_HOUR.test(cell))) || readWhen(cell).date?.hasYear === true;
   return filled.length > 1 && !filled.some(isData);
 }
 
 export const namesDate = (cells: readonly string[]): boolean =>
-  cells.some((cell) => /^(date|day|time)$/.test(readName(cell).role ?? ''));
+  cells.some((cell) => /^(date|day|time)$/.test(namedRole(cell).role ?? ''));
 
 export const namesReadings = (cells: readonly string[]): boolean =>
   cells.some((cell) => !/^(unknown|somethingElse)$/.test(readName(cell).values));

@@ -1,5 +1,4 @@
 import type { WeightSystem } from '@/src/domain/units';
-import type { Period } from '@/src/domain/periods';
 import { dayOf, type Zone } from '@/src/domain/wall-clock';
 
 import type { FileUnit } from './file-units';
@@ -15,15 +14,15 @@ import { type ClockFinding, settleHalfDays } from './half-days';
 import { layoutOf } from './layout';
 import { type Pace, ROWS_PER_STEP, stageOf } from './pace';
 import { People, type PersonFinding } from './people';
-import type { ColumnDoubt } from './role-sheet';
-import { type ColumnUse, hasWhatIsNeeded } from './roles';
+import type { ColumnUse } from './roles';
 import type { RowDate } from './row-dates';
-import { RowReader, RowResults } from './row-reader';
+import { RowReader } from './row-reader';
+import { RowResults } from './row-results';
+import { summariesOf, type TableSummary } from './table-summary';
 import { type ArchivedFile, type Table, tablesOf } from './tables';
 import { namesTimeOfDay } from './tags';
 import { settleUnits, type UnitFinding } from './unit-finding';
 import { createWhenReader, type WhenReader } from './when';
-import { cutTo } from './words';
 import { settleDays, type YearFinding } from './years';
 
 /** The user's answers. Whatever is left out is taken from the file, and one that no longer applies is not used. */
@@ -45,23 +44,6 @@ export interface ReadOptions {
   now: number;
   zone: Zone;
   pace: Pace;
-}
-
-export interface ColumnSummary extends ColumnUse {
-  name: string;
-  /** Some of its cells. None when it is empty. */
-  examples: string[];
-  /** What its name says. */
-  namedPeriod: Period | null;
-  /** Its numbers are like readings, and its name does not settle it. */
-  mayBeReadings: boolean;
-}
-
-export interface TableSummary {
-  key: string;
-  columns: ColumnSummary[];
-  /** What the user is asked to look at. Null when the columns are settled. */
-  doubt: ColumnDoubt | 'incomplete' | null;
 }
 
 /** How the file is being read, as far as that has been worked out. A finding is null where there is no choice. */
@@ -86,43 +68,6 @@ export interface ReadFile extends Required<FileFindings>, FileDays {
   passedOver: Lines<PassedOverReason>;
   remarks: Lines<Remark>;
   mayAssignPeriods: boolean;
-}
-
-const EXAMPLES_PER_COLUMN = 2;
-const EXAMPLE_LENGTH = 40;
-
-function summariesOf(tables: readonly Table[], guesses: readonly ColumnGuess[], choices: Choices): TableSummary[] {
-  const summaries = tables.map(({ key }, nth): TableSummary => {
-    const { columns, uses, doubts, mayBeReadings } = guesses[nth];
-    const chosen = choices.columns?.[key];
-    // Under a later header, numbers that no name vouches for may be the doses that go with the readings above.
-    const unnamed = columns.filter(
-      ({ index, hint }) =>
-        nth > 0 &&
-        uses[index].role === 'glucose' &&
-        hint.values === 'unknown' &&
-        !tables[0].names.includes(columns[index].name),
-    );
-    const hasReadings = uses.some(({ role }) => role === 'glucose');
-    const doubt = hasWhatIsNeeded(uses)
-      ? (doubts[0] ?? (unnamed.length > 0 ? 'readings' : null))
-      : hasReadings
-        ? 'incomplete'
-        : null;
-    return {
-      key,
-      doubt: chosen ? null : doubt,
-      columns: columns.map((column) => ({
-        ...(chosen ?? uses)[column.index],
-        name: column.name,
-        examples: column.cells.slice(0, EXAMPLES_PER_COLUMN).map((cell) => cutTo(cell, EXAMPLE_LENGTH)),
-        namedPeriod: column.hint.tag.period,
-        mayBeReadings: mayBeReadings.includes(column.index) || unnamed.includes(column),
-      })),
-    };
-  });
-  if (!summaries.some(({ columns, doubt }) => doubt || hasWhatIsNeeded(columns))) summaries[0].doubt = 'incomplete';
-  return summaries;
 }
 
 async function readRows(
@@ -170,7 +115,7 @@ export async function readFile(
     guesses.push(guessColumns(table, readWhen));
     await pace(0.4);
   }
-  const tables = summariesOf(found.tables, guesses, choices);
+  const tables = summariesOf(found.tables, guesses, choices.columns);
   if (tables.some(({ doubt }) => doubt)) return { status: 'question', about: 'columns', tables };
 
   const results = new RowResults(new People(choices.person));
@@ -182,11 +127,8 @@ export async function readFile(
 
   const rowDates = datesOf(results);
   const written = findDateOrder([...new Set(rowDates.map((date) => date.written))]);
-  const dates = {
-    ...written,
-    order:
-      (choices.dateOrder && written.doubt?.orders.includes(choices.dateOrder) && choices.dateOrder) || written.order,
-  };
+  const chosenOrder = written.doubt?.orders.find((order) => order === choices.dateOrder);
+  const dates = { ...written, order: chosenOrder ?? written.order };
   if (!dates.order) return { status: 'question', about: 'dateOrder', tables, person, dates };
   const year = settleDays(rowDates, dates.order, choices.year, dayOf(now));
   if (year && !year.year) return { status: 'question', about: 'year', tables, person, dates, year };

@@ -6,6 +6,7 @@ import type { Period } from '@/src/domain/periods';
  */
 export const ROLES = [
   'glucose',
+  'unused',
   'date',
   'time',
   'period',
@@ -23,7 +24,6 @@ export const ROLES = [
   'meridiem',
   'kind',
   'flag',
-  'unused',
 ] as const;
 export type Role = (typeof ROLES)[number];
 

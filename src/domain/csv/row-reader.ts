@@ -1,23 +1,17 @@
 import { OFF_SCALE, type WeightSystem } from '@/src/domain/units';
-import { MINUTES_IN_DAY } from '@/src/domain/wall-clock';
 
 import { type Amount, isBlank, readAmounts, readUnitCell } from './amounts';
 import { type FileUnit } from './file-units';
 import { isYes } from './column-contents';
 import { readKind } from './column-names';
-import type { Draft, Weighing } from './draft';
-import {
-  noLines,
-  PASSED_OVER_REASONS,
-  type PassedOverReason,
-  REMARKS,
-  SENSOR_LIMITS_MGDL,
-  SKIP_REASONS,
-} from './findings';
+import type { Draft } from './draft';
+import { type PassedOverReason, SENSOR_LIMITS_MGDL } from './findings';
+import { giveTimeToNearest, keepApart } from './grid-times';
 import { type GlucoseColumn, isShifted, type Layout } from './layout';
-import { isNameWrittenOnce, type People } from './people';
+import { isNameWrittenOnce } from './people';
 import { type RowDate, RowDates } from './row-dates';
 import { RowExtras } from './row-extras';
+import type { RowResults } from './row-results';
 import { isBlankRow } from './rows';
 import type { Table } from './tables';
 import { namesTimeOfDay, NO_TAG, readTag, type Tag } from './tags';
@@ -26,44 +20,12 @@ import { SUMMARY_WORDS } from './vocabulary';
 import type { Clock, WhenReader } from './when';
 import { mentioning, remembering } from './words';
 
-/** What the rows of a file have given so far. Nothing that takes the whole file to decide is decided yet. */
-export class RowResults {
-  readonly drafts: Draft[] = [];
-  readonly weighings: Weighing[] = [];
-  readonly skipped = noLines(SKIP_REASONS);
-  readonly passedOver = noLines(PASSED_OVER_REASONS);
-  readonly remarks = noLines(REMARKS);
-  readonly evidence: Record<FileUnit | 'none', UnitEvidence> = {
-    mgdl: new UnitEvidence('mgdl'),
-    mmol: new UnitEvidence('mmol'),
-    gl: new UnitEvidence('gl'),
-    none: new UnitEvidence(null),
-  };
-
-  constructor(readonly people: People) {}
-}
-
+const MAX_ROW_START = 200;
 const NO_PILLS: readonly string[] = [];
 const NO_AMOUNTS: Amount[] = [];
 /** For values that are words, and so say nothing about the file's unit. */
 const AT_A_LIMIT = new UnitEvidence('mgdl');
 const mentionsSummary = mentioning(SUMMARY_WORDS);
-
-/** Equal values in two columns are two tests, so they must not be given one minute and taken for duplicates. */
-function keepApart(draft: Draft, earlierInRow: readonly Draft[]): void {
-  const taken = new Set(earlierInRow.filter(({ value }) => value === draft.value).map(({ tag }) => tag.usualMinute));
-  let { usualMinute } = draft.tag;
-  while (taken.has(usualMinute)) usualMinute += 1;
-  draft.tag = { ...draft.tag, usualMinute: usualMinute % MINUTES_IN_DAY };
-}
-
-/** One time on a row with a fasting and a bedtime reading is that of only one of them. */
-function giveTimeToNearest(inRow: readonly Draft[], clock: Clock | null | undefined): void {
-  const timed = inRow.filter((draft) => clock && draft.clock?.minute === clock.minute && !draft.isClockFromName);
-  const distance = ({ tag }: Draft): number => Math.abs(tag.usualMinute - (clock?.minute ?? 0));
-  const nearest = Math.min(...timed.map(distance));
-  for (const draft of timed) if (distance(draft) > nearest) draft.clock = null;
-}
 
 /** Reads one table's rows from the top down, and accounts for each in the results. */
 export class RowReader {
@@ -172,7 +134,8 @@ export class RowReader {
   ): void {
     const { layout, results, dates } = this;
     const isSpilled = cells.length > layout.usualWidth && !isBlankRow(cells.slice(layout.names.length));
-    const isInOneCell = cells.length < layout.names.length && /\d:\d\d.*[,;\t|]\s*\d/.test(cells[0]);
+    const isInOneCell =
+      cells.length < layout.names.length && /\d:\d\d.*[,;\t|]\s*\d/.test(cells[0].slice(0, MAX_ROW_START));
     if (ownDate ? isSpilled : isInOneCell) return void results.skipped.unreadable.push(line);
 
     const isWeighed = /\d/.test(cells[weight] ?? '') && (ownDate !== null || !this.isSummary(cells));

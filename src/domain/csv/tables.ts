@@ -1,7 +1,7 @@
 // Cuts a file into tables: a header each, with all the rows that stand under it.
 import { readName } from './column-names';
 import type { CsvText } from './decode';
-import { MAX_COLUMNS, MAX_ROWS, UnusableFileError } from './file-limits';
+import { MAX_COLUMNS, MAX_HEADERS, MAX_ROWS, UnusableFileError } from './file-limits';
 import {
   findHeader,
   type HeaderPlace,
@@ -61,12 +61,12 @@ async function filledRows(text: string, delimiter: string, firstLine: number, pa
 function isLaterHeader(
   cells: readonly string[],
   next: readonly string[],
-  first: readonly string[],
+  firstNames: ReadonlySet<string>,
   readWhen: WhenReader,
 ): boolean {
   const names = cells.map((cell) => cell.trim()).filter(Boolean);
   if (names.length < 2) return false;
-  const repeated = names.filter((name) => first.some((cell) => cell.trim() === name)).length;
+  const repeated = names.filter((name) => firstNames.has(name)).length;
   const coversNext = next.every((cell, at) => cell.trim() === '' || cells[at]?.trim());
   return (
     (repeated === names.length || (coversNext && (repeated * 2 > names.length || namesDate(names)))) &&
@@ -100,7 +100,7 @@ function splitAtHeaders(
   readWhen: WhenReader,
 ): void {
   const byKey = new Map<string, Table>();
-  const first = rows[index];
+  const firstNames = new Set(rows[index].map((name) => name.trim()));
   let table: Table | undefined;
 
   /** Returns the position of the header's last row. */
@@ -118,7 +118,7 @@ function splitAtHeaders(
     const above = table ? table.rows.slice(-1) : rows.slice(0, top);
     lines.slice(table ? top : 0, bottom + 1).forEach((line) => found.headingLines.push(line));
     table = byKey.get(key) ?? { key, names, delimiter, titles: [...above.flat(), names[0]], rows: [], lines: [] };
-    byKey.set(key, table);
+    if (byKey.set(key, table).size > MAX_HEADERS) throw new UnusableFileError('tooManyColumns');
     return bottom;
   }
 
@@ -127,7 +127,7 @@ function splitAtHeaders(
   for (let at = openTable(index) + 1; at < rows.length; at += 1) {
     const cells = rows[at];
     if (!isDataCell(cells[dataColumn] ?? '')) dataColumn = cells.findIndex(isDataCell);
-    if (dataColumn < 0 && isLaterHeader(cells, rows[at + 1] ?? [], first, readWhen)) at = openTable(at);
+    if (dataColumn < 0 && isLaterHeader(cells, rows[at + 1] ?? [], firstNames, readWhen)) at = openTable(at);
     else {
       table?.rows.push(cells);
       table?.lines.push(lines[at]);

@@ -76,12 +76,14 @@ export function tagFrom(meanings: readonly Meaning[]): Tag {
   };
 }
 
+const MAX_TAGS_LENGTH = 500;
 // "Na" is also Dutch for "after".
 const NOT_AVAILABLE = /^\s*#?(NA|[nN]\/[aA])\s*$/;
 
 /** Reads a list of tags. Each counts only when understood whole, so "After sports" says nothing about meals. */
 export function readTag(text: string): Tag {
   const meanings = text
+    .slice(0, MAX_TAGS_LENGTH)
     .split(/[,;|()]/)
     .flatMap((item) => (NOT_AVAILABLE.test(item) ? [] : (meaningsOf(squash(item)) ?? [])));
   const saysWhen = meanings.some((meaning) => !['filler', 'value', 'glucose'].includes(meaning));

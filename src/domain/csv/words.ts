@@ -62,10 +62,15 @@ export function remembering<Result extends NonNullable<unknown> | null>(
   read: (text: string) => Result,
 ): (text: string) => Result {
   const known = new Map<string, Result>();
+  let lastText: string | undefined;
+  let last: Result;
   return (text) => {
+    // A cell often repeats the one above, and comparing is cheaper than looking up.
+    if (text === lastText) return last;
     let result = known.get(text);
     if (result === undefined) known.set(text, (result = read(text)));
-    return result;
+    lastText = text;
+    return (last = result);
   };
 }
 

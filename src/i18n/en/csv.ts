@@ -142,7 +142,6 @@ export const csv = {
     unnamed: 'Column {{number}}',
     examples: 'For example: {{examples}}',
     holds: 'What does “{{name}}” hold?',
-    check: 'Check this one',
     heading: 'Table {{number}}',
     period: 'Period of its readings',
     periodFromFile: 'As the file says',
@@ -185,9 +184,10 @@ export const csv = {
     pdf: 'This is a PDF, not a CSV file. Export from the other app again, and pick CSV as the format.',
     notText: `This file is not text in an encoding that can be read. ${SAVE_AS_CSV} Pick “CSV UTF-8” if it is offered.`,
     tooLarge:
-      'This file is larger than {{megabytes}} MB, or unpacks to more. Export shorter date ranges, and import them one at a time.',
+      'This file is larger than {{megabytes}} MB, or unpacks to more or to too many files. Export shorter date ranges, and import them one at a time.',
     tooManyRows:
       'This file has more than {{rows}} rows or readings, or {{lines}} lines with the blank ones. Export shorter date ranges, and import them one at a time.',
-    tooManyColumns: 'This file has more than {{columns}} columns. Save a copy with only the columns that you need.',
+    tooManyColumns:
+      'This file has more than {{columns}} columns, or {{headers}} different header rows. Save a copy with only the columns that you need.',
   },
 } as const;
