@@ -130,16 +130,25 @@ test('a retest that was edited into a daily reminder outlasts the next retest', 
   await expect(rows(page)).toContainText([/9:00.AM · Mar 14/, /10:00.AM · Every day/]);
 });
 
-test('a switched-off reminder stays off when saved, and the list can be emptied without an error', async ({ page }) => {
-  const reminders = ['A', 'B', 'C', 'D'].map((title) => aReminder({ title, enabled: false }));
+test('a switched-off reminder stays off when saved', async ({ page }) => {
+  const reminders = [aReminder({ title: 'A', enabled: false })];
   await openWith(page, { profiles: [PROFILE], reminders }, '/reminders');
   await button(page, /^A, /).click();
   await textbox(page, 'Title').fill('Renamed');
   await button(page, 'Save').click();
   await expect(button(page, /^Renamed, .*Off$/)).toBeVisible();
+});
 
+test('deleting reminders throws nothing, even when a row reports its size after it has gone', async ({ page }) => {
+  const reminders = ['A', 'B', 'C', 'D'].map((title) => aReminder({ title }));
+  await openWith(page, { profiles: [PROFILE], reminders }, '/reminders');
+  // Sizes are reported from a zero timer, which a busy device runs late.
+  await page.evaluate(() => {
+    const { setTimeout } = window;
+    window.setTimeout = (run, ms, ...rest) => setTimeout(run, ms || 600, ...rest);
+  });
   for (let left = reminders.length - 1; left >= 0; left -= 1) {
-    await rows(page).last().getByRole('button').click();
+    await rows(page).first().getByRole('button').click();
     await button(page, 'Delete reminder').click();
     await button(page, 'Delete').click();
     await expect(rows(page)).toHaveCount(left);

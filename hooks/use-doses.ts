@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import { answerDue, clearDue, snoozeDue } from '@/services/reminders/answers';
+import { answerDue, answerInPlace, clearDue, snoozeDue } from '@/services/reminders/answers';
+import { tapShield } from '@/services/tap-shield';
 import { deviceZone } from '@/services/time-zone';
 import { readDay, readDoses, readDosesOf } from '@/src/db/doses';
 import { snoozesKey } from '@/src/db/reminders';
@@ -46,7 +47,8 @@ export const usePillDoses = ({ id, profileId }: Pill, range: DayRange): Loaded<D
 
 interface DoseActions {
   answer(doses: readonly DoseStatus[], answer: Dose['answer']): void;
-  clear(dose: DoseStatus): void;
+  /** For a row of a checklist. Null makes the dose "not recorded" again. */
+  setAnswer(dose: DoseStatus, answer: DoseStatus['answer']): void;
   snooze(due: readonly DueItem[]): void;
 }
 
@@ -55,7 +57,11 @@ export function useDoseActions(): DoseActions {
   return useMemo(
     () => ({
       answer: (doses, answer) => void answerDue(store, doses, answer),
-      clear: (dose) => void clearDue(store, dose),
+      setAnswer(dose, answer) {
+        // The second tap of a double tap would take the answer back.
+        tapShield.raise();
+        void (answer ? answerInPlace(store, dose, answer) : clearDue(store, dose));
+      },
       snooze: (due) => void snoozeDue(store, due),
     }),
     [store],

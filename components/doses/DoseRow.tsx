@@ -8,9 +8,13 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAnswerTimeText, useDoseActions, useSnoozeTimeText, useWallNow } from '@/hooks/use-doses';
+import { useTextScale } from '@/hooks/use-text-scale';
 import type { DoseStatus } from '@/src/domain/reminders/doses';
 import { dayOf } from '@/src/domain/wall-clock';
 import { pillText } from '@/src/i18n/phrases';
+
+/** With less room than this, the button moves to a line of its own. */
+const LABEL_WIDTH = 192;
 
 function useStatusText(dose: DoseStatus): string {
   const { t } = useTranslation();
@@ -24,7 +28,7 @@ function useStatusText(dose: DoseStatus): string {
   return t(wallTime > wallNow ? 'doses.status.later' : 'doses.status.notRecorded');
 }
 
-function Mark({ answer }: Pick<DoseStatus, 'answer'>): ReactNode {
+function AnswerCircle({ answer }: Pick<DoseStatus, 'answer'>): ReactNode {
   const colors = answer === 'taken' ? 'border-inRange bg-inRange' : 'border-outline';
   return (
     <View className={`h-8 w-8 items-center justify-center rounded-full border-2 ${colors}`}>
@@ -46,34 +50,37 @@ export function DoseRow({ dose, when, showsWhen }: Props): ReactNode {
   const { t } = useTranslation();
   const actions = useDoseActions();
   const status = useStatusText(dose);
+  const textScale = useTextScale();
   const { answer, readingId, profileId } = dose;
   const name = `${pillText(dose)}, ${when}`;
   const action = t(answer ? 'doses.undo' : 'reminders.button.skip');
 
   // A tick belongs to its reading, so it is taken back there.
   const undo = (): void =>
-    readingId ? router.navigate({ pathname: '/reading', params: { id: readingId, profileId } }) : actions.clear(dose);
+    readingId ? router.navigate({ pathname: '/reading', params: { id: readingId, profileId } }) : actions.setAnswer(dose, null);
   return (
     <View testID="dose" className="flex-row flex-wrap items-center justify-end">
       <Pressable
         role="checkbox"
         aria-checked={answer === 'taken'}
         aria-label={`${name}, ${status}`}
-        onPress={() => (answer === 'taken' ? undo() : actions.answer([dose], 'taken'))}
-        className="min-h-14 shrink grow basis-48 flex-row items-center gap-3 py-2 pl-4 active:opacity-60"
+        onPress={() => (answer === 'taken' ? undo() : actions.setAnswer(dose, 'taken'))}
+        className="min-h-14 shrink grow flex-row items-center gap-3 py-2 pl-4 active:opacity-60"
+        style={{ flexBasis: LABEL_WIDTH * textScale }}
       >
-        <Mark answer={answer} />
+        <AnswerCircle answer={answer} />
         <View className="flex-1">
           <Text variant="strong">{showsWhen ? when : pillText(dose)}</Text>
+          {showsWhen && <Text variant="small">{pillText(dose)}</Text>}
           <Text variant="small" tone={answer === 'taken' ? 'inRange' : 'muted'}>
-            {showsWhen ? `${pillText(dose)} · ${status}` : status}
+            {status}
           </Text>
         </View>
       </Pressable>
       <Pressable
         role="button"
         aria-label={t('doses.actionOn', { action, dose: name })}
-        onPress={() => (answer ? undo() : actions.answer([dose], 'skipped'))}
+        onPress={() => (answer ? undo() : actions.setAnswer(dose, 'skipped'))}
         className="min-h-11 min-w-11 justify-center px-4 active:opacity-60"
       >
         <Text variant="button" tone="secondary">

@@ -12,7 +12,7 @@ import { useDueTimeText, usePillDoses, useWallNow } from '@/hooks/use-doses';
 import { useFormat } from '@/hooks/use-format';
 import { countDoses, doseKey, dueBy } from '@/src/domain/reminders/doses';
 import { dayOf, firstDayOfMonth, monthOf } from '@/src/domain/wall-clock';
-import { dayText, pillText } from '@/src/i18n/phrases';
+import { pillText } from '@/src/i18n/phrases';
 import type { Pill, Profile } from '@/src/validators/records';
 
 import { DoseProgress } from './DoseProgress';
@@ -29,7 +29,7 @@ export function PillHistory({ pill, profile }: { pill: Pill; profile: Profile })
   const [month, setMonth] = useState(monthOf(today));
   const loaded = usePillDoses(pill, { firstDay: firstDayOfMonth(month), lastDay: firstDayOfMonth(month + 1) - 1 });
   const doses = loaded.status === 'ready' ? dueBy(loaded.data, wallNow).reverse() : [];
-  const when = (wallTime: number): string => `${dayText(dayOf(wallTime), today, format)}, ${timeText(wallTime)}`;
+  const when = (wallTime: number): string => `${format.weekday(dayOf(wallTime))}, ${format.dayAndMonth(dayOf(wallTime))}, ${timeText(wallTime)}`;
   return (
     <FlatList
       data={doses}

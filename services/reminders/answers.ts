@@ -1,4 +1,4 @@
-// What Taken, Skip and Snooze do, on a notification and on a screen alike. Each says how it went in a toast.
+// What Taken, Skip and Snooze do, on a notification and on a screen alike. A failure is shown in a toast.
 
 import { currentToast, type Toast } from '@/services/toasts';
 import { type AnswerableDose, clearAnswer, type DoseChange, undoDoseChanges } from '@/src/db/doses';
@@ -36,6 +36,13 @@ export const answerDue = (store: Store, due: readonly AnswerableDose[], answer: 
   report(async () => {
     const changes = await notifierFor(store).answer(due, answer);
     return changes.length > 0 ? undoToast(store, answer, changes) : { message: t('doses.toast.alreadyAnswered') };
+  });
+
+/** For a checklist's row, which shows the answer and its own Undo. A toast would cover the next row. */
+export const answerInPlace = (store: Store, dose: AnswerableDose, answer: Dose['answer']): Promise<boolean> =>
+  report(async () => {
+    await notifierFor(store).answer([dose], answer);
+    return null;
   });
 
 export const clearDue = (store: Store, due: DueItem): Promise<boolean> =>
