@@ -6,12 +6,13 @@ import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'exp
 import { Platform } from 'react-native';
 
 import { Lock } from '@/services/lock/lock';
+import { deviceSystem } from '@/services/reminders/device-system';
 import { secrets } from '@/services/secrets';
 
 import { setAppState } from '../support/app-state';
 import { phone } from '../support/fake-notifications';
 import { openApp } from '../support/phone-app';
-import { aReading, aReminder, PROFILE } from '../support/records';
+import { anId, aReading, aReminder, PROFILE } from '../support/records';
 
 jest.mock('expo-quick-actions', () => ({
   initial: { id: 'add', title: 'Add reading' },
@@ -81,6 +82,27 @@ test('a tapped measure reminder waits for the unlock', async () => {
   expect(screen).toHavePathname('/');
   await enter('2468');
   expect(await glucoseField()).toBeTruthy();
+});
+
+test('Taken is stored while the app is locked, and is told only after the unlock', async () => {
+  const store = await openApp(RECORDS);
+  await screen.findByRole('button', { name: /^143/ });
+  await leaveFor(90);
+  const due = {
+    sourceId: anId(),
+    profileId: PROFILE.id,
+    type: 'medicine',
+    name: 'Zinc',
+    dose: '',
+    wallTime: Date.now(),
+  };
+  await deviceSystem.arm({ id: 'dose', at: Date.now() + 5000, title: '', body: '', due: [due] });
+  await act(async () => phone.deliver(Date.now() + 5000));
+  await act(async () => phone.respond('dose', 'taken'));
+  await waitFor(async () => expect(await store.doses.live(PROFILE.id)).toMatchObject([{ answer: 'taken' }]));
+  expect(screen.queryByText('Zinc taken')).toBeNull();
+  await enter('2468');
+  expect(await screen.findByText('Zinc taken')).toBeTruthy();
 });
 
 test('a draft survives the lock and both quick actions', async () => {

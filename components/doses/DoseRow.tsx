@@ -57,7 +57,9 @@ export function DoseRow({ dose, when, showsWhen }: Props): ReactNode {
 
   // A tick belongs to its reading, so it is taken back there.
   const undo = (): void =>
-    readingId ? router.navigate({ pathname: '/reading', params: { id: readingId, profileId } }) : actions.setAnswer(dose, null);
+    readingId
+      ? router.navigate({ pathname: '/reading', params: { id: readingId, profileId } })
+      : actions.setAnswer(dose, null);
   return (
     <View testID="dose" className="flex-row flex-wrap items-center justify-end">
       <Pressable
@@ -65,7 +67,7 @@ export function DoseRow({ dose, when, showsWhen }: Props): ReactNode {
         aria-checked={answer === 'taken'}
         aria-label={`${name}, ${status}`}
         onPress={() => (answer === 'taken' ? undo() : actions.setAnswer(dose, 'taken'))}
-        className="min-h-14 shrink grow flex-row items-center gap-3 py-2 pl-4 active:opacity-60"
+        className="min-h-14 shrink grow flex-row items-center gap-3 py-2 pl-4 pr-2 active:opacity-60"
         style={{ flexBasis: LABEL_WIDTH * textScale }}
       >
         <AnswerCircle answer={answer} />

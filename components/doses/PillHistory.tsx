@@ -29,7 +29,8 @@ export function PillHistory({ pill, profile }: { pill: Pill; profile: Profile })
   const [month, setMonth] = useState(monthOf(today));
   const loaded = usePillDoses(pill, { firstDay: firstDayOfMonth(month), lastDay: firstDayOfMonth(month + 1) - 1 });
   const doses = loaded.status === 'ready' ? dueBy(loaded.data, wallNow).reverse() : [];
-  const when = (wallTime: number): string => `${format.weekday(dayOf(wallTime))}, ${format.dayAndMonth(dayOf(wallTime))}, ${timeText(wallTime)}`;
+  const when = (wallTime: number): string =>
+    `${format.weekday(dayOf(wallTime))}, ${format.dayAndMonth(dayOf(wallTime))}, ${timeText(wallTime)}`;
   return (
     <FlatList
       data={doses}

@@ -77,7 +77,6 @@ export function LogList({ profile, readings, loadMore, pillsTextOf, scrollKey, h
 
   return (
     <>
-      {/* FlashList measures its first screen over several passes, which slows every launch. */}
       <FlatList
         ref={list}
         data={items}

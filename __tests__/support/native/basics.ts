@@ -18,15 +18,6 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ uses24hourClock: false, firstWeekday: 1, timeZone: 'UTC' }],
 }));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const box = (height: number) => () => ({ x: 0, y: 0, width: 400, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: box(900),
-    measureFirstChildLayout: box(900),
-    measureItemLayout: box(80),
-  };
-});
 // The router's test library swaps in Reanimated's mock, which lacks the listeners that the sheet uses.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 jest.mock('@react-native-community/datetimepicker', () => ({
