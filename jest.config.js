@@ -8,7 +8,6 @@ const COMPILED_PACKAGES = [
   '@expo',
   'standard-navigation',
   'victory',
-  '@shopify/flash-list',
   'lucide-react-native',
   'nativewind',
   '@noble',
