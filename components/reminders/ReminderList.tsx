@@ -1,16 +1,17 @@
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { useToday } from '@/hooks/use-clock';
 import { useReminders } from '@/hooks/use-reminders';
-import { t } from '@/src/i18n';
 
 import { ReminderRow } from './ReminderRow';
 import { ScheduleBanners } from './ScheduleBanners';
 
 export function ReminderList({ profileId }: { profileId: string }): ReactNode {
+  const { t } = useTranslation();
   const today = useToday();
   return (
     <FlatList
