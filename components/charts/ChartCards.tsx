@@ -1,4 +1,4 @@
-import { Fragment, memo, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BelowFold } from './BelowFold';
@@ -10,13 +10,11 @@ import { type ChartProps, GlucoseChart, WeightChart } from './TrendCharts';
 
 export const ChartCards = memo(function ChartCards(props: ChartProps & CardOptions): ReactNode {
   const { data, profile, still } = props;
-  // A picture needs it all at once.
-  const Rest = still ? Fragment : BelowFold;
   return (
     <>
       <MainFigures data={data} profile={profile} />
       <GlucoseChart {...props} />
-      <Rest>
+      <BelowFold isNeededNow={still}>
         <View className="gap-4 md:flex-row">
           {data.stats.status === 'ready' && (
             <View className="md:flex-1">
@@ -28,7 +26,7 @@ export const ChartCards = memo(function ChartCards(props: ChartProps & CardOptio
           </View>
         </View>
         <WeightChart {...props} />
-      </Rest>
+      </BelowFold>
     </>
   );
 });

@@ -64,18 +64,16 @@ export function LineChart({ title, width, height, plotted, footnotes = [], still
     <Card title={title}>
       <View className="gap-3">
         {frame && <Plot {...{ plotted, frame, marks, selected }} onSelect={select} />}
-        {isInteractive && <SelectedMark mark={selected} plotted={plotted} />}
-        <Legend {...plotted} band={isEmpty ? undefined : plotted.band} />
-        {notes.length > 0 && (
-          <Text variant="small" tone="muted">
-            {notes.join(' ')}
-          </Text>
-        )}
-        {isInteractive && (
-          <BelowFold>
-            <MarkList marks={marks} plotted={plotted} />
-          </BelowFold>
-        )}
+        <BelowFold isNeededNow={still}>
+          {isInteractive && <SelectedMark mark={selected} plotted={plotted} />}
+          <Legend {...plotted} band={isEmpty ? undefined : plotted.band} />
+          {notes.length > 0 && (
+            <Text variant="small" tone="muted">
+              {notes.join(' ')}
+            </Text>
+          )}
+          {isInteractive && <MarkList marks={marks} plotted={plotted} />}
+        </BelowFold>
       </View>
     </Card>
   );
