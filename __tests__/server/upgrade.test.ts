@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, mkdirSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -88,6 +88,16 @@ describe('a PGlite folder of release 0.2.0', () => {
     await expectWhole((await processes.start()).origin, releasedAccounts('pglite'));
     expect(existsSync(inFolder('database.moving'))).toBe(false);
   }, 400_000);
+
+  (spawnSync('unshare', ['-rm', 'true']).status === 0 ? test : test.skip)(
+    'is not begun on a nearly full disk',
+    async () => {
+      // The folder is copied into 60 MB of memory, mounted where only the server's own process sees it.
+      const onSmallDisk = '(cd "$0" && mount -t tmpfs -o size=60m tmpfs "$0" && cp -r database "$0") && exec "$@"';
+      const start = processes.start(undefined, ['unshare', '-rm', 'sh', '-c', onSmallDisk, processes.folder]);
+      await expect(start).rejects.toThrow(/needs \d+ MB of free disk/);
+    },
+  );
 
   test('is left alone beside a newer database', async () => {
     writeFileSync(inFolder('glucose-log.sqlite'), '');
