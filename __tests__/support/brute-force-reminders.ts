@@ -66,6 +66,7 @@ export function bruteForce({ items, snoozes, answers, rangAt, zone, now }, heldI
   for (let at = start + QUARTER; expected.length < 60 + SPARE; at += QUARTER) {
     while (reached < wallAt(at)) {
       reached += QUARTER;
+      if (byQuarter[(reached % DAY) / QUARTER].length === 0) continue;
       for (const owner of new Set(dueAt(reached).map(ownerOf))) ring(owner, reached, at);
     }
   }
