@@ -10,10 +10,10 @@ import {
   signOutAndRemove,
   takeUpSession,
 } from '@/services/account/session';
-import { finishSignIn, type SignInAnswer } from '@/services/account/sign-in';
+import { beginSignIn, finishSignIn, type SignInAnswer } from '@/services/account/sign-in';
 import { defaultServer } from '@/services/api/default-server';
 import { type Account, accountKey, syncProgressKey } from '@/src/db/account';
-import { type SignInQuestion, signInQuestion, unsentRecords } from '@/src/db/ownership';
+import { type SignInQuestion, unsentRecords } from '@/src/db/ownership';
 import { passwordFormSchema, signInFormSchema, type SignInValues } from '@/src/validators/account-form';
 import { countRecords, RECORD_KINDS } from '@/src/validators/record-sets';
 
@@ -47,7 +47,7 @@ export function useSignInForm(isNew: boolean): { form: Form<SignInValues>; waiti
     describeFailure: accountFailureText,
     async save(values) {
       const session = await openSession(values, isNew);
-      const question = await signInQuestion(store, session.accountId, isNew);
+      const question = await beginSignIn(store, session, isNew);
       if (question) setAsked({ session, question });
       else await takeUpSession(store, session);
     },

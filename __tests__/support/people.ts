@@ -1,7 +1,7 @@
 // Devices driven through the services that the screens call. A test that uses them must mock '@/services/secrets'
 // with ./device-secrets. They take turns, so one "device in hand" decides whose secrets and network are used.
 import { declineSession, signOut, signOutAndRemove, withSession } from '@/services/account/session';
-import { finishSignIn } from '@/services/account/sign-in';
+import { beginSignIn, finishSignIn } from '@/services/account/sign-in';
 import { restore } from '@/services/backup/restore';
 import { exchangeChanges } from '@/services/sync/exchange';
 import { currentBackup } from '@/src/db/backups';
@@ -10,7 +10,6 @@ import { previewImport, storeImport } from '@/src/db/csv-import';
 import { undoLastImport } from '@/src/db/csv-import-undo';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { noticesKey } from '@/src/db/notices';
-import { signInQuestion } from '@/src/db/ownership';
 import { deleteProfile } from '@/src/db/profiles';
 import { updateReading } from '@/src/db/readings';
 import { Store } from '@/src/db/store';
@@ -67,9 +66,9 @@ export class Device {
   }
 
   /** Gives the question that was asked. `answer` may be a function of it, and null cancels. */
-  async signIn({ origin, accountId, token }, answer = 'keep') {
-    const session = { server: origin, email: `${accountId}@example.org`, accountId, token };
-    const question = await signInQuestion(this.store, accountId, false);
+  async signIn({ origin, accountId, token, email = `${accountId}@example.org` }, answer = 'keep') {
+    const session = { server: origin, email, accountId, token };
+    const question = await beginSignIn(this.store, session, false);
     const given = !question ? 'keep' : typeof answer === 'function' ? await answer(question) : answer;
     if (given === null) declineSession(session);
     else await finishSignIn(this.store, session, given);

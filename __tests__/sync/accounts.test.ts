@@ -1,4 +1,5 @@
 import { madeUpProfile } from '@/scripts/made-up-readings';
+import { isSignedIn } from '@/services/account/session';
 import { eraseCopy, ownCopies } from '@/src/db/copies';
 
 import { Device, syncInTurn } from '../support/people';
@@ -130,4 +131,57 @@ test('each restore keeps a dated copy, which only its own account sees, and whic
   await device.store.write((transaction) => eraseCopy(transaction, ownCopies(device.store)[0]));
   expect((await device.copies()).map(notesIn)).toEqual([copied[1]]);
   expect(stored(device)).not.toContain('third');
+});
+
+describe('a first sync that was cut off', () => {
+  async function cutOff(device: Device, account) {
+    await device.signIn(account);
+    let pages = 0;
+    device.losesReply = () => (pages += 1) > 1;
+    await expect(device.sync(1)).rejects.toThrow();
+    device.losesReply = undefined;
+    await device.restart();
+  }
+
+  async function unsentLogbook() {
+    const [device, account] = [await Device.with(PROFILE), await newAccount()];
+    for (const note of ['one', 'three', 'two']) await device.log(note);
+    await cutOff(device, account);
+    return { device, account };
+  }
+
+  test('goes on at the next sign-in, without the question that was answered', async () => {
+    const { device, account } = await unsentLogbook();
+    await device.signOut();
+    expect(await device.signIn(account)).toBeNull();
+    await device.sync();
+    expect(await notesOf(account)).toEqual(['one', 'three', 'two']);
+  });
+
+  test('is finished for its account after the logbook was removed', async () => {
+    const { device, account } = await unsentLogbook();
+    await device.signOutAndRemove();
+    await device.signIn(account);
+    await device.sync();
+    expect([await notesOf(account), await device.copies()]).toEqual([['one', 'three', 'two'], []]);
+  });
+});
+
+test.each([
+  ['keep', ['first'], []],
+  ['remove', [], [['first']]],
+])('a deleted account that is made again owns what a device has left of it: %s', async (answer, shown, copied) => {
+  const { device, account } = await signedIn('first');
+  await device.signOut();
+  const madeAgain = { ...(await newAccount()), email: `${account.accountId}@example.org` };
+  expect(await device.signIn(madeAgain, answer)).toEqual({ about: 'ownLogbook' });
+  await device.sync();
+  expect([await notesOf(madeAgain), (await device.copies()).map(notesIn)]).toEqual([shown, copied]);
+});
+
+test('a logbook whose owner was lost to damage goes to no account unasked', async () => {
+  const { device } = await signedIn('first');
+  device.storage.values.set('device/account', '{"torn');
+  expect(isSignedIn((await device.restart()).store)).toBe(false);
+  expect(await device.signIn(await newAccount(), null)).toEqual({ about: 'ownLogbook' });
 });

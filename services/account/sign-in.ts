@@ -1,11 +1,21 @@
 import { restore } from '@/services/backup/restore';
+import { accountKey } from '@/src/db/account';
 import { currentBackup } from '@/src/db/backups';
-import type { SignInChoice } from '@/src/db/ownership';
+import { type SignInChoice, type SignInQuestion, signInQuestion, unlinkAccount } from '@/src/db/ownership';
 import type { Store } from '@/src/db/store';
 
 import { type NewSession, takeUpSession } from './session';
 
 export type SignInAnswer = SignInChoice | 'replaceAccount';
+
+/** Gives what must be asked before `finishSignIn`. */
+export async function beginSignIn(store: Store, session: NewSession, isNew: boolean): Promise<SignInQuestion | null> {
+  const previous = store.device.get(accountKey);
+  const hasSameAddress = previous?.server === session.server && previous.email === session.email;
+  // A server has one account for an address, so the previous one was deleted and this device may hold all that is left.
+  if (hasSameAddress && previous.accountId !== session.accountId) await unlinkAccount(store);
+  return signInQuestion(store, session.accountId, isNew);
+}
 
 /** Should replacing the account's logbook fail, the two stay merged. */
 export async function finishSignIn(store: Store, session: NewSession, answer: SignInAnswer): Promise<void> {

@@ -16,19 +16,24 @@ export type Account = z.infer<typeof accountSchema>;
 /** The account that this device's records belong to. It outlasts signing out, so that a different one is noticed. */
 export const accountKey = deviceKey('account', accountSchema.nullable(), null);
 
+/**
+ * Why sync starts over, each outranking those before it. A "merge" brings in a logbook that did not come from the
+ * account as it is now, and none of the account's deletions apply to it. Until its owner has signed in and agreed to
+ * that, such a logbook is "alone".
+ */
+const CATCH_UPS = ['resend', 'merge', 'alone'] as const;
+type CatchUp = (typeof CATCH_UPS)[number];
+
 const syncProgressSchema = z.object({
   /** With none, the next sync starts over: it sends every record and fetches every record. */
   lastSyncAt: z.string().nullable(),
-  /**
-   * Set from starting over until a whole sync has ended. A "merge" brings in a logbook that did not come from the
-   * account as it is now, and none of the account's deletions apply to it.
-   */
-  catchingUp: z.enum(['resend', 'merge']).optional(),
+  /** Set from starting over until a whole sync has ended. */
+  catchingUp: z.enum(CATCH_UPS).optional(),
 });
 export const syncProgressKey = deviceKey('syncMark', syncProgressSchema, { lastSyncAt: null });
 
-/** A merge that has not ended stays one. */
-export function startSyncOver(transaction: Transaction, catchingUp: 'resend' | 'merge' = 'resend'): void {
-  const isMerging = transaction.deviceValue(syncProgressKey).catchingUp === 'merge';
-  transaction.setDeviceValue(syncProgressKey, { lastSyncAt: null, catchingUp: isMerging ? 'merge' : catchingUp });
+export function startSyncOver(transaction: Transaction, reason: CatchUp = 'resend'): void {
+  const { catchingUp: unfinished = reason } = transaction.deviceValue(syncProgressKey);
+  const catchingUp = CATCH_UPS.indexOf(unfinished) > CATCH_UPS.indexOf(reason) ? unfinished : reason;
+  transaction.setDeviceValue(syncProgressKey, { lastSyncAt: null, catchingUp });
 }

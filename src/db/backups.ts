@@ -83,5 +83,5 @@ export async function replaceHere(store: Store, transaction: Transaction, replac
   await keepCopyOfLogbook(store, transaction);
   await eraseLogbook(store, transaction);
   await transaction.put(replacement, (record) => ({ record, queued: true }));
-  startSyncOver(transaction, 'merge');
+  startSyncOver(transaction, 'alone');
 }

@@ -1,5 +1,6 @@
 // What happens to the logbook on this device as accounts come and go.
 import { compareVersions } from '@/src/domain/merge';
+import { BackupError } from '@/src/validators/backup';
 import { countLive, countRecords, filterRecords, ownerOf, RECORD_KINDS, sumOf } from '@/src/validators/record-sets';
 import type { Records } from '@/src/validators/records';
 
@@ -22,8 +23,8 @@ export type SignInQuestion =
 /** "keep" deletes nothing, on the device or in the account. "remove" takes the logbook off the device first. */
 export type SignInChoice = 'keep' | 'remove' | 'sendDeletions';
 
-/** True after a signed-out restore: the logbook is not what its account, if it has one, has seen. */
-const standsAlone = (store: Store): boolean => store.device.get(syncProgressKey).catchingUp === 'merge';
+/** As after a signed-out restore: the logbook is not what its account, if it has one, has seen. */
+const standsAlone = (store: Store): boolean => store.device.get(syncProgressKey).catchingUp === 'alone';
 
 /** The live records that the account may not have. */
 export async function unsentRecords(store: Store): Promise<Records> {
@@ -68,9 +69,14 @@ export async function removeLogbook(store: Store, transaction: Transaction): Pro
 async function bringBackUnsent(store: Store, transaction: Transaction, accountId: string): Promise<void> {
   for (const copy of store.device.get(copiesKey)) {
     if (copy.holds !== 'unsent' || copy.owner !== accountId) continue;
-    // An unreadable one stays where it is, and must not block signing in.
-    const records = await readCopy(store, copy).catch(() => null);
-    if (!records) continue;
+    // A damaged one stays where it is, and must not block signing in.
+    const records = await readCopy(store, copy).catch((error: unknown) =>
+      error instanceof BackupError ? null : Promise.reject(error),
+    );
+    if (!records) {
+      addNotice(transaction, { about: 'damage' });
+      continue;
+    }
     await transaction.put(records, (record, held) =>
       held && compareVersions(record, held.record) <= 0 ? null : { record, queued: true },
     );
@@ -92,7 +98,9 @@ export function linkAccount(store: Store, account: Account, choice: SignInChoice
         : await allRecords(store, ({ record }) => record.deleted);
       await transaction.put(deletions, withdrawn);
     }
-    if (!isSameAccount) startSyncOver(transaction, 'merge');
+    if (!isSameAccount || transaction.deviceValue(syncProgressKey).catchingUp === 'alone') {
+      transaction.setDeviceValue(syncProgressKey, { lastSyncAt: null, catchingUp: 'merge' });
+    }
     if (!previousId) handOverCopies(transaction, null, account.accountId);
     await bringBackUnsent(store, transaction, account.accountId);
     transaction.setDeviceValue(accountKey, account);
@@ -105,6 +113,6 @@ export function unlinkAccount(store: Store): Promise<void> {
     const account = store.device.get(accountKey);
     if (account) handOverCopies(transaction, account.accountId, null);
     transaction.setDeviceValue(accountKey, null);
-    startSyncOver(transaction, 'merge');
+    startSyncOver(transaction, 'alone');
   });
 }
