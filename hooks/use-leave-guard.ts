@@ -2,6 +2,8 @@ import { router, useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
+import { useCountAsDraft } from './use-drafts';
+
 /** Goes back, or to Logs when the screen was opened by a link. */
 export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
 
@@ -18,6 +20,7 @@ export function useLeaveGuard(isDirty: boolean): LeaveGuard {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
   const mayLeave = useRef(false);
+  useCountAsDraft(isDirty);
 
   usePreventRemove(isDirty, ({ data }) =>
     mayLeave.current ? navigation.dispatch(data.action) : setHeldAction(data.action),

@@ -2,11 +2,12 @@ import { useState } from 'react';
 
 import { newId } from '@/services/ids';
 import { deviceZone } from '@/services/time-zone';
+import { bringBackIfDeleted } from '@/src/db/profile-recovery';
 import { deletePill, savePill } from '@/src/db/reminders';
 import { PILL_DEFAULTS } from '@/src/domain/reminders/pill-history';
 import { isSameLabel } from '@/src/domain/reminders/pill-labels';
 import { pillFormSchema, type PillFormValues, pillNamed } from '@/src/validators/pill-form';
-import type { Pill, PillLabel } from '@/src/validators/records';
+import type { Pill, PillLabel, Profile } from '@/src/validators/records';
 import { RECURRENCE_FIELDS, recurrenceValues } from '@/src/validators/recurrence-form';
 
 import { useToday } from './use-clock';
@@ -24,15 +25,15 @@ export interface PillForm extends Form<PillFormValues> {
 }
 
 /** Edits `existing`, or adds a pill. */
-export function usePillForm(profileId: string, existing?: Pill): PillForm {
+export function usePillForm(profile: Profile, existing?: Pill): PillForm {
   const store = useStore();
   const notifier = useNotifier();
   const today = useToday();
   const [{ id, opened }] = useState(() => ({ id: existing?.id ?? newId(), opened: existing }));
-  const blank = { ...PILL_DEFAULTS, id, profileId, name: '', deleted: false };
+  const blank = { ...PILL_DEFAULTS, id, profileId: profile.id, name: '', deleted: false };
   const pill = opened ?? blank;
   // The name that it already has was asked about when it was given.
-  const namesakes = usePills(profileId).filter((other) => other.id !== id && !pillNamed(pill.name, [other]));
+  const namesakes = usePills(profile.id).filter((other) => other.id !== id && !pillNamed(pill.name, [other]));
   const { name, dose, times, active, followUp, labelRef } = pill;
   const choices = { isCorrection: false, isSecondEntry: false };
   const form = useForm({
@@ -41,6 +42,7 @@ export function usePillForm(profileId: string, existing?: Pill): PillForm {
     stored: opened,
     together: [RECURRENCE_FIELDS, ['name', 'labelRef']],
     async save({ isCorrection, ...fields }, { isCorrection: _choice, ...changes }) {
+      await bringBackIfDeleted(store, profile);
       await savePill(store, { pill: { ...blank, ...fields }, changes, isCorrection }, deviceZone);
       if (fields.active && fields.times.length > 0) void notifier.askPermission();
     },

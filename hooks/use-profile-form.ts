@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { newId } from '@/services/ids';
 import { regionUnits } from '@/services/locale';
+import { bringBackIfDeleted } from '@/src/db/profile-recovery';
 import { addProfile, updateProfile } from '@/src/db/profiles';
 import { DEFAULT_TARGETS } from '@/src/domain/bands';
 import { profileFormSchema, type ProfileFormValues } from '@/src/validators/profile-form';
@@ -22,9 +23,11 @@ export function useProfileForm(profile?: Profile): Form<ProfileFormValues> {
     initial: { name: profile?.name ?? '', glucoseUnit, weightSystem },
     schema: profileFormSchema(others.map((other) => other.name)),
     stored: profile,
-    save: (fields, changed) =>
-      profile
-        ? updateProfile(store, id, changed)
-        : addProfile(store, { id, ...fields, ...DEFAULT_TARGETS, createdAt: Date.now(), deleted: false }),
+    async save(fields, changed) {
+      if (!profile)
+        return addProfile(store, { id, ...fields, ...DEFAULT_TARGETS, createdAt: Date.now(), deleted: false });
+      await bringBackIfDeleted(store, profile);
+      return updateProfile(store, id, changed);
+    },
   });
 }

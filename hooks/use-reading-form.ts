@@ -3,13 +3,14 @@ import { useRef, useState } from 'react';
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
 import { deviceZone } from '@/services/time-zone';
+import { bringBackIfDeleted } from '@/src/db/profile-recovery';
 import { activeProfile } from '@/src/db/profiles';
 import { updateReading } from '@/src/db/readings';
 import { type Band, bandOf } from '@/src/domain/bands';
 import { entryTime, nextEntry } from '@/src/domain/entry-time';
 import { type Habit, HABIT_READINGS, habitOf } from '@/src/domain/habit';
 import { readingId } from '@/src/domain/reading-id';
-import { pillsTakenWith } from '@/src/domain/reminders/pill-labels';
+import { type PillById, pillsTakenWith } from '@/src/domain/reminders/pill-labels';
 import { weightScales } from '@/src/domain/units';
 import { dayOf, dayOfMoment, wallTimeAt } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
@@ -72,9 +73,10 @@ export function useReadingForm(current: Profile, existing?: Reading): ReadingFor
   const store = useStore();
   const toast = useToast();
   const retestOffer = useRetestOffer();
-  const [{ profile, reading, initial }] = useState(() => ({
+  const [{ profile, reading, initial, pillsAtOpening }] = useState(() => ({
     profile: current,
     reading: existing,
+    pillsAtOpening: store.pills.all,
     initial: existing ? draftOf(existing, current) : EMPTY,
   }));
   const habit = useHabit(profile.id, !reading);
@@ -86,8 +88,13 @@ export function useReadingForm(current: Profile, existing?: Reading): ReadingFor
   const shownGlucose = reading && { stored: reading.glucoseMgdl, text: initial.glucose };
   const shownWeight = reading?.weightKg ? { stored: reading.weightKg, text: initial.weight } : undefined;
 
+  /** A pill that went with its profile meanwhile has lost its name in the store. */
+  const pillById: PillById = (id) =>
+    [...store.pills.live, ...pillsAtOpening].find((pill) => pill.id === id) ?? store.pills.get(id);
+
   async function save(fields: ReadingFields, changed: Partial<ReadingFields>): Promise<void> {
-    const pills = pillsTakenWith({ ...reading, ...fields }, (id) => store.pills.get(id));
+    await bringBackIfDeleted(store, current);
+    const pills = pillsTakenWith({ ...reading, ...fields }, pillById);
     const labels = changed.pillIds && { pillLabels: pills.length > 0 ? pills : undefined };
     const saved = reading
       ? await updateReading(store, reading, { ...changed, ...labels, deleted: false })

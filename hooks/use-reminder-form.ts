@@ -3,12 +3,13 @@ import type * as z from 'zod';
 
 import { newId } from '@/services/ids';
 import { deviceZone } from '@/services/time-zone';
+import { bringBackIfDeleted } from '@/src/db/profile-recovery';
 import { replaceRetest } from '@/src/db/reminders';
 import { DAILY } from '@/src/domain/reminders/recurrence';
 import { isRetest } from '@/src/domain/reminders/retest';
 import { dayToText } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
-import type { Reminder } from '@/src/validators/records';
+import type { Profile, Reminder } from '@/src/validators/records';
 import { RECURRENCE_FIELDS, recurrenceValues } from '@/src/validators/recurrence-form';
 import { reminderFormSchema, type ReminderFormValues } from '@/src/validators/reminder-form';
 
@@ -18,7 +19,7 @@ import { useNotifier } from './use-notifier';
 import { useStore } from './use-store';
 
 /** Edits `existing`, or adds a reminder. */
-export function useReminderForm(profileId: string, existing?: Reminder): Form<ReminderFormValues> {
+export function useReminderForm(profile: Profile, existing?: Reminder): Form<ReminderFormValues> {
   const store = useStore();
   const notifier = useNotifier();
   const today = useToday();
@@ -40,7 +41,8 @@ export function useReminderForm(profileId: string, existing?: Reminder): Form<Re
     stored: reminder,
     together: [[...RECURRENCE_FIELDS, 'date']],
     async save(fields, changes) {
-      const edited = { ...fields, id, profileId, pillId: null, deleted: false };
+      await bringBackIfDeleted(store, profile);
+      const edited = { ...fields, id, profileId: profile.id, pillId: null, deleted: false };
       await (retest ? replaceRetest(store, retest, edited) : notifier.schedule(edited, changes));
       if (fields.enabled) void notifier.askPermission();
     },

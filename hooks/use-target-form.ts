@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { format } from '@/services/locale';
+import { bringBackIfDeleted } from '@/src/db/profile-recovery';
 import { updateProfile } from '@/src/db/profiles';
 import { glucoseScales } from '@/src/domain/units';
 import type { Profile } from '@/src/validators/records';
@@ -20,7 +21,10 @@ export function useTargetForm(current: Profile): Form<TargetFormValues> & { unit
     schema: targetFormSchema(profile, initial),
     stored: { mealTargets: {}, ...profile },
     together: [['targetLowMgdl', 'targetHighMgdl']],
-    save: (_targets, changed) => updateProfile(store, profile.id, changed),
+    async save(_targets, changed) {
+      await bringBackIfDeleted(store, current);
+      await updateProfile(store, profile.id, changed);
+    },
   });
   return { ...form, unit: scale.symbol };
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { loadCharts } from '@/components/charts/LazyCharts';
 import { DeviceLinks } from '@/components/device/DeviceLinks';
 import { ReminderLinks } from '@/components/reminders/ReminderService';
+import { useKeptForDraft } from '@/hooks/use-drafts';
 import { usePreload } from '@/hooks/use-preload';
 import { ActiveProfileContext, useActiveProfileIfAny } from '@/hooks/use-profiles';
 
@@ -18,7 +19,7 @@ const SHEET = {
 
 export default function LogbookLayout(): ReactNode {
   usePreload(loadCharts);
-  const profile = useActiveProfileIfAny();
+  const profile = useKeptForDraft(useActiveProfileIfAny());
   if (!profile) return <Redirect href="/onboarding" />;
   return (
     <ActiveProfileContext value={profile}>

@@ -18,7 +18,7 @@ import { PillTimes } from './PillTimes';
 
 export function PillEditor({ profile, pill }: { profile: Profile; pill?: Pill }): ReactNode {
   const { t } = useTranslation();
-  const form = usePillForm(profile.id, pill);
+  const form = usePillForm(profile, pill);
   const silentTimesOf = useSilentTimes();
   const { values, errors, namesake, replacedLabel } = form;
   const past = values.isCorrection ? 'correct' : 'keep';

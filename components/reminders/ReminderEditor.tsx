@@ -16,7 +16,7 @@ import { RecurrenceFields } from './RecurrenceFields';
 
 export function ReminderEditor({ profile, reminder }: { profile: Profile; reminder?: Reminder }): ReactNode {
   const { t } = useTranslation();
-  const form = useReminderForm(profile.id, reminder);
+  const form = useReminderForm(profile, reminder);
   const notifier = useNotifier();
   const { values, errors } = form;
   const deletion = reminder && {

@@ -40,16 +40,27 @@ async function ownsLiveRecords(store: Store, id: string): Promise<boolean> {
   return false;
 }
 
-async function recover(store: Store, transaction: Transaction, id: string, lastKnown: Profile | null): Promise<void> {
+async function bringBack(store: Store, transaction: Transaction, id: string, lastKnown: Profile | null): Promise<void> {
   const held = store.profiles.get(id);
-  const isNeeded = held?.deleted === false ? lastKnown !== null && isStandIn(held) : await ownsLiveRecords(store, id);
-  if (!isNeeded) return;
   await transaction.put({ profiles: [lastKnown ?? standInFor(id, held)] }, (profile) => {
     if (!held) return { record: profile, queued: true };
     // One step further than a stand-in that another device may make meanwhile.
     return broughtBack(profile, { ...held, updatedAt: held.updatedAt + (lastKnown ? 1 : 0) });
   });
   if (held) addNotice(transaction, { about: 'profileBack', profileId: id });
+}
+
+async function recover(store: Store, transaction: Transaction, id: string, lastKnown: Profile | null): Promise<void> {
+  const held = store.profiles.get(id);
+  const isNeeded = held?.deleted === false ? lastKnown !== null && isStandIn(held) : await ownsLiveRecords(store, id);
+  if (isNeeded) await bringBack(store, transaction, id, lastKnown);
+}
+
+/** For saving a draft whose profile another device has deleted meanwhile. `profile` is as the form last saw it. */
+export function bringBackIfDeleted(store: Store, profile: Profile): Promise<void> {
+  return store.write(async (transaction) => {
+    if (store.profiles.get(profile.id)?.deleted) await bringBack(store, transaction, profile.id, profile);
+  });
 }
 
 /** Only a whole sync shows what a profile still owns: its records' deletions may be on a later page. */

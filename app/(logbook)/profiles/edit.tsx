@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 
 import { ProfileEditor } from '@/components/profiles/ProfileEditor';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { useKeptForDraft } from '@/hooks/use-drafts';
 import { useEditorParams } from '@/hooks/use-editor-params';
 import { useProfiles } from '@/hooks/use-profiles';
 
 export default function ProfileRoute(): ReactNode {
   const params = useEditorParams();
-  const profile = useProfiles().find(({ id }) => id === params?.id);
+  const profile = useKeptForDraft(useProfiles().find(({ id }) => id === params?.id));
   return !params || (params.id && !profile) ? <NotFoundScreen /> : <ProfileEditor profile={profile} />;
 }

@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+
+import { createSignal } from '@/services/signal';
+
+import { useSignal } from './use-signal';
+
+const draftCount = createSignal(0);
+
+/** For a form that holds typed text which is not saved yet. */
+export function useCountAsDraft(isDirty: boolean): void {
+  useEffect(() => {
+    if (!isDirty) return;
+    draftCount.set(draftCount.get() + 1);
+    return () => draftCount.set(draftCount.get() - 1);
+  }, [isDirty]);
+}
+
+/** `live`, or its last version if it went while a draft is open: a deletion elsewhere must not take typed text away. */
+export function useKeptForDraft<Value>(live: Value | undefined): Value | undefined {
+  const hasDraft = useSignal(draftCount) > 0;
+  const [last, setLast] = useState(live);
+  const kept = live ?? (hasDraft ? last : undefined);
+  if (kept !== last) setLast(kept);
+  return kept;
+}
