@@ -59,6 +59,23 @@ test('a profile deleted while another device logs to it offline is back on both,
   await expect(page.getByText('Sample was deleted')).toHaveCount(0);
 });
 
+test('a draft outlives the deletion of the last profile on another device, and saving it brings the profile back', async ({
+  page,
+  secondDevice,
+}) => {
+  await signInFromOnboarding(secondDevice, await signedIn(page));
+  await button(secondDevice, 'Add reading').click();
+  await textbox(secondDevice, /^Glucose/).fill('143');
+  await deleteProfile(page);
+  await expect(secondDevice.getByText('No readings yet')).toBeAttached({ timeout: 30_000 });
+
+  await button(secondDevice, 'Save').click();
+  for (const device of [secondDevice, page]) {
+    await expect(device.getByText('Sample was deleted on one device')).toBeVisible({ timeout: 30_000 });
+    await expect(readingRows(device)).toHaveText([/^143/]);
+  }
+});
+
 test('a borrowed device is cleared by signing out, and deleting there while signed out is asked about', async ({
   page,
 }) => {
@@ -75,7 +92,7 @@ test('a borrowed device is cleared by signing out, and deleting there while sign
   await signOut(page);
   await deleteProfile(page);
   await signInFromOnboarding(page, email);
-  await expect(page.getByRole('dialog')).toContainText('has deleted 1 profile, 1 reading');
+  await expect(page.getByRole('dialog')).toContainText('You deleted 1 profile, 1 reading');
   await expectAccessible(page);
   await button(page, 'Keep them and bring them back').click();
   await expect(readingRows(page)).toHaveCount(1);
@@ -115,7 +132,19 @@ test('unsent readings and replaced logbooks wait for their own account, out of t
   await expect(page.getByText('Signed in', { exact: true })).toBeVisible();
   await syncAndShowLogs(page);
   await expect(readingRows(page)).toHaveCount(3);
-  await expect(page.getByText('now back in your logbook: 2 changes')).toBeVisible();
+  await expect(page.getByText('Brought back 2 changes')).toBeVisible();
+});
+
+test('the note on unsent changes fits a small screen at 200% text', async ({ page }) => {
+  await signedIn(page);
+  await signOut(page);
+  await backToTab(page, 'Logs');
+  await addReading(page, '143');
+  await page.goto('/settings/sync');
+  await button(page, 'Remove from this device').click();
+  await page.addStyleTag({ content: 'html { font-size: 32px !important }' });
+  const { x, width } = await page.getByText(/^Not yet sent to/).boundingBox();
+  expect(x + width).toBeLessThan(340);
 });
 
 test('a 401 waits for an open sheet or dialog, whose reading is saved', async ({ page, faults }) => {

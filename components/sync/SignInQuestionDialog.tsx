@@ -10,7 +10,7 @@ import { countsText } from '@/src/i18n/count-text';
 
 import { UnsentNote } from './UnsentNote';
 
-/** The first button of each question loses nothing. */
+/** The first button of each question loses nothing. Adding another's logbook is not offered as the usual choice. */
 export function SignInQuestionDialog({ question, email, answer, cancel }: WaitingSignIn): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -20,7 +20,7 @@ export function SignInQuestionDialog({ question, email, answer, cancel }: Waitin
         <>
           <Text>{t('account.safekeeping.otherAccount.body', { previous: question.previousEmail, email })}</Text>
           <UnsentNote count={question.unsent} email={question.previousEmail} />
-          <Button label={t('account.safekeeping.otherAccount.add')} onPress={() => answer('keep')} />
+          <Button kind="secondary" label={t('account.safekeeping.otherAccount.add')} onPress={() => answer('keep')} />
           <Button kind="danger" label={t('account.safekeeping.signOut.remove')} onPress={() => answer('remove')} />
         </>
       )}

@@ -55,8 +55,10 @@ export function Text({
   ...props
 }: Props): ReactNode {
   const headingProps = heading ? ({ role: 'heading', 'aria-level': heading } as const) : undefined;
+  // In a browser, one long word such as an e-mail address would otherwise push a stretching text out of its row.
+  const fit = className.includes('flex-1') ? 'min-w-0' : '';
   return (
-    <NativeText className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`} {...headingProps} {...props}>
+    <NativeText className={`${VARIANTS[variant]} ${TONES[tone]} ${fit} ${className}`} {...headingProps} {...props}>
       {variant === 'label' && typeof children === 'string' ? withUnitsInOwnCase(children) : children}
     </NativeText>
   );

@@ -5,7 +5,7 @@ import { RECORD_KINDS, recordSetSchema } from './record-sets';
 import { instantSchema, type Records, SCHEMA_VERSION } from './records';
 
 export const BACKUP_VERSION = SCHEMA_VERSION;
-/** About 450,000 readings. */
+/** About 400,000 readings. */
 export const MAX_BACKUP_BYTES = 150_000_000;
 
 export interface BackupFile extends Records {

@@ -122,7 +122,7 @@ export const account = {
       cutOff: 'This backup is incomplete, perhaps from a download that stopped. Nothing was changed.',
       damaged: 'This backup holds records that are not valid. Nothing was changed.',
       newerVersion: 'This backup was made by a newer version of the app. Update the app to restore it.',
-      tooLarge: 'A backup can be 150 MB at most, which is about 450,000 readings. Nothing was changed.',
+      tooLarge: 'A backup can be 150 MB at most, which is about 400,000 readings. Nothing was changed.',
       overQuota: 'This logbook is over the 25 MB that Android backs up. Back up to your account or a file instead.',
       notFound: 'No backup was found there.',
       cloudOff: 'iCloud Drive is off. Turn it on in the Settings app, then try again.',

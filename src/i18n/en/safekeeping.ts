@@ -11,14 +11,14 @@ export const safekeeping = {
   },
   ownLogbook: {
     title: 'Which logbook do you want?',
-    body: 'This device has a logbook of its own, and {{email}} may hold another. Keeping both loses nothing. If you keep only one, the other stays as a copy under Backup and restore.',
+    body: 'This device has a logbook of its own, and {{email}} may hold another. Keeping both loses nothing. If you keep only one, the other stays as a copy under Backup and restore. “Only this device’s” changes all your devices.',
     merge: 'Keep both',
     useAccount: 'Only the account’s',
     useDevice: 'Only this device’s',
   },
   deletions: {
     title: 'Delete in your account too?',
-    body: 'Since it last synced, this device has deleted {{counts}}. Whatever {{email}} holds of them is still there.',
+    body: 'You deleted {{counts}} on this device while it was not syncing. Nothing has been deleted in {{email}} yet.',
     keep: 'Keep them and bring them back',
     send: 'Delete on all devices',
   },
@@ -28,20 +28,21 @@ export const safekeeping = {
     keep: 'Sign out and keep it here',
     remove: 'Remove from this device',
     removeTitle: 'Remove the logbook from this device?',
-    removeBody: 'Nothing is deleted in {{email}}. Sign in again to get it back.',
+    removeBody:
+      'Nothing is deleted in {{email}}. Signing in again brings it back, unless you have deleted that account.',
     signedInAs: 'Signed in as {{email}}',
   },
   unsent:
-    'Not yet sent to {{email}}: {{changes}}. If you remove the logbook, this device keeps that much out of sight until {{email}} signs in here again.',
+    'Not yet sent to {{email}}: {{changes}}. If you remove the logbook, what is unsent stays hidden on this device until that account signs in here again.',
   notice: {
     dismiss: 'Got it',
     damage:
       'Part of the logbook stored on this device was damaged. It has been set aside, and the rest works as before. Sync brings back what your account has of it; otherwise restore a backup. Check your units, targets and reminders.',
     profileBack:
-      '{{name}} was deleted on one device but changed, added to or restored on another, so the profile is back. What that other device did is kept; the rest stays deleted.',
-    keptFromDeletion: 'Deleted on one device but changed on another, and so kept: {{entries}}.',
-    mergedBack: 'Deleted in your account but still in this device’s logbook, and so kept: {{entries}}.',
-    unsentBack: 'Kept on this device while you were signed out, and now back in your logbook: {{changes}}.',
+      'The profile {{name}} was deleted on one device but still in use on another, so it is back. What was added, changed or restored there is kept. The rest stays deleted.',
+    keptFromDeletion: 'Kept {{entries}} that one device had deleted and another had changed.',
+    mergedBack: 'Kept {{entries}} that your account had deleted and this device still had.',
+    unsentBack: 'Brought back {{changes}} that had waited on this device while you were signed out.',
     editReplaced: 'A later change on another device replaced yours to a reading of {{name}}. Yours was: {{reading}}',
   },
   line: {
