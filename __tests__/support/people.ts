@@ -97,9 +97,9 @@ export class Device {
   delete = (note: string) => this.edit(note, { deleted: true });
   deleteProfile = (id = PROFILE.id) => deleteProfile(this.store, id);
 
-  /** One row for each note. */
-  async import(notes: string[], profile = PROFILE) {
-    const rows = notes.map((note, index) => `2025-02-${10 + index},08:00,bedtime,100,mg/dL,${note}`);
+  /** One row for each note. Another `year` makes it another file. */
+  async import(notes: string[], profile = PROFILE, year = 2025) {
+    const rows = notes.map((note, index) => `${year}-02-${10 + index},08:00,bedtime,100,mg/dL,${note}`);
     const text = ['date,time,period,glucose,unit,note', ...rows].join('\n');
     return storeImport(
       this.store,

@@ -62,6 +62,7 @@ async function simulate(seed: number) {
   const deletedWords = [];
   const timesDeleted = (word) => deletedWords.filter((each) => each === word).length;
   let count = 0;
+  let fileCount = 0;
   uploads.length = 0;
 
   const hands = [];
@@ -171,6 +172,21 @@ async function simulate(seed: number) {
       await hand.device.import(rows, profile);
       // An import does not bring back a row that a person edited or deleted elsewhere.
       for (const row of rows) if (!removedRows.has(row)) diary.mustSurvive.set(row, (await hand.device.find(row)).id);
+    }),
+    /** A row of a new file is corrected, and then a device that has not heard of it imports that file too. */
+    importOnTwo: withProfile(async (hand, profile) => {
+      const other = hands.find(
+        (each) => each !== hand && each.device.store.profiles.get(profile.id)?.deleted === false,
+      );
+      if (!other) return;
+      const [row, word] = [newWord(hand, 'row'), newWord(hand, 'typed')];
+      const year = 2024 - (fileCount += 1);
+      await hand.device.import([row], profile, year);
+      const { id } = await hand.device.edit(row, { note: word });
+      editedIds.add(id);
+      diary.mustSurvive.set(word, id);
+      bring(other, [row]);
+      await other.device.import([row], profile, year);
     }),
     undo: withProfile(async (hand, { id }) => {
       await hand.device.undoImport(id);
