@@ -15,6 +15,10 @@ import { tidy } from './tidy';
 import { SLOWEST_UPLOAD_MS } from './uploads/files';
 
 declare module 'fastify' {
+  interface FastifyInstance {
+    /** Whether the server's owner has said which proxies to believe. */
+    isProxyNamed: boolean;
+  }
   interface FastifyRequest {
     db: Db;
     /** Set only on routes that need a token. */
@@ -57,23 +61,17 @@ async function signedInRoutes(
 }
 
 export async function buildServer(options: ServerOptions = {}): Promise<FastifyInstance> {
-  const {
-    webRoot,
-    database,
-    isSignUpOpen = true,
-    trustProxy = 'loopback',
-    quotaBytes = DEFAULT_QUOTA_BYTES,
-    log,
-  } = options;
+  const { webRoot, database, isSignUpOpen = true, trustProxy, quotaBytes = DEFAULT_QUOTA_BYTES, log } = options;
   const server = Fastify({
     forceCloseConnections: true,
     bodyLimit: SMALL_BODY_BYTES,
     requestTimeout: SLOWEST_UPLOAD_MS,
-    trustProxy,
+    trustProxy: trustProxy ?? 'loopback',
     // A request's address can hold a link's token, a name or a medicine, so requests are not logged.
     logController: new LogController({ disableRequestLogging: true }),
     logger: log && { level: 'warn', stream: log },
   });
+  server.decorate('isProxyNamed', trustProxy !== undefined);
   server.setErrorHandler(answerError);
   server.addHook('onRequest', async (_request, reply) => void reply.headers(SAFETY_HEADERS));
   // There are no cookies, so a page on another origin gains nothing unless it has been given a token.

@@ -1,5 +1,13 @@
+import { createAccount } from '@/server/accounts';
 import { buildServer } from '@/server/app';
-import { ATTEMPTS_PER_NETWORK, countAttempt, GUESSES_PER_ACCOUNT, networkOf } from '@/server/auth/attempts';
+import {
+  ATTEMPTS_PER_NETWORK,
+  countAttempt,
+  GUESSES_PER_ACCOUNT,
+  networkOf,
+  NETWORKS_PER_UNNAMED_PROXY,
+} from '@/server/auth/attempts';
+import { hashPassword } from '@/server/auth/secrets';
 import { Api } from '@/services/api/client';
 
 import { anEmail, ENGINES, PASSWORD, serverForTests, signUp } from '../support/server';
@@ -14,6 +22,11 @@ describe.each(ENGINES)('on %s', (engine) => {
     const headers = { 'content-type': 'application/json', 'x-forwarded-for': forwardedFor };
     const body = JSON.stringify({ email, password });
     return (await fetch(`${origin}/auth/login`, { method: 'POST', headers, body })).status;
+  };
+  const signInTrusting = async (trustProxy, ...signIn) => {
+    const another = await buildServer({ database: server.database, trustProxy });
+    const origin = await another.listen({ port: 0, host: '127.0.0.1' });
+    return signInThroughProxy(...signIn, origin).finally(() => another.close());
   };
 
   test('changing the password needs the old one, and signs out only the other devices', async () => {
@@ -60,12 +73,33 @@ describe.each(ENGINES)('on %s', (engine) => {
       await countAttempt(server.database.db, '127.0.0.1', 99);
     await refused(signUp(server.origin), 'tooManyAttempts');
     expect(await signInThroughProxy(OWNER, anEmail(), PASSWORD)).toBe(401);
+    expect(await signInTrusting('192.0.2.1', OWNER, anEmail(), PASSWORD)).toBe(429);
+  });
 
-    const trustingAnother = await buildServer({ database: server.database, trustProxy: '192.0.2.1' });
-    const origin = await trustingAnother.listen({ port: 0, host: '127.0.0.1' });
-    expect(await signInThroughProxy(OWNER, anEmail(), PASSWORD, origin).finally(() => trustingAnother.close())).toBe(
-      429,
+  describe('through a proxy that was not named', () => {
+    const email = anEmail();
+    const MOST_GUESSES = GUESSES_PER_ACCOUNT * NETWORKS_PER_UNNAMED_PROXY;
+    beforeAll(async () =>
+      createAccount(server.database.db, email, await hashPassword(PASSWORD, { N: 16, r: 1, p: 1 })),
     );
+    const countWrong = async (addresses) => {
+      let count = 0;
+      for (const address of addresses) if ((await signInThroughProxy(address, email, 'guess')) === 401) count += 1;
+      return count;
+    };
+
+    test('claiming a new address each time gives a limited number of guesses', async () => {
+      const claimed = Array.from({ length: MOST_GUESSES + 5 }, (_, index) => `203.0.113.${index}`);
+      expect(await countWrong(claimed)).toBe(MOST_GUESSES);
+      expect(await signInThroughProxy(OWNER, anEmail(), PASSWORD)).toBe(401);
+      expect(await signInTrusting('127.0.0.1', OWNER, email, PASSWORD)).toBe(200);
+    });
+
+    test('one address cannot use up everyone’s tries', async () => {
+      const tries = ATTEMPTS_PER_NETWORK * NETWORKS_PER_UNNAMED_PROXY + 1;
+      expect(await countWrong(Array(tries).fill(STRANGER))).toBe(GUESSES_PER_ACCOUNT);
+      expect(await signInThroughProxy(OWNER, email, PASSWORD)).toBe(200);
+    });
   });
 });
 

@@ -1,3 +1,4 @@
+import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 
@@ -11,6 +12,8 @@ const WINDOW_MINUTES = 15;
 /** For one account from one network. A limit for the account as a whole would let a stranger lock its owner out. */
 export const GUESSES_PER_ACCOUNT = 10;
 export const ATTEMPTS_PER_NETWORK = 60;
+/** All who come through a proxy that the server's owner has not named get the tries of this many networks. */
+export const NETWORKS_PER_UNNAMED_PROXY = 10;
 
 /** An IPv4 address, or an IPv6 address's /64, all of which one subscriber holds. */
 export function networkOf(address: string): string {
@@ -38,6 +41,28 @@ export async function countAttempt(db: Db, subject: string, limit: number): Prom
   if (count > limit) throw new HttpError('tooManyAttempts', `Try again in ${WINDOW_MINUTES} minutes`);
 }
 
-export async function forgetAttempts(db: Db, subject: string): Promise<void> {
-  await db.deleteFrom('attempts').where('subjectHash', '=', digestOf(subject)).execute();
+/**
+ * Counts a try against the sender's network. A proxy that nobody has vouched for may pass on whatever address the
+ * sender claims, so it has a count too. That comes second: a network that is refused uses up no more of it.
+ */
+async function countFromSender(request: FastifyRequest, subject: string, limit: number): Promise<void> {
+  await countAttempt(request.db, networkOf(request.ip) + subject, limit);
+  if (request.server.isProxyNamed || request.ip === request.socket.remoteAddress) return;
+  await countAttempt(request.db, `proxy${subject}`, limit * NETWORKS_PER_UNNAMED_PROXY);
+}
+
+/** Counts a request that costs a password hash. */
+export const countTry = (request: FastifyRequest): Promise<void> => countFromSender(request, '', ATTEMPTS_PER_NETWORK);
+
+/** Counts a guess at one account's password, and gives the function that forgets the network's once one is right. */
+export async function countGuess(
+  request: FastifyRequest,
+  email: string,
+  passwordHash = '',
+): Promise<(tx: Db) => Promise<unknown>> {
+  // With the hash in it, a new password starts a new count.
+  const subject = ` ${email} ${passwordHash}`;
+  const subjectHash = digestOf(networkOf(request.ip) + subject);
+  await countFromSender(request, subject, GUESSES_PER_ACCOUNT);
+  return (tx) => tx.deleteFrom('attempts').where('subjectHash', '=', subjectHash).execute();
 }

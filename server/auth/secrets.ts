@@ -18,9 +18,9 @@ function derive(password: string, salt: string, cost: typeof COST): Promise<Buff
 }
 
 /** The cost is stored with the hash, so that it can be raised without locking anyone out. */
-export async function hashPassword(password: string): Promise<string> {
+export async function hashPassword(password: string, cost = COST): Promise<string> {
   const salt = newToken(16);
-  return ['scrypt', COST.N, COST.r, COST.p, salt, (await derive(password, salt, COST)).toString('base64url')].join('$');
+  return ['scrypt', cost.N, cost.r, cost.p, salt, (await derive(password, salt, cost)).toString('base64url')].join('$');
 }
 
 /** With no stored hash it takes as long as with one. */

@@ -9,7 +9,7 @@ import {
 } from '@/src/validators/api';
 
 import { closeAccount, createAccount, findAccount, setPassword, withAccountLocked } from '../accounts';
-import { ATTEMPTS_PER_NETWORK, countAttempt, forgetAttempts, GUESSES_PER_ACCOUNT, networkOf } from '../auth/attempts';
+import { countGuess, countTry } from '../auth/attempts';
 import { hashPassword, isPasswordRight } from '../auth/secrets';
 import { startSession } from '../auth/sessions';
 import type { Db } from '../database';
@@ -17,30 +17,29 @@ import { HttpError } from '../errors';
 
 /** Checks the credentials, and runs `work` with the account locked and its password still the one that was checked. */
 async function withPassword<Result>(
-  { db, ip }: FastifyRequest,
+  request: FastifyRequest,
   { email, password }: Credentials,
   whenWrong: HttpError,
   work: (tx: Db, accountId: string) => Promise<Result>,
 ): Promise<Result> {
-  const network = networkOf(ip);
-  await countAttempt(db, network, ATTEMPTS_PER_NETWORK);
+  const { db } = request;
+  await countTry(request);
   const account = await findAccount(db, email);
-  // With the hash in it, a new password starts a new count.
-  const guesses = [network, email, account?.passwordHash].join(' ');
-  await countAttempt(db, guesses, GUESSES_PER_ACCOUNT);
+  const forgetGuesses = await countGuess(request, email, account?.passwordHash);
   if (!(await isPasswordRight(password, account?.passwordHash)) || !account) throw whenWrong;
   return withAccountLocked(db, account.id, async (tx, { passwordHash }) => {
     if (passwordHash !== account.passwordHash) throw whenWrong;
-    await forgetAttempts(tx, guesses);
+    await forgetGuesses(tx);
     return work(tx, account.id);
   });
 }
 
 export function signInRoutes(api: FastifyInstance, isSignUpOpen: boolean): void {
-  api.post('/auth/signup', async ({ db, ip, body }, reply) => {
+  api.post('/auth/signup', async (request, reply) => {
+    const { db, body } = request;
     if (!isSignUpOpen) throw new HttpError('signUpClosed', 'This server takes no new accounts');
     const { email, password } = signUpSchema.parse(body);
-    await countAttempt(db, networkOf(ip), ATTEMPTS_PER_NETWORK);
+    await countTry(request);
     const accountId = await createAccount(db, email, await hashPassword(password));
     if (!accountId) throw new HttpError('emailTaken', 'This e-mail address already has an account');
     return reply.status(201).send(await startSession(db, accountId));
@@ -66,7 +65,7 @@ export function accountRoutes(api: FastifyInstance, eraseClosedAccounts: () => P
   api.post('/auth/password', async (request, reply) => {
     const { password, newPassword } = passwordChangeSchema.parse(request.body);
     // Hashing is slow, so it is counted as an attempt and done before the account is locked.
-    await countAttempt(request.db, networkOf(request.ip), ATTEMPTS_PER_NETWORK);
+    await countTry(request);
     const newHash = await hashPassword(newPassword);
     await withOwnPassword(request, password, (tx, id) => setPassword(tx, id, newHash, request.caller.tokenHash));
     return reply.status(204).send();
