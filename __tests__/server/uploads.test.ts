@@ -178,6 +178,15 @@ describe.each(ENGINES)('on %s', (engine) => {
       expect(await api.listLinks()).toMatchObject([{ name: REPORT.name, profileId: PROFILE.id }]);
     });
 
+    test('a link that names no profile outlives a deletion that the server had before', async () => {
+      const { api } = await anAccount(server);
+      const deletion = (updatedAt) => ({ profiles: [{ ...PROFILE, updatedAt, deleted: true }] });
+      await push(api, deletion(1));
+      const link = await api.storeReport(REPORT);
+      await push(api, deletion(2));
+      expect(await statusOf(link)).toBe(200);
+    });
+
     test('links end with their profile, and stay ended if it comes back', async () => {
       const { api } = await anAccount(server);
       const other = { ...madeUpProfile(), id: anId() };

@@ -71,6 +71,10 @@ function compareWithStored({ kind, record, storedBody }: Change): number {
   return compareVersions(record, parsed ?? stored);
 }
 
+/** A second device may send a deletion that the server has had for years. */
+const isNewProfileDeletion = ({ kind, storedBody }: Change): boolean =>
+  kind === 'profiles' && (storedBody === null || !(JSON.parse(storedBody) as AnyRecord).deleted);
+
 async function commit(tx: Db, account: LockedAccount, quotaBytes: number, changes: Change[]): Promise<Head> {
   const accountId = account.id;
   let addedBytes = 0;
@@ -80,7 +84,7 @@ async function commit(tx: Db, account: LockedAccount, quotaBytes: number, change
     return [kind, record.id, body];
   });
   const deletions = changes.filter(({ record }) => record.deleted);
-  const deletedProfileIds = deletions.flatMap(({ kind, record }) => (kind === 'profiles' ? record.id : []));
+  const deletedProfileIds = deletions.filter(isNewProfileDeletion).map(({ record }) => record.id);
   await endLinksOfProfiles(tx, accountId, deletedProfileIds);
   const isOnlyDeletions = deletions.length === changes.length;
   await requireRoom(tx, account, addedBytes, quotaBytes * (isOnlyDeletions ? QUOTA_FACTOR_FOR_DELETIONS : 1));

@@ -58,6 +58,10 @@ export async function addFilesAndQuota(db: MigratingDb, engine: Engine): Promise
     ...['backups', 'reports'].flatMap((name) => [`drop table ${name}`, `alter table new_${name} rename to ${name}`]),
     // As text, an id is compared with a list of sent ones in the same words on both databases.
     ...(engine === 'postgres' ? ['alter table records alter column id type text collate "C"'] : []),
+    // A link did not name its profile. In an account with only one, it is that one's.
+    `update reports set profile_id = (
+      select min(records.id) from records join files using (account_id)
+      where files.id = reports.file_id and kind = 'profiles' having count(*) = 1)`,
     'alter table accounts add column closed_at bigint',
     'alter table accounts add column record_bytes bigint not null default 0',
   ]);
