@@ -31,8 +31,8 @@ function megabytesIn(folder: string): number {
 
 async function checkUpgrade(program: string, data: string): Promise<void> {
   mkdirSync(data);
-  unpackReleasedFolder(data);
-  const [{ token, backup, pages }] = releasedAccounts('pglite');
+  unpackReleasedFolder('0.2.0', data);
+  const [{ token, backup, pages }] = releasedAccounts('0.2.0');
   await withServer([program, '--data', data], async (origin) => {
     const api = new Api(origin, token);
     const { changes } = await api.sync({ lastSyncAt: null, changes: NO_RECORDS });

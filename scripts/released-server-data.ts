@@ -1,11 +1,13 @@
-// Made-up data, as the server of release 0.2.0 stored it. Its sessions and link were given a hundred years.
+// Made-up data, as the server of each release stored it. Its sessions and links were given a hundred years.
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { brotliDecompressSync } from 'node:zlib';
 
 import type { Credentials, Session } from '@/src/validators/api';
 
-const FIXTURES = '__tests__/fixtures/released/0.2.0/server';
+const EMBEDDED_DATABASES = { '0.2.0': 'pglite', '0.3.0': 'sqlite' };
+type Release = keyof typeof EMBEDDED_DATABASES;
+export const SERVER_RELEASES = Object.keys(EMBEDDED_DATABASES) as Release[];
 
 /** What was sent to that server, and what it answered. */
 export interface ReleasedAccount extends Credentials, Session {
@@ -13,17 +15,18 @@ export interface ReleasedAccount extends Credentials, Session {
   /** The `lastSyncAt` after each page. */
   cursors: string[];
   backup?: string;
-  report?: { name: string; content: string; path: string };
+  report?: { name: string; content: string; path: string; profileId?: string };
 }
 
-export const releasedAccounts = (database: 'pglite' | 'postgres'): ReleasedAccount[] =>
-  JSON.parse(readFileSync(`${FIXTURES}/${database}-accounts.json`, 'utf8')) as ReleasedAccount[];
+const fixture = (release: Release, name: string): Buffer =>
+  readFileSync(`__tests__/fixtures/released/${release}/server/${name}`);
 
-export const releasedPostgresDump = (): string => readFileSync(`${FIXTURES}/postgres.sql`, 'utf8');
+export const releasedAccounts = (release: Release, database = EMBEDDED_DATABASES[release]): ReleasedAccount[] =>
+  JSON.parse(fixture(release, `${database}-accounts.json`).toString()) as ReleasedAccount[];
 
-export function unpackReleasedFolder(folder: string): void {
-  execFileSync('tar', ['-xf', '-'], {
-    cwd: folder,
-    input: brotliDecompressSync(readFileSync(`${FIXTURES}/pglite.tar.br`)),
-  });
+export const releasedPostgresDump = (release: Release): string => fixture(release, 'postgres.sql').toString();
+
+export function unpackReleasedFolder(release: Release, folder: string): void {
+  const input = brotliDecompressSync(fixture(release, `${EMBEDDED_DATABASES[release]}.tar.br`));
+  execFileSync('tar', ['-xf', '-'], { cwd: folder, input });
 }

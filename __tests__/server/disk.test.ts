@@ -1,4 +1,4 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -13,7 +13,7 @@ import { Api } from '@/services/api/client';
 import { aReading, PROFILE } from '../support/records';
 import { PASSWORD, signUp } from '../support/server';
 import { aPdf, backupOf, pull, push, refused } from '../support/server-calls';
-import { processesForTests } from '../support/server-processes';
+import { onSmallDisk, processesForTests, testIfRuns, testIfSmallDisk } from '../support/server-processes';
 
 const processes = processesForTests();
 const occurrences = (text) => processes.textOnDisk().split(text).length - 1;
@@ -72,8 +72,6 @@ describe('a deleted account', () => {
 });
 
 describe('a full disk', () => {
-  const testIf = (program, args) => (spawnSync(program, args).status === 0 ? test : test.skip);
-
   /** `fill` leaves too little room for a few megabytes, and `free` gives it back. */
   async function expectRecovery(server, failure, fill, free) {
     const { api, email } = await signUp(server.origin);
@@ -106,23 +104,18 @@ describe('a full disk', () => {
     expect(await api.listLinks()).toHaveLength(2);
   }
 
-  // The filesystem is 32 MB of memory, mounted where only the server's own process sees it.
-  testIf('unshare', ['-rm', 'true'])(
-    'is an error that says so, and the server recovers when there is space',
-    async () => {
-      const mount = 'mount -t tmpfs -o size=32m tmpfs "$0" && exec "$@"';
-      const server = await processes.start(undefined, ['unshare', '-rm', 'sh', '-c', mount, processes.folder]);
-      const ballast = `/proc/${server.pid}/root${processes.folder}/ballast`;
-      await expectRecovery(
-        server,
-        'diskFull',
-        () => writeFileSync(ballast, Buffer.alloc(31_000_000)),
-        () => rmSync(ballast),
-      );
-    },
-  );
+  testIfSmallDisk()('is an error that says so, and the server recovers when there is space', async () => {
+    const server = await processes.start(undefined, onSmallDisk(processes.folder, 32));
+    const ballast = `/proc/${server.pid}/root${processes.folder}/ballast`;
+    await expectRecovery(
+      server,
+      'diskFull',
+      () => writeFileSync(ballast, Buffer.alloc(31_000_000)),
+      () => rmSync(ballast),
+    );
+  });
 
-  testIf('prlimit', ['--version'])('as a limit on file size is survived too', async () => {
+  testIfRuns(['prlimit', '--fsize=unlimited:', 'true'])('as a limit on file size is survived too', async () => {
     const server = await processes.start();
     const limit = (size) => execFileSync('prlimit', ['--pid', String(server.pid), `--fsize=${size}:`]);
     await expectRecovery(

@@ -17,35 +17,31 @@ import { processesForTests } from '../support/server-processes';
 const processes = processesForTests();
 const { start, run } = processes;
 
-test.each(ENGINES)(
-  'kill -9 during a sync loses nothing acknowledged, on %s',
-  async (engine) => {
-    const url = await newDatabaseUrl(engine);
-    let server = await start(url);
-    const { token } = await signUp(server.origin);
-    const store = await newStore();
-    await store.save({ readings: madeUpReadings({ profileId: PROFILE.id, count: 10_000 }) });
+test.each(ENGINES)('kill -9 during a sync loses nothing acknowledged, on %s', async (engine) => {
+  const url = await newDatabaseUrl(engine);
+  let server = await start(url);
+  const { token } = await signUp(server.origin);
+  const store = await newStore();
+  await store.save({ readings: madeUpReadings({ profileId: PROFILE.id, count: 10_000 }) });
 
-    for (const delay of [3, 25]) {
-      const api = new Api(server.origin, token);
-      let pages = 0;
-      const sync = (page) => {
-        if ((pages += 1) === 4) setTimeout(() => server.stop('SIGKILL'), delay);
-        return api.sync(page);
-      };
-      await expect(exchangeChanges(store, { sync }, 400)).rejects.toMatchObject({ failure: 'unreachable' });
-      server = await start(url);
+  for (const delay of [3, 25]) {
+    const api = new Api(server.origin, token);
+    let pages = 0;
+    const sync = (page) => {
+      if ((pages += 1) === 4) setTimeout(() => server.stop('SIGKILL'), delay);
+      return api.sync(page);
+    };
+    await expect(exchangeChanges(store, { sync }, 400)).rejects.toMatchObject({ failure: 'unreachable' });
+    server = await start(url);
 
-      const other = await newStore();
-      await exchangeChanges(other, new Api(server.origin, token));
-      const acknowledged = await heldBy(store, (entry) => !entry.queued);
-      const onServer = await heldBy(other);
-      expect(Object.keys(acknowledged).length).toBeGreaterThanOrEqual(1200);
-      expect(Object.keys(acknowledged).map((key) => onServer[key])).toEqual(Object.values(acknowledged));
-    }
-  },
-  300_000,
-);
+    const other = await newStore();
+    await exchangeChanges(other, new Api(server.origin, token));
+    const acknowledged = await heldBy(store, (entry) => !entry.queued);
+    const onServer = await heldBy(other);
+    expect(Object.keys(acknowledged).length).toBeGreaterThanOrEqual(1200);
+    expect(Object.keys(acknowledged).map((key) => onServer[key])).toEqual(Object.values(acknowledged));
+  }
+});
 
 test.each(ENGINES)('two instances that start and write at once miss nothing, on %s', async (engine) => {
   const url = await newDatabaseUrl(engine);

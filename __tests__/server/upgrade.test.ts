@@ -1,27 +1,32 @@
-import { spawn, spawnSync } from 'node:child_process';
-import { once } from 'node:events';
-import { existsSync, mkdirSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
 import { Client } from 'pg';
 import { lock } from 'proper-lockfile';
 
-import { releasedAccounts, releasedPostgresDump, unpackReleasedFolder } from '@/scripts/released-server-data';
-import { FROM_SOURCE } from '@/scripts/server-process';
+import {
+  releasedAccounts,
+  releasedPostgresDump,
+  SERVER_RELEASES,
+  unpackReleasedFolder,
+} from '@/scripts/released-server-data';
 import { openDatabase } from '@/server/database';
+import { openSqlite } from '@/server/database/sqlite';
 import { Api } from '@/services/api/client';
 import { byKind, NO_RECORDS, RECORD_KINDS } from '@/src/validators/record-sets';
 
 import { ENGINES, newDatabaseUrl } from '../support/server';
 import { everyRow, pull, push } from '../support/server-calls';
-import { processesForTests } from '../support/server-processes';
+import { onSmallDisk, processesForTests, testIfSmallDisk } from '../support/server-processes';
 
 const processes = processesForTests();
 const inFolder = (name) => join(processes.folder, name);
+const otherThanSqlite = () => readdirSync(processes.folder).filter((name) => !name.startsWith('glucose-log.sqlite'));
+const SCRATCH = 'pglite-to-sqlite';
 const byId = (a, b) => a.id.localeCompare(b.id);
 
-/** Holds the server against what was sent to release 0.2.0. There, whatever should be erased says "ERASED". */
+/** Holds the server against what was sent to a release. There, whatever should be erased says "ERASED". */
 async function expectWhole(origin, accounts) {
   for (const { email, password, token, accountId, pages, cursors, backup, report } of accounts) {
     const api = new Api(origin, token);
@@ -42,10 +47,11 @@ async function expectWhole(origin, accounts) {
     if (!backup) continue;
     expect((await pull(api, cursors[0])).changes.readings).toHaveLength(pages[1].readings.length);
     expect(await api.getBackup()).toBe(backup);
-    const counts = { ...byKind(() => 0), profiles: 1, pills: 1, reminders: 1, readings: 10 };
-    expect(await api.backupSummary()).toEqual({ exportedAt: JSON.parse(backup).exportedAt, counts });
+    const file = JSON.parse(backup);
+    const counts = byKind((kind) => file[kind]?.filter(({ deleted }) => !deleted).length ?? 0);
+    expect(await api.backupSummary()).toEqual({ exportedAt: file.exportedAt, counts });
     expect(await (await fetch(origin + report.path)).text()).toBe(report.content);
-    expect(await api.listLinks()).toMatchObject([{ name: report.name, profileId: null }]);
+    expect(await api.listLinks()).toMatchObject([{ name: report.name, profileId: report.profileId ?? null }]);
   }
   const labelRef = '00000000-0000-4000-8000-000000000009';
   expect(await new Api(origin).findDrugs('met')).toEqual([
@@ -56,7 +62,7 @@ async function expectWhole(origin, accounts) {
 }
 
 describe('a PGlite folder of release 0.2.0', () => {
-  beforeEach(() => unpackReleasedFolder(processes.folder));
+  beforeEach(() => unpackReleasedFolder('0.2.0', processes.folder));
 
   test('is moved over whole, once that release has let go of it', async () => {
     expect(processes.textOnDisk().includes('ERASED')).toBe(true);
@@ -65,39 +71,43 @@ describe('a PGlite folder of release 0.2.0', () => {
     await release();
 
     const { origin } = await processes.start();
-    expect(readdirSync(processes.folder).filter((name) => !name.startsWith('glucose-log.sqlite'))).toEqual([]);
+    expect(otherThanSqlite()).toEqual([]);
     expect(processes.textOnDisk().includes('ERASED')).toBe(false);
-    await expectWhole(origin, releasedAccounts('pglite'));
+    await expectWhole(origin, releasedAccounts('0.2.0'));
   });
 
   test('is still whole after kill -9 while it is read, and again once it is copied', async () => {
     const sizeOf = (name) => statSync(inFolder(name), { throwIfNoEntry: false })?.size ?? 0;
     // Each stays true once the move is over, so a moment that is missed cannot hang the test.
-    const isOver = () => sizeOf('glucose-log.sqlite') > 0 && !existsSync(inFolder('database.moving'));
-    const isBeingRead = () => existsSync(inFolder('database.moving/postmaster.pid')) || isOver();
-    const isCopied = () => sizeOf('glucose-log.sqlite-wal') > 300_000 || isOver();
+    const isOver = () => existsSync(inFolder('glucose-log.sqlite'));
+    const isBeingRead = () => existsSync(inFolder('database/postmaster.pid')) || isOver();
+    const isCopied = () => sizeOf(`${SCRATCH}/glucose-log.sqlite-wal`) > 300_000 || isOver();
     for (const isTime of [isBeingRead, isCopied]) {
-      const [program, ...args] = [...FROM_SOURCE, '--data', processes.folder, '--port', '0'];
-      const child = spawn(program, args, { env: { ...process.env, DATABASE_URL: '' } });
-      while (!isTime() && child.exitCode === null) await setTimeout(5);
-      child.kill('SIGKILL');
-      expect(await once(child, 'close')).toEqual([null, 'SIGKILL']);
+      let failure;
+      processes.start().catch((error) => (failure = error));
+      while (!isTime() && !failure) await setTimeout(5);
+      expect(failure).toBeUndefined();
+      await processes.killAll();
+      if (isTime === isBeingRead) expect(existsSync(inFolder('database/PG_VERSION')) || isOver()).toBe(true);
       // Saves the wait for the dead process's lock to go stale.
       rmSync(inFolder('in-use'), { recursive: true, force: true });
     }
-    await expectWhole((await processes.start()).origin, releasedAccounts('pglite'));
-    expect(existsSync(inFolder('database.moving'))).toBe(false);
-  }, 400_000);
+    await expectWhole((await processes.start()).origin, releasedAccounts('0.2.0'));
+    expect(otherThanSqlite()).toEqual([]);
+  });
 
-  (spawnSync('unshare', ['-rm', 'true']).status === 0 ? test : test.skip)(
-    'is not begun on a nearly full disk',
-    async () => {
-      // The folder is copied into 60 MB of memory, mounted where only the server's own process sees it.
-      const onSmallDisk = '(cd "$0" && mount -t tmpfs -o size=60m tmpfs "$0" && cp -r database "$0") && exec "$@"';
-      const start = processes.start(undefined, ['unshare', '-rm', 'sh', '-c', onSmallDisk, processes.folder]);
-      await expect(start).rejects.toThrow(/needs \d+ MB of free disk/);
-    },
-  );
+  testIfSmallDisk()('is not begun on a nearly full disk', async () => {
+    const start = processes.start(undefined, onSmallDisk(processes.folder, 60));
+    await expect(start).rejects.toThrow(/needs \d+ MB of free disk/);
+  });
+
+  test('stays in place for that release when the move fails, and is moved at the next start', async () => {
+    renameSync(inFolder('database/PG_VERSION'), inFolder('database/aside'));
+    await expect(processes.start()).rejects.toThrow('left it in place');
+    expect(readdirSync(processes.folder)).toEqual(['database']);
+    renameSync(inFolder('database/aside'), inFolder('database/PG_VERSION'));
+    await expectWhole((await processes.start()).origin, releasedAccounts('0.2.0'));
+  });
 
   test('is left alone beside a newer database', async () => {
     writeFileSync(inFolder('glucose-log.sqlite'), '');
@@ -106,22 +116,55 @@ describe('a PGlite folder of release 0.2.0', () => {
   });
 });
 
-test('a folder that cannot be read stops the start, and is kept', async () => {
-  mkdirSync(inFolder('database'));
-  writeFileSync(inFolder('database/other'), 'kept');
-  for (let start = 0; start < 2; start += 1) await expect(processes.start()).rejects.toThrow('left it in place');
-  expect(readdirSync(inFolder('database.moving'))).toEqual(['other']);
+test('a folder of release 0.3.0 opens whole', async () => {
+  unpackReleasedFolder('0.3.0', processes.folder);
+  await expectWhole((await processes.start()).origin, releasedAccounts('0.3.0'));
 });
 
-(ENGINES.includes('PostgreSQL') ? test : test.skip)(
-  'a PostgreSQL database of release 0.2.0 migrates in place',
-  async () => {
+test.each([`${SCRATCH}/whole.sqlite`, 'glucose-log.sqlite'])(
+  'a move that stopped with its copy at %s is finished',
+  async (copy) => {
+    unpackReleasedFolder('0.3.0', processes.folder);
+    mkdirSync(inFolder(`${SCRATCH}/database`), { recursive: true });
+    renameSync(inFolder('glucose-log.sqlite'), inFolder(copy));
+    await expectWhole((await processes.start()).origin, releasedAccounts('0.3.0'));
+    expect(otherThanSqlite()).toEqual([]);
+  },
+);
+
+(ENGINES.includes('PostgreSQL') ? describe : describe.skip)('a PostgreSQL database', () => {
+  async function restored(dump) {
     const url = await newDatabaseUrl('PostgreSQL');
     const client = new Client(url);
     await client.connect();
-    await client.query(releasedPostgresDump()).finally(() => client.end());
-    await expectWhole((await processes.start(url)).origin, releasedAccounts('postgres'));
+    await client.query(dump).finally(() => client.end());
+    return url;
+  }
+
+  test.each(SERVER_RELEASES)('of release %s opens whole', async (release) => {
+    const url = await restored(releasedPostgresDump(release));
+    await expectWhole((await processes.start(url)).origin, releasedAccounts(release, 'postgres'));
     const { db, close } = await openDatabase({ url });
     expect(await everyRow(db).finally(close)).not.toContain('ERASED');
-  },
-);
+  });
+});
+
+test('a link of release 0.2.0 is given its account’s profile, if there is only one', async () => {
+  const profilesOf = { alone: ['a'], family: ['b', 'c'] };
+  const { db, close } = await openSqlite(undefined, async (old) => {
+    const insert = (table, row) => old.insertInto(table).values(row).execute();
+    for (const [name, ids] of Object.entries(profilesOf)) {
+      const owner = { account_id: name };
+      await insert('accounts', { id: name, email: name, password_hash: '' });
+      for (const id of ids) await insert('records', { ...owner, kind: 'profiles', id, position: 1, body: '{}' });
+      await insert('records', { ...owner, kind: 'pills', id: 'd', position: 1, body: '{}' });
+      await insert('reports', { ...owner, token_hash: name, name, mime_type: '', content: 'x', expires_at: 1 });
+    }
+  });
+  expect(await db.selectFrom('reports').select(['name', 'profileId']).orderBy('name').execute().finally(close)).toEqual(
+    [
+      { name: 'alone', profileId: 'a' },
+      { name: 'family', profileId: null },
+    ],
+  );
+});

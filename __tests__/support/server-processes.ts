@@ -1,4 +1,4 @@
-import { execFile } from 'node:child_process';
+import { execFile, spawnSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -6,17 +6,44 @@ import { promisify } from 'node:util';
 
 import { FROM_SOURCE, startServerProcess } from '@/scripts/server-process';
 
-/** Gives each test a data folder, and stops the servers that it starts there. */
+const SLOW_MACHINE_TIMEOUT_MS = 400_000;
+
+/** A launcher that puts `folder` on a small disk in memory, which only the launched process sees. */
+export function onSmallDisk(folder: string, megabytes: number) {
+  // The shell stays in the folder that the mount covers, and copies from there.
+  const script = `(cd "$0" && mount -t tmpfs -o size=${megabytes}m tmpfs "$0" && cp -r . "$0") && exec "$@"`;
+  return ['unshare', '-rm', 'sh', '-c', script, folder];
+}
+
+export const testIfRuns = ([program, ...args]: string[]) => (spawnSync(program, args).status === 0 ? test : test.skip);
+
+/** Containers often allow a namespace and then refuse the mount, so the whole of it is tried. */
+export function testIfSmallDisk() {
+  const folder = mkdtempSync(join(tmpdir(), 'glucose-log-'));
+  const testOrSkip = testIfRuns([...onSmallDisk(folder, 1), 'true']);
+  rmSync(folder, { recursive: true });
+  return testOrSkip;
+}
+
+/** Gives each test a data folder, and ends the servers that it starts there, even one that hangs. */
 export function processesForTests() {
+  jest.setTimeout(SLOW_MACHINE_TIMEOUT_MS);
   const started = [];
   const command = () => [...FROM_SOURCE, '--data', processes.folder];
   const processes = {
     folder: '',
     /** `launcher` is a command that runs the rest of its arguments. */
-    async start(url?: string, launcher: string[] = []) {
-      const server = await startServerProcess([...launcher, ...command()], url);
-      started.push(server);
+    start(url?: string, launcher: string[] = []) {
+      const killer = new AbortController();
+      const server = startServerProcess([...launcher, ...command()], url, killer.signal);
+      started.push(() => {
+        killer.abort();
+        return server.then(({ stop }) => stop()).catch(() => undefined);
+      });
       return server;
+    },
+    async killAll() {
+      await Promise.all(started.splice(0).map((kill) => kill()));
     },
     async run(operands: string[], url = '') {
       const [program, ...args] = [...command(), ...operands];
@@ -31,7 +58,7 @@ export function processesForTests() {
   };
   beforeEach(() => void (processes.folder = mkdtempSync(join(tmpdir(), 'glucose-log-'))));
   afterEach(async () => {
-    await Promise.all(started.splice(0).map((server) => server.stop()));
+    await processes.killAll();
     rmSync(processes.folder, { recursive: true });
   });
   return processes;
