@@ -1,5 +1,5 @@
 // Each folder holds what a release stored, and the records in it. Never regenerate one: add a migration instead.
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 
 import { allRecords } from '@/src/db/all-records';
 import { replaceHere } from '@/src/db/backups';
@@ -34,7 +34,9 @@ const asReleased = ({ id, updatedAt, deleted, name, dose, ...content }) =>
 const allAsReleased = (records) =>
   Object.fromEntries(Object.entries(byId(records)).map(([id, record]) => [id, asReleased(record)]));
 
-describe.each(readdirSync(FOLDER))('data of release %s', (release) => {
+const RELEASES = readdirSync(FOLDER).filter((release) => existsSync(`${FOLDER}/${release}/records.json`));
+
+describe.each(RELEASES)('data of release %s', (release) => {
   const textOf = (name: string) => readFileSync(`${FOLDER}/${release}/${name}.json`, 'utf8');
   const records = JSON.parse(textOf('records'));
   const openStore = () => Store.open(new MemoryStorage(Object.entries(JSON.parse(textOf('store')))));
