@@ -78,3 +78,14 @@ test('one damaged row does not take the rest of its day', async () => {
     [{ about: 'damage' }],
   ]);
 });
+
+test('a replaced logbook can still be brought back after the list of copies is damaged', async () => {
+  const device = await Device.with(PROFILE);
+  const empty = await device.backUp();
+  await device.log('first');
+  await device.restore(empty);
+  await damage(device, 'device/copies');
+  await device.copies();
+  await device.log('second');
+  expect(await device.copies()).toMatchObject([{ readings: [{ note: 'first' }] }]);
+});

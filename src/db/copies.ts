@@ -5,11 +5,11 @@ import { countLive } from '@/src/validators/record-sets';
 import { idSchema, instantSchema } from '@/src/validators/records';
 
 import { accountKey } from './account';
-import { deviceKey } from './engine/device-values';
+import { deviceKey, FILE_PREFIX } from './engine/device-values';
 import type { Store } from './store';
 import type { Transaction } from './transaction';
 
-/** Release 0.2.0 did not note whose logbook it set aside. */
+/** For a copy made by release 0.2.0, which noted no owner, or one whose entry in the list was damaged. */
 export const UNKNOWN_OWNER = 'unknown';
 
 const copySchema = z.object({
@@ -26,7 +26,13 @@ const copySchema = z.object({
 /** Records that left the logbook without being deleted, kept on this device as a backup file. */
 export type Copy = z.infer<typeof copySchema>;
 export const copiesKey = deviceKey('copies', z.array(copySchema), []);
-export const copyFile = (id: number): string => `copy/${id}`;
+const COPY_FOLDER = 'copy/';
+export const copyFile = (id: number): string => COPY_FOLDER + id;
+
+export function copyEntry(id: number, backup: BackupFile, owner: Copy['owner']): Copy {
+  const profileIds = backup.profiles.map((profile) => profile.id);
+  return { id, madeAt: backup.exportedAt, holds: 'replaced', owner, profileIds, counts: countLive(backup) };
+}
 
 export function keepCopy(
   transaction: Transaction,
@@ -37,12 +43,8 @@ export function keepCopy(
   const copies = transaction.deviceValue(copiesKey);
   const id = Math.max(backup.exportedAt, ...copies.map((copy) => copy.id + 1));
   const owner = transaction.deviceValue(accountKey)?.accountId ?? null;
-  const profileIds = backup.profiles.map((profile) => profile.id);
   transaction.setDeviceFile(copyFile(id), JSON.stringify(backup));
-  transaction.setDeviceValue(copiesKey, [
-    { id, madeAt: backup.exportedAt, holds, owner, profileIds, counts },
-    ...copies,
-  ]);
+  transaction.setDeviceValue(copiesKey, [{ ...copyEntry(id, backup, owner), holds, counts }, ...copies]);
 }
 
 /** The replaced logbooks that whoever's logbook is on the device may see, newest first. */
@@ -55,7 +57,7 @@ export function ownCopies(store: Store): Copy[] {
   return store.device.get(copiesKey).filter((copy) => copy.holds === 'replaced' && isOwn(copy));
 }
 
-export async function readCopy(store: Store, { id }: Copy): Promise<BackupFile> {
+export async function readCopy(store: Store, { id }: Pick<Copy, 'id'>): Promise<BackupFile> {
   const text = await store.readDeviceFile(copyFile(id));
   if (text === null) throw new BackupError('notFound');
   return parseBackup(text);
@@ -72,4 +74,20 @@ export function handOverCopies(transaction: Transaction, from: string | null, to
     .deviceValue(copiesKey)
     .map((copy) => (copy.owner === from ? { ...copy, owner: to } : copy));
   transaction.setDeviceValue(copiesKey, copies);
+}
+
+/** For after the list was damaged: the copies themselves are still there. */
+export async function listCopiesAgain(store: Store, transaction: Transaction): Promise<void> {
+  const listed = transaction.deviceValue(copiesKey);
+  const found: Copy[] = [];
+  for (const key of store.disk.keys.keysIn(FILE_PREFIX + COPY_FOLDER)) {
+    const id = Number(key.split('/').pop());
+    const backup = !listed.some((copy) => copy.id === id) && (await readCopy(store, { id }).catch(() => null));
+    if (backup) found.push(copyEntry(id, backup, UNKNOWN_OWNER));
+  }
+  if (found.length > 0)
+    transaction.setDeviceValue(
+      copiesKey,
+      [...listed, ...found].sort((a, b) => b.id - a.id),
+    );
 }

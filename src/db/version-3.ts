@@ -2,11 +2,11 @@
 import * as z from 'zod';
 
 import { blanked, inCurrentForm, recordKinds } from '@/src/validators/record-kinds';
-import { countLive, recordSetSchema } from '@/src/validators/record-sets';
+import { recordSetSchema } from '@/src/validators/record-sets';
 import type { AnyRecord, Reading, RecordKind } from '@/src/validators/records';
 
 import { accountKey } from './account';
-import { copiesKey, type Copy, copyFile, UNKNOWN_OWNER } from './copies';
+import { copiesKey, copyEntry, copyFile, UNKNOWN_OWNER } from './copies';
 import { parsedJson } from './engine/damage';
 import { FILE_PREFIX } from './engine/device-values';
 import type { Disk } from './engine/disk';
@@ -104,14 +104,7 @@ async function datedCopy(disk: Disk, files: Batch): Promise<Batch> {
   const isStillHeld = (await smallEntries(disk, 'profiles')).some(
     ([, entry]) => profileIds.includes(entry.record.id) && !isForgotten(entry),
   );
-  const copy: Copy = {
-    id: backup.exportedAt,
-    madeAt: backup.exportedAt,
-    holds: 'replaced',
-    owner: account ? (isStillHeld ? account.accountId : UNKNOWN_OWNER) : null,
-    profileIds,
-    counts: countLive(backup),
-  };
+  const copy = copyEntry(backup.exportedAt, backup, account ? (isStillHeld ? account.accountId : UNKNOWN_OWNER) : null);
   return {
     ...erasing([oldFile, oldDate]),
     [FILE_PREFIX + copyFile(copy.id)]: files[oldFile],

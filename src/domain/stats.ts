@@ -39,14 +39,14 @@ export function statsOf(readings: readonly Reading[], targets: Targets): StatsRe
   }
   const meanMgdl = sum / count;
   // Where every reading is HI, so is the lowest.
-  const extremeMark = (near: OffScale, far: OffScale): OffScale | null =>
+  const offScaleAt = (near: OffScale, far: OffScale): OffScale | null =>
     offScaleCounts[near] > 0 ? near : offScaleCounts[far] === count ? far : null;
   return {
     status: 'ready',
     count,
     meanMgdl,
-    lowest: { glucoseMgdl: minMgdl, offScale: extremeMark('low', 'high') },
-    highest: { glucoseMgdl: maxMgdl, offScale: extremeMark('high', 'low') },
+    lowest: { glucoseMgdl: minMgdl, offScale: offScaleAt('low', 'high') },
+    highest: { glucoseMgdl: maxMgdl, offScale: offScaleAt('high', 'low') },
     bandCounts,
     offScaleCounts,
     spread: spreadOf(readings, meanMgdl),
