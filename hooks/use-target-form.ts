@@ -5,7 +5,13 @@ import { bringBackIfDeleted } from '@/src/db/profile-recovery';
 import { updateProfile } from '@/src/db/profiles';
 import { glucoseScales } from '@/src/domain/units';
 import type { Profile } from '@/src/validators/records';
-import { targetFormSchema, targetFormValues, type TargetFormValues } from '@/src/validators/target-form';
+import {
+  targetFieldsOf,
+  targetFormSchema,
+  targetFormValues,
+  type TargetFormValues,
+  targetsWith,
+} from '@/src/validators/target-form';
 
 import { type Form, useForm } from './use-form';
 import { useStore } from './use-store';
@@ -19,11 +25,10 @@ export function useTargetForm(current: Profile): Form<TargetFormValues> & { unit
   const form = useForm({
     initial,
     schema: targetFormSchema(profile, initial),
-    stored: { mealTargets: {}, ...profile },
-    together: [['targetLowMgdl', 'targetHighMgdl']],
+    stored: targetFieldsOf(profile),
     async save(_targets, changed) {
       await bringBackIfDeleted(store, current);
-      await updateProfile(store, profile.id, changed);
+      await updateProfile(store, profile.id, (newest) => targetsWith(newest, changed));
     },
   });
   return { ...form, unit: scale.symbol };

@@ -38,11 +38,17 @@ export function addProfile(store: Store, profile: Unstamped<Profile>): Promise<v
 }
 
 /** Changes only the given fields, on the newest version of the profile. */
-export function updateProfile(store: Store, id: string, fields: Partial<Profile>): Promise<void> {
+export function updateProfile(
+  store: Store,
+  id: string,
+  fields: Partial<Profile> | ((newest: Profile) => Partial<Profile>),
+): Promise<void> {
   return store.write(async (transaction) => {
     const profile = store.profiles.get(id);
     if (profile?.deleted !== false) throw new StoreError('profileGone', id);
-    await transaction.save({ profiles: [{ ...profile, ...fields }] });
+    await transaction.save({
+      profiles: [{ ...profile, ...(typeof fields === 'function' ? fields(profile) : fields) }],
+    });
   });
 }
 

@@ -10,9 +10,23 @@ export const LIMITS = ['Low', 'High'] as const;
 export type RangeName = Series | 'general';
 export type LimitField = `${RangeName}${(typeof LIMITS)[number]}`;
 
+const bySeries = <Value>(valueOf: (name: Series) => Value): Record<Series, Value> =>
+  Object.fromEntries(SERIES.map((name) => [name, valueOf(name)])) as Record<Series, Value>;
+
 /** The limits as text, and whether each series has a range of its own. */
 export type TargetFormValues = Record<LimitField, string> & Record<Series, boolean>;
-export type TargetFields = Omit<Targets, 'glucoseUnit'>;
+/** One field for each range, so that an edit saves only those that it changed. Null follows the general range. */
+export type TargetFields = { general: TargetRange } & Record<Series, TargetRange | null>;
+
+export const targetFieldsOf = ({ targetLowMgdl, targetHighMgdl, mealTargets }: Targets): TargetFields => ({
+  general: { targetLowMgdl, targetHighMgdl },
+  ...bySeries((name) => mealTargets?.[name] ?? null),
+});
+
+export function targetsWith(held: Targets, changed: Partial<TargetFields>): Omit<Targets, 'glucoseUnit'> {
+  const { general, ...byMeal } = { ...targetFieldsOf(held), ...changed };
+  return { ...general, mealTargets: Object.fromEntries(Object.entries(byMeal).filter(([, range]) => range)) };
+}
 
 const heldRange = (name: RangeName, targets: Targets): TargetRange =>
   targetOfSeries(name === 'general' ? null : name, targets);
@@ -43,8 +57,6 @@ export function targetFormSchema(held: Targets, initial: TargetFormValues): z.Zo
       }
       return { targetLowMgdl: low, targetHighMgdl: high };
     }
-    const general = typedRange('general');
-    const byMeal = SERIES.filter((name) => values[name]).map((name) => [name, typedRange(name)]);
-    return { ...general, mealTargets: Object.fromEntries(byMeal) };
+    return { general: typedRange('general'), ...bySeries((name) => (values[name] ? typedRange(name) : null)) };
   });
 }
