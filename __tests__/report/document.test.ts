@@ -114,11 +114,14 @@ test('whatever is typed as a name, pill or note comes out as that text and adds 
       readings: [aReading('2026-03-02 08:00', { glucoseMgdl: 50, note: text, pillIds: [text] })],
       medicines: [aPill({ name: text })],
     });
-  const plainTags = documentWith('plain').match(/<[^>]*>/g);
+  const PATIENT = / data-patient="([^"]*)"/g;
+  const tagsOf = (html: string) => html.replace(PATIENT, '').match(/<[^>]*>/g);
+  const plainTags = tagsOf(documentWith('plain'));
   fc.assert(
     fc.property(typed, (text) => {
       const html = documentWith(text);
-      expect(html.match(/<[^>]*>/g)).toEqual(plainTags);
+      expect(tagsOf(html)).toEqual(plainTags);
+      expect(matches(html, PATIENT).map(textOf)).toEqual([text, text]);
       expect(logRows(html)[0].slice(-2)).toEqual([text.trim(), text]);
       expect(lowRows(html)[0].at(-1)).toBe(text);
       expect(matches(html, /<h1>(.*)<\/h1>/gs).map(textOf)).toEqual([`Glucose report: ${text}`]);
@@ -191,4 +194,17 @@ test('counting takes in both ends of the range, skips deleted readings, and stop
   const capped = await countReadings(store, PROFILE.id, range('2000-01-01', '2026-12-31'), 100);
   expect(capped).toBeGreaterThan(100);
   expect(capped).toBeLessThan(500);
+});
+
+test.each([
+  ['', 30],
+  ['A long note. '.repeat(38), 6],
+])('for WebKit, every row of the lows and the log is in a run of half a page that names the patient', (note, most) => {
+  const readings = madeUpReadings({ profileId: PROFILE.id, count: 100, now: Date.UTC(2026, 2, 31), zone: () => 0 }).map(
+    (reading) => ({ ...reading, glucoseMgdl: 60, note }),
+  );
+  const html = documentOf({ readings, profile: { ...PROFILE, name: 'Ana "Mum"' } });
+  const runs = matches(html, /<tbody data-patient="Ana &quot;Mum&quot;">(.*?)<\/tbody>/gs).map(rowsOf);
+  expect(runs.flat()).toHaveLength(200);
+  expect(Math.max(...runs.map((run) => run.length))).toBeLessThanOrEqual(most);
 });

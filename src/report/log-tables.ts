@@ -12,10 +12,10 @@ import type { Reading } from '@/src/validators/records';
 import { type Markup, markup } from './markup';
 import { type Report } from './report';
 import { sectionsOf } from './sections';
-import { longTable } from './table';
+import { longTable, type Row } from './table';
 
 /** Text is looked up once here, because `t` is too slow to call for each row. */
-function rowWriter(report: Report, format: Formatter): (reading: Reading, previous?: Reading) => Markup {
+function rowWriter(report: Report, format: Formatter): (reading: Reading, previous?: Reading) => Row {
   const { profile, grouping, pillById } = report;
   const weightScale = weightScales[profile.weightSystem];
   const flags = {
@@ -40,9 +40,10 @@ function rowWriter(report: Report, format: Formatter): (reading: Reading, previo
       previous && dayOfMoment(previous) === day
         ? markup`<tr><td class="date again">${date}</td>`
         : markup`<tr class="day"><td class="date">${date}</td>`;
-    return markup`${start}<td class="time">${format.time(minuteOfDay(wallTimeOf(reading)))}</td>${periodCells[reading.period]}\
+    const html = markup`${start}<td class="time">${format.time(minuteOfDay(wallTimeOf(reading)))}</td>${periodCells[reading.period]}\
 <td class="glucose ${band}">${glucoseText(reading, profile.glucoseUnit, format)}${flags[band]}</td><td class="weight">${weight}</td>\
 <td class="pills" dir="auto">${pills}</td><td class="note" dir="auto">${reading.note}</td></tr>\n`;
+    return { html, freeText: `${pills}\n${reading.note}` };
   };
 }
 
@@ -61,8 +62,8 @@ export function logTables(report: Report, format: Formatter): Markup {
   const tables = sectionsOf(report, format).map(({ title, readings }) =>
     longTable({
       kind: 'log',
-      // The name lets a loose page be traced to its patient.
-      title: markup`<h3>${title}</h3> ${readingCountText(readings.length, format)} · <bdi>${profile.name}</bdi>`,
+      title: markup`<h3>${title}</h3> ${readingCountText(readings.length, format)}`,
+      patient: profile.name,
       columns,
       rows: readings.map((reading, index) => row(reading, readings[index - 1])),
     }),

@@ -8,6 +8,7 @@ export const PAGE_MARGIN_POINTS = 36;
 
 // Printers drop backgrounds by default, so low and high rely on weight, a word, an arrow and a border.
 // A list's row is a flex box: a note can then take a whole line, and WebKit keeps a box on one page but not a table row.
+// Only Apple's WebKit knows -apple-system-body.
 export const STYLES = markup`
 @page { margin: ${String(PAGE_MARGIN_POINTS)}pt; @bottom-right { content: counter(page) " / " counter(pages); font: 10px sans-serif; } }
 html { background: ${card}; color: ${ink}; font: 87.5%/1.3 system-ui, sans-serif; -webkit-text-size-adjust: 100%; }
@@ -30,7 +31,7 @@ th, td { box-sizing: border-box; padding: 1px 5px; text-align: start; }
 .stats tbody tr:first-child { border-bottom-color: ${outline}; }
 .stats tbody tr:first-child > * { font-weight: bold; }
 .medicines { margin: 0; padding-left: 1.4em; columns: 22em; overflow-wrap: anywhere; }
-.charts { margin-top: 10px; }
+.charts { margin-top: 10px; orphans: 1; widows: 1; }
 .charts img { width: 49%; margin: 4px 0.5% 0; vertical-align: top; }
 .charts .glucoseChart { width: 99%; }
 .narrowGlucoseChart { display: none; }
@@ -39,7 +40,7 @@ th, td { box-sizing: border-box; padding: 1px 5px; text-align: start; }
 .list td { overflow-wrap: anywhere; }
 .list tbody tr { border-bottom: 1px solid ${divider}; }
 .by-date tbody tr { border-bottom: 0; }
-.by-date tr + .day { border-top: 1px solid ${outline}; }
+.by-date tr + .day, .by-date tbody + tbody .day { border-top: 1px solid ${outline}; }
 .title td { padding: 10px 0 2px; }
 .title h2, .title h3 { display: inline; margin: 0 8px 0 0; }
 .date { width: 11em; } .time { width: 6em; } .period { width: 9.8em; } .glucose { width: 12em; } .weight { width: 5.6em; }
@@ -55,16 +56,19 @@ th, td { box-sizing: border-box; padding: 1px 5px; text-align: start; }
 @media print {
   html { font-size: 11px; }
   body { max-width: none; padding: 0; }
+  @supports (font: -apple-system-body) {
+    .list tbody::after { content: attr(data-patient); display: block; color: ${muted}; font-size: 0.85em; text-align: end; }
+  }
 }
 @media screen and (max-width: 50em) {
   .stats, .stats tbody { display: block; }
   .stats thead, .stats .notEnoughData, .list .columns, .list .again, .list td:empty { display: none; }
-  .stats .ready { display: grid; grid-template-columns: repeat(auto-fill, minmax(6.5em, 1fr)); padding: 6px 0; }
+  .stats .ready { display: grid; grid-template-columns: repeat(auto-fill, minmax(6.5em, 1fr)); row-gap: 6px; padding: 6px 0; }
   .stats tbody th { grid-column: 1 / -1; font-weight: bold; }
   .stats td { text-align: start; }
   .stats td::before { content: attr(data-title); display: block; color: ${muted}; font-size: 0.92em; font-weight: normal; }
   .list tbody tr { padding: 2px 0; border-bottom: 1px solid ${divider}; }
-  .by-date tr + .day { border-top: 0; }
+  .by-date tr + .day, .by-date tbody + tbody .day { border-top: 0; }
   .list tbody td, .lows td.glucose { width: auto; }
   .list td.date { width: 100%; padding-top: 6px; font-weight: bold; }
   .list td.pills, .list td.note { flex-basis: 100%; padding-left: 5px; }

@@ -1,16 +1,49 @@
 import { type Markup, markup } from './markup';
 
+export interface Row {
+  html: Markup;
+  /** Its notes and pills, which can make it taller than a line. */
+  freeText: string;
+}
+
 interface Table {
   kind: 'lows' | 'log';
   title: Markup;
+  patient: string;
   /** Titles by the class of the column's cells. */
   columns: Record<string, string>;
-  rows: readonly Markup[];
+  rows: readonly Row[];
 }
 
-/** A list that may run over pages. Its title is in the header, which print repeats at the top of each. */
-export function longTable({ kind, title, columns, rows }: Table): Markup {
+/** Well under the 58 lines of a Letter page, since a row's height is only guessed. */
+const LINES_PER_RUN = 30;
+const CHARACTERS_PER_LINE = 50;
+
+const likelyLines = ({ freeText }: Row): number =>
+  freeText.split('\n').reduce((lines, line) => lines + Math.ceil(line.length / CHARACTERS_PER_LINE), 1);
+
+function runsOf(rows: readonly Row[]): Markup[][] {
+  const runs: Markup[][] = [];
+  let room = 0;
+  for (const row of rows) {
+    const lines = likelyLines(row);
+    if (lines > room) {
+      runs.push([]);
+      room = LINES_PER_RUN;
+    }
+    runs[runs.length - 1].push(row.html);
+    room -= lines;
+  }
+  return runs;
+}
+
+/**
+ * A list that may run over pages, each of which must name its patient. Chromium repeats the header for that.
+ * WebKit does not, so there the styles print the name after each run of rows, which is shorter than a page.
+ */
+export function longTable({ kind, title, patient, columns, rows }: Table): Markup {
   const titles = Object.entries(columns).map(([name, label]) => markup`<th scope="col" class="${name}">${label}</th>`);
-  return markup`<table class="list ${kind}"><thead><tr class="title"><td colspan="${String(titles.length)}">${title}</td></tr>\
-<tr class="columns">${titles}</tr></thead><tbody>\n${rows}</tbody></table>\n`;
+  const runs = runsOf(rows).map((run) => markup`<tbody data-patient="${patient}">\n${run}</tbody>`);
+  return markup`<table class="list ${kind}"><thead><tr class="title"><td colspan="${String(titles.length)}">${title} · <bdi>${patient}</bdi></td></tr>\
+<tr class="columns">${titles}</tr></thead>${runs}</table>\n`;
 }
