@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, View } from 'react-native';
-
-import { t } from '@/src/i18n';
 
 import { Button } from './Button';
 import { FormScroll } from './FormScroll';
@@ -18,7 +17,8 @@ interface DialogProps {
 }
 
 /** Shown for as long as it is rendered. */
-export function Dialog({ title, onClose, closeLabel = t('common.cancel'), children }: DialogProps): ReactNode {
+export function Dialog({ title, onClose, closeLabel, children }: DialogProps): ReactNode {
+  const { t } = useTranslation();
   return (
     <Overlay label={title} onClose={onClose}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim" />
@@ -30,7 +30,7 @@ export function Dialog({ title, onClose, closeLabel = t('common.cancel'), childr
                 {title}
               </Text>
               {children}
-              <Button kind="quiet" label={closeLabel} onPress={onClose} />
+              <Button kind="quiet" label={closeLabel ?? t('common.cancel')} onPress={onClose} />
             </FormScroll>
           </View>
         </View>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Form } from '@/hooks/use-form';
-import { t } from '@/src/i18n';
 
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -17,7 +17,8 @@ interface Props<Values> {
 }
 
 /** The Save button with whatever stopped it. The field at fault may be scrolled out of view, so the bar says so too. */
-export function SaveBar<Values>({ form, label = t('common.save'), onSaved, children }: Props<Values>): ReactNode {
+export function SaveBar<Values>({ form, label, onSaved, children }: Props<Values>): ReactNode {
+  const { t } = useTranslation();
   return (
     <>
       {form.failure !== null && <Banner kind="error" message={form.failure} />}
@@ -30,7 +31,7 @@ export function SaveBar<Values>({ form, label = t('common.save'), onSaved, child
         {children}
         <Button
           grow
-          label={label}
+          label={label ?? t('common.save')}
           busy={form.isSaving}
           onPress={() => void form.submit().then((isSaved) => isSaved && onSaved?.())}
         />
