@@ -23,6 +23,11 @@
       html {
         color-scheme: light dark;
       }
+      /* Its default spacing cuts off the year in a half-width field. */
+      input::-webkit-calendar-picker-indicator {
+        margin: 0;
+        padding: 0;
+      }
     </style>
   </head>
   <body>

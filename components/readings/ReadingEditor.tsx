@@ -10,19 +10,17 @@ import { Pending } from '@/components/ui/Pending';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
+import { useIsTextLarge } from '@/hooks/use-large-text';
 import { goBack, useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useReadingActions } from '@/hooks/use-reading-actions';
 import { useReadingForm } from '@/hooks/use-reading-form';
 import { useStoredReading } from '@/hooks/use-stored-reading';
-import { useTextScale } from '@/hooks/use-text-scale';
 import type { Profile, Reading } from '@/src/validators/records';
 
 import { GlucoseField } from './GlucoseField';
 import { PaperLogBar } from './PaperLogBar';
 import { ReadingFields } from './ReadingFields';
 import { TwinDialog } from './TwinDialog';
-
-const LARGE_TEXT = 1.3;
 
 export function ReadingEditor({ profile, reading }: { profile: Profile; reading?: Reading }): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +30,7 @@ export function ReadingEditor({ profile, reading }: { profile: Profile; reading?
   const glucoseInput = useRef<TextInput>(null);
   const isPaperLog = form.lastSaved !== null;
   // With large text, a second button would leave no room for the value above the keyboard.
-  const isNextInFooter = useTextScale() < LARGE_TEXT && isPaperLog;
+  const isNextInFooter = !useIsTextLarge() && isPaperLog;
 
   const save = (): void => void form.submit().then((isSaved) => isSaved && guard.leave());
   const saveAndContinue = (): void =>
