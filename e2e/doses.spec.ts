@@ -173,6 +173,15 @@ test('Today ticks, skips and undoes, and earlier days can be filled in', async (
   await expect(page.getByText('1 of 2 taken', { exact: true })).toBeVisible();
 });
 
+test('a double tap on Taken does not answer the dose that moves under the finger', async ({ page }) => {
+  await watchNotifications(page);
+  const pills = [aPillSince(START - 4 * HOUR_MS, { times: ['05:00', '06:00', '07:00'] })];
+  await openWith(page, { profiles: [PROFILE], pills });
+  await button(page, 'Taken').last().dblclick({ delay: 80 });
+  await button(page, /^Today’s doses/).click();
+  await expect(doses(page)).toContainText(['Not recorded', 'Not recorded', 'Taken']);
+});
+
 test('the pill editor asks about a name that is listed, and marks the time that is there twice', async ({ page }) => {
   const pill = aPillSince(START, { times: ['08:00', '20:00'] });
   const reminders = [aReminder({ type: 'medicine', pillId: pill.id, time: '20:00', enabled: false })];

@@ -1,7 +1,7 @@
 import { madeUpProfile, seededRandom } from '@/scripts/made-up-readings';
 import { answerDoses, clearAnswer } from '@/src/db/doses';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
-import { deletePill, savePill } from '@/src/db/reminders';
+import { deletePill, deleteReminders, savePill, saveReminder } from '@/src/db/reminders';
 import { Store } from '@/src/db/store';
 
 import { bruteForce, DAY, isoOf, MINUTE, QUARTER } from '../support/brute-force-reminders';
@@ -32,6 +32,9 @@ function describeHeld({ request: { identifier, content }, at }) {
   const names = isMedicine ? content.body.split('\n')[0].split(': ')[1].split(', ') : [content.title];
   return `${identifier} ${Math.floor(at / MINUTE)} ${names.sort()}`;
 }
+
+// A year is hundreds of full refills, which a slow machine cannot fit in the usual limit.
+jest.setTimeout(15 * MINUTE);
 
 test.each([
   ['at home in New York', 0, 0],
@@ -64,7 +67,7 @@ test.each([
     else items.set(item.id, item);
     if (!isPill) {
       const reminder = aReminder({ ...shared, type, title: name, time: times[0], date, enabled: isOn, deleted });
-      return store.save({ reminders: [reminder] });
+      return deleted ? deleteReminders(store, [item.id], zone) : saveReminder(store, reminder, zone);
     }
     const changes = { ...shared, name, dose, times, active: isOn };
     return deleted ? deletePill(store, item.id) : savePill(store, { pill: aPill(changes), changes }, zone);
@@ -103,11 +106,14 @@ test.each([
     }
     const item = pick(editable);
     const dose = item?.isPill ? `${below(100)} mg` : '';
-    if (item)
-      await save({
-        ...item,
-        ...pick([randomSchedule(item.isPill), { isOn: !item.isOn }, { dose }, { deleted: true }]),
-      });
+    if (!item) return;
+    const change = pick([randomSchedule(item.isPill), { isOn: !item.isOn }, { dose }, { deleted: true }]);
+    if (item.type === 'medicine') {
+      const today = Math.floor((world.now + zone(world.now) * MINUTE) / DAY) * DAY;
+      for (const time of change.times ?? [])
+        inDoubt.add(`${item.profileId}@${(today + Date.parse(`1970-01-01T${time}Z`)) / MINUTE}`);
+    }
+    await save({ ...item, ...change });
   }
   async function snooze({ request }) {
     await notifier.snooze(request.content.data.due);
@@ -137,6 +143,7 @@ test.each([
   for (const fields of FIXED) await add(fields);
 
   // After a kill, the app cannot tell whether these were shown. Either outcome is allowed for them, but never twice.
+  // The same goes for a medicine's new times on the day that they are set, which dose-changes.test.ts covers.
   const atKill = new Map<string, number>();
   const inDoubt = new Set<string>();
   const isCertain = (id: string) => !inDoubt.has(id) && !inDoubt.has(id.replace(/-again$/, ''));

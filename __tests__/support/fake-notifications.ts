@@ -67,11 +67,12 @@ function listen<Listener>(listeners: Set<Listener>, listener: Listener) {
   return { remove: () => listeners.delete(listener) };
 }
 
+let parseTrigger;
+
 function schedule(request: Held['request']) {
   // The library's own parser: a trigger of the wrong shape would fire at once on a real phone.
-  const trigger = jest
-    .requireActual('expo-notifications/build/scheduleNotificationAsync')
-    .parseTrigger(request.trigger);
+  parseTrigger ??= jest.requireActual('expo-notifications/build/scheduleNotificationAsync').parseTrigger;
+  const trigger = parseTrigger(request.trigger);
   if (trigger?.type !== 'date') throw new Error('Not a date trigger');
   if (trigger.timestamp <= phone.now()) {
     if (Platform.OS === 'ios') throw new Error('time interval must be greater than 0');

@@ -77,7 +77,7 @@ export function DueDoses({ className }: { className: string }): ReactNode {
         role="button"
         aria-label={summary}
         onPress={() => router.navigate('/today')}
-        className="min-h-11 flex-row items-center gap-2 active:opacity-60"
+        className="min-h-11 flex-row items-center gap-2 py-2 active:opacity-60"
       >
         <Text variant="small" tone="secondary" className="flex-1 font-bold">
           {summary}

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createSignal } from '@/services/signal';
 import { deviceZone } from '@/services/time-zone';
 import { currentToast } from '@/services/toasts';
+import { underCurrentProfile } from '@/src/db/doses';
 import { firingReminders } from '@/src/db/reminders';
 import type { Store } from '@/src/db/store';
 import { readNotificationId } from '@/src/domain/reminders/notification-ids';
@@ -42,7 +43,7 @@ async function offerInPage(store: Store, id: string, due: DueItem[]): Promise<vo
 /** Resolves to false when an answer or a snooze could not be stored. */
 export async function handleNotificationEvent(store: Store, event: NotificationEvent): Promise<boolean> {
   const { kind, id } = event;
-  const due = dueOf(store, event);
+  const due = dueOf(store, event).flatMap((item) => underCurrentProfile(store, item));
   void notifierFor(store).refill();
   if (due.length === 0) return true;
   if (kind === 'taken' || kind === 'skipped') return answerDue(store, due, kind);

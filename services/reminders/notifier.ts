@@ -16,13 +16,13 @@ export class Notifier {
 
   /** Stores a new or changed reminder and schedules it. */
   async schedule(reminder: Unstamped<Reminder>, changes?: Partial<Reminder>): Promise<void> {
-    await saveReminder(this.dependencies.store, reminder, changes);
+    await saveReminder(this.dependencies.store, reminder, this.dependencies.zone, changes);
     await this.refill();
   }
 
   /** Deletes these reminders and their notifications. */
   async cancel(ids: readonly string[]): Promise<void> {
-    await deleteReminders(this.dependencies.store, ids);
+    await deleteReminders(this.dependencies.store, ids, this.dependencies.zone);
     await this.refill();
   }
 

@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 
 import { onEachMinute } from '@/services/clock';
 import { deviceZone } from '@/services/time-zone';
+import { noteFirstRun } from '@/src/db/dose-log-start';
 import type { Store } from '@/src/db/store';
 import type { Records } from '@/src/validators/records';
 
@@ -36,6 +37,8 @@ export function startReminders(store: Store): () => void {
     deviceSystem.listen((event) => handleNotificationEvent(store, event)),
     onEachMinute(refillIfUnsettled),
   ];
+  // After a failure, the next launch notes it.
+  noteFirstRun(store).catch(() => undefined);
   refill();
   return () => stops.forEach((stop) => stop());
 }

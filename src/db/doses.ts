@@ -1,19 +1,26 @@
+import { labelKey } from '@/src/domain/namesakes';
 import { doseKey, doseRecord, type DoseStatus, doseStatuses, inTimeOrder, widened } from '@/src/domain/reminders/doses';
+import { lacksHistory, withKnownStart } from '@/src/domain/reminders/pill-history';
+import { asPill, hasOwnDoses } from '@/src/domain/reminders/reminder-history';
 import { reminderTimetable } from '@/src/domain/reminders/timetable';
-import { type DayRange, dayOf, type Zone } from '@/src/domain/wall-clock';
-import type { Dose, DueItem, Unstamped } from '@/src/validators/records';
+import { type DayRange, dayOf, minuteFromText, minuteOfDay, type Zone } from '@/src/domain/wall-clock';
+import type { Dose, DueItem, Pill, Reminder, Unstamped } from '@/src/validators/records';
 
+import { doseLogStartOf } from './dose-log-start';
 import type { Store } from './store';
 
 /** One person's doses that were due or answered in the range, in time order. */
 export async function readDosesOf(store: Store, profileId: string, range: DayRange, zone: Zone): Promise<DoseStatus[]> {
-  const pills = store.pills.live.filter((pill) => pill.profileId === profileId);
-  const [doses, readings] = await Promise.all([
+  const isOwn = (record: { profileId: string }): boolean => record.profileId === profileId;
+  const ownPills = store.pills.all.filter(isOwn);
+  const medicines = [...ownPills, ...store.reminders.all.filter(isOwn).filter(hasOwnDoses).map(asPill)];
+  const [doses, readings, start] = await Promise.all([
     store.doses.live(profileId, widened(range)),
-    pills.length > 0 ? store.readings.live(profileId, widened(range)) : [],
+    ownPills.length > 0 ? store.readings.live(profileId, widened(range)) : [],
+    medicines.some(lacksHistory) ? doseLogStartOf(store, profileId) : 0,
   ]);
-  const reminders = store.reminders.live.filter((reminder) => reminder.profileId === profileId);
-  return doseStatuses(range, { pills, reminders, doses, readings, zone, pillById: (id) => store.pills.get(id) });
+  const pills = medicines.map((pill) => withKnownStart(pill, start));
+  return doseStatuses(range, { pills, doses, readings, zone, pillById: (id) => store.pills.get(id) });
 }
 
 /** Everyone's. */
@@ -34,11 +41,29 @@ export async function readDay(store: Store, day: number, zone: Zone): Promise<Do
 
 const isLiveProfile = (store: Store, id: string): boolean => store.profiles.get(id)?.deleted === false;
 
+/** The live pill or reminder that a merge kept in place of the one that `due` names. */
+function twinOf(store: Store, due: DueItem): Pill | Reminder | undefined {
+  const isAtThatTime = (time: string): boolean => minuteFromText(time) === minuteOfDay(due.wallTime);
+  const removed = store.pills.get(due.sourceId);
+  const candidates = removed
+    ? store.pills.live.filter((pill) =>
+        [pill, ...pill.formerLabels].some((label) => labelKey(label) === labelKey(removed)),
+      )
+    : store.reminders.live.filter(
+        ({ pillId, type, title: name }) =>
+          pillId === null && type === due.type && labelKey({ name, dose: '' }) === labelKey(due),
+      );
+  const own = candidates.filter(({ profileId }) => profileId === due.profileId);
+  return own.find((each) => ('times' in each ? each.times : [each.time]).some(isAtThatTime)) ?? own[0];
+}
+
 /** A notification can outlast its person: they may have been merged into another profile, or deleted. */
-function underCurrentProfile(store: Store, due: DueItem): DueItem[] {
+export function underCurrentProfile<Due extends DueItem>(store: Store, due: Due): Due[] {
+  if (isLiveProfile(store, due.profileId)) return [due];
   const source = store.pills.get(due.sourceId) ?? store.reminders.get(due.sourceId);
-  const profileId = [due.profileId, source?.profileId].find((id) => id && isLiveProfile(store, id));
-  return profileId ? [{ ...due, profileId }] : [];
+  if (!source || !isLiveProfile(store, source.profileId)) return [];
+  const moved = { ...due, profileId: source.profileId };
+  return [{ ...moved, sourceId: ((source.deleted && twinOf(store, moved)) || source).id }];
 }
 
 async function storedDose(store: Store, { id, profileId }: Unstamped<Dose>): Promise<Dose | undefined> {
@@ -69,8 +94,8 @@ export function answerDoses(
     const isOpen = (item: AnswerableDose): boolean =>
       [null, item.answer].includes(answerNow.get(doseKey(item)) ?? null);
     const doses = due
-      .filter(isOpen)
       .flatMap((item) => underCurrentProfile(store, item))
+      .filter(isOpen)
       .map((item) => doseRecord(item, answer, store.now()));
     await transaction.save({ doses });
     return Promise.all(doses.map(async (after) => ({ before: await storedDose(store, after), after })));

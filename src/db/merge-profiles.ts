@@ -5,11 +5,15 @@ import { contentOf } from '@/src/domain/merge';
 import { combined, type Namesakes, pillKey, readingKey, reminderKey } from '@/src/domain/namesakes';
 import { homeDayOf, readingId } from '@/src/domain/reading-id';
 import { doseId } from '@/src/domain/reminders/doses';
+import { withKnownStart } from '@/src/domain/reminders/pill-history';
+import { hasOwnDoses } from '@/src/domain/reminders/reminder-history';
 import { glucoseScales } from '@/src/domain/units';
 import { dayOfMoment } from '@/src/domain/wall-clock';
+import { blanked } from '@/src/validators/record-kinds';
 import type { Dose, Profile, Reading, Records } from '@/src/validators/records';
 
 import { allRecords, isLive } from './all-records';
+import { doseLogStartOf } from './dose-log-start';
 import { StoreError } from './engine/errors';
 import { healthLinkKey } from './health-link';
 import { activeProfileKey, deleteProfileIn } from './profiles';
@@ -93,14 +97,20 @@ export function mergeProfiles(store: Store, { older, newer }: Namesakes): Promis
       return { ...moved, id: doseId(moved) };
     }
     const readings = mergedReadings(moving.readings.map(movedReading), staying.readings, newer, older);
-    const keepsId = ({ id }: { id: string }): boolean => !twins.has(id);
+    const start = await doseLogStartOf(store, newer.id);
+    // A twin moves as a deletion with no past, which leads an answer on its old notification to the one that stays.
     const edited = {
       // Removed ones too, whose names old readings show.
       pills: store.pills.all
-        .filter((pill) => pill.profileId === newer.id && keepsId(pill))
+        .filter((pill) => pill.profileId === newer.id)
+        .map((pill) =>
+          twins.has(pill.id) ? { ...pill, deleted: true, formerSchedules: [] } : withKnownStart(pill, start),
+        )
         .map((pill) => ({ ...pill, profileId })),
-      reminders: moving.reminders
-        .filter((reminder) => keepsId(reminder) && !twins.has(reminder.pillId ?? ''))
+      reminders: store.reminders.all
+        .filter((reminder) => reminder.profileId === newer.id && !twins.has(reminder.pillId ?? ''))
+        .filter((reminder) => !reminder.deleted || hasOwnDoses(reminder))
+        .map((reminder) => (twins.has(reminder.id) ? blanked('reminders', reminder) : reminder))
         .map((reminder) => ({ ...reminder, profileId })),
     };
     // The type names any kind that a merge would leave behind.

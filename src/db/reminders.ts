@@ -1,14 +1,17 @@
 import * as z from 'zod';
 
 import { MAX_LATENESS_MS, type Snooze } from '@/src/domain/reminders/occurrences';
-import { withHistory } from '@/src/domain/reminders/pill-history';
+import { type PillChange, withHistory, withNewHistory } from '@/src/domain/reminders/pill-history';
 import { effectiveReminders, reminderEditsFor } from '@/src/domain/reminders/pill-schedule';
+import { withReminderHistory } from '@/src/domain/reminders/reminder-history';
 import { RETEST_MINUTES } from '@/src/domain/reminders/retest';
 import type { Zone } from '@/src/domain/wall-clock';
 import { idSchema, instantSchema, type Pill, type Reminder, type Unstamped } from '@/src/validators/records';
 
+import { doseLogStartOf } from './dose-log-start';
 import { deviceKey } from './engine/device-values';
 import type { Store } from './store';
+import type { Edits } from './transaction';
 
 const snoozeSchema = z.union([
   z.object({ sourceId: idSchema, at: instantSchema, wallTime: instantSchema.nullable() }),
@@ -42,14 +45,25 @@ export interface PillEdit {
   isCorrection?: boolean;
 }
 
-/** Stores a pill, or its deletion, together with its history and its reminders. */
+async function changeNow(store: Store, profileId: string): Promise<PillChange> {
+  return { now: store.now(), doseLogStart: await doseLogStartOf(store, profileId) };
+}
+
+const withItsReminders = (store: Store, pill: Unstamped<Pill>): Edits => ({
+  pills: [pill],
+  reminders: reminderEditsFor(pill, store.reminders.live),
+});
+
+/** Stores a pill together with its history and its reminders. */
 export function savePill(store: Store, { pill, changes = pill, isCorrection }: PillEdit, zone: Zone): Promise<void> {
-  return store.write((transaction) => {
+  return store.write(async (transaction) => {
     const stored = store.pills.get(pill.id);
     // A pill that another device has deleted has lost its schedule, so the editor's copy comes back whole.
     const edited = stored && !stored.deleted ? { ...stored, ...changes } : pill;
-    const saved = withHistory(edited, stored, { now: store.now(), zone, isCorrection });
-    return transaction.save({ pills: [saved], reminders: reminderEditsFor(saved, store.reminders.live) });
+    const saved = stored
+      ? withHistory(edited, stored, { ...(await changeNow(store, edited.profileId)), isCorrection })
+      : withNewHistory(edited, store.now(), zone);
+    await transaction.save(withItsReminders(store, saved));
   });
 }
 
@@ -57,20 +71,31 @@ export function deletePill(store: Store, id: string): Promise<void> {
   return store.write(async (transaction) => {
     const pill = store.pills.live.find((each) => each.id === id);
     if (!pill) return;
-    const deleted = { ...pill, deleted: true };
-    await transaction.save({ pills: [deleted], reminders: reminderEditsFor(deleted, store.reminders.live) });
+    const deleted = withHistory({ ...pill, deleted: true }, pill, await changeNow(store, pill.profileId));
+    await transaction.save(withItsReminders(store, deleted));
   });
+}
+
+async function remembering(store: Store, reminder: Unstamped<Reminder>, zone: Zone): Promise<Unstamped<Reminder>> {
+  return withReminderHistory(
+    reminder,
+    store.reminders.get(reminder.id),
+    await changeNow(store, reminder.profileId),
+    zone,
+  );
 }
 
 /** `changes` go onto the stored reminder, which may be newer than the editor's. */
 export function saveReminder(
   store: Store,
   reminder: Unstamped<Reminder>,
+  zone: Zone,
   changes: Partial<Reminder> = reminder,
 ): Promise<void> {
-  return store.write((transaction) => {
+  return store.write(async (transaction) => {
     const stored = store.reminders.get(reminder.id);
-    return transaction.save({ reminders: [stored && !stored.deleted ? { ...stored, ...changes } : reminder] });
+    const edited = stored && !stored.deleted ? { ...stored, ...changes } : reminder;
+    await transaction.save({ reminders: [await remembering(store, edited, zone)] });
   });
 }
 
@@ -79,10 +104,10 @@ export function replaceRetest(store: Store, retest: Reminder, reminder: Unstampe
   return store.save({ reminders: [{ ...retest, deleted: true }, reminder] });
 }
 
-export function deleteReminders(store: Store, ids: readonly string[]): Promise<void> {
-  return store.write((transaction) => {
-    const reminders = store.reminders.live.filter((reminder) => ids.includes(reminder.id));
-    return transaction.save({ reminders: reminders.map((reminder) => ({ ...reminder, deleted: true })) });
+export function deleteReminders(store: Store, ids: readonly string[], zone: Zone): Promise<void> {
+  return store.write(async (transaction) => {
+    for (const reminder of store.reminders.live.filter(({ id }) => ids.includes(id)))
+      await transaction.save({ reminders: [await remembering(store, { ...reminder, deleted: true }, zone)] });
   });
 }
 

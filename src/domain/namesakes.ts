@@ -1,4 +1,11 @@
-import { MAX_NOTE_LENGTH, type Pill, type Profile, type Reading, type Reminder } from '@/src/validators/records';
+import {
+  MAX_NOTE_LENGTH,
+  type Pill,
+  type PillLabel,
+  type Profile,
+  type Reading,
+  type Reminder,
+} from '@/src/validators/records';
 
 import { contentOf } from './merge';
 import { recurrenceOf } from './reminders/recurrence';
@@ -19,8 +26,10 @@ export const namesakesAmong = (profiles: readonly Profile[]): Namesakes[] =>
   );
 
 // Records of two profiles that have the same key say the same thing.
+export const labelKey = ({ name, dose }: PillLabel): string => contentOf([folded(name), folded(dose)]);
+
 export const pillKey = (pill: Pill): string =>
-  contentOf([folded(pill.name), folded(pill.dose), [...pill.times].sort(), recurrenceOf(pill), pill.active]);
+  contentOf([labelKey(pill), [...pill.times].sort(), recurrenceOf(pill), pill.active]);
 
 export const reminderKey = (reminder: Reminder): string =>
   contentOf([

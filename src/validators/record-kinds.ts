@@ -45,7 +45,7 @@ export const recordKinds: { [Kind in RecordKind]: KindRules<RecordOf<Kind>> } = 
     schema: recordSchemas.pills,
     sinceVersion: 1,
     blank: ({ profileId }) => ({ ...PILL_DEFAULTS, profileId, name: NO_NAME, active: false }),
-    keptWhenDeleted: ['name', 'dose', 'formerLabels'],
+    keptWhenDeleted: ['name', 'dose', 'formerLabels', 'formerSchedules'],
   },
   reminders: {
     schema: recordSchemas.reminders,
@@ -62,6 +62,7 @@ export const recordKinds: { [Kind in RecordKind]: KindRules<RecordOf<Kind>> } = 
       followUp: false,
       pillId: null,
     }),
+    keptWhenDeleted: ['history'],
   },
   readings: {
     schema: recordSchemas.readings,
@@ -139,7 +140,7 @@ export function blanked<Kind extends RecordKind>(kind: Kind, record: RecordOf<Ki
 export function withoutContent<Kind extends RecordKind>(kind: Kind, record: RecordOf<Kind>): RecordOf<Kind> {
   if (!record.deleted) return record;
   const blank = blanked(kind, record);
-  for (const field of recordKinds[kind].keptWhenDeleted ?? []) blank[field] = record[field];
+  for (const field of recordKinds[kind].keptWhenDeleted ?? []) if (field in record) blank[field] = record[field];
   return blank;
 }
 

@@ -60,6 +60,11 @@ const recurrenceSchema = z.object({
   lastDate: z.iso.date().nullable().default(null),
 });
 const pillScheduleSchema = recurrenceSchema.extend({ times: z.array(clockTimeSchema).max(MAX_PILL_TIMES) });
+/** Oldest first, each with the instant at which it was replaced. A mistake is read as the label after it. */
+const formerLabels = z
+  .array(pillLabelSchema.extend({ until: instantSchema, wasMistake: z.boolean() }))
+  .max(MAX_PILL_CHANGES);
+const formerSchedules = z.array(pillScheduleSchema.extend({ until: instantSchema })).max(MAX_PILL_CHANGES);
 /** Whether an unanswered medicine rings once more. */
 const followUp = z.boolean().default(false);
 
@@ -104,15 +109,8 @@ export const pillSchema = z.object({
   active: z.boolean(),
   followUp,
   labelRef: z.string().max(200).nullable(),
-  /** Oldest first, each with the instant at which it was replaced. A mistake is read as the label after it. */
-  formerLabels: z
-    .array(pillLabelSchema.extend({ until: instantSchema, wasMistake: z.boolean() }))
-    .max(MAX_PILL_CHANGES)
-    .default([]),
-  formerSchedules: z
-    .array(pillScheduleSchema.extend({ until: instantSchema }))
-    .max(MAX_PILL_CHANGES)
-    .default([]),
+  formerLabels: formerLabels.default([]),
+  formerSchedules: formerSchedules.default([]),
 });
 
 /** The ids of a reminder's notifications belong to one device, so they are not part of the record. */
@@ -128,6 +126,8 @@ export const reminderSchema = z.object({
   enabled: z.boolean(),
   followUp,
   pillId: idSchema.nullable(),
+  /** Of a medicine that has no pill: its past, as a pill keeps it. */
+  history: z.object({ formerLabels, formerSchedules }).optional(),
 });
 
 /** The answer to one dose. A dose that has none has no record. */

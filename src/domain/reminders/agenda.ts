@@ -25,11 +25,12 @@ export function agendaOf(items: readonly DoseStatus[]): AgendaEntry[] {
   });
 }
 
-/** Unanswered doses whose time has come: today's, and last night's for twelve hours. */
+/** Unanswered doses whose time has come: today's, and last night's for twelve hours. Never a stopped medicine. */
 export const awaitingAnswer = (statuses: readonly DoseStatus[], wallNow: number): DoseStatus[] =>
   statuses.filter(
-    ({ answer, wallTime }) =>
+    ({ answer, wallTime, isStopped }) =>
       answer === null &&
+      !isStopped &&
       wallTime <= wallNow &&
       (dayOf(wallTime) === dayOf(wallNow) || wallTime > wallNow - MAX_LATENESS_MS),
   );

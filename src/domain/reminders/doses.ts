@@ -1,11 +1,11 @@
 import { v5 as uuidFromName } from 'uuid';
 
-import type { Dose, DueItem, Pill, Reading, Reminder, Unstamped } from '@/src/validators/records';
+import type { Dose, DueItem, Pill, Reading, Unstamped } from '@/src/validators/records';
 
 import { readingId } from '../reading-id';
 import { type DayRange, dayOf, HOUR_MS, MINUTE_MS, wallTimeOf, type Zone } from '../wall-clock';
 import { correctedLabel, type PillById, pillsTakenWith } from './pill-labels';
-import { pillTimetable, reminderTimetable } from './timetable';
+import { pillTimetable } from './timetable';
 import { addToGroup } from './upcoming';
 
 const ID_SPACE = '7b1d3c0e-52a4-4f6b-8d17-c94e0a6f3b25';
@@ -33,12 +33,16 @@ export interface DoseStatus extends DueItem {
   answeredAt?: number;
   /** Set when the answer is a tick on this reading, and no record of its own. */
   readingId?: string;
+  /** See `DayDose`. */
+  otherTimes?: number[];
+  /** Its medicine has since been paused or deleted. */
+  isStopped?: boolean;
 }
 
-/** Live records. `readings` reach a day beyond the range on each side. */
+/** `readings` and `doses` are live, and reach a day beyond the range on each side. */
 export interface DoseSources {
+  /** Deleted ones too, and medicine reminders read as pills. */
   pills: readonly Pill[];
-  reminders: readonly Reminder[];
   doses: readonly Dose[];
   readings: readonly Reading[];
   pillById: PillById;
@@ -83,27 +87,40 @@ export const inTimeOrder = (a: DueItem, b: DueItem): number =>
 
 /** Every dose that was due or answered in the range, in time order. An answer outlasts its schedule and its pill. */
 export function doseStatuses(range: DayRange, sources: DoseSources): DoseStatus[] {
-  const { pills, reminders, doses, pillById, zone } = sources;
-  const medicines = reminders.filter(({ type, pillId }) => type === 'medicine' && pillId === null);
-  const due = [
-    ...pills.flatMap((pill) => pillTimetable(pill, widened(range), zone)),
-    ...medicines.flatMap((reminder) => reminderTimetable(reminder, range, zone)),
-  ];
-  const statuses = new Map(due.map((item): [string, DoseStatus] => [doseKey(item), { ...item, answer: null }]));
+  const { pills, doses, pillById, zone } = sources;
+  const statuses = new Map<string, DoseStatus>();
   for (const dose of doses) {
     const { sourceId, profileId, dueWallTime: wallTime, answer, answeredAt } = dose;
     const label = correctedLabel(dose, answeredAt, pillById(sourceId));
     const status: DoseStatus = { sourceId, profileId, type: 'medicine', wallTime, answer, answeredAt, ...label };
     statuses.set(doseKey(status), status);
   }
+  for (const pill of pills) {
+    for (const due of pillTimetable(pill, widened(range), zone)) {
+      const times = [due.wallTime, ...due.otherTimes];
+      const answered = times.map((wallTime) => statuses.get(doseKey({ ...due, wallTime }))).find(Boolean);
+      if (answered) answered.otherTimes = times.filter((time) => time !== answered.wallTime);
+      else statuses.set(doseKey(due), { ...due, answer: null, isStopped: pill.deleted || !pill.active });
+    }
+  }
   countTicks(statuses.values(), sources);
-  return [...statuses.values()]
-    .filter(({ wallTime }) => dayOf(wallTime) >= range.firstDay && dayOf(wallTime) <= range.lastDay)
-    .sort(inTimeOrder);
+
+  const inRange = [...statuses.values()].filter(
+    ({ wallTime }) => dayOf(wallTime) >= range.firstDay && dayOf(wallTime) <= range.lastDay,
+  );
+  // A deleted pill with no answers may have been a mistake. One with some must not look as if none was missed.
+  const leftOut = new Set(pills.filter(({ deleted }) => deleted).map(({ id }) => id));
+  for (const { sourceId, answer } of inRange) if (answer) leftOut.delete(sourceId);
+  return inRange.filter(({ sourceId }) => !leftOut.has(sourceId)).sort(inTimeOrder);
 }
 
+/** What must not ring: doses that have an answer, and a moved dose at any time but the one that it is due at. */
 export const answeredKeys = (statuses: readonly DoseStatus[]): Set<string> =>
-  new Set(statuses.filter(({ answer }) => answer !== null).map(doseKey));
+  new Set(
+    statuses.flatMap(({ sourceId, wallTime, answer, otherTimes = [] }) =>
+      (answer ? [wallTime, ...otherTimes] : otherTimes).map((time) => doseKey({ sourceId, wallTime: time })),
+    ),
+  );
 
 export interface DoseCounts {
   taken: number;

@@ -18,11 +18,17 @@ export const PILL_DEFAULTS: Omit<Unstamped<Pill>, 'id' | 'profileId' | 'name' | 
 };
 
 const scheduleOf = (pill: Unstamped<Pill>): PillSchedule => ({
-  times: pill.active ? pill.times : [],
+  times: pill.active && !pill.deleted ? pill.times : [],
   ...recurrenceOf(pill),
 });
 
 const nothingDueUntil = (until: number): Pill['formerSchedules'] => [{ times: [], ...DAILY, until }];
+
+export const lacksHistory = (pill: Pill): boolean => pill.formerSchedules.length === 0 && pill.times.length > 0;
+
+/** A pill of an earlier release is not due before `doseLogStart`, when no dose could be recorded. */
+export const withKnownStart = (pill: Pill, doseLogStart: number): Pill =>
+  lacksHistory(pill) ? { ...pill, formerSchedules: nothingDueUntil(Math.max(pill.updatedAt, doseLogStart)) } : pill;
 
 /** Of a pill that has no history, all that is known is its schedule since it was last saved. */
 const formerSchedulesOf = (pill: Pill): Pill['formerSchedules'] =>
@@ -42,27 +48,31 @@ export function schedulePeriodsOf(pill: Pill): SchedulePeriod[] {
 
 export interface PillChange {
   now: number;
-  zone: Zone;
+  doseLogStart: number;
   /** The old name or dose was never right, so the past takes the new one too. */
   isCorrection?: boolean;
 }
 
 /** A new pill is due from now on, or from a first date that has gone by, so that those days can be filled in. */
-function dueAfter({ firstDate }: Unstamped<Pill>, { now, zone }: PillChange): number {
+function dueAfter({ firstDate }: Unstamped<Pill>, now: number, zone: Zone): number {
   if (firstDate === null || dayFromText(firstDate) >= dayOf(wallTimeAt(now, zone))) return now;
   return Math.max(0, firingInstant(wallTimeFrom(dayFromText(firstDate), 0), zone) - 1);
 }
 
+export const withNewHistory = (pill: Unstamped<Pill>, now: number, zone: Zone): Unstamped<Pill> => ({
+  ...pill,
+  formerSchedules: nothingDueUntil(dueAfter(pill, now, zone)),
+});
+
 /** The edited pill, remembering what the stored one was called and when it was due. */
-export function withHistory(pill: Unstamped<Pill>, stored: Pill | undefined, change: PillChange): Unstamped<Pill> {
-  if (!stored) return { ...pill, formerSchedules: nothingDueUntil(dueAfter(pill, change)) };
+export function withHistory(pill: Unstamped<Pill>, stored: Pill, change: PillChange): Unstamped<Pill> {
   const { now: until, isCorrection: wasMistake = false } = change;
   const labels = [...stored.formerLabels];
   if (!isSameLabel(stored, pill)) labels.push({ name: stored.name, dose: stored.dose, until, wasMistake });
   // The first label stays: readings that carry none of their own depend on it.
   if (labels.length > MAX_PILL_CHANGES) labels.splice(1, 1);
 
-  const schedules = [...formerSchedulesOf(stored)];
+  const schedules = [...formerSchedulesOf(withKnownStart(stored, change.doseLogStart))];
   if (JSON.stringify(scheduleOf(stored)) !== JSON.stringify(scheduleOf(pill)))
     schedules.push({ ...scheduleOf(stored), until: Math.max(until, schedules[schedules.length - 1].until) });
   return { ...pill, formerLabels: labels, formerSchedules: schedules.slice(-MAX_PILL_CHANGES) };

@@ -1,0 +1,59 @@
+import { registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+
+import { isSignedIn } from '@/services/account/session';
+import '@/services/reminders/background-refill';
+import { openStore } from '@/services/storage/open-store';
+import { syncQuietly } from '@/services/sync/runner';
+import { answerDoses } from '@/src/db/doses';
+import { savePill } from '@/src/db/reminders';
+import { runtimeZone } from '@/src/domain/wall-clock';
+
+import { phone } from '../support/fake-notifications';
+import { aPill, PROFILE } from '../support/records';
+
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(),
+  unregisterTaskAsync: jest.fn(),
+}));
+jest.mock('expo-task-manager', () => ({
+  defineTask: jest.fn(),
+  getTaskOptionsAsync: async () => ({ minimumInterval: 360 }),
+}));
+jest.mock('@/services/account/session', () => ({ isSignedIn: jest.fn() }));
+jest.mock('@/services/sync/runner', () => ({ syncQuietly: jest.fn() }));
+
+const [[name, runTask]] = defineTask.mock.calls;
+
+beforeAll(async () => {
+  jest.useFakeTimers({ now: new Date(2026, 2, 1, 6), doNotFake: ['nextTick', 'queueMicrotask'] });
+  const store = await openStore();
+  await store.save({ profiles: [PROFILE] });
+  await savePill(store, { pill: aPill({ times: ['08:00'] }) }, runtimeZone);
+});
+beforeEach(() => phone.reset());
+
+test('a task that an earlier release registered gets the present interval', () => {
+  expect(unregisterTaskAsync).toHaveBeenCalledWith(name);
+  expect(registerTaskAsync).toHaveBeenCalledWith(name, { minimumInterval: 30 });
+});
+
+test('the task syncs only when signed in, and withdraws a dose that was answered elsewhere', async () => {
+  await runTask();
+  expect(syncQuietly).not.toHaveBeenCalled();
+  const [[id, { request }]] = phone.pending;
+
+  isSignedIn.mockReturnValue(true);
+  syncQuietly.mockImplementation((store) => answerDoses(store, request.content.data.due, 'taken', runtimeZone));
+  await runTask();
+  expect([phone.pending.has(id), phone.pending.size]).toEqual([false, 60]);
+});
+
+test('a server that does not answer does not hold back the refill', async () => {
+  isSignedIn.mockReturnValue(true);
+  syncQuietly.mockReturnValue(new Promise(() => undefined));
+  void runTask();
+  await jest.advanceTimersByTimeAsync(16_000);
+  expect(phone.pending.size).toBe(60);
+});
