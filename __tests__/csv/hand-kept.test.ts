@@ -21,6 +21,37 @@ const SHAPES: Record<string, [file: string, readings: string[]]> = {
     'Date,Glucose,Passi,Chili\n2026-05-14 07:00,5.5,9120,81.5\n2026-05-15 07:00,6.5,4300,81.2',
     inMay('14 07:00 other 5.5', '15 07:00 other 6.5'),
   ],
+  'a row for each meal, with a column for each side of it': [
+    'Date,Meal,Before,After\n2026-05-14,Breakfast,100,150\n,Dinner,110,160\n2026-05-15,Lunch,,151\n,Dinner,99,',
+    inMay(
+      '14 07:00 before_breakfast 100',
+      '14 09:30 after_breakfast 150',
+      '14 18:00 before_dinner 110',
+      '14 20:30 after_dinner 160',
+      '15 14:30 after_lunch 151',
+      '15 18:00 before_dinner 99',
+    ),
+  ],
+  'a row of doses under each row of readings': [
+    'Datum;;Nüchtern;Abends\n14.05.2026;BZ;6,1;7,2\n14.05.2026;IE;8;6\n15.05.2026;BZ;5,9;\n15.05.2026;IE;8;6',
+    inMay('14 07:00 before_breakfast 6.1', '14 19:00 other 7.2', '15 07:00 before_breakfast 5.9'),
+  ],
+  'an average that names its week by a date': [
+    'Date,Fasting\n2026-05-14,101\n2026-05-15,111\nWeek of 5/14/2026 average,106',
+    inMay('14 07:00 before_breakfast 101', '15 07:00 before_breakfast 111'),
+  ],
+  'whole hours among the times': [
+    'Pvm;Klo;Verensokeri\n14.05.2026;7.05;5,8\n14.05.2026;21;7,9\n15.05.2026;7 Uhr;6,0',
+    inMay('14 07:05 other 5.8', '14 21:00 other 7.9', '15 07:00 other 6.0'),
+  ],
+  'AM and PM in other scripts': [
+    'Date,Glucose\n2026. 5. 14 오후 8:10:00,101\n2026/5/15 上午7:30,102\n2026/5/16 午後9:30,103\n17/5/2026 9:30 μ.μ.,104',
+    inMay('14 20:10 other 101', '15 07:30 other 102', '16 21:30 other 103', '17 21:30 other 104'),
+  ],
+  'a remark within a day': [
+    'Date,Glucose\n2026-05-14 07:00,101\nNew meter\n2026-05-14 19:00,141',
+    inMay('14 07:00 other 101', '14 19:00 other 141'),
+  ],
   'a weekday beside the date': [
     'Tag;Datum;Nüchtern;Abends\nDo;14.05.2026;101;150\nFr;15.05.2026;99;',
     inMay('14 07:00 before_breakfast 101', '14 19:00 other 150', '15 07:00 before_breakfast 99'),
@@ -225,6 +256,22 @@ const QUESTIONS: Record<string, [about: string, file: string, answer: Choices, r
     { year: 2024 },
     ['2024-02-28 15:00 other 5.1', '2024-02-29 15:00 other 5.2'],
   ],
+  'two logs, each under a name': [
+    'person',
+    'Mum\nDate,Fasting\n2026-05-14,101\n2026-05-15,102\n\nDad\nDate,Fasting\n2026-05-14,141\nnew strips\n2026-05-15,142',
+    { person: 'Dad' },
+    inMay('14 07:00 before_breakfast 141', '15 07:00 before_breakfast 142'),
+  ],
+  'rows of an unknown kind in a grid': [
+    'columns',
+    'Date,,Fasting,Bedtime\n2026-05-14,BG,6.1,\n2026-05-14,jab,8,6\n2026-05-15,BG,,5.9\n2026-05-15,jab,8,6',
+    {
+      columns: {
+        'Date\n\nFasting\nBedtime': [{ role: 'date' }, { role: 'kind' }, { role: 'glucose' }, { role: 'glucose' }],
+      },
+    },
+    inMay('14 07:00 before_breakfast 6.1', '15 22:00 bedtime 5.9'),
+  ],
   'people under an unknown name': [
     'person',
     'Nani,Siku,Kipimo\nBibi,2026-05-14 07:00,5.5\nBabu,2026-05-14 07:05,212\nBibi,2026-05-15 07:00,6.0',
@@ -303,11 +350,24 @@ test.each([
   'Date,Fasting,Before dinner,Bedtime\n2026-05-14,101,140,12',
   'Date,Glucose,Usiku\n2026-05-14,5.5,4\n2026-05-15,5.6,4',
 ])('asks about the numbers in %j', async (file) => {
-  expect(await preview(await newStore(), file)).toMatchObject({ about: 'columns', tables: [{ doubt: 'readings' }] });
+  expect(await preview(await newStore(), file)).toMatchObject({ about: 'columns', tables: [{ doubts: ['readings'] }] });
 });
 
 test.each(['110/145', '05. Jun'])('a column of values like %s is listed as skipped, and not lost', async (cell) => {
   expect((await imported(`Date,Fasting,Bedtime\n2026-05-14,101,${cell}`)).skipped).toEqual({ unreadable: [2] });
+});
+
+test('unlabelled averages in a grid are skipped, and not put on the day above', async () => {
+  const { lines, skipped } = await imported(
+    'Date,Fasting,Bedtime\n2026-05-14,101,\n,,140\n2026-05-15,111,150\n,106,145\n2026-05-21,99,130\n,98,131',
+  );
+  expect(lines.map((line) => line.split(' ').pop())).toEqual(['101', '140', '111', '150', '99', '130']);
+  expect(skipped).toEqual({ badDate: [5, 7] });
+});
+
+test('a doubt about the times does not hide one about the readings', async () => {
+  const file = 'Tanggal,Jam,Gula,Berat\n13/05/2026,06.30,118,72\n14/05/2026,20.15,167,71';
+  expect(await preview(await newStore(), file)).toMatchObject({ tables: [{ doubts: ['times', 'readings'] }] });
 });
 
 test('a name that the file lacks is asked again, and does not import someone else', async () => {

@@ -111,6 +111,8 @@ test('a time in UTC moves to the device zone, and one with an offset stays as wr
 test.each([
   ['empty', '\ufeff \r\n,,\r\n'],
   ['noHeader', 'My log\n2026-05-01,08:00,100\n2026-05-02,08:00,100'],
+  ['datesAcross', ',1/5/2026,2/5/2026,3/5/2026\nFasting,5.6,6.1,5.9\nBedtime,8.3,8.8,9.1'],
+  ['notText', Buffer.from('date,glucose,note\n2026-05-01,100,\xe3\xee\xf1\xf2\xe8', 'latin1')],
   ['damagedArchive', zipSync({ 'bg_data.csv': Buffer.from(CLEAN) }).slice(0, 90)],
   ['workbook', Buffer.from(zipSync({ '[Content_Types].xml': Buffer.from('<Types/>') }))],
   ['noCsvInArchive', Buffer.from(zipSync({ 'report.pdf': Buffer.from('%PDF') }))],

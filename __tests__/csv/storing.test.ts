@@ -33,6 +33,41 @@ test.each([
   expect(await importInto(store, `date,time,${rest}`)).toMatchObject({ imported: count, skipped: 1 - count });
 });
 
+describe('a log that is imported again and read another way', () => {
+  const LOG = 'Date,Asubuhi,Jioni\n2026-05-14,101,140\n2026-05-15,99,';
+  const columns = (first?: 'before_breakfast', second?: 'bedtime') => ({
+    columns: {
+      'Date\nAsubuhi\nJioni': [
+        { role: 'date' },
+        { role: 'glucose', period: first },
+        { role: 'glucose', period: second },
+      ] as const,
+    },
+  });
+
+  test.each([
+    ['given periods', columns(), columns('before_breakfast', 'bedtime')],
+    ['without its periods', columns('before_breakfast', 'bedtime'), columns()],
+  ])('adds only what is new, %s', async (_, earlier, later) => {
+    const { store } = await imported(LOG, earlier);
+    expect(await importInto(store, `${LOG}150\n2026-05-16,101,`, later)).toMatchObject({ imported: 2, skipped: 3 });
+  });
+
+  test('does not double a grid whose times were left out before', async () => {
+    const { store } = await imported('Date,Fasting,Bedtime\n2026-05-14,101,140');
+    const timed = 'Date,Time,Fasting,Time,Bedtime\n2026-05-14,06:45,101,22:30,140';
+    expect(await importInto(store, timed)).toMatchObject({ imported: 0, skipped: 2 });
+  });
+
+  test.each([
+    ['another period', 'Date,Fasting\n2026-05-14,101'],
+    ['another meter', 'Date,Glucose\n2026-05-14 08:00,101\n2026-05-14 09:00,155'],
+  ])('is told from a log of %s that shares a value', async (_, earlier) => {
+    const { store } = await imported(earlier);
+    expect(await importInto(store, 'Date,Bedtime,Night\n2026-05-14,101,80')).toMatchObject({ imported: 2 });
+  });
+});
+
 test('an edited reading is not imported again, even on another day, but a deleted one is', async () => {
   const { store, readings } = await imported(FILE);
   for (const edit of [{ glucoseMgdl: 140 }, { takenAt: readings[0].takenAt + 40 * DAY_MS }]) {

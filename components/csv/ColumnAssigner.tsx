@@ -25,9 +25,10 @@ function roleText({ role, period }: ColumnUse, { namedPeriod }: ColumnSummary): 
 }
 
 /** Changes wait for a confirmation while the columns are in doubt or incomplete. Otherwise the preview follows at once. */
-export function ColumnAssigner({ table: { columns, doubt }, mayLackReadings, onUse }: Props): ReactNode {
+export function ColumnAssigner({ table: { columns, doubts }, mayLackReadings, onUse }: Props): ReactNode {
   const [unconfirmed, setUnconfirmed] = useState<readonly ColumnUse[] | null>(null);
   const [editing, setEditing] = useState<number | null>(null);
+  const isInDoubt = doubts.length > 0;
   const uses = unconfirmed ?? columns;
   const isUsable = (some: readonly ColumnUse[]): boolean =>
     hasWhatIsNeeded(some) || (mayLackReadings && some.every(({ role }) => role !== 'glucose'));
@@ -44,7 +45,7 @@ export function ColumnAssigner({ table: { columns, doubt }, mayLackReadings, onU
             key={index}
             title={`${columnName(column, index)}: ${roleText(uses[index], column)}`}
             details={[examplesText(column) ?? []].flat()}
-            glyph={doubt && column.mayBeReadings ? TriangleAlert : undefined}
+            glyph={isInDoubt && column.mayBeReadings ? TriangleAlert : undefined}
             onPress={() => setEditing(index)}
           />
         ))}
@@ -54,9 +55,7 @@ export function ColumnAssigner({ table: { columns, doubt }, mayLackReadings, onU
           {t('csv.columns.missing')}
         </Text>
       )}
-      {doubt !== null && (
-        <Button label={t('csv.columns.use')} disabled={!isUsable(uses)} onPress={() => confirm(uses)} />
-      )}
+      {isInDoubt && <Button label={t('csv.columns.use')} disabled={!isUsable(uses)} onPress={() => confirm(uses)} />}
       {editing !== null && (
         <ColumnDialog
           name={columnName(columns[editing], editing)}
@@ -66,7 +65,7 @@ export function ColumnAssigner({ table: { columns, doubt }, mayLackReadings, onU
           onChoose={(use) => {
             const changed = withUse(uses, editing, use);
             setEditing(null);
-            (doubt === null && isUsable(changed) ? confirm : setUnconfirmed)(changed);
+            (!isInDoubt && isUsable(changed) ? confirm : setUnconfirmed)(changed);
           }}
         />
       )}

@@ -36,7 +36,7 @@ export function ImportReview({ review: { file, choices, preview }, profile, onCh
   const [showsColumns, setShowsColumns] = useState(false);
   const findings = preview.status === 'ready' ? preview.file : preview;
   const { tables } = findings;
-  const asked = tables.find(({ doubt }) => doubt);
+  const asked = tables.find(({ doubts }) => doubts.length > 0);
   const open = preview.status === 'question' && preview.about !== 'columns' ? FINDING_ASKED[preview.about] : null;
   const shownTables = asked ? [asked] : tables.slice(0, showsColumns ? SHOWN_TABLES : 0);
   return (

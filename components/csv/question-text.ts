@@ -7,9 +7,10 @@ import type { Formatter } from '@/src/i18n/formatter';
 import { columnName, shortList } from './column-text';
 
 function columnsText({ tables }: Question): string {
-  const { columns, doubt } = tables.find((table) => table.doubt) ?? tables[0];
+  const { columns, doubts } = tables.find((table) => table.doubts.length > 0) ?? tables[0];
   const names = columns.flatMap((column, index) => (column.mayBeReadings ? `“${columnName(column, index)}”` : []));
-  return t(`csv.question.columns.${doubt ?? 'incomplete'}`, { names: shortList(names) });
+  const said = doubts.map((doubt) => t(`csv.question.columns.${doubt}`, { names: shortList(names) }));
+  return [...said, t('csv.question.columns.check')].join(' ');
 }
 
 function unitText({ unit }: Question): string {

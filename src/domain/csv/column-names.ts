@@ -160,7 +160,7 @@ export type RowKind = 'glucose' | 'weight' | 'somethingElse' | 'tag' | 'unknown'
 export function readKind(cell: string): RowKind {
   const squashed = squash(cell);
   if (meaningsOf(squashed) && !mentionsGlucose(cell)) return 'tag';
-  if (mentionsOtherQuantity(cell)) return 'somethingElse';
+  if (mentionsOtherQuantity(cell) || (squashed.length > 1 && isOtherUnit(cell))) return 'somethingElse';
   if (NAMES.get(squashed)?.role === 'weight' || squashed.endsWith('bodymass')) return 'weight';
   if (NAMES.get(squashed)?.role === 'pills') return 'somethingElse';
   return mentionsGlucose(cell) || mentionsCalibration(cell) ? 'glucose' : 'unknown';

@@ -67,13 +67,13 @@ function findTagColumns(sheet: RoleSheet): void {
     const isNamed = column.hint.role === 'period' || isUnnamed(column);
     const isList =
       isNamed &&
-      column.content === 'text' &&
+      (column.content === 'text' || column.content === 'unit') &&
       column.filledShare > 0.5 &&
       column.cells.every((cell) => cell.split(' ').length <= 3);
-    return (
-      isList &&
-      kindsOf(column).has('glucose') &&
-      (kindsOf(column).has('somethingElse') || kindsOf(column).has('weight'))
+    if (!isList || !kindsOf(column).has('glucose')) return false;
+    const isRecurring = new Set(column.cells).size * 2 <= column.cells.length;
+    return [...kindsOf(column)].some((kind) =>
+      kind === 'unknown' ? isRecurring : kind !== 'glucose' && kind !== 'tag',
     );
   });
   for (const column of sheet.free()) {

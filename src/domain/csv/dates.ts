@@ -69,7 +69,7 @@ function fromTwoNumbers(text: string): WrittenDate | null {
 }
 
 // Before a time, these mean morning or afternoon; dropping one as if it were a weekday would shift the reading.
-const HALF_DAY_WORDS = /\b[ap]\.?m\b|\d[ap]m|[午오]/i;
+const HALF_DAY_WORDS = /\b[ap]\.?m\b|\d[ap]m|[午오晚夜]/i;
 
 /** Null when the text is no date in any order. Weekdays and words such as "at" are passed over. */
 export function readDate(text: string): WrittenDate | null {

@@ -36,6 +36,9 @@ const CODE_PAGES: Record<string, string> = {
   'euc-kr': 'ko',
 };
 
+// No language has a word like "ãîñòè", which is what another script's code page gives.
+const GARBLED_WORD = /[\xc0-\xff]{5}/;
+
 const openingOf = (bytes: Uint8Array): string => String.fromCharCode(...bytes.subarray(0, SIGNATURE_BYTES));
 
 function textOf(bytes: Uint8Array, language: string): string {
@@ -47,7 +50,9 @@ function textOf(bytes: Uint8Array, language: string): string {
     includeEncodings: ['utf-8', 'windows-1252'],
     maxBytes: bytes.length + 1,
   });
-  return legacyHookDecode(bytes, encoding === 'utf-8' ? encoding : (codePage ?? 'windows-1252'));
+  const text = legacyHookDecode(bytes, encoding === 'utf-8' ? encoding : (codePage ?? 'windows-1252'));
+  if (encoding !== 'utf-8' && GARBLED_WORD.test(text)) throw new UnusableFileError('notText');
+  return text;
 }
 
 /** `language` is the device's, such as "pl". */

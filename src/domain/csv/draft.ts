@@ -18,6 +18,7 @@ export interface Draft extends Dated {
   isClockFromName: boolean;
   /** It has no time, in a table where most readings have one. */
   lacksTime: boolean;
+  isInGrid: boolean;
   value: number;
   offScale: 'high' | 'low' | null;
   evidence: UnitEvidence;

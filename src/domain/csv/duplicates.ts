@@ -4,6 +4,9 @@ import type { Reading } from '@/src/validators/records';
 
 import { type AsImported, hundredths, type ImportedIds } from './imported-id';
 import type { FileReading } from './file-days';
+import { NO_TAG } from './tags';
+
+const MAX_HAND_KEPT_IN_DAY = 24;
 
 const byMinute = (a: { minute: number }, b: { minute: number }): number => a.minute - b.minute;
 
@@ -13,15 +16,18 @@ type Compared = AsImported & { utcOffsetMinutes: number | null };
 export const mayOccurTwice = ({ minute, utcOffsetMinutes }: Compared): boolean =>
   utcOffsetMinutes !== null && (minute < 4 * 60 || minute >= 23 * 60);
 
-function isSame(row: FileReading, other: Compared): boolean {
-  const shift = (row.utcOffsetMinutes ?? NaN) - (other.utcOffsetMinutes ?? NaN);
-  if (Math.abs(shift) === 60 && mayOccurTwice(row)) return false;
-  if (row.period !== other.period && row.tag.period !== null) return false;
+function hasSameValue(row: FileReading, other: Compared): boolean {
   // Values this close would share an id, even where they round apart.
   if (row.glucoseMgdl === other.glucoseMgdl || hundredths(row.glucoseMgdl) === hundredths(other.glucoseMgdl))
     return true;
   const scale = glucoseScales[row.evidence.unit === 'mmol' ? 'mmol' : 'mgdl'];
   return shownValue(row.glucoseMgdl, scale) === shownValue(other.glucoseMgdl, scale);
+}
+
+function isSame(row: FileReading, other: Compared): boolean {
+  const shift = (row.utcOffsetMinutes ?? NaN) - (other.utcOffsetMinutes ?? NaN);
+  if (Math.abs(shift) === 60 && mayOccurTwice(row)) return false;
+  return (row.period === other.period || row.tag.period === null) && hasSameValue(row, other);
 }
 
 /** What an import needs to know of a stored reading. */
@@ -61,6 +67,34 @@ function asImported(day: number, readings: readonly MovedReading[], ids: Importe
   return rows.length > 1 ? rows.sort(byMinute) : rows;
 }
 
+/** Its time rests on how its column is read, and on the period given to it. */
+const hasLooseTime = ({ clock, isInGrid }: FileReading): boolean => clock === null || isInGrid;
+
+/**
+ * A log that is imported again may be read with other periods, and so get other times. That is taken to be so where
+ * each of the day's imported readings has its own row of the same value. Gives those of `left` that are such rows.
+ */
+function retimedRows(
+  rows: readonly FileReading[],
+  left: readonly FileReading[],
+  imported: readonly Compared[],
+): FileReading[] {
+  if (imported.length > Math.min(rows.length, MAX_HAND_KEPT_IN_DAY) || !left.some(hasLooseTime)) return [];
+  const retimed: FileReading[] = [];
+  for (const held of imported) {
+    if (rows.some((row) => row.minute === held.minute && isSame(row, held))) continue;
+    const equals = left.filter((row) => hasLooseTime(row) && hasSameValue(row, held) && !retimed.includes(row));
+    // A day's only value may recur by chance, in a log of another time of day.
+    const fits = (row: FileReading): boolean =>
+      imported.length > 1 ||
+      [row, held].some(({ minute, period }) => period === 'other' && minute === NO_TAG.usualMinute);
+    const twin = equals.find((row) => row.period === held.period && row.period !== 'other') ?? equals.find(fits);
+    if (!twin) return [];
+    retimed.push(twin);
+  }
+  return retimed;
+}
+
 function isRising(rows: readonly FileReading[]): boolean {
   for (let at = 1; at < rows.length; at += 1) if (rows[at].minute <= rows[at - 1].minute) return false;
   return true;
@@ -85,7 +119,13 @@ export function freshRows(
   const mayRepeat = !isRising(rows);
   let left = without(mayRepeat ? rows.sort(byMinute) : rows, present, duplicateLines);
   const held = movedAway ? [...present, ...movedAway] : present;
-  if (left.length > 0 && held.length > 0) left = without(left, asImported(day, held, ids), duplicateLines);
+  const imported = left.length > 0 && held.length > 0 ? asImported(day, held, ids) : [];
+  if (imported.length > 0) {
+    left = without(left, imported, duplicateLines);
+    const retimed = retimedRows(rows, left, imported);
+    for (const { line } of retimed) duplicateLines.push(line);
+    left = left.filter((row) => !retimed.includes(row));
+  }
   if (!mayRepeat) return left;
 
   const fresh: FileReading[] = [];

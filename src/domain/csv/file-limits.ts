@@ -10,6 +10,7 @@ export const MAX_HEADERS = 500;
 export type FileProblem =
   | 'empty'
   | 'noHeader'
+  | 'datesAcross'
   | 'noReadings'
   | 'damagedArchive'
   | 'noCsvInArchive'

@@ -127,6 +127,11 @@ export function findHeader(text: string, readWhen: WhenReader): HeaderPlace {
       if (score >= (best?.score ?? 0)) best = { delimiter, index, isKnown: false, score };
     });
   }
-  if (!best) throw new UnusableFileError(hasReadings ? 'noHeader' : 'noReadings');
-  return best;
+  if (best) return best;
+  const isDateRow = (cells: string[]): boolean => {
+    const filled = filledCells(cells.slice(1));
+    return filled.length > 2 && filled.every((cell) => !holdsAmount(cell) && readWhen(cell).date);
+  };
+  if (heads.some(({ rows }) => rows.some(isDateRow))) throw new UnusableFileError('datesAcross');
+  throw new UnusableFileError(hasReadings ? 'noHeader' : 'noReadings');
 }

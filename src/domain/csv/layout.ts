@@ -135,7 +135,7 @@ export function layoutOf(table: Table, columns: readonly Column[], uses: readonl
     periods: indexes('period'),
     flags: indexes('flag'),
     notes: indexes('note', 'labelledNote'),
-    sharesValues: all('glucose').every(({ hint }) => hint.values !== 'glucose' && hint.values !== 'period'),
+    sharesValues: all('glucose').every(({ hint }) => hint.values !== 'glucose' && (isGrid || hint.values !== 'period')),
     kindNamesGlucose:
       roles[kind] === 'kind' && [...new Set(cellsOf(table.rows, kind))].some((cell) => readKind(cell) === 'glucose'),
     repeatsValues: !isGrid && labels.size > 1 && !labels.has(null),

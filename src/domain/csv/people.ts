@@ -1,19 +1,11 @@
 import { isBlank } from './amounts';
 import { EVERYONE } from './answers';
-import { cellsOf } from './column-contents';
 
 export interface PersonFinding {
   /** As first written. The empty name stands for rows without one. */
   names: string[];
   /** Null until the user has chosen. */
   chosen: string | null;
-}
-
-/** Whether a name holds for the rows below it: the first row has one, and most others do not. */
-export function isNameWrittenOnce(rows: readonly string[][], column: number): boolean {
-  if (column < 0) return false;
-  const first = rows.find((cells) => cells.some((cell) => /\d/.test(cell)));
-  return !isBlank(first?.[column] ?? '') && cellsOf(rows, column).length * 2 <= rows.length;
 }
 
 /** Whose readings a file holds, and whose are wanted. */

@@ -116,7 +116,7 @@ export async function readFile(
     await pace(0.4);
   }
   const tables = summariesOf(found.tables, guesses, choices.columns);
-  if (tables.some(({ doubt }) => doubt)) return { status: 'question', about: 'columns', tables };
+  if (tables.some(({ doubts }) => doubts.length > 0)) return { status: 'question', about: 'columns', tables };
 
   const results = new RowResults(new People(choices.person));
   const described = found.tables.map((table, nth) => ({ table, guess: guesses[nth], uses: tables[nth].columns }));

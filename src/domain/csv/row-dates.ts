@@ -25,10 +25,14 @@ export interface RowDate {
 }
 
 const DOTTED_TIME = /^(\d\d?)\.(\d\d)\.\d\d\s*$/;
+const BARE_HOUR = /^\s*(0?[1-9]|[12]\d) ?(?:h|uhr)?\s*$/i;
 const DITTO = /^\s*(-*["”″〃]+-*|'{2}|,,|ditto|same)\s*$/i;
 const MIN_MINUTES_APART = 60;
 /** A date is left out on purpose when that happens at least once in so many dates. */
 const DATES_PER_BLANK = 5;
+
+/** In a column of times, the Nordic "12.05.10" is one, and so is the "7" that a spreadsheet made of "7.00". */
+const withMinutes = (cell: string): string => cell.replace(DOTTED_TIME, '$1:$2').replace(BARE_HOUR, '$1:00');
 
 const isOmitted = (cell: string): boolean => isBlank(cell) || DITTO.test(cell);
 
@@ -46,6 +50,7 @@ export class RowDates {
   private year = '';
   private pattern?: { blanks: number; repeats: number; dates: number };
   private readonly dateIn = remembering(readDate);
+  private readonly clockOf = remembering((cell) => this.readWhen(withMinutes(cell)).clock);
   private readonly dateFromParts = remembering((text) => {
     const [day, month, year] = text.split('\n');
     const calendar = calendarDay(
@@ -104,7 +109,11 @@ export class RowDates {
     // A lone undated row without a time may be the table's averages.
     const isUsual = blanks >= repeats && blanks * DATES_PER_BLANK >= dates && (clock !== null || blanks > 1);
     const isLaterThatDay = repeats === 0 && clock !== null && clock.minute >= this.minuteAbove + MIN_MINUTES_APART;
-    return isUsual || isLaterThatDay || DITTO.test(this.dateCell(cells)) ? this.above : null;
+    return isUsual || isLaterThatDay || this.isDitto(cells) ? this.above : null;
+  }
+
+  isDitto(cells: readonly string[]): boolean {
+    return DITTO.test(this.dateCell(cells));
   }
 
   /** The time in a column, or else the one beside the date. Undefined when the cell is filled and is no time. */
@@ -114,11 +123,9 @@ export class RowDates {
     // A spreadsheet adds midnight to a grid's dates.
     let clock = isGrid && this.stampClock?.minute === 0 ? null : this.stampClock;
     if (cell !== '') {
-      // Beside a date, the Nordic "12.05.10" is a time.
-      let text = cell.length > 6 ? cell.replace(DOTTED_TIME, '$1:$2') : cell;
-      if (minute >= 0) text = `${text.trim()}:${(cells[minute] ?? '').trim().padStart(2, '0')}`;
-      const when = this.readWhen(meridiem < 0 ? text : text + (cells[meridiem] ?? ''));
-      if (when.clock) clock = when.clock;
+      const text = minute < 0 ? cell : `${cell.trim()}:${(cells[minute] ?? '').trim().padStart(2, '0')}`;
+      const written = this.clockOf(meridiem < 0 ? text : withMinutes(text) + (cells[meridiem] ?? ''));
+      if (written) clock = written;
       else if (!isBlank(cell)) return undefined;
     }
     return isUtc && clock?.offset === null ? { ...clock, offset: 'utc', spelling: 'fullDay' } : clock;

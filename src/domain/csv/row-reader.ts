@@ -8,38 +8,45 @@ import type { Draft } from './draft';
 import { type PassedOverReason, SENSOR_LIMITS_MGDL } from './findings';
 import { giveTimeToNearest, keepApart } from './grid-times';
 import { type GlucoseColumn, isShifted, type Layout } from './layout';
-import { isNameWrittenOnce } from './people';
 import { type RowDate, RowDates } from './row-dates';
 import { RowExtras } from './row-extras';
+import { wantedRows } from './row-owners';
 import type { RowResults } from './row-results';
 import { isBlankRow } from './rows';
 import type { Table } from './tables';
-import { namesTimeOfDay, NO_TAG, readTag, type Tag } from './tags';
+import { namesTimeOfDay, NO_TAG, readTag, type Tag, tagOfCell } from './tags';
 import { UnitEvidence } from './unit-finding';
-import { SUMMARY_WORDS } from './vocabulary';
+import { AVERAGE_WORDS, SUMMARY_WORDS } from './vocabulary';
 import type { Clock, WhenReader } from './when';
 import { mentioning, remembering } from './words';
 
 const MAX_ROW_START = 200;
 const NO_PILLS: readonly string[] = [];
+const NO_CELLS: readonly string[] = [];
 const NO_AMOUNTS: Amount[] = [];
 /** For values that are words, and so say nothing about the file's unit. */
 const AT_A_LIMIT = new UnitEvidence('mgdl');
 const mentionsSummary = mentioning(SUMMARY_WORDS);
+const mentionsAverage = mentioning(AVERAGE_WORDS);
+/** Longer than a date alone, so that few cells need to be searched for words. */
+const LONGEST_BARE_DATE = 10;
 
 /** Reads one table's rows from the top down, and accounts for each in the results. */
 export class RowReader {
   private readonly dates: RowDates;
   private readonly extras: RowExtras;
   private readonly firstDraft: number;
-  private readonly isNameWrittenOnce: boolean;
+  private readonly isWantedPerson: ReturnType<typeof wantedRows>;
   /** The column of each reading in the current row. */
   private readonly draftColumns: number[] = [];
+  /** The last row of values under the current date. */
+  private gridRow = NO_CELLS;
   private readonly timeless: Draft[] = [];
   private readonly amountsOf = remembering(readAmounts);
   private readonly unitOf = remembering(readUnitCell);
   private readonly tagOf = remembering(readTag);
   private readonly kindOf = remembering(readKind);
+  private readonly mentionsAverage = remembering(mentionsAverage);
   private readonly isYes = remembering(isYes);
 
   constructor(
@@ -52,12 +59,13 @@ export class RowReader {
     this.dates = new RowDates(table, layout, readWhen);
     this.extras = new RowExtras(layout, profileWeightSystem, results.remarks);
     this.firstDraft = results.drafts.length;
-    this.isNameWrittenOnce = isNameWrittenOnce(table.rows, layout.person);
+    this.isWantedPerson = wantedRows(table, layout, results.people);
   }
 
   read(cells: readonly string[], line: number): void {
     const { layout, results } = this;
     const ownDate = this.dates.ownDate(cells);
+    if (ownDate) this.gridRow = NO_CELLS;
     const tag = this.rowTag(cells);
     const unit = layout.unit < 0 ? null : this.unitOf(cells[layout.unit] ?? '');
     const kind = layout.kind < 0 ? 'glucose' : this.kindOf(cells[layout.kind] ?? '');
@@ -70,10 +78,11 @@ export class RowReader {
     if (isOtherRow) return this.readWithoutGlucose(cells, line, ownDate, layout.glucose[0]?.index ?? -1, layout.unit);
     if (!this.hasValue(cells, ownDate !== null))
       return this.readWithoutGlucose(cells, line, ownDate, layout.weight, layout.weightUnit);
-    if (!ownDate && this.isSummary(cells)) return this.passOver('summary', line);
-    if (!this.isWantedPerson(cells)) return this.passOver('otherPerson', line);
+    if (ownDate ? this.isDatedAverage(ownDate) : this.isSummary(cells)) return this.passOver('summary', line);
+    if (!this.isWantedPerson(cells, line)) return this.passOver('otherPerson', line);
 
-    const date = ownDate ?? this.dateFromAbove(cells, line);
+    const date = ownDate ?? (this.refillsGrid(cells, tag) ? null : this.dateFromAbove(cells, line));
+    if (date) this.gridRow = cells;
     if (!date) results.skipped.badDate.push(line);
     else if (unit === 'unknown' || unit === 'otherQuantity') results.skipped.unreadable.push(line);
     else this.readValues(cells, line, date, tag, unit);
@@ -113,9 +122,23 @@ export class RowReader {
     );
   }
 
-  private isWantedPerson(cells: readonly string[]): boolean {
-    const { person } = this.layout;
-    return person < 0 || this.results.people.isWanted(cells[person] ?? '', this.isNameWrittenOnce);
+  /** "Average, week of 3/14/2026". */
+  private isDatedAverage({ written: { text } }: RowDate): boolean {
+    return text.length > LONGEST_BARE_DATE && this.mentionsAverage(text);
+  }
+
+  /** A grid has one row for a day. A second one without a date, a time or a tag may be doses or averages. */
+  private refillsGrid(cells: readonly string[], tag: Tag): boolean {
+    const { layout, dates, gridRow } = this;
+    if (
+      !layout.sharesTime ||
+      tag !== NO_TAG ||
+      layout.person >= 0 ||
+      dates.isDitto(cells) ||
+      dates.clockIn(cells, layout.time)
+    )
+      return false;
+    return layout.glucose.some((column) => [cells, gridRow].every((row) => this.amountsIn(row, column).length > 0));
   }
 
   private dateFromAbove(cells: readonly string[], line: number): RowDate | null {
@@ -139,7 +162,7 @@ export class RowReader {
     if (ownDate ? isSpilled : isInOneCell) return void results.skipped.unreadable.push(line);
 
     const isWeighed = /\d/.test(cells[weight] ?? '') && (ownDate !== null || !this.isSummary(cells));
-    if (isWeighed && !this.isWantedPerson(cells)) return this.passOver('otherPerson', line);
+    if (isWeighed && !this.isWantedPerson(cells, line)) return this.passOver('otherPerson', line);
     const date = ownDate ?? (isWeighed ? this.dateFromAbove(cells, line) : null);
     const weightKg = date && this.extras.weightIn(cells, weight, weightUnit, line);
     if (date && weightKg)
@@ -235,7 +258,8 @@ export class RowReader {
       value,
       offScale,
       evidence,
-      tag: column.tag ?? rowTag,
+      tag: tagOfCell(column.tag, rowTag),
+      isInGrid: this.layout.isGrid,
       weightKg: null,
       pills: NO_PILLS,
       note,

@@ -20,8 +20,8 @@ export interface ColumnSummary extends ColumnUse {
 export interface TableSummary {
   key: string;
   columns: ColumnSummary[];
-  /** What the user is asked to look at. Null when the columns are settled. */
-  doubt: ColumnDoubt | 'incomplete' | null;
+  /** What the user is asked to look at. Empty when the columns are settled. */
+  doubts: (ColumnDoubt | 'incomplete')[];
 }
 
 const EXAMPLES_PER_COLUMN = 2;
@@ -36,9 +36,9 @@ const unvouchedColumns = ({ columns, uses }: ColumnGuess, first: Table): number[
     )
     .map(({ index }) => index);
 
-function doubtOf({ uses, doubts }: ColumnGuess, unvouched: readonly number[]): TableSummary['doubt'] {
-  if (hasWhatIsNeeded(uses)) return doubts[0] ?? (unvouched.length > 0 ? 'readings' : null);
-  return uses.some(({ role }) => role === 'glucose') ? 'incomplete' : null;
+function doubtsOf({ uses, doubts }: ColumnGuess, unvouched: readonly number[]): TableSummary['doubts'] {
+  if (hasWhatIsNeeded(uses)) return unvouched.length > 0 ? [...new Set([...doubts, 'readings' as const])] : doubts;
+  return uses.some(({ role }) => role === 'glucose') ? ['incomplete'] : [];
 }
 
 /** `chosen` has the user's own roles, by the key of each table, which leave no doubt. */
@@ -52,7 +52,7 @@ export function summariesOf(
     const unvouched = unvouchedColumns(guess, tables[0]);
     return {
       key,
-      doubt: chosen[key] ? null : doubtOf(guess, unvouched),
+      doubts: chosen[key] ? [] : doubtsOf(guess, unvouched),
       columns: guess.columns.map(({ index, name, cells, hint }) => ({
         ...(chosen[key] ?? guess.uses)[index],
         name,
@@ -62,6 +62,7 @@ export function summariesOf(
       })),
     };
   });
-  if (!summaries.some(({ columns, doubt }) => doubt || hasWhatIsNeeded(columns))) summaries[0].doubt = 'incomplete';
+  if (!summaries.some(({ columns, doubts }) => doubts.length > 0 || hasWhatIsNeeded(columns)))
+    summaries[0].doubts = ['incomplete'];
   return summaries;
 }

@@ -114,6 +114,12 @@ export const withPeriod = (tag: Tag, period: Period): Tag => ({
   usualMinute: period === 'other' ? tag.usualMinute : USUAL_HOURS[period] * 60,
 });
 
+/** The tag of a cell. Under "Before", on a row that says "Lunch", it is both. */
+export function tagOfCell(column: Tag | null, row: Tag): Tag {
+  if (column?.side && !column.period && row.meal) return tagFrom([column.side, row.meal]);
+  return column ?? row;
+}
+
 export const namesTimeOfDay = (tag: Tag): boolean => tag.usualMinute !== NO_TAG.usualMinute;
 
 export const namesMealTime = (tag: Tag): boolean => tag.side !== null || (tag.period ?? 'other') !== 'other';

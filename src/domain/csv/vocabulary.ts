@@ -129,9 +129,9 @@ export const YES_WORDS =
 export const NO_WORDS =
   '0, n, no, false, nein, nee, nej, nei, falsch, onwaar, non, faux, não, falso, nie, fałsz, ne, ei, nem, hayır, нет, いいえ, 否';
 
-export const SUMMARY_WORDS = `total, sum, average, avg, mean, median, min, max, count, lowest, highest, durchschnitt,
-  mittel, schnitt, gesamt, moyenne, promedio, media, gemiddeld, gennemsnit, medel, średnia, průměr, keskiarvo, ortalama,
-  средн, итого, 平均`;
+export const AVERAGE_WORDS = `average, avg, mean, median, durchschnitt, mittel, schnitt, moyenne, promedio, media,
+  gemiddeld, gennemsnit, medel, średnia, průměr, keskiarvo, ortalama, средн, 平均`;
+export const SUMMARY_WORDS = `${AVERAGE_WORDS}, total, sum, min, max, count, lowest, highest, gesamt, итого`;
 
 /** What some apps' files mean without saying so, each known by the name of a column that only it has. */
 export const APP_CONVENTIONS = {

@@ -22,6 +22,14 @@ const NOT_UNDERSTOOD: When = { date: null, clock: null };
 const CLOCK =
   /^(\d\d?)(?:\s?[:.h]\s?(\d\d)(?:[:.]\d\d)?(?:[.,]\d+)?|(\d\d))?\s*(?:([ap])\.?\s?(?:m\.?)?|h|hrs|uhr)?\s*(?:(z|utc|gmt)|(?:utc|gmt)?\s?([+-])(\d\d?):?(\d\d)?|[a-z]{1,3}[sde]t)?(?: \(.*\))?$/i;
 const CLOCK_AT_END = /^(.*\d.*?[\sT])(\d\d?(?:[.h]\d\d(?:\.\d\d)?(?:\s?[ap]\.?m\.?)?|\s?[ap]\.?m\.?))$/i;
+// As Chinese, Japanese, Korean and Greek spreadsheets write AM and PM.
+const HALF_DAY_BEFORE = /(?:(上午|午前|오전)|下午|午後|오후) ?(\d\d?:[\d:]+)/;
+const HALF_DAY_AFTER = /(?:(π)|μ)\.?μ\.?/;
+const withAmOrPm = (text: string): string =>
+  text
+    .replace(HALF_DAY_BEFORE, (_, morning, time) => ` ${time} ${morning ? 'am' : 'pm'}`)
+    .replace(HALF_DAY_AFTER, (_, morning) => (morning ? 'am' : 'pm'));
+
 const MAX_OFFSET_MINUTES = 14 * 60;
 const MAX_CELL_LENGTH = 100;
 const SPREADSHEET_DAY_OF_1970 = 25_569;
@@ -100,7 +108,7 @@ export function createWhenReader(): WhenReader {
   });
 
   // Whole timestamps never repeat, but their dates do, and so do their times once the seconds are dropped.
-  return (text) => {
+  function read(text: string): When {
     const colon = text.indexOf(':');
     if (colon < 1 || text.length > MAX_CELL_LENGTH) return readShort(text);
     const withoutSeconds = text[colon + 3] === ':' ? text.slice(0, colon + 3) + text.slice(colon + 6) : text;
@@ -108,5 +116,10 @@ export function createWhenReader(): WhenReader {
     const start = before >= 48 && before <= 57 ? colon - 2 : colon - 1;
     const dateText = text.slice(0, start);
     return dateText.trim() === '' ? readShort(withoutSeconds) : both(dateText, withoutSeconds.slice(start));
+  }
+
+  return (text) => {
+    const when = read(text);
+    return when === NOT_UNDERSTOOD && text.includes(':') ? read(withAmOrPm(text)) : when;
   };
 }

@@ -75,7 +75,7 @@ export const csv = {
   },
   skip: {
     duplicate: 'Already in the logbook, or repeated',
-    badDate: 'Date or time not understood',
+    badDate: 'Date or time missing or not understood',
     future: 'In the future',
     outOfRange: 'Value out of range',
     unreadable: 'Value unreadable, or cells shifted',
@@ -116,13 +116,14 @@ export const csv = {
       'Times such as {{time}} have no AM or PM, and some seem to be in the afternoon or evening. Which clock does the file use?',
     person: 'This file seems to hold readings of more than one person. Whose go into the logbook of {{name}}?',
     columns: {
-      incomplete: 'Some columns were not recognised. Say what each one holds: a date and a glucose value are needed.',
-      readings: 'These may or may not be glucose readings: {{names}}. Check what each column holds, then go on.',
+      incomplete: 'Some columns were not recognised. A date and a glucose value are needed.',
+      readings: 'These may or may not be glucose readings: {{names}}.',
       kinds:
         'Some rows have a type other than glucose, and will be left out. If they are readings too, change the “Type of row” column to “Period or meal tag”.',
-      dates: 'It is not clear which column holds the date. Check what each column holds, then go on.',
-      dateParts: 'It is not clear which column is the day and which the month. Check both, then go on.',
-      times: 'It is not clear which column holds the time of the readings. Check what each column holds, then go on.',
+      dates: 'It is not clear which column holds the date.',
+      dateParts: 'It is not clear which column is the day and which the month.',
+      check: 'Check what each column holds, then go on.',
+      times: 'It is not clear which column holds the time of the readings.',
     },
     dateExample: 'Read “{{example}}” as',
   },
@@ -174,6 +175,8 @@ export const csv = {
     empty: 'This file is empty. Export it again, or if it is in a cloud drive, let it download first.',
     noHeader:
       'The readings in this file have no header row. Add a row above them that names the columns, such as: date,time,glucose,unit',
+    datesAcross:
+      'This file has its dates across the top. In a spreadsheet, copy the table and paste it transposed, so that each date has a row. Save that as CSV.',
     noReadings:
       'No readings were found. The file must be CSV, with a header row and a date and a glucose value in each row under it.',
     damagedArchive: 'This ZIP archive is damaged or has a password. Unpack it, and choose the CSV file inside.',
