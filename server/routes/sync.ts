@@ -12,12 +12,14 @@ import { countJsonValues } from '../sync/json-size';
 const MAX_SYNC_BYTES = 10_000_000;
 const MAX_SYNC_VALUES = 200_000;
 
-/** Records are stored as JSON, so they go out without being parsed. */
-function replyText({ lastSyncAt, hasMore, stored }: Page): string {
-  const lists = RECORD_KINDS.map(
-    (kind) => `"${kind}":[${stored.flatMap((records) => (records.kind === kind ? records.json : [])).join()}]`,
-  );
-  return `{"schemaVersion":${SCHEMA_VERSION},"lastSyncAt":"${lastSyncAt}","hasMore":${hasMore},"changes":{${lists.join()}}}`;
+/** Records are stored as JSON, so they go out without being parsed. As one text, a page would be copied twice more. */
+function replyBytes({ lastSyncAt, hasMore, stored }: Page): Buffer {
+  const parts = [`{"schemaVersion":${SCHEMA_VERSION},"lastSyncAt":"${lastSyncAt}","hasMore":${hasMore},"changes":{`];
+  for (const kind of RECORD_KINDS) {
+    const texts = stored.filter((records) => records.kind === kind).map(({ json }) => json);
+    parts.push(`"${kind}":[`, texts.join(), kind === RECORD_KINDS.at(-1) ? ']}}' : '],');
+  }
+  return Buffer.concat(parts.map((part) => Buffer.from(part)));
 }
 
 function parsePage(json: Buffer): unknown {
@@ -41,6 +43,6 @@ export async function syncRoutes(api: FastifyInstance): Promise<void> {
     const outdated = outdatedSide(namedVersionSchema.parse(body).schemaVersion, SCHEMA_VERSION);
     if (outdated) throw new HttpError(outdated, `Update the ${outdated === 'appOutdated' ? 'app' : 'server'} to sync`);
     const page = await exchange(db, caller, syncRequestSchema.parse(body));
-    return reply.type('application/json').send(replyText(page));
+    return reply.type('application/json; charset=utf-8').send(replyBytes(page));
   });
 }
