@@ -1,7 +1,8 @@
 import { hashKey, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 
-import { storeQueries } from '@/services/storage/queries';
+import { refreshOutdated, storeQueries } from '@/services/storage/queries';
 import type { Store } from '@/src/db/store';
 import { failureText } from '@/src/i18n/phrases';
 import type { Records } from '@/src/validators/records';
@@ -25,19 +26,21 @@ interface StoreQuery<Data> {
 export function useStoreQuery<Data>(query: StoreQuery<Data>): Loaded<Data> {
   const { kinds, subject, view = [], load } = query;
   const store = useStore();
-  const isFocused = useIsFocused();
+  // Asked when needed: `useIsFocused` would draw the screen again each time that it is covered or uncovered.
+  const navigation = useNavigation();
   const { data, error, refetch } = useQuery<{ loaded: Data }>(
     {
       queryKey: [subject, view],
       queryFn: async ({ signal }) => ({ loaded: await load(store, signal) }),
       meta: { kinds },
       // A screen that opens behind a sheet still needs something to show.
-      enabled: ({ state }) => isFocused || state.data === undefined,
+      enabled: ({ state }) => navigation.isFocused() || state.data === undefined,
       placeholderData: (last, lastQuery) =>
         hashKey([lastQuery?.queryKey[0]]) === hashKey([subject]) ? last : undefined,
     },
     storeQueries,
   );
+  useEffect(() => navigation.addListener('focus', refreshOutdated), [navigation]);
   if (error) return { status: 'error', message: failureText(error), retry: () => void refetch() };
   return data ? { status: 'ready', data: data.loaded } : { status: 'loading' };
 }

@@ -9,7 +9,7 @@ import { currentToast } from '@/services/toasts';
 
 import { anId, aReading, PROFILE, storeWithProfile } from '../support/records';
 
-jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+jest.mock('expo-router', () => ({ useNavigation: () => ({ isFocused: () => true, addListener: () => () => {} }) }));
 
 beforeAll(() => onlineManager.setOnline(false));
 beforeEach(() => storeQueries.clear());

@@ -7,6 +7,7 @@ import { useTapShield } from '@/hooks/use-tap-shield';
 import { usePalette } from '@/hooks/use-theme';
 
 import { type Glyph, Icon } from './Icon';
+import { memoControl } from './memo-control';
 import { Text } from './Text';
 
 const KINDS = {
@@ -31,7 +32,7 @@ interface Props {
   grow?: boolean;
 }
 
-export function Button({
+export const Button = memoControl(function Button({
   label,
   spokenLabel = label,
   onPress,
@@ -74,4 +75,4 @@ export function Button({
       </Pressable>
     </Animated.View>
   );
-}
+});

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
+import { memoControl } from './memo-control';
 import { Text } from './Text';
 
 export interface Option<Value> {
@@ -19,7 +20,7 @@ interface ChipProps {
   className: string;
 }
 
-function Chip({ role, label, isChosen, onPress, className }: ChipProps): ReactNode {
+const Chip = memoControl(function Chip({ role, label, isChosen, onPress, className }: ChipProps): ReactNode {
   const colors = isChosen ? 'border-primary bg-primary' : 'border-outline bg-card';
   return (
     <Pressable
@@ -39,7 +40,7 @@ function Chip({ role, label, isChosen, onPress, className }: ChipProps): ReactNo
       </Text>
     </Pressable>
   );
-}
+});
 
 interface SingleProps<Value> {
   label: string;

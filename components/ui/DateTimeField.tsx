@@ -7,6 +7,7 @@ import { usePalette, useScheme } from '@/hooks/use-theme';
 import { dayFromText, dayOf, dayToText, minuteFromText, minuteOfDay, minuteToText } from '@/src/domain/wall-clock';
 
 import { Field, type FieldProps, inputBox } from './Field';
+import { memoControl } from './memo-control';
 import { Text } from './Text';
 
 export interface DateTimeFieldProps extends FieldProps {
@@ -23,7 +24,12 @@ const toWallDate = (mode: DateTimeFieldProps['mode'], value: string): Date =>
 const fromWallDate = (mode: DateTimeFieldProps['mode'], date: Date): string =>
   mode === 'date' ? dayToText(dayOf(date.getTime())) : minuteToText(minuteOfDay(date.getTime()));
 
-export function DateTimeField({ mode, value, onChange, ...field }: DateTimeFieldProps): ReactNode {
+export const DateTimeField = memoControl(function DateTimeField({
+  mode,
+  value,
+  onChange,
+  ...field
+}: DateTimeFieldProps): ReactNode {
   const format = useFormat();
   const scheme = useScheme();
   const palette = usePalette();
@@ -58,4 +64,4 @@ export function DateTimeField({ mode, value, onChange, ...field }: DateTimeField
       )}
     </Field>
   );
-}
+});

@@ -4,8 +4,14 @@ import { useScheme } from '@/hooks/use-theme';
 
 import type { DateTimeFieldProps } from './DateTimeField';
 import { Field, inputBox } from './Field';
+import { memoControl } from './memo-control';
 
-export function DateTimeField({ mode, value, onChange, ...field }: DateTimeFieldProps): ReactNode {
+export const DateTimeField = memoControl(function DateTimeField({
+  mode,
+  value,
+  onChange,
+  ...field
+}: DateTimeFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field {...field}>
@@ -23,4 +29,4 @@ export function DateTimeField({ mode, value, onChange, ...field }: DateTimeField
       />
     </Field>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { ColorToken } from '@/constants/colors';
 import { usePalette } from '@/hooks/use-theme';
@@ -16,6 +16,6 @@ interface Props {
 const KEEP_SIZE = { flexShrink: 0 };
 
 /** Decoration only: whatever holds it carries the label. */
-export function Icon({ glyph: Shape, tone = 'ink', size = 22 }: Props): ReactNode {
+export const Icon = memo(function Icon({ glyph: Shape, tone = 'ink', size = 22 }: Props): ReactNode {
   return <Shape aria-hidden color={usePalette()[tone]} size={size} strokeWidth={2.25} style={KEEP_SIZE} />;
-}
+});

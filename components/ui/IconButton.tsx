@@ -4,6 +4,7 @@ import { Pressable } from 'react-native';
 import type { ColorToken } from '@/constants/colors';
 
 import { type Glyph, Icon } from './Icon';
+import { memoControl } from './memo-control';
 
 interface Props {
   label: string;
@@ -13,7 +14,13 @@ interface Props {
   disabled?: boolean;
 }
 
-export function IconButton({ label, glyph, onPress, tone = 'muted', disabled }: Props): ReactNode {
+export const IconButton = memoControl(function IconButton({
+  label,
+  glyph,
+  onPress,
+  tone = 'muted',
+  disabled,
+}: Props): ReactNode {
   return (
     <Pressable
       role="button"
@@ -25,4 +32,4 @@ export function IconButton({ label, glyph, onPress, tone = 'muted', disabled }: 
       <Icon glyph={glyph} tone={tone} size={24} />
     </Pressable>
   );
-}
+});

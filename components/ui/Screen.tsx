@@ -71,13 +71,16 @@ export function ScreenFrame({
   );
 }
 
-export function Screen(props: ScreenProps): ReactNode {
-  const isFocused = useIsFocused();
-  if (Platform.OS !== 'web') return <ScreenFrame {...props} />;
-  // In a browser, a screen behind another would still be reachable with the Tab key.
+/** In a browser, a screen behind another would still be reachable with the Tab key. */
+function InertWhenBehind({ children }: { children: ReactNode }): ReactNode {
   return (
-    <div inert={!isFocused} style={{ display: 'contents' }}>
-      <ScreenFrame {...props} />
+    <div inert={!useIsFocused()} style={{ display: 'contents' }}>
+      {children}
     </div>
   );
+}
+
+export function Screen(props: ScreenProps): ReactNode {
+  const frame = <ScreenFrame {...props} />;
+  return Platform.OS === 'web' ? <InertWhenBehind>{frame}</InertWhenBehind> : frame;
 }

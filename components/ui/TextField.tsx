@@ -5,6 +5,7 @@ import { useTapShield } from '@/hooks/use-tap-shield';
 import { usePalette } from '@/hooks/use-theme';
 
 import { Field, type FieldProps, inputBox } from './Field';
+import { memoControl } from './memo-control';
 
 interface Props extends FieldProps, Omit<TextInputProps, 'onFocus' | 'onBlur' | 'onChange'> {
   large?: boolean;
@@ -13,7 +14,15 @@ interface Props extends FieldProps, Omit<TextInputProps, 'onFocus' | 'onBlur' | 
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, error, className, large, accessory, ...input }: Props): ReactNode {
+export const TextField = memoControl(function TextField({
+  label,
+  hint,
+  error,
+  className,
+  large,
+  accessory,
+  ...input
+}: Props): ReactNode {
   const shield = useTapShield();
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
@@ -36,4 +45,4 @@ export function TextField({ label, hint, error, className, large, accessory, ...
       </View>
     </Field>
   );
-}
+});

@@ -28,3 +28,10 @@ export function refreshQueries(changed: Records): void {
   void storeQueries.cancelQueries(affected);
   void storeQueries.invalidateQueries(affected);
 }
+
+/** For a screen that has come to the front: loads what changed while it was behind. */
+export const refreshOutdated = (): void =>
+  void storeQueries.refetchQueries(
+    { type: 'active', predicate: ({ state }) => state.isInvalidated },
+    { cancelRefetch: false },
+  );
