@@ -262,3 +262,17 @@ test('acceptance 12: in a browser, Save to Photos downloads a picture of the who
   expect(picture.matching).toBeGreaterThan(100);
   expect(picture.lowestMatch).toBeGreaterThan(0.9 * picture.height);
 });
+
+test('a chart is captured without copying the rest of the page, which takes seconds', async ({ page }) => {
+  await openMarch(page);
+  await page.evaluate(() => {
+    window.copiedTabs = [];
+    new MutationObserver(() => {
+      const copy = document.querySelector('iframe.html2canvas-container');
+      if (copy) window.copiedTabs.push(copy.contentDocument.querySelectorAll('[role=tab]').length);
+    }).observe(document.body, { childList: true });
+  });
+  await button(page, 'Preview').click();
+  await page.getByTitle('Glucose report').contentFrame().getByRole('img').first().waitFor();
+  expect(await page.evaluate(() => [...new Set(window.copiedTabs)])).toEqual([0]);
+});
