@@ -182,6 +182,21 @@ test('a double tap on Taken does not answer the dose that moves under the finger
   await expect(doses(page)).toContainText(['Not recorded', 'Not recorded', 'Taken']);
 });
 
+test('a time that is moved after its dose was taken does not ring again that day', async ({ page }) => {
+  const shown = await watchNotifications(page);
+  await openWith(page, { profiles: [PROFILE], pills: [aPillSince(START - 4 * HOUR_MS, { times: ['07:00'] })] });
+  await button(page, 'Taken').click();
+  await button(page, 'Dismiss').click();
+  await openMore(page, 'Pills', /^Metformin/);
+  await page.getByLabel('Time 1', { exact: true }).fill('09:00');
+  await expect(page.getByText(/^If the old time has already come today/)).toBeVisible();
+  await button(page, 'Save').click();
+  await backToTab(page, 'Logs');
+  await expect(button(page, 'Today’s doses: 1 of 1 taken')).toBeVisible();
+  for (const day of [0, 1]) await reach(page, START + HOUR_MS + day * DAY_MS);
+  expect(await shown()).toMatchObject([{ date: '03-15', time: '09:00' }]);
+});
+
 test('the pill editor asks about a name that is listed, and marks the time that is there twice', async ({ page }) => {
   const pill = aPillSince(START, { times: ['08:00', '20:00'] });
   const reminders = [aReminder({ type: 'medicine', pillId: pill.id, time: '20:00', enabled: false })];

@@ -122,6 +122,16 @@ test('a medicine reminder with no pill keeps its past through edits, a pause and
   expect(await listed('01', '31')).toEqual(expected);
 });
 
+test('a medicine reminder for one date rings when it is set again for later that day', async () => {
+  const { store, at, listed, ringsOn } = await setUp();
+  const reminder = aReminder({ type: 'medicine', title: 'Once', repeatDays: [], date: '2026-03-01' });
+  await saveReminder(store, reminder, UTC);
+  at('01 09:00');
+  await saveReminder(store, reminder, UTC, { time: '14:00' });
+  expect(await listed('01', '31')).toEqual(['01 08:00 Once null', '01 14:00 Once null']);
+  expect(await ringsOn('01')).toEqual(['14:00']);
+});
+
 test('after a merge, an older notification answers the pill or reminder that stayed', async () => {
   const { store, at, doses, listed } = await setUp();
   const newer = madeUpProfile({ name: PROFILE.name }, 2);

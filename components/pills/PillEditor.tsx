@@ -5,6 +5,7 @@ import { RecurrenceFields } from '@/components/reminders/RecurrenceFields';
 import { Card } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/Choices';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
 import { usePillForm } from '@/hooks/use-pill-form';
@@ -79,6 +80,11 @@ export function PillEditor({ profile, pill }: { profile: Profile; pill?: Pill })
           showsProblems={errors.times !== undefined}
           onChange={(times) => form.set('times', times)}
         />
+        {pill?.times.some((time) => !values.times.includes(time)) && values.times.length > 0 && (
+          <Text variant="small" tone="muted">
+            {t('pills.movedHint')}
+          </Text>
+        )}
         {values.times.length > 0 && (
           <>
             <RecurrenceFields form={form} repeats={REPEATS} />

@@ -19,6 +19,7 @@ export function ReminderEditor({ profile, reminder }: { profile: Profile; remind
   const form = useReminderForm(profile, reminder);
   const notifier = useNotifier();
   const { values, errors } = form;
+  const movesDose = reminder?.type === 'medicine' && values.repeat !== 'once' && values.time !== reminder.time;
   const deletion = reminder && {
     label: t('reminders.delete'),
     title: t('reminders.deleteTitle', { title: reminder.title }),
@@ -56,6 +57,7 @@ export function ReminderEditor({ profile, reminder }: { profile: Profile; remind
           label={t('common.time')}
           value={values.time}
           error={errors.time}
+          hint={movesDose ? t('pills.movedHint') : undefined}
           onChange={(time) => form.set('time', time)}
         />
         <RecurrenceFields form={form} repeats={[...REPEATS, 'once']} />

@@ -21,6 +21,10 @@ interface Tracked {
   hasCome: boolean;
 }
 
+/** Setting such a reminder again after it has rung asks for another dose. */
+const isOnce = ({ firstDate, lastDate, times }: SchedulePeriod): boolean =>
+  firstDate !== null && firstDate === lastDate && times.length === 1;
+
 /** The dose that each of the times continues, nearest first. */
 function continued(doses: readonly Tracked[], times: readonly number[]): Map<number, Tracked> {
   const pairs = doses.flatMap((dose) => times.map((time) => ({ dose, time, gap: Math.abs(dose.times[0] - time) })));
@@ -39,7 +43,7 @@ export function dosesOn(day: number, periods: readonly SchedulePeriod[]): DayDos
     const { after, until } = period;
     if (until < start - OLD_TIME_REACH_MS || after >= start + DAY_MS || !isDueOn(period, day)) continue;
     const times = [...new Set(period.times)].map((time) => wallTimeFrom(day, minuteFromText(time)));
-    const earlier = continued(doses, times);
+    const earlier = continued(isOnce(period) ? doses.filter(({ hasCome }) => !hasCome) : doses, times);
     for (const time of times) {
       const dose = earlier.get(time) ?? { times: [], hasCome: false };
       if (dose.times.length === 0) doses.push(dose);

@@ -22,6 +22,7 @@ export const pills = {
   timesHint: 'Add a time to be reminded, daily or on other days, and to mark doses as taken.',
   timeOff: '{{time}} (reminder off)',
   timeOffHint: 'Its reminder is switched off, under Reminders.',
+  movedHint: 'If the old time has already come today, the new one starts with the next dose.',
   ended: 'Course ended',
   countsAs: 'Counts as taken: {{doses}}.',
   doseAt: '{{name}} at {{time}}',
