@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, KeyboardAvoidingView, Platform, ScrollView } from 'react-native';
 
 import { Dialog } from '@/components/ui/Dialog';
+import '@/src/i18n';
 
 jest.mock('@/hooks/use-lock', () => ({ useIsLocked: () => false }));
 jest.mock('@/components/lock/Cover', () => ({ Cover: () => null }));
