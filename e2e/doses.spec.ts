@@ -177,7 +177,16 @@ test('a double tap on Taken does not answer the dose that moves under the finger
   await watchNotifications(page);
   const pills = [aPillSince(START - 4 * HOUR_MS, { times: ['05:00', '06:00', '07:00'] })];
   await openWith(page, { profiles: [PROFILE], pills });
-  await button(page, 'Taken').last().dblclick({ delay: 80 });
+  const { x, y } = await button(page, 'Taken').last().boundingBox();
+  // The clock stands still, so that the second tap is as quick on a slow machine.
+  await page.clock.pauseAt(START + 5 * MINUTE_MS);
+  await page.mouse.click(x + 20, y + 20);
+  await expect(async () => {
+    await page.clock.runFor(10);
+    expect(await due(page).last().innerText()).toContain('6:00');
+  }).toPass();
+  await page.mouse.click(x + 20, y + 20);
+  await page.clock.resume();
   await button(page, /^Today’s doses/).click();
   await expect(doses(page)).toContainText(['Not recorded', 'Not recorded', 'Taken']);
 });

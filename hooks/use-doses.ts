@@ -56,11 +56,7 @@ export function useDoseActions(): DoseActions {
   const store = useStore();
   return useMemo(
     () => ({
-      answer(doses, answer) {
-        // The next doses, perhaps another person's, move up under the finger.
-        tapShield.raise();
-        void answerDue(store, doses, answer);
-      },
+      answer: (doses, answer) => void answerDue(store, doses, answer),
       setAnswer(dose, answer) {
         // The second tap of a double tap would take the answer back.
         tapShield.raise();
