@@ -92,8 +92,13 @@ export async function planImport(file: ReadFile, logbook: Logbook, pace: Pace): 
   const weightOnlyDays = [...weightsByDay.keys()].filter((day) => !readingsByDay.has(day));
   const allDays = Array.from(new Int32Array([...readingsByDay.keys()].concat(weightOnlyDays)).sort());
   const steps = inSteps(allDays, (day) => readingsByDay.get(day)?.length ?? 1);
+  let reading = logbook.heldOn(steps[0] ?? []);
   for (const [step, days] of steps.entries()) {
-    (await logbook.heldOn(days)).forEach((heldDay, at) => planDay(days[at], heldDay));
+    const current = reading;
+    // Storage reads the next step's days while these are compared. A failure surfaces when its turn comes.
+    reading = logbook.heldOn(steps[step + 1] ?? []);
+    reading.catch(() => undefined);
+    (await current).forEach((heldDay, at) => planDay(days[at], heldDay));
     await pace((step + 1) / steps.length);
   }
   return plan;

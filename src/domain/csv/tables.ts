@@ -124,9 +124,12 @@ function splitAtHeaders(
 
   // The column that showed the last row to hold data nearly always shows it for the next.
   let dataColumn = 0;
+  let dataCell: string | undefined;
   for (let at = openTable(index) + 1; at < rows.length; at += 1) {
     const cells = rows[at];
-    if (!isDataCell(cells[dataColumn] ?? '')) dataColumn = cells.findIndex(isDataCell);
+    const cell = cells[dataColumn] ?? '';
+    if (cell !== dataCell && isDataCell(cell)) dataCell = cell;
+    if (cell !== dataCell) dataColumn = cells.findIndex(isDataCell);
     if (dataColumn < 0 && isLaterHeader(cells, rows[at + 1] ?? [], firstNames, readWhen)) at = openTable(at);
     else {
       table?.rows.push(cells);
