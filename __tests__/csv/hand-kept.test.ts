@@ -272,6 +272,18 @@ const QUESTIONS: Record<string, [about: string, file: string, answer: Choices, r
     },
     inMay('14 07:00 before_breakfast 6.1', '15 22:00 bedtime 5.9'),
   ],
+  'unknown labels on the rows of each date in a grid': [
+    'person',
+    'Data,,Mattina,Sera\n14/05/2026,glic.,110,140\n14/05/2026,cho,45,60\n15/05/2026,glic.,112,\n15/05/2026,cho,50,70',
+    { person: 'glic.' },
+    inMay('14 07:30 other 110', '14 19:00 other 140', '15 07:30 other 112'),
+  ],
+  'a time that only its note shows to be in the evening': [
+    'clock',
+    'Date,Time,Glucose,Notes\n2026-05-14,7:00,100,\n2026-05-14,9:30,150,bedtime',
+    { clock: '12' },
+    inMay('14 07:00 other 100', '14 21:30 other 150'),
+  ],
   'people under an unknown name': [
     'person',
     'Nani,Siku,Kipimo\nBibi,2026-05-14 07:00,5.5\nBabu,2026-05-14 07:05,212\nBibi,2026-05-15 07:00,6.0',

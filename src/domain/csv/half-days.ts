@@ -3,7 +3,7 @@ import { MINUTES_IN_DAY } from '@/src/domain/wall-clock';
 
 import type { ClockKind } from './answers';
 import type { Draft } from './draft';
-import { namesTimeOfDay } from './tags';
+import { namesTimeOfDay, NO_TAG, readTag, type Tag } from './tags';
 import type { Clock } from './when';
 import { directionOf } from './years';
 
@@ -22,6 +22,9 @@ const WAKING_MINUTE = 5 * 60;
 const SMALL_HOURS_SHARE = 0.25;
 
 const isOpen = ({ clock }: Timed): boolean => clock.spelling === 'oneDigit' || clock.spelling === 'twoDigits';
+
+/** A note that says only "bedtime" is no period, but it does tell the half of the day. */
+const tagOf = ({ tag, note }: Timed): Tag => (tag === NO_TAG && note !== '' ? readTag(note) : tag);
 
 /** The timed readings of each day, in the order in which they were written down. */
 function dayLists(drafts: readonly Draft[]): Timed[][] {
@@ -44,7 +47,8 @@ function dayLists(drafts: readonly Draft[]): Timed[][] {
 function minutesFrom(start: number, list: readonly Timed[]): number[] {
   let previous = start;
   return list.map((draft) => {
-    const { clock, tag } = draft;
+    const { clock } = draft;
+    const tag = isOpen(draft) ? tagOf(draft) : NO_TAG;
     const morning = clock.minute % HALF_DAY;
     if (!isOpen(draft)) previous = clock.minute;
     else if (namesTimeOfDay(tag) && (tag.period || !tag.side)) {
@@ -75,7 +79,7 @@ function seemsTwelveHour(lists: readonly Timed[][], moved: readonly Timed[]): bo
   }
   return (
     falling.length > 0 ||
-    moved.some(({ tag }) => namesTimeOfDay(tag)) ||
+    moved.some((draft) => namesTimeOfDay(tagOf(draft))) ||
     moved.length >= timed.length * SMALL_HOURS_SHARE
   );
 }

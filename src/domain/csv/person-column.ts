@@ -33,6 +33,13 @@ function cutsAcrossDates({ index }: Column, sheet: RoleSheet): boolean {
   });
 }
 
+/** Where a grid without times has several rows for each date, any words that tell them apart call for a choice. */
+function hasRowsPerDate(sheet: RoleSheet): boolean {
+  const isTimelessGrid =
+    sheet.columnsOf('glucose').length > 1 && !sheet.has('time') && !sheet.has('period') && !sheet.has('kind');
+  return isTimelessGrid && sheet.columnsOf('date').some(({ cells }) => new Set(cells).size * 2 <= cells.length);
+}
+
 /** A few recurring words that are written as names are, or that stand under a name such as "Who tested". */
 function looksLikePeople(column: Column, sheet: RoleSheet): boolean {
   const { cells, content, filledShare } = column;
@@ -43,7 +50,8 @@ function looksLikePeople(column: Column, sheet: RoleSheet): boolean {
   if (wordsOf(column.name).some((word) => readName(word).role === 'person')) {
     return names.every((name) => wordsOf(name).length <= MAX_NAME_WORDS);
   }
-  return names.length < cells.length && names.every((name) => PERSON_NAME.test(name)) && cutsAcrossDates(column, sheet);
+  const mayBeNames = names.every((name) => PERSON_NAME.test(name)) || hasRowsPerDate(sheet);
+  return names.length < cells.length && mayBeNames && cutsAcrossDates(column, sheet);
 }
 
 export function findPersonColumn(sheet: RoleSheet, unnamed: readonly Column[]): void {

@@ -114,7 +114,8 @@ export const csv = {
     year: 'The dates in this file have no year. In which year was the earliest reading, of {{date}}?',
     clock:
       'Times such as {{time}} have no AM or PM, and some seem to be in the afternoon or evening. Which clock does the file use?',
-    person: 'This file seems to hold readings of more than one person. Whose go into the logbook of {{name}}?',
+    person:
+      'This file seems to hold readings of more than one person, or rows of more than one kind. Which go into the logbook of {{name}}?',
     columns: {
       incomplete: 'Some columns were not recognised. A date and a glucose value are needed.',
       readings: 'These may or may not be glucose readings: {{names}}.',
