@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import * as z from 'zod';
 
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
@@ -124,15 +125,18 @@ export function useReadingForm(current: Profile, existing?: Reading): ReadingFor
       ['glucoseMgdl', 'offScale'],
       ['takenAt', 'utcOffsetMinutes'],
     ],
-    schema: readingFormSchema({
-      profile,
-      moment: reading,
-      habit,
-      shownGlucose,
-      shownWeight,
-      now: Date.now,
-      zone: deviceZone,
-    }),
+    // Built only to check the values: it is too large to build at every key press.
+    schema: z.lazy(() =>
+      readingFormSchema({
+        profile,
+        moment: reading,
+        habit,
+        shownGlucose,
+        shownWeight,
+        now: Date.now,
+        zone: deviceZone,
+      }),
+    ),
     confirm: reading ? undefined : twins.confirm,
     save,
   });
