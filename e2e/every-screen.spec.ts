@@ -12,7 +12,8 @@ for (const path of ['/onboarding', '/nowhere', ...SCREEN_PATHS]) {
     await expect(page.getByRole('heading', { level: 1 }).last()).toBeInViewport();
     await expect(page.getByRole('progressbar')).toHaveCount(0);
     await expectAccessible(page);
-    if (process.env.SHOTS) await page.screenshot({ path: `${process.env.SHOTS}/${path.replaceAll('/', '_')}.png` });
+    if (process.env.SHOTS)
+      await page.screenshot({ path: `${process.env.SHOTS}/${path.split('?')[0].replaceAll('/', '_')}.png` });
 
     const clipped = await page.evaluate(() =>
       [...document.querySelectorAll('[dir=auto], input')]

@@ -5,11 +5,11 @@ import { tapShield } from '@/services/tap-shield';
 import { deviceZone } from '@/services/time-zone';
 import { readDay, readDoses, readDosesOf } from '@/src/db/doses';
 import { snoozesKey } from '@/src/db/reminders';
-import type { AgendaEntry } from '@/src/domain/reminders/agenda';
+import { type AgendaEntry, DAYS_ASKED_FOR } from '@/src/domain/reminders/agenda';
 import type { DoseStatus } from '@/src/domain/reminders/doses';
 import { firingWallTime } from '@/src/domain/reminders/firing-time';
 import { type DayRange, dayOf, minuteOfDay, wallTimeAt } from '@/src/domain/wall-clock';
-import type { Dose, DueItem, Pill } from '@/src/validators/records';
+import type { Dose, DueItem, Pill, Recurrence } from '@/src/validators/records';
 
 import { useCurrentMinute, useToday } from './use-clock';
 import { useFormat } from './use-format';
@@ -21,10 +21,16 @@ const KINDS = ['profiles', 'pills', 'reminders', 'doses', 'readings'] as const;
 
 export const useWallNow = (): number => wallTimeAt(useCurrentMinute(), deviceZone);
 
-/** Everyone's doses of yesterday and today. */
+const skipsDays = ({ repeatDays, interval }: Recurrence): boolean => interval !== null || repeatDays.length < 7;
+
+/** Everyone's doses of yesterday and today, and of the days before when a medicine is not taken daily. */
 export function useRecentDoses(): Loaded<DoseStatus[]> {
   const today = useToday();
-  const range = { firstDay: today - 1, lastDay: today };
+  const hasGaps = useStoreValue(
+    ({ pills, reminders }) =>
+      pills.live.some(skipsDays) || reminders.live.some((each) => each.type === 'medicine' && skipsDays(each)),
+  );
+  const range = { firstDay: today - (hasGaps ? DAYS_ASKED_FOR : 1), lastDay: today };
   return useStoreQuery({
     kinds: KINDS,
     subject: ['recentDoses'],

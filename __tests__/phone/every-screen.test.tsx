@@ -13,7 +13,7 @@ async function expectToRender(records, path: string) {
   await act(() => jest.advanceTimersByTimeAsync(1000));
   expect(screen.queryByText(/Something went wrong|Nothing here/)).toBeNull();
   expect(screen.queryByLabelText('Loading')).toBeNull();
-  expect(screen).toHavePathname(path);
+  expect(screen).toHavePathname(path.split('?')[0]);
 }
 
 test('/onboarding renders', () => expectToRender({}, '/onboarding'));

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useDoseActions, useEntryTitle, useRecentDoses, useSnoozeTimeText, useWallNow } from '@/hooks/use-doses';
+import { useFormat } from '@/hooks/use-format';
 import { type AgendaEntry, agendaOf, awaitingAnswer } from '@/src/domain/reminders/agenda';
 import { countDoses } from '@/src/domain/reminders/doses';
 import { dayOf } from '@/src/domain/wall-clock';
@@ -23,7 +24,9 @@ function DueEntry({ entry, today }: { entry: AgendaEntry; today: number }): Reac
   const title = useEntryTitle()(entry);
   const { items } = entry;
   const snoozeTime = useSnoozeTimeText()(items[0]);
-  const heading = t(dayOf(entry.wallTime) === today ? 'doses.dueAt' : 'doses.dueYesterday', { when: title });
+  const day = dayOf(entry.wallTime);
+  const facts = { when: title, day: useFormat().dayAndMonth(day) };
+  const heading = t(day === today ? 'doses.dueAt' : day === today - 1 ? 'doses.dueYesterday' : 'doses.dueOn', facts);
   return (
     <View testID="due" role="group" aria-label={heading} className="gap-2 pt-3">
       <View>

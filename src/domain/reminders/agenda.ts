@@ -25,12 +25,24 @@ export function agendaOf(items: readonly DoseStatus[]): AgendaEntry[] {
   });
 }
 
-/** Unanswered doses whose time has come: today's, and last night's for twelve hours. Never a stopped medicine. */
-export const awaitingAnswer = (statuses: readonly DoseStatus[], wallNow: number): DoseStatus[] =>
-  statuses.filter(
-    ({ answer, wallTime, isStopped }) =>
+/** How long a medicine that is not taken daily is asked for, unless its next dose comes first. */
+export const DAYS_ASKED_FOR = 6;
+
+/**
+ * Unanswered doses whose time has come. Never a stopped medicine. Once a later day
+ * has a dose of it, an earlier one stays only for twelve hours, or it would invite taking both.
+ */
+export function awaitingAnswer(statuses: readonly DoseStatus[], wallNow: number): DoseStatus[] {
+  const lastDays = new Map<string, number>();
+  for (const { sourceId, wallTime } of statuses) {
+    const day = dayOf(wallTime);
+    if (day <= dayOf(wallNow) && day > (lastDays.get(sourceId) ?? 0)) lastDays.set(sourceId, day);
+  }
+  return statuses.filter(
+    ({ sourceId, answer, wallTime, isStopped }) =>
       answer === null &&
       !isStopped &&
       wallTime <= wallNow &&
-      (dayOf(wallTime) === dayOf(wallNow) || wallTime > wallNow - MAX_LATENESS_MS),
+      (dayOf(wallTime) === lastDays.get(sourceId) || wallTime > wallNow - MAX_LATENESS_MS),
   );
+}

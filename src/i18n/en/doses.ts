@@ -8,6 +8,7 @@ export const doses = {
   openToday: 'Today’s doses',
   moreDue: '{{count}} more due',
   dueAt: 'Due {{when}}',
+  dueOn: 'Due {{day}}, {{when}}',
   dueYesterday: 'Due yesterday, {{when}}',
   snooze: 'Snooze',
   allTaken: 'All taken',
