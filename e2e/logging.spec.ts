@@ -149,6 +149,24 @@ test('a full disk shows an error, keeps the input, and the next Save works', asy
   await expect(readingRows(page)).toHaveText([/^140/]);
 });
 
+test('a slow launch is not taken for a second tab', async ({ page }) => {
+  await page.addInitScript(() => {
+    window.titles = new Set();
+    new MutationObserver(() => {
+      for (const heading of document.querySelectorAll('h1, h2')) window.titles.add(heading.textContent);
+    }).observe(document, { childList: true, subtree: true });
+    const request = navigator.locks.request.bind(navigator.locks);
+    // The lock is free, but on a busy processor the answer comes after the timers that are due.
+    navigator.locks.request = (name, work) =>
+      request(name, () => new Promise((resolve) => setTimeout(resolve, 1500)).then(work));
+  });
+  await page.goto('/');
+  await expect(textbox(page, 'Name')).toBeVisible();
+  const titles = await page.evaluate(() => [...window.titles]);
+  expect(titles).toContain('Welcome');
+  expect(titles).not.toContain('Open in another tab');
+});
+
 test('a second tab waits for the first, then sees all its writes', async ({ page, context }) => {
   await onboard(page);
   const second = await context.newPage();

@@ -8,9 +8,15 @@ const QUIET_WAIT_MS = 400;
 export function claimStorage(onObstacle: (obstacle: Obstacle) => void): Promise<void> {
   return new Promise((resolve, reject) => {
     if (!navigator.locks) return onObstacle('insecurePage');
-    const notice = setTimeout(() => onObstacle('otherTab'), QUIET_WAIT_MS);
+    let isOurs = false;
+    // On a slow processor the wait is over before the answer is heard, so only a request that is still queued counts.
+    const notice = setTimeout(async () => {
+      const { pending } = await navigator.locks.query();
+      if (!isOurs && pending?.some(({ name }) => name === LOCK_NAME)) onObstacle('otherTab');
+    }, QUIET_WAIT_MS);
     navigator.locks
       .request(LOCK_NAME, () => {
+        isOurs = true;
         clearTimeout(notice);
         resolve();
         // Asks the browser not to evict the logbook when the disk runs low.
