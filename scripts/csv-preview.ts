@@ -25,7 +25,7 @@ import { dateAndTimeOf } from '@/src/validators/reading-form';
 import { madeUpProfile } from './made-up-readings';
 
 const USAGE = `Usage: npm run -s csv:preview -- FILE [--after EARLIER] [--date-order dmy|mdy|ymd] [--unit mgdl|mmol|gl]
-  [--year N] [--clock 12|24] [--person NAME | --one-person]`;
+  [--year N] [--clock 12|24|evening] [--person NAME | --one-person]`;
 const argumentsSchema = z.object({
   positionals: z.tuple([z.string()]),
   values: z.object({

@@ -220,11 +220,11 @@ const SHAPES: Record<string, [file: string, readings: string[]]> = {
     inMay('07 15:00 other 98', '08 15:00 other 99', '14 15:00 other 97'),
   ],
   'mornings only': [
-    'Date,Time,Glucose\n2026-05-14,7:05,98\n2026-05-14,9:10,140',
+    'Date,Time,Glucose\n2026-05-14,07:05,98\n2026-05-14,09:10,140',
     inMay('14 07:05 other 98', '14 09:10 other 140'),
   ],
   'mornings only, newest first': [
-    'Date,Time,Glucose\n2026-05-15,9:00,130\n2026-05-15,7:00,99\n2026-05-14,9:10,140\n2026-05-14,7:05,98',
+    'Date,Time,Glucose\n2026-05-15,09:00,130\n2026-05-15,07:00,99\n2026-05-14,09:10,140\n2026-05-14,07:05,98',
     inMay('14 07:05 other 98', '14 09:10 other 140', '15 07:00 other 99', '15 09:00 other 130'),
   ],
   'past the meter’s range': [

@@ -1,3 +1,4 @@
+import { EVERYONE } from '@/src/domain/csv/answers';
 import { madeUpProfile } from '@/scripts/made-up-readings';
 import { previewImport, storeImport } from '@/services/csv/importer';
 import { Cancelled, createPacer } from '@/services/csv/pacer';
@@ -36,6 +37,7 @@ test.each([
 describe('a log that is imported again and read another way', () => {
   const LOG = 'Date,Asubuhi,Jioni\n2026-05-14,101,140\n2026-05-15,99,';
   const columns = (first?: 'before_breakfast', second?: 'bedtime') => ({
+    person: EVERYONE,
     columns: {
       'Date\nAsubuhi\nJioni': [
         { role: 'date' },

@@ -88,7 +88,7 @@ export function namedRole(written: string): Pick<NameHint, 'role' | 'rank'> {
   return { role: mentionsTimestamp(bare) ? 'date' : isWeight ? 'weight' : null, rank: NAMES.size };
 }
 
-function splitClock(name: string): { clock: Clock | null; rest: string } {
+export function splitClock(name: string): { clock: Clock | null; rest: string } {
   const hour = HOUR_AS_NAME.exec(name.trim())?.slice(1).find(Boolean);
   if (hour) return { clock: readClock(`${hour.padStart(2, '0')}:00`), rest: '' };
   if (squash(name) === 'midnight') return { clock: readClock('00:00'), rest: '' };
@@ -123,10 +123,18 @@ function unknownValues(name: string, label: FileUnit | null): ValueKind {
   return mentionsIdentifier(name) || isIdentifierName(name) || name.trim() === '#' ? 'somethingElse' : 'unknown';
 }
 
+/** "Lena" and "Dana" can be spelt from small words and the Dutch for "after". */
+export const isSpeltByChance = (word: string): boolean =>
+  /^[a-z]{3,}$/i.test(word) &&
+  /na(?!ch)/i.test(word) &&
+  meaningsOf(word.toLowerCase())?.every((meaning) => meaning === 'filler' || meaning === 'after') === true;
+
 export function readName(written: string): NameHint {
   const name = written.slice(0, MAX_NAME_LENGTH).normalize('NFKC');
   const { label, rest: withTarget } = splitUnit(name);
-  const withClock = withTarget.replace(TARGET_IN_NAME, '');
+  const withClock = withTarget
+    .replace(TARGET_IN_NAME, '')
+    .replace(/[A-Z][a-z]+/g, (word) => (isSpeltByChance(word) ? 'X' : word));
   const { clock, rest } = splitClock(withClock);
   const meanings = isIdentifierName(name) ? null : meaningsOf(squash(rest));
   const tag = meanings ? tagFrom(meanings) : tagAmongWords(rest);

@@ -4,6 +4,7 @@ import { type Column, describeColumns, shareOf } from './column-contents';
 import { mentionsCircumstance, type NamedRole, readKind } from './column-names';
 import { findDateColumns } from './date-columns';
 import { findGlucoseColumns } from './glucose-columns';
+import { holdsMealInitials } from './meals';
 import { findPersonColumn } from './person-column';
 import { type ColumnDoubt, RoleSheet } from './role-sheet';
 import type { ColumnUse, Role } from './roles';
@@ -79,6 +80,7 @@ function findTagColumns(sheet: RoleSheet): void {
   for (const column of sheet.free()) {
     const { hint, content, cells } = column;
     if (content === 'yesNo' && (namesMealTime(hint.tag) || hint.tag.isControlTest)) sheet.give('flag', column);
+    else if (hint.role !== 'person' && holdsMealInitials(column)) sheet.give('period', column);
     else if (hint.role === 'period' || hint.role === 'kind') {
       if (content === 'empty' ? hint.role === 'period' : cells.some((cell) => /\D/.test(cell) && isTag(cell)))
         sheet.give('period', column);

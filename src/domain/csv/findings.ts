@@ -27,6 +27,7 @@ export const REMARKS = [
   'laterHalfDay',
   'utcTime',
   'unknownTag',
+  'unknownMeal',
   'badWeight',
   'weightUnitAssumed',
   'weightAdded',

@@ -10,7 +10,7 @@ import { directionOf } from './years';
 export interface ClockFinding {
   /** Null until the user has chosen. */
   kind: ClockKind | null;
-  /** A time that is in the morning as written, and seems to be meant for later. */
+  /** A time that is in the morning as written, and may be meant for later. */
   exampleMinute: number;
 }
 
@@ -25,6 +25,8 @@ const isOpen = ({ clock }: Timed): boolean => clock.spelling === 'oneDigit' || c
 
 /** A note that says only "bedtime" is no period, but it does tell the half of the day. */
 const tagOf = ({ tag, note }: Timed): Tag => (tag === NO_TAG && note !== '' ? readTag(note) : tag);
+
+const namesHalfOfDay = (tag: Tag): boolean => namesTimeOfDay(tag) && (tag.period !== null || !tag.side);
 
 /** The timed readings of each day, in the order in which they were written down. */
 function dayLists(drafts: readonly Draft[]): Timed[][] {
@@ -51,7 +53,7 @@ function minutesFrom(start: number, list: readonly Timed[]): number[] {
     const tag = isOpen(draft) ? tagOf(draft) : NO_TAG;
     const morning = clock.minute % HALF_DAY;
     if (!isOpen(draft)) previous = clock.minute;
-    else if (namesTimeOfDay(tag) && (tag.period || !tag.side)) {
+    else if (namesHalfOfDay(tag)) {
       const apart = Math.abs(morning - tag.usualMinute);
       const isLater = Math.min(apart, MINUTES_IN_DAY - apart) > HALF_DAY / 2;
       return morning + (isLater ? HALF_DAY : 0);
@@ -65,6 +67,27 @@ function minutesOf(list: readonly Timed[]): number[] {
   return (tries.find((minutes) => minutes.every((at) => at < MINUTES_IN_DAY)) ?? tries[0]).map(
     (at) => at % MINUTES_IN_DAY,
   );
+}
+
+/** The same, where the last of a day's several times is after noon unless it says otherwise. */
+function minutesEndingLate(list: readonly Timed[]): number[] {
+  const minutes = minutesOf(list);
+  const last = list.length - 1;
+  const isUnsettled = isOpen(list[last]) && !namesHalfOfDay(tagOf(list[last]));
+  if (isUnsettled && minutes[last] !== minutes[0] && minutes.every((minute) => minute < HALF_DAY))
+    minutes[last] += HALF_DAY;
+  return minutes;
+}
+
+const movesBy = (place: typeof minutesOf, lists: readonly Timed[][]): { draft: Timed; minute: number }[] =>
+  lists.flatMap((list) =>
+    place(list).flatMap((minute, at) => (minute === list[at].clock.minute ? [] : { draft: list[at], minute })),
+  );
+
+/** Hours before ten are written as "7:05", and never as "07:05". */
+function hasBareHours(timed: readonly Timed[]): boolean {
+  const early = timed.filter((draft) => isOpen(draft) && draft.clock.minute < 10 * 60);
+  return early.length > 0 && early.every(({ clock }) => clock.spelling === 'oneDigit');
 }
 
 function seemsTwelveHour(lists: readonly Timed[][], moved: readonly Timed[]): boolean {
@@ -92,13 +115,15 @@ export function settleHalfDays(
 ): ClockFinding | null {
   if (drafts.some(({ clock }) => clock?.spelling === 'fullDay')) return null;
   const lists = dayLists(drafts);
-  const moves = lists.flatMap((list) =>
-    minutesOf(list).flatMap((minute, at) => (minute === list[at].clock.minute ? [] : { draft: list[at], minute })),
-  );
+  const moves = movesBy(minutesOf, lists);
+  const lateMoves = movesBy(minutesEndingLate, lists);
   const moved = moves.map(({ draft }) => draft);
-  if (moves.length === 0 || !seemsTwelveHour(lists, moved)) return null;
-  const finding = { kind: chosen ?? null, exampleMinute: moved[0].clock.minute };
-  for (const { draft, minute } of chosen === '12' ? moves : []) {
+  const hasSigns = moves.length > 0 && seemsTwelveHour(lists, moved);
+  // 7:00 and then 9:30 shows nothing, and may still be morning and evening.
+  const mayEndLate = lateMoves.length > moves.length && hasBareHours(lists.flat());
+  if (!hasSigns && !mayEndLate) return null;
+  const finding = { kind: chosen ?? null, exampleMinute: (hasSigns ? moves : lateMoves)[0].draft.clock.minute };
+  for (const { draft, minute } of { '24': [], '12': moves, evening: lateMoves }[chosen ?? '24']) {
     draft.clock = { ...draft.clock, minute };
     movedLines.push(draft.line);
   }

@@ -4,6 +4,7 @@ import { weightSystemIn } from './amounts';
 import { type FileUnit } from './file-units';
 import { cellsOf, type Column, sampleOf } from './column-contents';
 import { readKind } from './column-names';
+import { holdsMealInitials, mayNameMeals } from './meals';
 import type { ColumnUse, Role } from './roles';
 import type { Table } from './tables';
 import { NO_TAG, type Tag, withPeriod } from './tags';
@@ -21,6 +22,8 @@ export interface GlucoseColumn {
   time: number;
   /** Anything lower is a sensor's error code. */
   lowest: number;
+  /** Set where the file's columns belong to different people. */
+  owner?: string;
 }
 
 type SingleRole = Exclude<Role, 'glucose' | 'period' | 'note' | 'labelledNote' | 'flag' | 'unused'>;
@@ -36,6 +39,10 @@ export interface Layout extends Record<SingleRole, number> {
   /** One time in a row, and columns for different times of day. */
   sharesTime: boolean;
   periods: number[];
+  /** The period columns that hold B, L and D. */
+  mealInitials: number[];
+  /** Some column may say which meal each row is about. */
+  namesMeals: boolean;
   flags: number[];
   notes: number[];
   /** The value column is not named as glucose, so it may also hold insulin or carbs. */
@@ -46,6 +53,8 @@ export interface Layout extends Record<SingleRole, number> {
   repeatsValues: boolean;
   /** Null when the weight's name has no unit, and 'unknown' when it has one such as stones. */
   weightSystem: WeightSystem | 'unknown' | null;
+  /** Set where the weight's name has the owner of some of the glucose columns. */
+  weightOwner?: string;
   isUtc: boolean;
   zeroIsBlank: boolean;
   isSensorReport: boolean;
@@ -133,6 +142,10 @@ export function layoutOf(table: Table, columns: readonly Column[], uses: readonl
       all('time').length < 2 &&
       glucose.every(({ tag, clock }) => clock || (tag && (tag.period || !tag.side))),
     periods: indexes('period'),
+    mealInitials: all('period')
+      .filter(holdsMealInitials)
+      .map(({ index }) => index),
+    namesMeals: columns.some((column) => mayNameMeals(column, roles[column.index])),
     flags: indexes('flag'),
     notes: indexes('note', 'labelledNote'),
     sharesValues: all('glucose').every(({ hint }) => hint.values !== 'glucose' && (isGrid || hint.values !== 'period')),

@@ -26,6 +26,11 @@ export class People {
     return this.wanted === undefined || this.wanted === EVERYONE || this.wanted === key;
   }
 
+  /** Whether a column is wanted. Without an owner, it is everyone's. */
+  wantsColumnOf(owner: string | undefined): boolean {
+    return owner === undefined || this.isWanted(owner, false);
+  }
+
   /** Null when there is nobody to choose between. A chosen name that the file lacks counts as no answer. */
   finding(): PersonFinding | null {
     const chosen = this.chosen === EVERYONE ? EVERYONE : (this.names.get(this.wanted ?? EVERYONE) ?? null);

@@ -13,7 +13,7 @@ const MAX_NAME_WORDS = 3;
 const PERSON_NAME = /^[^\sa-z\u00df-\u00ff\u0430-\u045f\d][^\s\d,;:]*( [^\s,;:]+){0,2}$/;
 const WEEKDAYS = phrasesOf(WEEKDAY_NAMES);
 
-const isCalendarWord = (cell: string): boolean =>
+export const isCalendarWord = (cell: string): boolean =>
   monthIn(cell) !== undefined || (cell.length > 1 && WEEKDAYS.some((weekday) => weekday.startsWith(squash(cell))));
 
 /** Whether two names share a date, or one has several. Neither holds for the weekdays of a short log. */

@@ -3,6 +3,7 @@ import { dayOf, type Zone } from '@/src/domain/wall-clock';
 
 import type { FileUnit } from './file-units';
 import type { ClockKind } from './answers';
+import { markOwners } from './column-owners';
 import { type ColumnGuess, guessColumns } from './columns';
 import { type DateOrderFinding, findDateOrder } from './date-order';
 import type { DateOrder } from './dates';
@@ -78,9 +79,11 @@ async function readRows(
 ): Promise<void> {
   const total = tables.reduce((sum, { table }) => sum + table.rows.length, 0);
   let done = 0;
-  for (const { table, guess, uses } of tables) {
+  const laidOut = tables.map(({ table, guess, uses }) => ({ table, layout: layoutOf(table, guess.columns, uses) }));
+  markOwners(laidOut);
+  for (const { table, layout } of laidOut) {
     const { rows, lines } = table;
-    const reader = new RowReader(table, layoutOf(table, guess.columns, uses), results, readWhen, weightSystem);
+    const reader = new RowReader(table, layout, results, readWhen, weightSystem);
     for (let start = 0; start < rows.length; start += ROWS_PER_STEP) {
       const end = Math.min(start + ROWS_PER_STEP, rows.length);
       for (let at = start; at < end; at += 1) reader.read(rows[at], lines[at]);

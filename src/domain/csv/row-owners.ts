@@ -17,14 +17,20 @@ function isNameWrittenOnce(rows: readonly string[][], column: number): boolean {
   return !isBlank(first?.[column] ?? '') && cellsOf(rows, column).length * 2 <= rows.length;
 }
 
-function titleIn(cells: readonly string[]): string | undefined {
+export function titleIn(cells: readonly string[]): string | undefined {
   const [title, other] = cells.map((cell) => cell.trim()).filter(Boolean);
   const isTitle = title && !other && title.length <= MAX_TITLE_LENGTH && !/\d/.test(title) && !readMonthTitle(title);
   return isTitle ? title : undefined;
 }
 
+export const datesIn = (rows: readonly string[][], column: number): string[] =>
+  rows.map((cells) => (cells[column] ?? '').replace(/\d\d?:\d\d.*/, '').trim()).filter((cell) => /\d/.test(cell));
+
 /** The titles after which the dates start over, as they do not after a remark, and then also the one above them all. */
-function titledPeople({ rows, lines, titles }: Table, { date, glucose }: Layout): { line: number; name: string }[] {
+export function titledPeople(
+  { rows, lines, titles }: Table,
+  { date, glucose }: Layout,
+): { line: number; name: string }[] {
   if (date < 0 || glucose.length === 0) return [];
   const starts: number[] = [];
   for (let at = 0; at < rows.length; at += 1) {
@@ -32,11 +38,6 @@ function titledPeople({ rows, lines, titles }: Table, { date, glucose }: Layout)
   }
   if (starts.length === 0) return [];
 
-  const datesIn = (from: number, to?: number): string[] =>
-    rows
-      .slice(from, to)
-      .map((cells) => (cells[date] ?? '').replace(/\d\d?:\d\d.*/, '').trim())
-      .filter((cell) => /\d/.test(cell));
   const people = [
     {
       line: 0,
@@ -49,11 +50,11 @@ function titledPeople({ rows, lines, titles }: Table, { date, glucose }: Layout)
         ) ?? '',
     },
   ];
-  const before = datesIn(0, starts[0]);
+  const before = datesIn(rows.slice(0, starts[0]), date);
   const seen = new Set(before);
   let last = before.pop();
   starts.forEach((start, nth) => {
-    const dates = datesIn(start, starts[nth + 1]);
+    const dates = datesIn(rows.slice(start, starts[nth + 1]), date);
     if (dates.filter((each) => each !== last && seen.has(each)).length > dates.length * REPEATED_SHARE) {
       people.push({ line: lines[start], name: titleIn(rows[start]) ?? '' });
       seen.clear();
@@ -74,6 +75,8 @@ export function wantedRows(
     const isWrittenOnce = isNameWrittenOnce(table.rows, person);
     return (cells) => people.isWanted(cells[person] ?? '', isWrittenOnce);
   }
+  const owners = [...new Set(layout.glucose.flatMap(({ owner }) => owner ?? []))];
+  if (owners.length === 1) return () => people.isWanted(owners[0], false);
   const titled = titledPeople(table, layout);
   return (_, line) =>
     titled.length === 0 || people.isWanted(titled.findLast((title) => title.line < line)?.name ?? '', false);

@@ -8,6 +8,7 @@ import type { Draft } from './draft';
 import { type PassedOverReason, SENSOR_LIMITS_MGDL } from './findings';
 import { giveTimeToNearest, keepApart } from './grid-times';
 import { type GlucoseColumn, isShifted, type Layout } from './layout';
+import { markUnknownMeals, spellOutMeals } from './meals';
 import { type RowDate, RowDates } from './row-dates';
 import { RowExtras } from './row-extras';
 import { wantedRows } from './row-owners';
@@ -57,7 +58,8 @@ export class RowReader {
     profileWeightSystem: WeightSystem,
   ) {
     this.dates = new RowDates(table, layout, readWhen);
-    this.extras = new RowExtras(layout, profileWeightSystem, results.remarks);
+    if (!results.people.wantsColumnOf(layout.weightOwner)) this.layout = { ...layout, weight: -1 };
+    this.extras = new RowExtras(this.layout, profileWeightSystem, results.remarks);
     this.firstDraft = results.drafts.length;
     this.isWantedPerson = wantedRows(table, layout, results.people);
   }
@@ -88,10 +90,11 @@ export class RowReader {
     else this.readValues(cells, line, date, tag, unit);
   }
 
-  /** Where most rows have a time, a missing one is a gap and not a paper log's habit. */
   finish(): void {
-    if (this.timeless.length * 2 > this.results.drafts.length - this.firstDraft) return;
-    for (const draft of this.timeless) draft.lacksTime = true;
+    const drafts = this.results.drafts.slice(this.firstDraft);
+    // Where most rows have a time, a missing one is a gap and not a paper log's habit.
+    if (this.timeless.length * 2 <= drafts.length) for (const draft of this.timeless) draft.lacksTime = true;
+    markUnknownMeals(drafts, this.layout.namesMeals, this.results.remarks.unknownMeal);
   }
 
   private passOver(reason: PassedOverReason, line: number): void {
@@ -173,10 +176,11 @@ export class RowReader {
   }
 
   private rowTag(cells: readonly string[]): Tag {
-    const { periods, flags, kind, names } = this.layout;
+    const { periods, mealInitials, flags, kind, names } = this.layout;
     let text = kind < 0 ? '' : (cells[kind] ?? '');
     for (let at = 0; at < periods.length; at += 1) {
-      const cell = cells[periods[at]];
+      const written = cells[periods[at]];
+      const cell = written && mealInitials.includes(periods[at]) ? spellOutMeals(written) : written;
       if (cell) text = text ? `${text},${cell}` : cell;
     }
     for (let at = 0; at < flags.length; at += 1) if (this.isYes(cells[flags[at]] ?? '')) text += `,${names[flags[at]]}`;
@@ -191,6 +195,10 @@ export class RowReader {
       const column = layout.glucose[at];
       const amounts = this.amountsIn(cells, column);
       if (amounts.length === 0) continue;
+      if (!this.results.people.wantsColumnOf(column.owner)) {
+        this.passOver('otherPerson', line);
+        continue;
+      }
       if (isShifted(cells, column.index, layout)) {
         drafts.length = first;
         return void skipped.unreadable.push(line);

@@ -24,6 +24,8 @@ export interface Table extends Rows {
   delimiter: string;
   /** What is written above the rows, where a month may be named. */
   titles: string[];
+  /** The row just above its header, where a person may be named. */
+  rowAbove?: string[];
   /** Set where the format leaves no doubt. */
   roles?: Role[];
 }
@@ -87,6 +89,7 @@ function sideBySide(table: Table): Table[] {
       ...table,
       key: `${key}\n${nth}`,
       names: cut(names),
+      rowAbove: cut(table.rowAbove ?? []),
       rows: kept.map(({ cells }) => cells),
       lines: kept.map(({ line }) => line),
     };
@@ -117,7 +120,15 @@ function splitAtHeaders(
     const key = names.join('\n');
     const above = table ? table.rows.slice(-1) : rows.slice(0, top);
     lines.slice(table ? top : 0, bottom + 1).forEach((line) => found.headingLines.push(line));
-    table = byKey.get(key) ?? { key, names, delimiter, titles: [...above.flat(), names[0]], rows: [], lines: [] };
+    table = byKey.get(key) ?? {
+      key,
+      names,
+      delimiter,
+      titles: [...above.flat(), names[0]],
+      rowAbove: above[above.length - 1],
+      rows: [],
+      lines: [],
+    };
     if (byKey.set(key, table).size > MAX_HEADERS) throw new UnusableFileError('tooManyColumns');
     return bottom;
   }

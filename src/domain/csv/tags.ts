@@ -13,6 +13,8 @@ export interface Tag {
   side: 'before' | 'after' | null;
   meal: 'breakfast' | 'lunch' | 'dinner' | null;
   isControlTest: boolean;
+  /** Neither the file's words nor a time tell which meal its side belongs to. */
+  isMealUnknown?: boolean;
   /** The time given to a reading that has none. */
   usualMinute: number;
 }
@@ -90,7 +92,7 @@ export function readTag(text: string): Tag {
   return saysWhen ? tagFrom(meanings) : NO_TAG;
 }
 
-const MAX_PHRASE_WORDS = 3;
+export const MAX_PHRASE_WORDS = 3;
 
 /** The tag in a name that also has unknown words. A side alone is not taken: "Pre-gym" is no meal. */
 export function tagAmongWords(text: string): Tag {
@@ -126,6 +128,7 @@ export const namesMealTime = (tag: Tag): boolean => tag.side !== null || (tag.pe
 
 export function periodOf(tag: Tag, minute: number, isByClock: boolean): Period {
   if (tag.period) return tag.period;
+  if (tag.isMealUnknown) return 'other';
   if (tag.side) return mealPeriodByClock(tag.side, minute);
   return isByClock ? likelyPeriod(minute) : 'other';
 }

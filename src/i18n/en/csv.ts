@@ -99,6 +99,8 @@ export const csv = {
     usualTime: 'A reading without a time gets a fixed time for its period.',
     laterHalfDay: 'A time is read as afternoon or evening, from its period or the times before it.',
     unknownTag: 'A tag that names no period is left out. To keep such tags, change their column to a note.',
+    unknownMeal:
+      'A reading before or after a meal comes in as “Other” when it has no time and its meal is not recognised. Write breakfast, lunch or dinner in the file to keep its period.',
     utcTime: 'Times in UTC are changed to this device’s time zone.',
     badWeight: 'A weight that is out of range or not understood is left out. Its reading is kept.',
     weightUnitAssumed: 'The file gives no unit for weight, so it is read as {{weightUnit}}, like this profile.',
@@ -113,7 +115,7 @@ export const csv = {
     wrongUnit: 'The file says {{label}}, but values such as {{examples}} do not fit that unit. Which is right?',
     year: 'The dates in this file have no year. In which year was the earliest reading, of {{date}}?',
     clock:
-      'Times such as {{time}} have no AM or PM, and some seem to be in the afternoon or evening. Which clock does the file use?',
+      'Times such as {{time}} have no AM or PM, and some may be in the afternoon or evening. Which clock does the file use?',
     person:
       'This file seems to hold readings of more than one person, or rows of more than one kind. Which go into the logbook of {{name}}?',
     columns: {
@@ -134,6 +136,7 @@ export const csv = {
     hint: 'On a 12-hour clock, each time is placed by its period, or after the time above it.',
     '24': '24-hour clock, as written',
     '12': '12-hour clock without AM and PM',
+    evening: '12-hour clock, and the last of a day’s several times is PM',
   },
   person: { label: 'Whose readings', unnamed: 'Rows without a name', everyone: 'All rows are one person’s' },
   order: { dmy: 'Day first', mdy: 'Month first', ymd: 'Year first' },
