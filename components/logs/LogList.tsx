@@ -29,7 +29,8 @@ interface Props {
 type Item = number | Reading;
 
 const keyOf = (item: Item): string => (typeof item === 'number' ? String(item) : item.id);
-const SCREENS_HELD = 3;
+/** With three, a fast scroll can outrun the measured rows and leave the list stuck at its end. */
+const SCREENS_HELD = 5;
 /** What fits under the header on a phone. The rest follows in the next frames. */
 const FIRST_ITEMS = 7;
 const FILL = { flexGrow: 1 };
