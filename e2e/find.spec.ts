@@ -90,8 +90,11 @@ test('on a tablet, a new search shows its first result even when the list was sc
   await openWith(page, { profiles: [PROFILE], readings }, '/find?to=2026-01-10');
   const heading = (name) => page.getByRole('heading', { name });
   await heading('Sat, Jan 10, 2026').hover();
-  await page.mouse.wheel(0, 600);
-  await expect(heading('Sat, Jan 10, 2026')).not.toBeInViewport();
+  // The first match shows before there is anything to scroll to.
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(heading('Sat, Jan 10, 2026')).not.toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
   await button(page, 'Later days').click();
   await expect(heading('Sat, Jan 17, 2026')).toBeInViewport();
 });
