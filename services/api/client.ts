@@ -57,10 +57,13 @@ export class Api {
   }
 
   async sync(page: SyncRequest): Promise<SyncReply> {
-    const reply = await this.post('/sync', { schemaVersion: SCHEMA_VERSION, ...page });
-    const outdated = outdatedSide(SCHEMA_VERSION, readReply(reply, namedVersionSchema).schemaVersion);
+    const text = await this.post('/sync', { schemaVersion: SCHEMA_VERSION, ...page });
+    const reply = readReply(text, namedVersionSchema.loose());
+    const outdated = outdatedSide(SCHEMA_VERSION, reply.schemaVersion);
     if (outdated) throw new ApiError(outdated);
-    return readReply(reply, syncReplySchema);
+    const parsed = syncReplySchema.safeParse(reply);
+    if (!parsed.success) throw new ApiError('notOurServer');
+    return parsed.data;
   }
 
   async putBackup(text: string): Promise<void> {
