@@ -1,9 +1,9 @@
 import { madeUpProfile } from '@/scripts/made-up-readings';
 
-import { aReading, PROFILE } from '../__tests__/support/records';
+import { aReading } from '../__tests__/support/records';
 import {
   anEmail,
-  createAccount,
+  signedIn,
   signInFromOnboarding,
   signOut,
   submitSignIn,
@@ -22,13 +22,6 @@ import {
   readingRows,
   textbox,
 } from './support/app';
-
-const LOGBOOK = { profiles: [PROFILE], readings: [aReading('2026-03-01 08:00', { glucoseMgdl: 101 })] };
-
-async function signedIn(page) {
-  await openWith(page, LOGBOOK, '/settings/sync');
-  return createAccount(page);
-}
 
 async function deleteProfile(page) {
   await backToTab(page, 'More');

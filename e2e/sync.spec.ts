@@ -1,23 +1,5 @@
-import { aReading, PROFILE } from '../__tests__/support/records';
-import { anEmail, createAccount, PASSWORD, signInFromOnboarding, signOut, submitSignIn, test } from './support/account';
-import {
-  addReading,
-  backToTab,
-  button,
-  expect,
-  expectAccessible,
-  openMore,
-  openWith,
-  readingRows,
-  textbox,
-} from './support/app';
-
-const LOGBOOK = { profiles: [PROFILE], readings: [aReading('2026-03-01 08:00', { glucoseMgdl: 101 })] };
-
-async function signedIn(page) {
-  await openWith(page, LOGBOOK, '/settings/sync');
-  return createAccount(page);
-}
+import { anEmail, signedIn, PASSWORD, signInFromOnboarding, signOut, submitSignIn, test } from './support/account';
+import { addReading, backToTab, button, expect, expectAccessible, openMore, readingRows, textbox } from './support/app';
 
 test('acceptance 10: a reading added on one device appears on the other within 30 s', async ({
   page,

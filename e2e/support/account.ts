@@ -6,7 +6,8 @@ import type { Page } from '@playwright/test';
 import { WEB_ROOT } from '@/scripts/web-build';
 import { buildServer } from '@/server/app';
 
-import { button, expect, radio, test as base, textbox } from './app';
+import { aReading, PROFILE } from '../../__tests__/support/records';
+import { button, expect, openWith, radio, test as base, textbox } from './app';
 
 export const PASSWORD = 'correct horse';
 export const anEmail = () => `${randomUUID().slice(0, 8)}@example.org`;
@@ -77,4 +78,11 @@ export async function syncAndShowLogs(page: Page) {
   await page.goto('/settings/sync');
   await expect(page.getByText('Up to date')).toBeVisible();
   await page.goto('/');
+}
+
+/** Opens a logbook of one reading, and leaves it on the Sync screen with a new account. */
+export async function signedIn(page: Page) {
+  const readings = [aReading('2026-03-01 08:00', { glucoseMgdl: 101 })];
+  await openWith(page, { profiles: [PROFILE], readings }, '/settings/sync');
+  return createAccount(page);
 }

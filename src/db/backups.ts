@@ -1,4 +1,4 @@
-import { compareVersions } from '@/src/domain/merge';
+import { isSameBarStamp } from '@/src/domain/merge';
 import { BACKUP_VERSION, type BackupFile } from '@/src/validators/backup';
 import { recordKinds } from '@/src/validators/record-kinds';
 import { byKind, filterRecords, ownerOf, recordsBy } from '@/src/validators/record-sets';
@@ -71,7 +71,7 @@ export async function replaceEverywhere(store: Store, transaction: Transaction, 
   await transaction.put(replacement, (record, held, kind) => {
     if (!held) return stamped(record, now, held);
     // What already equals the backup is left alone, or every device would fetch it, and write it to its health store, again.
-    if (compareVersions(held.record, { ...record, updatedAt: held.record.updatedAt }) === 0) return null;
+    if (isSameBarStamp(held.record, record)) return null;
     const updatedAt = Math.max(now, held.record.updatedAt + 1);
     const isProfileBack = kind === 'profiles' && held.record.deleted;
     return stamped(isProfileBack ? { ...record, revivedAt: updatedAt } : record, updatedAt, held);

@@ -1,4 +1,4 @@
-import { compareVersions } from '@/src/domain/merge';
+import { compareVersions, isSameBarStamp } from '@/src/domain/merge';
 import { ownerOf, RECORD_KINDS } from '@/src/validators/record-sets';
 import type { AnyRecord, Profile, Reading, RecordKind, Records } from '@/src/validators/records';
 
@@ -9,9 +9,6 @@ import { doubtProfile, isStandIn } from './profile-recovery';
 import { broughtBack, isUnknownTo, wasTyped } from './stamps';
 import type { Store } from './store';
 import type { Transaction } from './transaction';
-
-const isSameBarStamp = (a: AnyRecord, b: AnyRecord): boolean =>
-  compareVersions(a, { ...b, updatedAt: a.updatedAt }) === 0;
 
 /** Takes in what the account sent. The newer version wins, but a deletion takes only what its device knew of. */
 export async function takeIn(store: Store, transaction: Transaction, changes: Records): Promise<void> {

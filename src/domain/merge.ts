@@ -22,3 +22,6 @@ export function compareVersions(a: Version, b: Version): number {
   const [first, second] = [contentOf(a), contentOf(b)];
   return first === second ? 0 : first > second ? 1 : -1;
 }
+
+export const isSameBarStamp = (a: Version, b: Version): boolean =>
+  compareVersions(a, { ...b, updatedAt: a.updatedAt }) === 0;
