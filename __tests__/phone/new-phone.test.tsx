@@ -16,6 +16,7 @@ import { Store } from '@/src/db/store';
 import { parseBackup } from '@/src/validators/backup';
 
 import { liveIn, newStore } from '../support/devices';
+import { runOutOfSpace } from '../support/full-disk';
 import { openApp } from '../support/phone-app';
 import { anId, aPill, aReading, aReminder, PROFILE, storeWithProfile } from '../support/records';
 
@@ -113,6 +114,16 @@ test('a change that the app was ended before copying, or failed to copy, is copi
   await keeper.flush();
   expect(keeper.trouble.get()).toBeNull();
   expect(await recordsOnNewPhone()).toEqual(await liveIn(relaunched));
+});
+
+test('a full disk is reported, and leaves the copy as it was', async () => {
+  const { store, keeper } = await oldPhone();
+  const before = await liveIn(store);
+  await store.save({ readings: [aReading('2026-03-14 08:00')] });
+  runOutOfSpace();
+  await keeper.flush();
+  expect(keeper.trouble.get()).toBe('failed');
+  expect(await recordsOnNewPhone()).toEqual(before);
 });
 
 test('a reading rewrites one part, and Android’s 25 MB hold a logbook of 300,000', async () => {

@@ -1,5 +1,6 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 
+import { replaceFile } from '@/services/files/write-file';
 import { ANDROID_QUOTA_BYTES, backedUpFolder } from '@/services/phone-copy/folder';
 import { BackupError } from '@/src/validators/backup';
 
@@ -14,17 +15,9 @@ export const platformCloud: PlatformCloud | null = {
   name: 'android',
   async write(text) {
     backedUpFolder().create({ idempotent: true });
-    // Written outside the folder first, so that a full disk cannot spoil the last snapshot.
-    const draft = new File(Paths.document, 'backup-draft.json');
-    try {
-      draft.create({ overwrite: true });
-      draft.write(text);
-      if (draft.size > roomLeft()) throw new BackupError('overQuota');
-    } catch (error) {
-      if (draft.exists) draft.delete();
-      throw error;
-    }
-    await draft.move(snapshot(), { overwrite: true });
+    const content = new TextEncoder().encode(text);
+    if (content.length > roomLeft()) throw new BackupError('overQuota');
+    await replaceFile(snapshot(), content);
     return 'stored';
   },
   async read() {

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { OutgoingFile } from './types';
+import { writeFile } from './write-file';
 
 /** Writes a file for another app to take. The folder is emptied first, so files never pile up. */
 export function writeOutgoing({ name, content }: OutgoingFile): File {
@@ -8,7 +9,6 @@ export function writeOutgoing({ name, content }: OutgoingFile): File {
   if (folder.exists) folder.delete();
   folder.create();
   const file = new File(folder, name);
-  file.create();
-  file.write(content);
+  writeFile(file, content);
   return file;
 }

@@ -4,7 +4,7 @@ export interface OutgoingFile {
   content: string | Uint8Array<ArrayBuffer>;
 }
 
-/** The size is known before the content is read, so that a huge file can be refused at once. */
+/** A file over the size that was asked for is not read: refuse it by its `size`. */
 export interface PickedFile {
   name: string;
   size: number;

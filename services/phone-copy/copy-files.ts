@@ -1,6 +1,7 @@
-import { type Directory, File, Paths } from 'expo-file-system';
+import { type Directory, File } from 'expo-file-system';
 import { gunzipSync, gzipSync, strFromU8, strToU8 } from 'fflate';
 
+import { replaceFile } from '@/services/files/write-file';
 import { backupOf } from '@/src/db/backups';
 import { BACKUP_VERSION, BackupError, type BackupFile, parseBackup } from '@/src/validators/backup';
 import { byKind, countRecords, RECORD_KINDS, recordsBy } from '@/src/validators/record-sets';
@@ -12,7 +13,7 @@ const HEAD = 'head.json.gz';
 const PART = /^[0-9a-f]{2}\.json\.gz$/;
 const partOf = ({ id }: AnyRecord): string => `${id.slice(-2)}.json.gz`;
 
-export type CopyHead = Pick<BackupFile, 'version' | 'exportedAt' | 'profiles'>;
+type CopyHead = Pick<BackupFile, 'version' | 'exportedAt' | 'profiles'>;
 type Part = Partial<Records>;
 
 async function read<Value>(folder: Directory, name: string): Promise<Value | undefined> {
@@ -26,13 +27,8 @@ async function read<Value>(folder: Directory, name: string): Promise<Value | und
   }
 }
 
-/** Written elsewhere first, so that a full disk cannot spoil the file that is there. */
-async function write(folder: Directory, name: string, value: CopyHead | Part): Promise<void> {
-  const draft = new File(Paths.cache, 'phone-copy-draft');
-  draft.create({ overwrite: true });
-  draft.write(gzipSync(strToU8(JSON.stringify(value))));
-  await draft.move(new File(folder, name), { overwrite: true });
-}
+const write = (folder: Directory, name: string, value: CopyHead | Part): Promise<void> =>
+  replaceFile(new File(folder, name), gzipSync(strToU8(JSON.stringify(value))));
 
 const partsIn = (folder: Directory): string[] => folder.list().flatMap(({ name }) => (PART.test(name) ? name : []));
 
