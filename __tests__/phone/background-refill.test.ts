@@ -2,6 +2,9 @@ import { registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
 import { isSignedIn } from '@/services/account/session';
+import { turnOn } from '@/services/health/access';
+import { openHealthStore } from '@/services/health/open';
+import { CopyKeeper } from '@/services/phone-copy/keeper';
 import '@/services/reminders/background-refill';
 import { openStore } from '@/services/storage/open-store';
 import { syncQuietly } from '@/services/sync/runner';
@@ -9,8 +12,10 @@ import { answerDoses } from '@/src/db/doses';
 import { savePill } from '@/src/db/reminders';
 import { runtimeZone } from '@/src/domain/wall-clock';
 
+import { newStore } from '../support/devices';
+import { fakeHealth } from '../support/fake-health';
 import { phone } from '../support/fake-notifications';
-import { aPill, PROFILE } from '../support/records';
+import { aPill, aReading, PROFILE } from '../support/records';
 
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
@@ -48,6 +53,18 @@ test('the task syncs only when signed in, and withdraws a dose that was answered
   syncQuietly.mockImplementation((store) => answerDoses(store, request.content.data.due, 'taken', runtimeZone));
   await runTask();
   expect([phone.pending.has(id), phone.pending.size]).toEqual([false, 60]);
+});
+
+test('a reading that the task syncs is in the health store and the copy for a new phone before it ends', async () => {
+  await turnOn(await openStore(), await openHealthStore(), PROFILE.id, 'write');
+  isSignedIn.mockReturnValue(true);
+  syncQuietly.mockImplementation((store) =>
+    store.save({ readings: [aReading('2026-02-28 08:00', { glucoseMgdl: 113 })] }),
+  );
+  await runTask();
+  expect(fakeHealth.ours('glucose')).toMatchObject([{ amount: 113 }]);
+  const [copy] = await new CopyKeeper(await newStore()).arrived();
+  expect((await copy.read()).readings).toMatchObject([{ glucoseMgdl: 113 }]);
 });
 
 test('a server that does not answer does not hold back the refill', async () => {

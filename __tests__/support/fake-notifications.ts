@@ -8,6 +8,9 @@ export interface Held {
   at: number;
 }
 
+/** Set once by the app's code, so it outlasts a reset of the phone. */
+let hasHandler = false;
+
 /** The phone's side of expo-notifications, with its limits. */
 export class FakePhone {
   now = () => Date.now();
@@ -15,6 +18,7 @@ export class FakePhone {
   shown: Held[] = [];
   mostPending = 0;
   calls = 0;
+  isAppInFront = false;
   permission = { granted: true, canAskAgain: true };
   /** What the user will answer to the prompt. */
   willAllow = true;
@@ -27,6 +31,8 @@ export class FakePhone {
   lastResponse: Notifications.NotificationResponse | null = null;
   /** Runs before each call takes effect; it may throw, or never settle. */
   beforeCall: (name: string) => unknown = () => undefined;
+  /** The system's threads go on while the app's code runs. */
+  afterLastResponseRead: () => void = () => undefined;
   responseListeners = new Set<(response: Notifications.NotificationResponse) => void>();
   arrivalListeners = new Set<(notification: Notifications.Notification) => void>();
 
@@ -38,6 +44,7 @@ export class FakePhone {
   deliver(until = this.now()) {
     for (const held of [...this.pending.values()].filter(({ at }) => at <= until).sort((a, b) => a.at - b.at)) {
       this.pending.delete(held.request.identifier);
+      if (this.isAppInFront && !hasHandler) continue;
       this.shown.push(held);
       this.presented.set(held.request.identifier, held);
       this.arrivalListeners.forEach((listener) => listener({ date: held.at, request: held.request } as never));
@@ -105,8 +112,12 @@ export const fakeNotifications = () => ({
   cancelScheduledNotificationAsync: native('cancel', (id: string) => void phone.pending.delete(id)),
   getPresentedNotificationsAsync: native('presented', () => [...phone.presented.values()]),
   dismissNotificationAsync: native('dismiss', (id: string) => void phone.presented.delete(id)),
-  setNotificationHandler: () => undefined,
-  getLastNotificationResponse: () => phone.lastResponse,
+  setNotificationHandler: (handler: unknown) => void (hasHandler = handler !== null),
+  getLastNotificationResponse() {
+    const response = phone.lastResponse;
+    phone.afterLastResponseRead();
+    return response;
+  },
   clearLastNotificationResponse: () => (phone.lastResponse = null),
   addNotificationResponseReceivedListener: (listener: never) => listen(phone.responseListeners, listener),
   addNotificationReceivedListener: (listener: never) => listen(phone.arrivalListeners, listener),

@@ -19,7 +19,8 @@ export function healthWriter(store: Store): HealthWriter {
   store.subscribe(async ({ readings }) => {
     if (!started.notice(readings)) return;
     const outcome = await started.flush();
-    if (outcome === 'done') return;
+    // The return to the app tries again, and would find this toast out of date.
+    if (outcome === 'done' || (outcome === 'failed' && AppState.currentState === 'background')) return;
     const key = outcome === 'denied' ? 'device.health.denied.write' : 'device.health.writeFailed';
     // An Undo that is on offer matters more, and the health screen says the same.
     if (!currentToast.get()?.action) currentToast.set({ message: t(key, { store: healthStoreName }), isError: true });

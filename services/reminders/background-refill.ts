@@ -2,6 +2,8 @@ import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'ex
 import { defineTask, getTaskOptionsAsync } from 'expo-task-manager';
 
 import { isSignedIn } from '@/services/account/session';
+import { healthWriter } from '@/services/health';
+import { phoneCopyOf } from '@/services/phone-copy';
 import { openStore } from '@/services/storage/open-store';
 import { syncQuietly } from '@/services/sync/runner';
 
@@ -17,12 +19,16 @@ const SYNC_WAIT_MS = 15_000;
 defineTask(TASK, async () => {
   const store = await openStore();
   const notifier = notifierFor(store);
+  // Started before the sync, because they learn of changes only as they happen.
+  const followers = [healthWriter(store), phoneCopyOf(store)];
   if (isSignedIn(store)) {
     const early = setTimeout(() => void notifier.refill(), SYNC_WAIT_MS);
     await syncQuietly(store);
     clearTimeout(early);
   }
   await notifier.refill();
+  // Timers stand still once the task has ended.
+  await Promise.all(followers.map((follower) => follower?.flush()));
   return notifier.status.get()?.hasFailed ? BackgroundTaskResult.Failed : BackgroundTaskResult.Success;
 });
 

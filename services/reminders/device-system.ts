@@ -29,6 +29,16 @@ async function isChannelSilent(): Promise<boolean> {
   return channel !== null && [NONE, MIN, LOW].includes(channel.importance);
 }
 
+// Without a handler, a reminder that comes while the app is in front is not shown, so this waits for no screen.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
 export const deviceSystem: NotificationSystem = {
   async permission() {
     const { granted, canAskAgain, ios } = await Notifications.getPermissionsAsync();
@@ -83,16 +93,6 @@ export const deviceSystem: NotificationSystem = {
   dismiss: (id) => Notifications.dismissNotificationAsync(id),
 
   listen(listener) {
-    // Without a handler, a reminder that comes while the app is open is not shown.
-    Notifications.setNotificationHandler({
-      handleNotification: async () => ({
-        shouldShowBanner: true,
-        shouldShowList: true,
-        shouldPlaySound: true,
-        shouldSetBadge: false,
-      }),
-    });
-
     let lastPress = '';
     async function respond({ actionIdentifier, notification }: Notifications.NotificationResponse): Promise<void> {
       const event = { kind: EVENT_OF_BUTTON[actionIdentifier] ?? 'tapped', ...contentOf(notification) };
@@ -107,8 +107,6 @@ export const deviceSystem: NotificationSystem = {
       // Android leaves a notification up after one of its buttons is pressed.
       await Notifications.dismissNotificationAsync(event.id).catch(() => undefined);
     }
-    const launchedBy = Notifications.getLastNotificationResponse();
-    if (launchedBy) void respond(launchedBy);
 
     const subscriptions = [
       Notifications.addNotificationResponseReceivedListener((response) => void respond(response)),
@@ -116,6 +114,9 @@ export const deviceSystem: NotificationSystem = {
         (notification) => void listener({ kind: 'arrived', ...contentOf(notification) }),
       ),
     ];
+    // Asked after listening, so that no press falls between the two.
+    const launchedBy = Notifications.getLastNotificationResponse();
+    if (launchedBy) void respond(launchedBy);
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 };
