@@ -103,6 +103,19 @@ test('an import that fails midway keeps its pages, and the next one completes it
 });
 
 if (isIos) {
+  test('a sample keeps the zone that it names, and so its meal; any other takes the phone’s', async () => {
+    const { counts, live } = await phone();
+    addGlucose(100, at('02:00'), { side: 'before', zoneName: 'Asia/Kolkata' });
+    addGlucose(110, at('13:00'), { zoneName: 'Nowhere/Known' });
+    addGlucose(120, at('14:00'));
+    await counts(-300);
+    expect(await live()).toMatchObject([
+      { utcOffsetMinutes: 330, period: 'before_breakfast' },
+      { utcOffsetMinutes: -300 },
+      { utcOffsetMinutes: -300 },
+    ]);
+  });
+
   test('a hidden denial imports nothing, and loses nothing once reading is allowed', async () => {
     fakeHealth.agreesTo.delete('read glucose');
     const { counts } = await phone();

@@ -13,6 +13,7 @@ export interface HeldSample {
   side?: 'before' | 'after' | 'fasting';
   meal?: 'breakfast' | 'lunch' | 'dinner' | 'snack';
   offsetMinutes?: number;
+  zoneName?: string;
   syncId?: string;
   version?: number;
 }

@@ -24,6 +24,7 @@ const shown = (sample: HeldSample, unit?: string) => ({
   quantity: sample.amount / factor(sample.kind, unit),
   metadata: {
     ...(sample.side && { HKBloodGlucoseMealTime: sample.side === 'after' ? 2 : 1 }),
+    ...(sample.zoneName && { HKTimeZone: sample.zoneName }),
     ...(sample.syncId && { HKMetadataKeySyncIdentifier: sample.syncId }),
   },
 });

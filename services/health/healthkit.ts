@@ -13,6 +13,8 @@ import {
 import { Linking } from 'react-native';
 
 import { type IncomingSample, SAMPLE_KINDS } from '@/src/domain/health-samples';
+import { namedZone } from '@/src/domain/named-zone';
+import type { Zone } from '@/src/domain/wall-clock';
 
 import type { HealthStore, OpenHealthStore } from './types';
 
@@ -28,13 +30,27 @@ const SYNC_ID = 'HKMetadataKeySyncIdentifier';
 const SYNC_VERSION = 'HKMetadataKeySyncVersion';
 const PAGE_SIZE = 1000;
 
+const zones = new Map<string, Zone>();
+
+/** Undefined for a name that Hermes refuses. */
+function offsetIn(zoneName: string, instant: number): number | undefined {
+  try {
+    const zone = zones.get(zoneName) ?? namedZone(zoneName);
+    zones.set(zoneName, zone);
+    return Number.isInteger(zone(instant)) ? zone(instant) : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
 function toIncoming({ uuid, startDate, quantity, metadata }: QuantitySample): IncomingSample {
   const side = (['before', 'after'] as const).find((each) => MEAL_TIMES[each] === metadata.HKBloodGlucoseMealTime);
-  const syncId = metadata[SYNC_ID];
+  const { [SYNC_ID]: syncId, HKTimeZone: zoneName } = metadata;
   return {
     id: uuid,
     syncId: typeof syncId === 'string' ? syncId : undefined,
     takenAt: startDate.getTime(),
+    utcOffsetMinutes: typeof zoneName === 'string' ? offsetIn(zoneName, startDate.getTime()) : undefined,
     amount: quantity,
     tag: side && { side },
   };
