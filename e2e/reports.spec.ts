@@ -87,6 +87,15 @@ test('acceptance 6: the preview of March by period has statistics, charts and ro
   await expect(preview.getByRole('img')).toHaveCount(0);
 });
 
+test('a report is the same file at any text size, with its charts', async ({ page }) => {
+  await openMarch(page);
+  await radio(page, 'HTML').click();
+  const standard = (await download(page, 'Share')).bytes;
+  expect(standard.toString().match(/src="data:image\/png/g)).toHaveLength(4);
+  await page.addStyleTag({ content: 'html { font-size: 32px }' });
+  expect((await download(page, 'Share')).bytes.equals(standard)).toBe(true);
+});
+
 test('acceptance 7: an empty range disables Send and Print, with the message', async ({ page }) => {
   await openMarch(page);
   await expect(page.getByText('5 readings in this range')).toBeVisible();

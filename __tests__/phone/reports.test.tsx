@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 import { printAsync, printToFileAsync } from 'expo-print';
@@ -59,6 +59,18 @@ test('Send by e-mail attaches one named PDF with the charts, even after a double
   expect(content.match(/ src="data:image\/png;base64,AAAA"/g)).toHaveLength(4);
   expect(rendered().exists).toBe(false);
   expect(screen.queryByTestId('chart-stage', { includeHiddenElements: true })).toBeNull();
+});
+
+test('no text in a chart’s picture follows the phone’s text size', async () => {
+  await openReports({ charts: true });
+  press('Preview');
+  const stage = await screen.findByTestId('chart-stage', { includeHiddenElements: true });
+  const texts = within(stage).getAllByText(/./, { includeHiddenElements: true });
+  // A text within a text inherits the setting.
+  const scales = (node) => node === null || (node.props.allowFontScaling ?? scales(node.parent));
+  expect(new Set(texts.map(scales))).toEqual(new Set([false]));
+  await layOutCharts();
+  await untilIdle();
 });
 
 test('with no mail account the share sheet opens, and only the last file is kept', async () => {

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-theme';
 import { MIN_POINTS_FOR_LINE } from '@/src/domain/chart-data';
 import { limitsText, rangeText } from '@/src/i18n/glucose-text';
 
 import { lowCountText } from './chart-text';
+import { ChartText } from './ChartText';
 import type { Plotted } from './lines';
 import { LOOKS, type Mark, markerPath } from './marks';
 
@@ -26,9 +26,9 @@ function Entry({ sign, children }: { sign: Mark['name'] | 'band'; children: Reac
           </Svg>
         </View>
       )}
-      <Text variant="small" className="shrink">
+      <ChartText variant="small" className="shrink">
         {children}
-      </Text>
+      </ChartText>
     </View>
   );
 }
@@ -44,7 +44,7 @@ export function Legend({ lines, lows, band, glucoseUnit }: Plotted): ReactNode {
           {t(`charts.series.${name}`)}
           {target && ` ${t('charts.ownTarget', { range: limitsText(target, glucoseUnit, format) })}`}
           {points.length < MIN_POINTS_FOR_LINE && (
-            <Text variant="small" tone="muted">{`: ${t('charts.notEnoughData')}`}</Text>
+            <ChartText variant="small" tone="muted">{`: ${t('charts.notEnoughData')}`}</ChartText>
           )}
         </Entry>
       ))}

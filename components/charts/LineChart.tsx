@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/use-format';
 import { useTextScale } from '@/hooks/use-text-scale';
 import { dayOf } from '@/src/domain/wall-clock';
 
 import { BelowFold } from './BelowFold';
+import { ChartText, ChartTitle } from './ChartText';
 import { Legend } from './Legend';
 import type { Plotted } from './lines';
 import { MarkList, SelectedMark } from './MarkDetails';
@@ -61,16 +61,17 @@ export function LineChart({ title, width, height, plotted, footnotes = [], still
   }
 
   return (
-    <Card title={title}>
+    <Card>
+      <ChartTitle>{title}</ChartTitle>
       <View className="gap-3">
         {frame && <Plot {...{ plotted, frame, marks, selected }} onSelect={select} />}
         <BelowFold isNeededNow={still}>
           {isInteractive && <SelectedMark mark={selected} plotted={plotted} />}
           <Legend {...plotted} band={isEmpty ? undefined : plotted.band} />
           {notes.length > 0 && (
-            <Text variant="small" tone="muted">
+            <ChartText variant="small" tone="muted">
               {notes.join(' ')}
-            </Text>
+            </ChartText>
           )}
           {isInteractive && <MarkList marks={marks} plotted={plotted} />}
         </BelowFold>

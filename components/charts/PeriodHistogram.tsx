@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-theme';
 import { targetOfPeriod } from '@/src/domain/bands';
@@ -13,6 +12,7 @@ import { offScaleNote } from '@/src/i18n/glucose-text';
 import { readingCountText } from '@/src/i18n/phrases';
 
 import { lowCountText } from './chart-text';
+import { ChartText, ChartTitle } from './ChartText';
 import type { ChartProps } from './TrendCharts';
 
 /** The bars run sideways and their labels are real text, so all eight names fit at any text size. */
@@ -29,30 +29,31 @@ export function PeriodHistogram({ data, profile }: ChartProps): ReactNode {
     ...bars.flatMap((bar) => [bar.meanMgdl, targetOfPeriod(bar.period, profile).targetHighMgdl]),
   );
   return (
-    <Card title={t('charts.histogram', { unit: scale.symbol })}>
-      {bars.length === 0 && <Text tone="muted">{t('charts.notEnoughData')}</Text>}
+    <Card>
+      <ChartTitle>{t('charts.histogram', { unit: scale.symbol })}</ChartTitle>
+      {bars.length === 0 && <ChartText tone="muted">{t('charts.notEnoughData')}</ChartText>}
       {bars.map(({ period, meanMgdl, count, bandCounts, offScaleCounts }) => {
         const backgroundColor = palette[seriesOfPeriod[period] ?? 'outline'];
         const note = offScaleNote(offScaleCounts, profile.glucoseUnit, format);
         return (
           <View key={period} accessible testID={`bar-${period}`} className="-mt-1 gap-1">
             <View className="flex-row items-end justify-between gap-2">
-              <Text variant="small" className="shrink">
+              <ChartText variant="small" className="shrink">
                 {t(`readings.period.${period}`)}
-                <Text variant="small" tone="muted">{` · ${readingCountText(count, format)}`}</Text>
+                <ChartText variant="small" tone="muted">{` · ${readingCountText(count, format)}`}</ChartText>
                 {bandCounts.low > 0 && (
-                  <Text variant="small" tone="low">{` · ${lowCountText(bandCounts.low, format)}`}</Text>
+                  <ChartText variant="small" tone="low">{` · ${lowCountText(bandCounts.low, format)}`}</ChartText>
                 )}
-              </Text>
-              <Text variant="strong">{format.amount(meanMgdl, scale)}</Text>
+              </ChartText>
+              <ChartText variant="strong">{format.amount(meanMgdl, scale)}</ChartText>
             </View>
             <View className="h-2.5 rounded-sm bg-page">
               <View className="h-2.5 rounded-sm" style={{ width: `${(100 * meanMgdl) / longest}%`, backgroundColor }} />
             </View>
             {note !== undefined && (
-              <Text variant="small" tone="muted">
+              <ChartText variant="small" tone="muted">
                 {note}
-              </Text>
+              </ChartText>
             )}
           </View>
         );

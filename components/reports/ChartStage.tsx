@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
+import { IsTextFixed } from '@/components/charts/ChartText';
 import { OutOfSight } from '@/components/charts/OutOfSight';
 import { PeriodHistogram } from '@/components/charts/PeriodHistogram';
 import { GlucoseChart, WeightChart } from '@/components/charts/TrendCharts';
@@ -18,18 +19,20 @@ const CHARTS = [
 // A picture has the screen's density, which on a desktop monitor is too coarse for paper.
 const ENLARGED = Platform.OS === 'web' && { transform: [{ scale: 2 / devicePixelRatio }], transformOrigin: 'top left' };
 
-/** Draws a report's charts in light colours, to take their pictures. */
+/** Draws a report's charts in light colours and at the standard text size, to take their pictures. */
 export function ChartStage({ order }: { order: ChartOrder }): ReactNode {
   const { frame, takePictures } = useReportPictures(order);
   const { data, profile } = order.report;
   const drawn = CHARTS.filter(({ chart }) => chart !== 'weight' || data.weight.length > 0);
   return (
     <OutOfSight scheme="light" width={CHARTS[0].width} onDrawn={takePictures}>
-      {drawn.map(({ chart, Chart, width }) => (
-        <View key={chart} ref={frame(chart)} collapsable={false} className="bg-card" style={{ width, ...ENLARGED }}>
-          <Chart still data={data} profile={profile} width={width} />
-        </View>
-      ))}
+      <IsTextFixed value>
+        {drawn.map(({ chart, Chart, width }) => (
+          <View key={chart} ref={frame(chart)} collapsable={false} className="bg-card" style={{ width, ...ENLARGED }}>
+            <Chart still data={data} profile={profile} width={width} />
+          </View>
+        ))}
+      </IsTextFixed>
     </OutOfSight>
   );
 }
