@@ -1,5 +1,5 @@
 import { countDoses, type DoseStatus } from '@/src/domain/reminders/doses';
-import { addToGroup } from '@/src/domain/reminders/upcoming';
+import { addToGroup } from '@/src/domain/reminders/groups';
 import { dayOf, minuteFromText } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';

@@ -2,8 +2,8 @@ import type { DueItem } from '@/src/validators/records';
 
 import { dayOf } from '../wall-clock';
 import type { DoseStatus } from './doses';
+import { addToGroup } from './groups';
 import { MAX_LATENESS_MS } from './occurrences';
-import { addToGroup } from './upcoming';
 
 /** What one notification covers: one person's medicines at one minute, or one other reminder. */
 export interface AgendaEntry {

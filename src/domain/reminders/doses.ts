@@ -4,9 +4,9 @@ import type { Dose, DueItem, Pill, Reading, Unstamped } from '@/src/validators/r
 
 import { readingId } from '../reading-id';
 import { type DayRange, dayOf, HOUR_MS, MINUTE_MS, wallTimeOf, type Zone } from '../wall-clock';
+import { addToGroup } from './groups';
 import { correctedLabel, type PillById, pillsTakenWith } from './pill-labels';
 import { pillTimetable } from './timetable';
-import { addToGroup } from './upcoming';
 
 const ID_SPACE = '7b1d3c0e-52a4-4f6b-8d17-c94e0a6f3b25';
 const TICK_REACH_MS = 2 * HOUR_MS;

@@ -13,14 +13,15 @@ import {
 } from '../wall-clock';
 import { doseKey } from './doses';
 import { firingInstant } from './firing-time';
+import { addToGroup } from './groups';
 import { followUpId, notificationId, ownerIdOf, readNotificationId, snoozeId, sourceIdOf } from './notification-ids';
 import { isDueOn } from './recurrence';
-import { addToGroup, upcomingTimes } from './upcoming';
+import { upcomingTimes } from './upcoming';
 
 /** iOS holds 64 pending notifications, and overflowing it can silence them all. */
 export const MAX_PENDING = 60;
 export const SNOOZE_MS = 10 * MINUTE_MS;
-export const FOLLOW_UP_MS = 30 * MINUTE_MS;
+const FOLLOW_UP_MS = 30 * MINUTE_MS;
 /** A notification that the system still holds this long after its time is no longer worth showing. */
 export const MAX_LATENESS_MS = 12 * HOUR_MS;
 

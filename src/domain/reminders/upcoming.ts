@@ -2,18 +2,13 @@ import type { Reminder } from '@/src/validators/records';
 
 import { dayOf, minuteFromText, wallTimeAt, wallTimeFrom, type Zone } from '../wall-clock';
 import { firingInstant } from './firing-time';
+import { addToGroup } from './groups';
 import { nextDueDay } from './recurrence';
 
-export interface DueTime {
+interface DueTime {
   wallTime: number;
   at: number;
   reminders: Reminder[];
-}
-
-export function addToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
-  const group = groups.get(key);
-  if (group) group.push(item);
-  else groups.set(key, [item]);
 }
 
 /** Each minute still to come at which something is due, in order. A day costs one pass over the reminders. */
