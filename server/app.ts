@@ -8,6 +8,7 @@ import { DEFAULT_QUOTA_BYTES } from './quota';
 import { accountRoutes, signInRoutes } from './routes/accounts';
 import { backupRoutes } from './routes/backups';
 import { drugRoutes } from './routes/drugs';
+import { sendEndedLinkPage } from './routes/ended-link-page';
 import { reportDownloadRoutes, reportLinkRoutes } from './routes/reports';
 import { syncRoutes } from './routes/sync';
 import { serveWebApp } from './routes/web-app';
@@ -70,6 +71,11 @@ export async function buildServer(options: ServerOptions = {}): Promise<FastifyI
     // A request's address can hold a link's token, a name or a medicine, so requests are not logged.
     logController: new LogController({ disableRequestLogging: true }),
     logger: log && { level: 'warn', stream: log },
+    // An address that cannot be decoded reaches no route and no hook.
+    frameworkErrors(error, request, reply) {
+      reply.headers(SAFETY_HEADERS);
+      return request.url.startsWith('/media/') ? sendEndedLinkPage(reply) : answerError(error, request, reply);
+    },
   });
   server.decorate('isProxyNamed', trustProxy !== undefined);
   server.setErrorHandler(answerError);

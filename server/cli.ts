@@ -1,12 +1,8 @@
 import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { emailSchema } from '@/src/validators/api';
-
-import { findAccount, setPassword, withAccountLocked } from './accounts';
-import { hashPassword, newToken } from './auth/secrets';
-import { type DatabaseLocation, openDatabase } from './database';
-import { readDrugLabels, storeDrugs } from './drug-labels';
+import { loadDrugs, resetPassword } from './commands';
+import { hasDatabase, locationName } from './database';
 import { DEFAULT_QUOTA_BYTES } from './quota';
 import { serve } from './serve';
 
@@ -38,35 +34,6 @@ const OPTIONS = {
   help: { type: 'boolean', short: 'h' },
 } as const;
 
-async function loadDrugs(location: DatabaseLocation, files: string[]): Promise<void> {
-  if (files.length === 0) throw new Error('Name at least one openFDA drug-label file.');
-  const database = await openDatabase(location);
-  try {
-    const found = await readDrugLabels(files);
-    await storeDrugs(database.db, found);
-    console.log(`Loaded ${found.length} names.`);
-  } finally {
-    await database.close();
-  }
-}
-
-async function resetPassword(location: DatabaseLocation, emails: string[]): Promise<void> {
-  const email = emailSchema.safeParse(emails[0]).data;
-  if (!email || emails.length > 1) throw new Error('Name the e-mail address of one account.');
-  const { db, close } = await openDatabase(location);
-  try {
-    const account = await findAccount(db, email);
-    if (!account)
-      throw new Error(`There is no account for ${email} in ${location.url ? 'DATABASE_URL' : location.folder}.`);
-    const password = newToken(12);
-    const passwordHash = await hashPassword(password);
-    await withAccountLocked(db, account.id, (tx) => setPassword(tx, account.id, passwordHash));
-    console.log(`All devices of ${email} are signed out. The new password is ${password}`);
-  } finally {
-    await close();
-  }
-}
-
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
   if (values.help) return console.log(USAGE);
@@ -79,6 +46,7 @@ async function main(): Promise<void> {
   if (!/^\d+$/.test(values.port) || port > 65_535) throw new Error('--port takes a number from 0 to 65535.');
   if (!/^[1-9]\d{0,8}$/.test(values.quota)) throw new Error('--quota takes a whole number of megabytes.');
 
+  if (!(await hasDatabase(location))) console.log(`Starting a new database in ${locationName(location)}`);
   const address = await serve({
     location,
     port,

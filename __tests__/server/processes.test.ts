@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { zipSync } from 'fflate';
@@ -82,6 +82,18 @@ test.each(ENGINES)('reset-password works beside a running server, on %s', async 
   await expect(run(['reset-password', 'nobody@example.org'], url)).rejects.toThrow('There is no account');
 });
 
+test.each(ENGINES)('a command makes no database where it finds none, on %s', async (engine) => {
+  const url = await newDatabaseUrl(engine);
+  const mistyped = ['--data', join(processes.folder, 'mistyped')];
+  for (const command of [
+    ['reset-password', 'name@example.org'],
+    ['load-drugs', 'labels.json'],
+  ]) {
+    await expect(run([...command, ...mistyped], url)).rejects.toThrow('Found no Glucose Log database');
+  }
+  expect(readdirSync(processes.folder)).toEqual([]);
+});
+
 describe('load-drugs', () => {
   const [older, newer] = [anId(), anId()];
   const label = (set_id, effective_time, openfda) => ({ set_id, effective_time, openfda, warnings: ['Made up'] });
@@ -100,8 +112,9 @@ describe('load-drugs', () => {
   );
 
   test('fills in names and labels from a download', async () => {
+    const { origin } = await start();
     expect(await run(['load-drugs', fileOf('labels.json.zip', zipped)])).toBe('Loaded 3 names.\n');
-    expect(await new Api((await start()).origin).findDrugs('met')).toEqual([
+    expect(await new Api(origin).findDrugs('met')).toEqual([
       { name: 'Metformin', labelRef: newer },
       { name: 'Metsample', labelRef: older },
       { name: 'Metoprolol', labelRef: null },

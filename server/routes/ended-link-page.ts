@@ -1,7 +1,9 @@
+import type { FastifyReply } from 'fastify';
+
 import { REPORT_LINK_DAYS } from '@/src/validators/api';
 
 /** What the doctor sees. It is the same for a wrong, expired or withdrawn link, and says nothing of the sender. */
-export const ENDED_LINK_PAGE = `<!doctype html>
+const ENDED_LINK_PAGE = `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -15,3 +17,6 @@ export const ENDED_LINK_PAGE = `<!doctype html>
 </main>
 </html>
 `;
+
+export const sendEndedLinkPage = (reply: FastifyReply): FastifyReply =>
+  reply.status(404).header('x-robots-tag', 'noindex').type('text/html; charset=utf-8').send(ENDED_LINK_PAGE);

@@ -17,7 +17,7 @@ import { HttpError } from '../errors';
 import { liveReports } from '../report-links';
 import { readBody, streamBodiesOf } from '../uploads/body';
 import { readFile, storeFile } from '../uploads/files';
-import { ENDED_LINK_PAGE } from './ended-link-page';
+import { sendEndedLinkPage } from './ended-link-page';
 
 const MIME_TYPES = ['application/pdf', 'text/csv', 'text/html'];
 const uploadQuerySchema = z.object({
@@ -91,11 +91,11 @@ export function reportDownloadRoutes(api: FastifyInstance): void {
       .select(['id', 'size', 'name', 'mimeType'])
       .where('tokenHash', '=', digestOf(params['*']))
       .executeTakeFirst();
-    reply.header('x-robots-tag', 'noindex');
-    if (!report) return reply.status(404).type('text/html; charset=utf-8').send(ENDED_LINK_PAGE);
+    if (!report) return sendEndedLinkPage(reply);
     // Uploaded HTML must never run on this origin, where the web app keeps a logbook.
     return reply
       .type(report.mimeType)
+      .header('x-robots-tag', 'noindex')
       .header('content-disposition', `attachment; filename*=UTF-8''${headerEncoded(report.name)}`)
       .header('content-security-policy', "sandbox; default-src 'none'")
       .header('content-length', report.size)
