@@ -8,6 +8,7 @@ import { currentBackup } from '@/src/db/backups';
 import { ownCopies, readCopy } from '@/src/db/copies';
 import { previewImport, storeImport } from '@/src/db/csv-import';
 import { undoLastImport } from '@/src/db/csv-import-undo';
+import { answerDoses, clearAnswer } from '@/src/db/doses';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { noticesKey } from '@/src/db/notices';
 import { deleteProfile } from '@/src/db/profiles';
@@ -23,6 +24,8 @@ const JOB = { zone: () => 0, pace: () => undefined };
 let time = Date.UTC(2026, 5, 1);
 /** Every call is a few seconds later than the last. */
 const clock = () => (time += 3000);
+
+const asDue = (dose) => ({ dose: '', ...dose, type: 'medicine', wallTime: dose.dueWallTime });
 
 /** Each sync request that reached the server. */
 export const uploads: { token: string; changes }[] = [];
@@ -86,11 +89,16 @@ export class Device {
     return reading;
   }
 
-  async readings() {
-    const lists = await Promise.all(this.store.profiles.live.map(({ id }) => this.store.readings.live(id)));
+  private async shown(kind) {
+    const lists = await Promise.all(this.store.profiles.live.map(({ id }) => this.store[kind].live(id)));
     return lists.flat();
   }
 
+  doses = () => this.shown('doses');
+  answer = async (dose, answer) => (await answerDoses(this.store, [asDue(dose)], answer, JOB.zone))[0].after;
+  clearAnswer = (dose) => clearAnswer(this.store, asDue(dose));
+
+  readings = () => this.shown('readings');
   notes = async () => (await this.readings()).map(({ note }) => note).sort();
   find = async (note: string) => (await this.readings()).find((reading) => reading.note === note);
   edit = async (note: string, fields) => updateReading(this.store, await this.find(note), fields);

@@ -1,5 +1,6 @@
 // Three devices and two accounts, driven by a person's own actions. Every typed note and name is a unique word, and
 // the diary, which never reads the app's bookkeeping, records who may have each word and who knowingly removed it.
+// Each answer to a dose carries such a word as its medicine's name.
 import { madeUpId, madeUpProfile, seededRandom } from '@/scripts/made-up-readings';
 import { updateProfile } from '@/src/db/profiles';
 
@@ -19,7 +20,9 @@ const MIXES = [
   { ...NO_RESTORES, edit: 4, delete: 4, deleteProfile: 2, goOffline: 3, signInOrOut: 0 },
   { ...NO_RESTORES, delete: 4, signInOrOut: 5, edit: 0, import: 0 },
   { ...NO_RESTORES, restoreAndSignIn: 3, delete: 3, backUp: 4, signInOrOut: 2, edit: 0, import: 0, goOffline: 0 },
+  { ...NO_RESTORES, log: 1, answerDose: 8, clearDose: 4, goOffline: 3, edit: 0, import: 0 },
 ];
+const DUE_TIMES = Array.from({ length: 12 }, (_, index) => Date.UTC(2026, 2, 1, 8 + index * 12));
 const wordsIn = (value): string[] => JSON.stringify(value).match(/\b(typed|name|row)-[\w-]+/g) ?? [];
 const unlessOffline = (error) => {
   if ((error.cause ?? error).failure !== 'unreachable') throw error;
@@ -27,8 +30,10 @@ const unlessOffline = (error) => {
 };
 
 class Diary {
-  /** Word → the id of its reading, for what must still be there at the end. */
+  /** Word → the id of its reading or dose, for what must still be there at the end. */
   readonly mustSurvive = new Map();
+  /** Word → when the dose was due, and what was answered. */
+  readonly answers = new Map();
   /** Word → the accounts that may hold it. */
   private readonly allowed = new Map();
 
@@ -42,9 +47,9 @@ class Diary {
     for (const word of words) this.mustSurvive.delete(word);
   }
 
-  /** Of two edits of one reading the later wins, as the user guide says. */
-  releaseEarlierEdits(readingIds) {
-    for (const [word, id] of this.mustSurvive) if (readingIds.includes(id)) this.mustSurvive.delete(word);
+  /** Of two edits of one record the later wins, as the user guide says. */
+  releaseEarlierEdits(recordIds) {
+    for (const [word, id] of this.mustSurvive) if (recordIds.includes(id)) this.mustSurvive.delete(word);
   }
 }
 
@@ -73,7 +78,8 @@ async function simulate(seed: number) {
     hands.push({ device, account: null, isSignedIn: false, adopted: [], deletedSignedOut: [] });
   }
 
-  const shownOn = async ({ device }) => wordsIn([device.store.profiles.live, await device.readings()]);
+  const entriesOn = async ({ device }) => [...(await device.readings()), ...(await device.doses())];
+  const shownOn = async (hand) => wordsIn([hand.device.store.profiles.live, await entriesOn(hand)]);
   const bring = (hand, words) => (hand.account ? diary.allow(words, hand.account) : hand.adopted.push(...words));
   const newWord = (hand, prefix) => {
     const word = `${prefix}-${(count += 1)}`;
@@ -124,12 +130,24 @@ async function simulate(seed: number) {
     if ((await hand.device.restore(backup).catch(unlessOffline)) === 'offline') return;
     // What the restore itself displaced must be in its copy. Only edits that it could not see lose to it.
     const copied = wordsIn(await hand.device.copies());
-    const ids = backup.readings.map(({ id }) => id);
+    const ids = [...backup.readings, ...backup.doses].map(({ id }) => id);
     if (!hand.isSignedIn) settleDeletions(hand);
     for (const { id, note } of backup.readings) if (isDeletedForGood(id, note)) diary.mustSurvive.set(note, id);
     if (!hand.isSignedIn) return;
     for (const [word, id] of diary.mustSurvive)
       if (ids.includes(id) && !copied.includes(word)) diary.mustSurvive.delete(word);
+  }
+
+  async function answerDose(hand, { profileId, dueWallTime }) {
+    const [name, answer] = [newWord(hand, 'typed'), oneOf(['taken', 'skipped'])];
+    const seen = (await hand.device.doses()).find(
+      (each) => each.profileId === profileId && each.dueWallTime === dueWallTime,
+    );
+    const { id } = await hand.device.answer({ ...seen, profileId, sourceId: profileId, name, dueWallTime }, answer);
+    diary.releaseEarlierEdits([id]);
+    diary.mustSurvive.set(name, id);
+    diary.answers.set(name, { profileId, dueWallTime, answer });
+    return name;
   }
 
   const withProfile = (act) => async (hand) => {
@@ -159,11 +177,22 @@ async function simulate(seed: number) {
       await hand.device.delete(reading.note);
       deleted(hand, [reading.note]);
     }),
+    /** There are few due times, so devices answer the same dose, and change their answers. */
+    answerDose: withProfile((hand, { id }) => answerDose(hand, { profileId: id, dueWallTime: oneOf(DUE_TIMES) })),
+    /** Half the time, another device has just changed the answer that this one clears. */
+    async clearDose(hand) {
+      const [dose, other] = [oneOf(await hand.device.doses()), oneOf(hands.filter((each) => each !== hand))];
+      if (!dose) return;
+      if (random() < 0.5 && (await shownOn(other)).includes(dose.name))
+        deletedWords.push(await answerDose(other, dose));
+      await hand.device.clearAnswer(dose);
+      deleted(hand, [dose.name]);
+    },
     changeUnit: withProfile((hand, { id }) =>
       updateProfile(hand.device.store, id, { glucoseUnit: oneOf(['mgdl', 'mmol']) }),
     ),
     deleteProfile: withProfile(async (hand, { id }) => {
-      deleted(hand, wordsIn(await hand.device.store.readings.live(id)));
+      deleted(hand, wordsIn((await entriesOn(hand)).filter(({ profileId }) => profileId === id)));
       await hand.device.deleteProfile(id);
     }),
     import: withProfile(async (hand, profile) => {
@@ -218,7 +247,7 @@ async function simulate(seed: number) {
         hand.account = null;
         return hand.device.signOutAndRemove();
       }
-      hand.restoredIds = (await hand.device.readings()).map(({ id }) => id);
+      hand.restoredIds = (await entriesOn(hand)).map(({ id }) => id);
       const account = hand.account && random() < 0.6 ? hand.account : accounts[random() < 0.75 ? 0 : 1];
       await signIn(hand, account, ({ about }) => {
         hand.wasAskedToAdd = about === 'otherAccount';
@@ -229,7 +258,7 @@ async function simulate(seed: number) {
       });
     },
   };
-  const weights = { log: 6, sync: 10, ...MIXES[seed % MIXES.length] };
+  const weights = { log: 6, answerDose: 3, sync: 10, ...MIXES[seed % MIXES.length] };
   const choices = Object.keys(actions).flatMap((name) => Array(weights[name] ?? 1).fill(name));
 
   const story = [];
@@ -255,6 +284,7 @@ async function simulate(seed: number) {
         await hand.device.signOut();
         await signIn(hand, account, ({ about }) => (about === 'otherAccount' ? 'remove' : 'keep'));
         await hand.device.sync();
+        for (const dose of await hand.device.doses()) expect(dose).toMatchObject(diary.answers.get(dose.name));
         if (isLastRound) found.push(...(await shownOn(hand)), ...wordsIn(await hand.device.copies()));
       }
     }
