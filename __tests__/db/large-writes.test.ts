@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { madeUpReadings } from '@/scripts/made-up-readings';
-import { replaceEverywhere } from '@/src/db/backups';
+import { replaceEverywhere } from '@/src/db/replace-logbook';
 import { Disk } from '@/src/db/engine/disk';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { ERASED } from '@/src/db/engine/storage';
@@ -101,4 +101,15 @@ test('after any writes and faults, also while rolling back, the disk holds exact
     }),
     { seed: 5, numRuns: 40 },
   );
+});
+
+test('a write is taken back also where a removal reports success and does not last, as in a browser', async () => {
+  const storage = new FailingStorage();
+  storage.removeMany = async () => undefined;
+  const disk = await Disk.open(storage);
+  const keys = Array.from({ length: 1500 }, (_, index) => `a/${index}`);
+  storage.failCall(3);
+  await expect(disk.write(Object.fromEntries(keys.map((key) => [key, '1'])))).rejects.toThrow();
+  expect(storage.values.has(keys[0])).toBe(true);
+  expect((await (await Disk.open(storage)).read(keys)).size).toBe(0);
 });

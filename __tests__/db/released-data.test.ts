@@ -4,7 +4,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import * as z from 'zod';
 
 import { allRecords } from '@/src/db/all-records';
-import { replaceHere } from '@/src/db/backups';
+import { replaceHere } from '@/src/db/replace-logbook';
 import { ownCopies, readCopy } from '@/src/db/copies';
 import { undoLastImport } from '@/src/db/csv-import-undo';
 import { healthLink } from '@/src/db/health-link';
@@ -64,6 +64,15 @@ describe.each(RELEASES)('data of release %s', (release) => {
     expect(healthLink(store)).toMatchObject({ profileId: first.id, reads: true });
     expect([store.device.get(snoozesKey), Object.keys(store.device.get(notificationIdsKey))].flat()).toHaveLength(2);
     expect(await undoLastImport(store, first.id, async () => undefined)).toEqual({ imported: 2, weights: 0, kept: 0 });
+  });
+
+  test.each(['x', '0', ''])('with "%s" for its version, the store opens just the same', async (format) => {
+    const [sound, damaged] = [{}, { format }].map(
+      (change) => new MemoryStorage(Object.entries({ ...JSON.parse(textOf('store')), ...change })),
+    );
+    for (const storage of [sound, damaged]) await Store.open(storage);
+    sound.values.delete(noticesKey.key);
+    expect(Object.fromEntries(damaged.values)).toMatchObject(Object.fromEntries(sound.values));
   });
 
   test('the backup restores whole', async () => {

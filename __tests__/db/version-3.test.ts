@@ -81,3 +81,12 @@ describe('the replaced logbook', () => {
     expect(ownCopies(store)).toHaveLength(1);
   });
 });
+
+test('an upgrade that is repeated leaves the keys and files that it has already changed', async () => {
+  const storage = new MemoryStorage(Object.entries(JSON.parse(textOf('store'))));
+  await Store.open(storage);
+  const once = new Map(storage.values);
+  storage.values.set('format', '2');
+  await Store.open(storage);
+  expect(storage.values).toEqual(once);
+});

@@ -9,6 +9,7 @@ import { anAccount, serverForTests } from '../support/server';
 jest.mock('@/services/secrets', () => require('../support/device-secrets'));
 
 const server = serverForTests();
+const otherServer = serverForTests();
 const OTHER = madeUpProfile({ name: 'Other' }, 2);
 const newAccount = async () => ({ ...(await anAccount(server)), origin: server.origin });
 const notesIn = (backup) => backup.readings.map(({ note }) => note).sort();
@@ -177,6 +178,27 @@ test.each([
   expect(await device.signIn(madeAgain, answer)).toEqual({ about: 'ownLogbook' });
   await device.sync();
   expect([await notesOf(madeAgain), (await device.copies()).map(notesIn)]).toEqual([shown, copied]);
+});
+
+test('what was kept for an account that is then deleted goes to the one made again at its address', async () => {
+  const { device, account } = await signedIn('sent');
+  await device.restore(await device.backUp());
+  await device.log('unsent');
+  await device.signOutAndRemove();
+  const email = `${account.accountId}@example.org`;
+  expect(stored(device)).not.toContain(email);
+
+  const onAnotherServer = { ...(await anAccount(otherServer)), origin: otherServer.origin, email };
+  for (const stranger of [await newAccount(), onAnotherServer]) {
+    await device.signIn(stranger);
+    expect([await device.notes(), await device.copies()]).toEqual([[], []]);
+    await device.signOut();
+  }
+
+  const madeAgain = { ...(await newAccount()), email };
+  await device.signIn(madeAgain);
+  await device.sync();
+  expect([await notesOf(madeAgain), (await device.copies()).map(notesIn)]).toEqual([['unsent'], [['sent']]]);
 });
 
 test('a logbook whose owner was lost to damage goes to no account unasked', async () => {

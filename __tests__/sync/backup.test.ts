@@ -1,5 +1,6 @@
 import { madeUpProfile, madeUpReadings } from '@/scripts/made-up-readings';
-import { backupText, replaceEverywhere, replaceHere } from '@/src/db/backups';
+import { backupText } from '@/src/db/backups';
+import { replaceEverywhere, replaceHere } from '@/src/db/replace-logbook';
 import { ownCopies, readCopy } from '@/src/db/copies';
 import { deleteProfile } from '@/src/db/profiles';
 import { Store } from '@/src/db/store';

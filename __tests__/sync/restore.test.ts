@@ -1,4 +1,4 @@
-import { replaceEverywhere, replaceHere } from '@/src/db/backups';
+import { replaceEverywhere, replaceHere } from '@/src/db/replace-logbook';
 import { storeSamplePage } from '@/src/db/health-import';
 import { healthLink, updateHealthLink } from '@/src/db/health-link';
 import { updateReading } from '@/src/db/readings';

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
 import { exchangeChanges } from '@/services/sync/exchange';
-import { backupText, replaceHere } from '@/src/db/backups';
+import { backupText } from '@/src/db/backups';
+import { replaceHere } from '@/src/db/replace-logbook';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { Store } from '@/src/db/store';
 import { compareVersions } from '@/src/domain/merge';

@@ -1,7 +1,8 @@
 import { madeUpId, madeUpProfile, seededRandom } from '@/scripts/made-up-readings';
 import { ApiError } from '@/services/api/request';
 import { exchangeChanges } from '@/services/sync/exchange';
-import { backupText, replaceEverywhere } from '@/src/db/backups';
+import { backupText } from '@/src/db/backups';
+import { replaceEverywhere } from '@/src/db/replace-logbook';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { previewImport, storeImport } from '@/src/db/csv-import';
 import { isStandIn } from '@/src/db/profile-recovery';

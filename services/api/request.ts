@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 
+import { parsedJson } from '@/src/db/engine/damage';
 import { type ErrorCode, errorReplySchema, ERROR_STATUS } from '@/src/validators/api';
 
 export type ApiFailure = ErrorCode | 'unreachable' | 'notOurServer';
@@ -27,14 +28,6 @@ export interface Call {
 const TIMEOUT_MS = 45_000;
 const LARGE_TIMEOUT_MS = 600_000;
 
-function parseJson<Value>(text: string, schema: z.ZodType<Value>): Value | undefined {
-  try {
-    return schema.parse(JSON.parse(text));
-  } catch {
-    return undefined;
-  }
-}
-
 /** A proxy in front of the server answers with a status of its own and no code. */
 function failureOfStatus(status: number): ApiFailure {
   if (status === ERROR_STATUS.signedOut) return 'signedOut';
@@ -54,12 +47,12 @@ export async function request(server: string, token: string | null, call: Call):
     .then(async (response) => ({ ok: response.ok, status: response.status, text: await response.text() }))
     .catch(() => Promise.reject(new ApiError('unreachable')))
     .finally(() => clearTimeout(timer));
-  if (!ok) throw new ApiError(parseJson(text, errorReplySchema)?.error ?? failureOfStatus(status));
+  if (!ok) throw new ApiError(errorReplySchema.safeParse(parsedJson(text)).data?.error ?? failureOfStatus(status));
   return text;
 }
 
 export function readReply<Value>(text: string, schema: z.ZodType<Value>): Value {
-  const value = parseJson(text, schema);
+  const value = schema.safeParse(parsedJson(text)).data;
   if (value === undefined) throw new ApiError('notOurServer');
   return value;
 }

@@ -1,6 +1,6 @@
 import { isSignedIn } from '@/services/account/session';
 import { syncNow } from '@/services/sync/runner';
-import { replaceEverywhere, replaceHere } from '@/src/db/backups';
+import { replaceEverywhere, replaceHere } from '@/src/db/replace-logbook';
 import type { Store } from '@/src/db/store';
 import { BackupError, type BackupFile } from '@/src/validators/backup';
 

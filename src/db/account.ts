@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { idSchema } from '@/src/validators/records';
 
-import { deviceKey } from './engine/device-values';
+import { type DeviceKey, deviceKey } from './engine/device-values';
 import type { Transaction } from './transaction';
 
 const accountSchema = z.object({
@@ -30,7 +30,11 @@ const syncProgressSchema = z.object({
   /** Set from starting over until a whole sync has ended. */
   catchingUp: z.enum(CATCH_UPS).optional(),
 });
-export const syncProgressKey = deviceKey('syncMark', syncProgressSchema, { lastSyncAt: null });
+export const syncProgressKey: DeviceKey<z.infer<typeof syncProgressSchema>> = {
+  ...deviceKey('syncMark', syncProgressSchema, { lastSyncAt: null }),
+  // It may have told of a restore, which the account's deletions must not undo.
+  ifDamaged: { lastSyncAt: null, catchingUp: 'alone' },
+};
 
 export function startSyncOver(transaction: Transaction, reason: CatchUp = 'resend'): void {
   const { catchingUp: unfinished = reason } = transaction.deviceValue(syncProgressKey);

@@ -1,10 +1,11 @@
+import { v5 as uuidFromName } from 'uuid';
 import * as z from 'zod';
 
 import { type BackupFile, BackupError, parseBackup } from '@/src/validators/backup';
 import { countLive } from '@/src/validators/record-sets';
 import { idSchema, instantSchema } from '@/src/validators/records';
 
-import { accountKey } from './account';
+import { type Account, accountKey } from './account';
 import { deviceKey, FILE_PREFIX } from './engine/device-values';
 import type { Store } from './store';
 import type { Transaction } from './transaction';
@@ -19,6 +20,8 @@ const copySchema = z.object({
   holds: z.enum(['replaced', 'unsent']),
   /** An account's id. Null for a logbook without one, until an account takes it up. */
   owner: z.string().nullable(),
+  /** A digest of the owner's server and e-mail address, which outlast a deleted account's id. */
+  address: z.string().optional(),
   profileIds: z.array(idSchema),
   counts: z.record(z.string(), z.int()),
 });
@@ -28,6 +31,11 @@ export type Copy = z.infer<typeof copySchema>;
 export const copiesKey = deviceKey('copies', z.array(copySchema), []);
 const COPY_FOLDER = 'copy/';
 export const copyFile = (id: number): string => COPY_FOLDER + id;
+
+export const addressOf = ({ server, email }: Account): string => uuidFromName(`${server}/${email}`, uuidFromName.URL);
+
+const ownedBy = (account: Account | null): Pick<Copy, 'owner' | 'address'> =>
+  account ? { owner: account.accountId, address: addressOf(account) } : { owner: null, address: undefined };
 
 export function copyEntry(id: number, backup: BackupFile, owner: Copy['owner']): Copy {
   const profileIds = backup.profiles.map((profile) => profile.id);
@@ -42,9 +50,9 @@ export function keepCopy(
 ): void {
   const copies = transaction.deviceValue(copiesKey);
   const id = Math.max(backup.exportedAt, ...copies.map((copy) => copy.id + 1));
-  const owner = transaction.deviceValue(accountKey)?.accountId ?? null;
+  const { owner, address } = ownedBy(transaction.deviceValue(accountKey));
   transaction.setDeviceFile(copyFile(id), JSON.stringify(backup));
-  transaction.setDeviceValue(copiesKey, [{ ...copyEntry(id, backup, owner), holds, counts }, ...copies]);
+  transaction.setDeviceValue(copiesKey, [{ ...copyEntry(id, backup, owner), address, holds, counts }, ...copies]);
 }
 
 /** The replaced logbooks that whoever's logbook is on the device may see, newest first. */
@@ -69,10 +77,10 @@ export function eraseCopy(transaction: Transaction, { id }: Copy): void {
   transaction.setDeviceValue(copiesKey, others);
 }
 
-export function handOverCopies(transaction: Transaction, from: string | null, to: string | null): void {
+export function handOverCopies(transaction: Transaction, isHanded: (copy: Copy) => boolean, to: Account | null): void {
   const copies = transaction
     .deviceValue(copiesKey)
-    .map((copy) => (copy.owner === from ? { ...copy, owner: to } : copy));
+    .map((copy) => (isHanded(copy) ? { ...copy, ...ownedBy(to) } : copy));
   transaction.setDeviceValue(copiesKey, copies);
 }
 

@@ -1,6 +1,7 @@
+import type { Disk } from './engine/disk';
 import type { Migration } from './engine/migrations';
 import type { Batch } from './engine/storage';
-import { toVersion3 } from './version-3';
+import { hasKeysOfVersion2, toVersion3 } from './version-3';
 
 export const DATABASE_NAME = 'glucose-log';
 
@@ -10,3 +11,6 @@ export const MIGRATIONS: readonly Migration[] = [
   async (): Promise<Batch> => ({}),
   toVersion3,
 ];
+
+/** For a store whose version number is damaged. A step that is added above needs its case here. */
+export const versionByKeys = (disk: Disk): number => (hasKeysOfVersion2(disk) ? 2 : 3);

@@ -17,7 +17,7 @@ export async function takeIn(store: Store, transaction: Transaction, changes: Re
   const tellOfProfile = ({ id }: AnyRecord): void => addNotice(transaction, { about: 'profileBack', profileId: id });
 
   function keepFrom(incoming: AnyRecord, held: AnyRecord, kind: RecordKind): Entry<AnyRecord> | null {
-    const isMerging = catchingUp === 'merge' && incoming.deleted;
+    const isMerging = (catchingUp === 'merge' || catchingUp === 'alone') && incoming.deleted;
     if (!isMerging && !isUnknownTo(incoming, held)) return null;
     if (isMerging) keptCounts.mergedBack += 1;
     else if (kind === 'profiles') tellOfProfile(held);

@@ -6,11 +6,12 @@ import type { Records } from '@/src/validators/records';
 
 import { type Account, accountKey, startSyncOver, syncProgressKey } from './account';
 import { allRecords } from './all-records';
-import { backupOf, eraseLogbook } from './backups';
-import { copiesKey, eraseCopy, handOverCopies, keepCopy, readCopy } from './copies';
+import { backupOf } from './backups';
+import { addressOf, copiesKey, type Copy, eraseCopy, handOverCopies, keepCopy, readCopy } from './copies';
 import { DAMAGED_PREFIX } from './engine/damage';
 import { addNotice } from './notices';
 import { readOutbox } from './outbox';
+import { eraseLogbook, keepCopyOfLogbook } from './replace-logbook';
 import { withdrawn } from './stamps';
 import type { Store } from './store';
 import type { Transaction } from './transaction';
@@ -52,22 +53,22 @@ export async function signInQuestion(store: Store, accountId: string, isNew: boo
 
 /** Takes the logbook off this device and deletes nothing in its account. What only this device has is kept for it. */
 export async function removeLogbook(store: Store, transaction: Transaction): Promise<void> {
-  const unsent = await unsentRecords(store);
+  const [held, unsent] = [await allRecords(store), await unsentRecords(store)];
   if (standsAlone(store) && store.profiles.live.length > 0) {
-    keepCopy(transaction, 'replaced', backupOf(await allRecords(store), store.now()));
+    keepCopyOfLogbook(store, transaction, held);
   } else if (countRecords(unsent) > 0) {
     const ownerIds = new Set(RECORD_KINDS.flatMap((kind) => unsent[kind].map(ownerOf)));
     const profiles = store.profiles.live.filter(({ id }) => ownerIds.has(id));
     keepCopy(transaction, 'unsent', backupOf({ ...unsent, profiles }, store.now()), countLive(unsent));
   }
-  await eraseLogbook(store, transaction);
+  await eraseLogbook(store, transaction, held);
   transaction.eraseFolder(DAMAGED_PREFIX);
   transaction.setDeviceValue(accountKey, null);
   transaction.setDeviceValue(syncProgressKey, { lastSyncAt: null });
 }
 
 async function bringBackUnsent(store: Store, transaction: Transaction, accountId: string): Promise<void> {
-  for (const copy of store.device.get(copiesKey)) {
+  for (const copy of transaction.deviceValue(copiesKey)) {
     if (copy.holds !== 'unsent' || copy.owner !== accountId) continue;
     // A damaged one stays where it is, and must not block signing in.
     const records = await readCopy(store, copy).catch((error: unknown) =>
@@ -101,7 +102,10 @@ export function linkAccount(store: Store, account: Account, choice: SignInChoice
     if (!isSameAccount || transaction.deviceValue(syncProgressKey).catchingUp === 'alone') {
       transaction.setDeviceValue(syncProgressKey, { lastSyncAt: null, catchingUp: 'merge' });
     }
-    if (!previousId) handOverCopies(transaction, null, account.accountId);
+    // A server has one account for an address, so any other that had this one has been deleted.
+    const isInherited = ({ owner, address }: Copy): boolean =>
+      owner === null ? !previousId : address === addressOf(account);
+    handOverCopies(transaction, isInherited, account);
     await bringBackUnsent(store, transaction, account.accountId);
     transaction.setDeviceValue(accountKey, account);
   });
@@ -111,7 +115,7 @@ export function linkAccount(store: Store, account: Account, choice: SignInChoice
 export function unlinkAccount(store: Store): Promise<void> {
   return store.write((transaction) => {
     const account = store.device.get(accountKey);
-    if (account) handOverCopies(transaction, account.accountId, null);
+    if (account) handOverCopies(transaction, ({ owner }) => owner === account.accountId, null);
     transaction.setDeviceValue(accountKey, null);
     startSyncOver(transaction, 'alone');
   });

@@ -1,19 +1,20 @@
 import { oneAtATime } from '@/src/domain/one-at-a-time';
+import { homeDayOf } from '@/src/domain/reading-id';
 import type { Dated } from '@/src/validators/kind-rules';
 import { recordKinds } from '@/src/validators/record-kinds';
 import { RECORD_KINDS } from '@/src/validators/record-sets';
 import type { AnyRecord, RecordKind, RecordOf, Records } from '@/src/validators/records';
 
-import { Damage } from './engine/damage';
 import { DayTable } from './engine/day-table';
 import { type DeviceKey, DeviceValues, FILE_PREFIX } from './engine/device-values';
 import { Disk } from './engine/disk';
+import { JOURNAL_KEY } from './engine/journal';
 import { bringUpToDate } from './engine/migrations';
 import { SmallTable } from './engine/small-table';
 import type { KeyValueStorage } from './engine/storage';
 import type { Table } from './engine/table';
-import { MIGRATIONS } from './format';
-import { repairAfterDamage } from './repair';
+import { MIGRATIONS, versionByKeys } from './format';
+import { repairAfterDamage, repairHalfWrite } from './repair';
 import { type Edits, Transaction } from './transaction';
 
 /** Called after each write, with the records it changed: none when it set only device values. */
@@ -29,7 +30,6 @@ export class Store implements Tables {
   readonly readings: DayTable<RecordOf<'readings'>>;
   readonly doses: DayTable<RecordOf<'doses'>>;
   readonly device: DeviceValues;
-  readonly damage = new Damage();
   private readonly listeners = new Set<StoreListener>();
   private readonly inTurn = oneAtATime();
   private needsRepair = false;
@@ -38,7 +38,7 @@ export class Store implements Tables {
     readonly disk: Disk,
     readonly now: () => number,
   ) {
-    this.device = new DeviceValues(disk, this.damage);
+    this.device = new DeviceValues(disk);
     this.profiles = this.smallTable('profiles');
     this.pills = this.smallTable('pills');
     this.reminders = this.smallTable('reminders');
@@ -48,11 +48,12 @@ export class Store implements Tables {
 
   static async open(storage: KeyValueStorage, now = (): number => Date.now()): Promise<Store> {
     const disk = await Disk.open(storage);
-    await bringUpToDate(disk, MIGRATIONS);
+    await bringUpToDate(disk, MIGRATIONS, versionByKeys);
     const store = new Store(disk, now);
     await Promise.all([store.device.open(), ...RECORD_KINDS.map((kind) => store.table(kind).open())]);
-    store.damage.onFound = () => void store.repair();
-    if (store.damage.keys.length > 0) await store.repair();
+    if (disk.damage.keys.includes(JOURNAL_KEY)) await repairHalfWrite(store);
+    disk.damage.onFound = () => void store.repair();
+    if (disk.damage.keys.length > 0) await store.repair();
     return store;
   }
 
@@ -108,11 +109,11 @@ export class Store implements Tables {
   }
 
   private smallTable<Kind extends RecordKind>(kind: Kind): SmallTable<RecordOf<Kind>> {
-    return new SmallTable<RecordOf<Kind>>(kind, recordKinds[kind].schema, this.disk, this.damage);
+    return new SmallTable<RecordOf<Kind>>(kind, recordKinds[kind].schema, this.disk);
   }
 
   private dayTable<Kind extends RecordKind, Held extends RecordOf<Kind> & Dated>(kind: Kind): DayTable<Held> {
     const { schema, paging } = recordKinds[kind];
-    return new DayTable(kind, schema, paging as DayTable<Held>['paging'], this.disk, this.damage);
+    return new DayTable(kind, schema, paging as DayTable<Held>['paging'], homeDayOf, this.disk);
   }
 }

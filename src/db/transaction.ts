@@ -95,7 +95,8 @@ export class Transaction {
 
   /** Gives the records that changed, or null when there was nothing to write. */
   async commit(): Promise<Records | null> {
-    const { damage, disk, device } = this.store;
+    const { disk, device } = this.store;
+    const { damage } = disk;
     const batch = { ...damage.batchFor(this.store.now()), ...this.rawValues, ...Object.fromEntries(this.deviceTexts) };
     for (const writes of this.writes.values()) writes.writeTo(batch);
     if (Object.keys(batch).length === 0) return null;

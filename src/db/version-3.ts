@@ -11,6 +11,7 @@ import { parsedJson } from './engine/damage';
 import { FILE_PREFIX } from './engine/device-values';
 import type { Disk } from './engine/disk';
 import { RowCodec } from './engine/row-codec';
+import { entrySchemaOf } from './engine/small-table';
 import { type Batch, ERASED, erasing } from './engine/storage';
 import type { Entry } from './engine/table';
 
@@ -19,20 +20,31 @@ const isForgotten = ({ record }: Entry<AnyRecord>): boolean => record.deleted &&
 
 const copiedSchema = recordSetSchema.extend({ version: z.int(), exportedAt: z.int() });
 
-async function renamed(disk: Disk, from: string, to: string): Promise<Batch> {
+/** Version 2 paged only readings, so the keys of its indexes name no kind. */
+const oldIndexKeys = ({ keys }: Disk): string[] =>
+  [...keys.keysUnder('moved/'), ...keys.keysUnder('outbox/')].filter((key) => !(key.split('/')[1] in recordKinds));
+
+/** A file was a folder of numbered JSON strings, and is now one value. */
+const oldFileFolders = ({ keys }: Disk): string[] =>
+  keys.foldersUnder('file/').filter((folder) => keys.has(`${folder}0`));
+
+export const hasKeysOfVersion2 = (disk: Disk): boolean =>
+  disk.keys.keysIn('catalog/').size + oldIndexKeys(disk).length + oldFileFolders(disk).length > 0;
+
+async function renamedIndexes(disk: Disk): Promise<Batch> {
   const batch: Batch = {};
-  for (const [key, text] of await disk.read(disk.keys.keysUnder(from))) {
-    Object.assign(batch, { [key]: ERASED, [to + key.slice(from.length)]: text });
+  for (const [key, text] of await disk.read(oldIndexKeys(disk))) {
+    Object.assign(batch, { [key]: ERASED, [key.replace('/', '/readings/')]: text });
   }
   return batch;
 }
 
-/** A file was a folder of JSON strings, and is now one value. */
 async function joinedFiles(disk: Disk): Promise<Batch> {
-  const batch = erasing(disk.keys.keysUnder('file/'));
-  for (const folder of disk.keys.foldersUnder('file/')) {
+  const batch: Batch = {};
+  for (const folder of oldFileFolders(disk)) {
     const keys = [...disk.keys.keysIn(folder)].map((_, index) => folder + index);
     const parts = await disk.read(keys);
+    Object.assign(batch, erasing(keys));
     batch[folder.slice(0, -1)] = keys.map((key) => parsedJson(parts.get(key) ?? '') ?? parts.get(key)).join('');
   }
   return batch;
@@ -60,7 +72,7 @@ async function rewrittenPages(disk: Disk, usedProfileIds: Set<string>): Promise<
 }
 
 async function smallEntries(disk: Disk, kind: RecordKind): Promise<[key: string, Entry<AnyRecord>][]> {
-  const schema = z.object({ record: recordKinds[kind].schema as z.ZodType<AnyRecord>, queued: z.boolean() });
+  const schema = entrySchemaOf<AnyRecord>(recordKinds[kind].schema);
   return [...(await disk.read(disk.keys.keysUnder(`${kind}/`)))].flatMap(([key, text]) => {
     const entry = schema.safeParse(parsedJson(text)).data;
     return entry ? [[key, entry]] : [];
@@ -117,8 +129,7 @@ export async function toVersion3(disk: Disk): Promise<Batch> {
   const files = await joinedFiles(disk);
   return {
     ...erasing(['catalog', ...disk.keys.keysUnder('catalog/')]),
-    ...(await renamed(disk, 'moved/', 'moved/readings/')),
-    ...(await renamed(disk, 'outbox/', 'outbox/readings/')),
+    ...(await renamedIndexes(disk)),
     ...files,
     ...(await datedCopy(disk, files)),
     ...(await rewrittenPages(disk, usedProfileIds)),

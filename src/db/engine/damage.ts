@@ -23,10 +23,10 @@ export class Damage {
     this.onFound();
   }
 
-  /** Undefined for a damaged value, which is reported. */
-  decode<Value>(key: string, text: string, schema: z.ZodType<Value>): Value | undefined {
+  /** Undefined for a damaged value, which is reported. `standIn` is then stored in its place. */
+  decode<Value>(key: string, text: string, schema: z.ZodType<Value>, standIn?: Value): Value | undefined {
     const parsed = schema.safeParse(parsedJson(text));
-    if (!parsed.success) this.report(key, text);
+    if (!parsed.success) this.report(key, text, standIn === undefined ? ERASED : JSON.stringify(standIn));
     return parsed.data;
   }
 

@@ -3,7 +3,7 @@ import type * as z from 'zod';
 import { dayOf, type DayRange } from '@/src/domain/wall-clock';
 import type { Dated, DayPaging } from '@/src/validators/kind-rules';
 
-import { type Damage, parsedJson } from './damage';
+import { parsedJson } from './damage';
 import { DayWrites } from './day-writes';
 import type { Disk } from './disk';
 import { MovedIndex } from './moved-index';
@@ -39,12 +39,12 @@ export class DayTable<Held extends Dated> implements Table<Held> {
     readonly name: string,
     schema: z.ZodObject,
     readonly paging: DayPaging<Held>,
+    dayNamedBy: (id: string) => number,
     private readonly disk: Disk,
-    private readonly damage: Damage,
   ) {
     this.codec = new RowCodec(schema, paging.columns);
     this.outbox = new OutboxBlocks(name, disk.keys);
-    this.moved = new MovedIndex(name, disk, damage, () => this.daysOfAll());
+    this.moved = new MovedIndex(name, disk, dayNamedBy, () => this.daysOfAll());
   }
 
   async open(): Promise<void> {}
@@ -171,7 +171,7 @@ export class DayTable<Held extends Dated> implements Table<Held> {
       const entry = this.codec.decode(row, profileId);
       if (entry) entries.push(entry);
     }
-    if (!Array.isArray(rows) || entries.length < rows.length) this.damage.report(key, text, this.encode(entries));
+    if (!Array.isArray(rows) || entries.length < rows.length) this.disk.damage.report(key, text, this.encode(entries));
     return this.pageOf(entries);
   }
 

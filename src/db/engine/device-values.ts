@@ -1,9 +1,8 @@
 import type * as z from 'zod';
 
-import type { Damage } from './damage';
 import type { Disk } from './disk';
 
-export const DEVICE_PREFIX = 'device/';
+const DEVICE_PREFIX = 'device/';
 export const FILE_PREFIX = 'file/';
 
 /** Names a small value that stays on this device: never synced, backed up or restored. */
@@ -11,6 +10,8 @@ export interface DeviceKey<Value> {
   key: string;
   schema: z.ZodType<Value>;
   initial: Value;
+  /** Takes the place of a damaged value, where `initial` would not be safe. */
+  ifDamaged?: Value;
 }
 
 export function deviceKey<Value>(name: string, schema: z.ZodType<Value>, initial: NoInfer<Value>): DeviceKey<Value> {
@@ -21,22 +22,19 @@ export class DeviceValues {
   private texts = new Map<string, string>();
   private readonly parsed = new Map<string, unknown>();
 
-  constructor(
-    private readonly disk: Disk,
-    private readonly damage: Damage,
-  ) {}
+  constructor(private readonly disk: Disk) {}
 
   async open(): Promise<void> {
     this.texts = await this.disk.read(this.disk.keys.keysUnder(DEVICE_PREFIX));
   }
 
   /** The same object until the value changes. */
-  get<Value>({ key, schema, initial }: DeviceKey<Value>): Value {
+  get<Value>({ key, schema, initial, ifDamaged = initial }: DeviceKey<Value>): Value {
     const text = this.texts.get(key);
     if (!text) return initial;
     if (!this.parsed.has(key)) {
-      const value = this.damage.decode(key, text, schema);
-      this.parsed.set(key, value === undefined ? initial : value);
+      const value = this.disk.damage.decode(key, text, schema, ifDamaged);
+      this.parsed.set(key, value === undefined ? ifDamaged : value);
     }
     return this.parsed.get(key) as Value;
   }

@@ -1,5 +1,6 @@
 import { oneAtATime } from '@/src/domain/one-at-a-time';
 
+import { Damage } from './damage';
 import { StoreError, type StoreFailure } from './errors';
 import { JOURNAL_KEY, rollBack, setWithJournal } from './journal';
 import { KeyIndex } from './key-index';
@@ -21,14 +22,16 @@ export class Disk {
   private constructor(
     private readonly storage: KeyValueStorage,
     readonly keys: KeyIndex,
+    readonly damage: Damage,
   ) {}
 
   static async open(storage: KeyValueStorage): Promise<Disk> {
     const list = (): Promise<string[]> => storage.getAllKeys().catch(failingAs('readFailed', 'list of keys'));
     const keys = await list();
-    if (!keys.includes(JOURNAL_KEY)) return new Disk(storage, new KeyIndex(keys));
-    await rollBack(storage).catch(failingAs('writeFailed', JOURNAL_KEY));
-    return new Disk(storage, new KeyIndex(await list()));
+    const damage = new Damage();
+    if (!keys.includes(JOURNAL_KEY)) return new Disk(storage, new KeyIndex(keys), damage);
+    await rollBack(storage, (text) => damage.report(JOURNAL_KEY, text)).catch(failingAs('writeFailed', JOURNAL_KEY));
+    return new Disk(storage, new KeyIndex(await list()), damage);
   }
 
   /** Absent and erased keys are left out of the result. */

@@ -2,8 +2,10 @@
 // while it is there, the batch counts as not written and is taken back.
 import * as z from 'zod';
 
+import { parsedJson } from './damage';
+import { StoreError } from './errors';
 import { addValue, getWhole, partKeys } from './long-values';
-import { type Batch, erasing, getAll, type KeyValueStorage, removeErased, setAll } from './storage';
+import { type Batch, erasing, getAll, inCalls, type KeyValueStorage, removeErased, setAll } from './storage';
 
 export const JOURNAL_KEY = 'journal';
 const journalSchema = z.record(z.string(), z.string());
@@ -30,14 +32,31 @@ export async function setWithJournal(
   await eraseJournal(storage, journal[JOURNAL_KEY]);
 }
 
-/** Takes back an unfinished batch, if there is one. Safe to interrupt and repeat. */
-export async function rollBack(storage: KeyValueStorage): Promise<void> {
+/** Last call first, writing only what differs, so that it needs no room that the batch did not have. */
+async function putBack(storage: KeyValueStorage, before: Batch): Promise<void> {
+  for (const call of inCalls(Object.keys(before)).reverse()) {
+    const entries = call.map((key) => [key, before[key]]);
+    // Removing what the batch added makes room. Only a write is sure to last, so what is left of it is written over.
+    await removeErased(storage, Object.fromEntries(entries));
+    const stored = await getAll(storage, call);
+    await setAll(storage, Object.fromEntries(entries.filter(([, text], at) => text !== stored[at])));
+  }
+}
+
+function refuseDamaged(): never {
+  throw new StoreError('damaged', JOURNAL_KEY);
+}
+
+/** Takes back an unfinished batch, if there is one. Safe to interrupt and repeat. A damaged journal changes nothing. */
+export async function rollBack(
+  storage: KeyValueStorage,
+  onDamaged: (text: string) => void = refuseDamaged,
+): Promise<void> {
   const [stored] = await getAll(storage, [JOURNAL_KEY]);
   if (!stored) return;
-  const before = journalSchema.parse(JSON.parse((await getWhole(storage, [JOURNAL_KEY]))[0]));
-  // On a full disk, removing what the batch added makes room for the rest.
-  await removeErased(storage, before);
-  await setAll(storage, before);
-  await removeErased(storage, before);
+  const [text] = await getWhole(storage, [JOURNAL_KEY]);
+  const before = journalSchema.safeParse(parsedJson(text)).data;
+  if (!before) return onDamaged(text);
+  await putBack(storage, before);
   await eraseJournal(storage, stored);
 }

@@ -1,8 +1,6 @@
 import * as z from 'zod';
 
-import { homeDayOf } from '@/src/domain/reading-id';
-
-import { type Damage, parsedJson } from './damage';
+import { parsedJson } from './damage';
 import type { Disk } from './disk';
 
 const movedSchema = z.record(z.string(), z.int());
@@ -16,7 +14,7 @@ export class MovedIndex {
   constructor(
     tableName: string,
     private readonly disk: Disk,
-    private readonly damage: Damage,
+    private readonly dayNamedBy: (id: string) => number,
     private readonly scanPages: () => Promise<[id: string, day: number][]>,
   ) {
     this.folder = `moved/${tableName}/`;
@@ -40,7 +38,7 @@ export class MovedIndex {
   }
 
   dayHolding(id: string): number {
-    return (this.lists.size > 0 ? this.lists.get(this.keyOf(id))?.[id] : undefined) ?? homeDayOf(id);
+    return (this.lists.size > 0 ? this.lists.get(this.keyOf(id))?.[id] : undefined) ?? this.dayNamedBy(id);
   }
 
   listAt(key: string): MovedDays {
@@ -59,12 +57,12 @@ export class MovedIndex {
       // A write that finished meanwhile has left a newer list.
       if (this.lists.has(key)) continue;
       this.lists.set(key, days);
-      if (!stored) this.damage.report(key, text, JSON.stringify(days));
+      if (!stored) this.disk.damage.report(key, text, JSON.stringify(days));
     }
   }
 
   private async rebuild(key: string): Promise<MovedDays> {
     const held = await this.scanPages();
-    return Object.fromEntries(held.filter(([id, day]) => this.keyOf(id) === key && day !== homeDayOf(id)));
+    return Object.fromEntries(held.filter(([id, day]) => this.keyOf(id) === key && day !== this.dayNamedBy(id)));
   }
 }

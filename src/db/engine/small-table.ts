@@ -1,6 +1,5 @@
 import * as z from 'zod';
 
-import type { Damage } from './damage';
 import type { Disk } from './disk';
 import { StoreError } from './errors';
 import { type Batch, ERASED } from './storage';
@@ -8,6 +7,9 @@ import { asErased, type Entry, type Resolve, type Stored, type Table, type Write
 
 type Small = Stored & { profileId?: string };
 const ownerOf = (record: Small): string => record.profileId ?? record.id;
+
+export const entrySchemaOf = <Held>(record: z.ZodType<Held>): z.ZodType<Entry<Held>> =>
+  z.object({ record, queued: z.boolean() });
 
 /** For kinds with few records: one key each, all held in memory. */
 export class SmallTable<Held extends Small> implements Table<Held> {
@@ -20,14 +22,13 @@ export class SmallTable<Held extends Small> implements Table<Held> {
     readonly name: string,
     readonly schema: z.ZodType<Held>,
     private readonly disk: Disk,
-    private readonly damage: Damage,
   ) {}
 
   async open(): Promise<void> {
-    const entrySchema = z.object({ record: this.schema, queued: z.boolean() });
+    const entrySchema = entrySchemaOf(this.schema);
     const entries = new Map<string, Entry<Held>>();
     for (const [key, text] of await this.disk.read(this.disk.keys.keysUnder(`${this.name}/`))) {
-      const entry = this.damage.decode(key, text, entrySchema);
+      const entry = this.disk.damage.decode(key, text, entrySchema);
       if (entry) entries.set(entry.record.id, entry);
     }
     this.accept(entries, true);

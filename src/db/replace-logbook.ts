@@ -1,0 +1,73 @@
+import { isSameBarStamp } from '@/src/domain/merge';
+import { byKind, filterRecords, ownerOf, recordsBy } from '@/src/validators/record-sets';
+import type { Records } from '@/src/validators/records';
+
+import { startSyncOver } from './account';
+import { allRecords } from './all-records';
+import { backupOf } from './backups';
+import { keepCopy } from './copies';
+import { forgetImport } from './csv-import-undo';
+import { healthLinkKey } from './health-link';
+import { noticesKey } from './notices';
+import { profilesInDoubtKey } from './profile-recovery';
+import { blankedWithProfiles } from './profiles';
+import { stamped } from './stamps';
+import type { Store } from './store';
+import type { Transaction } from './transaction';
+
+export function keepCopyOfLogbook(store: Store, transaction: Transaction, held: Records): void {
+  if (store.profiles.live.length > 0) keepCopy(transaction, 'replaced', backupOf(held, store.now()));
+}
+
+/** The user did not reject the health samples that go with a logbook, so the next import may bring them back. */
+function rewindHealthImport(store: Store, transaction: Transaction): void {
+  const link = store.device.get(healthLinkKey);
+  if (link) transaction.setDeviceValue(healthLinkKey, { ...link, cursors: {} });
+}
+
+/** Leaves no record on this device, nor anything noted about one, and tells no other device. `held` is all it has. */
+export async function eraseLogbook(store: Store, transaction: Transaction, held: Records): Promise<void> {
+  await transaction.erase(held);
+  for (const { id } of store.profiles.all) forgetImport(transaction, id);
+  transaction.setDeviceValue(noticesKey, []);
+  transaction.setDeviceValue(profilesInDoubtKey, {});
+  rewindHealthImport(store, transaction);
+}
+
+/** Replaces the logbook with edits made now, which sync carries to every device. */
+export async function replaceEverywhere(store: Store, transaction: Transaction, replacement: Records): Promise<void> {
+  const previous = await allRecords(store);
+  keepCopyOfLogbook(store, transaction, previous);
+  rewindHealthImport(store, transaction);
+  const keptIds = byKind((kind) => new Set(replacement[kind].map(({ id }) => id)));
+  const lacking = filterRecords(previous, ({ id }, kind) => !keptIds[kind].has(id));
+  const [ofKeptProfiles, ofOthers] = [true, false].map((isKept) =>
+    filterRecords(lacking, (record) => keptIds.profiles.has(ownerOf(record)) === isKept && !(isKept && record.deleted)),
+  );
+  const removed = recordsBy((kind) => ofKeptProfiles[kind].map((record) => ({ ...record, deleted: true })));
+  for (const records of [removed, blankedWithProfiles(ofOthers)]) {
+    await transaction.save({
+      ...records,
+      readings: records.readings.map((each) => ({ ...each, healthSampleId: null })),
+    });
+  }
+
+  const now = store.now();
+  await transaction.put(replacement, (record, held, kind) => {
+    if (!held) return stamped(record, now, held);
+    // What already equals the backup is left alone, or every device would fetch it, and write it to its health store, again.
+    if (isSameBarStamp(held.record, record)) return null;
+    const updatedAt = Math.max(now, held.record.updatedAt + 1);
+    const isProfileBack = kind === 'profiles' && held.record.deleted;
+    return stamped(isProfileBack ? { ...record, revivedAt: updatedAt } : record, updatedAt, held);
+  });
+}
+
+/** Replaces the logbook on this device alone. Records keep their age, so an old backup cannot undo newer edits. */
+export async function replaceHere(store: Store, transaction: Transaction, replacement: Records): Promise<void> {
+  const previous = await allRecords(store);
+  keepCopyOfLogbook(store, transaction, previous);
+  await eraseLogbook(store, transaction, previous);
+  await transaction.put(replacement, (record) => ({ record, queued: true }));
+  startSyncOver(transaction, 'alone');
+}
