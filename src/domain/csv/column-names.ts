@@ -70,7 +70,7 @@ export const mentionsCircumstance = mentioning(CIRCUMSTANCE_WORDS);
 const mentionsIdentifier = mentioning(IDENTIFIER_WORDS);
 const isIdentifierName = oneOf(IDENTIFIER_NAMES);
 export const mentionsOtherQuantity = mentioning(NOT_GLUCOSE_WORDS);
-export const mentionsCalibration = mentioning(CALIBRATION_WORDS);
+const mentionsCalibration = mentioning(CALIBRATION_WORDS);
 
 const GLUCOSE_WORDS = phrasesOf(PHRASES.glucose);
 // "bg" counts only as a word of its own.

@@ -13,7 +13,7 @@ const byMinute = (a: { minute: number }, b: { minute: number }): number => a.min
 type Compared = AsImported & { utcOffsetMinutes: number | null };
 
 /** Clocks go back by an hour between 23:00 and 04:00. At other times, two offsets only mean that someone travelled. */
-export const mayOccurTwice = ({ minute, utcOffsetMinutes }: Compared): boolean =>
+const mayOccurTwice = ({ minute, utcOffsetMinutes }: Compared): boolean =>
   utcOffsetMinutes !== null && (minute < 4 * 60 || minute >= 23 * 60);
 
 function hasSameValue(row: FileReading, other: Compared): boolean {

@@ -31,7 +31,7 @@ export function mayBeHeader(cells: readonly string[], readWhen: WhenReader): boo
 export const namesDate = (cells: readonly string[]): boolean =>
   cells.some((cell) => /^(date|day|time)$/.test(namedRole(cell).role ?? ''));
 
-export const namesReadings = (cells: readonly string[]): boolean =>
+const namesReadings = (cells: readonly string[]): boolean =>
   cells.some((cell) => !/^(unknown|somethingElse)$/.test(readName(cell).values));
 
 /** Whether the lower of two rows of names divides up the upper, as "Before" and "After" do "Lunch". */

@@ -12,7 +12,7 @@ import type { ImportedIds } from './imported-id';
 import { cutTo } from './words';
 
 /** Past this, the column holds remarks and not names, and the pill list would be buried. */
-export const MAX_NEW_PILLS = 500;
+const MAX_NEW_PILLS = 500;
 
 const fold = (name: string): string => name.normalize('NFC').toLowerCase();
 

@@ -1,49 +1,38 @@
-import { OFF_SCALE, type WeightSystem } from '@/src/domain/units';
+import type { WeightSystem } from '@/src/domain/units';
 
-import { type Amount, isBlank, readAmounts, readUnitCell } from './amounts';
-import { type FileUnit } from './file-units';
+import { isBlank, readUnitCell } from './amounts';
 import { isYes } from './column-contents';
 import { readKind } from './column-names';
-import type { Draft } from './draft';
-import { type PassedOverReason, SENSOR_LIMITS_MGDL } from './findings';
-import { giveTimeToNearest, keepApart } from './grid-times';
-import { type GlucoseColumn, isShifted, type Layout } from './layout';
-import { markUnknownMeals, spellOutMeals } from './meals';
+import type { PassedOverReason } from './findings';
+import type { Layout } from './layout';
+import { spellOutMeals } from './meals';
 import { type RowDate, RowDates } from './row-dates';
 import { RowExtras } from './row-extras';
 import { wantedRows } from './row-owners';
 import type { RowResults } from './row-results';
+import { RowValues } from './row-values';
 import { isBlankRow } from './rows';
 import type { Table } from './tables';
-import { namesTimeOfDay, NO_TAG, readTag, type Tag, tagOfCell } from './tags';
-import { UnitEvidence } from './unit-finding';
+import { NO_TAG, readTag, type Tag } from './tags';
 import { AVERAGE_WORDS, SUMMARY_WORDS } from './vocabulary';
-import type { Clock, WhenReader } from './when';
+import type { WhenReader } from './when';
 import { mentioning, remembering } from './words';
 
 const MAX_ROW_START = 200;
-const NO_PILLS: readonly string[] = [];
 const NO_CELLS: readonly string[] = [];
-const NO_AMOUNTS: Amount[] = [];
-/** For values that are words, and so say nothing about the file's unit. */
-const AT_A_LIMIT = new UnitEvidence('mgdl');
 const mentionsSummary = mentioning(SUMMARY_WORDS);
 const mentionsAverage = mentioning(AVERAGE_WORDS);
 /** Longer than a date alone, so that few cells need to be searched for words. */
 const LONGEST_BARE_DATE = 10;
 
-/** Reads one table's rows from the top down, and accounts for each in the results. */
+/** Decides what each of a table's rows is, from the top down, and accounts for it in the results. */
 export class RowReader {
   private readonly dates: RowDates;
   private readonly extras: RowExtras;
-  private readonly firstDraft: number;
+  private readonly values: RowValues;
   private readonly isWantedPerson: ReturnType<typeof wantedRows>;
-  /** The column of each reading in the current row. */
-  private readonly draftColumns: number[] = [];
   /** The last row of values under the current date. */
   private gridRow = NO_CELLS;
-  private readonly timeless: Draft[] = [];
-  private readonly amountsOf = remembering(readAmounts);
   private readonly unitOf = remembering(readUnitCell);
   private readonly tagOf = remembering(readTag);
   private readonly kindOf = remembering(readKind);
@@ -60,7 +49,7 @@ export class RowReader {
     this.dates = new RowDates(table, layout, readWhen);
     if (!results.people.wantsColumnOf(layout.weightOwner)) this.layout = { ...layout, weight: -1 };
     this.extras = new RowExtras(this.layout, profileWeightSystem, results.remarks);
-    this.firstDraft = results.drafts.length;
+    this.values = new RowValues(this.layout, results, this.dates, this.extras);
     this.isWantedPerson = wantedRows(table, layout, results.people);
   }
 
@@ -78,7 +67,7 @@ export class RowReader {
     if (tag.isControlTest) return this.passOver('controlTest', line);
     if (isOtherRow && kind !== 'weight') return this.passOver('otherQuantity', line);
     if (isOtherRow) return this.readWithoutGlucose(cells, line, ownDate, layout.glucose[0]?.index ?? -1, layout.unit);
-    if (!this.hasValue(cells, ownDate !== null))
+    if (!this.values.hasValue(cells, ownDate !== null))
       return this.readWithoutGlucose(cells, line, ownDate, layout.weight, layout.weightUnit);
     if (ownDate ? this.isDatedAverage(ownDate) : this.isSummary(cells)) return this.passOver('summary', line);
     if (!this.isWantedPerson(cells, line)) return this.passOver('otherPerson', line);
@@ -87,34 +76,15 @@ export class RowReader {
     if (date) this.gridRow = cells;
     if (!date) results.skipped.badDate.push(line);
     else if (unit === 'unknown' || unit === 'otherQuantity') results.skipped.unreadable.push(line);
-    else this.readValues(cells, line, date, tag, unit);
+    else this.values.read(cells, line, date, tag, unit);
   }
 
   finish(): void {
-    const drafts = this.results.drafts.slice(this.firstDraft);
-    // Where most rows have a time, a missing one is a gap and not a paper log's habit.
-    if (this.timeless.length * 2 <= drafts.length) for (const draft of this.timeless) draft.lacksTime = true;
-    markUnknownMeals(drafts, this.layout.namesMeals, this.results.remarks.unknownMeal);
+    this.values.finish();
   }
 
   private passOver(reason: PassedOverReason, line: number): void {
     this.results.passedOver[reason].push(line);
-  }
-
-  private amountsIn(cells: readonly string[], { index }: GlucoseColumn): Amount[] {
-    const amounts = cells[index] ? this.amountsOf(cells[index]) : NO_AMOUNTS;
-    return this.layout.zeroIsBlank && amounts[0]?.value === 0 ? NO_AMOUNTS : amounts;
-  }
-
-  /** On a dated row anything written is meant as a value; on another, words are a remark. */
-  private hasValue(cells: readonly string[], isDated: boolean): boolean {
-    const { glucose } = this.layout;
-    for (let at = 0; at < glucose.length; at += 1) {
-      const amounts = this.amountsIn(cells, glucose[at]);
-      if (amounts.length === 0) continue;
-      if (isDated || amounts[0].kind !== 'unreadable' || /^\s*\d\S*\s*$/.test(cells[glucose[at].index])) return true;
-    }
-    return false;
   }
 
   private isSummary(cells: readonly string[]): boolean {
@@ -141,7 +111,9 @@ export class RowReader {
       dates.clockIn(cells, layout.time)
     )
       return false;
-    return layout.glucose.some((column) => [cells, gridRow].every((row) => this.amountsIn(row, column).length > 0));
+    return layout.glucose.some((column) =>
+      [cells, gridRow].every((row) => this.values.amountsIn(row, column).length > 0),
+    );
   }
 
   private dateFromAbove(cells: readonly string[], line: number): RowDate | null {
@@ -185,96 +157,5 @@ export class RowReader {
     }
     for (let at = 0; at < flags.length; at += 1) if (this.isYes(cells[flags[at]] ?? '')) text += `,${names[flags[at]]}`;
     return text ? this.tagOf(text) : NO_TAG;
-  }
-
-  private readValues(cells: readonly string[], line: number, date: RowDate, rowTag: Tag, unit: FileUnit | null): void {
-    const { layout, draftColumns } = this;
-    const { drafts, skipped, remarks } = this.results;
-    const first = drafts.length;
-    for (let at = 0; at < layout.glucose.length && !(drafts.length > first && layout.repeatsValues); at += 1) {
-      const column = layout.glucose[at];
-      const amounts = this.amountsIn(cells, column);
-      if (amounts.length === 0) continue;
-      if (!this.results.people.wantsColumnOf(column.owner)) {
-        this.passOver('otherPerson', line);
-        continue;
-      }
-      if (isShifted(cells, column.index, layout)) {
-        drafts.length = first;
-        return void skipped.unreadable.push(line);
-      }
-      const rowClock = this.dates.clockIn(cells, column.time);
-      // "Bedtime" in place of a time.
-      const wordForTime = rowClock === undefined ? this.tagOf(cells[column.time]) : null;
-      if (wordForTime && !namesTimeOfDay(wordForTime)) {
-        skipped.badDate.push(line);
-        continue;
-      }
-      const clock = (column.time < 0 ? (column.clock ?? rowClock) : (rowClock ?? column.clock)) ?? null;
-      const before = drafts.length;
-      for (let nth = 0; nth < amounts.length; nth += 1) {
-        const amount = amounts[nth];
-        const draft = this.draftOf(amount, unit, column, wordForTime ?? rowTag, line, date, amount.clock ?? clock);
-        if (!draft) continue;
-        if (!draft.clock && !wordForTime && !layout.isGrid) this.timeless.push(draft);
-        if (!draft.clock && before > first) keepApart(draft, drafts.slice(first, before));
-        draftColumns[drafts.length - first] = column.index;
-        drafts.push(draft);
-      }
-      this.dates.noteReading(clock);
-    }
-    if (drafts.length === first) return;
-    if (layout.sharesTime) giveTimeToNearest(drafts.slice(first), this.dates.clockIn(cells, layout.time));
-    this.extras.addTo(drafts, first, draftColumns, cells);
-    if (rowTag === NO_TAG && layout.periods.some((index) => cells[index] && !isBlank(cells[index])))
-      remarks.unknownTag.push(line);
-  }
-
-  private draftOf(
-    amount: Amount,
-    rowLabel: FileUnit | null,
-    column: GlucoseColumn,
-    rowTag: Tag,
-    line: number,
-    date: RowDate,
-    clock: Clock | null,
-  ): Draft | null {
-    const { kind } = amount;
-    const offScale = kind === 'high' || kind === 'low' ? kind : null;
-    let { value } = amount;
-    let evidence = AT_A_LIMIT;
-    let note = amount.remark ?? '';
-    if (kind === 'number') {
-      if (value < column.lowest) return (this.passOver('sensorError', line), null);
-      evidence = this.results.evidence[amount.label ?? rowLabel ?? column.label ?? 'none'];
-      evidence.add(value);
-    } else if (offScale) value = OFF_SCALE[offScale].glucoseMgdl;
-    else if (this.layout.isSensorReport && (kind === 'belowSensor' || kind === 'aboveSensor')) {
-      value = SENSOR_LIMITS_MGDL[kind];
-      note = kind === 'belowSensor' ? 'Low' : 'High';
-      this.results.remarks.sensorLimit.push(line);
-    } else {
-      this.results.skipped[kind === 'unreadable' ? 'unreadable' : 'outOfRange'].push(line);
-      return null;
-    }
-    return {
-      line,
-      date,
-      clock,
-      isClockFromName: clock === column.clock,
-      lacksTime: false,
-      value,
-      offScale,
-      evidence,
-      tag: tagOfCell(column.tag, rowTag),
-      isInGrid: this.layout.isGrid,
-      weightKg: null,
-      pills: NO_PILLS,
-      note,
-      minute: 0,
-      utcOffsetMinutes: null,
-      period: 'other',
-      glucoseMgdl: value,
-    };
   }
 }
