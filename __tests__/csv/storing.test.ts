@@ -2,7 +2,7 @@ import { EVERYONE } from '@/src/domain/csv/answers';
 import { madeUpProfile } from '@/scripts/made-up-readings';
 import { previewImport, storeImport } from '@/services/csv/importer';
 import { Cancelled, createPacer } from '@/services/csv/pacer';
-import { undoLastImport } from '@/src/db/csv-import-undo';
+import { undoLastImport, undoRecordOf } from '@/src/db/csv-import-undo';
 import { updateReading } from '@/src/db/readings';
 import { Store } from '@/src/db/store';
 import { DAY_MS } from '@/src/domain/wall-clock';
@@ -157,6 +157,18 @@ describe('a weight without glucose', () => {
     }
     expect(await importInto(store, file)).toMatchObject({ imported: 0, weights: 0 });
     expect(await weightsIn(store)).toEqual([null, weightKg, weightKg]);
+  });
+
+  test('that is taken back leaves the import before it to be undone, but for a reading edited in between', async () => {
+    const { store, readings } = await imported('date,glucose\n2026-05-01,101\n2026-05-02,102\n2026-05-03,103');
+    await updateReading(store, readings[1], { note: 'checked' });
+    for (let cancels = 0; cancels < 2; cancels += 1) {
+      const earlier = await undoRecordOf(store, PROFILE.id);
+      expect(await importInto(store, WEIGHTS)).toMatchObject({ weights: 2 });
+      await undoLastImport(store, PROFILE.id, JOB.pace, earlier);
+    }
+    expect(await undoLastImport(store, PROFILE.id, JOB.pace)).toEqual({ imported: 2, weights: 0, kept: 1 });
+    expect(await store.readings.live(PROFILE.id)).toMatchObject([{ note: 'checked', weightKg: null }]);
   });
 
   test('is taken off by Undo, which keeps the reading and a weight edited since', async () => {

@@ -39,7 +39,7 @@ const weightsFile = (profileId: string): string => `lastImportWeights/${profileI
 const weightsSchema = z.array(z.tuple([idSchema, z.number()]));
 
 /** All that is stored for undoing an import. */
-export interface UndoRecord {
+interface UndoRecord {
   last: z.infer<typeof lastImportSchema>;
   /** Of the readings it added, in lines of one stamp each: `stamp:id id id`. Release 0.2.0 left the stamp out. */
   ids: string | null;
@@ -63,7 +63,9 @@ function setUndoRecord(transaction: Transaction, profileId: string, { last, ids,
 export const forgetImport = (transaction: Transaction, profileId: string): void =>
   setUndoRecord(transaction, profileId, NOTHING_TO_UNDO);
 
-function idLines(readings: readonly Reading[]): string {
+type Version = Pick<Reading, 'id' | 'updatedAt'>;
+
+function idLines(readings: readonly Version[]): string {
   const lines: string[] = [];
   for (let start = 0, end = 1; start < readings.length; end += 1) {
     const { updatedAt } = readings[start];
@@ -77,6 +79,11 @@ function idLines(readings: readonly Reading[]): string {
     start = end;
   }
   return lines.join('\n');
+}
+
+function readIdLine(line: string): { ids: string[]; stamp: number } {
+  const [ids, stamp = 0] = line.split(':').reverse();
+  return { ids: ids.split(' '), stamp: Number(stamp) };
 }
 
 /** Notes what the transaction has added. The readings that only got a weight must have been saved first. */
@@ -105,12 +112,24 @@ async function importedOn(
   profileId: string,
   line: string,
 ): Promise<{ untouched: Reading[]; kept: number }> {
-  const [ids, stamp] = line.split(':').reverse();
-  const held = [...(await store.readings.find(profileId, ids.split(' '))).values()];
-  const importedAt = stamp ? Number(stamp) : Math.min(...held.map(({ updatedAt }) => updatedAt));
+  const { ids, stamp } = readIdLine(line);
+  const held = [...(await store.readings.find(profileId, ids)).values()];
+  const importedAt = stamp || Math.min(...held.map(({ updatedAt }) => updatedAt));
   const live = held.filter(({ deleted }) => !deleted);
   const untouched = live.filter(({ updatedAt }) => updatedAt === importedAt);
   return { untouched, kept: live.length - untouched.length };
+}
+
+/** The record, told that each of these readings has had a weight joined and is now losing it, which is no change. */
+function overlookingWeights(record: UndoRecord, weighed: readonly Version[]): UndoRecord {
+  if (!record.ids || weighed.length === 0) return record;
+  const joinedAt = new Map(weighed.map(({ id, updatedAt }) => [id, updatedAt]));
+  const lines = record.ids.split('\n').map((line) => {
+    const { ids, stamp } = readIdLine(line);
+    if (!stamp) return line;
+    return idLines(ids.map((id) => ({ id, updatedAt: joinedAt.get(id) === stamp + 1 ? stamp + 2 : stamp })));
+  });
+  return { ...record, ids: lines.join('\n') };
 }
 
 /** Takes out what the last import added and nobody has changed since. `earlier` becomes what Undo removes next. */
@@ -145,7 +164,7 @@ export function undoLastImport(
       { readings: weighed.map(withoutJoinedWeight), pills: pills.map((pill) => ({ ...pill, deleted: true })) },
       stamp,
     );
-    setUndoRecord(transaction, profileId, earlier);
+    setUndoRecord(transaction, profileId, overlookingWeights(earlier, weighed));
     return { ...undone, weights: weighed.length };
   });
 }
