@@ -17,6 +17,7 @@ import type { CsvText } from '@/src/domain/csv/decode';
 import { UnusableFileError } from '@/src/domain/csv/file-limits';
 import { countOf, SKIP_REASONS } from '@/src/domain/csv/findings';
 import { plannedReadings } from '@/src/domain/csv/plan';
+import type { Question } from '@/src/domain/csv/read-file';
 import { isLeftOut } from '@/src/domain/csv/roles';
 import { runtimeZone } from '@/src/domain/wall-clock';
 import { t } from '@/src/i18n';
@@ -25,7 +26,7 @@ import { dateAndTimeOf } from '@/src/validators/reading-form';
 import { madeUpProfile } from './made-up-readings';
 
 const USAGE = `Usage: npm run -s csv:preview -- FILE [--after EARLIER] [--date-order dmy|mdy|ymd] [--unit mgdl|mmol|gl]
-  [--year N] [--clock 12|24|evening] [--person NAME | --one-person]`;
+  [--year N] [--clock 12|24|evening|pm] [--person NAME | --one-person]`;
 const argumentsSchema = z.object({
   positionals: z.tuple([z.string()]),
   values: z.object({
@@ -73,6 +74,12 @@ function readyOutput(store: Store, { plan, file }: ReadyPreview): object {
   };
 }
 
+const questionOutput = ({ status, about, person }: Question): object => ({
+  status,
+  about,
+  people: about === 'person' ? person?.names : undefined,
+});
+
 async function run(): Promise<object> {
   const text = { type: 'string' } as const;
   const options = { after: text, 'date-order': text, unit: text, year: text, clock: text, person: text };
@@ -93,11 +100,11 @@ async function run(): Promise<object> {
   await store.save({ profiles: [profile] });
   if (values.after !== undefined) {
     const earlier = await previewImport(store, profile, await textsAt(values.after), choices, job);
-    if (earlier.status === 'question') return { status: 'question', about: earlier.about };
+    if (earlier.status === 'question') return questionOutput(earlier);
     await storeImport(store, earlier, values.after, job);
   }
   const preview = await previewImport(store, profile, await textsAt(positionals[0]), choices, job);
-  return preview.status === 'ready' ? readyOutput(store, preview) : { status: 'question', about: preview.about };
+  return preview.status === 'ready' ? readyOutput(store, preview) : questionOutput(preview);
 }
 
 run()

@@ -4,7 +4,7 @@ import { textsOfFile } from '@/services/csv/importer';
 import { MAX_FILE_BYTES, MAX_LINES } from '@/src/domain/csv/file-limits';
 import { linesByFile } from '@/src/domain/csv/findings';
 
-import { imported, JOB, newStore, preview, readyPreview } from '../support/csv';
+import { imported, JOB, newStore, preview, readyPreview, zipOf } from '../support/csv';
 
 const withNote = (note: string, rowsBefore = 0) =>
   `date,time,glucose,note\n${'2026-05-01,08:00,100,\n'.repeat(rowsBefore)}2026-05-02,08:00,112,${note}\n`;
@@ -27,10 +27,13 @@ test.each([
   }
 });
 
+test('a Polish file on an English device is refused, and not given wrong letters', async () => {
+  const bytes = Buffer.from(withNote('posi\xb3ek'), 'latin1');
+  await expect(preview(await newStore(), bytes)).rejects.toMatchObject({ problem: 'notText' });
+});
+
 describe('a ZIP', () => {
   const TITLE = 'Name:A B,Date Range:2026-05-01 - 2026-05-30\n';
-  const zipOf = (files: Record<string, string>) =>
-    zipSync(Object.fromEntries(Object.entries(files).map(([name, text]) => [name, Buffer.from(text)])));
 
   test('gives the readings of each file that has them, and names the others', async () => {
     const zip = zipOf({

@@ -208,8 +208,8 @@ const SHAPES: Record<string, [file: string, readings: string[]]> = {
     inMay('14 07:00 before_breakfast 101', '14 22:00 bedtime 140'),
   ],
   'hours and minutes in two columns': [
-    'Year,Month,Day,Hour,Minute,Glucose\n2026,5,14,8,5,112',
-    inMay('14 08:05 other 112'),
+    'Year,Month,Day,Hour,Minute,Glucose\n2026,5,14,8,5,112\n2026,5,14,20,0,99',
+    inMay('14 08:05 other 112', '14 20:00 other 99'),
   ],
   'one time for several periods': [
     'Date,Time,Fasting,Bedtime\n2026-05-14,06:40,98,120\n2026-05-15,23:10,,121',

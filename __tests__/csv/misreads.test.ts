@@ -1,14 +1,14 @@
 import { EVERYONE } from '@/src/domain/csv/answers';
 import type { Choices } from '@/src/domain/csv/read-file';
 
-import { imported, newStore, preview } from '../support/csv';
+import { imported, newStore, preview, zipOf } from '../support/csv';
 
 /** Rows that start with a day of May 2026. */
 const csv = (...rows: string[]) => rows.map((row) => row.replace(/^(?=\d\d,)/, '2026-05-')).join('\n');
 const inMay = (...readings: string[]) => readings.map((reading) => `2026-05-${reading}`);
 
 /** Answers that all numbers which may be readings are readings. */
-async function confirmedColumns(file: string): Promise<Choices> {
+async function confirmedColumns(file: string | Uint8Array): Promise<Choices> {
   const first = await preview(await newStore(), file);
   if (first.status !== 'question') return {};
   return {
@@ -22,6 +22,7 @@ async function confirmedColumns(file: string): Promise<Choices> {
 }
 
 describe('two people', () => {
+  const HEAD = 'Date,Glucose';
   const BOTH = ['14,101,201', '15,102,202'];
   const [ANNAS, BOBS] = [
     ['14,101', '15,102'],
@@ -41,12 +42,39 @@ describe('two people', () => {
     ],
     ['names in stacked headers', csv('Date,Glucose Anna', ...ANNAS, 'Date,Glucose Bob', ...BOBS)],
     ['titles over different headers', csv('Anna', 'Date,Glucose', ...ANNAS, 'Bob', 'Date,Blood sugar', ...BOBS)],
+    ['names on different periods', csv('Date,Anna fasting,Bob bedtime', ...BOTH)],
+    ['titles over different dates', csv('Anna', HEAD, '01,101', '02,102', 'Bob', HEAD, ...BOBS)],
+    ['labelled names', csv('Patient: Anna', HEAD, '01,101', '02,102', 'Name,Bob', HEAD, ...BOBS)],
+    ['titles in a file from Windows', csv('Anna,', HEAD, ...ANNAS, 'Bob,', ...BOBS).replace(/\n/g, '\r\n')],
+    ['titles above month titles', csv('anna', 'May 2026', HEAD, ...ANNAS, 'bob', 'May 2026', HEAD, ...BOBS)],
+    ['titles that take turns', csv(HEAD, 'Anna', ...ANNAS, 'Bob', ...BOBS, 'Anna', '16,103', '17,104')],
+    ['files named after them', zipOf({ 'Anna.csv': csv(HEAD, '01,101'), 'Bob.csv': csv(HEAD, ...BOBS) })],
+    [
+      'a file each, with a column for the name',
+      zipOf({ '1.csv': csv(`${HEAD},Name`, '01,101,anna'), '2.csv': csv(`${HEAD},Name`, '14,201,bob', '15,202,bob') }),
+    ],
   ])('are asked about: %s', async (_, file) => {
     const choices = await confirmedColumns(file);
     expect(await preview(await newStore(), file, choices)).toMatchObject({ about: 'person' });
     const { readings, passedOver } = await imported(file, { ...choices, person: 'Bob' });
     expect(readings.map(({ glucoseMgdl }) => glucoseMgdl)).toEqual([201, 202]);
     expect(passedOver.otherPerson).toBeDefined();
+  });
+
+  test.each([
+    ['under the same header', csv(HEAD, ...ANNAS, HEAD, ...BOBS), ['@1', '@4']],
+    ['under different headers', csv(HEAD, ...ANNAS, 'Date,Blood sugar', ...BOBS), ['@1', '@4']],
+    ['under the same title', csv('My log', HEAD, ...ANNAS, 'My log', HEAD, ...BOBS), ['@2', '@6']],
+    ['with a blank row between them', csv(HEAD, ...ANNAS, '', ...BOBS), ['@1', '@5']],
+    ['with day numbers', 'May 2026\nDay,Fasting\n1,101\n2,102\nMay 2026\nDay,Fasting\n1,201\n2,202', ['@2', '@6']],
+    ['side by side', csv(`${HEAD},,${HEAD}`, '14,101,,2026-05-14,201', '15,102,,2026-05-15,202'), ['@1:1', '@1:4']],
+    ['in one archive', zipOf({ '1.csv': csv(HEAD, ...ANNAS), '2.csv': csv(HEAD, ...BOBS) }), ['1.csv@1', '2.csv@1']],
+  ])('without names are offered by their place, %s', async (_, file, names) => {
+    expect(await preview(await newStore(), file)).toMatchObject({ about: 'person', person: { names } });
+    const valuesOf = async (person: string) => (await imported(file, { person })).readings.map((r) => r.glucoseMgdl);
+    expect(await valuesOf(names[0])).toEqual([101, 102]);
+    expect(await valuesOf(names[1])).toEqual([201, 202]);
+    expect(await valuesOf(EVERYONE)).toHaveLength(4);
   });
 
   test('may turn out to be one', async () => {
@@ -61,8 +89,28 @@ describe('two people', () => {
     expect([await weightOf('Anna'), await weightOf('Bob')]).toEqual([61, null]);
   });
 
-  test('are not seen in a log that goes on under a new title and header', async () => {
-    const file = csv('Old meter', 'Date,Glucose', ...ANNAS, 'New meter', 'Date,Blood sugar', '15,120', '16,121');
+  test.each([
+    ['a new title and header', csv('Old meter', HEAD, ...ANNAS, 'New meter', 'Date,Blood sugar', '15,120', '16,121')],
+    ['a table per month', 'April 2026\nDay,Fasting\n1,101\n2,102\n\nMay 2026\nDay,Fasting,Note\n1,103\n2,104'],
+    [
+      'a table per month under longer titles',
+      `April Log\n${HEAD}\n2026-04-01,99\n2026-04-02,98\n${csv('May Log', HEAD, ...ANNAS)}`,
+    ],
+    ['the same month of two years', 'May 2025\nDay,Fasting\n1,101\n2,102\nMay 2026\nDay,Fasting\n1,103\n2,104'],
+    ['months in the headers', `Date,Glucose April\n2026-04-01,99\n2026-04-02,98\n${csv('Date,Glucose May', ...ANNAS)}`],
+    ['months in Greek', `Απρίλιος\n${HEAD}\n2026-04-01,99\n2026-04-02,98\n${csv('Μάιος', HEAD, ...ANNAS)}`],
+    ['a remark at the end of a table', csv('Diary', HEAD, '07,99', '08,98', 'Holiday', '', HEAD, ...ANNAS)],
+    ['a table per week', csv('Week One', HEAD, '07,99', '08,98', 'Week Two', HEAD, ...ANNAS)],
+    ['a table per period', csv('Fasting', 'Date,Fasting', ...ANNAS, 'Bedtime', 'Date,Bedtime', ...BOBS)],
+    ['rows sorted by period', csv(`${HEAD},Tag`, '14,101,Fasting', '15,102,Fasting', '', '14,140,Bed', '15,141,Bed')],
+    ['a reading added at the end', csv(HEAD, ...ANNAS, '16,103', '', '14,140')],
+    [
+      'a file per month',
+      zipOf({ 'April.csv': `${HEAD}\n2026-04-14,99\n2026-04-15,98`, 'May.csv': csv(HEAD, ...ANNAS) }),
+    ],
+    ['exports that overlap', zipOf({ '1.csv': csv(HEAD, '13,99', ...ANNAS), '2.csv': csv(HEAD, ...ANNAS, '15,140') })],
+    ['a meter and a sensor', zipOf({ 'bg.csv': csv(HEAD, ...ANNAS), 'cgm.csv': csv('Date,CGM Glucose', ...BOBS) })],
+  ])('are not seen in %s', async (_, file) => {
     expect((await imported(file)).lines).toHaveLength(4);
   });
 });
@@ -93,9 +141,21 @@ describe('meals', () => {
   });
 });
 
-test('one test before and one after a meal each day keep their sides', async () => {
-  const { readings } = await imported(csv('Date,Wd,Before meal,After meal', '14,Thu,100,150', '15,Fri,101,'));
-  expect(readings.map(({ period }) => period)).toEqual(['before_lunch', 'after_lunch', 'before_lunch']);
+test('a side with no meal and no time is kept in the note, and no meal is made up', async () => {
+  const { readings } = await imported(csv('Date,Before meal,After meal,Note', '14,100,150,tired'));
+  expect(readings).toMatchObject([
+    { period: 'other', note: 'tired; Before meal' },
+    { period: 'other', note: 'After meal' },
+  ]);
+});
+
+test.each([
+  ['9:30', '8:45', ['21:30', '20:45']],
+  ['10:30', '11:00', ['22:30', '23:00']],
+])('one bare time a day, %s and %s, is asked about', async (first, second, times) => {
+  const file = csv('Date,Time,Glucose', `14,${first},100`, `15,${second},150`);
+  expect(await preview(await newStore(), file)).toMatchObject({ about: 'clock', clock: { kinds: ['24', 'pm'] } });
+  expect((await imported(file, { clock: 'pm' })).lines.map((line) => line.split(' ')[1])).toEqual(times);
 });
 
 describe('a day of bare times that never go backwards', () => {
@@ -114,7 +174,9 @@ describe('a day of bare times that never go backwards', () => {
 
   test.each([
     csv('Date,Time,Period,Glucose', '14,7:00,Fasting,100', '14,9:30,After breakfast,150'),
-    csv('Date,Time,Glucose', '14,7:00,100', '15,9:30,150'),
+    csv('Date,Time,Glucose', '14,07:00,100', '15,10:30,150'),
+    csv('Date,Time,Fasting', '14,7:00,100', '15,9:30,150'),
+    csv('date,time,period,glucose', '14,10:30,other,100'),
   ])('is not asked about in %j', async (file) => {
     expect(await preview(await newStore(), file)).toMatchObject({ status: 'ready' });
   });

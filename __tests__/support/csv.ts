@@ -1,3 +1,5 @@
+import { zipSync } from 'fflate';
+
 import { previewImport, storeImport, textsOfFile } from '@/services/csv/importer';
 import type { Store } from '@/src/db/store';
 import { readingsToCsv } from '@/src/domain/csv/export';
@@ -13,6 +15,9 @@ import { PROFILE, storeWithProfile } from './records';
 export const NOW = Date.parse('2026-10-01T12:00Z');
 export const JOB = { zone: (() => 0) as Zone, pace: () => undefined };
 export const newStore = async () => (await storeWithProfile(() => NOW)).store;
+
+export const zipOf = (files: Record<string, string>) =>
+  zipSync(Object.fromEntries(Object.entries(files).map(([name, text]) => [name, Buffer.from(text)])));
 
 export async function preview(store: Store, file: string | Uint8Array, choices: Choices = {}, job = JOB) {
   const bytes = typeof file === 'string' ? Buffer.from(file) : file;

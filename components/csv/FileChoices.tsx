@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/ui/Choices';
 import { useFormat } from '@/hooks/use-format';
 import type { DateOrderFinding } from '@/src/domain/csv/date-order';
-import { CLOCK_KINDS, EVERYONE } from '@/src/domain/csv/answers';
+import { EVERYONE, placeIn } from '@/src/domain/csv/answers';
 import { FILE_UNITS, fileScales } from '@/src/domain/csv/file-units';
 import type { PersonFinding } from '@/src/domain/csv/people';
 import type { Choices, FileFindings } from '@/src/domain/csv/read-file';
@@ -21,8 +21,15 @@ const OFFERED_PEOPLE = 100;
 
 function PersonChoice({ finding: { names, chosen }, onChoose }: Props<PersonFinding>): ReactNode {
   const { t } = useTranslation();
+  function labelOf(name: string): string {
+    const place = placeIn(name);
+    if (!place) return name || t('csv.person.unnamed');
+    const { file, line, column } = place;
+    const lines = column ? t('csv.person.fromCell', { line, column }) : t('csv.person.fromLine', { line });
+    return file ? t('csv.preview.inFile', { file, lines }) : lines;
+  }
   const options = [
-    ...names.slice(0, OFFERED_PEOPLE).map((value) => ({ value, label: value || t('csv.person.unnamed') })),
+    ...names.slice(0, OFFERED_PEOPLE).map((value) => ({ value, label: labelOf(value) })),
     { value: EVERYONE, label: t('csv.person.everyone') },
   ];
   return (
@@ -82,8 +89,8 @@ export function FileChoices({
       {clock && (
         <ChoiceField
           label={t('csv.clock.label')}
-          hint={t('csv.clock.hint')}
-          options={CLOCK_KINDS.map((value) => ({ value, label: t(`csv.clock.${value}`) }))}
+          hint={clock.kinds.includes('12') ? t('csv.clock.hint') : undefined}
+          options={clock.kinds.map((value) => ({ value, label: t(`csv.clock.${value}`) }))}
           value={clock.kind}
           onChange={(kind) => onChoose({ clock: kind })}
         />

@@ -38,7 +38,9 @@ export function ImportReview({ review: { file, choices, preview }, profile, onCh
   const { tables } = findings;
   const asked = tables.find(({ doubts }) => doubts.length > 0);
   const open = preview.status === 'question' && preview.about !== 'columns' ? FINDING_ASKED[preview.about] : null;
-  const shownTables = asked ? [asked] : tables.slice(0, showsColumns ? SHOWN_TABLES : 0);
+  // The files of an archive that have one header share their columns' roles.
+  const distinct = tables.filter((table) => table === tables.find(({ key }) => key === table.key));
+  const shownTables = asked ? [asked] : distinct.slice(0, showsColumns ? SHOWN_TABLES : 0);
   return (
     <>
       {preview.status === 'ready' ? (
@@ -71,7 +73,7 @@ export function ImportReview({ review: { file, choices, preview }, profile, onCh
         )}
         {shownTables.map((table) => (
           <View key={table.key} className="gap-3">
-            {tables.length > 1 && (
+            {distinct.length > 1 && (
               <Text variant="label">{t('csv.columns.heading', { number: tables.indexOf(table) + 1 })}</Text>
             )}
             <ColumnAssigner

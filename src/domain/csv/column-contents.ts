@@ -1,6 +1,7 @@
 // What the cells of a column hold, whatever it is called.
 import { holdsAmount, isBlank, readAmounts, readUnitCell } from './amounts';
 import { type NameHint, readNames } from './column-names';
+import { filledCells } from './rows';
 import { NO_WORDS, YES_WORDS } from './vocabulary';
 import type { WhenReader } from './when';
 import { oneOf, remembering } from './words';
@@ -42,7 +43,7 @@ export function sampleOf<Row>(rows: readonly Row[]): readonly Row[] {
 
 /** A remark or a title says nothing about the column that it happens to stand in. */
 const holdsData = (cells: readonly string[]): boolean =>
-  cells.some((cell) => /\d/.test(cell)) && cells.filter((cell) => cell.trim() !== '').length > 1;
+  cells.some((cell) => /\d/.test(cell)) && filledCells(cells).length > 1;
 
 /** Up to `limit` filled cells of a column. */
 export function cellsOf(rows: readonly string[][], index: number, limit = Infinity): string[] {

@@ -1,24 +1,19 @@
 // Whose each column of readings is, where people stand side by side or each under a header of their own.
 import { splitUnit } from './amounts';
 import { cellsOf } from './column-contents';
-import { isSpeltByChance, mentionsCircumstance, splitClock } from './column-names';
-import type { GlucoseColumn, Layout } from './layout';
-import { datesIn, titledPeople, titleIn } from './row-owners';
-import type { Table } from './tables';
-import { MAX_PHRASE_WORDS, meaningsOf } from './tags';
+import { isSpeltByChance, mentionsCircumstance, readName, splitClock } from './column-names';
+import type { GlucoseColumn, LaidOut, Layout } from './layout';
+import { isCalendarWord } from './person-column';
+import { MAX_PHRASE_WORDS, meaningsOf, NO_TAG } from './tags';
 import { squash, wordsOf } from './words';
 
 const MAX_NAME_LENGTH = 120;
 
-interface LaidOut {
-  table: Table;
-  layout: Layout;
-}
-
-interface Claim extends LaidOut {
+interface Claim {
   column: GlucoseColumn;
   /** What its name says beyond glucose, unit and time. */
   name: string;
+  namesTime: boolean;
 }
 
 const onlySeemsKnown = (word: string): boolean => word === 'A' || isSpeltByChance(word);
@@ -50,61 +45,49 @@ const isDeviceExport = ({ names, glucose }: Layout): boolean =>
   glucose.every(({ label }) => label) && mentionsCircumstance(names[0]);
 
 function claimsOf({ table, layout }: LaidOut): Claim[] {
-  if (layout.person >= 0 || isDeviceExport(layout)) return [];
+  if (isDeviceExport(layout)) return [];
   return layout.glucose
     .filter(({ index }) => cellsOf(table.rows, index, 1).length > 0)
-    .map((column) => ({ table, layout, column, name: unknownWords(layout.names[column.index]) }));
-}
-
-/** The tables that go over dates of another. One shared date may be where one ends and the next begins. */
-function overlapping(tables: readonly LaidOut[]): Set<Table> {
-  const firstWith = new Map<string, Table>();
-  const found = new Set<Table>();
-  for (const { table, layout } of tables) {
-    const dates = [...new Set(datesIn(table.rows, layout.date))];
-    const earlier = dates.flatMap((date) => firstWith.get(date) ?? []);
-    if (earlier.length >= Math.min(2, dates.length)) for (const each of [table, ...earlier]) found.add(each);
-    for (const date of dates) firstWith.set(date, table);
-  }
-  return found;
+    .map((column) => {
+      const written = layout.names[column.index];
+      return {
+        column,
+        name: unknownWords(written),
+        namesTime: column.clock !== null || readName(written).tag !== NO_TAG,
+      };
+    });
 }
 
 /** Whether columns for the same time of day go by different names. */
-function hasRivals(claims: readonly Claim[], nameOf: (claim: Claim) => string): boolean {
+function hasRivals(claims: readonly Claim[]): boolean {
   const nameAt = new Map<number | undefined, string>();
-  return claims.some((claim) => {
-    const slot = claim.column.clock?.minute ?? claim.column.tag?.usualMinute;
-    const name = nameOf(claim).toLowerCase();
-    if (!nameAt.has(slot)) nameAt.set(slot, name);
-    return nameAt.get(slot) !== name;
+  return claims.some(({ column, name }) => {
+    const slot = column.clock?.minute ?? column.tag?.usualMinute;
+    if (!nameAt.has(slot)) nameAt.set(slot, name.toLowerCase());
+    return nameAt.get(slot) !== name.toLowerCase();
   });
 }
 
-const nameOf = ({ name }: Claim): string => name;
-const ownerOf = ({ name, table }: Claim): string => name || (titleIn(table.rowAbove ?? []) ?? '');
+const countNames = (claims: readonly Claim[]): number => new Set(claims.map(({ name }) => name.toLowerCase())).size;
 
-/** A title may be a remark such as "New meter", so titles tell people apart only where dates recur. */
 function showSeveralPeople(byTable: readonly Claim[][]): boolean {
-  const claims = byTable.flat();
-  if (hasRivals(claims.filter(nameOf), nameOf) || byTable.some((own) => hasRivals(own, nameOf))) return true;
-  if (!hasRivals(claims, ownerOf)) return false;
-  const overlaps = overlapping(byTable.flatMap((own) => own.slice(0, 1)));
-  return hasRivals(
-    claims.filter(({ table }) => overlaps.has(table)),
-    ownerOf,
-  );
+  // "Glucose April" may head one table and "Glucose May" the next.
+  const named = byTable.flat().filter(({ name }) => name && (byTable.length === 1 || !isCalendarWord(name)));
+  const onPeriods = named.filter(({ namesTime }) => namesTime);
+  return hasRivals(named) || byTable.some(hasRivals) || countNames(onPeriods) > 1;
 }
 
-/** Gives each glucose column its owner, if the file's names or titles show more than one. */
-export function markOwners(tables: readonly LaidOut[]): void {
+/** Gives each glucose column its owner if the columns' names show more than one, and says whether they do. */
+export function markColumnOwners(tables: readonly LaidOut[]): boolean {
   const byTable = tables.map(claimsOf);
-  if (!showSeveralPeople(byTable)) return;
-  tables.forEach(({ table, layout }, nth) => {
-    if (titledPeople(table, layout).length > 0) return;
+  if (!showSeveralPeople(byTable)) return false;
+  tables.forEach(({ layout }, nth) => {
     const own = byTable[nth];
-    for (const claim of own) claim.column.owner = ownerOf(claim);
-    if (new Set(own.map(ownerOf)).size > 1) layout.repeatsValues = false;
+    for (const { column, name } of own) column.owner = name;
+    if (countNames(own) === 1) layout.owners.push({ line: 0, name: own[0].name });
+    if (countNames(own) > 1) layout.repeatsValues = false;
     const weightWords = wordsOf(layout.names[layout.weight] ?? '');
     layout.weightOwner = own.find(({ name }) => weightWords.includes(wordsOf(name)[0]))?.name;
   });
+  return true;
 }

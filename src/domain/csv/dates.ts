@@ -32,6 +32,8 @@ export function calendarDay(year: number, month: number, day: number): number {
   return isReal && year > 1970 ? Date.UTC(year, month - 1, day) / DAY_MS : NaN;
 }
 
+export const withoutTime = (cell: string): string => cell.replace(/\d\d?:\d\d.*/, '');
+
 export const yearFrom = (text: string): number => (text.length === 2 ? +text + (+text < 70 ? 2000 : 1900) : +text);
 
 export const knownDate = (text: string, day: number, hasYear = true): WrittenDate | null =>

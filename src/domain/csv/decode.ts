@@ -36,8 +36,8 @@ const CODE_PAGES: Record<string, string> = {
   'euc-kr': 'ko',
 };
 
-// No language has a word like "ãîñòè", which is what another script's code page gives.
-const GARBLED_WORD = /[\xc0-\xff]{5}/;
+// No language has a word like "ãîñòè" or "posi³ek", which is what another language's code page gives.
+const GARBLED_WORD = /[\xc0-\xff]{5}|[a-z][³¹¿][a-z]/;
 
 const openingOf = (bytes: Uint8Array): string => String.fromCharCode(...bytes.subarray(0, SIGNATURE_BYTES));
 

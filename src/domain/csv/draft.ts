@@ -1,5 +1,6 @@
 import type { Period } from '@/src/domain/periods';
 
+import type { GlucoseColumn } from './layout';
 import type { RowDate } from './row-dates';
 import type { Tag } from './tags';
 import type { UnitEvidence } from './unit-finding';
@@ -14,8 +15,7 @@ export interface Dated {
 
 /** A reading as its row gives it. */
 export interface Draft extends Dated {
-  /** The time is the name of its column, such as "3 AM". */
-  isClockFromName: boolean;
+  column: GlucoseColumn;
   /** It has no time, in a table where most readings have one. */
   lacksTime: boolean;
   isInGrid: boolean;
@@ -33,6 +33,9 @@ export interface Draft extends Dated {
   period: Period;
   glucoseMgdl: number;
 }
+
+/** The time is the name of its column, such as "3 AM". */
+export const isClockFromName = ({ clock, column }: Draft): boolean => clock === column.clock;
 
 /** A weight on a row that has no glucose. */
 export type Weighing = Dated & { weightKg: number };

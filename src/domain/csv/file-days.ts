@@ -27,7 +27,7 @@ export interface FileDays {
   weightsByDay: Map<number, FileWeight[]>;
 }
 
-function listOn<Item>(byDay: Map<number, Item[]>, day: number): Item[] {
+export function listOn<Item>(byDay: Map<number, Item[]>, day: number): Item[] {
   let items = byDay.get(day);
   if (!items) byDay.set(day, (items = []));
   return items;

@@ -1,8 +1,8 @@
 // Times from a 12-hour clock that were written without AM and PM.
 import { MINUTES_IN_DAY } from '@/src/domain/wall-clock';
 
-import type { ClockKind } from './answers';
-import type { Draft } from './draft';
+import { CLOCK_KINDS, type ClockKind } from './answers';
+import { type Draft, isClockFromName } from './draft';
 import { namesTimeOfDay, NO_TAG, readTag, type Tag } from './tags';
 import type { Clock } from './when';
 import { directionOf } from './years';
@@ -10,6 +10,8 @@ import { directionOf } from './years';
 export interface ClockFinding {
   /** Null until the user has chosen. */
   kind: ClockKind | null;
+  /** The answers that give different times. */
+  kinds: ClockKind[];
   /** A time that is in the morning as written, and may be meant for later. */
   exampleMinute: number;
 }
@@ -27,6 +29,8 @@ const isOpen = ({ clock }: Timed): boolean => clock.spelling === 'oneDigit' || c
 const tagOf = ({ tag, note }: Timed): Tag => (tag === NO_TAG && note !== '' ? readTag(note) : tag);
 
 const namesHalfOfDay = (tag: Tag): boolean => namesTimeOfDay(tag) && (tag.period !== null || !tag.side);
+
+const isUnsettled = (draft: Timed): boolean => isOpen(draft) && !namesHalfOfDay(tagOf(draft));
 
 /** The timed readings of each day, in the order in which they were written down. */
 function dayLists(drafts: readonly Draft[]): Timed[][] {
@@ -73,21 +77,25 @@ function minutesOf(list: readonly Timed[]): number[] {
 function minutesEndingLate(list: readonly Timed[]): number[] {
   const minutes = minutesOf(list);
   const last = list.length - 1;
-  const isUnsettled = isOpen(list[last]) && !namesHalfOfDay(tagOf(list[last]));
-  if (isUnsettled && minutes[last] !== minutes[0] && minutes.every((minute) => minute < HALF_DAY))
+  if (isUnsettled(list[last]) && minutes[last] !== minutes[0] && minutes.every((minute) => minute < HALF_DAY))
     minutes[last] += HALF_DAY;
   return minutes;
 }
+
+/** The same, where every time is after noon unless it says otherwise. */
+const minutesAllLate = (list: readonly Timed[]): number[] =>
+  minutesOf(list).map((minute, at) => (isUnsettled(list[at]) ? (minute % HALF_DAY) + HALF_DAY : minute));
 
 const movesBy = (place: typeof minutesOf, lists: readonly Timed[][]): { draft: Timed; minute: number }[] =>
   lists.flatMap((list) =>
     place(list).flatMap((minute, at) => (minute === list[at].clock.minute ? [] : { draft: list[at], minute })),
   );
 
-/** Hours before ten are written as "7:05", and never as "07:05". */
-function hasBareHours(timed: readonly Timed[]): boolean {
+/** Whether a person may have typed the times on a 12-hour clock. Programs write "07:05", often in the date's cell. */
+function mayBeTyped(timed: readonly Timed[]): boolean {
   const early = timed.filter((draft) => isOpen(draft) && draft.clock.minute < 10 * 60);
-  return early.length > 0 && early.every(({ clock }) => clock.spelling === 'oneDigit');
+  if (early.length > 0) return early.every(({ clock }) => clock.spelling === 'oneDigit');
+  return timed.every(({ column, tag }) => column.time >= 0 && tag.period !== 'other');
 }
 
 function seemsTwelveHour(lists: readonly Timed[][], moved: readonly Timed[]): boolean {
@@ -95,7 +103,7 @@ function seemsTwelveHour(lists: readonly Timed[][], moved: readonly Timed[]): bo
   const falling = lists.filter((list) =>
     list.some(({ clock }, at) => at > 0 && clock.minute < list[at - 1].clock.minute),
   );
-  if (timed.some(({ clock, isClockFromName }) => clock.spelling === 'withHalfDay' && !isClockFromName)) return true;
+  if (timed.some((draft) => draft.clock.spelling === 'withHalfDay' && !isClockFromName(draft))) return true;
   // "07:05" is how a 24-hour clock is written, so it takes a habit of falling times to doubt it.
   if (!timed.some(({ clock }) => clock.spelling === 'oneDigit')) {
     return falling.length >= Math.max(2, lists.filter((list) => list.length > 1).length / 2);
@@ -115,15 +123,25 @@ export function settleHalfDays(
 ): ClockFinding | null {
   if (drafts.some(({ clock }) => clock?.spelling === 'fullDay')) return null;
   const lists = dayLists(drafts);
-  const moves = movesBy(minutesOf, lists);
-  const lateMoves = movesBy(minutesEndingLate, lists);
-  const moved = moves.map(({ draft }) => draft);
-  const hasSigns = moves.length > 0 && seemsTwelveHour(lists, moved);
-  // 7:00 and then 9:30 shows nothing, and may still be morning and evening.
-  const mayEndLate = lateMoves.length > moves.length && hasBareHours(lists.flat());
-  if (!hasSigns && !mayEndLate) return null;
-  const finding = { kind: chosen ?? null, exampleMinute: (hasSigns ? moves : lateMoves)[0].draft.clock.minute };
-  for (const { draft, minute } of { '24': [], '12': moves, evening: lateMoves }[chosen ?? '24']) {
+  const moves = {
+    '24': [],
+    '12': movesBy(minutesOf, lists),
+    evening: movesBy(minutesEndingLate, lists),
+    pm: movesBy(minutesAllLate, lists),
+  };
+  const moved = moves[12].map(({ draft }) => draft);
+  const hasSigns = moved.length > 0 && seemsTwelveHour(lists, moved);
+  // A 9:30, alone or after a 7:00, shows nothing and may still be in the evening.
+  const lone = lists.filter((list) => list.every(({ clock }) => clock.minute === list[0].clock.minute));
+  const doubted = moves.evening.length > moved.length ? moves.evening : movesBy(minutesAllLate, lone);
+  if (!hasSigns && !(doubted.length > 0 && mayBeTyped(lists.flat()))) return null;
+  const results = CLOCK_KINDS.map((kind) => moves[kind].map(({ draft, minute }) => `${draft.line} ${minute}`).join());
+  const finding = {
+    kind: chosen ?? null,
+    kinds: CLOCK_KINDS.filter((kind, nth) => kind === chosen || results.indexOf(results[nth]) === nth),
+    exampleMinute: (hasSigns ? moves[12] : doubted)[0].draft.clock.minute,
+  };
+  for (const { draft, minute } of moves[chosen ?? '24']) {
     draft.clock = { ...draft.clock, minute };
     movedLines.push(draft.line);
   }

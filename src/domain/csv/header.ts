@@ -2,7 +2,7 @@
 import { holdsAmount } from './amounts';
 import { namedRole, readName } from './column-names';
 import { MAX_COLUMNS, UnusableFileError } from './file-limits';
-import { afterLines, isBlankRow, rowBatches } from './rows';
+import { afterLines, filledCells, isBlankRow, rowBatches } from './rows';
 import { meaningsOf } from './tags';
 import type { WhenReader } from './when';
 import { squash } from './words';
@@ -17,7 +17,6 @@ const DATA_CELL = /^\s*[+-]?\d+(?:[.,]\d+)?\s*$|^[\s"']*\d+[-/.] ?\w+[-/.] ?\d+/
 const DOTTED_HOUR = /^\s*\d\d?\.[03]0\s*$/;
 
 export const isDataCell = (cell: string): boolean => DATA_CELL.test(cell);
-const filledCells = (cells: readonly string[]): string[] => cells.filter((cell) => cell.trim() !== '');
 
 /** Two or more names, and neither a number nor a date among them. */
 export function mayBeHeader(cells: readonly string[], readWhen: WhenReader): boolean {

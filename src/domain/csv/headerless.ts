@@ -4,6 +4,8 @@ import type { Role } from './roles';
 import type { Rows } from './rows';
 import type { Table } from './tables';
 
+type BareTable = Rows & Pick<Table, 'key' | 'names' | 'roles'>;
+
 const DIAGUARD_COLUMNS: { kind: string; name: string; role: Role }[] = [
   { kind: '', name: 'Date', role: 'date' },
   { kind: '', name: 'Note', role: 'note' },
@@ -12,7 +14,7 @@ const DIAGUARD_COLUMNS: { kind: string; name: string; role: Role }[] = [
 ];
 
 /** Each "entry" row, with the time and note, is followed by its "measurement" rows. They are made one row. */
-function diaguardTable({ rows, lines }: Rows, delimiter: string): Table {
+function diaguardTable({ rows, lines }: Rows): BareTable {
   const columns = [...DIAGUARD_COLUMNS];
   const table: Rows = { rows: [], lines: [] };
   let entry: string[] | undefined;
@@ -37,22 +39,18 @@ function diaguardTable({ rows, lines }: Rows, delimiter: string): Table {
     key: 'Diaguard',
     names: columns.map(({ name }) => name),
     roles: columns.map(({ role }) => role),
-    delimiter,
-    titles: [],
     rows: table.rows.map((cells) => columns.map((_, column) => cells[column] ?? '')),
     lines: table.lines,
   };
 }
 
-function nightscoutTable(rows: Rows, delimiter: string): Table {
+function nightscoutTable(rows: Rows): BareTable {
   const names = ['dateString', 'date', 'sgv', 'direction', 'device'];
   return {
     ...rows,
     key: 'Nightscout',
     names,
     roles: ['date', 'unused', 'glucose', 'unused', 'unused'],
-    delimiter,
-    titles: [],
   };
 }
 
@@ -62,9 +60,9 @@ const FORMATS = [
   { firstLine: /^"?\d{4}-\d\d-\d\dT[\d:.Z+-]+"?([,\t])1\d{12}\1\d*\1"?[A-Za-z ]*"?\1/, tableOf: nightscoutTable },
 ];
 
-export interface HeaderlessFormat {
+interface HeaderlessFormat {
   delimiter: string;
-  tableOf(rows: Rows, delimiter: string): Table;
+  tableOf(rows: Rows): BareTable;
 }
 
 export function headerlessFormatOf(text: string): HeaderlessFormat | undefined {

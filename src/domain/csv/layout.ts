@@ -4,13 +4,13 @@ import { weightSystemIn } from './amounts';
 import { type FileUnit } from './file-units';
 import { cellsOf, type Column, sampleOf } from './column-contents';
 import { readKind } from './column-names';
-import { holdsMealInitials, mayNameMeals } from './meals';
+import { holdsMealInitials } from './meals';
 import type { ColumnUse, Role } from './roles';
 import type { Table } from './tables';
 import { NO_TAG, type Tag, withPeriod } from './tags';
-import { APP_CONVENTIONS } from './vocabulary';
+import { APP_CONVENTIONS, SENSOR_WORDS } from './vocabulary';
 import type { Clock } from './when';
-import { squash } from './words';
+import { mentioning, squash } from './words';
 
 export interface GlucoseColumn {
   index: number;
@@ -20,6 +20,7 @@ export interface GlucoseColumn {
   clock: Clock | null;
   /** The column of its times, or -1. */
   time: number;
+  isSensor: boolean;
   /** Anything lower is a sensor's error code. */
   lowest: number;
   /** Set where the file's columns belong to different people. */
@@ -41,8 +42,6 @@ export interface Layout extends Record<SingleRole, number> {
   periods: number[];
   /** The period columns that hold B, L and D. */
   mealInitials: number[];
-  /** Some column may say which meal each row is about. */
-  namesMeals: boolean;
   flags: number[];
   notes: number[];
   /** The value column is not named as glucose, so it may also hold insulin or carbs. */
@@ -53,6 +52,8 @@ export interface Layout extends Record<SingleRole, number> {
   repeatsValues: boolean;
   /** Null when the weight's name has no unit, and 'unknown' when it has one such as stones. */
   weightSystem: WeightSystem | 'unknown' | null;
+  /** Whose the rows are from each line on. Empty unless the file holds several people's logs. */
+  owners: { line: number; name: string }[];
   /** Set where the weight's name has the owner of some of the glucose columns. */
   weightOwner?: string;
   isUtc: boolean;
@@ -63,6 +64,12 @@ export interface Layout extends Record<SingleRole, number> {
   isRegular: boolean;
 }
 
+export interface LaidOut {
+  table: Table;
+  layout: Layout;
+}
+
+const mentionsSensor = mentioning(SENSOR_WORDS);
 const REGULAR_SHARE = 0.75;
 const LOWEST_NIGHTSCOUT_SGV = 39;
 
@@ -109,6 +116,7 @@ export function layoutOf(table: Table, columns: readonly Column[], uses: readonl
       tag: period ? withPeriod(named, period) : named === NO_TAG ? null : named,
       clock: hint.clock,
       time: hint.clock && all('time').length < 2 ? -1 : (times[nth]?.index ?? -1),
+      isSensor: mentionsSensor(name),
       lowest: name === 'sgv' ? LOWEST_NIGHTSCOUT_SGV : -Infinity,
     };
   });
@@ -145,7 +153,6 @@ export function layoutOf(table: Table, columns: readonly Column[], uses: readonl
     mealInitials: all('period')
       .filter(holdsMealInitials)
       .map(({ index }) => index),
-    namesMeals: columns.some((column) => mayNameMeals(column, roles[column.index])),
     flags: indexes('flag'),
     notes: indexes('note', 'labelledNote'),
     sharesValues: all('glucose').every(({ hint }) => hint.values !== 'glucose' && (isGrid || hint.values !== 'period')),
@@ -153,6 +160,7 @@ export function layoutOf(table: Table, columns: readonly Column[], uses: readonl
       roles[kind] === 'kind' && [...new Set(cellsOf(table.rows, kind))].some((cell) => readKind(cell) === 'glucose'),
     repeatsValues: !isGrid && labels.size > 1 && !labels.has(null),
     weightSystem: weightSystemIn(weightName) ?? (/[([]/.test(weightName) ? 'unknown' : null),
+    owners: [],
     isUtc: /utc\W*$/i.test(names[time] ?? names[date] ?? ''),
     // A grid's formulas leave zeros where no test was made.
     zeroIsBlank: follows('zeroIsBlank') || isGrid,

@@ -1,14 +1,12 @@
-// Meals that a file gives as initials, or in words that are not known.
+// Meals that a file gives as initials, or not at all.
+import { MAX_NOTE_LENGTH } from '@/src/validators/records';
+
 import type { Column } from './column-contents';
-import { mentionsCircumstance } from './column-names';
 import type { Draft } from './draft';
-import { isCalendarWord } from './person-column';
-import type { Role } from './roles';
-import { readTag } from './tags';
 
 const MEAL_BY_INITIAL: Record<string, string> = { b: 'breakfast', l: 'lunch', d: 'dinner' };
 const LONE_LETTER = /(?<=^|[\s,;(-])[a-z](?=$|[\s,;.)-])/gi;
-const MIN_FILLED_SHARE = 0.5;
+const SIDE_NOTES = { before: 'Before meal', after: 'After meal' };
 
 /** One initial proves nothing: B is also "before", L "left" and D "desayuno". S may be supper or a snack, and stays unread. */
 export function holdsMealInitials({ cells, hint }: Column): boolean {
@@ -21,30 +19,21 @@ export function holdsMealInitials({ cells, hint }: Column): boolean {
 export const spellOutMeals = (cell: string): string =>
   cell.replace(LONE_LETTER, (letter) => MEAL_BY_INITIAL[letter.toLowerCase()] ?? letter);
 
-/** Whether a column's words may say which meal it was, where they do not say before or after. */
-export function mayNameMeals({ name, cells, hint, filledShare }: Column, role: Role): boolean {
-  const mayBeTags = hint.role === 'period' || (filledShare > MIN_FILLED_SHARE && !mentionsCircumstance(name));
-  const isTags = role === 'period' || (role === 'unused' && mayBeTags);
-  return isTags && cells.some((cell) => !/\d/.test(cell) && !isCalendarWord(cell) && !readTag(cell).side);
-}
-
 /**
- * A reading with only "before" or "after" and no time is put at lunch, unless its table names meals or has two such
- * readings on a day. Then the meal is unknown, and a day's readings are set a minute apart so that none is a duplicate.
+ * A reading with only "before" or "after" and no time fits no period, so its side goes into the note.
+ * A day's readings are set a minute apart, so that none is a duplicate.
  */
-export function markUnknownMeals(drafts: readonly Draft[], namesMeals: boolean, lines: number[]): void {
+export function markUnknownMeals(drafts: readonly Draft[], lines: number[]): void {
   const counts = new Map<string, number>();
-  const guessed = drafts
-    .filter(({ clock, lacksTime, tag }) => !clock && !lacksTime && tag.side && !tag.period)
-    .map((draft) => {
-      const key = `${draft.date.titleDay} ${draft.date.written.text} ${draft.tag.side}`;
-      const earlier = counts.get(key) ?? 0;
-      counts.set(key, earlier + 1);
-      return { draft, earlier };
-    });
-  if (!namesMeals && guessed.every(({ earlier }) => earlier === 0)) return;
-  for (const { draft, earlier } of guessed) {
-    draft.tag = { ...draft.tag, isMealUnknown: true, usualMinute: draft.tag.usualMinute + (earlier % 60) };
+  for (const draft of drafts) {
+    const { clock, lacksTime, tag, date } = draft;
+    if (clock || lacksTime || !tag.side || tag.period) continue;
+    const key = `${date.titleDay} ${date.written.text} ${tag.side}`;
+    const earlier = counts.get(key) ?? 0;
+    counts.set(key, earlier + 1);
+    draft.tag = { ...tag, isMealUnknown: true, usualMinute: tag.usualMinute + (earlier % 60) };
+    const note = [draft.note, SIDE_NOTES[tag.side]].filter(Boolean).join('; ');
+    if (note.length <= MAX_NOTE_LENGTH) draft.note = note;
     lines.push(draft.line);
   }
 }

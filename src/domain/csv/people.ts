@@ -1,11 +1,19 @@
 import { isBlank } from './amounts';
 import { EVERYONE } from './answers';
+import { cellsOf } from './column-contents';
+import type { LaidOut } from './layout';
 
 export interface PersonFinding {
   /** As first written. The empty name stands for rows without one. */
   names: string[];
   /** Null until the user has chosen. */
   chosen: string | null;
+}
+
+/** Whether a name holds for the rows below it: the first row has one, and most others do not. */
+function isNameWrittenOnce(rows: readonly string[][], column: number): boolean {
+  const first = rows.find((cells) => cells.some((cell) => /\d/.test(cell)));
+  return !isBlank(first?.[column] ?? '') && cellsOf(rows, column).length * 2 <= rows.length;
 }
 
 /** Whose readings a file holds, and whose are wanted. */
@@ -18,7 +26,7 @@ export class People {
     this.wanted = chosen?.toLowerCase();
   }
 
-  isWanted(cell: string, isWrittenOnce: boolean): boolean {
+  private isWanted(cell: string, isWrittenOnce: boolean): boolean {
     const name = isBlank(cell) ? (isWrittenOnce ? this.above : '') : cell.trim();
     this.above = name;
     const key = name.toLowerCase();
@@ -26,9 +34,21 @@ export class People {
     return this.wanted === undefined || this.wanted === EVERYONE || this.wanted === key;
   }
 
-  /** Whether a column is wanted. Without an owner, it is everyone's. */
-  wantsColumnOf(owner: string | undefined): boolean {
+  /** What has no owner is everyone's. */
+  wants(owner: string | undefined): boolean {
     return owner === undefined || this.isWanted(owner, false);
+  }
+
+  /** Gives a test of whether a row is of the wanted person. It must see the table's rows from the top down. */
+  wantedRows({ table, layout: { person, owners } }: LaidOut): (cells: readonly string[], line: number) => boolean {
+    const isWrittenOnce = person >= 0 && isNameWrittenOnce(table.rows, person);
+    if (person >= 0) return (cells) => this.isWanted(cells[person] ?? '', isWrittenOnce);
+    if (owners.length === 0) return () => true;
+    let at = 0;
+    return (_, line) => {
+      while (at + 1 < owners.length && owners[at + 1].line <= line) at += 1;
+      return this.wants(owners[at].name);
+    };
   }
 
   /** Null when there is nobody to choose between. A chosen name that the file lacks counts as no answer. */

@@ -1,7 +1,7 @@
 // Finds the column that says whose reading each row is.
 import { cellsOf, type Column, shareOf } from './column-contents';
 import { readName } from './column-names';
-import { monthIn } from './dates';
+import { monthIn, withoutTime } from './dates';
 import type { RoleSheet } from './role-sheet';
 import { WEEKDAY_NAMES } from './vocabulary';
 import { phrasesOf, squash, wordsOf } from './words';
@@ -13,6 +13,8 @@ const MAX_NAME_WORDS = 3;
 const PERSON_NAME = /^[^\sa-z\u00df-\u00ff\u0430-\u045f\d][^\s\d,;:]*( [^\s,;:]+){0,2}$/;
 const WEEKDAYS = phrasesOf(WEEKDAY_NAMES);
 
+export const isCapitalised = (name: string): boolean => PERSON_NAME.test(name);
+
 export const isCalendarWord = (cell: string): boolean =>
   monthIn(cell) !== undefined || (cell.length > 1 && WEEKDAYS.some((weekday) => weekday.startsWith(squash(cell))));
 
@@ -23,7 +25,7 @@ function cutsAcrossDates({ index }: Column, sheet: RoleSheet): boolean {
   const dateOf = new Map<string, string>();
   let date = '';
   return sheet.rows.some((cells) => {
-    date = dateColumns.map((column) => (cells[column.index] ?? '').replace(/\d\d?:\d\d.*/, '').trim()).join('') || date;
+    date = dateColumns.map((column) => withoutTime(cells[column.index] ?? '').trim()).join('') || date;
     const name = cells[index]?.trim();
     if (!name) return false;
     if ((nameOn.get(date) ?? name) !== name || (dateOf.get(name) ?? date) !== date) return true;
@@ -50,7 +52,7 @@ function looksLikePeople(column: Column, sheet: RoleSheet): boolean {
   if (wordsOf(column.name).some((word) => readName(word).role === 'person')) {
     return names.every((name) => wordsOf(name).length <= MAX_NAME_WORDS);
   }
-  const mayBeNames = names.every((name) => PERSON_NAME.test(name)) || hasRowsPerDate(sheet);
+  const mayBeNames = names.every(isCapitalised) || hasRowsPerDate(sheet);
   return names.length < cells.length && mayBeNames && cutsAcrossDates(column, sheet);
 }
 

@@ -3,7 +3,6 @@ import { dayOf, type Zone } from '@/src/domain/wall-clock';
 
 import type { FileUnit } from './file-units';
 import type { ClockKind } from './answers';
-import { markOwners } from './column-owners';
 import { type ColumnGuess, guessColumns } from './columns';
 import { type DateOrderFinding, findDateOrder } from './date-order';
 import type { DateOrder } from './dates';
@@ -12,7 +11,9 @@ import { type FileDays, listByDay } from './file-days';
 import { MAX_ROWS, UnusableFileError } from './file-limits';
 import type { Lines, PassedOverReason, Remark, SkipReason } from './findings';
 import { type ClockFinding, settleHalfDays } from './half-days';
-import { layoutOf } from './layout';
+import { type LaidOut, layoutOf } from './layout';
+import { markOwners } from './log-owners';
+import type { ReadTable } from './logs';
 import { type Pace, ROWS_PER_STEP, stageOf } from './pace';
 import { People, type PersonFinding } from './people';
 import type { ColumnUse } from './roles';
@@ -20,7 +21,7 @@ import type { RowDate } from './row-dates';
 import { RowReader } from './row-reader';
 import { RowResults } from './row-results';
 import { summariesOf, type TableSummary } from './table-summary';
-import { type ArchivedFile, type Table, tablesOf } from './tables';
+import { type ArchivedFile, tablesOf } from './tables';
 import { namesTimeOfDay } from './tags';
 import { settleUnits, type UnitFinding } from './unit-finding';
 import { createWhenReader, type WhenReader } from './when';
@@ -72,16 +73,15 @@ export interface ReadFile extends Required<FileFindings>, FileDays {
 }
 
 async function readRows(
-  tables: readonly { table: Table; guess: ColumnGuess; uses: readonly ColumnUse[] }[],
+  tables: readonly LaidOut[],
   results: RowResults,
   readWhen: WhenReader,
   { weightSystem, pace }: ReadOptions,
-): Promise<void> {
+): Promise<ReadTable[]> {
   const total = tables.reduce((sum, { table }) => sum + table.rows.length, 0);
   let done = 0;
-  const laidOut = tables.map(({ table, guess, uses }) => ({ table, layout: layoutOf(table, guess.columns, uses) }));
-  markOwners(laidOut);
-  for (const { table, layout } of laidOut) {
+  const read: ReadTable[] = [];
+  for (const { table, layout } of tables) {
     const { rows, lines } = table;
     const reader = new RowReader(table, layout, results, readWhen, weightSystem);
     for (let start = 0; start < rows.length; start += ROWS_PER_STEP) {
@@ -91,8 +91,9 @@ async function readRows(
       if (results.drafts.length > MAX_ROWS) throw new UnusableFileError('tooManyRows');
       await pace((done += end - start) / total);
     }
-    reader.finish();
+    read.push({ table, layout, drafts: reader.finish() });
   }
+  return read;
 }
 
 /** The dates that readings and weights stand under, in the order of the file. */
@@ -103,6 +104,13 @@ function datesOf({ drafts, weighings }: RowResults): RowDate[] {
     if (at === 0 || all[at].date !== all[at - 1].date) dates.push(all[at].date);
   return dates;
 }
+
+const orderOf = (dates: readonly RowDate[]): DateOrderFinding =>
+  findDateOrder([...new Set(dates.map((date) => date.written))]);
+
+/** Good enough to tell which dates are the same day, before the user is asked about their order or year. */
+const guessDays = (dates: readonly RowDate[], today: number): void =>
+  void settleDays(dates, orderOf(dates).order ?? 'dmy', undefined, today);
 
 /** Reads the whole file, or stops at the first thing that only the user can settle. Throws an `UnusableFileError`. */
 export async function readFile(
@@ -121,15 +129,23 @@ export async function readFile(
   const tables = summariesOf(found.tables, guesses, choices.columns);
   if (tables.some(({ doubts }) => doubts.length > 0)) return { status: 'question', about: 'columns', tables };
 
-  const results = new RowResults(new People(choices.person));
-  const described = found.tables.map((table, nth) => ({ table, guess: guesses[nth], uses: tables[nth].columns }));
-  await readRows(described, results, readWhen, { ...options, pace: stageOf(pace, 0.4, 0.85) });
+  const laidOut = found.tables.map((table, nth) => ({
+    table,
+    layout: layoutOf(table, guesses[nth].columns, tables[nth].columns),
+  }));
+  let results = new RowResults(new People(choices.person));
+  const read = await readRows(laidOut, results, readWhen, { ...options, pace: stageOf(pace, 0.4, 0.8) });
+  // It takes the readings to show that there are several people. Then only the wanted one's may settle dates and unit.
+  if (markOwners(read, () => guessDays(datesOf(results), dayOf(now)))) {
+    results = new RowResults(new People(choices.person));
+    await readRows(laidOut, results, readWhen, { ...options, pace: stageOf(pace, 0.8, 0.85) });
+  }
   const { drafts, skipped, remarks } = results;
   const person = results.people.finding();
   if (person && person.chosen === null) return { status: 'question', about: 'person', tables, person };
 
   const rowDates = datesOf(results);
-  const written = findDateOrder([...new Set(rowDates.map((date) => date.written))]);
+  const written = orderOf(rowDates);
   const chosenOrder = written.doubt?.orders.find((order) => order === choices.dateOrder);
   const dates = { ...written, order: chosenOrder ?? written.order };
   if (!dates.order) return { status: 'question', about: 'dateOrder', tables, person, dates };

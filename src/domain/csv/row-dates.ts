@@ -7,6 +7,7 @@ import {
   readDate,
   readMonthTitle,
   STAND_IN_YEAR,
+  withoutTime,
   type WrittenDate,
   yearFrom,
 } from './dates';
@@ -158,7 +159,7 @@ export class RowDates {
     let above = '';
     for (const cells of this.table.rows) {
       if (!this.layout.glucose.some(({ index }) => /\d/.test(cells[index] ?? ''))) continue;
-      const date = this.dateCell(cells).replace(/\d\d?:\d\d.*/, '');
+      const date = withoutTime(this.dateCell(cells));
       if (isOmitted(date)) pattern.blanks += 1;
       else pattern[date === above ? 'repeats' : 'dates'] += 1;
       if (!isOmitted(date)) above = date;

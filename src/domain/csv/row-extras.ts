@@ -28,8 +28,8 @@ export class RowExtras {
     private readonly remarks: Lines<Remark>,
   ) {}
 
-  /** A row's readings are `drafts` from `first` on, and `columns` has the column of each. */
-  addTo(drafts: readonly Draft[], first: number, columns: readonly number[], cells: readonly string[]): void {
+  /** A row's readings are `drafts` from `first` on. */
+  addTo(drafts: readonly Draft[], first: number, cells: readonly string[]): void {
     const { weight, weightUnit, pills, notes, roles, names } = this.layout;
     const draft = drafts[first];
     if (weight >= 0 && cells[weight]) draft.weightKg = this.weightIn(cells, weight, weightUnit, draft.line);
@@ -43,7 +43,7 @@ export class RowExtras {
       if (isLabelled ? isBlank(text) : text === '') continue;
       // A dose or remark between readings belongs to the one before it; one after them all is the whole row's.
       const isBetween = column < this.layout.glucose[this.layout.glucose.length - 1].index;
-      const before = isBetween ? columns.slice(0, drafts.length - first).filter((index) => index < column).length : 0;
+      const before = isBetween ? drafts.slice(first).filter((each) => each.column.index < column).length : 0;
       this.addNote(drafts[first + Math.max(before - 1, 0)], isLabelled ? `${names[column]}: ${text}` : text);
     }
   }

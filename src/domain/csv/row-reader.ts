@@ -3,15 +3,16 @@ import type { WeightSystem } from '@/src/domain/units';
 import { isBlank, readUnitCell } from './amounts';
 import { isYes } from './column-contents';
 import { readKind } from './column-names';
+import type { Draft } from './draft';
 import type { PassedOverReason } from './findings';
 import type { Layout } from './layout';
 import { spellOutMeals } from './meals';
+import type { People } from './people';
 import { type RowDate, RowDates } from './row-dates';
 import { RowExtras } from './row-extras';
-import { wantedRows } from './row-owners';
 import type { RowResults } from './row-results';
 import { RowValues } from './row-values';
-import { isBlankRow } from './rows';
+import { filledCells, isBlankRow } from './rows';
 import type { Table } from './tables';
 import { NO_TAG, readTag, type Tag } from './tags';
 import { AVERAGE_WORDS, SUMMARY_WORDS } from './vocabulary';
@@ -30,7 +31,7 @@ export class RowReader {
   private readonly dates: RowDates;
   private readonly extras: RowExtras;
   private readonly values: RowValues;
-  private readonly isWantedPerson: ReturnType<typeof wantedRows>;
+  private readonly isWantedPerson: ReturnType<People['wantedRows']>;
   /** The last row of values under the current date. */
   private gridRow = NO_CELLS;
   private readonly unitOf = remembering(readUnitCell);
@@ -47,10 +48,10 @@ export class RowReader {
     profileWeightSystem: WeightSystem,
   ) {
     this.dates = new RowDates(table, layout, readWhen);
-    if (!results.people.wantsColumnOf(layout.weightOwner)) this.layout = { ...layout, weight: -1 };
+    if (!results.people.wants(layout.weightOwner)) this.layout = { ...layout, weight: -1 };
     this.extras = new RowExtras(this.layout, profileWeightSystem, results.remarks);
     this.values = new RowValues(this.layout, results, this.dates, this.extras);
-    this.isWantedPerson = wantedRows(table, layout, results.people);
+    this.isWantedPerson = results.people.wantedRows({ table, layout });
   }
 
   read(cells: readonly string[], line: number): void {
@@ -79,8 +80,8 @@ export class RowReader {
     else this.values.read(cells, line, date, tag, unit);
   }
 
-  finish(): void {
-    this.values.finish();
+  finish(): Draft[] {
+    return this.values.finish();
   }
 
   private passOver(reason: PassedOverReason, line: number): void {
@@ -142,8 +143,7 @@ export class RowReader {
     const weightKg = date && this.extras.weightIn(cells, weight, weightUnit, line);
     if (date && weightKg)
       results.weighings.push({ line, date, clock: dates.clockIn(cells, layout.time) ?? null, weightKg });
-    const isTitle =
-      !date && cells.filter((cell) => cell.trim() !== '').length <= 2 && dates.readTitle(cells.slice(0, 2));
+    const isTitle = !date && filledCells(cells).length <= 2 && dates.readTitle(cells.slice(0, 2));
     this.passOver(weightKg ? 'weightOnly' : isTitle ? 'heading' : date ? 'noGlucose' : 'noDateOrGlucose', line);
   }
 

@@ -23,8 +23,6 @@ const AT_A_LIMIT = new UnitEvidence('mgdl');
 /** Makes drafts of the glucose cells in one table's rows. */
 export class RowValues {
   private readonly firstDraft: number;
-  /** The column of each reading in the current row. */
-  private readonly draftColumns: number[] = [];
   private readonly timeless: Draft[] = [];
   private readonly amountsOf = remembering(readAmounts);
   private readonly tagOf = remembering(readTag);
@@ -55,14 +53,14 @@ export class RowValues {
   }
 
   read(cells: readonly string[], line: number, date: RowDate, rowTag: Tag, unit: FileUnit | null): void {
-    const { layout, draftColumns } = this;
+    const { layout } = this;
     const { drafts, skipped, remarks } = this.results;
     const first = drafts.length;
     for (let at = 0; at < layout.glucose.length && !(drafts.length > first && layout.repeatsValues); at += 1) {
       const column = layout.glucose[at];
       const amounts = this.amountsIn(cells, column);
       if (amounts.length === 0) continue;
-      if (!this.results.people.wantsColumnOf(column.owner)) {
+      if (!this.results.people.wants(column.owner)) {
         this.results.passedOver.otherPerson.push(line);
         continue;
       }
@@ -85,23 +83,24 @@ export class RowValues {
         if (!draft) continue;
         if (!draft.clock && !wordForTime && !layout.isGrid) this.timeless.push(draft);
         if (!draft.clock && before > first) keepApart(draft, drafts.slice(first, before));
-        draftColumns[drafts.length - first] = column.index;
         drafts.push(draft);
       }
       this.dates.noteReading(clock);
     }
     if (drafts.length === first) return;
     if (layout.sharesTime) giveTimeToNearest(drafts.slice(first), this.dates.clockIn(cells, layout.time));
-    this.extras.addTo(drafts, first, draftColumns, cells);
+    this.extras.addTo(drafts, first, cells);
     if (rowTag === NO_TAG && layout.periods.some((index) => cells[index] && !isBlank(cells[index])))
       remarks.unknownTag.push(line);
   }
 
-  finish(): void {
+  /** Settles what takes the whole table, and gives its drafts. */
+  finish(): Draft[] {
     const drafts = this.results.drafts.slice(this.firstDraft);
     // Where most rows have a time, a missing one is a gap and not a paper log's habit.
     if (this.timeless.length * 2 <= drafts.length) for (const draft of this.timeless) draft.lacksTime = true;
-    markUnknownMeals(drafts, this.layout.namesMeals, this.results.remarks.unknownMeal);
+    markUnknownMeals(drafts, this.results.remarks.unknownMeal);
+    return drafts;
   }
 
   private draftOf(
@@ -135,7 +134,7 @@ export class RowValues {
       line,
       date,
       clock,
-      isClockFromName: clock === column.clock,
+      column,
       lacksTime: false,
       value,
       offScale,

@@ -30,6 +30,8 @@ export function plainLines(fileText: string): string {
   return lineEnd === '\r' ? text.replace(/\r\n?/g, '\n') : text;
 }
 
+export const filledCells = (cells: readonly string[]): string[] => cells.filter((cell) => cell.trim() !== '');
+
 export function isBlankRow(cells: readonly string[]): boolean {
   for (let at = 0; at < cells.length; at += 1) if (cells[at] !== '' && cells[at].trim() !== '') return false;
   return true;

@@ -1,5 +1,6 @@
 // Cuts a file into tables: a header each, with all the rows that stand under it.
 import { readName } from './column-names';
+import { readMonthTitle } from './dates';
 import type { CsvText } from './decode';
 import { MAX_COLUMNS, MAX_HEADERS, MAX_ROWS, UnusableFileError } from './file-limits';
 import {
@@ -14,7 +15,7 @@ import {
 import { headerlessFormatOf } from './headerless';
 import { type Pace, stageOf } from './pace';
 import type { Role } from './roles';
-import { isBlankRow, plainLines, rowBatches, type Rows } from './rows';
+import { filledCells, isBlankRow, plainLines, rowBatches, type Rows } from './rows';
 import type { WhenReader } from './when';
 
 export interface Table extends Rows {
@@ -24,8 +25,12 @@ export interface Table extends Rows {
   delimiter: string;
   /** What is written above the rows, where a month may be named. */
   titles: string[];
-  /** The row just above its header, where a person may be named. */
-  rowAbove?: string[];
+  /** Each line on which its header stands, with the row above it where a person may be named. */
+  headers: { line: number; rowAbove: string[] }[];
+  /** Outside an archive, it has no name. */
+  file: { name: string; firstLine: number };
+  /** Counted from 1. Set where tables stand side by side. */
+  firstColumn?: number;
   /** Set where the format leaves no doubt. */
   roles?: Role[];
 }
@@ -66,7 +71,7 @@ function isLaterHeader(
   firstNames: ReadonlySet<string>,
   readWhen: WhenReader,
 ): boolean {
-  const names = cells.map((cell) => cell.trim()).filter(Boolean);
+  const names = filledCells(cells).map((cell) => cell.trim());
   if (names.length < 2) return false;
   const repeated = names.filter((name) => firstNames.has(name)).length;
   const coversNext = next.every((cell, at) => cell.trim() === '' || cells[at]?.trim());
@@ -89,16 +94,26 @@ function sideBySide(table: Table): Table[] {
       ...table,
       key: `${key}\n${nth}`,
       names: cut(names),
-      rowAbove: cut(table.rowAbove ?? []),
+      headers: table.headers.map(({ line, rowAbove }) => ({ line, rowAbove: cut(rowAbove) })),
+      firstColumn: start + 1,
       rows: kept.map(({ cells }) => cells),
       lines: kept.map(({ line }) => line),
     };
   });
 }
 
+/** Looks past a month title. A row that follows readings and has blank ones after it is a remark on those readings. */
+function rowAboveHeader({ rows, lines }: Rows, top: number): string[] {
+  const isUnderMonth = rows[top - 1]?.some(readMonthTitle) && !rows[top - 1].some(isDataCell);
+  const at = top - (isUnderMonth ? 2 : 1);
+  const isRemark = lines[at - 1] === lines[at] - 1 && lines[at + 1] > lines[at] + 1 && rows[at - 1].some(isDataCell);
+  return isRemark ? [] : (rows[at] ?? []);
+}
+
 function splitAtHeaders(
   { rows, lines }: Rows,
   { delimiter, index }: HeaderPlace,
+  file: Table['file'],
   found: Tables,
   readWhen: WhenReader,
 ): void {
@@ -125,10 +140,12 @@ function splitAtHeaders(
       names,
       delimiter,
       titles: [...above.flat(), names[0]],
-      rowAbove: above[above.length - 1],
+      headers: [],
+      file,
       rows: [],
       lines: [],
     };
+    table.headers.push({ line: lines[top], rowAbove: rowAboveHeader({ rows, lines }, top) });
     if (byKey.set(key, table).size > MAX_HEADERS) throw new UnusableFileError('tooManyColumns');
     return bottom;
   }
@@ -171,12 +188,12 @@ function headerOf({ name, text }: CsvText, readWhen: WhenReader): HeaderPlace | 
 export async function tablesOf(files: readonly CsvText[], readWhen: WhenReader, pace: Pace): Promise<Tables> {
   const found: Tables = { tables: [], headingLines: [], archived: [] };
   const texts = files.map(({ name, text }) => ({ name, text: plainLines(text) }));
-  const headers = texts.map((file) => headerOf(file, readWhen));
-  const hasKnown = headers.some((header) => header?.isKnown);
+  const places = texts.map((file) => headerOf(file, readWhen));
+  const hasKnown = places.some((place) => place?.isKnown);
   let firstLine = 1;
   let rowCount = 0;
   for (const [nth, { name, text }] of texts.entries()) {
-    const header = headers[nth];
+    const header = places[nth];
     const isRead = header !== null && header.isKnown === hasKnown;
     if (name !== '') found.archived.push({ name, firstLine: isRead ? firstLine : null });
     if (!isRead) continue;
@@ -188,8 +205,10 @@ export async function tablesOf(files: readonly CsvText[], readWhen: WhenReader, 
     );
     if ((rowCount += rows.rows.length - 1) > MAX_ROWS) throw new UnusableFileError('tooManyRows');
     const format = headerlessFormatOf(text);
-    if (format) found.tables.push(format.tableOf(rows, format.delimiter));
-    else splitAtHeaders(rows, header, found, readWhen);
+    const file = { name, firstLine };
+    const headers = [{ line: firstLine, rowAbove: [] }];
+    if (format) found.tables.push({ ...format.tableOf(rows), delimiter: format.delimiter, titles: [], headers, file });
+    else splitAtHeaders(rows, header, file, found, readWhen);
     firstLine = rows.lines[rows.lines.length - 1] + 1;
   }
   if (found.tables.length === 0) throw new UnusableFileError('noCsvInArchive');

@@ -121,6 +121,8 @@ export const OTHER_UNITS = `u, iu, ie, ui, unit, units, einheiten, unités, unid
 /** A pump repeats a meter reading in its calibration column, but a sensor's calibration row is the only copy. */
 export const CALIBRATION_WORDS = 'calibra, kalibr, étalonnage';
 
+/** One person's sensor and meter cover the same days with different values. */
+export const SENSOR_WORDS = 'sensor, capteur, cgm, sgv, histor, verlauf, scan';
 export const BELOW_SENSOR_WORDS = 'low, niedrig, bas, basse, bajo, basso, laag, lav, låg';
 export const ABOVE_SENSOR_WORDS = 'high, hoch, haut, élevé, élevée, alto, hoog, høj, hög';
 
@@ -148,17 +150,17 @@ export const WEEKDAY_NAMES = `monday, tuesday, wednesday, thursday, friday, satu
 
 /** January first. Any start of a name, of three letters or more, is read too. */
 export const MONTH_NAMES = [
-  'january, januari, jänner, janvier, enero, gennaio, janeiro, styczeń, stycznia, leden, ledna, tammikuu, ocak, январь',
-  'february, februari, février, febrero, febbraio, fevereiro, luty, lutego, únor, helmikuu, şubat, февраль',
-  'march, märz, maerz, mrz, mrt, maart, mars, marts, marzo, março, marzec, marca, březen, března, maaliskuu, март',
-  'april, avril, abril, kwiecień, kwietnia, duben, dubna, huhtikuu, nisan, апрель',
-  'may, mai, maj, mei, mayo, maio, maja, maggio, květen, května, toukokuu, mayıs, май, мая',
-  'june, juni, juin, junio, junho, giugno, czerwiec, czerwca, červen, června, kesäkuu, haziran, июнь',
-  'july, juli, juillet, julio, julho, luglio, lipiec, lipca, červenec, července, heinäkuu, temmuz, июль',
-  'august, augustus, augusti, août, agosto, sierpień, sierpnia, srpen, srpna, elokuu, ağustos, август',
-  'september, septembre, septiembre, settembre, setembro, wrzesień, września, září, syyskuu, eylül, сентябрь',
-  'october, oktober, octobre, octubre, ottobre, outubro, październik, říjen, října, lokakuu, ekim, октябрь',
-  'november, novembre, noviembre, novembro, listopad, marraskuu, kasım, ноябрь',
+  'january, januari, jänner, janvier, enero, gennaio, janeiro, styczeń, stycznia, leden, ledna, tammikuu, ocak, январь, ιανουάριος',
+  'february, februari, février, febrero, febbraio, fevereiro, luty, lutego, únor, helmikuu, şubat, февраль, φεβρουάριος',
+  'march, märz, maerz, mrz, mrt, maart, mars, marts, marzo, março, marzec, marca, březen, března, maaliskuu, март, μάρτιος, március',
+  'april, avril, abril, kwiecień, kwietnia, duben, dubna, huhtikuu, nisan, апрель, απρίλιος',
+  'may, mai, maj, mei, mayo, maio, maja, maggio, květen, května, toukokuu, mayıs, май, мая, μάιος, május',
+  'june, juni, juin, junio, junho, giugno, czerwiec, czerwca, červen, června, kesäkuu, haziran, июнь, ιούνιος',
+  'july, juli, juillet, julio, julho, luglio, lipiec, lipca, červenec, července, heinäkuu, temmuz, июль, ιούλιος',
+  'august, augustus, augusti, août, agosto, sierpień, sierpnia, srpen, srpna, elokuu, ağustos, август, αύγουστος, augusztus',
+  'september, septembre, septiembre, settembre, setembro, wrzesień, września, září, syyskuu, eylül, сентябрь, σεπτέμβριος, szeptember',
+  'october, oktober, octobre, octubre, ottobre, outubro, październik, říjen, října, lokakuu, ekim, октябрь, οκτώβριος',
+  'november, novembre, noviembre, novembro, listopad, marraskuu, kasım, ноябрь, νοέμβριος',
   `december, dezember, desember, décembre, diciembre, dicembre, dezembro, grudzień, grudnia, prosinec, prosince, joulukuu,
-    aralık, декабрь`,
+    aralık, декабрь, δεκέμβριος`,
 ];
