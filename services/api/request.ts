@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 
-import { parsedJson } from '@/src/db/engine/damage';
+import { parsedJson } from '@/src/domain/parsed-json';
 import { type ErrorCode, errorReplySchema, ERROR_STATUS } from '@/src/validators/api';
 
 export type ApiFailure = ErrorCode | 'unreachable' | 'notOurServer';

@@ -4,9 +4,9 @@ import type { AddedWeight } from '@/src/domain/csv/lone-weights';
 import { type Pace, ROWS_PER_STEP } from '@/src/domain/csv/pace';
 import type { Plan } from '@/src/domain/csv/plan';
 import { withoutJoinedWeight } from '@/src/domain/join-weights';
+import { parsedJson } from '@/src/domain/parsed-json';
 import { idSchema, instantSchema, type Reading } from '@/src/validators/records';
 
-import { parsedJson } from './engine/damage';
 import { type DeviceKey, deviceKey } from './engine/device-values';
 import { asImport } from './stamps';
 import type { Store } from './store';

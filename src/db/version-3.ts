@@ -1,13 +1,13 @@
 // Takes a store from version 2 to 3. What cannot be read is left as it is, for the store to set aside.
 import * as z from 'zod';
 
+import { parsedJson } from '@/src/domain/parsed-json';
 import { blanked, inCurrentForm, recordKinds } from '@/src/validators/record-kinds';
 import { recordSetSchema } from '@/src/validators/record-sets';
 import type { AnyRecord, Reading, RecordKind } from '@/src/validators/records';
 
 import { accountKey } from './account';
 import { copiesKey, copyEntry, copyFile, UNKNOWN_OWNER } from './copies';
-import { parsedJson } from './engine/damage';
 import { FILE_PREFIX } from './engine/device-values';
 import type { Disk } from './engine/disk';
 import { RowCodec } from './engine/row-codec';

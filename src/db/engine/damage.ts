@@ -1,16 +1,10 @@
 import type * as z from 'zod';
 
+import { parsedJson } from '@/src/domain/parsed-json';
+
 import { type Batch, ERASED } from './storage';
 
 export const DAMAGED_PREFIX = 'damaged/';
-
-export function parsedJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
 
 /** Values that could not be read. The app goes on without them, and the next write moves them under `damaged/`. */
 export class Damage {

@@ -1,9 +1,9 @@
 import type * as z from 'zod';
 
+import { parsedJson } from '@/src/domain/parsed-json';
 import { dayOf, type DayRange } from '@/src/domain/wall-clock';
 import type { Dated, DayPaging } from '@/src/validators/kind-rules';
 
-import { parsedJson } from './damage';
 import { DayWrites } from './day-writes';
 import type { Disk } from './disk';
 import { MovedIndex } from './moved-index';
@@ -24,6 +24,7 @@ export interface Latest<Held> {
 }
 
 const EMPTY_PAGE: DayPage<never> = { entries: [], live: [] };
+const FIRST_PAGES = 6;
 const PAGES_PER_STEP = 32;
 
 /** Reads a dated kind a day at a time, so that the cost of a screen follows what it shows and not the history. */
@@ -84,7 +85,7 @@ export class DayTable<Held extends Dated> implements Table<Held> {
     const days = this.days(profileId);
     const records: Held[] = [];
     let unread = days.length;
-    for (let step = 4; unread > 0 && records.length < count; step = Math.min(step * 4, PAGES_PER_STEP)) {
+    for (let step = FIRST_PAGES; unread > 0 && records.length < count; step = PAGES_PER_STEP) {
       const pages = await this.load(profileId, days.slice(Math.max(0, unread - step), unread));
       for (let page = pages.pop(); page && records.length < count; page = pages.pop()) {
         for (let index = page.live.length - 1; index >= 0; index -= 1) records.push(page.live[index]);

@@ -2,7 +2,8 @@
 // while it is there, the batch counts as not written and is taken back.
 import * as z from 'zod';
 
-import { parsedJson } from './damage';
+import { parsedJson } from '@/src/domain/parsed-json';
+
 import { StoreError } from './errors';
 import { addValue, getWhole, partKeys } from './long-values';
 import { type Batch, erasing, getAll, inCalls, type KeyValueStorage, removeErased, setAll } from './storage';

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import { parsedJson } from './damage';
+import { parsedJson } from '@/src/domain/parsed-json';
+
 import type { Disk } from './disk';
 
 const movedSchema = z.record(z.string(), z.int());
