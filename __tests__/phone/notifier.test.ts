@@ -208,6 +208,27 @@ test('a pill ticked on a reading does not ring', async () => {
   expect(pending()[0].at).toBe(Date.parse('2026-01-15T08:00Z'));
 });
 
+test('a reading costs calls to the system only when it ticks a dose or takes a tick back', async () => {
+  const { store, notifier } = await setUp('2026-01-14T07:45Z');
+  const pill = aPill({ times: ['08:00'] });
+  await addPill(store, pill);
+  await notifier.refill();
+  const arm = jest.spyOn(deviceSystem, 'arm');
+  const reading = aReading('2026-01-14 07:45');
+  const nextRingAfterSaving = async (pillIds) => {
+    await store.save({ readings: [{ ...reading, pillIds }] });
+    await notifier.refillIfAnswersChanged();
+    return pending()[0].at;
+  };
+
+  expect(await nextRingAfterSaving([])).toBe(Date.parse('2026-01-14T08:00Z'));
+  expect(arm).not.toHaveBeenCalled();
+  expect(await nextRingAfterSaving([pill.id])).toBe(Date.parse('2026-01-15T08:00Z'));
+  expect(arm).toHaveBeenCalled();
+  expect(await nextRingAfterSaving([])).toBe(Date.parse('2026-01-14T08:00Z'));
+  arm.mockRestore();
+});
+
 test('what 0.2.0 left scheduled, shown or snoozed neither doubles, dangles nor goes missing', async () => {
   const { world, store, notifier, wait } = await setUp();
   for (const name of 'AB') await addPill(store, { name, times: ['08:00', '09:00'] });

@@ -5,12 +5,14 @@ import { sharingRuns } from '@/src/domain/one-at-a-time';
 import { SNOOZE_MS } from '@/src/domain/reminders/occurrences';
 import type { Dose, DueItem, Reminder, Unstamped } from '@/src/validators/records';
 
-import { refill, type ScheduleStatus, type NotifierDependencies } from './refill';
+import { readAnswered, refill, type ScheduleStatus, type NotifierDependencies } from './refill';
 
 /** Keeps the device's notifications in step with the stored reminders. */
 export class Notifier {
   /** Null until the first refill ends. */
   readonly status = createSignal<ScheduleStatus | null>(null);
+  /** The doses that the latest refill took as answered. */
+  private answered?: ReturnType<typeof readAnswered>;
 
   constructor(private readonly dependencies: NotifierDependencies) {}
 
@@ -45,8 +47,17 @@ export class Notifier {
 
   /** Never rejects: a failure shows in `status`. Calls made during a refill share one more run after it. */
   readonly refill = sharingRuns(async () => {
-    this.status.set(await refill(this.dependencies).catch(() => this.failedStatus()));
+    this.answered = readAnswered(this.dependencies);
+    const run = this.answered.then((answered) => refill(this.dependencies, answered));
+    this.status.set(await run.catch(() => this.failedStatus()));
   });
+
+  /** Most readings tick no pill, and a refill is over a hundred calls to the system. */
+  async refillIfAnswersChanged(): Promise<void> {
+    const [before, now] = await Promise.all([this.answered, readAnswered(this.dependencies)]);
+    const isSame = before && now?.size === before.size && [...now].every((key) => before.has(key));
+    if (!isSame) await this.refill();
+  }
 
   /** Shows the system's prompt, if it will still show one. */
   async askPermission(): Promise<void> {

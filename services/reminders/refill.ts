@@ -36,7 +36,7 @@ const succeeds = (call: Promise<unknown>): Promise<boolean> =>
   );
 
 /** The doses that can have both an answer and a notification. Null when they cannot be read. */
-function readAnswered({ store, zone }: NotifierDependencies): Promise<Set<string> | null> {
+export function readAnswered({ store, zone }: NotifierDependencies): Promise<Set<string> | null> {
   const today = dayOf(wallTimeAt(store.now(), zone));
   const snoozedDays = store.device.get(snoozesKey).map(({ wallTime }) => (wallTime === null ? today : dayOf(wallTime)));
   const range = { firstDay: Math.min(today - 1, ...snoozedDays), lastDay: today + 1 };
@@ -61,10 +61,12 @@ function remember(store: Store, setFor: ReadonlyMap<string, number>): Promise<bo
  * Makes the system's pending notifications equal to the next 60 occurrences. It starts from what the system really
  * holds, so it repairs whatever an interrupted run left. Runs must not overlap.
  */
-export async function refill(dependencies: NotifierDependencies): Promise<ScheduleStatus> {
+export async function refill(
+  dependencies: NotifierDependencies,
+  answered: ReadonlySet<string> | null,
+): Promise<ScheduleStatus> {
   const { store, system, zone } = dependencies;
   const permission = await system.permission();
-  const answered = await readAnswered(dependencies);
   const pendingIds = await system.pendingIds();
   const now = store.now();
   const known = store.device.get(notificationIdsKey);

@@ -18,7 +18,8 @@ export function startReminders(store: Store): () => void {
   function refillIfAffected({ profiles, pills, reminders, doses, readings }: Records): void {
     // A reading's ticks answer doses, and an edited or deleted one no longer says whether it had any.
     const mayHaveTicks = readings.length > 0 && store.pills.live.some(({ times }) => times.length > 0);
-    if (mayHaveTicks || profiles.length + pills.length + reminders.length + doses.length > 0) refill();
+    if (profiles.length + pills.length + reminders.length + doses.length > 0) refill();
+    else if (mayHaveTicks) void notifierFor(store).refillIfAnswersChanged();
   }
 
   // Nothing tells an open app of a new zone or of a permission granted in the browser's menu, so it looks.
