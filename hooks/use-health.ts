@@ -14,11 +14,6 @@ import { useStore, useStoreValue } from './use-store';
 
 export type { HealthStore, ImportResult };
 
-export function useHealthWrites(): void {
-  const store = useStore();
-  useEffect(() => void healthWriter(store), [store]);
-}
-
 /** Undefined while it is being opened, and null on a device without one. */
 export function useHealthStore(): HealthStore | null | undefined {
   const [health, setHealth] = useState<HealthStore | null>();

@@ -1,0 +1,2 @@
+/** A browser keeps no copy of a download. */
+export const emptyOutgoingWhenProfileGoes = (): void => undefined;
