@@ -132,6 +132,39 @@ test('scrolling reaches the oldest reading, with rows in reading order for the k
   expect(tops.length).toBeLessThan(100);
 });
 
+test('after a new reading has moved the rows, the list still holds only those near the screen', async ({ page }) => {
+  await openWith(page, {
+    profiles: [PROFILE],
+    readings: madeUpReadings({ profileId: PROFILE.id, count: 600, perDay: 288 }),
+  });
+  await addReading(page, '401');
+  await expect(readingRows(page).first()).toHaveText(/^401/);
+  // Each height puts the edge of the list's window somewhere else.
+  for (let height = 500; height <= 1000; height += 20) {
+    await page.setViewportSize({ width: 360, height });
+    await page.waitForTimeout(400);
+    expect(await readingRows(page).count()).toBeLessThan(55);
+  }
+});
+
+test('the Tab key stays off the screens that are behind', async ({ page }) => {
+  await openWith(page, WITH_READING);
+  await readingRows(page).evaluate((row) => row.addEventListener('focus', () => (window.reachedRow = true)));
+  const tabReachesRow = async () => {
+    await page.evaluate(() => (window.reachedRow = false));
+    for (let press = 0; press < 30; press += 1) await page.keyboard.press('Tab');
+    return page.evaluate(() => window.reachedRow);
+  };
+  expect(await tabReachesRow()).toBe(true);
+  await button(page, 'Add reading').click();
+  await expect(textbox(page, /^Glucose/)).toBeFocused();
+  expect(await tabReachesRow()).toBe(false);
+  await button(page, 'Close').click();
+  await expect(button(page, 'Add reading')).toBeFocused();
+  await page.getByRole('tab', { name: 'More' }).click();
+  expect(await tabReachesRow()).toBe(false);
+});
+
 test('a full disk shows an error, keeps the input, and the next Save works', async ({ page }) => {
   await openWith(page, { profiles: [PROFILE] }, '/reading');
   await textbox(page, /^Glucose/).fill('140');
@@ -179,15 +212,15 @@ test('a second tab waits for the first, then sees all its writes', async ({ page
   await expect(readingRows(second)).toHaveText([/^99/]);
 });
 
-for (const [prefix, value, message] of [
-  ['format', '99', /newer version/],
-  ['format', 'x', /damaged/],
+for (const [version, message] of [
+  ['99', /newer version/],
+  ['x', /damaged/],
 ] as const) {
-  test(`a "${prefix}" of ${value} gets a clear screen`, async ({ page }) => {
+  test(`a store of version ${version} is explained`, async ({ page }) => {
     const values = await storedValuesOf(WITH_READING);
     await fillDatabase(
       page,
-      values.map(([key, held]) => [key, key.startsWith(prefix) ? value : held]),
+      values.map(([key, held]) => [key, key === 'format' ? version : held]),
     );
     await page.goto('/');
     await expect(page.getByText(message)).toBeVisible();

@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ReminderWarning } from '@/components/reminders/ScheduleBanners';
+import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Pending } from '@/components/ui/Pending';
 import { useToday } from '@/hooks/use-clock';
@@ -31,10 +32,10 @@ export function DayAgenda({ firstShown = Infinity }: { firstShown?: number }): R
   const items = loaded.status === 'ready' ? loaded.data : [];
   const toPills = { label: t('doses.empty.action'), run: () => router.navigate('/pills') };
   return (
-    <FlatList
+    <List
       data={agendaOf(items)}
+      keyExtractor={({ key }) => key}
       renderItem={({ item }) => <AgendaCard entry={item} />}
-      windowSize={5}
       ListHeaderComponent={
         <View className="gap-2 px-4 pb-3 pt-2">
           <ReminderWarning className="pt-1" />

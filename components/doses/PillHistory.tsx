@@ -1,9 +1,10 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Pending } from '@/components/ui/Pending';
 import { Text } from '@/components/ui/Text';
@@ -32,9 +33,9 @@ export function PillHistory({ pill, profile }: { pill: Pill; profile: Profile })
   const when = (wallTime: number): string =>
     `${format.weekday(dayOf(wallTime))}, ${format.dayAndMonth(dayOf(wallTime))}, ${timeText(wallTime)}`;
   return (
-    <FlatList
+    <List
       data={doses}
-      keyExtractor={doseKey}
+      keyExtractor={(dose) => doseKey(dose)}
       renderItem={({ item }) => (
         <View className="px-4 pb-2">
           <Card flush>
@@ -42,7 +43,6 @@ export function PillHistory({ pill, profile }: { pill: Pill; profile: Profile })
           </Card>
         </View>
       )}
-      windowSize={5}
       ListHeaderComponent={
         <View className="gap-2 px-4 pb-3 pt-4">
           <View>

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList } from 'react-native';
+import type { FlatList } from 'react-native';
 
+import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/use-clock';
 import { useFormat } from '@/hooks/use-format';
@@ -29,10 +30,8 @@ interface Props {
 type Item = number | Reading;
 
 const keyOf = (item: Item): string => (typeof item === 'number' ? String(item) : item.id);
-/** With three, a fast scroll can outrun the measured rows and leave the list stuck at its end. */
-const SCREENS_HELD = 5;
 /** What fits under the header on a phone. The rest follows in the next frames. */
-const FIRST_ITEMS = 7;
+const FIRST_ITEMS = 5;
 const FILL = { flexGrow: 1 };
 
 function withDayHeadings(readings: readonly Reading[] = []): Item[] {
@@ -78,15 +77,13 @@ export function LogList({ profile, readings, loadMore, pillsTextOf, scrollKey, h
 
   return (
     <>
-      <FlatList
+      <List
         ref={list}
         data={items}
         renderItem={renderItem}
         keyExtractor={keyOf}
         initialNumToRender={FIRST_ITEMS}
-        windowSize={SCREENS_HELD}
         onEndReached={loadMore}
-        onEndReachedThreshold={1.5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={FILL}
         ListHeaderComponent={header}

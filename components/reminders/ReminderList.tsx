@@ -1,8 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
+import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { useToday } from '@/hooks/use-clock';
 import { useReminders } from '@/hooks/use-reminders';
@@ -14,11 +15,10 @@ export function ReminderList({ profileId }: { profileId: string }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   return (
-    <FlatList
+    <List
       data={useReminders(profileId)}
       keyExtractor={({ reminder }) => reminder.id}
       renderItem={({ item }) => <ReminderRow {...item} today={today} />}
-      windowSize={5}
       ListHeaderComponent={
         <View className="gap-2 px-4 py-3">
           <ScheduleBanners />

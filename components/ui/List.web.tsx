@@ -1,0 +1,51 @@
+import { createContext, type FocusEventHandler, type ReactNode, use, useEffect, useEffectEvent, useState } from 'react';
+import { FlatList, type FlatListProps } from 'react-native';
+
+import type { ListProps } from './List';
+import { HEADER_KEY, RowPositions } from './row-positions';
+
+/** Fewer than on a phone, because a browser styles every held row again whenever a dialog opens or closes. */
+const SCREENS_HELD = 2;
+
+const Owner = createContext<{ positions: RowPositions; lastIndex: number; onEndReached?(): void } | null>(null);
+
+interface CellProps {
+  cellKey: string;
+  index?: number;
+  onFocusCapture?: FocusEventHandler;
+  children: ReactNode;
+}
+
+function Cell({ cellKey, index, onFocusCapture, children }: CellProps): ReactNode {
+  const owner = use(Owner);
+  // FlatList misses its end when the last row is drawn after the scrolling has stopped.
+  const isAtEnd = owner?.onEndReached !== undefined && index === owner.lastIndex;
+  const reachEnd = useEffectEvent(() => owner?.onEndReached?.());
+  useEffect(() => {
+    if (isAtEnd) reachEnd();
+  }, [isAtEnd]);
+  return (
+    <div ref={owner?.positions.measure} data-key={cellKey} onFocusCapture={onFocusCapture} className="flex flex-col">
+      {children}
+    </div>
+  );
+}
+
+/**
+ * A browser does not tell FlatList when a row has only moved. Its own positions then have gaps, and when the edge of
+ * its window falls in one it draws every row there is.
+ */
+export function List<Item>({ ListHeaderComponent: header, onEndReached, ...props }: ListProps<Item>): ReactNode {
+  const [positions] = useState(() => new RowPositions());
+  return (
+    <Owner value={{ positions, lastIndex: props.data.length - 1, onEndReached }}>
+      <FlatList
+        windowSize={SCREENS_HELD}
+        ListHeaderComponent={<Cell cellKey={HEADER_KEY}>{header}</Cell>}
+        CellRendererComponent={Cell as FlatListProps<Item>['CellRendererComponent']}
+        getItemLayout={(_data, index) => positions.of(props.data, props.keyExtractor, index)}
+        {...props}
+      />
+    </Owner>
+  );
+}
