@@ -1,2 +1,2 @@
 /** A phone's bundle holds every module already. */
-export const preloadForOffline = (_loadScreens: () => Promise<unknown>): (() => void) | undefined => undefined;
+export const NEEDED_OFFLINE: (() => Promise<unknown>)[] = [];

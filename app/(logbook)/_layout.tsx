@@ -11,6 +11,8 @@ import { ActiveProfileContext, useActiveProfileIfAny } from '@/hooks/use-profile
 // A link straight to an editor still has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };
 
+const OPENED_SOON = [(): Promise<unknown> => import('@/components/readings/ReadingEditor'), loadCharts];
+
 const SHEET = {
   presentation: 'containedTransparentModal',
   animation: 'none',
@@ -18,7 +20,7 @@ const SHEET = {
 } as const;
 
 export default function LogbookLayout(): ReactNode {
-  usePreload(loadCharts);
+  usePreload(OPENED_SOON);
   const profile = useKeptForDraft(useActiveProfileIfAny());
   if (!profile) return <Redirect href="/onboarding" />;
   return (

@@ -6,6 +6,7 @@ import { Store } from '@/src/db/store';
 
 import { claimStorage, type Obstacle } from './claim';
 import { refreshQueries } from './queries';
+import { readAhead } from './read-ahead';
 
 export type StoreStatus =
   | { status: 'opening' }
@@ -24,6 +25,7 @@ async function open(): Promise<Store> {
     await (claimed ??= claimStorage((status) => storeStatus.set({ status })));
     const store = await Store.open(createAsyncStorage(DATABASE_NAME));
     store.subscribe(refreshQueries);
+    await readAhead(store, 'week');
     storeStatus.set({ status: 'open', store });
     return store;
   } catch (error) {
