@@ -34,7 +34,7 @@ const Chip = memoControl(function Chip({ role, label, isChosen, onPress, classNa
       <Text
         variant="small"
         tone={isChosen ? 'onPrimary' : 'ink'}
-        className={`shrink text-center ${isChosen ? 'font-bold' : ''}`}
+        className={`min-w-0 shrink text-center ${isChosen ? 'font-bold' : ''}`}
       >
         {label}
       </Text>

@@ -19,10 +19,10 @@ export function Notice({ glyph, title, body, action }: NoticeProps): ReactNode {
       <View className="rounded-full bg-highTint p-5">
         <Icon glyph={glyph} tone="primary" size={40} />
       </View>
-      <Text variant="title" heading={2} className="text-center">
+      <Text variant="title" heading={2} className="max-w-full text-center">
         {title}
       </Text>
-      <Text tone="muted" className="mb-2 text-center">
+      <Text tone="muted" className="mb-2 max-w-full text-center">
         {body}
       </Text>
       {action && <Button label={action.label} onPress={action.run} />}
