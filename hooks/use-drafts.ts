@@ -1,8 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { createSignal } from '@/services/signal';
-
-import { useSignal } from './use-signal';
 
 const draftCount = createSignal(0);
 
@@ -17,9 +15,9 @@ export function useCountAsDraft(isDirty: boolean): void {
 
 /** `live`, or its last version if it went while a draft is open: a deletion elsewhere must not take typed text away. */
 export function useKeptForDraft<Value>(live: Value | undefined): Value | undefined {
-  const hasDraft = useSignal(draftCount) > 0;
+  const isNeeded = useSyncExternalStore(draftCount.subscribe, () => live === undefined && draftCount.get() > 0);
   const [last, setLast] = useState(live);
-  const kept = live ?? (hasDraft ? last : undefined);
+  const kept = isNeeded ? last : live;
   if (kept !== last) setLast(kept);
   return kept;
 }

@@ -41,6 +41,8 @@ interface FormOptions<Values, Parsed> {
   describeFailure?(error: unknown): string;
 }
 
+const NO_ERRORS = {};
+
 function issueText(issue: z.core.$ZodIssue): string {
   const values = Object.entries((issue.code === 'custom' && issue.params) || {});
   const shown = values.map(([name, value]) => [name, typeof value === 'number' ? format.number(value) : value]);
@@ -88,7 +90,7 @@ export function useForm<Values extends object, Parsed extends object>(
   return {
     values,
     set: (field, value) => setValues((current) => ({ ...current, [field]: value })),
-    errors: wasSubmitted ? errorsOf<Values>(schema.safeParse(values).error) : {},
+    errors: wasSubmitted ? errorsOf<Values>(schema.safeParse(values).error) : NO_ERRORS,
     failure: saving.failure,
     isDirty: JSON.stringify(values) !== JSON.stringify(initial),
     isSaving: saving.isBusy,

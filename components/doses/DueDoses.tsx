@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, View } from 'react-native';
 
@@ -54,7 +54,7 @@ function DueEntry({ entry, today }: { entry: AgendaEntry; today: number }): Reac
 }
 
 /** For Logs' summary card: everyone's doses that wait for an answer, and the way to Today. */
-export function DueDoses({ className }: { className: string }): ReactNode {
+export const DueDoses = memo(function DueDoses({ className }: { className: string }): ReactNode {
   const { t } = useTranslation();
   const recent = useRecentDoses();
   const wallNow = useWallNow();
@@ -89,4 +89,4 @@ export function DueDoses({ className }: { className: string }): ReactNode {
       </Pressable>
     </View>
   );
-}
+});

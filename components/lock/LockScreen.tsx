@@ -5,7 +5,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { ScreenFrame } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { useLockState, useUnlocking } from '@/hooks/use-lock';
 
 import { CurrentPasscodePad } from './PasscodePad';
@@ -41,7 +41,7 @@ export function LockScreen(): ReactNode {
 
   const screen = (
     <View className="absolute inset-0">
-      <ScreenFrame kind="root" title={t('common.appName')}>
+      <Screen kind="root" title={t('common.appName')}>
         <CurrentPasscodePad
           title={t('device.lock.enter')}
           onEnter={withPasscode}
@@ -52,7 +52,7 @@ export function LockScreen(): ReactNode {
         ) : (
           <Button kind="quiet" label={t('device.lock.forgot')} onPress={() => setShowsHelp(true)} />
         )}
-      </ScreenFrame>
+      </Screen>
     </View>
   );
   if (Platform.OS !== 'ios') return screen;

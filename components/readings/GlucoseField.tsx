@@ -3,38 +3,52 @@ import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { memoControl } from '@/components/ui/memo-control';
 import { TextField } from '@/components/ui/TextField';
-import type { ReadingForm } from '@/hooks/use-reading-form';
-import { glucoseScales, OFF_SCALE } from '@/src/domain/units';
+import type { Band } from '@/src/domain/bands';
+import { glucoseScales, type GlucoseUnit, OFF_SCALE } from '@/src/domain/units';
 
 import { BandBadge } from './BandBadge';
 
 const WORDS: string[] = [OFF_SCALE.low.word, OFF_SCALE.high.word];
 
 interface Props {
-  form: ReadingForm;
+  value: string;
+  unit: GlucoseUnit;
+  band: Band | null;
+  error?: string;
+  autoFocus: boolean;
+  onChange(value: string): void;
   onSubmit(): void;
   ref?: Ref<TextInput>;
 }
 
 /** The number, or the meter's HI or LO, which is offered whenever the number is refused. */
-export function GlucoseField({ form, onSubmit, ref }: Props): ReactNode {
+export const GlucoseField = memoControl(function GlucoseField({
+  value,
+  unit,
+  band,
+  error,
+  autoFocus,
+  onChange,
+  onSubmit,
+  ref,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const { values, errors, profile, band } = form;
   return (
     <View className="gap-2">
       {/* The pad has a decimal key in mg/dL too: without one, a mmol/L meter's 5.6 would go in as 56. */}
       <TextField
         ref={ref}
         large
-        autoFocus={!form.reading}
+        autoFocus={autoFocus}
         inputMode="decimal"
         autoComplete="off"
-        selectTextOnFocus={WORDS.includes(values.glucose)}
-        label={t('readings.editor.glucose', { unit: glucoseScales[profile.glucoseUnit].symbol })}
-        value={values.glucose}
-        error={errors.glucose}
-        onChangeText={(text) => form.set('glucose', text)}
+        selectTextOnFocus={WORDS.includes(value)}
+        label={t('readings.editor.glucose', { unit: glucoseScales[unit].symbol })}
+        value={value}
+        error={error}
+        onChangeText={onChange}
         onSubmitEditing={onSubmit}
         accessory={
           <View aria-live="polite" className="min-w-24 items-center">
@@ -42,7 +56,7 @@ export function GlucoseField({ form, onSubmit, ref }: Props): ReactNode {
           </View>
         }
       />
-      {errors.glucose !== undefined && (
+      {error !== undefined && (
         <View className="flex-row flex-wrap gap-2">
           {WORDS.map((word) => (
             <Button
@@ -50,11 +64,11 @@ export function GlucoseField({ form, onSubmit, ref }: Props): ReactNode {
               grow
               kind="secondary"
               label={t('readings.entry.offScale', { word })}
-              onPress={() => form.set('glucose', word)}
+              onPress={() => onChange(word)}
             />
           ))}
         </View>
       )}
     </View>
   );
-}
+});

@@ -4,14 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { MultiChoiceField } from '@/components/ui/Choices';
 import { useDueTimeText } from '@/hooks/use-doses';
 import { usePillChoices } from '@/hooks/use-pills';
-import type { ReadingForm } from '@/hooks/use-reading-form';
 import { pillText } from '@/src/i18n/phrases';
+import type { ReadingFormValues } from '@/src/validators/reading-form';
+import type { Reading } from '@/src/validators/records';
 
-export function PillPicker({ form }: { form: ReadingForm }): ReactNode {
+interface Props {
+  profileId: string;
+  reading?: Reading;
+  values: Pick<ReadingFormValues, 'date' | 'time' | 'pillIds'>;
+  onChange(pillIds: string[]): void;
+}
+
+export function PillPicker({ profileId, reading, values, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const timeText = useDueTimeText();
-  const { pillIds } = form.values;
-  const pills = usePillChoices(form.profile.id, form.values, form.reading);
+  const { pillIds } = values;
+  const pills = usePillChoices(profileId, values, reading);
   const doses = pills.flatMap(({ pillId, name, dueWallTime }) =>
     pillIds.includes(pillId) && dueWallTime !== undefined
       ? t('pills.doseAt', { name, time: timeText(dueWallTime) })
@@ -24,7 +32,7 @@ export function PillPicker({ form }: { form: ReadingForm }): ReactNode {
       hint={pills.length === 0 ? t('readings.editor.noPills') : countsAs}
       options={pills.map((pill) => ({ value: pill.pillId, label: pillText(pill) }))}
       values={pillIds}
-      onChange={(ids) => form.set('pillIds', ids)}
+      onChange={onChange}
     />
   );
 }

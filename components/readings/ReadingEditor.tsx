@@ -19,7 +19,7 @@ import type { Profile, Reading } from '@/src/validators/records';
 
 import { GlucoseField } from './GlucoseField';
 import { PaperLogBar } from './PaperLogBar';
-import { ReadingFields } from './ReadingFields';
+import { NextEntryButton, ReadingFields } from './ReadingFields';
 import { TwinDialog } from './TwinDialog';
 
 export function ReadingEditor({ profile, reading }: { profile: Profile; reading?: Reading }): ReactNode {
@@ -35,9 +35,7 @@ export function ReadingEditor({ profile, reading }: { profile: Profile; reading?
   const save = (): void => void form.submit().then((isSaved) => isSaved && guard.leave());
   const saveAndContinue = (): void =>
     void form.submitAndContinue().then((isSaved) => isSaved && glucoseInput.current?.focus());
-  const next = !reading && (
-    <Button grow kind="secondary" label={t('readings.entry.saveAndNext')} onPress={saveAndContinue} />
-  );
+  const { glucose, ...otherValues } = form.values;
   return (
     <Sheet
       title={t(reading ? 'readings.editor.editTitle' : 'readings.editor.addTitle')}
@@ -46,13 +44,29 @@ export function ReadingEditor({ profile, reading }: { profile: Profile; reading?
       scrollsToTopOn={form.lastSaved}
       footer={
         <SaveBar form={form} onSaved={guard.leave}>
-          {isNextInFooter && next}
+          {isNextInFooter && <NextEntryButton onPress={saveAndContinue} />}
         </SaveBar>
       }
     >
       {form.lastSaved !== null && <PaperLogBar form={form} lastSaved={form.lastSaved} />}
-      <GlucoseField ref={glucoseInput} form={form} onSubmit={isPaperLog ? saveAndContinue : save} />
-      <ReadingFields form={form} underDate={!isNextInFooter && next} />
+      <GlucoseField
+        ref={glucoseInput}
+        value={glucose}
+        unit={form.profile.glucoseUnit}
+        band={form.band}
+        error={form.errors.glucose}
+        autoFocus={!reading}
+        onChange={(text) => form.set('glucose', text)}
+        onSubmit={isPaperLog ? saveAndContinue : save}
+      />
+      <ReadingFields
+        {...otherValues}
+        errors={form.errors}
+        profile={form.profile}
+        reading={form.reading}
+        onChange={form.set}
+        onNextEntry={reading || isNextInFooter ? undefined : saveAndContinue}
+      />
       {reading && (
         <Button
           kind="danger"

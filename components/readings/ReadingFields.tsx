@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/Choices';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { FieldRow } from '@/components/ui/FieldRow';
+import { memoControl } from '@/components/ui/memo-control';
 import { TextField } from '@/components/ui/TextField';
 import type { ReadingForm } from '@/hooks/use-reading-form';
 import { PERIODS } from '@/src/domain/periods';
@@ -12,10 +14,27 @@ import { MAX_NOTE_LENGTH } from '@/src/validators/records';
 
 import { PillPicker } from './PillPicker';
 
-/** Everything about a reading but its value. */
-export function ReadingFields({ form, underDate }: { form: ReadingForm; underDate?: ReactNode }): ReactNode {
+export function NextEntryButton({ onPress }: { onPress(): void }): ReactNode {
   const { t } = useTranslation();
-  const { values, errors, profile } = form;
+  return <Button grow kind="secondary" label={t('readings.entry.saveAndNext')} onPress={onPress} />;
+}
+
+interface Props extends Omit<ReadingForm['values'], 'glucose'>, Pick<ReadingForm, 'errors' | 'profile' | 'reading'> {
+  onChange: ReadingForm['set'];
+  /** Given when its button belongs under the date. */
+  onNextEntry?(): void;
+}
+
+/** Everything about a reading but its value, so that typing the value draws none of it again. */
+export const ReadingFields = memoControl(function ReadingFields({
+  errors,
+  profile,
+  reading,
+  onChange,
+  onNextEntry,
+  ...values
+}: Props): ReactNode {
+  const { t } = useTranslation();
   return (
     <>
       <ChoiceField
@@ -23,7 +42,7 @@ export function ReadingFields({ form, underDate }: { form: ReadingForm; underDat
         label={t('readings.editor.period')}
         options={PERIODS.map((value) => ({ value, label: t(`readings.period.${value}`) }))}
         value={values.period}
-        onChange={(period) => form.set('period', period)}
+        onChange={(period) => onChange('period', period)}
       />
       <FieldRow>
         {(['date', 'time'] as const).map((mode) => (
@@ -33,18 +52,23 @@ export function ReadingFields({ form, underDate }: { form: ReadingForm; underDat
             label={t(`common.${mode}`)}
             value={values[mode]}
             error={errors[mode]}
-            onChange={(value) => form.set(mode, value)}
+            onChange={(value) => onChange(mode, value)}
           />
         ))}
       </FieldRow>
-      {underDate}
-      <PillPicker form={form} />
+      {onNextEntry && <NextEntryButton onPress={onNextEntry} />}
+      <PillPicker
+        profileId={profile.id}
+        reading={reading}
+        values={values}
+        onChange={(pillIds) => onChange('pillIds', pillIds)}
+      />
       <TextField
         inputMode="decimal"
         label={t('readings.editor.weight', { unit: weightScales[profile.weightSystem].symbol })}
         value={values.weight}
         error={errors.weight}
-        onChangeText={(text) => form.set('weight', text)}
+        onChangeText={(text) => onChange('weight', text)}
       />
       <TextField
         multiline
@@ -52,8 +76,8 @@ export function ReadingFields({ form, underDate }: { form: ReadingForm; underDat
         hint={t('readings.editor.noteLength', { length: values.note.length, max: MAX_NOTE_LENGTH })}
         value={values.note}
         error={errors.note}
-        onChangeText={(text) => form.set('note', text)}
+        onChangeText={(text) => onChange('note', text)}
       />
     </>
   );
-}
+});

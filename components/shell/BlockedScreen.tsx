@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice, type NoticeProps } from '@/components/ui/Notice';
-import { ScreenFrame } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { failureText } from '@/src/i18n/phrases';
 
 export function BlockedScreen(notice: NoticeProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <ScreenFrame kind="root" title={t('common.appName')}>
+    <Screen kind="root" title={t('common.appName')}>
       <Notice {...notice} />
-    </ScreenFrame>
+    </Screen>
   );
 }
 

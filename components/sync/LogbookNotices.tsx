@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
@@ -31,7 +31,7 @@ function SyncLine(): ReactNode {
 }
 
 /** For the top of Logs: whether sync is in trouble, and what happened to the logbook unasked. */
-export function LogbookNotices(): ReactNode {
+export const LogbookNotices = memo(function LogbookNotices(): ReactNode {
   const { t } = useTranslation();
   const notices = useNotices();
   return (
@@ -47,4 +47,4 @@ export function LogbookNotices(): ReactNode {
       ))}
     </>
   );
-}
+});

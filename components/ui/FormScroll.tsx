@@ -27,7 +27,7 @@ export function FormScroll({
   }, [scrollsToTopOn]);
 
   function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (Platform.OS !== 'ios' || !content.current) return;
+    if (!content.current) return;
     const reveal = (_left: number, top: number, _width: number, height: number): void => {
       const y = Math.min(top, top + height + MARGIN - layout.height);
       if (y > offset.current) scrollView.current?.scrollTo({ y });
@@ -40,7 +40,7 @@ export function FormScroll({
     <Scroller
       ref={scrollView}
       keyboardShouldPersistTaps="handled"
-      onLayout={revealFocusedField}
+      onLayout={Platform.OS === 'ios' ? revealFocusedField : undefined}
       onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
       scrollEventThrottle={100}
       {...scroll}

@@ -28,7 +28,7 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps): React
         (event.target as Element).closest('dialog') === event.currentTarget &&
         askToClose(event)
       }
-      className="flex h-full max-h-none w-full max-w-none flex-col overflow-clip bg-transparent outline-none backdrop:bg-transparent"
+      className="h-full max-h-none w-full max-w-none flex-col overflow-clip bg-transparent outline-none backdrop:bg-transparent open:flex"
     >
       {children}
     </dialog>

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,16 +23,7 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
-/** The frame without navigation, for what shows before the app is ready. */
-export function ScreenFrame({
-  title,
-  kind = 'page',
-  headerEnd,
-  footer,
-  holdsList,
-  wide,
-  children,
-}: ScreenProps): ReactNode {
+export function Screen({ title, kind = 'page', headerEnd, footer, holdsList, wide, children }: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const column = `w-full self-center ${wide ? 'max-w-wide' : 'max-w-form'}`;
@@ -69,18 +59,4 @@ export function ScreenFrame({
       </KeyboardAvoidingView>
     </View>
   );
-}
-
-/** In a browser, a screen behind another would still be reachable with the Tab key. */
-function InertWhenBehind({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <div inert={!useIsFocused()} style={{ display: 'contents' }}>
-      {children}
-    </div>
-  );
-}
-
-export function Screen(props: ScreenProps): ReactNode {
-  const frame = <ScreenFrame {...props} />;
-  return Platform.OS === 'web' ? <InertWhenBehind>{frame}</InertWhenBehind> : frame;
 }

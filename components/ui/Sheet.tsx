@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { createContext, type ReactNode, use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Dimensions, Platform, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef, ScrollView as SheetScrollView } from 'react-native-actions-sheet';
 
 import { useIsLocked } from '@/hooks/use-lock';
@@ -9,31 +9,36 @@ import { usePalette } from '@/hooks/use-theme';
 
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
+import { memoControl } from './memo-control';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
-interface Props {
+interface FrameProps {
   title: string;
   subtitle: string;
   /** The sheet never closes itself: it is a route, and leaving the route removes it. */
   onClose(): void;
   /** Each new value brings the top of the content into view. */
   scrollsToTopOn?: unknown;
+}
+
+interface Parts {
   footer: ReactNode;
   children: ReactNode;
 }
 
 const SHAPE = { maxWidth: 560, borderTopLeftRadius: 20, borderTopRightRadius: 20 };
 const OPENING = { duration: 180, dampingRatio: 1 };
+/** The slide starts with this much in view, which is the title and the first field. */
+const SHOWN_AT_ONCE = 200;
 // On a phone the sheet's pan takes the touch from any scroll view but its own, even with gestures off.
 const SCROLLER = Platform.OS === 'web' ? undefined : SheetScrollView;
 
-/** Away while the app is locked, and opened afresh afterwards. The draft belongs to whoever renders the sheet. */
-export function Sheet(props: Props): ReactNode {
-  return useIsLocked() ? null : <OpenSheet {...props} />;
-}
+// The parts change at every key press. They go round the frame, which is costly to draw again.
+const PartsContext = createContext<Parts>({ footer: null, children: null });
+const Part = ({ name }: { name: keyof Parts }): ReactNode => use(PartsContext)[name];
 
-function OpenSheet({ title, subtitle, onClose, scrollsToTopOn, footer, children }: Props): ReactNode {
+const Frame = memoControl(function Frame({ title, subtitle, onClose, scrollsToTopOn }: FrameProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const actionSheet = useRef<ActionSheetRef>(null);
@@ -44,8 +49,10 @@ function OpenSheet({ title, subtitle, onClose, scrollsToTopOn, footer, children 
       ref={actionSheet}
       isModal={false}
       closable={false}
+      overdrawEnabled={false}
       onTouchBackdrop={onClose}
       backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
+      initialTranslateFactor={1 - SHOWN_AT_ONCE / Dimensions.get('window').height}
       openAnimationConfig={OPENING}
       containerStyle={{ ...SHAPE, backgroundColor: palette.page }}
     >
@@ -61,9 +68,11 @@ function OpenSheet({ title, subtitle, onClose, scrollsToTopOn, footer, children 
         <IconButton label={t('common.close')} glyph={X} onPress={onClose} />
       </View>
       <FormScroll as={SCROLLER} scrollsToTopOn={scrollsToTopOn} style={{ flexShrink: 1 }} className="gap-4 px-4 pb-3">
-        {children}
+        <Part name="children" />
       </FormScroll>
-      <View className="gap-2 border-t border-divider px-4 py-2">{footer}</View>
+      <View className="gap-2 border-t border-divider px-4 py-2">
+        <Part name="footer" />
+      </View>
     </ActionSheet>
   );
   // On a phone the route is already a native modal; a browser needs one to hold the focus.
@@ -72,5 +81,15 @@ function OpenSheet({ title, subtitle, onClose, scrollsToTopOn, footer, children 
     <Overlay label={title} onClose={onClose}>
       {sheet}
     </Overlay>
+  );
+});
+
+/** Away while the app is locked, and opened afresh afterwards. The draft belongs to whoever renders the sheet. */
+export function Sheet({ footer, children, ...frame }: FrameProps & Parts): ReactNode {
+  if (useIsLocked()) return null;
+  return (
+    <PartsContext value={{ footer, children }}>
+      <Frame {...frame} />
+    </PartsContext>
   );
 }
