@@ -77,6 +77,14 @@ describe('two people', () => {
     expect(await valuesOf(EVERYONE)).toHaveLength(4);
   });
 
+  test.each(['Fasting (empty stomach),Bedtime (optional)', 'First thing in the morning,Last thing at night'])(
+    'are not seen in the remarks of %s',
+    async (names) => {
+      const file = csv(`Date,${names}`, ...BOTH);
+      expect((await imported(file, await confirmedColumns(file))).lines).toHaveLength(4);
+    },
+  );
+
   test('may turn out to be one', async () => {
     const file = csv('Date,Contour,Libre', ...BOTH);
     expect((await imported(file, { ...(await confirmedColumns(file)), person: EVERYONE })).lines).toHaveLength(4);
@@ -151,6 +159,7 @@ test('a side with no meal and no time is kept in the note, and no meal is made u
 
 test.each([
   ['9:30', '8:45', ['21:30', '20:45']],
+  ['9:30 (home)', '8:45', ['21:30', '20:45']],
   ['10:30', '11:00', ['22:30', '23:00']],
 ])('one bare time a day, %s and %s, is asked about', async (first, second, times) => {
   const file = csv('Date,Time,Glucose', `14,${first},100`, `15,${second},150`);
@@ -177,6 +186,8 @@ describe('a day of bare times that never go backwards', () => {
     csv('Date,Time,Glucose', '14,07:00,100', '15,10:30,150'),
     csv('Date,Time,Fasting', '14,7:00,100', '15,9:30,150'),
     csv('date,time,period,glucose', '14,10:30,other,100'),
+    csv('date,time,period,glucose', '14,7:30,other,100'),
+    'Timestamp,Glucose\n5/14/2026 7:13:22,100\n5/15/2026 7:20:05,150',
   ])('is not asked about in %j', async (file) => {
     expect(await preview(await newStore(), file)).toMatchObject({ status: 'ready' });
   });

@@ -57,8 +57,41 @@ describe('a log that is imported again and read another way', () => {
 
   test('does not double a grid whose times were left out before', async () => {
     const { store } = await imported('Date,Fasting,Bedtime\n2026-05-14,101,140');
-    const timed = 'Date,Time,Fasting,Time,Bedtime\n2026-05-14,06:45,101,22:30,140';
-    expect(await importInto(store, timed)).toMatchObject({ imported: 0, skipped: 2 });
+    const withTimes = 'Date,Time,Fasting,Time,Bedtime\n2026-05-14,06:45,101,22:30,140';
+    expect(await importInto(store, withTimes)).toMatchObject({ imported: 0, skipped: 2 });
+  });
+
+  const timed = (...rows: string[]) => ['Date,Time,Glucose', ...rows].join('\n2026-05-');
+
+  test.each([
+    ['12', timed('14,7:05,104', '14,12:30,124', '14,6:15,144')],
+    ['evening', timed('14,7:05,104', '14,9:30,124')],
+    ['pm', timed('14,9:30,104', '15,8:45,124')],
+  ] as const)('adds nothing when its clock changes to or from %s', async (clock, file) => {
+    for (const [earlier, later] of [
+      ['24', clock],
+      [clock, '24'],
+    ] as const) {
+      const { store } = await imported(file, { clock: earlier });
+      expect(await importInto(store, file, { clock: later })).toMatchObject({ imported: 0 });
+    }
+  });
+
+  test.each([
+    ['no period', timed('14,07:00,101'), 'Date,Time,Fasting\n2026-05-14,07:00,101'],
+    [
+      'another meal, also on a day of one reading',
+      'Date,Fasting,After lunch\n2026-05-14,101,140\n2026-05-15,,150',
+      'Date,Fasting,Post meal\n2026-05-14,101,140\n2026-05-15,,150',
+    ],
+  ])('adds nothing where it was read with %s', async (_, earlier, later) => {
+    expect(await importInto((await imported(earlier)).store, later)).toMatchObject({ imported: 0 });
+  });
+
+  test('is told from an evening log that shares an hour and a value with the morning’s', async () => {
+    const { store } = await imported(timed('14,07:00,101', '15,07:00,102', '16,07:00,103'));
+    const evenings = timed('14,7:00,140', '15,7:00,102', '16,7:00,150');
+    expect(await importInto(store, evenings, { clock: 'pm' })).toMatchObject({ imported: 3 });
   });
 
   test.each([

@@ -3,7 +3,7 @@ import { splitUnit } from './amounts';
 import { cellsOf } from './column-contents';
 import { isSpeltByChance, mentionsCircumstance, readName, splitClock } from './column-names';
 import type { GlucoseColumn, LaidOut, Layout } from './layout';
-import { isCalendarWord } from './person-column';
+import { isCalendarWord, isCapitalised } from './person-column';
 import { MAX_PHRASE_WORDS, meaningsOf, NO_TAG } from './tags';
 import { squash, wordsOf } from './words';
 
@@ -73,7 +73,8 @@ const countNames = (claims: readonly Claim[]): number => new Set(claims.map(({ n
 function showSeveralPeople(byTable: readonly Claim[][]): boolean {
   // "Glucose April" may head one table and "Glucose May" the next.
   const named = byTable.flat().filter(({ name }) => name && (byTable.length === 1 || !isCalendarWord(name)));
-  const onPeriods = named.filter(({ namesTime }) => namesTime);
+  // "Anna fasting", but not "Fasting (empty stomach)".
+  const onPeriods = named.filter(({ name, namesTime }) => namesTime && name.split(' ').every(isCapitalised));
   return hasRivals(named) || byTable.some(hasRivals) || countNames(onPeriods) > 1;
 }
 

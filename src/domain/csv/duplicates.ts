@@ -4,6 +4,7 @@ import type { Reading } from '@/src/validators/records';
 
 import { type AsImported, hundredths, type ImportedIds } from './imported-id';
 import type { FileReading } from './file-days';
+import { HALF_DAY, isOpen } from './half-days';
 import { NO_TAG } from './tags';
 
 const MAX_HAND_KEPT_IN_DAY = 24;
@@ -70,29 +71,63 @@ function asImported(day: number, readings: readonly MovedReading[], ids: Importe
 /** Its time rests on how its column is read, and on the period given to it. */
 const hasLooseTime = ({ clock, isInGrid }: FileReading): boolean => clock === null || isInGrid;
 
+/** Whether another answer about the row's columns or clock would have given it the reading's time. */
+const mayHaveTimeOf = (row: FileReading, held: Compared): boolean =>
+  hasLooseTime(row) ||
+  (row.minute === held.minute && held.period === 'other' && row.period !== 'other') ||
+  (Math.abs(row.minute - held.minute) === HALF_DAY && isOpen(row));
+
+/** Counts the days on which a file does and does not repeat what was imported before. */
+export class Overlap {
+  repeated = 0;
+  different = 0;
+  /** Days whose only value recurs at another time. That may be chance, in a log of another time of day. */
+  doubtful = 0;
+
+  constructor(readonly isSameLog = false) {}
+
+  get rulesOutChance(): boolean {
+    return this.doubtful > 0 && this.repeated + this.doubtful > this.different + 1;
+  }
+}
+
 /**
- * A log that is imported again may be read with other periods, and so get other times. That is taken to be so where
- * each of the day's imported readings has its own row of the same value. Gives those of `left` that are such rows.
+ * A log that is imported again may be read with other periods or another clock, and so get other times. That is taken to
+ * be so where each of the day's imported readings has its own row of the same value. Gives those of `left` that are such rows.
  */
 function retimedRows(
   rows: readonly FileReading[],
   left: readonly FileReading[],
   imported: readonly Compared[],
-): FileReading[] {
-  if (imported.length > Math.min(rows.length, MAX_HAND_KEPT_IN_DAY) || !left.some(hasLooseTime)) return [];
+): FileReading[] | null {
+  if (imported.length > Math.min(rows.length, MAX_HAND_KEPT_IN_DAY)) return null;
   const retimed: FileReading[] = [];
   for (const held of imported) {
     if (rows.some((row) => row.minute === held.minute && isSame(row, held))) continue;
-    const equals = left.filter((row) => hasLooseTime(row) && hasSameValue(row, held) && !retimed.includes(row));
-    // A day's only value may recur by chance, in a log of another time of day.
-    const fits = (row: FileReading): boolean =>
-      imported.length > 1 ||
-      [row, held].some(({ minute, period }) => period === 'other' && minute === NO_TAG.usualMinute);
-    const twin = equals.find((row) => row.period === held.period && row.period !== 'other') ?? equals.find(fits);
-    if (!twin) return [];
+    const equals = left.filter((row) => mayHaveTimeOf(row, held) && hasSameValue(row, held) && !retimed.includes(row));
+    const twin = equals.find((row) => hasSameSlot(row, held)) ?? equals[0];
+    if (!twin) return null;
     retimed.push(twin);
   }
   return retimed;
+}
+
+const hasSameSlot = (row: FileReading, held: Compared): boolean =>
+  row.minute === held.minute || (row.period === held.period && row.period !== 'other');
+
+const isUntagged = ({ minute, period }: Compared): boolean => period === 'other' && minute === NO_TAG.usualMinute;
+
+/** Counts the day, and gives its retimed rows unless they may match by chance. */
+function sureRows(retimed: FileReading[] | null, imported: readonly Compared[], overlap: Overlap): FileReading[] {
+  const [held] = imported;
+  const isSure = (row: FileReading): boolean =>
+    overlap.isSameLog || imported.length > 1 || hasSameSlot(row, held) || [row, held].some(isUntagged);
+  if (retimed?.every(isSure)) {
+    overlap.repeated += 1;
+    return retimed;
+  }
+  overlap[retimed ? 'doubtful' : 'different'] += 1;
+  return [];
 }
 
 function isRising(rows: readonly FileReading[]): boolean {
@@ -115,14 +150,16 @@ export function freshRows(
   { present, movedAway }: HeldDay,
   ids: ImportedIds,
   duplicateLines: number[],
+  overlap: Overlap,
 ): FileReading[] {
   const mayRepeat = !isRising(rows);
   let left = without(mayRepeat ? rows.sort(byMinute) : rows, present, duplicateLines);
+  if (left.length === 0) overlap.repeated += 1;
   const held = movedAway ? [...present, ...movedAway] : present;
   const imported = left.length > 0 && held.length > 0 ? asImported(day, held, ids) : [];
   if (imported.length > 0) {
     left = without(left, imported, duplicateLines);
-    const retimed = retimedRows(rows, left, imported);
+    const retimed = sureRows(retimedRows(rows, left, imported), imported, overlap);
     for (const { line } of retimed) duplicateLines.push(line);
     left = left.filter((row) => !retimed.includes(row));
   }

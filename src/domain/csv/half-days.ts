@@ -18,12 +18,13 @@ export interface ClockFinding {
 
 type Timed = Draft & { clock: Clock };
 
-const HALF_DAY = MINUTES_IN_DAY / 2;
+export const HALF_DAY = MINUTES_IN_DAY / 2;
 const WAKING_MINUTE = 5 * 60;
 /** So many tests between one and five are likelier in the afternoon. */
 const SMALL_HOURS_SHARE = 0.25;
 
-const isOpen = ({ clock }: Timed): boolean => clock.spelling === 'oneDigit' || clock.spelling === 'twoDigits';
+/** As written, its time may be in either half of the day. */
+export const isOpen = ({ clock }: Draft): boolean => clock?.spelling === 'oneDigit' || clock?.spelling === 'twoDigits';
 
 /** A note that says only "bedtime" is no period, but it does tell the half of the day. */
 const tagOf = ({ tag, note }: Timed): Tag => (tag === NO_TAG && note !== '' ? readTag(note) : tag);
@@ -91,11 +92,14 @@ const movesBy = (place: typeof minutesOf, lists: readonly Timed[][]): { draft: T
     place(list).flatMap((minute, at) => (minute === list[at].clock.minute ? [] : { draft: list[at], minute })),
   );
 
-/** Whether a person may have typed the times on a 12-hour clock. Programs write "07:05", often in the date's cell. */
+/** A program puts the time in the date's cell or gives each row a period, and a spreadsheet then drops the zero of "07:05". */
+const seemsExported = ({ column, tag }: Timed): boolean => column.time < 0 || tag.period === 'other';
+
+/** Whether a person may have typed the times on a 12-hour clock. Programs write "07:05". */
 function mayBeTyped(timed: readonly Timed[]): boolean {
   const early = timed.filter((draft) => isOpen(draft) && draft.clock.minute < 10 * 60);
   if (early.length > 0) return early.every(({ clock }) => clock.spelling === 'oneDigit');
-  return timed.every(({ column, tag }) => column.time >= 0 && tag.period !== 'other');
+  return !timed.some(seemsExported);
 }
 
 function seemsTwelveHour(lists: readonly Timed[][], moved: readonly Timed[]): boolean {
@@ -132,7 +136,9 @@ export function settleHalfDays(
   const moved = moves[12].map(({ draft }) => draft);
   const hasSigns = moved.length > 0 && seemsTwelveHour(lists, moved);
   // A 9:30, alone or after a 7:00, shows nothing and may still be in the evening.
-  const lone = lists.filter((list) => list.every(({ clock }) => clock.minute === list[0].clock.minute));
+  const lone = lists.filter((list) =>
+    list.every((draft) => draft.clock.minute === list[0].clock.minute && !seemsExported(draft)),
+  );
   const doubted = moves.evening.length > moved.length ? moves.evening : movesBy(minutesAllLate, lone);
   if (!hasSigns && !(doubted.length > 0 && mayBeTyped(lists.flat()))) return null;
   const results = CLOCK_KINDS.map((kind) => moves[kind].map(({ draft, minute }) => `${draft.line} ${minute}`).join());

@@ -1,7 +1,7 @@
 import { DAY_MS, type DayRange, MINUTE_MS, momentAtWallTime, wallTimeFrom, type Zone } from '@/src/domain/wall-clock';
 import type { Pill, Reading } from '@/src/validators/records';
 
-import { freshRows, type HeldDay, secondPassRows } from './duplicates';
+import { freshRows, type HeldDay, Overlap, secondPassRows } from './duplicates';
 import type { FileReading } from './file-days';
 import type { Lines, Remark, SkipReason } from './findings';
 import { ImportedIds } from './imported-id';
@@ -55,7 +55,7 @@ export function inSteps<Day>(days: readonly Day[], rowsOn: (day: Day) => number)
   return steps;
 }
 
-export async function planImport(file: ReadFile, logbook: Logbook, pace: Pace): Promise<Plan> {
+async function planWith(overlap: Overlap, file: ReadFile, logbook: Logbook, pace: Pace): Promise<Plan> {
   const { profileId } = logbook;
   const ids = new ImportedIds(profileId);
   const pills = new PillMatcher(profileId, logbook.livePills, ids);
@@ -66,7 +66,7 @@ export async function planImport(file: ReadFile, logbook: Logbook, pace: Pace): 
 
   function planDay(day: number, heldDay: HeldDay): void {
     const rows = readingsByDay.get(day);
-    const fresh = rows ? freshRows(day, rows, heldDay, ids, skipped.duplicate) : [];
+    const fresh = rows ? freshRows(day, rows, heldDay, ids, skipped.duplicate, overlap) : [];
     for (let at = 0; at < fresh.length; at += 1) {
       const row = fresh[at];
       if (row.pills.length > 0 && !pills.match(row.pills).isComplete) remarks.pillsLeftOut.push(row.line);
@@ -102,6 +102,13 @@ export async function planImport(file: ReadFile, logbook: Logbook, pace: Pace): 
     await pace((step + 1) / steps.length);
   }
   return plan;
+}
+
+export async function planImport(file: ReadFile, logbook: Logbook, pace: Pace): Promise<Plan> {
+  const overlap = new Overlap();
+  const plan = await planWith(overlap, file, logbook, pace);
+  // It takes all of its days to show that a file is a log imported before.
+  return overlap.rulesOutChance ? planWith(new Overlap(true), file, logbook, () => pace(1)) : plan;
 }
 
 /** The records for some of a plan's days. */

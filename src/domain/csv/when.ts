@@ -52,7 +52,7 @@ export function readClock(text: string): Clock | null {
   const offset = utc ? 'utc' : east !== null && sign === '-' ? 0 - east : east;
   const isFullDay = hour === 0 || hour > 12 || offset !== null;
   // "8h05" and "8.05 Uhr" are as usual on a 24-hour clock as "08:05".
-  const isOneDigit = hours.length === 1 && !/h/i.test(text);
+  const isOneDigit = hours.length === 1 && !/\d\s*u?h/i.test(text);
   const spelling = halfDay ? 'withHalfDay' : isFullDay ? 'fullDay' : isOneDigit ? 'oneDigit' : 'twoDigits';
   return { minute: hour * 60 + minute, offset, spelling };
 }
