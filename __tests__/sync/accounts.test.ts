@@ -180,7 +180,7 @@ test.each([
   expect([await notesOf(madeAgain), (await device.copies()).map(notesIn)]).toEqual([shown, copied]);
 });
 
-test('what was kept for an account that is then deleted goes to the one made again at its address', async () => {
+test('what was kept for an account that is then deleted is offered to the one made again at its address', async () => {
   const { device, account } = await signedIn('sent');
   await device.restore(await device.backUp());
   await device.log('unsent');
@@ -196,9 +196,22 @@ test('what was kept for an account that is then deleted goes to the one made aga
   }
 
   const madeAgain = { ...(await newAccount()), email };
-  await device.signIn(madeAgain);
+  expect(await device.signIn(madeAgain)).toEqual({ about: 'earlierAccount', next: null });
+  await device.sync();
+  expect([await notesOf(madeAgain), await device.notes(), await device.copies()]).toEqual([[], [], []]);
+  await device.signOut();
+
+  await device.signIn(await newAccount());
+  await device.store.save({ profiles: [OTHER] });
+  await device.log('not theirs', OTHER.id);
+  await device.signOut();
+  expect(await device.signIn(madeAgain, () => ({ afterClaiming: 'remove' }))).toMatchObject({
+    next: { about: 'otherAccount' },
+  });
   await device.sync();
   expect([await notesOf(madeAgain), (await device.copies()).map(notesIn)]).toEqual([['unsent'], [['sent']]]);
+  await device.signOut();
+  expect(await device.signIn(madeAgain)).toBeNull();
 });
 
 test('a logbook whose owner was lost to damage goes to no account unasked', async () => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -10,8 +10,14 @@ import { countsText } from '@/src/i18n/count-text';
 
 import { UnsentNote } from './UnsentNote';
 
+type LogbookAnswer = Extract<Parameters<WaitingSignIn['answer']>[0], string>;
+
+interface LogbookProps extends Omit<WaitingSignIn, 'answer'> {
+  answer(answer: LogbookAnswer): void;
+}
+
 /** The first button of each question loses nothing. Adding another's logbook is not offered as the usual choice. */
-export function SignInQuestionDialog({ question, email, answer, cancel }: WaitingSignIn): ReactNode {
+function LogbookDialog({ question, email, answer, cancel }: LogbookProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -53,6 +59,27 @@ export function SignInQuestionDialog({ question, email, answer, cancel }: Waitin
           />
         </>
       )}
+    </Dialog>
+  );
+}
+
+export function SignInQuestionDialog({ question, ...waiting }: WaitingSignIn): ReactNode {
+  const { t } = useTranslation();
+  const [wasOwn, setWasOwn] = useState<boolean>();
+  if (question.about !== 'earlierAccount') return <LogbookDialog {...waiting} question={question} />;
+
+  const { next } = question;
+  const finish = (isOwn: boolean, answer: LogbookAnswer = 'keep'): void =>
+    waiting.answer(isOwn ? { afterClaiming: answer } : answer);
+  if (next && wasOwn !== undefined)
+    return <LogbookDialog {...waiting} question={next} answer={(answer) => finish(wasOwn, answer)} />;
+
+  const reply = next ? setWasOwn : finish;
+  return (
+    <Dialog title={t('account.safekeeping.earlierAccount.title')} onClose={waiting.cancel}>
+      <Text>{t('account.safekeeping.earlierAccount.body', { email: waiting.email })}</Text>
+      <Button kind="secondary" label={t('account.safekeeping.earlierAccount.leave')} onPress={() => reply(false)} />
+      <Button kind="secondary" label={t('account.safekeeping.earlierAccount.claim')} onPress={() => reply(true)} />
     </Dialog>
   );
 }

@@ -1,7 +1,7 @@
 import { Api } from '@/services/api/client';
 import { ApiError, failedWith } from '@/services/api/request';
 import { secrets } from '@/services/secrets';
-import { type Account, accountKey } from '@/src/db/account';
+import { type Account, accountKey, type Identity } from '@/src/db/account';
 import { linkAccount, removeLogbook, type SignInChoice, unlinkAccount } from '@/src/db/ownership';
 import type { Store } from '@/src/db/store';
 import type { SignInValues } from '@/src/validators/account-form';
@@ -9,7 +9,7 @@ import type { SignInValues } from '@/src/validators/account-form';
 const TOKEN = 'sessionToken';
 
 /** A session that the server has opened, and that this device has not yet taken up. */
-export interface NewSession extends Omit<Account, 'session'> {
+export interface NewSession extends Identity {
   token: string;
 }
 
@@ -20,7 +20,7 @@ export async function openSession({ server, ...credentials }: SignInValues, isNe
   return { server, email: credentials.email, ...(await (isNew ? api.signUp(credentials) : api.signIn(credentials))) };
 }
 
-/** `choice` answers the `signInQuestion`, where there is one. */
+/** `choice` answers the `logbookQuestion`, where there is one. */
 export async function takeUpSession(store: Store, session: NewSession, choice: SignInChoice = 'keep'): Promise<void> {
   const { token, ...account } = session;
   await secrets.set(TOKEN, token);

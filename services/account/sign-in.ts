@@ -1,12 +1,21 @@
 import { restore } from '@/services/backup/restore';
 import { accountKey } from '@/src/db/account';
 import { currentBackup } from '@/src/db/backups';
-import { type SignInChoice, type SignInQuestion, signInQuestion, unlinkAccount } from '@/src/db/ownership';
+import {
+  claimEarlierCopies,
+  hasEarlierCopies,
+  logbookQuestion,
+  type SignInChoice,
+  type SignInQuestion,
+  unlinkAccount,
+} from '@/src/db/ownership';
 import type { Store } from '@/src/db/store';
 
 import { type NewSession, takeUpSession } from './session';
 
-export type SignInAnswer = SignInChoice | 'replaceAccount';
+type LogbookAnswer = SignInChoice | 'replaceAccount';
+/** `afterClaiming` also says that the earlier account with this address was the user's own. */
+export type SignInAnswer = LogbookAnswer | { afterClaiming: LogbookAnswer };
 
 /** Gives what must be asked before `finishSignIn`. */
 export async function beginSignIn(store: Store, session: NewSession, isNew: boolean): Promise<SignInQuestion | null> {
@@ -14,11 +23,16 @@ export async function beginSignIn(store: Store, session: NewSession, isNew: bool
   const hasSameAddress = previous?.server === session.server && previous.email === session.email;
   // A server has one account for an address, so the previous one was deleted and this device may hold all that is left.
   if (hasSameAddress && previous.accountId !== session.accountId) await unlinkAccount(store);
-  return signInQuestion(store, session.accountId, isNew);
+  const next = await logbookQuestion(store, session.accountId, isNew);
+  return hasEarlierCopies(store, session) ? { about: 'earlierAccount', next } : next;
 }
 
 /** Should replacing the account's logbook fail, the two stay merged. */
 export async function finishSignIn(store: Store, session: NewSession, answer: SignInAnswer): Promise<void> {
+  if (typeof answer === 'object') {
+    await claimEarlierCopies(store, session);
+    return finishSignIn(store, session, answer.afterClaiming);
+  }
   if (answer !== 'replaceAccount') return takeUpSession(store, session, answer);
   const own = await currentBackup(store);
   await takeUpSession(store, session, 'keep');

@@ -5,7 +5,7 @@ import { type BackupFile, BackupError, parseBackup } from '@/src/validators/back
 import { countLive } from '@/src/validators/record-sets';
 import { idSchema, instantSchema } from '@/src/validators/records';
 
-import { type Account, accountKey } from './account';
+import { accountKey, type Identity } from './account';
 import { deviceKey, FILE_PREFIX } from './engine/device-values';
 import type { Store } from './store';
 import type { Transaction } from './transaction';
@@ -32,9 +32,9 @@ export const copiesKey = deviceKey('copies', z.array(copySchema), []);
 const COPY_FOLDER = 'copy/';
 export const copyFile = (id: number): string => COPY_FOLDER + id;
 
-export const addressOf = ({ server, email }: Account): string => uuidFromName(`${server}/${email}`, uuidFromName.URL);
+export const addressOf = ({ server, email }: Identity): string => uuidFromName(`${server}/${email}`, uuidFromName.URL);
 
-const ownedBy = (account: Account | null): Pick<Copy, 'owner' | 'address'> =>
+const ownedBy = (account: Identity | null): Pick<Copy, 'owner' | 'address'> =>
   account ? { owner: account.accountId, address: addressOf(account) } : { owner: null, address: undefined };
 
 export function copyEntry(id: number, backup: BackupFile, owner: Copy['owner']): Copy {
@@ -77,7 +77,7 @@ export function eraseCopy(transaction: Transaction, { id }: Copy): void {
   transaction.setDeviceValue(copiesKey, others);
 }
 
-export function handOverCopies(transaction: Transaction, isHanded: (copy: Copy) => boolean, to: Account | null): void {
+export function handOverCopies(transaction: Transaction, isHanded: (copy: Copy) => boolean, to: Identity | null): void {
   const copies = transaction
     .deviceValue(copiesKey)
     .map((copy) => (isHanded(copy) ? { ...copy, ...ownedBy(to) } : copy));

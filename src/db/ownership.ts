@@ -4,7 +4,7 @@ import { BackupError } from '@/src/validators/backup';
 import { countLive, countRecords, filterRecords, ownerOf, RECORD_KINDS, sumOf } from '@/src/validators/record-sets';
 import type { Records } from '@/src/validators/records';
 
-import { type Account, accountKey, startSyncOver, syncProgressKey } from './account';
+import { type Account, accountKey, type Identity, startSyncOver, syncProgressKey } from './account';
 import { allRecords } from './all-records';
 import { backupOf } from './backups';
 import { addressOf, copiesKey, type Copy, eraseCopy, handOverCopies, keepCopy, readCopy } from './copies';
@@ -16,10 +16,13 @@ import { withdrawn } from './stamps';
 import type { Store } from './store';
 import type { Transaction } from './transaction';
 
-export type SignInQuestion =
+type LogbookQuestion =
   | { about: 'otherAccount'; previousEmail: string; unsent: number }
   | { about: 'ownLogbook' }
   | { about: 'deletions'; counts: Record<string, number> };
+
+/** "earlierAccount" is about what the device keeps hidden for a deleted account that had the same address. */
+export type SignInQuestion = LogbookQuestion | { about: 'earlierAccount'; next: LogbookQuestion | null };
 
 /** "keep" deletes nothing, on the device or in the account. "remove" takes the logbook off the device first. */
 export type SignInChoice = 'keep' | 'remove' | 'sendDeletions';
@@ -38,7 +41,11 @@ const unsentDeletions = async (store: Store): Promise<Records> =>
   filterRecords((await readOutbox(store)).records, ({ deleted, updatedAt }) => deleted && updatedAt > 0);
 
 /** What must be asked before this account takes up the logbook. */
-export async function signInQuestion(store: Store, accountId: string, isNew: boolean): Promise<SignInQuestion | null> {
+export async function logbookQuestion(
+  store: Store,
+  accountId: string,
+  isNew: boolean,
+): Promise<LogbookQuestion | null> {
   const previous = store.device.get(accountKey);
   const hasLogbook = store.profiles.live.length > 0;
   if (previous && previous.accountId !== accountId) {
@@ -86,6 +93,16 @@ async function bringBackUnsent(store: Store, transaction: Transaction, accountId
   }
 }
 
+/** A server has one account for an address, so any other that had it has been deleted. It may have been another person's. */
+const isOfEarlierAccount = ({ owner, address }: Copy, account: Identity): boolean =>
+  address === addressOf(account) && owner !== account.accountId;
+
+export const hasEarlierCopies = (store: Store, account: Identity): boolean =>
+  store.device.get(copiesKey).some((copy) => isOfEarlierAccount(copy, account));
+
+export const claimEarlierCopies = (store: Store, account: Identity): Promise<void> =>
+  store.write((transaction) => handOverCopies(transaction, (copy) => isOfEarlierAccount(copy, account), account));
+
 /** Makes the logbook this account's. */
 export function linkAccount(store: Store, account: Account, choice: SignInChoice): Promise<void> {
   return store.write(async (transaction) => {
@@ -102,10 +119,7 @@ export function linkAccount(store: Store, account: Account, choice: SignInChoice
     if (!isSameAccount || transaction.deviceValue(syncProgressKey).catchingUp === 'alone') {
       transaction.setDeviceValue(syncProgressKey, { lastSyncAt: null, catchingUp: 'merge' });
     }
-    // A server has one account for an address, so any other that had this one has been deleted.
-    const isInherited = ({ owner, address }: Copy): boolean =>
-      owner === null ? !previousId : address === addressOf(account);
-    handOverCopies(transaction, isInherited, account);
+    if (!previousId) handOverCopies(transaction, ({ owner }) => owner === null, account);
     await bringBackUnsent(store, transaction, account.accountId);
     transaction.setDeviceValue(accountKey, account);
   });

@@ -9,6 +9,12 @@ export const safekeeping = {
     body: 'The logbook on this device belongs to a different account, {{previous}}. Add it to {{email}}, or remove it from this device? Removing it deletes nothing in the other account.',
     add: 'Add to this account',
   },
+  earlierAccount: {
+    title: 'Was the earlier account yours?',
+    body: 'This device keeps hidden logbook data from a deleted account that also used {{email}}. If you bring it back, it belongs to this account.',
+    leave: 'No, keep it hidden',
+    claim: 'Yes, bring it back',
+  },
   ownLogbook: {
     title: 'Which logbook do you want?',
     body: 'This device has a logbook of its own, and {{email}} may hold another. Keeping both loses nothing. If you keep only one, the other stays as a copy under Backup and restore. “Only this device’s” changes all your devices.',
