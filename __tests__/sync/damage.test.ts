@@ -129,7 +129,7 @@ describe('a large write that was cut off, and whose journal is damaged', () => {
   }
 
   /** The device as it would open, had it been switched off after the write's first storage call. */
-  async function cutOff(device: Device, act) {
+  async function cutOff(device: Device, act, failingWrite = 0) {
     const { storage } = device;
     const states = [];
     storage.setMany = async (entries) => {
@@ -138,25 +138,34 @@ describe('a large write that was cut off, and whose journal is damaged', () => {
     };
     await act();
     const torn = Object.assign(new Device(states[1]), { secrets: device.secrets });
-    await damage(torn, 'journal');
+    let writes = 0;
+    torn.storage.setMany = (entries) =>
+      (writes += 1) === failingWrite
+        ? Promise.reject(new Error('full'))
+        : MemoryStorage.prototype.setMany.call(torn.storage, entries);
+    if (failingWrite) await expect(damage(torn, 'journal')).rejects.toThrow();
+    await (failingWrite ? torn.restart() : damage(torn, 'journal'));
     return torn;
   }
 
-  test('leaves each reading once, to be found and synced, and the copy of what it replaced', async () => {
-    const { device, account } = await synced();
-    const backup = await device.backUp();
-    const dayEarlier = backup.readings.map((each) => ({ ...each, takenAt: each.takenAt - DAY_MS }));
-    const torn = await cutOff(device, () => device.restore({ ...backup, readings: dayEarlier }));
+  test.each([0, 1, 2, 5])(
+    'leaves each reading once and the replaced copy, if write %i of the repair fails',
+    async (nth) => {
+      const { device, account } = await synced();
+      const backup = await device.backUp();
+      const dayEarlier = backup.readings.map((each) => ({ ...each, takenAt: each.takenAt - DAY_MS }));
+      const torn = await cutOff(device, () => device.restore({ ...backup, readings: dayEarlier }), nth);
 
-    expect(idsOf(await torn.readings())).toEqual(idsOf(readings));
-    expect((await torn.store.readings.find(PROFILE.id, idsOf(readings))).size).toBe(readings.length);
-    expect([torn.notices(), (await torn.copies())[0].readings]).toEqual([[{ about: 'damage' }], backup.readings]);
-    expect([...torn.storage.values].find(([, text]) => text === TORN)[0]).toContain('damaged/journal');
+      expect(idsOf(await torn.readings())).toEqual(idsOf(readings));
+      expect((await torn.store.readings.find(PROFILE.id, idsOf(readings))).size).toBe(readings.length);
+      expect([torn.notices(), (await torn.copies())[0].readings]).toEqual([[{ about: 'damage' }], backup.readings]);
+      expect([...torn.storage.values].find(([, text]) => text === TORN)[0]).toContain('damaged/journal');
 
-    const other = await Device.with();
-    for (const each of [torn, other]) await each.signIn(account).then(() => each.sync(1000));
-    expect(await other.readings()).toEqual(await torn.readings());
-  });
+      const other = await Device.with();
+      for (const each of [torn, other]) await each.signIn(account).then(() => each.sync(1000));
+      expect(await other.readings()).toEqual(await torn.readings());
+    },
+  );
 
   test('sends the next account nothing of the last unasked', async () => {
     const [{ device }, next] = [await synced(), await newAccount()];

@@ -1,8 +1,11 @@
-import { recordsBy } from '@/src/validators/record-sets';
+import { addToGroup } from '@/src/domain/reminders/groups';
+import { RECORD_KINDS } from '@/src/validators/record-sets';
+import type { AnyRecord } from '@/src/validators/records';
 
 import { accountKey, startSyncOver } from './account';
 import { allRecords } from './all-records';
 import { listCopiesAgain } from './copies';
+import { JOURNAL_KEY } from './engine/journal';
 import { addNotice } from './notices';
 import { recoverMissingProfiles } from './profile-recovery';
 import type { Store } from './store';
@@ -17,9 +20,25 @@ export async function repairAfterDamage(store: Store, transaction: Transaction):
   addNotice(transaction, { about: 'damage' });
 }
 
+/** Few enough that a write needs no journal. */
+const IDS_PER_WRITE = 150;
+
+/** Brings the indexes into step with the records. Of one that is on two days, the newer stays. */
+async function storeAnew(store: Store): Promise<void> {
+  const held = await allRecords(store);
+  for (const kind of RECORD_KINDS) {
+    const byId = new Map<string, AnyRecord[]>();
+    for (const record of [...held[kind]].sort((a, b) => a.updatedAt - b.updatedAt)) addToGroup(byId, record.id, record);
+    const versions = [...byId.values()];
+    for (let start = 0; start < versions.length; start += IDS_PER_WRITE) {
+      const some = versions.slice(start, start + IDS_PER_WRITE).flat();
+      await store.write((transaction) => transaction.put({ [kind]: some }, (record) => ({ record, queued: true })));
+    }
+  }
+}
+
 /** Follows a large write that was cut off and, its journal being damaged, cannot be taken back. */
-export async function repairHalfWrite(store: Store): Promise<void> {
-  // This sets the journal aside, which must come before another large write.
+export async function repairHalfWrite(store: Store, journal: string): Promise<void> {
   await store.write(async (transaction) => {
     await repairAfterDamage(store, transaction);
     // It may have been a change of account, so nothing is synced until a person has signed in and chosen.
@@ -27,10 +46,7 @@ export async function repairHalfWrite(store: Store): Promise<void> {
     if (account?.session === 'active') transaction.setDeviceValue(accountKey, { ...account, session: 'expired' });
     startSyncOver(transaction, 'alone');
   });
-  // Storing each record anew brings the indexes into step. Of one that is on two days, the newer stays.
-  await store.write(async (transaction) => {
-    const held = await allRecords(store);
-    const oldestFirst = recordsBy((kind) => [...held[kind]].sort((a, b) => a.updatedAt - b.updatedAt));
-    await transaction.put(oldestFirst, (record) => ({ record, queued: true }));
-  });
+  await storeAnew(store);
+  // Set aside last, so that a repair which is cut off is done again.
+  await store.write(() => store.disk.damage.report(JOURNAL_KEY, journal));
 }

@@ -8,7 +8,6 @@ import type { AnyRecord, RecordKind, RecordOf, Records } from '@/src/validators/
 import { DayTable } from './engine/day-table';
 import { type DeviceKey, DeviceValues, FILE_PREFIX } from './engine/device-values';
 import { Disk } from './engine/disk';
-import { JOURNAL_KEY } from './engine/journal';
 import { bringUpToDate } from './engine/migrations';
 import { SmallTable } from './engine/small-table';
 import type { KeyValueStorage } from './engine/storage';
@@ -51,7 +50,7 @@ export class Store implements Tables {
     await bringUpToDate(disk, MIGRATIONS, versionByKeys);
     const store = new Store(disk, now);
     await Promise.all([store.device.open(), ...RECORD_KINDS.map((kind) => store.table(kind).open())]);
-    if (disk.damage.keys.includes(JOURNAL_KEY)) await repairHalfWrite(store);
+    if (disk.damagedJournal !== undefined) await repairHalfWrite(store, disk.damagedJournal);
     disk.damage.onFound = () => void store.repair();
     if (disk.damage.keys.length > 0) await store.repair();
     return store;

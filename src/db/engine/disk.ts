@@ -15,6 +15,7 @@ const failingAs =
 
 /** The storage without its limits: any number of values of any length are written all or not at all. */
 export class Disk {
+  readonly damage = new Damage();
   // A long value or a large batch takes several calls, which no other read or write may come between.
   private readonly inTurn = oneAtATime();
   private mustRollBack = false;
@@ -22,16 +23,17 @@ export class Disk {
   private constructor(
     private readonly storage: KeyValueStorage,
     readonly keys: KeyIndex,
-    readonly damage: Damage,
+    /** Its text. It stays in place, and no large write may be made, until it is reported as damage. */
+    readonly damagedJournal?: string,
   ) {}
 
   static async open(storage: KeyValueStorage): Promise<Disk> {
     const list = (): Promise<string[]> => storage.getAllKeys().catch(failingAs('readFailed', 'list of keys'));
     const keys = await list();
-    const damage = new Damage();
-    if (!keys.includes(JOURNAL_KEY)) return new Disk(storage, new KeyIndex(keys), damage);
-    await rollBack(storage, (text) => damage.report(JOURNAL_KEY, text)).catch(failingAs('writeFailed', JOURNAL_KEY));
-    return new Disk(storage, new KeyIndex(await list()), damage);
+    if (!keys.includes(JOURNAL_KEY)) return new Disk(storage, new KeyIndex(keys));
+    let damagedJournal: string | undefined;
+    await rollBack(storage, (text) => (damagedJournal = text)).catch(failingAs('writeFailed', JOURNAL_KEY));
+    return new Disk(storage, new KeyIndex(await list()), damagedJournal);
   }
 
   /** Absent and erased keys are left out of the result. */
