@@ -147,6 +147,36 @@ test('after a new reading has moved the rows, the list still holds only those ne
   }
 });
 
+test('a list fills the screen after each jump, in a browser that reports no idle time', async ({ page }) => {
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
+  await openWith(page, { profiles: [PROFILE], readings: madeUpReadings({ profileId: PROFILE.id, count: 600 }) });
+  await readingRows(page).first().hover();
+  const rowAtMiddle = () =>
+    page.evaluate(() => document.elementFromPoint(180, 400).closest<HTMLElement>('[data-key]')?.dataset.key);
+  for (const distance of [...Array(12).fill(2500), ...Array(6).fill(-2500)]) {
+    const before = await rowAtMiddle();
+    await page.mouse.wheel(0, distance);
+    await expect.poll(async () => (await rowAtMiddle()) ?? before).not.toBe(before);
+  }
+});
+
+test('the End and Home keys go on working when the focused row is no longer drawn', async ({ page }) => {
+  const readings = madeUpReadings({ profileId: PROFILE.id, count: 700 });
+  readings[0].note = 'The oldest';
+  readings.at(-1).note = 'The newest';
+  await openWith(page, { profiles: [PROFILE], readings });
+  await readingRows(page).nth(5).focus();
+  for (const [key, note] of [
+    ['End', 'The oldest'],
+    ['Home', 'The newest'],
+  ]) {
+    await expect(async () => {
+      await page.keyboard.press(key);
+      await expect(page.getByText(note)).toBeInViewport({ timeout: 500 });
+    }).toPass({ intervals: [50], timeout: 30_000 });
+  }
+});
+
 test('the Tab key stays off the screens that are behind', async ({ page }) => {
   await openWith(page, WITH_READING);
   await readingRows(page).evaluate((row) => row.addEventListener('focus', () => (window.reachedRow = true)));

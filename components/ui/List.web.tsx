@@ -1,11 +1,23 @@
-import { createContext, type FocusEventHandler, type ReactNode, use, useEffect, useEffectEvent, useState } from 'react';
-import { FlatList, type FlatListProps } from 'react-native';
+import {
+  createContext,
+  type FocusEventHandler,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
+import { FlatList, type FlatListProps, InteractionManager } from 'react-native';
 
 import type { ListProps } from './List';
 import { HEADER_KEY, RowPositions } from './row-positions';
 
 /** Fewer than on a phone, because a browser styles every held row again whenever a dialog opens or closes. */
 const SCREENS_HELD = 2;
+
+// Without a deadline, FlatList draws its next rows when the browser is idle, which after a scroll can be seconds away.
+InteractionManager.setDeadline(50);
 
 const Owner = createContext<{ positions: RowPositions; lastIndex: number; onEndReached?(): void } | null>(null);
 
@@ -24,8 +36,21 @@ function Cell({ cellKey, index, onFocusCapture, children }: CellProps): ReactNod
   useEffect(() => {
     if (isAtEnd) reachEnd();
   }, [isAtEnd]);
+  const positions = owner?.positions;
+  const attach = useCallback(
+    (element: HTMLDivElement) => {
+      const stopMeasuring = positions?.measure(element);
+      return () => {
+        stopMeasuring?.();
+        // The list takes the focus from a row that goes, or the keys would stop scrolling it.
+        if (element.contains(document.activeElement))
+          element.closest<HTMLElement>('[tabindex]')?.focus({ preventScroll: true });
+      };
+    },
+    [positions],
+  );
   return (
-    <div ref={owner?.positions.measure} data-key={cellKey} onFocusCapture={onFocusCapture} className="flex flex-col">
+    <div ref={attach} data-key={cellKey} onFocusCapture={onFocusCapture} className="flex flex-col">
       {children}
     </div>
   );
@@ -40,6 +65,7 @@ export function List<Item>({ ListHeaderComponent: header, onEndReached, ...props
   return (
     <Owner value={{ positions, lastIndex: props.data.length - 1, onEndReached }}>
       <FlatList
+        tabIndex={-1}
         windowSize={SCREENS_HELD}
         ListHeaderComponent={<Cell cellKey={HEADER_KEY}>{header}</Cell>}
         CellRendererComponent={Cell as FlatListProps<Item>['CellRendererComponent']}
