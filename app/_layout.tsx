@@ -1,4 +1,5 @@
 import '../global.css';
+import '@/hooks/use-browser-exits';
 import '@/src/i18n';
 
 import { type ErrorBoundaryProps, Stack } from 'expo-router';

@@ -2,6 +2,7 @@ import { router, useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
+import { useBrowserExits } from './use-browser-exits';
 import { useCountAsDraft } from './use-drafts';
 
 /** Goes back, or to Logs when the screen was opened by a link. */
@@ -21,6 +22,7 @@ export function useLeaveGuard(isDirty: boolean): LeaveGuard {
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
   const mayLeave = useRef(false);
   useCountAsDraft(isDirty);
+  useBrowserExits(isDirty, goBack);
 
   usePreventRemove(isDirty, ({ data }) =>
     mayLeave.current ? navigation.dispatch(data.action) : setHeldAction(data.action),
