@@ -136,6 +136,29 @@ test('acceptance 17: a week of paper entries needs no date or time picker after 
   expect(stored.sort()).toEqual(paper);
 });
 
+test('digits typed while a paper entry is being saved begin the next one', async ({ page }) => {
+  await openWith(page, { profiles: [PROFILE] }, '/reading');
+  await page.getByLabel('Date').fill('2026-03-02');
+  await glucose(page).fill('100');
+  await button(page, 'Save and add next').click();
+  await expect(glucose(page)).toBeFocused();
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    window.isSlow = true;
+    IDBObjectStore.prototype.put = function (...entry) {
+      // A transaction stays open while it has a request.
+      const hold = () => window.isSlow && (this.count().onsuccess = hold);
+      hold();
+      return put.apply(this, entry);
+    };
+  });
+  await page.keyboard.type('123\n1');
+  await page.evaluate(() => (window.isSlow = false));
+  await expect(page.getByRole('dialog').getByRole('status')).toContainText('Saved 123 mg/dL');
+  await page.keyboard.type('45');
+  await expect(glucose(page)).toHaveValue('145');
+});
+
 test('an identical second entry gets a question, and a paper log closes without one', async ({ page }) => {
   await page.clock.setFixedTime('2026-03-14T08:40Z');
   await openWith(page, { profiles: [PROFILE], readings: [aReading('2026-03-02 07:10')] }, '/reading');
@@ -199,4 +222,36 @@ test('an editor saves only what was changed in it, so a correction made elsewher
   for (const device of [secondDevice, page]) {
     await expect(readingRows(device)).toHaveText(/110 mg\/dL.*After a walk/, { timeout: 30_000 });
   }
+});
+
+test('at 200% text on a 320 px screen, no period breaks inside a word', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openWith(page, { profiles: [PROFILE] }, '/reading');
+  await page.addStyleTag({ content: 'html { font-size: 32px }' });
+  const linesOfLastWord = () =>
+    page.getByText('Before breakfast').evaluate(({ firstChild }) => {
+      const word = new Range();
+      word.selectNodeContents(firstChild);
+      word.setStart(firstChild, 'Before '.length);
+      return word.getClientRects().length;
+    });
+  await expect.poll(linesOfLastWord, { timeout: 5000 }).toBe(1);
+});
+
+test('Save stays at the bottom edge when a tablet is turned or a window resized', async ({ page }) => {
+  await openWith(page, { profiles: [PROFILE] }, '/reading');
+  await glucose(page).fill('123');
+  for (const [width, height] of [
+    [1024, 1366],
+    [1366, 1024],
+    [1366, 1200],
+    [740, 360],
+  ]) {
+    await page.setViewportSize({ width, height });
+    await expect(async () => {
+      const box = await button(page, 'Save').boundingBox();
+      expect(Math.abs(height - 8 - box.y - box.height)).toBeLessThan(3);
+    }).toPass({ timeout: 5000 });
+  }
+  await expect(glucose(page)).toBeFocused();
 });

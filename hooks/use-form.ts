@@ -22,8 +22,8 @@ export interface Form<Values> {
 }
 
 interface Resettable<Values> {
-  /** Starts again from these values, as if just opened with them. */
-  reset(values: Values): void;
+  /** Starts again from these values, as if just opened with them and `keep`'s part had then been typed. */
+  reset(values: Values, keep?: (current: Values) => Partial<Values>): void;
 }
 
 interface FormOptions<Values, Parsed> {
@@ -95,9 +95,9 @@ export function useForm<Values extends object, Parsed extends object>(
     isDirty: JSON.stringify(values) !== JSON.stringify(initial),
     isSaving: saving.isBusy,
     submit,
-    reset(fresh) {
+    reset(fresh, keep) {
       setInitial(fresh);
-      setValues(fresh);
+      setValues((current) => ({ ...fresh, ...keep?.(current) }));
     },
   };
 }

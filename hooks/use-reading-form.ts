@@ -84,7 +84,7 @@ export function useReadingForm(current: Profile, existing?: Reading): ReadingFor
   const minute = useCurrentMinute();
   const twins = useTwinQuestion(profile);
   const [lastSaved, setLastSaved] = useState<string | null>(null);
-  const continues = useRef(false);
+  const submitted = useRef({ thenContinue: false, glucose: '' });
   const unit = profile.glucoseUnit;
   const shownGlucose = reading && { stored: reading.glucoseMgdl, text: initial.glucose };
   const shownWeight = reading?.weightKg ? { stored: reading.weightKg, text: initial.weight } : undefined;
@@ -100,9 +100,14 @@ export function useReadingForm(current: Profile, existing?: Reading): ReadingFor
     const saved = reading
       ? await updateReading(store, reading, { ...changed, ...labels, deleted: false })
       : await add({ ...fields, ...labels });
-    if (continues.current) {
+    if (submitted.current.thenContinue) {
       setLastSaved(t('readings.saved', { value: entryText(saved, unit, format) }));
-      return form.reset({ ...EMPTY, ...nextEntry({ ...dateAndTimeOf(saved), period: saved.period }, wallTimeNow()) });
+      const next = nextEntry({ ...dateAndTimeOf(saved), period: saved.period }, wallTimeNow());
+      // Digits typed during the save begin the next number: 145 must not become 45.
+      const sent = submitted.current.glucose;
+      return form.reset({ ...EMPTY, ...next }, ({ glucose }) => ({
+        glucose: glucose.startsWith(sent) ? glucose.slice(sent.length) : '',
+      }));
     }
     const name = activeProfile(store)?.id === profile.id ? undefined : profile.name;
     toast.show({
@@ -142,7 +147,7 @@ export function useReadingForm(current: Profile, existing?: Reading): ReadingFor
   });
 
   function submit(thenContinue: boolean): Promise<boolean> {
-    if (!form.isSaving) continues.current = thenContinue;
+    if (!form.isSaving) submitted.current = { thenContinue, glucose: form.values.glucose };
     return form.submit();
   }
 

@@ -50,6 +50,8 @@ export const GlucoseField = memoControl(function GlucoseField({
         error={error}
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
+        // The next number of a paper log may be typed before the save ends.
+        blurOnSubmit={false}
         accessory={
           <View aria-live="polite" className="min-w-24 items-center">
             {band && <BandBadge band={band} />}

@@ -2,6 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useTextScale } from '@/hooks/use-text-scale';
+
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { memoControl } from './memo-control';
@@ -51,6 +53,9 @@ interface SingleProps<Value> {
   paired?: boolean;
 }
 
+/** Beyond it, half of a small phone's row is too narrow for a word. */
+const LARGEST_PAIRED_TEXT = 1.6;
+
 /** One of several, with no visible label. */
 export function Segments<Value extends string | number>({
   label,
@@ -59,6 +64,7 @@ export function Segments<Value extends string | number>({
   onChange,
   paired,
 }: SingleProps<Value>): ReactNode {
+  const pairedWidth = useTextScale() > LARGEST_PAIRED_TEXT ? 'basis-full' : 'basis-2/5';
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {options.map((option) => (
@@ -68,7 +74,7 @@ export function Segments<Value extends string | number>({
           label={option.label}
           isChosen={option.value === value}
           onPress={() => onChange(option.value)}
-          className={paired ? 'grow basis-2/5' : 'grow'}
+          className={paired ? `grow ${pairedWidth}` : 'grow'}
         />
       ))}
     </View>

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import { createContext, type ReactNode, use, useEffect, useRef } from 'react';
+import { createContext, type ReactNode, use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dimensions, Platform, View } from 'react-native';
+import { Dimensions, type LayoutChangeEvent, Platform, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef, ScrollView as SheetScrollView } from 'react-native-actions-sheet';
 
 import { useIsLocked } from '@/hooks/use-lock';
@@ -28,6 +28,7 @@ interface Parts {
 }
 
 const SHAPE = { maxWidth: 560, borderTopLeftRadius: 20, borderTopRightRadius: 20 };
+const WINDOW_RULER = { position: 'absolute', height: '100%' } as const;
 const OPENING = { duration: 180, dampingRatio: 1 };
 /** The slide starts with this much in view, which is the title and the first field. */
 const SHOWN_AT_ONCE = 200;
@@ -38,9 +39,21 @@ const SCROLLER = Platform.OS === 'web' ? undefined : SheetScrollView;
 const PartsContext = createContext<Parts>({ footer: null, children: null });
 const Part = ({ name }: { name: keyof Parts }): ReactNode => use(PartsContext)[name];
 
+/** The library places the sheet only when its own size changes, so each new window height adds or drops a pixel. */
+function useNudge(): [isNudged: boolean, onWindowLayout: (event: LayoutChangeEvent) => void] {
+  const [isNudged, setIsNudged] = useState(false);
+  const lastHeight = useRef<number>(undefined);
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height !== (lastHeight.current ?? layout.height)) setIsNudged((was) => !was);
+    lastHeight.current = layout.height;
+  }
+  return [isNudged, onLayout];
+}
+
 const Frame = memoControl(function Frame({ title, subtitle, onClose, scrollsToTopOn }: FrameProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const [isNudged, onWindowLayout] = useNudge();
   const actionSheet = useRef<ActionSheetRef>(null);
   useEffect(() => actionSheet.current?.show(), []);
 
@@ -53,6 +66,7 @@ const Frame = memoControl(function Frame({ title, subtitle, onClose, scrollsToTo
       onTouchBackdrop={onClose}
       backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
       initialTranslateFactor={1 - SHOWN_AT_ONCE / Dimensions.get('window').height}
+      ExtraOverlayComponent={<View onLayout={onWindowLayout} style={WINDOW_RULER} />}
       openAnimationConfig={OPENING}
       containerStyle={{ ...SHAPE, backgroundColor: palette.page }}
     >
@@ -73,6 +87,7 @@ const Frame = memoControl(function Frame({ title, subtitle, onClose, scrollsToTo
       <View className="gap-2 border-t border-divider px-4 py-2">
         <Part name="footer" />
       </View>
+      {isNudged && <View className="h-px" />}
     </ActionSheet>
   );
   // On a phone the route is already a native modal; a browser needs one to hold the focus.
