@@ -158,6 +158,19 @@ test('starting afresh does not overwrite the logbook that arrived', async () => 
   expect((await copy.read()).readings).toHaveLength((await store.readings.live(PROFILE.id)).length);
 });
 
+test('a copy that arrived damaged hides no other, and can be erased', async () => {
+  const { store } = await oldPhone();
+  const damaged = new Directory(backedUpFolder(), anId());
+  damaged.create();
+  new File(damaged, 'head.json.gz').write('cut short');
+  expect(await recordsOnNewPhone()).toEqual(await liveIn(store));
+
+  const [, unreadable] = await new CopyKeeper(await newStore()).arrived();
+  expect(unreadable.savedAt).toBeNull();
+  unreadable.erase();
+  expect(damaged.exists).toBe(false);
+});
+
 test('onboarding offers the logbook that arrived, and one press restores it', async () => {
   const old = await oldPhone(3);
   const store = await openApp({});

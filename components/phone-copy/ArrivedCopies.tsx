@@ -24,7 +24,9 @@ function ArrivedCard({ phoneCopy, mayErase, copy }: Props & { copy: ArrivedCopy 
   return (
     <Card title={t('settings.phoneCopy.arrived.title')}>
       <Text>
-        {t('settings.phoneCopy.arrived.about', { names: copy.names.join(', '), when: momentText(copy.savedAt) })}
+        {copy.savedAt === null
+          ? t('settings.phoneCopy.arrived.unreadable')
+          : t('settings.phoneCopy.arrived.about', { names: copy.names.join(', '), when: momentText(copy.savedAt) })}
       </Text>
       {failure !== null && <Banner kind="error" message={failure} />}
       <Button label={t('settings.phoneCopy.arrived.restore')} busy={isBusy} onPress={open} />

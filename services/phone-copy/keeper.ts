@@ -59,17 +59,17 @@ export class CopyKeeper implements PhoneCopy {
     for (const folder of entries) {
       if (!(folder instanceof Directory) || folder.name === own) continue;
       const { readCopy, readHead } = await copyFiles();
-      const head = await readHead(folder);
-      if (!head) continue;
+      const head = await readHead(folder).catch(() => null);
+      if (head === undefined) continue;
       copies.push({
         id: folder.name,
-        savedAt: head.exportedAt,
-        names: head.profiles.map(({ name }) => name),
+        savedAt: head?.exportedAt ?? null,
+        names: head?.profiles.map(({ name }) => name) ?? [],
         read: () => readCopy(folder),
         erase: () => folder.delete(),
       });
     }
-    return copies.sort((a, b) => b.savedAt - a.savedAt);
+    return copies.sort((a, b) => (b.savedAt ?? 0) - (a.savedAt ?? 0));
   }
 
   private folder(): Directory | null {

@@ -4,7 +4,8 @@ import type { BackupFile } from '@/src/validators/backup';
 /** A logbook that another installation left for this one, through the phone's backup or a transfer. */
 export interface ArrivedCopy {
   id: string;
-  savedAt: number;
+  /** Null for a copy that cannot be read. */
+  savedAt: number | null;
   names: string[];
   read(): Promise<BackupFile>;
   erase(): void;
