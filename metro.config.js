@@ -17,7 +17,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(conditions, name, platform);
 };
 
-// In a browser, a module of these is run when it is first used, and most never are. Metro asks only `path in blockList`.
+// In a browser, a module of these is run when it is first used, and many never are. Metro asks only `path in blockList`.
 const BROAD_LIBRARIES =
   /node_modules[\\/](expo-router|react-native-(web|reanimated|gesture-handler|screens)|zod|@tanstack)[\\/]/;
 const blockList = new Proxy({}, { has: (_list, path) => !BROAD_LIBRARIES.test(path) });

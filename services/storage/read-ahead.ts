@@ -4,7 +4,7 @@ import type { Store } from '@/src/db/store';
 import { chartWindow } from '@/src/domain/chart-range';
 import { dayOf, wallTimeAt } from '@/src/domain/wall-clock';
 
-/** Brings recent days into memory, so that a screen is drawn once and not again when they arrive. It shows any failure. */
+/** Brings recent days into memory, so that a screen is drawn once and not again when they arrive. Never rejects. */
 export async function readAhead(store: Store, span: 'week' | 'month'): Promise<void> {
   const profile = activeProfile(store);
   const days = chartWindow(span, dayOf(wallTimeAt(store.now(), deviceZone)), 0);
