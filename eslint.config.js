@@ -22,8 +22,18 @@ module.exports = defineConfig([
   expo,
   { ignores: ['dist', '.cache', '.expo', 'ios', 'android', 'test-results', 'expo-env.d.ts', 'nativewind-env.d.ts'] },
   {
-    settings: { 'import/resolver': { typescript: true } },
-    rules: { 'import/no-restricted-paths': ['error', { zones }] },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+    },
   },
   {
     files: ['src/domain/**', 'src/validators/**', 'src/db/**'],

@@ -1,4 +1,4 @@
 import 'expo-router/entry';
 
-import '@/services/launch';
+import '@/services/shell/launch';
 import '@/services/reminders/background-refill';

@@ -1,16 +1,16 @@
 import '../global.css';
-import '@/hooks/use-browser-exits';
+import '@/hooks/forms/use-browser-exits';
 import '@/src/i18n';
 
 import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { AccountProvider } from '@/components/account/AccountProvider';
 import { LockGate } from '@/components/lock/LockGate';
 import { ReminderService } from '@/components/reminders/ReminderService';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { FailureScreen } from '@/components/shell/BlockedScreen';
 import { StoreGate } from '@/components/shell/StoreGate';
-import { AccountProvider } from '@/components/sync/AccountProvider';
 import { TapWatcher } from '@/components/ui/TapShield';
 import { ToastHost } from '@/components/ui/ToastHost';
 

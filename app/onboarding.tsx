@@ -8,9 +8,9 @@ import { ProfileFields } from '@/components/profiles/ProfileFields';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { usePhoneCopy } from '@/hooks/use-phone-copy';
-import { useProfileForm } from '@/hooks/use-profile-form';
-import { useActiveProfileIfAny } from '@/hooks/use-profiles';
+import { usePhoneCopy } from '@/hooks/phone-copy/use-phone-copy';
+import { useProfileForm } from '@/hooks/profiles/use-profile-form';
+import { useActiveProfileIfAny } from '@/hooks/profiles/use-profiles';
 
 export default function OnboardingRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { SignInForm } from '@/components/account/SignInForm';
 import { FirstSync } from '@/components/sync/FirstSync';
-import { SignInForm } from '@/components/sync/SignInForm';
-import { useIsSignedIn } from '@/hooks/use-account';
+import { useIsSignedIn } from '@/hooks/account/use-account';
 
 export default function SignInRoute(): ReactNode {
   return useIsSignedIn() ? <FirstSync /> : <SignInForm />;

@@ -1,6 +1,6 @@
-import { aReading, PROFILE } from '../__tests__/support/records';
 import { createAccount, PASSWORD, signInFromOnboarding, submitSignIn, test } from './support/account';
 import { button, expect, expectAccessible, openWith, radio } from './support/app';
+import { aReading, PROFILE } from '../__tests__/support/records';
 
 const shot = async (page, name) => process.env.SHOTS && page.screenshot({ path: `${process.env.SHOTS}/${name}.png` });
 

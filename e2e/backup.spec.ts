@@ -2,7 +2,6 @@ import { readFileSync } from 'node:fs';
 
 import { storedValuesOf } from '@/scripts/browser-database';
 
-import { aPill, aReading, PROFILE } from '../__tests__/support/records';
 import { createAccount, signInFromOnboarding, submitSignIn, test } from './support/account';
 import {
   addReading,
@@ -15,6 +14,7 @@ import {
   openWith,
   readingRows,
 } from './support/app';
+import { aPill, aReading, PROFILE } from '../__tests__/support/records';
 
 const LOGBOOK = {
   profiles: [PROFILE],

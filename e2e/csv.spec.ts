@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { madeUpProfile, madeUpReadings } from '@/scripts/made-up-readings';
 import { readingsToCsv } from '@/src/domain/csv/export';
-import { dayOfMoment, dayToText } from '@/src/domain/wall-clock';
+import { dayOfMoment, dayToText } from '@/src/domain/time/wall-clock';
 
 import {
   backToTab,

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { aReading, aReminder, PROFILE } from '@/__tests__/support/records';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/src/domain/wall-clock';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/src/domain/time/wall-clock';
 
 import { createAccount, signInFromOnboarding, test } from './support/account';
 import {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { aReading, PROFILE } from '../__tests__/support/records';
 import { button, expect, expectAccessible, openWith, readingRows, test, textbox } from './support/app';
+import { aReading, PROFILE } from '../__tests__/support/records';
 
 const lockScreen = (page: Page) => page.getByRole('heading', { name: 'Enter your passcode' });
 const toggle = (page: Page) => page.getByRole('switch', { name: 'Ask for a passcode' });

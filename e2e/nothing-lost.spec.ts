@@ -1,6 +1,5 @@
 import { madeUpProfile } from '@/scripts/made-up-readings';
 
-import { aReading } from '../__tests__/support/records';
 import {
   anEmail,
   signedIn,
@@ -22,6 +21,7 @@ import {
   readingRows,
   textbox,
 } from './support/app';
+import { aReading } from '../__tests__/support/records';
 
 async function deleteProfile(page) {
   await backToTab(page, 'More');

@@ -1,5 +1,5 @@
 import { aReading, PROFILE, storeWithProfile } from '@/__tests__/support/records';
-import { backupText } from '@/src/db/backups';
+import { backupText } from '@/src/db/backup/backups';
 
 import { button, expect, expectAccessible, readingRows, test } from './support/app';
 

@@ -5,7 +5,7 @@ import type { Locator, Page } from '@playwright/test';
 import { aPill, aReading, PROFILE } from '@/__tests__/support/records';
 import { palettes } from '@/constants/colors';
 import { madeUpReadings } from '@/scripts/made-up-readings';
-import { MAX_DOCUMENT_READINGS } from '@/src/report/report';
+import { MAX_DOCUMENT_READINGS } from '@/src/reports/report';
 
 import { button, expect, expectAccessible, openTab, openWith, radio, readingRows, test } from './support/app';
 import { inspectPicture } from './support/pictures';

@@ -1,6 +1,6 @@
-import { aReading, PROFILE } from '../__tests__/support/records';
 import { createAccount, test } from './support/account';
 import { button, expect, expectAccessible, openWith, radio, textbox } from './support/app';
+import { aReading, PROFILE } from '../__tests__/support/records';
 
 test('the pill form suggests names, also from its cache when the server is away', async ({ page }) => {
   await openWith(page, { profiles: [PROFILE] }, '/pills/edit');

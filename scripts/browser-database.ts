@@ -1,5 +1,5 @@
-import { DATABASE_NAME } from '@/src/db/format';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
+import { DATABASE_NAME } from '@/src/db/storage/format';
 import { Store } from '@/src/db/store';
 import type { Edits } from '@/src/db/transaction';
 

@@ -7,21 +7,21 @@ import * as z from 'zod';
 
 import { previewImport, storeImport, textsOfFile } from '@/services/csv/importer';
 import { problemText } from '@/services/csv/problem-text';
-import type { ReadyPreview } from '@/src/db/csv-import';
+import type { ReadyPreview } from '@/src/db/csv/import';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { Store } from '@/src/db/store';
-import { FILE_UNITS } from '@/src/domain/csv/file-units';
 import { CLOCK_KINDS, EVERYONE } from '@/src/domain/csv/answers';
 import { DATE_ORDERS } from '@/src/domain/csv/dates';
 import type { CsvText } from '@/src/domain/csv/decode';
 import { UnusableFileError } from '@/src/domain/csv/file-limits';
+import { FILE_UNITS } from '@/src/domain/csv/file-units';
 import { countOf, SKIP_REASONS } from '@/src/domain/csv/findings';
 import { plannedReadings } from '@/src/domain/csv/plan';
 import type { Question } from '@/src/domain/csv/read-file';
 import { isLeftOut } from '@/src/domain/csv/roles';
-import { runtimeZone } from '@/src/domain/wall-clock';
+import { runtimeZone } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
-import { dateAndTimeOf } from '@/src/validators/reading-form';
+import { dateAndTimeOf } from '@/src/validators/readings/reading-form';
 
 import { madeUpProfile } from './made-up-readings';
 

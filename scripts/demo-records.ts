@@ -1,5 +1,5 @@
 import type { Edits } from '@/src/db/transaction';
-import { PILL_DEFAULTS } from '@/src/domain/reminders/pill-history';
+import { PILL_DEFAULTS } from '@/src/domain/medicines/pill-history';
 import type { Pill } from '@/src/validators/records';
 
 import { madeUpId, madeUpProfile, madeUpReadings, seededRandom } from './made-up-readings';

@@ -1,7 +1,14 @@
-import { DEFAULT_TARGETS } from '@/src/domain/bands';
-import { likelyPeriod, type Period } from '@/src/domain/periods';
-import { readingId } from '@/src/domain/reading-id';
-import { dayOf, runtimeZone, momentAtWallTime, wallTimeAt, wallTimeFrom, type Zone } from '@/src/domain/wall-clock';
+import { DEFAULT_TARGETS } from '@/src/domain/readings/bands';
+import { likelyPeriod, type Period } from '@/src/domain/readings/periods';
+import { readingId } from '@/src/domain/readings/reading-id';
+import {
+  dayOf,
+  runtimeZone,
+  momentAtWallTime,
+  wallTimeAt,
+  wallTimeFrom,
+  type Zone,
+} from '@/src/domain/time/wall-clock';
 import type { Profile, Reading } from '@/src/validators/records';
 
 /** Numbers in [0, 1) that repeat for a seed (the Park-Miller generator). */

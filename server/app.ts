@@ -1,10 +1,10 @@
 import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 
-import { type Caller, identifyCaller } from './auth/sessions';
+import { DEFAULT_QUOTA_BYTES } from './account/quota';
+import { type Caller, identifyCaller } from './account/sessions';
 import { type Database, type Db, openDatabase } from './database';
 import { answerError } from './errors';
-import { DEFAULT_QUOTA_BYTES } from './quota';
 import { accountRoutes, signInRoutes } from './routes/accounts';
 import { backupRoutes } from './routes/backups';
 import { drugRoutes } from './routes/drugs';

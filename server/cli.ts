@@ -1,9 +1,9 @@
 import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { DEFAULT_QUOTA_BYTES } from './account/quota';
 import { loadDrugs, resetPassword } from './commands';
 import { hasDatabase, locationName } from './database';
-import { DEFAULT_QUOTA_BYTES } from './quota';
 import { serve } from './serve';
 
 const USAGE = `Usage: glucose-log [options]

@@ -1,9 +1,9 @@
 import { emailSchema } from '@/src/validators/api';
 
-import { findAccount, setPassword, withAccountLocked } from './accounts';
-import { hashPassword, newToken } from './auth/secrets';
+import { findAccount, setPassword, withAccountLocked } from './account/accounts';
+import { hashPassword, newToken } from './account/secrets';
 import { type DatabaseLocation, type Db, hasDatabase, locationName, openDatabase } from './database';
-import { readDrugLabels, storeDrugs } from './drug-labels';
+import { readDrugLabels, storeDrugs } from './medicines/drug-labels';
 
 /** A mistyped location must not become a database that no server uses. */
 async function inExistingDatabase(location: DatabaseLocation, work: (db: Db) => Promise<void>): Promise<void> {

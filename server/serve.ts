@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@/src/domain/wall-clock';
+import { HOUR_MS } from '@/src/domain/time/wall-clock';
 
 import { buildServer, type ServerOptions } from './app';
 import { type DatabaseLocation, openDatabase } from './database';

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { MINUTE_MS } from '@/src/domain/wall-clock';
+import { MINUTE_MS } from '@/src/domain/time/wall-clock';
 
 /** Calls `listener` as each minute begins and on return to the foreground, where timers have stood still. */
 export function onEachMinute(listener: () => void): () => void {

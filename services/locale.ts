@@ -1,6 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import { unitsForRegion } from '@/src/domain/region-defaults';
+import { unitsForRegion } from '@/src/domain/profiles/region-defaults';
 import { createFormatter } from '@/src/i18n/formatter';
 
 const [locale] = getLocales();

@@ -1,7 +1,7 @@
 import { getCalendars } from 'expo-localization';
 
-import { namedZone } from '@/src/domain/named-zone';
-import { runtimeZone, type Zone } from '@/src/domain/wall-clock';
+import { namedZone } from '@/src/domain/time/named-zone';
+import { runtimeZone, type Zone } from '@/src/domain/time/wall-clock';
 
 const TRUST_MS = 1000;
 let current = { name: null as string | null, zone: runtimeZone, askedAt: -Infinity };

@@ -1,7 +1,7 @@
-import { updateReading } from '@/src/db/readings';
+import { updateReading } from '@/src/db/readings/readings';
 import { PERIOD_CODES, readSlot, slotOf } from '@/src/domain/csv/imported-id';
-import { PERIODS } from '@/src/domain/periods';
-import { MINUTES_IN_DAY } from '@/src/domain/wall-clock';
+import { PERIODS } from '@/src/domain/readings/periods';
+import { MINUTES_IN_DAY } from '@/src/domain/time/wall-clock';
 
 import { imported, importInto, newStore } from '../support/csv';
 import { PROFILE } from '../support/records';

@@ -3,8 +3,8 @@ import * as fc from 'fast-check';
 import { storeImport } from '@/services/csv/importer';
 import { Store } from '@/src/db/store';
 import { UnusableFileError } from '@/src/domain/csv/file-limits';
-import { PERIODS } from '@/src/domain/periods';
-import { GLUCOSE_UNITS, OFF_SCALE, WEIGHT_SYSTEMS } from '@/src/domain/units';
+import { PERIODS } from '@/src/domain/readings/periods';
+import { GLUCOSE_UNITS, OFF_SCALE, WEIGHT_SYSTEMS } from '@/src/domain/readings/units';
 import { readingSchema } from '@/src/validators/records';
 
 import { exportOf, importInto, JOB, lineOf, newStore, NOW, preview, readyPreview } from '../support/csv';

@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 
 import type { Choices, Question } from '@/src/domain/csv/read-file';
 import type { ColumnUse } from '@/src/domain/csv/roles';
-import type { Period } from '@/src/domain/periods';
-import { minuteToText } from '@/src/domain/wall-clock';
+import type { Period } from '@/src/domain/readings/periods';
+import { minuteToText } from '@/src/domain/time/wall-clock';
 
 import { imported, newStore, preview } from '../support/csv';
 

@@ -1,11 +1,11 @@
-import { EVERYONE } from '@/src/domain/csv/answers';
 import { madeUpProfile } from '@/scripts/made-up-readings';
 import { previewImport, storeImport } from '@/services/csv/importer';
 import { Cancelled, createPacer } from '@/services/csv/pacer';
-import { undoLastImport, undoRecordOf } from '@/src/db/csv-import-undo';
-import { updateReading } from '@/src/db/readings';
+import { undoLastImport, undoRecordOf } from '@/src/db/csv/undo';
+import { updateReading } from '@/src/db/readings/readings';
 import { Store } from '@/src/db/store';
-import { DAY_MS } from '@/src/domain/wall-clock';
+import { EVERYONE } from '@/src/domain/csv/answers';
+import { DAY_MS } from '@/src/domain/time/wall-clock';
 
 import { exportOf, imported, importInto, JOB, newStore, NOW, readyPreview } from '../support/csv';
 import { aPill, aReading, PROFILE, storeWithProfile } from '../support/records';

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
 import { madeUpReadings } from '@/scripts/made-up-readings';
-import { replaceEverywhere } from '@/src/db/replace-logbook';
+import { replaceEverywhere } from '@/src/db/backup/replace-logbook';
 import { Disk } from '@/src/db/engine/disk';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { ERASED } from '@/src/db/engine/storage';
-import { deleteProfile } from '@/src/db/profiles';
+import { deleteProfile } from '@/src/db/profiles/profiles';
 import { Store } from '@/src/db/store';
 import { NO_RECORDS } from '@/src/validators/record-sets';
 

@@ -4,17 +4,17 @@ import { readdirSync, readFileSync } from 'node:fs';
 import * as z from 'zod';
 
 import { allRecords } from '@/src/db/all-records';
-import { replaceHere } from '@/src/db/replace-logbook';
-import { ownCopies, readCopy } from '@/src/db/copies';
-import { undoLastImport } from '@/src/db/csv-import-undo';
-import { healthLink } from '@/src/db/health-link';
+import { ownCopies, readCopy } from '@/src/db/backup/copies';
+import { replaceHere } from '@/src/db/backup/replace-logbook';
+import { undoLastImport } from '@/src/db/csv/undo';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
-import { noticesKey } from '@/src/db/notices';
-import { activeProfile } from '@/src/db/profiles';
-import { notificationIdsKey, snoozesKey } from '@/src/db/reminders';
+import { healthLink } from '@/src/db/health/link';
+import { activeProfile } from '@/src/db/profiles/profiles';
+import { notificationIdsKey, snoozesKey } from '@/src/db/reminders/reminders';
 import { Store } from '@/src/db/store';
-import { contentOf } from '@/src/domain/merge';
-import { parseBackup } from '@/src/validators/backup';
+import { noticesKey } from '@/src/db/sync/notices';
+import { contentOf } from '@/src/domain/sync/merge';
+import { parseBackup } from '@/src/validators/backup/backup';
 import { byKind } from '@/src/validators/record-sets';
 import { recordSchemas, SCHEMA_VERSION } from '@/src/validators/records';
 

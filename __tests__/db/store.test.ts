@@ -2,12 +2,12 @@ import * as fc from 'fast-check';
 
 import { madeUpReadings } from '@/scripts/made-up-readings';
 import { Disk } from '@/src/db/engine/disk';
-import { bringUpToDate } from '@/src/db/engine/migrations';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
-import { deleteProfile } from '@/src/db/profiles';
-import { updateReading } from '@/src/db/readings';
+import { bringUpToDate } from '@/src/db/engine/migrations';
+import { deleteProfile } from '@/src/db/profiles/profiles';
+import { updateReading } from '@/src/db/readings/readings';
 import { Store } from '@/src/db/store';
-import { DAY_MS } from '@/src/domain/wall-clock';
+import { DAY_MS } from '@/src/domain/time/wall-clock';
 import { withoutContent } from '@/src/validators/record-kinds';
 import { RECORD_KINDS } from '@/src/validators/record-sets';
 

@@ -1,11 +1,11 @@
 // Stores of version 2 in states that the released fixtures do not hold, made by changing the 0.2.0 one.
 import { readFileSync } from 'node:fs';
 
-import { accountKey } from '@/src/db/account';
-import { ownCopies, readCopy } from '@/src/db/copies';
+import { accountKey } from '@/src/db/account/account';
+import { ownCopies, readCopy } from '@/src/db/backup/copies';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { Store } from '@/src/db/store';
-import { parseBackup } from '@/src/validators/backup';
+import { parseBackup } from '@/src/validators/backup/backup';
 
 import { anId } from '../support/records';
 

@@ -1,4 +1,4 @@
-import { awaitingAnswer } from '@/src/domain/reminders/agenda';
+import { awaitingAnswer } from '@/src/domain/medicines/agenda';
 
 const at = (day: number, hour: number) => Date.UTC(2026, 2, day, hour);
 const unanswered = (sourceId: string, wallTime: number) => ({ sourceId, wallTime, answer: null });

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { bandOf, DEFAULT_TARGETS } from '@/src/domain/bands';
-import { PERIODS } from '@/src/domain/periods';
-import { GLUCOSE_UNITS, OFF_SCALE } from '@/src/domain/units';
+import { bandOf, DEFAULT_TARGETS } from '@/src/domain/readings/bands';
+import { PERIODS } from '@/src/domain/readings/periods';
+import { GLUCOSE_UNITS, OFF_SCALE } from '@/src/domain/readings/units';
 import { createFormatter } from '@/src/i18n/formatter';
 import { glucoseAmountText, glucoseText, limitsText, offScaleNote } from '@/src/i18n/glucose-text';
 

@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 
-import { timeTicks, valueTicks, wallTimeSpan } from '@/src/domain/chart-axes';
-import { chartDataOf } from '@/src/domain/chart-data';
-import { CHART_RANGES, chartWindow, stepsBackTo } from '@/src/domain/chart-range';
-import { lowsWithin } from '@/src/domain/lows';
-import { PERIODS } from '@/src/domain/periods';
-import { statsOf } from '@/src/domain/stats';
-import { DAY_MS, dayFromText, dayToText, HOUR_MS } from '@/src/domain/wall-clock';
+import { timeTicks, valueTicks, wallTimeSpan } from '@/src/domain/charts/chart-axes';
+import { chartDataOf } from '@/src/domain/charts/chart-data';
+import { CHART_RANGES, chartWindow, stepsBackTo } from '@/src/domain/charts/chart-range';
+import { lowsWithin } from '@/src/domain/charts/lows';
+import { statsOf } from '@/src/domain/charts/stats';
+import { PERIODS } from '@/src/domain/readings/periods';
+import { DAY_MS, dayFromText, dayToText, HOUR_MS } from '@/src/domain/time/wall-clock';
 import { createFormatter } from '@/src/i18n/formatter';
 
 import { aReading, PROFILE, storeWithProfile } from '../support/records';

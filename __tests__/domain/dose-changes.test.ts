@@ -1,11 +1,11 @@
 import { madeUpProfile } from '@/scripts/made-up-readings';
-import { noteFirstRun } from '@/src/db/dose-log-start';
-import { answerDoses, readDoses } from '@/src/db/doses';
-import { mergeProfiles } from '@/src/db/merge-profiles';
-import { deleteReminders, firingReminders, savePill, saveReminder } from '@/src/db/reminders';
-import { answeredKeys } from '@/src/domain/reminders/doses';
+import { noteFirstRun } from '@/src/db/medicines/dose-log-start';
+import { answerDoses, readDoses } from '@/src/db/medicines/doses';
+import { mergeProfiles } from '@/src/db/profiles/merge';
+import { deleteReminders, firingReminders, savePill, saveReminder } from '@/src/db/reminders/reminders';
+import { answeredKeys } from '@/src/domain/medicines/doses';
 import { nextOccurrences } from '@/src/domain/reminders/occurrences';
-import { dayOf } from '@/src/domain/wall-clock';
+import { dayOf } from '@/src/domain/time/wall-clock';
 
 import { aPill, aReminder, PROFILE, storeWithProfile } from '../support/records';
 

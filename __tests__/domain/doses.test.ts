@@ -1,10 +1,10 @@
 import { madeUpProfile } from '@/scripts/made-up-readings';
-import { answerDoses, clearAnswer, readDay, readDoses, undoDoseChanges } from '@/src/db/doses';
-import { deleteProfile } from '@/src/db/profiles';
-import { deletePill, savePill } from '@/src/db/reminders';
-import { awaitingAnswer } from '@/src/domain/reminders/agenda';
-import { pillsTakenWith } from '@/src/domain/reminders/pill-labels';
-import { dayFromText } from '@/src/domain/wall-clock';
+import { answerDoses, clearAnswer, readDay, readDoses, undoDoseChanges } from '@/src/db/medicines/doses';
+import { deleteProfile } from '@/src/db/profiles/profiles';
+import { deletePill, savePill } from '@/src/db/reminders/reminders';
+import { awaitingAnswer } from '@/src/domain/medicines/agenda';
+import { pillsTakenWith } from '@/src/domain/medicines/pill-labels';
+import { dayFromText } from '@/src/domain/time/wall-clock';
 import { pillText } from '@/src/i18n/phrases';
 import { MAX_PILL_CHANGES } from '@/src/validators/records';
 

@@ -1,7 +1,7 @@
-import { changedFields } from '@/src/domain/changed-fields';
-import { entryTime, nextEntry } from '@/src/domain/entry-time';
-import { habitOf } from '@/src/domain/habit';
-import { PERIODS } from '@/src/domain/periods';
+import { changedFields } from '@/src/domain/forms/changed-fields';
+import { entryTime, nextEntry } from '@/src/domain/readings/entry-time';
+import { habitOf } from '@/src/domain/readings/habit';
+import { PERIODS } from '@/src/domain/readings/periods';
 
 import { aReading } from '../support/records';
 

@@ -1,4 +1,4 @@
-import { dayFromText } from '@/src/domain/wall-clock';
+import { dayFromText } from '@/src/domain/time/wall-clock';
 import { createFormatter } from '@/src/i18n/formatter';
 
 // Hermes on iOS takes the calendar and the digits from the locale tag alone.

@@ -1,4 +1,4 @@
-import { joinWeights } from '@/src/domain/join-weights';
+import { joinWeights } from '@/src/domain/readings/join-weights';
 
 import { aReading } from '../support/records';
 

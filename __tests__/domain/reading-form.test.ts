@@ -1,7 +1,7 @@
-import { glucoseScales, weightScales } from '@/src/domain/units';
-import { momentAt, wallTimeOf } from '@/src/domain/wall-clock';
+import { glucoseScales, weightScales } from '@/src/domain/readings/units';
+import { momentAt, wallTimeOf } from '@/src/domain/time/wall-clock';
 import { createFormatter } from '@/src/i18n/formatter';
-import { dateAndTimeOf, readingFormSchema } from '@/src/validators/reading-form';
+import { dateAndTimeOf, readingFormSchema } from '@/src/validators/readings/reading-form';
 import { readingSchema } from '@/src/validators/records';
 
 import { aReading } from '../support/records';

@@ -1,14 +1,14 @@
-import { deletePill, firingReminders, savePill, snoozesKey } from '@/src/db/reminders';
 import { setRetest } from '@/services/reminders/retest';
-import { namedZone } from '@/src/domain/named-zone';
+import { deletePill, firingReminders, savePill, snoozesKey } from '@/src/db/reminders/reminders';
+import { pillChoices } from '@/src/domain/medicines/pill-choices';
+import { effectiveReminders, reminderEditsFor } from '@/src/domain/medicines/pill-schedule';
 import { listReminders } from '@/src/domain/reminders/listing';
 import { nextOccurrences } from '@/src/domain/reminders/occurrences';
-import { pillChoices } from '@/src/domain/reminders/pill-choices';
-import { effectiveReminders, reminderEditsFor } from '@/src/domain/reminders/pill-schedule';
 import { DAILY, nextDueDay } from '@/src/domain/reminders/recurrence';
-import { dayFromText, dayToText, HOUR_MS } from '@/src/domain/wall-clock';
-import { pillFormSchema } from '@/src/validators/pill-form';
-import { recurrenceValues } from '@/src/validators/recurrence-form';
+import { namedZone } from '@/src/domain/time/named-zone';
+import { dayFromText, dayToText, HOUR_MS } from '@/src/domain/time/wall-clock';
+import { pillFormSchema } from '@/src/validators/medicines/pill-form';
+import { recurrenceValues } from '@/src/validators/reminders/recurrence-form';
 
 import { aPill, aReminder, PROFILE, storeWithProfile } from '../support/records';
 import { zoneNamed } from '../support/zones';

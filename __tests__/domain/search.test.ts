@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { searchReadings } from '@/services/readings/search';
+import { searchReadings } from '@/services/logs/search';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { Store } from '@/src/db/store';
-import { PERIODS } from '@/src/domain/periods';
-import { NO_FILTER } from '@/src/domain/reading-filter';
-import { dayFromText, dayToText, minuteToText } from '@/src/domain/wall-clock';
+import { NO_FILTER } from '@/src/domain/logs/reading-filter';
+import { PERIODS } from '@/src/domain/readings/periods';
+import { dayFromText, dayToText, minuteToText } from '@/src/domain/time/wall-clock';
 
 import { anId, aPill, aReading, PROFILE, storeWithProfile } from '../support/records';
 

@@ -1,4 +1,4 @@
-import { dayFromText } from '@/src/domain/wall-clock';
+import { dayFromText } from '@/src/domain/time/wall-clock';
 import { createFormatter } from '@/src/i18n/formatter';
 import { shareText } from '@/src/i18n/phrases';
 

@@ -1,5 +1,5 @@
-import { unitsForRegion } from '@/src/domain/region-defaults';
-import { glucoseScales, parseTyped, shownText, weightScales } from '@/src/domain/units';
+import { unitsForRegion } from '@/src/domain/profiles/region-defaults';
+import { glucoseScales, parseTyped, shownText, weightScales } from '@/src/domain/readings/units';
 
 const { mgdl, mmol } = glucoseScales;
 const { si: kg, us: lb } = weightScales;

@@ -8,9 +8,9 @@ import { CopyKeeper } from '@/services/phone-copy/keeper';
 import '@/services/reminders/background-refill';
 import { openStore } from '@/services/storage/open-store';
 import { syncQuietly } from '@/services/sync/runner';
-import { answerDoses } from '@/src/db/doses';
-import { savePill } from '@/src/db/reminders';
-import { runtimeZone } from '@/src/domain/wall-clock';
+import { answerDoses } from '@/src/db/medicines/doses';
+import { savePill } from '@/src/db/reminders/reminders';
+import { runtimeZone } from '@/src/domain/time/wall-clock';
 
 import { newStore } from '../support/devices';
 import { fakeHealth } from '../support/fake-health';

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openStore } from '@/services/storage/open-store';
 import { allRecords, isLive } from '@/src/db/all-records';
-import { activeProfileKey, deleteProfile } from '@/src/db/profiles';
+import { activeProfileKey, deleteProfile } from '@/src/db/profiles/profiles';
 
 import { openApp } from '../support/phone-app';
 import { anId, aPill, PROFILE } from '../support/records';

@@ -4,7 +4,7 @@ import { DeviceEventEmitter, KeyboardAvoidingView, Platform, ScrollView } from '
 import { Dialog } from '@/components/ui/Dialog';
 import '@/src/i18n';
 
-jest.mock('@/hooks/use-lock', () => ({ useIsLocked: () => false }));
+jest.mock('@/hooks/lock/use-lock', () => ({ useIsLocked: () => false }));
 jest.mock('@/components/lock/Cover', () => ({ Cover: () => null }));
 
 test('a dialog makes room for the keyboard, and its buttons take the first tap while it is up', async () => {

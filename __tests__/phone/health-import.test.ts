@@ -3,9 +3,9 @@ import { Platform } from 'react-native';
 import { turnOn } from '@/services/health/access';
 import { importSamples } from '@/services/health/import';
 import { openHealthStore } from '@/services/health/open';
-import { NO_COUNTS } from '@/src/db/health-import';
-import { healthLink, updateHealthLink } from '@/src/db/health-link';
-import { HOUR_MS } from '@/src/domain/wall-clock';
+import { NO_COUNTS } from '@/src/db/health/import';
+import { healthLink, updateHealthLink } from '@/src/db/health/link';
+import { HOUR_MS } from '@/src/domain/time/wall-clock';
 
 import { fakeHealth } from '../support/fake-health';
 import { aReading, PROFILE, storeWithProfile } from '../support/records';

@@ -2,9 +2,9 @@ import { turnOff, turnOn } from '@/services/health/access';
 import { importSamples } from '@/services/health/import';
 import { openHealthStore } from '@/services/health/open';
 import { HealthWriter } from '@/services/health/writer';
-import { healthLink, updateHealthLink } from '@/src/db/health-link';
-import { deleteProfile } from '@/src/db/profiles';
-import { updateReading } from '@/src/db/readings';
+import { healthLink, updateHealthLink } from '@/src/db/health/link';
+import { deleteProfile } from '@/src/db/profiles/profiles';
+import { updateReading } from '@/src/db/readings/readings';
 import { Store } from '@/src/db/store';
 
 import { importInto } from '../support/csv';

@@ -1,5 +1,5 @@
 import { Lock } from '@/services/lock/lock';
-import { wasAwayTooLong } from '@/src/domain/lock';
+import { wasAwayTooLong } from '@/src/domain/lock/lock';
 
 function keychain() {
   const values = new Map<string, string>();

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { ScrollView as SheetScrollView } from 'react-native-actions-sheet';
 
-import { deleteProfile, updateProfile } from '@/src/db/profiles';
 import { openStore } from '@/services/storage/open-store';
+import { deleteProfile, updateProfile } from '@/src/db/profiles/profiles';
 
-import { aReading, PROFILE } from '../support/records';
 import { openApp } from '../support/phone-app';
+import { aReading, PROFILE } from '../support/records';
 
 beforeEach(async () => deleteProfile(await openStore(), PROFILE.id));
 

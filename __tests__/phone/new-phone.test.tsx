@@ -8,12 +8,12 @@ import { platformCloud } from '@/services/backup/platform-cloud';
 import { restore } from '@/services/backup/restore';
 import { backedUpFolder } from '@/services/phone-copy/folder';
 import { CopyKeeper } from '@/services/phone-copy/keeper';
-import { accountKey } from '@/src/db/account';
-import { backupText } from '@/src/db/backups';
-import { updateHealthLink } from '@/src/db/health-link';
-import { deleteProfile } from '@/src/db/profiles';
+import { accountKey } from '@/src/db/account/account';
+import { backupText } from '@/src/db/backup/backups';
+import { updateHealthLink } from '@/src/db/health/link';
+import { deleteProfile } from '@/src/db/profiles/profiles';
 import { Store } from '@/src/db/store';
-import { parseBackup } from '@/src/validators/backup';
+import { parseBackup } from '@/src/validators/backup/backup';
 
 import { liveIn, newStore } from '../support/devices';
 import { runOutOfSpace } from '../support/full-disk';

@@ -3,9 +3,9 @@ import { Platform } from 'react-native';
 
 import { madeUpProfile } from '@/scripts/made-up-readings';
 import { deviceSystem } from '@/services/reminders/device-system';
-import { deleteProfile } from '@/src/db/profiles';
-import { deletePill, notificationIdsKey, savePill, snoozesKey } from '@/src/db/reminders';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/src/domain/wall-clock';
+import { deleteProfile } from '@/src/db/profiles/profiles';
+import { deletePill, notificationIdsKey, savePill, snoozesKey } from '@/src/db/reminders/reminders';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/src/domain/time/wall-clock';
 
 import { FailingStorage } from '../support/failing-storage';
 import { phone } from '../support/fake-notifications';

@@ -6,8 +6,8 @@ import { AppState, Linking, Platform } from 'react-native';
 import { madeUpProfile } from '@/scripts/made-up-readings';
 import { deviceSystem } from '@/services/reminders/device-system';
 import { openStore } from '@/services/storage/open-store';
-import { currentToast } from '@/services/toasts';
-import { HOUR_MS } from '@/src/domain/wall-clock';
+import { currentToast } from '@/services/ui/toasts';
+import { HOUR_MS } from '@/src/domain/time/wall-clock';
 
 import { phone } from '../support/fake-notifications';
 import { openApp } from '../support/phone-app';

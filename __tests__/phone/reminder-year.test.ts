@@ -1,7 +1,7 @@
 import { madeUpProfile, seededRandom } from '@/scripts/made-up-readings';
-import { answerDoses, clearAnswer } from '@/src/db/doses';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
-import { deletePill, deleteReminders, savePill, saveReminder } from '@/src/db/reminders';
+import { answerDoses, clearAnswer } from '@/src/db/medicines/doses';
+import { deletePill, deleteReminders, savePill, saveReminder } from '@/src/db/reminders/reminders';
 import { Store } from '@/src/db/store';
 
 import { bruteForce, DAY, isoOf, MINUTE, QUARTER } from '../support/brute-force-reminders';

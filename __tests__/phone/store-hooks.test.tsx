@@ -1,11 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 
-import { useAction } from '@/hooks/use-action';
-import { StoreContext } from '@/hooks/use-store';
-import { useStoreQuery } from '@/hooks/use-store-query';
+import { useAction } from '@/hooks/storage/use-action';
+import { StoreContext } from '@/hooks/storage/use-store';
+import { useStoreQuery } from '@/hooks/storage/use-store-query';
 import { refreshQueries, storeQueries } from '@/services/storage/queries';
-import { currentToast } from '@/services/toasts';
+import { currentToast } from '@/services/ui/toasts';
 
 import { anId, aReading, PROFILE, storeWithProfile } from '../support/records';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { madeUpProfile } from '@/scripts/made-up-readings';
-import { activeProfileKey, updateProfile } from '@/src/db/profiles';
+import { activeProfileKey, updateProfile } from '@/src/db/profiles/profiles';
 
 import { openApp } from '../support/phone-app';
 

@@ -1,7 +1,7 @@
 import * as localization from 'expo-localization';
 
 import { deviceZone } from '@/services/time-zone';
-import { runtimeZone } from '@/src/domain/wall-clock';
+import { runtimeZone } from '@/src/domain/time/wall-clock';
 
 const JANUARY = Date.UTC(2026, 0, 14);
 

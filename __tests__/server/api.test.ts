@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { madeUpReadings } from '@/scripts/made-up-readings';
 import { buildServer } from '@/server/app';
 import { Api } from '@/services/api/client';
-import { DAY_MS } from '@/src/domain/wall-clock';
+import { DAY_MS } from '@/src/domain/time/wall-clock';
 import { withoutContent } from '@/src/validators/record-kinds';
 import { NO_RECORDS } from '@/src/validators/record-sets';
 import { SCHEMA_VERSION } from '@/src/validators/records';

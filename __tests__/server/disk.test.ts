@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 
 import { madeUpReadings, seededRandom } from '@/scripts/made-up-readings';
-import { closeAccount, createAccount } from '@/server/accounts';
+import { closeAccount, createAccount } from '@/server/account/accounts';
 import { openDatabase } from '@/server/database';
 import { Api } from '@/services/api/client';
 

@@ -1,13 +1,13 @@
-import { createAccount } from '@/server/accounts';
-import { buildServer } from '@/server/app';
+import { createAccount } from '@/server/account/accounts';
 import {
   ATTEMPTS_PER_NETWORK,
   countAttempt,
   GUESSES_PER_ACCOUNT,
   networkOf,
   NETWORKS_PER_UNNAMED_PROXY,
-} from '@/server/auth/attempts';
-import { hashPassword } from '@/server/auth/secrets';
+} from '@/server/account/attempts';
+import { hashPassword } from '@/server/account/secrets';
+import { buildServer } from '@/server/app';
 import { Api } from '@/services/api/client';
 
 import { anEmail, ENGINES, PASSWORD, serverForTests, signUp } from '../support/server';

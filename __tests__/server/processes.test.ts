@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { zipSync } from 'fflate';
 
 import { madeUpReadings } from '@/scripts/made-up-readings';
-import { readDrugLabels } from '@/server/drug-labels';
+import { readDrugLabels } from '@/server/medicines/drug-labels';
 import { Api } from '@/services/api/client';
 import { exchangeChanges } from '@/services/sync/exchange';
 

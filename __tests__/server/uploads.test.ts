@@ -8,7 +8,7 @@ import { setTimeout } from 'node:timers/promises';
 import { madeUpProfile, madeUpReadings } from '@/scripts/made-up-readings';
 import { tidy } from '@/server/tidy';
 import { MAX_REPORT_BYTES, MAX_REPORT_LINKS } from '@/src/validators/api';
-import { BACKUP_VERSION, parseBackup } from '@/src/validators/backup';
+import { BACKUP_VERSION, parseBackup } from '@/src/validators/backup/backup';
 import { byKind } from '@/src/validators/record-sets';
 
 import { anId, aPill, aReading, PROFILE } from '../support/records';

@@ -5,9 +5,9 @@ import type { Store } from '@/src/db/store';
 import { readingsToCsv } from '@/src/domain/csv/export';
 import type { Choices } from '@/src/domain/csv/read-file';
 import { isLeftOut } from '@/src/domain/csv/roles';
-import { glucoseScales, type GlucoseUnit, shownText } from '@/src/domain/units';
-import type { Zone } from '@/src/domain/wall-clock';
-import { dateAndTimeOf } from '@/src/validators/reading-form';
+import { glucoseScales, type GlucoseUnit, shownText } from '@/src/domain/readings/units';
+import type { Zone } from '@/src/domain/time/wall-clock';
+import { dateAndTimeOf } from '@/src/validators/readings/reading-form';
 import type { Reading } from '@/src/validators/records';
 
 import { PROFILE, storeWithProfile } from './records';

@@ -1,7 +1,7 @@
 import { deviceSystem } from '@/services/reminders/device-system';
 import { Notifier } from '@/services/reminders/notifier';
 import type { Store } from '@/src/db/store';
-import type { Zone } from '@/src/domain/wall-clock';
+import type { Zone } from '@/src/domain/time/wall-clock';
 import { createFormatter } from '@/src/i18n/formatter';
 
 const format = createFormatter('en-GB');

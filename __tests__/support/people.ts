@@ -4,17 +4,17 @@ import { declineSession, signOut, signOutAndRemove, withSession } from '@/servic
 import { beginSignIn, finishSignIn } from '@/services/account/sign-in';
 import { restore } from '@/services/backup/restore';
 import { exchangeChanges } from '@/services/sync/exchange';
-import { currentBackup } from '@/src/db/backups';
-import { ownCopies, readCopy } from '@/src/db/copies';
-import { previewImport, storeImport } from '@/src/db/csv-import';
-import { undoLastImport } from '@/src/db/csv-import-undo';
-import { answerDoses, clearAnswer } from '@/src/db/doses';
+import { currentBackup } from '@/src/db/backup/backups';
+import { ownCopies, readCopy } from '@/src/db/backup/copies';
+import { previewImport, storeImport } from '@/src/db/csv/import';
+import { undoLastImport } from '@/src/db/csv/undo';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
-import { noticesKey } from '@/src/db/notices';
-import { deleteProfile } from '@/src/db/profiles';
-import { updateReading } from '@/src/db/readings';
+import { answerDoses, clearAnswer } from '@/src/db/medicines/doses';
+import { deleteProfile } from '@/src/db/profiles/profiles';
+import { updateReading } from '@/src/db/readings/readings';
 import { Store } from '@/src/db/store';
-import { parseBackup } from '@/src/validators/backup';
+import { noticesKey } from '@/src/db/sync/notices';
+import { parseBackup } from '@/src/validators/backup/backup';
 
 import { inHand } from './device-secrets';
 import { aReading, PROFILE } from './records';

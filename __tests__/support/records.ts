@@ -1,10 +1,10 @@
 import { madeUpId, madeUpProfile, seededRandom } from '@/scripts/made-up-readings';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { Store } from '@/src/db/store';
-import { readingId } from '@/src/domain/reading-id';
-import { PILL_DEFAULTS } from '@/src/domain/reminders/pill-history';
+import { PILL_DEFAULTS } from '@/src/domain/medicines/pill-history';
+import { readingId } from '@/src/domain/readings/reading-id';
 import { DAILY } from '@/src/domain/reminders/recurrence';
-import { dayOf, MINUTE_MS } from '@/src/domain/wall-clock';
+import { dayOf, MINUTE_MS } from '@/src/domain/time/wall-clock';
 import type { Pill, Reading, Reminder } from '@/src/validators/records';
 
 const random = seededRandom(99);

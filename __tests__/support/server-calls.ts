@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { BACKUP_VERSION } from '@/src/validators/backup';
+import { BACKUP_VERSION } from '@/src/validators/backup/backup';
 import { NO_RECORDS } from '@/src/validators/record-sets';
 
 import { PROFILE } from './records';

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { Client } from 'pg';
 
-import { createAccount } from '@/server/accounts';
+import { createAccount } from '@/server/account/accounts';
+import { startSession } from '@/server/account/sessions';
 import { buildServer, type ServerOptions } from '@/server/app';
-import { startSession } from '@/server/auth/sessions';
 import { type Database, openDatabase } from '@/server/database';
 import { Api } from '@/services/api/client';
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Zone } from '@/src/domain/wall-clock';
+import { MINUTE_MS, type Zone } from '@/src/domain/time/wall-clock';
 
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 

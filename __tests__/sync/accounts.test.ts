@@ -1,6 +1,6 @@
 import { madeUpProfile } from '@/scripts/made-up-readings';
 import { isSignedIn } from '@/services/account/session';
-import { eraseCopy, ownCopies } from '@/src/db/copies';
+import { eraseCopy, ownCopies } from '@/src/db/backup/copies';
 
 import { Device, syncInTurn } from '../support/people';
 import { PROFILE } from '../support/records';

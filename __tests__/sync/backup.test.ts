@@ -1,10 +1,10 @@
 import { madeUpProfile, madeUpReadings } from '@/scripts/made-up-readings';
-import { backupText } from '@/src/db/backups';
-import { replaceEverywhere, replaceHere } from '@/src/db/replace-logbook';
-import { ownCopies, readCopy } from '@/src/db/copies';
-import { deleteProfile } from '@/src/db/profiles';
+import { backupText } from '@/src/db/backup/backups';
+import { ownCopies, readCopy } from '@/src/db/backup/copies';
+import { replaceEverywhere, replaceHere } from '@/src/db/backup/replace-logbook';
+import { deleteProfile } from '@/src/db/profiles/profiles';
 import { Store } from '@/src/db/store';
-import { BACKUP_VERSION, parseBackup } from '@/src/validators/backup';
+import { BACKUP_VERSION, parseBackup } from '@/src/validators/backup/backup';
 
 import { heldBy, liveIn, newStore, withoutStamps } from '../support/devices';
 import { FailingStorage } from '../support/failing-storage';

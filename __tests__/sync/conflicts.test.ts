@@ -1,4 +1,4 @@
-import { updateProfile } from '@/src/db/profiles';
+import { updateProfile } from '@/src/db/profiles/profiles';
 
 import { Device, syncInTurn, uploads } from '../support/people';
 import { aPill, aReading, aReminder, PROFILE } from '../support/records';

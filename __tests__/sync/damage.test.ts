@@ -1,6 +1,6 @@
 import { madeUpReadings } from '@/scripts/made-up-readings';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
-import { DAY_MS } from '@/src/domain/wall-clock';
+import { DAY_MS } from '@/src/domain/time/wall-clock';
 
 import { liveIn } from '../support/devices';
 import { Device } from '../support/people';

@@ -1,7 +1,7 @@
 import { exchangeChanges } from '@/services/sync/exchange';
-import { answerDoses, readDoses } from '@/src/db/doses';
-import { savePill } from '@/src/db/reminders';
-import { dayOf, HOUR_MS } from '@/src/domain/wall-clock';
+import { answerDoses, readDoses } from '@/src/db/medicines/doses';
+import { savePill } from '@/src/db/reminders/reminders';
+import { dayOf, HOUR_MS } from '@/src/domain/time/wall-clock';
 
 import { newStore } from '../support/devices';
 import { aPill, PROFILE, storeWithProfile } from '../support/records';

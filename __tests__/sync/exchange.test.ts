@@ -1,6 +1,6 @@
 import { madeUpReadings } from '@/scripts/made-up-readings';
 import { exchangeChanges } from '@/services/sync/exchange';
-import { updateReading } from '@/src/db/readings';
+import { updateReading } from '@/src/db/readings/readings';
 import { Store } from '@/src/db/store';
 import { countRecords, NO_RECORDS } from '@/src/validators/record-sets';
 

@@ -1,9 +1,9 @@
 import { madeUpProfile } from '@/scripts/made-up-readings';
-import { mergeProfiles } from '@/src/db/merge-profiles';
-import { oldestFirst } from '@/src/db/profiles';
-import { firingReminders, savePill } from '@/src/db/reminders';
-import { namesakesAmong } from '@/src/domain/namesakes';
-import { doseRecord } from '@/src/domain/reminders/doses';
+import { mergeProfiles } from '@/src/db/profiles/merge';
+import { oldestFirst } from '@/src/db/profiles/profiles';
+import { firingReminders, savePill } from '@/src/db/reminders/reminders';
+import { doseRecord } from '@/src/domain/medicines/doses';
+import { namesakesAmong } from '@/src/domain/profiles/namesakes';
 
 import { Device, syncInTurn } from '../support/people';
 import { aPill, aReading, aReminder, PROFILE } from '../support/records';

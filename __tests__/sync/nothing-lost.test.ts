@@ -2,7 +2,7 @@
 // the diary, which never reads the app's bookkeeping, records who may have each word and who knowingly removed it.
 // Each answer to a dose carries such a word as its medicine's name.
 import { madeUpId, madeUpProfile, seededRandom } from '@/scripts/made-up-readings';
-import { updateProfile } from '@/src/db/profiles';
+import { updateProfile } from '@/src/db/profiles/profiles';
 
 import { Device, uploads } from '../support/people';
 import { anAccount, serverForTests } from '../support/server';

@@ -1,8 +1,8 @@
-import { replaceEverywhere, replaceHere } from '@/src/db/replace-logbook';
-import { storeSamplePage } from '@/src/db/health-import';
-import { healthLink, updateHealthLink } from '@/src/db/health-link';
-import { updateReading } from '@/src/db/readings';
-import { compareVersions } from '@/src/domain/merge';
+import { replaceEverywhere, replaceHere } from '@/src/db/backup/replace-logbook';
+import { storeSamplePage } from '@/src/db/health/import';
+import { healthLink, updateHealthLink } from '@/src/db/health/link';
+import { updateReading } from '@/src/db/readings/readings';
+import { compareVersions } from '@/src/domain/sync/merge';
 import { NO_RECORDS } from '@/src/validators/record-sets';
 
 import { aPill, aReading, PROFILE, storeWithProfile } from '../support/records';

@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 
 import { exchangeChanges } from '@/services/sync/exchange';
-import { backupText } from '@/src/db/backups';
-import { replaceHere } from '@/src/db/replace-logbook';
+import { backupText } from '@/src/db/backup/backups';
+import { replaceHere } from '@/src/db/backup/replace-logbook';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { Store } from '@/src/db/store';
-import { compareVersions } from '@/src/domain/merge';
-import { parseBackup } from '@/src/validators/backup';
+import { compareVersions } from '@/src/domain/sync/merge';
+import { parseBackup } from '@/src/validators/backup/backup';
 import { RECORD_KINDS } from '@/src/validators/record-sets';
 import { recordSchemas } from '@/src/validators/records';
 

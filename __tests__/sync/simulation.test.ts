@@ -1,18 +1,18 @@
 import { madeUpId, madeUpProfile, seededRandom } from '@/scripts/made-up-readings';
 import { ApiError } from '@/services/api/request';
 import { exchangeChanges } from '@/services/sync/exchange';
-import { backupText } from '@/src/db/backups';
-import { replaceEverywhere } from '@/src/db/replace-logbook';
+import { backupText } from '@/src/db/backup/backups';
+import { replaceEverywhere } from '@/src/db/backup/replace-logbook';
+import { previewImport, storeImport } from '@/src/db/csv/import';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
-import { previewImport, storeImport } from '@/src/db/csv-import';
-import { isStandIn } from '@/src/db/profile-recovery';
-import { deleteProfile, updateProfile } from '@/src/db/profiles';
-import { updateReading } from '@/src/db/readings';
+import { deleteProfile, updateProfile } from '@/src/db/profiles/profiles';
+import { isStandIn } from '@/src/db/profiles/recovery';
+import { updateReading } from '@/src/db/readings/readings';
 import { Store } from '@/src/db/store';
-import { compareVersions } from '@/src/domain/merge';
-import { readingId } from '@/src/domain/reading-id';
-import { DAY_MS, dayOf } from '@/src/domain/wall-clock';
-import { parseBackup } from '@/src/validators/backup';
+import { readingId } from '@/src/domain/readings/reading-id';
+import { compareVersions } from '@/src/domain/sync/merge';
+import { DAY_MS, dayOf } from '@/src/domain/time/wall-clock';
+import { parseBackup } from '@/src/validators/backup/backup';
 
 import { heldBy, liveIn, queuedIn, withoutStamps } from '../support/devices';
 import { aPill, aReading, aReminder, PROFILE } from '../support/records';

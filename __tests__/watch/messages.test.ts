@@ -2,10 +2,10 @@ import * as fc from 'fast-check';
 
 import { receiveFromWatch } from '@/services/watch/receipt';
 import { watchSnapshot } from '@/services/watch/snapshot';
-import { activeProfileKey, deleteProfile, updateProfile } from '@/src/db/profiles';
-import { updateReading } from '@/src/db/readings';
+import { activeProfileKey, deleteProfile, updateProfile } from '@/src/db/profiles/profiles';
+import { updateReading } from '@/src/db/readings/readings';
 import { Store } from '@/src/db/store';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/src/domain/wall-clock';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/src/domain/time/wall-clock';
 import { createFormatter } from '@/src/i18n/formatter';
 import entry from '@/targets/watch/examples/entry.json';
 import receipt from '@/targets/watch/examples/receipt.json';

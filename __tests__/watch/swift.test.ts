@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
 
-import { WATCH_VERSION } from '@/src/validators/watch';
+import { WATCH_VERSION } from '@/src/validators/watch/watch';
 
 registerDynamicLanguage({ swift });
 

@@ -2,11 +2,11 @@ import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { loadCharts } from '@/components/charts/LazyCharts';
-import { DeviceLinks } from '@/components/device/DeviceLinks';
 import { ReminderLinks } from '@/components/reminders/ReminderService';
-import { useKeptForDraft } from '@/hooks/use-drafts';
-import { usePreload } from '@/hooks/use-preload';
-import { ActiveProfileContext, useActiveProfileIfAny } from '@/hooks/use-profiles';
+import { DeviceLinks } from '@/components/shell/DeviceLinks';
+import { useKeptForDraft } from '@/hooks/forms/use-drafts';
+import { ActiveProfileContext, useActiveProfileIfAny } from '@/hooks/profiles/use-profiles';
+import { usePreload } from '@/hooks/shell/use-preload';
 
 // A link straight to an editor still has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };

@@ -6,7 +6,7 @@ import { FindView } from '@/components/logs/FindView';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useActiveProfile, useProfiles } from '@/hooks/use-profiles';
+import { useActiveProfile, useProfiles } from '@/hooks/profiles/use-profiles';
 import { findParamsSchema } from '@/src/validators/routes';
 
 export default function FindRoute(): ReactNode {

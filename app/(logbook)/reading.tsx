@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ReadingEditor, StoredReadingEditor } from '@/components/readings/ReadingEditor';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { useEditorParams } from '@/hooks/use-editor-params';
+import { useEditorParams } from '@/hooks/forms/use-editor-params';
 
 export default function ReadingRoute(): ReactNode {
   const params = useEditorParams();

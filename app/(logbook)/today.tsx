@@ -2,10 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayAgenda } from '@/components/doses/DayAgenda';
+import { DayAgenda } from '@/components/medicines/DayAgenda';
 import { Screen } from '@/components/ui/Screen';
-import { dayFromText } from '@/src/domain/wall-clock';
-import { isUsableDate } from '@/src/validators/recurrence-form';
+import { dayFromText } from '@/src/domain/time/wall-clock';
+import { isUsableDate } from '@/src/validators/reminders/recurrence-form';
 
 export default function TodayRoute(): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { useAccount } from '@/hooks/use-account';
+import { useAccount } from '@/hooks/account/use-account';
 
 /** Stands in for a screen that needs an account. */
 export function SignedOutNotice(): ReactNode {

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useIsSignedIn } from '@/hooks/use-account';
-import type { Backups, PlaceName } from '@/hooks/use-backup';
+import { useIsSignedIn } from '@/hooks/account/use-account';
+import type { Backups, PlaceName } from '@/hooks/backup/use-backup';
 
 import { buttonState, TaskState } from './TaskState';
 

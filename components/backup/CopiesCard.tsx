@@ -6,10 +6,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
-import type { Backups } from '@/hooks/use-backup';
-import { type Copy, useCopies } from '@/hooks/use-copies';
-import { useFormat } from '@/hooks/use-format';
-import { useMomentText } from '@/hooks/use-moment-text';
+import type { Backups } from '@/hooks/backup/use-backup';
+import { type Copy, useCopies } from '@/hooks/backup/use-copies';
+import { useFormat } from '@/hooks/ui/use-format';
+import { useMomentText } from '@/hooks/ui/use-moment-text';
 import { countsText } from '@/src/i18n/count-text';
 
 import { buttonState, TaskState } from './TaskState';

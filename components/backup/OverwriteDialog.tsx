@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/Dialog';
-import type { Backups } from '@/hooks/use-backup';
-import { useFormat } from '@/hooks/use-format';
-import { useMomentText } from '@/hooks/use-moment-text';
+import type { Backups } from '@/hooks/backup/use-backup';
+import { useFormat } from '@/hooks/ui/use-format';
+import { useMomentText } from '@/hooks/ui/use-moment-text';
 import { countsText } from '@/src/i18n/count-text';
 
 export function OverwriteDialog({ old, fresh, confirm, cancel }: NonNullable<Backups['overwriting']>): ReactNode {

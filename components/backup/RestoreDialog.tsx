@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/Dialog';
-import { useIsSignedIn } from '@/hooks/use-account';
-import type { Backups } from '@/hooks/use-backup';
-import { useFormat } from '@/hooks/use-format';
-import { useMomentText } from '@/hooks/use-moment-text';
-import { useActiveProfileIfAny } from '@/hooks/use-profiles';
+import { useIsSignedIn } from '@/hooks/account/use-account';
+import type { Backups } from '@/hooks/backup/use-backup';
+import { useActiveProfileIfAny } from '@/hooks/profiles/use-profiles';
+import { useFormat } from '@/hooks/ui/use-format';
+import { useMomentText } from '@/hooks/ui/use-moment-text';
 import { countsText } from '@/src/i18n/count-text';
 import { countLive } from '@/src/validators/record-sets';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { useIsSignedIn } from '@/hooks/use-account';
-import type { Backups } from '@/hooks/use-backup';
+import { useIsSignedIn } from '@/hooks/account/use-account';
+import type { Backups } from '@/hooks/backup/use-backup';
 
 type At = NonNullable<Backups['busy']>['at'];
 

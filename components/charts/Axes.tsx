@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Path, Text } from 'react-native-svg';
 
-import { usePalette } from '@/hooks/use-theme';
+import { usePalette } from '@/hooks/ui/use-theme';
 
 import type { PlotFrame } from './plot-frame';
 

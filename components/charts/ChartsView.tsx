@@ -8,11 +8,11 @@ import { Segments } from '@/components/ui/Choices';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pending } from '@/components/ui/Pending';
 import { Text } from '@/components/ui/Text';
-import { useChartView } from '@/hooks/use-chart-view';
-import { useCharts } from '@/hooks/use-charts';
-import { useColumnWidth } from '@/hooks/use-column-width';
-import { useFormat } from '@/hooks/use-format';
-import { CHART_RANGES } from '@/src/domain/chart-range';
+import { useChartView } from '@/hooks/charts/use-chart-view';
+import { useCharts } from '@/hooks/charts/use-charts';
+import { useColumnWidth } from '@/hooks/ui/use-column-width';
+import { useFormat } from '@/hooks/ui/use-format';
+import { CHART_RANGES } from '@/src/domain/charts/chart-range';
 import type { Profile } from '@/src/validators/records';
 
 import { BelowFold } from './BelowFold';

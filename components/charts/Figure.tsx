@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text, type Tone } from '@/components/ui/Text';
-import { useIsTextLarge } from '@/hooks/use-large-text';
+import { useIsTextLarge } from '@/hooks/ui/use-large-text';
 
 interface Props {
   name: 'average' | 'inRange' | 'count' | 'min' | 'max' | 'lows' | 'sd' | 'cv';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { useFormat } from '@/hooks/use-format';
-import { usePalette } from '@/hooks/use-theme';
-import { MIN_POINTS_FOR_LINE } from '@/src/domain/chart-data';
+import { useFormat } from '@/hooks/ui/use-format';
+import { usePalette } from '@/hooks/ui/use-theme';
+import { MIN_POINTS_FOR_LINE } from '@/src/domain/charts/chart-data';
 import { limitsText, rangeText } from '@/src/i18n/glucose-text';
 
 import { lowCountText } from './chart-text';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { useFormat } from '@/hooks/use-format';
-import { useTextScale } from '@/hooks/use-text-scale';
-import { dayOf } from '@/src/domain/wall-clock';
+import { useFormat } from '@/hooks/ui/use-format';
+import { useTextScale } from '@/hooks/ui/use-text-scale';
+import { dayOf } from '@/src/domain/time/wall-clock';
 
 import { BelowFold } from './BelowFold';
 import { ChartText, ChartTitle } from './ChartText';

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/use-format';
-import { glucoseScales } from '@/src/domain/units';
+import { useFormat } from '@/hooks/ui/use-format';
+import { glucoseScales } from '@/src/domain/readings/units';
 import { glucoseAmountText, offScaleNote } from '@/src/i18n/glucose-text';
 
 import { Figure } from './Figure';

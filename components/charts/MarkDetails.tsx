@@ -6,8 +6,8 @@ import { Pressable, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { openReadings } from '@/hooks/use-find';
-import { useFormat } from '@/hooks/use-format';
+import { openReadings } from '@/hooks/logs/use-find';
+import { useFormat } from '@/hooks/ui/use-format';
 
 import { markText } from './chart-text';
 import type { Plotted } from './lines';

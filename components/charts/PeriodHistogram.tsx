@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { useFormat } from '@/hooks/use-format';
-import { usePalette } from '@/hooks/use-theme';
-import { targetOfPeriod } from '@/src/domain/bands';
-import { PERIODS, seriesOfPeriod } from '@/src/domain/periods';
-import { glucoseScales } from '@/src/domain/units';
+import { useFormat } from '@/hooks/ui/use-format';
+import { usePalette } from '@/hooks/ui/use-theme';
+import { targetOfPeriod } from '@/src/domain/readings/bands';
+import { PERIODS, seriesOfPeriod } from '@/src/domain/readings/periods';
+import { glucoseScales } from '@/src/domain/readings/units';
 import { offScaleNote } from '@/src/i18n/glucose-text';
 import { readingCountText } from '@/src/i18n/phrases';
 

@@ -4,9 +4,9 @@ import Svg, { G, Path } from 'react-native-svg';
 // The package's index would load every kind of chart that it has.
 import { VictoryLine } from 'victory-native/lib/components/victory-line';
 
-import { useFormat } from '@/hooks/use-format';
-import { usePalette } from '@/hooks/use-theme';
-import { MIN_POINTS_FOR_LINE } from '@/src/domain/chart-data';
+import { useFormat } from '@/hooks/ui/use-format';
+import { usePalette } from '@/hooks/ui/use-theme';
+import { MIN_POINTS_FOR_LINE } from '@/src/domain/charts/chart-data';
 
 import { Axes } from './Axes';
 import { plotText } from './chart-text';

@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/use-format';
-import { useSaveToPhotos } from '@/hooks/use-save-to-photos';
-import { useScheme } from '@/hooks/use-theme';
-import { reportFileName } from '@/src/report/file-names';
+import { useSaveToPhotos } from '@/hooks/charts/use-save-to-photos';
+import { useFormat } from '@/hooks/ui/use-format';
+import { useScheme } from '@/hooks/ui/use-theme';
+import { reportFileName } from '@/src/reports/file-names';
 
 import { ChartCards } from './ChartCards';
 import { OutOfSight } from './OutOfSight';

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { BandBadge } from '@/components/readings/BandBadge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/use-format';
-import { usePalette } from '@/hooks/use-theme';
-import { BANDS } from '@/src/domain/bands';
-import { MIN_READINGS_FOR_SPREAD, type Stats } from '@/src/domain/stats';
-import { glucoseScales, type GlucoseUnit } from '@/src/domain/units';
+import { useFormat } from '@/hooks/ui/use-format';
+import { usePalette } from '@/hooks/ui/use-theme';
+import { MIN_READINGS_FOR_SPREAD, type Stats } from '@/src/domain/charts/stats';
+import { BANDS } from '@/src/domain/readings/bands';
+import { glucoseScales, type GlucoseUnit } from '@/src/domain/readings/units';
 import { readingCountText } from '@/src/i18n/phrases';
 
 import { Figure } from './Figure';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Path, Rect } from 'react-native-svg';
 
-import { usePalette } from '@/hooks/use-theme';
+import { usePalette } from '@/hooks/ui/use-theme';
 
 import type { Plotted } from './lines';
 import { LOOKS } from './marks';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '@/hooks/use-format';
-import { commonRange, targetOfSeries } from '@/src/domain/bands';
-import type { ChartData } from '@/src/domain/chart-data';
-import { SERIES } from '@/src/domain/periods';
-import { glucoseScales, weightScales } from '@/src/domain/units';
+import { useFormat } from '@/hooks/ui/use-format';
+import type { ChartData } from '@/src/domain/charts/chart-data';
+import { commonRange, targetOfSeries } from '@/src/domain/readings/bands';
+import { SERIES } from '@/src/domain/readings/periods';
+import { glucoseScales, weightScales } from '@/src/domain/readings/units';
 import { offScaleNote } from '@/src/i18n/glucose-text';
 import type { Profile } from '@/src/validators/records';
 

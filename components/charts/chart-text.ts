@@ -1,7 +1,7 @@
-import { type ChartPoint, MIN_POINTS_FOR_LINE } from '@/src/domain/chart-data';
-import type { ChartWindow } from '@/src/domain/chart-range';
-import { type LowGroup, lowsWithin } from '@/src/domain/lows';
-import { dayOf, minuteOfDay, wallTimeOf } from '@/src/domain/wall-clock';
+import { type ChartPoint, MIN_POINTS_FOR_LINE } from '@/src/domain/charts/chart-data';
+import type { ChartWindow } from '@/src/domain/charts/chart-range';
+import { type LowGroup, lowsWithin } from '@/src/domain/charts/lows';
+import { dayOf, minuteOfDay, wallTimeOf } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import { glucoseText, offScaleNote } from '@/src/i18n/glucose-text';

@@ -1,8 +1,8 @@
-import type { TargetRange } from '@/src/domain/bands';
-import type { ChartPoint } from '@/src/domain/chart-data';
-import type { ChartWindow } from '@/src/domain/chart-range';
-import type { Series } from '@/src/domain/periods';
-import type { GlucoseUnit, Scale } from '@/src/domain/units';
+import type { ChartPoint } from '@/src/domain/charts/chart-data';
+import type { ChartWindow } from '@/src/domain/charts/chart-range';
+import type { TargetRange } from '@/src/domain/readings/bands';
+import type { Series } from '@/src/domain/readings/periods';
+import type { GlucoseUnit, Scale } from '@/src/domain/readings/units';
 import type { Reading } from '@/src/validators/records';
 
 export type LineName = Series | 'weight';

@@ -1,8 +1,8 @@
 import type { ColorToken } from '@/constants/colors';
-import type { ChartPoint } from '@/src/domain/chart-data';
-import { type Bucket, daysOfBucket } from '@/src/domain/chart-range';
-import { type LowGroup, lowsWithin } from '@/src/domain/lows';
-import { dayOf, dayOfMoment, type DayRange, wallTimeOf } from '@/src/domain/wall-clock';
+import type { ChartPoint } from '@/src/domain/charts/chart-data';
+import { type Bucket, daysOfBucket } from '@/src/domain/charts/chart-range';
+import { type LowGroup, lowsWithin } from '@/src/domain/charts/lows';
+import { dayOf, dayOfMoment, type DayRange, wallTimeOf } from '@/src/domain/time/wall-clock';
 
 import type { LineName, Plotted } from './lines';
 

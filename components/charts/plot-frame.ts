@@ -1,4 +1,4 @@
-import { timeTicks, valueTicks, wallTimeSpan } from '@/src/domain/chart-axes';
+import { timeTicks, valueTicks, wallTimeSpan } from '@/src/domain/charts/chart-axes';
 import type { Formatter } from '@/src/i18n/formatter';
 
 import { tickText } from './chart-text';

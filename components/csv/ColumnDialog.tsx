@@ -6,7 +6,7 @@ import { ChoiceField, Segments } from '@/components/ui/Choices';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 import { type ColumnUse, ROLES } from '@/src/domain/csv/roles';
-import { PERIODS } from '@/src/domain/periods';
+import { PERIODS } from '@/src/domain/readings/periods';
 
 interface Props {
   name: string;

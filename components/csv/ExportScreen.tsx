@@ -9,9 +9,9 @@ import { Notice } from '@/components/ui/Notice';
 import { Pending } from '@/components/ui/Pending';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useCsvExport } from '@/hooks/use-csv-export';
-import { useFormat } from '@/hooks/use-format';
-import { glucoseScales, weightScales } from '@/src/domain/units';
+import { useCsvExport } from '@/hooks/csv/use-csv-export';
+import { useFormat } from '@/hooks/ui/use-format';
+import { glucoseScales, weightScales } from '@/src/domain/readings/units';
 import type { Profile } from '@/src/validators/records';
 
 import { Fact } from './Fact';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/ui/Choices';
-import { useFormat } from '@/hooks/use-format';
-import type { DateOrderFinding } from '@/src/domain/csv/date-order';
+import { useFormat } from '@/hooks/ui/use-format';
 import { EVERYONE, placeIn } from '@/src/domain/csv/answers';
+import type { DateOrderFinding } from '@/src/domain/csv/date-order';
 import { FILE_UNITS, fileScales } from '@/src/domain/csv/file-units';
 import type { PersonFinding } from '@/src/domain/csv/people';
 import type { Choices, FileFindings } from '@/src/domain/csv/read-file';

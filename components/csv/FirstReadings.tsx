@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { BandBadge } from '@/components/readings/BandBadge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/use-format';
-import { bandOf } from '@/src/domain/bands';
+import { useFormat } from '@/hooks/ui/use-format';
 import type { Plan } from '@/src/domain/csv/plan';
-import { weightScales } from '@/src/domain/units';
+import { bandOf } from '@/src/domain/readings/bands';
+import { weightScales } from '@/src/domain/readings/units';
 import { glucoseText } from '@/src/i18n/glucose-text';
 import type { Profile } from '@/src/validators/records';
 

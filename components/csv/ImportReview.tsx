@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
-import type { Review } from '@/hooks/use-csv-import';
-import { useFormat } from '@/hooks/use-format';
+import type { Review } from '@/hooks/csv/use-csv-import';
+import { useFormat } from '@/hooks/ui/use-format';
 import type { Choices } from '@/src/domain/csv/read-file';
 import type { Profile } from '@/src/validators/records';
 

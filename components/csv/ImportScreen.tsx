@@ -9,8 +9,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { addedBy, addsAnything, type CsvImport, type ImportSummary, useCsvImport } from '@/hooks/use-csv-import';
-import { useFormat } from '@/hooks/use-format';
+import { addedBy, addsAnything, type CsvImport, type ImportSummary, useCsvImport } from '@/hooks/csv/use-csv-import';
+import { useFormat } from '@/hooks/ui/use-format';
 import { addedText } from '@/src/i18n/phrases';
 import type { Profile } from '@/src/validators/records';
 

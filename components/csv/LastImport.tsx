@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
-import type { ImportSummary } from '@/hooks/use-csv-import';
-import { useFormat } from '@/hooks/use-format';
+import type { ImportSummary } from '@/hooks/csv/use-csv-import';
+import { useFormat } from '@/hooks/ui/use-format';
 import { addedText } from '@/src/i18n/phrases';
 
 interface Props {

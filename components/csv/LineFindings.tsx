@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import type { ReadyPreview } from '@/hooks/use-csv-import';
-import { useFormat } from '@/hooks/use-format';
+import type { ReadyPreview } from '@/hooks/csv/use-csv-import';
+import { useFormat } from '@/hooks/ui/use-format';
 import {
   lineRuns,
   type Lines,
@@ -15,7 +15,7 @@ import {
   SKIP_REASONS,
 } from '@/src/domain/csv/findings';
 import type { ArchivedFile } from '@/src/domain/csv/tables';
-import { glucoseScales, weightScales } from '@/src/domain/units';
+import { glucoseScales, weightScales } from '@/src/domain/readings/units';
 import { t } from '@/src/i18n';
 import { MAX_NOTE_LENGTH, type Profile } from '@/src/validators/records';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { addedBy, addsAnything, type ReadyPreview } from '@/hooks/use-csv-import';
-import { useFormat } from '@/hooks/use-format';
+import { addedBy, addsAnything, type ReadyPreview } from '@/hooks/csv/use-csv-import';
+import { useFormat } from '@/hooks/ui/use-format';
 import { fileScales } from '@/src/domain/csv/file-units';
 import { countOf } from '@/src/domain/csv/findings';
 import type { Profile } from '@/src/validators/records';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import type { Work } from '@/hooks/use-csv-import';
+import type { Work } from '@/hooks/csv/use-csv-import';
 
 export function WorkProgress({ work, onCancel }: { work: Work; onCancel(): void }): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { fileScales } from '@/src/domain/csv/file-units';
 import type { Question } from '@/src/domain/csv/read-file';
-import { minuteToText } from '@/src/domain/wall-clock';
+import { minuteToText } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 

@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/Choices';
 import { Toggle } from '@/components/ui/Toggle';
-import { useFormat } from '@/hooks/use-format';
-import { type HealthStore, useHealthSettings } from '@/hooks/use-health';
-import { useProfiles } from '@/hooks/use-profiles';
+import { type HealthStore, useHealthSettings } from '@/hooks/health/use-health';
+import { useProfiles } from '@/hooks/profiles/use-profiles';
+import { useFormat } from '@/hooks/ui/use-format';
 
 import { ImportSummary } from './ImportSummary';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { useFormat } from '@/hooks/use-format';
-import type { ImportResult } from '@/hooks/use-health';
+import type { ImportResult } from '@/hooks/health/use-health';
+import { useFormat } from '@/hooks/ui/use-format';
 import { failureText } from '@/src/i18n/phrases';
 
 const DETAILS = ['known', 'invalid', 'weightsJoined', 'weightsLeftOut'] as const;

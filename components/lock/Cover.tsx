@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsCovered } from '@/hooks/use-lock';
+import { useIsCovered } from '@/hooks/lock/use-lock';
 
 /** Blanks its parent while an app with a passcode is out of the foreground. */
 export function Cover(): ReactNode {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { FailureScreen } from '@/components/shell/BlockedScreen';
-import { useLockStart } from '@/hooks/use-lock';
+import { useLockStart } from '@/hooks/lock/use-lock';
 
 import { Cover } from './Cover';
 import { LockScreen } from './LockScreen';

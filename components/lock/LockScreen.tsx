@@ -6,7 +6,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useLockState, useUnlocking } from '@/hooks/use-lock';
+import { useLockState, useUnlocking } from '@/hooks/lock/use-lock';
 
 import { CurrentPasscodePad } from './PasscodePad';
 

@@ -5,8 +5,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Toggle } from '@/components/ui/Toggle';
-import { useLockState } from '@/hooks/use-lock';
-import { useLockSettings } from '@/hooks/use-lock-settings';
+import { useLockState } from '@/hooks/lock/use-lock';
+import { useLockSettings } from '@/hooks/lock/use-lock-settings';
 
 import { CurrentPasscodePad, PasscodePad } from './PasscodePad';
 

@@ -6,9 +6,9 @@ import { AccessibilityInfo, Platform, Pressable, View } from 'react-native';
 
 import { type Glyph, Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useHaptics } from '@/hooks/use-haptics';
-import { useLockState } from '@/hooks/use-lock';
-import { MAX_WRONG_TRIES, PASSCODE_LENGTH } from '@/src/domain/lock';
+import { useLockState } from '@/hooks/lock/use-lock';
+import { useHaptics } from '@/hooks/ui/use-haptics';
+import { MAX_WRONG_TRIES, PASSCODE_LENGTH } from '@/src/domain/lock/lock';
 
 interface KeyProps {
   label: string;

@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { MultiChoiceField } from '@/components/ui/Choices';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
-import type { Search } from '@/hooks/use-find';
-import { PERIODS } from '@/src/domain/periods';
+import type { Search } from '@/hooks/logs/use-find';
+import { PERIODS } from '@/src/domain/readings/periods';
 
 import { GoToDateDialog } from './GoToDateDialog';
 

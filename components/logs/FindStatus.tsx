@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import type { Results, Search } from '@/hooks/use-find';
-import { useFormat } from '@/hooks/use-format';
-import { isFiltering } from '@/src/domain/reading-filter';
+import type { Results, Search } from '@/hooks/logs/use-find';
+import { useFormat } from '@/hooks/ui/use-format';
+import { isFiltering } from '@/src/domain/logs/reading-filter';
 import { readingCountText } from '@/src/i18n/phrases';
 
 interface Props {

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { Pending } from '@/components/ui/Pending';
-import { type Search, usePillsText, useSearch } from '@/hooks/use-find';
-import { isFiltering, NO_FILTER } from '@/src/domain/reading-filter';
-import type { DayRange } from '@/src/domain/wall-clock';
+import { type Search, usePillsText, useSearch } from '@/hooks/logs/use-find';
+import { isFiltering, NO_FILTER } from '@/src/domain/logs/reading-filter';
+import type { DayRange } from '@/src/domain/time/wall-clock';
 import type { Profile } from '@/src/validators/records';
 
 import { FindControls } from './FindControls';

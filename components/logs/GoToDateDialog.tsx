@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Dialog } from '@/components/ui/Dialog';
-import { useToday } from '@/hooks/use-clock';
-import { dayToText } from '@/src/domain/wall-clock';
+import { useToday } from '@/hooks/ui/use-clock';
+import { dayToText } from '@/src/domain/time/wall-clock';
 import { daySchema } from '@/src/validators/routes';
 
 interface Props {

@@ -3,10 +3,10 @@ import type { FlatList } from 'react-native';
 
 import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
-import { useToday } from '@/hooks/use-clock';
-import { useFormat } from '@/hooks/use-format';
-import { useReadingActions } from '@/hooks/use-reading-actions';
-import { dayOfMoment } from '@/src/domain/wall-clock';
+import { useReadingActions } from '@/hooks/readings/use-reading-actions';
+import { useToday } from '@/hooks/ui/use-clock';
+import { useFormat } from '@/hooks/ui/use-format';
+import { dayOfMoment } from '@/src/domain/time/wall-clock';
 import { dayText } from '@/src/i18n/phrases';
 import type { Profile, Reading } from '@/src/validators/records';
 

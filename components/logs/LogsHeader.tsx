@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { DueDoses } from '@/components/doses/DueDoses';
+import { DueDoses } from '@/components/medicines/DueDoses';
 import { ReminderWarning } from '@/components/reminders/ScheduleBanners';
 import { LogbookNotices } from '@/components/sync/LogbookNotices';
 import type { Profile } from '@/src/validators/records';

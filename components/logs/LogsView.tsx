@@ -6,7 +6,7 @@ import { ScrollView } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { Pending } from '@/components/ui/Pending';
-import { type Logs, useLogs } from '@/hooks/use-logs';
+import { type Logs, useLogs } from '@/hooks/logs/use-logs';
 import type { Profile } from '@/src/validators/records';
 
 import { LogList } from './LogList';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import type { ReadingActions } from '@/hooks/use-reading-actions';
+import type { ReadingActions } from '@/hooks/readings/use-reading-actions';
 import type { Reading } from '@/src/validators/records';
 
 interface Props {

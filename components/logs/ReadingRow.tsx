@@ -8,11 +8,11 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/use-format';
-import { useTextScale } from '@/hooks/use-text-scale';
-import { bandOf } from '@/src/domain/bands';
-import { weightScales } from '@/src/domain/units';
-import { minuteOfDay, wallTimeOf } from '@/src/domain/wall-clock';
+import { useFormat } from '@/hooks/ui/use-format';
+import { useTextScale } from '@/hooks/ui/use-text-scale';
+import { bandOf } from '@/src/domain/readings/bands';
+import { weightScales } from '@/src/domain/readings/units';
+import { minuteOfDay, wallTimeOf } from '@/src/domain/time/wall-clock';
 import { glucoseText } from '@/src/i18n/glucose-text';
 import type { Profile, Reading } from '@/src/validators/records';
 

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { BandBadge } from '@/components/readings/BandBadge';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/use-format';
-import { bandOf } from '@/src/domain/bands';
-import { glucoseScales } from '@/src/domain/units';
+import { useFormat } from '@/hooks/ui/use-format';
+import { bandOf } from '@/src/domain/readings/bands';
+import { glucoseScales } from '@/src/domain/readings/units';
 import { glucoseAmountText } from '@/src/i18n/glucose-text';
 import type { Profile, Reading } from '@/src/validators/records';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { useTextScale } from '@/hooks/use-text-scale';
+import { useTextScale } from '@/hooks/ui/use-text-scale';
 
 const TWO_PANES_WIDTH = 720;
 

@@ -7,10 +7,10 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/use-format';
-import type { ReadingActions } from '@/hooks/use-reading-actions';
-import { useTextScale } from '@/hooks/use-text-scale';
-import { bandOf } from '@/src/domain/bands';
+import type { ReadingActions } from '@/hooks/readings/use-reading-actions';
+import { useFormat } from '@/hooks/ui/use-format';
+import { useTextScale } from '@/hooks/ui/use-text-scale';
+import { bandOf } from '@/src/domain/readings/bands';
 import { glucoseAmountText } from '@/src/i18n/glucose-text';
 import type { Reading } from '@/src/validators/records';
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OnboardingAccount } from '@/components/account/OnboardingAccount';
 import { RestoreDialog } from '@/components/backup/RestoreDialog';
-import { OnboardingAccount } from '@/components/sync/OnboardingAccount';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { useBackups } from '@/hooks/use-backup';
+import { useBackups } from '@/hooks/backup/use-backup';
 
 /** The ways to a logbook that exists already. The account's comes by signing in. */
 export function ReturningUser(): ReactNode {

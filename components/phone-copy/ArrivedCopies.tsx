@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
-import { useMomentText } from '@/hooks/use-moment-text';
-import { type ArrivedCopy, type PhoneCopy, useArrivedCopies, useArrivedCopy } from '@/hooks/use-phone-copy';
+import { type ArrivedCopy, type PhoneCopy, useArrivedCopies, useArrivedCopy } from '@/hooks/phone-copy/use-phone-copy';
+import { useMomentText } from '@/hooks/ui/use-moment-text';
 
 interface Props {
   phoneCopy: PhoneCopy;

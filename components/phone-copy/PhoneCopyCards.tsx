@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { type PhoneCopy, useCopyTrouble, usePhoneCopy } from '@/hooks/use-phone-copy';
+import { type PhoneCopy, useCopyTrouble, usePhoneCopy } from '@/hooks/phone-copy/use-phone-copy';
 
 import { ArrivedCopies } from './ArrivedCopies';
 

@@ -7,8 +7,8 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
-import { useActiveProfile, useProfileActions, useProfiles } from '@/hooks/use-profiles';
-import { glucoseScales, weightScales } from '@/src/domain/units';
+import { useActiveProfile, useProfileActions, useProfiles } from '@/hooks/profiles/use-profiles';
+import { glucoseScales, weightScales } from '@/src/domain/readings/units';
 
 interface Props {
   onChosen?(): void;

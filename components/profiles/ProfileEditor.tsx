@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '@/components/ui/FormScreen';
-import { useProfileForm } from '@/hooks/use-profile-form';
-import { useProfileActions } from '@/hooks/use-profiles';
+import { useProfileForm } from '@/hooks/profiles/use-profile-form';
+import { useProfileActions } from '@/hooks/profiles/use-profiles';
 import type { Profile } from '@/src/validators/records';
 
 import { ProfileFields } from './ProfileFields';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { TextField } from '@/components/ui/TextField';
-import type { Form } from '@/hooks/use-form';
-import type { ProfileFormValues } from '@/src/validators/profile-form';
+import type { Form } from '@/hooks/forms/use-form';
+import type { ProfileFormValues } from '@/src/validators/profiles/profile-form';
 
 import { UnitFields } from './UnitFields';
 

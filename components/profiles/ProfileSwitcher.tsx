@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useActiveProfile } from '@/hooks/use-profiles';
+import { useActiveProfile } from '@/hooks/profiles/use-profiles';
 
 import { ProfileChoices } from './ProfileChoices';
 

@@ -7,10 +7,10 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
-import { useTargetForm } from '@/hooks/use-target-form';
-import { SERIES } from '@/src/domain/periods';
+import { useTargetForm } from '@/hooks/profiles/use-target-form';
+import { SERIES } from '@/src/domain/readings/periods';
+import { type LimitField, LIMITS, type RangeName } from '@/src/validators/profiles/target-form';
 import type { Profile } from '@/src/validators/records';
-import { type LimitField, LIMITS, type RangeName } from '@/src/validators/target-form';
 
 export function TargetEditor({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();

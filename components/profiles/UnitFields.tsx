@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/ui/Choices';
-import { GLUCOSE_UNITS, glucoseScales, type GlucoseUnit, WEIGHT_SYSTEMS, type WeightSystem } from '@/src/domain/units';
+import {
+  GLUCOSE_UNITS,
+  glucoseScales,
+  type GlucoseUnit,
+  WEIGHT_SYSTEMS,
+  type WeightSystem,
+} from '@/src/domain/readings/units';
 
 interface Props {
   units: { glucoseUnit: GlucoseUnit; weightSystem: WeightSystem };

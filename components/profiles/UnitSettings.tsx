@@ -6,8 +6,8 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { useFormat } from '@/hooks/use-format';
-import { useActiveProfile, useProfileActions } from '@/hooks/use-profiles';
+import { useActiveProfile, useProfileActions } from '@/hooks/profiles/use-profiles';
+import { useFormat } from '@/hooks/ui/use-format';
 import { targetTexts } from '@/src/i18n/glucose-text';
 
 import { UnitFields } from './UnitFields';

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import type { Band } from '@/src/domain/bands';
+import type { Band } from '@/src/domain/readings/bands';
 
 const LOOKS = {
   low: { tint: 'bg-lowTint', glyph: ArrowDown },

@@ -5,8 +5,8 @@ import { type TextInput, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { memoControl } from '@/components/ui/memo-control';
 import { TextField } from '@/components/ui/TextField';
-import type { Band } from '@/src/domain/bands';
-import { glucoseScales, type GlucoseUnit, OFF_SCALE } from '@/src/domain/units';
+import type { Band } from '@/src/domain/readings/bands';
+import { glucoseScales, type GlucoseUnit, OFF_SCALE } from '@/src/domain/readings/units';
 
 import { BandBadge } from './BandBadge';
 

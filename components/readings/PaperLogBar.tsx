@@ -6,10 +6,10 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useToday } from '@/hooks/use-clock';
-import { useFormat } from '@/hooks/use-format';
-import type { ReadingForm } from '@/hooks/use-reading-form';
-import { dayFromText, dayToText, minuteFromText } from '@/src/domain/wall-clock';
+import type { ReadingForm } from '@/hooks/readings/use-reading-form';
+import { useToday } from '@/hooks/ui/use-clock';
+import { useFormat } from '@/hooks/ui/use-format';
+import { dayFromText, dayToText, minuteFromText } from '@/src/domain/time/wall-clock';
 
 /** Keeps the entry's day in view above the keyboard, and steps it without a picker. */
 function EntryDay({ form }: { form: ReadingForm }): ReactNode {

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MultiChoiceField } from '@/components/ui/Choices';
-import { useDueTimeText } from '@/hooks/use-doses';
-import { usePillChoices } from '@/hooks/use-pills';
+import { useDueTimeText } from '@/hooks/medicines/use-doses';
+import { usePillChoices } from '@/hooks/medicines/use-pills';
 import { pillText } from '@/src/i18n/phrases';
-import type { ReadingFormValues } from '@/src/validators/reading-form';
+import type { ReadingFormValues } from '@/src/validators/readings/reading-form';
 import type { Reading } from '@/src/validators/records';
 
 interface Props {

@@ -10,11 +10,11 @@ import { Pending } from '@/components/ui/Pending';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
-import { useIsTextLarge } from '@/hooks/use-large-text';
-import { goBack, useLeaveGuard } from '@/hooks/use-leave-guard';
-import { useReadingActions } from '@/hooks/use-reading-actions';
-import { useReadingForm } from '@/hooks/use-reading-form';
-import { useStoredReading } from '@/hooks/use-stored-reading';
+import { goBack, useLeaveGuard } from '@/hooks/forms/use-leave-guard';
+import { useReadingActions } from '@/hooks/readings/use-reading-actions';
+import { useReadingForm } from '@/hooks/readings/use-reading-form';
+import { useStoredReading } from '@/hooks/readings/use-stored-reading';
+import { useIsTextLarge } from '@/hooks/ui/use-large-text';
 import type { Profile, Reading } from '@/src/validators/records';
 
 import { GlucoseField } from './GlucoseField';

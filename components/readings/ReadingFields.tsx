@@ -7,9 +7,9 @@ import { DateTimeField } from '@/components/ui/DateTimeField';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { memoControl } from '@/components/ui/memo-control';
 import { TextField } from '@/components/ui/TextField';
-import type { ReadingForm } from '@/hooks/use-reading-form';
-import { PERIODS } from '@/src/domain/periods';
-import { weightScales } from '@/src/domain/units';
+import type { ReadingForm } from '@/hooks/readings/use-reading-form';
+import { PERIODS } from '@/src/domain/readings/periods';
+import { weightScales } from '@/src/domain/readings/units';
 import { MAX_NOTE_LENGTH } from '@/src/validators/records';
 
 import { PillPicker } from './PillPicker';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
-import { useFormat } from '@/hooks/use-format';
-import type { TwinQuestion } from '@/hooks/use-twin-question';
-import type { GlucoseUnit } from '@/src/domain/units';
+import type { TwinQuestion } from '@/hooks/readings/use-twin-question';
+import { useFormat } from '@/hooks/ui/use-format';
+import type { GlucoseUnit } from '@/src/domain/readings/units';
 import { entryText } from '@/src/i18n/reading-entry-text';
 
 export function TwinDialog({ twin, answer, unit }: TwinQuestion & { unit: GlucoseUnit }): ReactNode {

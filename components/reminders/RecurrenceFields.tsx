@@ -5,11 +5,16 @@ import { ChoiceField, MultiChoiceField } from '@/components/ui/Choices';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
-import { useToday } from '@/hooks/use-clock';
-import type { Form } from '@/hooks/use-form';
-import { useWeekdays } from '@/hooks/use-reminders';
-import { dayToText } from '@/src/domain/wall-clock';
-import { firstDateShown, isInterval, type RecurrenceValues, type Repeat } from '@/src/validators/recurrence-form';
+import type { Form } from '@/hooks/forms/use-form';
+import { useWeekdays } from '@/hooks/reminders/use-reminders';
+import { useToday } from '@/hooks/ui/use-clock';
+import { dayToText } from '@/src/domain/time/wall-clock';
+import {
+  firstDateShown,
+  isInterval,
+  type RecurrenceValues,
+  type Repeat,
+} from '@/src/validators/reminders/recurrence-form';
 
 const USUAL_COURSE_DAYS = 7;
 

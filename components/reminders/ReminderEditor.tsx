@@ -7,10 +7,10 @@ import { DateTimeField } from '@/components/ui/DateTimeField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
-import { useNotifier } from '@/hooks/use-notifier';
-import { useReminderForm } from '@/hooks/use-reminder-form';
+import { useNotifier } from '@/hooks/reminders/use-notifier';
+import { useReminderForm } from '@/hooks/reminders/use-reminder-form';
 import { type Profile, type Reminder, REMINDER_TYPES } from '@/src/validators/records';
-import { REPEATS } from '@/src/validators/recurrence-form';
+import { REPEATS } from '@/src/validators/reminders/recurrence-form';
 
 import { RecurrenceFields } from './RecurrenceFields';
 

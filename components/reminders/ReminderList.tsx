@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
-import { useToday } from '@/hooks/use-clock';
-import { useReminders } from '@/hooks/use-reminders';
+import { useReminders } from '@/hooks/reminders/use-reminders';
+import { useToday } from '@/hooks/ui/use-clock';
 
 import { ReminderRow } from './ReminderRow';
 import { ScheduleBanners } from './ScheduleBanners';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Droplet from 'lucide-react-native/icons/droplet';
-import Pill from 'lucide-react-native/icons/tablets';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Pill from 'lucide-react-native/icons/tablets';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,10 +10,10 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Toggle } from '@/components/ui/Toggle';
-import { useFormat } from '@/hooks/use-format';
-import { useRecurrenceText, useReminderSwitch } from '@/hooks/use-reminders';
+import { useRecurrenceText, useReminderSwitch } from '@/hooks/reminders/use-reminders';
+import { useFormat } from '@/hooks/ui/use-format';
 import type { ListedReminder } from '@/src/domain/reminders/listing';
-import { dayOf, minuteFromText, minuteOfDay } from '@/src/domain/wall-clock';
+import { dayOf, minuteFromText, minuteOfDay } from '@/src/domain/time/wall-clock';
 import { dayText, pillText } from '@/src/i18n/phrases';
 
 export const REMINDER_GLYPHS = { medicine: Pill, doctor: Stethoscope, measure: Droplet, other: Bell };

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useNotificationTaps, useReminderService } from '@/hooks/use-notifier';
+import { useNotificationTaps, useReminderService } from '@/hooks/reminders/use-notifier';
 
 /** Mounted outside the lock: reminders are refilled, answered and snoozed whether or not the app is unlocked. */
 export function ReminderService(): ReactNode {

@@ -4,11 +4,11 @@ import { Linking, Platform, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { useToday } from '@/hooks/use-clock';
-import { useWallNow } from '@/hooks/use-doses';
-import { useFormat } from '@/hooks/use-format';
-import { useExactAlarms, useNotifier, useScheduleStatus } from '@/hooks/use-notifier';
-import { DAY_MS, dayOf, minuteOfDay } from '@/src/domain/wall-clock';
+import { useWallNow } from '@/hooks/medicines/use-doses';
+import { useExactAlarms, useNotifier, useScheduleStatus } from '@/hooks/reminders/use-notifier';
+import { useToday } from '@/hooks/ui/use-clock';
+import { useFormat } from '@/hooks/ui/use-format';
+import { DAY_MS, dayOf, minuteOfDay } from '@/src/domain/time/wall-clock';
 import { dayText } from '@/src/i18n/phrases';
 
 const IS_BROWSER = Platform.OS === 'web';

@@ -5,8 +5,8 @@ import { IsTextFixed } from '@/components/charts/ChartText';
 import { OutOfSight } from '@/components/charts/OutOfSight';
 import { PeriodHistogram } from '@/components/charts/PeriodHistogram';
 import { GlucoseChart, WeightChart } from '@/components/charts/TrendCharts';
-import type { ChartOrder } from '@/hooks/use-report-actions';
-import { useReportPictures } from '@/hooks/use-report-pictures';
+import type { ChartOrder } from '@/hooks/reports/use-report-actions';
+import { useReportPictures } from '@/hooks/reports/use-report-pictures';
 
 // On paper the glucose chart has a row to itself and the last two share one. Narrow ones stay legible on a phone.
 const CHARTS = [

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { loadCharts } from '@/components/charts/LazyCharts';
-import type { ChartOrder } from '@/hooks/use-report-actions';
+import type { ChartOrder } from '@/hooks/reports/use-report-actions';
 
 /** Loads the chart library on first use. Unlike `React.lazy`, a failed load fails only this order. */
 export function LazyChartStage({ order }: { order: ChartOrder }): ReactNode {

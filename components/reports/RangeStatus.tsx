@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { useFormat } from '@/hooks/use-format';
-import type { ReportForm } from '@/hooks/use-report-form';
+import type { ReportForm } from '@/hooks/reports/use-report-form';
+import { useFormat } from '@/hooks/ui/use-format';
 import { readingCountText } from '@/src/i18n/phrases';
-import { MAX_DOCUMENT_READINGS } from '@/src/report/report';
+import { MAX_DOCUMENT_READINGS } from '@/src/reports/report';
 
 /** Says what the range holds, which is also why buttons are disabled when they are. */
 export function RangeStatus({ form: { options, count, set } }: { form: ReportForm }): ReactNode {

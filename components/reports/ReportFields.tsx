@@ -6,8 +6,8 @@ import { ChoiceField } from '@/components/ui/Choices';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { Toggle } from '@/components/ui/Toggle';
-import type { ReportForm } from '@/hooks/use-report-form';
-import { REPORT_FORMATS, REPORT_GROUPINGS } from '@/src/validators/report-form';
+import type { ReportForm } from '@/hooks/reports/use-report-form';
+import { REPORT_FORMATS, REPORT_GROUPINGS } from '@/src/validators/reports/report-form';
 
 export function ReportFields({ form: { values, errors, set } }: { form: ReportForm }): ReactNode {
   const { t } = useTranslation();

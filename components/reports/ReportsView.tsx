@@ -6,16 +6,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ReportLinkButton } from '@/components/sync/ReportLinkButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { useReportActions } from '@/hooks/use-report-actions';
-import { useReportForm } from '@/hooks/use-report-form';
+import { useReportActions } from '@/hooks/reports/use-report-actions';
+import { useReportForm } from '@/hooks/reports/use-report-form';
 import type { Profile } from '@/src/validators/records';
 
 import { LazyChartStage } from './LazyChartStage';
 import { RangeStatus } from './RangeStatus';
 import { ReportFields } from './ReportFields';
+import { ReportLinkButton } from './ReportLinkButton';
 import { ReportPreview } from './ReportPreview';
 
 const BUTTONS = [

@@ -2,7 +2,7 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StoreContext, useStoreOpening } from '@/hooks/use-store';
+import { StoreContext, useStoreOpening } from '@/hooks/storage/use-store';
 
 import { BlockedScreen, FailureScreen } from './BlockedScreen';
 

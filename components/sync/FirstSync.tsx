@@ -2,16 +2,15 @@ import { useIsFocused } from 'expo-router';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { type ReactNode, useEffect } from 'react';
 
+import { SignOutButton } from '@/components/account/SignOutButton';
 import { Notice } from '@/components/ui/Notice';
 import { Pending } from '@/components/ui/Pending';
 import { Screen } from '@/components/ui/Screen';
-import { goBack } from '@/hooks/use-leave-guard';
-import { useActiveProfileIfAny } from '@/hooks/use-profiles';
-import { useSyncNow, useSyncStatus } from '@/hooks/use-sync';
-import { useToast } from '@/hooks/use-toast';
+import { goBack } from '@/hooks/forms/use-leave-guard';
+import { useActiveProfileIfAny } from '@/hooks/profiles/use-profiles';
+import { useSyncNow, useSyncStatus } from '@/hooks/sync/use-sync';
+import { useToast } from '@/hooks/ui/use-toast';
 import { t } from '@/src/i18n';
-
-import { SignOutButton } from './SignOutButton';
 
 /** Holds a new device here until the account's profiles have arrived, so that onboarding does not make another. */
 export function FirstSync(): ReactNode {

@@ -4,13 +4,12 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
+import { NamesakesOffer } from '@/components/profiles/NamesakesOffer';
 import { Banner } from '@/components/ui/Banner';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useNotices } from '@/hooks/use-notices';
-import { useSyncTrouble } from '@/hooks/use-sync';
-
-import { NamesakesOffer } from './NamesakesOffer';
+import { useNotices } from '@/hooks/sync/use-notices';
+import { useSyncTrouble } from '@/hooks/sync/use-sync';
 
 function SyncLine(): ReactNode {
   const { t } = useTranslation();

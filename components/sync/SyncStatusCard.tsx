@@ -7,8 +7,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useMomentText } from '@/hooks/use-moment-text';
-import { useSyncNow, useSyncStatus } from '@/hooks/use-sync';
+import { useSyncNow, useSyncStatus } from '@/hooks/sync/use-sync';
+import { useMomentText } from '@/hooks/ui/use-moment-text';
 
 const TONES = { idle: 'inRange', syncing: 'ink', slow: 'high', error: 'high' } as const;
 

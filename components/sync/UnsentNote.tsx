@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { useFormat } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/ui/use-format';
 import { amountOf } from '@/src/i18n/count-text';
 
 export function UnsentNote({ count, email }: { count: number; email: string }): ReactNode {

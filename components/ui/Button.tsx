@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
-import { useHaptics } from '@/hooks/use-haptics';
-import { useTapShield } from '@/hooks/use-tap-shield';
-import { usePalette } from '@/hooks/use-theme';
+import { useHaptics } from '@/hooks/ui/use-haptics';
+import { useTapShield } from '@/hooks/ui/use-tap-shield';
+import { usePalette } from '@/hooks/ui/use-theme';
 
 import { type Glyph, Icon } from './Icon';
 import { memoControl } from './memo-control';

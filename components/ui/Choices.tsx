@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { useTextScale } from '@/hooks/use-text-scale';
+import { useTextScale } from '@/hooks/ui/use-text-scale';
 
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';

@@ -2,9 +2,9 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import type { ReactNode } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 
-import { useFormat } from '@/hooks/use-format';
-import { usePalette, useScheme } from '@/hooks/use-theme';
-import { dayFromText, dayOf, dayToText, minuteFromText, minuteOfDay, minuteToText } from '@/src/domain/wall-clock';
+import { useFormat } from '@/hooks/ui/use-format';
+import { usePalette, useScheme } from '@/hooks/ui/use-theme';
+import { dayFromText, dayOf, dayToText, minuteFromText, minuteOfDay, minuteToText } from '@/src/domain/time/wall-clock';
 
 import { Field, type FieldProps, inputBox } from './Field';
 import { memoControl } from './memo-control';

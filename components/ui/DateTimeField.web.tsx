@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { useScheme } from '@/hooks/use-theme';
+import { useScheme } from '@/hooks/ui/use-theme';
 
 import type { DateTimeFieldProps } from './DateTimeField';
 import { Field, inputBox } from './Field';

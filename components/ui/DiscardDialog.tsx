@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LeaveGuard } from '@/hooks/use-leave-guard';
+import type { LeaveGuard } from '@/hooks/forms/use-leave-guard';
 
 import { ConfirmDialog } from './Dialog';
 

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTextScale } from '@/hooks/use-text-scale';
+import { useTextScale } from '@/hooks/ui/use-text-scale';
 
 const FIELD_WIDTH = 140;
 

@@ -2,9 +2,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Form } from '@/hooks/use-form';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { useToast } from '@/hooks/use-toast';
+import type { Form } from '@/hooks/forms/use-form';
+import { useLeaveGuard } from '@/hooks/forms/use-leave-guard';
+import { useToast } from '@/hooks/ui/use-toast';
 
 import { Button } from './Button';
 import { ConfirmDialog } from './Dialog';

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
 
 import type { ColorToken } from '@/constants/colors';
-import { usePalette } from '@/hooks/use-theme';
+import { usePalette } from '@/hooks/ui/use-theme';
 
 /** Import each from `lucide-react-native/icons/<name>`: the package's index would bundle them all. */
 export type Glyph = LucideIcon;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Cover } from '@/components/lock/Cover';
-import { useIsLocked } from '@/hooks/use-lock';
-import { useCountAsOpen } from '@/hooks/use-open-overlays';
-import { useShieldOnChange } from '@/hooks/use-tap-shield';
+import { useIsLocked } from '@/hooks/lock/use-lock';
+import { useCountAsOpen } from '@/hooks/ui/use-open-overlays';
+import { useShieldOnChange } from '@/hooks/ui/use-tap-shield';
 
 import { ModalLayer, type ModalLayerProps } from './ModalLayer';
 import { TapShield } from './TapShield';

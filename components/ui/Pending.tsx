@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Loaded } from '@/hooks/use-store-query';
+import type { Loaded } from '@/hooks/storage/use-store-query';
 
 import { Notice } from './Notice';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Form } from '@/hooks/use-form';
+import type { Form } from '@/hooks/forms/use-form';
 
 import { Banner } from './Banner';
 import { Button } from './Button';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { goBack } from '@/hooks/use-leave-guard';
+import { goBack } from '@/hooks/forms/use-leave-guard';
 
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';

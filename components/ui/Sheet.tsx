@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Dimensions, type LayoutChangeEvent, Platform, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef, ScrollView as SheetScrollView } from 'react-native-actions-sheet';
 
-import { useIsLocked } from '@/hooks/use-lock';
-import { usePalette } from '@/hooks/use-theme';
+import { useIsLocked } from '@/hooks/lock/use-lock';
+import { usePalette } from '@/hooks/ui/use-theme';
 
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';

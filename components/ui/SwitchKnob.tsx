@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 
-import { usePalette } from '@/hooks/use-theme';
+import { usePalette } from '@/hooks/ui/use-theme';
 
 /** Only the picture of a switch: `Toggle` takes the presses. */
 export function SwitchKnob({ isOn }: { isOn: boolean }): ReactNode {

@@ -2,8 +2,8 @@ import { usePathname } from 'expo-router';
 import type { ReactNode, SyntheticEvent } from 'react';
 import { type GestureResponderEvent, Platform, View } from 'react-native';
 
-import { useIsLocked } from '@/hooks/use-lock';
-import { useShieldedSpot, useShieldOnChange, useTapShield } from '@/hooks/use-tap-shield';
+import { useIsLocked } from '@/hooks/lock/use-lock';
+import { useShieldedSpot, useShieldOnChange, useTapShield } from '@/hooks/ui/use-tap-shield';
 
 const RADIUS = 32;
 /** The sheet is at 999. */

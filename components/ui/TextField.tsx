@@ -1,8 +1,8 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { useTapShield } from '@/hooks/use-tap-shield';
-import { usePalette } from '@/hooks/use-theme';
+import { useTapShield } from '@/hooks/ui/use-tap-shield';
+import { usePalette } from '@/hooks/ui/use-theme';
 
 import { Field, type FieldProps, inputBox } from './Field';
 import { memoControl } from './memo-control';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type ColorScheme, palettes } from '@/constants/colors';
-import { SchemeContext } from '@/hooks/use-theme';
+import { SchemeContext } from '@/hooks/ui/use-theme';
 
 const variables = { light: vars(palettes.light), dark: vars(palettes.dark) };
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsLocked } from '@/hooks/use-lock';
-import { useShieldOnChange } from '@/hooks/use-tap-shield';
-import { useTextScale } from '@/hooks/use-text-scale';
-import { useCurrentToast, useToast } from '@/hooks/use-toast';
+import { useIsLocked } from '@/hooks/lock/use-lock';
+import { useShieldOnChange } from '@/hooks/ui/use-tap-shield';
+import { useTextScale } from '@/hooks/ui/use-text-scale';
+import { useCurrentToast, useToast } from '@/hooks/ui/use-toast';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';

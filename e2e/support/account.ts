@@ -6,8 +6,8 @@ import type { Page } from '@playwright/test';
 import { WEB_ROOT } from '@/scripts/web-build';
 import { buildServer } from '@/server/app';
 
-import { aReading, PROFILE } from '../../__tests__/support/records';
 import { button, expect, openWith, radio, test as base, textbox } from './app';
+import { aReading, PROFILE } from '../../__tests__/support/records';
 
 export const PASSWORD = 'correct horse';
 export const anEmail = () => `${randomUUID().slice(0, 8)}@example.org`;

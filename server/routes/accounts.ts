@@ -8,10 +8,10 @@ import {
   signUpSchema,
 } from '@/src/validators/api';
 
-import { closeAccount, createAccount, findAccount, setPassword, withAccountLocked } from '../accounts';
-import { countGuess, countTry } from '../auth/attempts';
-import { hashPassword, isPasswordRight } from '../auth/secrets';
-import { startSession } from '../auth/sessions';
+import { closeAccount, createAccount, findAccount, setPassword, withAccountLocked } from '../account/accounts';
+import { countGuess, countTry } from '../account/attempts';
+import { hashPassword, isPasswordRight } from '../account/secrets';
+import { startSession } from '../account/sessions';
 import type { Db } from '../database';
 import { HttpError } from '../errors';
 

@@ -3,7 +3,7 @@ import { createGunzip, createGzip } from 'node:zlib';
 
 import type { FastifyInstance } from 'fastify';
 
-import { MAX_BACKUP_BYTES } from '@/src/validators/backup';
+import { MAX_BACKUP_BYTES } from '@/src/validators/backup/backup';
 
 import type { Db } from '../database';
 import { HttpError } from '../errors';

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 
-import { DAY_MS } from '@/src/domain/wall-clock';
+import { DAY_MS } from '@/src/domain/time/wall-clock';
 import {
   type ListedLink,
   MAX_REPORT_BYTES,
@@ -11,13 +11,13 @@ import {
 } from '@/src/validators/api';
 import { idSchema } from '@/src/validators/records';
 
-import { digestOf, newToken } from '../auth/secrets';
+import { digestOf, newToken } from '../account/secrets';
 import type { Db } from '../database';
 import { HttpError } from '../errors';
-import { liveReports } from '../report-links';
+import { sendEndedLinkPage } from './ended-link-page';
+import { liveReports } from '../reports/links';
 import { readBody, streamBodiesOf } from '../uploads/body';
 import { readFile, storeFile } from '../uploads/files';
-import { sendEndedLinkPage } from './ended-link-page';
 
 const MIME_TYPES = ['application/pdf', 'text/csv', 'text/html'];
 const uploadQuerySchema = z.object({

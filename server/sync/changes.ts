@@ -1,15 +1,15 @@
 import { sql } from 'kysely';
 
-import { compareVersions } from '@/src/domain/merge';
+import { compareVersions } from '@/src/domain/sync/merge';
 import { parseRecord, RECORD_KINDS } from '@/src/validators/record-sets';
 import type { AnyRecord, RecordKind, Records } from '@/src/validators/records';
 
-import type { LockedAccount } from '../accounts';
-import { newToken } from '../auth/secrets';
-import type { Db } from '../database';
-import { recordBytes, requireRoom } from '../quota';
-import { endLinksOfProfiles } from '../report-links';
 import type { Head } from './cursor';
+import type { LockedAccount } from '../account/accounts';
+import { recordBytes, requireRoom } from '../account/quota';
+import { newToken } from '../account/secrets';
+import type { Db } from '../database';
+import { endLinksOfProfiles } from '../reports/links';
 
 /** A device that is further behind than this many changes starts again. It bounds the table of commits. */
 const REMEMBERED_POSITIONS = 1_000_000;

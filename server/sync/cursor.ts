@@ -1,4 +1,4 @@
-import type { Caller } from '../auth/sessions';
+import type { Caller } from '../account/sessions';
 import type { Db } from '../database';
 import { HttpError } from '../errors';
 

@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { RECORDS_PER_PAGE, type SyncRequest } from '@/src/validators/api';
 import { countRecords, RECORD_KINDS } from '@/src/validators/record-sets';
 
-import { withAccountLocked } from '../accounts';
-import type { Caller } from '../auth/sessions';
+import { withAccountLocked } from '../account/accounts';
+import type { Caller } from '../account/sessions';
 import type { Db } from '../database';
 import { storeChanges, type StoredRecords } from './changes';
 import { cursorText, type Head, positionOf } from './cursor';

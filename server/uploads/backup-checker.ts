@@ -1,7 +1,7 @@
 import { JSONParser, type ParsedElementInfo } from '@streamparser/json';
 
 import type { BackupSummary } from '@/src/validators/api';
-import { BACKUP_VERSION, BackupError, parseBackup } from '@/src/validators/backup';
+import { BACKUP_VERSION, BackupError, parseBackup } from '@/src/validators/backup/backup';
 import { byKind, parseRecord, RECORD_KINDS } from '@/src/validators/record-sets';
 import type { RecordKind } from '@/src/validators/records';
 

@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 
-import { MINUTE_MS } from '@/src/domain/wall-clock';
+import { MINUTE_MS } from '@/src/domain/time/wall-clock';
 
-import { withAccountLocked } from '../accounts';
-import type { Caller } from '../auth/sessions';
+import { withAccountLocked } from '../account/accounts';
+import { requireRoom } from '../account/quota';
+import type { Caller } from '../account/sessions';
 import type { Db } from '../database';
-import { requireRoom } from '../quota';
 
 export const SLOWEST_UPLOAD_MS = 10 * MINUTE_MS;
 const CHUNK_BYTES = 1_000_000;

@@ -1,7 +1,7 @@
 import { ApiError } from '@/services/api/request';
 import { t } from '@/src/i18n';
 import { failureText } from '@/src/i18n/phrases';
-import { BackupError } from '@/src/validators/backup';
+import { BackupError } from '@/src/validators/backup/backup';
 
 /** `failureText`, extended to what the server and backup files can do wrong. */
 export function accountFailureText(error: unknown): string {

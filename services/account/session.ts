@@ -1,10 +1,10 @@
 import { Api } from '@/services/api/client';
 import { ApiError, failedWith } from '@/services/api/request';
 import { secrets } from '@/services/secrets';
-import { type Account, accountKey, type Identity } from '@/src/db/account';
-import { linkAccount, removeLogbook, type SignInChoice, unlinkAccount } from '@/src/db/ownership';
+import { type Account, accountKey, type Identity } from '@/src/db/account/account';
+import { linkAccount, removeLogbook, type SignInChoice, unlinkAccount } from '@/src/db/account/ownership';
 import type { Store } from '@/src/db/store';
-import type { SignInValues } from '@/src/validators/account-form';
+import type { SignInValues } from '@/src/validators/account/account-form';
 
 const TOKEN = 'sessionToken';
 

@@ -1,6 +1,5 @@
 import { restore } from '@/services/backup/restore';
-import { accountKey } from '@/src/db/account';
-import { currentBackup } from '@/src/db/backups';
+import { accountKey } from '@/src/db/account/account';
 import {
   claimEarlierCopies,
   hasEarlierCopies,
@@ -8,7 +7,8 @@ import {
   type SignInChoice,
   type SignInQuestion,
   unlinkAccount,
-} from '@/src/db/ownership';
+} from '@/src/db/account/ownership';
+import { currentBackup } from '@/src/db/backup/backups';
 import type { Store } from '@/src/db/store';
 
 import { type NewSession, takeUpSession } from './session';

@@ -4,7 +4,7 @@ import { pickFile } from '@/services/files/pick-file';
 import { sendFile } from '@/services/files/send-file';
 import { deviceZone } from '@/services/time-zone';
 import type { Store } from '@/src/db/store';
-import { dayOf, dayToText, wallTimeAt } from '@/src/domain/wall-clock';
+import { dayOf, dayToText, wallTimeAt } from '@/src/domain/time/wall-clock';
 import type { BackupSummary } from '@/src/validators/api';
 import {
   BackupError,
@@ -12,7 +12,7 @@ import {
   type BackupFile,
   MAX_BACKUP_BYTES,
   parseBackup,
-} from '@/src/validators/backup';
+} from '@/src/validators/backup/backup';
 import { countLive } from '@/src/validators/record-sets';
 
 import type { BackupPlace, ReplacingPlace } from './types';

@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 
 import { replaceFile } from '@/services/files/write-file';
 import { ANDROID_QUOTA_BYTES, backedUpFolder } from '@/services/phone-copy/folder';
-import { BackupError } from '@/src/validators/backup';
+import { BackupError } from '@/src/validators/backup/backup';
 
 import type { PlatformCloud } from './types';
 

@@ -1,6 +1,6 @@
 import { CloudStorage, CloudStorageScope } from 'react-native-cloud-storage';
 
-import { BackupError } from '@/src/validators/backup';
+import { BackupError } from '@/src/validators/backup/backup';
 
 import type { PlatformCloud } from './types';
 

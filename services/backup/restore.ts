@@ -1,8 +1,8 @@
 import { isSignedIn } from '@/services/account/session';
 import { syncNow } from '@/services/sync/runner';
-import { replaceEverywhere, replaceHere } from '@/src/db/replace-logbook';
+import { replaceEverywhere, replaceHere } from '@/src/db/backup/replace-logbook';
 import type { Store } from '@/src/db/store';
-import { BackupError, type BackupFile } from '@/src/validators/backup';
+import { BackupError, type BackupFile } from '@/src/validators/backup/backup';
 
 const whenAborted = (signal?: AbortSignal): Promise<never> =>
   new Promise((_, reject) => signal?.addEventListener('abort', reject));

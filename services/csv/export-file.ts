@@ -3,7 +3,7 @@ import { deviceZone } from '@/services/time-zone';
 import type { Store } from '@/src/db/store';
 import { CSV_MIME_TYPE } from '@/src/domain/csv/mime-type';
 import { fileName } from '@/src/domain/file-name';
-import { dayOf, dayToText, wallTimeAt } from '@/src/domain/wall-clock';
+import { dayOf, dayToText, wallTimeAt } from '@/src/domain/time/wall-clock';
 import type { Profile } from '@/src/validators/records';
 
 import { loadImporter } from './load-importer';

@@ -6,7 +6,7 @@ import { type CsvText, textsOf } from '@/src/domain/csv/decode';
 import { MAX_FILE_BYTES, UnusableFileError } from '@/src/domain/csv/file-limits';
 import type { Pace } from '@/src/domain/csv/pace';
 
-export { previewImport, storeImport } from '@/src/db/csv-import';
+export { previewImport, storeImport } from '@/src/db/csv/import';
 export { readingsToCsv } from '@/src/domain/csv/export';
 
 export async function textsOfFile(file: PickedFile, language: string, pace: Pace): Promise<CsvText[]> {

@@ -1,4 +1,4 @@
-import { noteHealthDenial, updateHealthLink } from '@/src/db/health-link';
+import { noteHealthDenial, updateHealthLink } from '@/src/db/health/link';
 import type { Store } from '@/src/db/store';
 
 import type { Access, HealthStore } from './types';

@@ -24,7 +24,7 @@ import {
   type OutgoingSample,
   SAMPLE_KINDS,
   type SampleKind,
-} from '@/src/domain/health-samples';
+} from '@/src/domain/health/samples';
 
 import type { HealthStore, OpenHealthStore, TakePage } from './types';
 

@@ -12,9 +12,9 @@ import {
 } from '@kingstinct/react-native-healthkit';
 import { Linking } from 'react-native';
 
-import { type IncomingSample, SAMPLE_KINDS } from '@/src/domain/health-samples';
-import { namedZone } from '@/src/domain/named-zone';
-import type { Zone } from '@/src/domain/wall-clock';
+import { type IncomingSample, SAMPLE_KINDS } from '@/src/domain/health/samples';
+import { namedZone } from '@/src/domain/time/named-zone';
+import type { Zone } from '@/src/domain/time/wall-clock';
 
 import type { HealthStore, OpenHealthStore } from './types';
 

@@ -1,8 +1,8 @@
-import { type ImportCounts, NO_COUNTS, storeSamplePage } from '@/src/db/health-import';
-import { healthLink, noteHealthDenial } from '@/src/db/health-link';
-import type { Store } from '@/src/db/store';
-import { isOwnSample } from '@/src/domain/health-samples';
 import { deviceZone } from '@/services/time-zone';
+import { type ImportCounts, NO_COUNTS, storeSamplePage } from '@/src/db/health/import';
+import { healthLink, noteHealthDenial } from '@/src/db/health/link';
+import type { Store } from '@/src/db/store';
+import { isOwnSample } from '@/src/domain/health/samples';
 
 import type { HealthStore } from './types';
 

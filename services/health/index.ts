@@ -1,6 +1,6 @@
 import { AppState, Platform } from 'react-native';
 
-import { currentToast } from '@/services/toasts';
+import { currentToast } from '@/services/ui/toasts';
 import type { Store } from '@/src/db/store';
 import { t } from '@/src/i18n';
 

@@ -1,4 +1,4 @@
-import type { IncomingSample, OutgoingSample, SampleKind } from '@/src/domain/health-samples';
+import type { IncomingSample, OutgoingSample, SampleKind } from '@/src/domain/health/samples';
 
 export type Access = 'read' | 'write';
 

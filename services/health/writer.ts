@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
 import { createSignal } from '@/services/signal';
-import { healthLink, noteHealthDenial } from '@/src/db/health-link';
+import { healthLink, noteHealthDenial } from '@/src/db/health/link';
 import type { Store } from '@/src/db/store';
-import { type SampleKind, syncIdOf, tagOfPeriod } from '@/src/domain/health-samples';
+import { type SampleKind, syncIdOf, tagOfPeriod } from '@/src/domain/health/samples';
 import { oneAtATime } from '@/src/domain/one-at-a-time';
 import { idSchema, type Reading } from '@/src/validators/records';
 

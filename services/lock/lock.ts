@@ -1,9 +1,9 @@
 import type { Secrets } from '@/services/secrets/types';
 import { createSignal } from '@/services/signal';
 import { StoreError } from '@/src/db/engine/errors';
-import { type Clocks, MAX_WRONG_TRIES, WAIT_MS, wasAwayTooLong } from '@/src/domain/lock';
+import { type Clocks, MAX_WRONG_TRIES, WAIT_MS, wasAwayTooLong } from '@/src/domain/lock/lock';
 import { parsedJson } from '@/src/domain/parsed-json';
-import { type StoredLock, storedLockSchema } from '@/src/validators/lock';
+import { type StoredLock, storedLockSchema } from '@/src/validators/lock/lock';
 
 import { hashPasscode, matchesPasscode } from './passcode-hash';
 

@@ -2,7 +2,7 @@ import { scrypt } from '@noble/hashes/scrypt.js';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { getRandomBytes } from 'expo-crypto';
 
-import type { PasscodeHash } from '@/src/validators/lock';
+import type { PasscodeHash } from '@/src/validators/lock/lock';
 
 // As much as a phone without a JIT can spend on every unlock.
 const COST = { N: 512, r: 8, p: 1 };

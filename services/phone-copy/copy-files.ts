@@ -2,8 +2,8 @@ import { type Directory, File } from 'expo-file-system';
 import { gunzipSync, gzipSync, strFromU8, strToU8 } from 'fflate';
 
 import { replaceFile } from '@/services/files/write-file';
-import { backupOf } from '@/src/db/backups';
-import { BACKUP_VERSION, BackupError, type BackupFile, parseBackup } from '@/src/validators/backup';
+import { backupOf } from '@/src/db/backup/backups';
+import { BACKUP_VERSION, BackupError, type BackupFile, parseBackup } from '@/src/validators/backup/backup';
 import { byKind, countRecords, RECORD_KINDS, recordsBy } from '@/src/validators/record-sets';
 import type { AnyRecord, Profile, RecordKind, Records } from '@/src/validators/records';
 

@@ -1,5 +1,5 @@
 import type { Signal } from '@/services/signal';
-import type { BackupFile } from '@/src/validators/backup';
+import type { BackupFile } from '@/src/validators/backup/backup';
 
 /** A logbook that another installation left for this one, through the phone's backup or a transfer. */
 export interface ArrivedCopy {

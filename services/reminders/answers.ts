@@ -1,7 +1,7 @@
 // What Taken, Skip and Snooze do, on a notification and on a screen alike. A failure is shown in a toast.
 
-import { currentToast, type Toast } from '@/services/toasts';
-import { type AnswerableDose, clearAnswer, type DoseChange, undoDoseChanges } from '@/src/db/doses';
+import { currentToast, type Toast } from '@/services/ui/toasts';
+import { type AnswerableDose, clearAnswer, type DoseChange, undoDoseChanges } from '@/src/db/medicines/doses';
 import type { Store } from '@/src/db/store';
 import { t } from '@/src/i18n';
 import { failureText, pillText } from '@/src/i18n/phrases';

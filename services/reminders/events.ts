@@ -2,13 +2,13 @@ import { Platform } from 'react-native';
 
 import { createSignal } from '@/services/signal';
 import { deviceZone } from '@/services/time-zone';
-import { currentToast } from '@/services/toasts';
-import { underCurrentProfile } from '@/src/db/doses';
-import { firingReminders } from '@/src/db/reminders';
+import { currentToast } from '@/services/ui/toasts';
+import { underCurrentProfile } from '@/src/db/medicines/doses';
+import { firingReminders } from '@/src/db/reminders/reminders';
 import type { Store } from '@/src/db/store';
 import { readNotificationId } from '@/src/domain/reminders/notification-ids';
 import { lastWallTime } from '@/src/domain/reminders/occurrences';
-import { wallTimeAt } from '@/src/domain/wall-clock';
+import { wallTimeAt } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import type { DueItem } from '@/src/validators/records';
 

@@ -1,6 +1,6 @@
 import { createSignal } from '@/services/signal';
-import { type AnswerableDose, answerDoses, type DoseChange } from '@/src/db/doses';
-import { addSnoozes, deleteReminders, saveReminder } from '@/src/db/reminders';
+import { type AnswerableDose, answerDoses, type DoseChange } from '@/src/db/medicines/doses';
+import { addSnoozes, deleteReminders, saveReminder } from '@/src/db/reminders/reminders';
 import { sharingRuns } from '@/src/domain/one-at-a-time';
 import { SNOOZE_MS } from '@/src/domain/reminders/occurrences';
 import type { Dose, DueItem, Reminder, Unstamped } from '@/src/validators/records';

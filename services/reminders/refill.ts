@@ -1,9 +1,9 @@
-import { readDoses } from '@/src/db/doses';
-import { firingReminders, notificationIdsKey, snoozesKey } from '@/src/db/reminders';
+import { readDoses } from '@/src/db/medicines/doses';
+import { firingReminders, notificationIdsKey, snoozesKey } from '@/src/db/reminders/reminders';
 import type { Store } from '@/src/db/store';
-import { answeredKeys, doseKey } from '@/src/domain/reminders/doses';
+import { answeredKeys, doseKey } from '@/src/domain/medicines/doses';
 import { MAX_PENDING, nextOccurrences, type Plan } from '@/src/domain/reminders/occurrences';
-import { DAY_MS, dayOf, MINUTE_MS, wallTimeAt, type Zone } from '@/src/domain/wall-clock';
+import { DAY_MS, dayOf, MINUTE_MS, wallTimeAt, type Zone } from '@/src/domain/time/wall-clock';
 import type { Formatter } from '@/src/i18n/formatter';
 
 import type { NotificationSystem, Permission } from './system';

@@ -1,9 +1,17 @@
-import { addSnoozes, retestChoicesKey } from '@/src/db/reminders';
+import { addSnoozes, retestChoicesKey } from '@/src/db/reminders/reminders';
 import type { Store } from '@/src/db/store';
 import { firingInstant } from '@/src/domain/reminders/firing-time';
 import { DAILY } from '@/src/domain/reminders/recurrence';
 import { retestId, type RetestMinutes, type RetestReason } from '@/src/domain/reminders/retest';
-import { dayOf, dayToText, MINUTE_MS, minuteOfDay, minuteToText, wallTimeAt, type Zone } from '@/src/domain/wall-clock';
+import {
+  dayOf,
+  dayToText,
+  MINUTE_MS,
+  minuteOfDay,
+  minuteToText,
+  wallTimeAt,
+  type Zone,
+} from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 
 export interface Retest {

@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 
 import { onEachMinute } from '@/services/clock';
 import { deviceZone } from '@/services/time-zone';
-import { noteFirstRun } from '@/src/db/dose-log-start';
+import { noteFirstRun } from '@/src/db/medicines/dose-log-start';
 import type { Store } from '@/src/db/store';
 import type { Records } from '@/src/validators/records';
 

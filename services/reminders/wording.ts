@@ -1,7 +1,7 @@
 import type { Store } from '@/src/db/store';
 import { sourceIdOf } from '@/src/domain/reminders/notification-ids';
 import type { DueReminder, Occurrence } from '@/src/domain/reminders/occurrences';
-import { minuteOfDay } from '@/src/domain/wall-clock';
+import { minuteOfDay } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import { pillText } from '@/src/i18n/phrases';

@@ -1,5 +1,5 @@
 import type { Store } from '@/src/db/store';
-import type { DayRange } from '@/src/domain/wall-clock';
+import type { DayRange } from '@/src/domain/time/wall-clock';
 
 const DAYS_PER_STEP = 64;
 

@@ -4,7 +4,7 @@ import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 import { type FilePrintOptions, printAsync, printToFileAsync } from 'expo-print';
 
 import { writeOutgoing } from '@/services/files/outgoing-folder';
-import { PAGE_MARGIN_POINTS as MARGIN } from '@/src/report/styles';
+import { PAGE_MARGIN_POINTS as MARGIN } from '@/src/reports/styles';
 
 import type { Outlets } from './types';
 

@@ -1,7 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import { createSignal } from '@/services/signal';
-import { DATABASE_NAME } from '@/src/db/format';
+import { DATABASE_NAME } from '@/src/db/storage/format';
 import { Store } from '@/src/db/store';
 
 import { claimStorage, type Obstacle } from './claim';

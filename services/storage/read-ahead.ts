@@ -1,8 +1,8 @@
 import { deviceZone } from '@/services/time-zone';
-import { activeProfile } from '@/src/db/profiles';
+import { activeProfile } from '@/src/db/profiles/profiles';
 import type { Store } from '@/src/db/store';
-import { chartWindow } from '@/src/domain/chart-range';
-import { dayOf, wallTimeAt } from '@/src/domain/wall-clock';
+import { chartWindow } from '@/src/domain/charts/chart-range';
+import { dayOf, wallTimeAt } from '@/src/domain/time/wall-clock';
 
 /** Brings recent days into memory, so that a screen is drawn once and not again when they arrive. Never rejects. */
 export async function readAhead(store: Store, span: 'week' | 'month'): Promise<void> {

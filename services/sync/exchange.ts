@@ -1,7 +1,9 @@
 import type { Api } from '@/services/api/client';
 import { failedWith } from '@/services/api/request';
-import { startSyncOver, syncProgressKey } from '@/src/db/account';
-import { takeIn } from '@/src/db/incoming';
+import { startSyncOver, syncProgressKey } from '@/src/db/account/account';
+import { recheckProfiles } from '@/src/db/profiles/recovery';
+import type { Store } from '@/src/db/store';
+import { takeIn } from '@/src/db/sync/incoming';
 import {
   acknowledge,
   mayHaveQueued,
@@ -9,9 +11,7 @@ import {
   type OutboxPart,
   queueEverything,
   readOutbox,
-} from '@/src/db/outbox';
-import { settleDoubtedProfiles } from '@/src/db/profile-recovery';
-import type { Store } from '@/src/db/store';
+} from '@/src/db/sync/outbox';
 import { RECORDS_PER_PAGE } from '@/src/validators/api';
 
 type SyncApi = Pick<Api, 'sync'>;
@@ -39,7 +39,7 @@ async function exchangePage(store: Store, api: SyncApi, readPage: () => Promise<
 export async function exchangeChanges(store: Store, api: SyncApi, pageSize = RECORDS_PER_PAGE): Promise<void> {
   async function exchangeAll(part: OutboxPart = 'all'): Promise<void> {
     while (await exchangePage(store, api, () => readOutbox(store, pageSize, part)));
-    await store.write((transaction) => settleDoubtedProfiles(store, transaction));
+    await store.write((transaction) => recheckProfiles(store, transaction));
   }
 
   try {

@@ -1,7 +1,7 @@
 import { isSignedIn, withSession } from '@/services/account/session';
 import { ApiError } from '@/services/api/request';
 import { createSignal } from '@/services/signal';
-import { accountKey } from '@/src/db/account';
+import { accountKey } from '@/src/db/account/account';
 import type { Store } from '@/src/db/store';
 import { sharingRuns } from '@/src/domain/one-at-a-time';
 

@@ -1,7 +1,7 @@
 import type { Store } from '@/src/db/store';
-import { storeWatchEntry } from '@/src/db/watch-entries';
+import { storeWatchEntry } from '@/src/db/watch/entries';
 import { t } from '@/src/i18n';
-import { watchEnvelopeSchema } from '@/src/validators/watch';
+import { watchEnvelopeSchema } from '@/src/validators/watch/watch';
 
 /** Tells the watch to stop resending. With a refusal, the watch shows the reading as not saved. */
 export interface Receipt {

@@ -1,13 +1,13 @@
-import { activeProfile } from '@/src/db/profiles';
+import { activeProfile } from '@/src/db/profiles/profiles';
 import type { Store } from '@/src/db/store';
-import { type Band, bandOf } from '@/src/domain/bands';
-import { likelyPeriod, type Period, PERIODS } from '@/src/domain/periods';
-import { glucoseScales, type GlucoseUnit, shownValue } from '@/src/domain/units';
-import { dayOf, minuteOfDay, MINUTES_IN_DAY, wallTimeOf } from '@/src/domain/wall-clock';
+import { type Band, bandOf } from '@/src/domain/readings/bands';
+import { likelyPeriod, type Period, PERIODS } from '@/src/domain/readings/periods';
+import { glucoseScales, type GlucoseUnit, shownValue } from '@/src/domain/readings/units';
+import { dayOf, minuteOfDay, MINUTES_IN_DAY, wallTimeOf } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import { glucoseText } from '@/src/i18n/glucose-text';
-import { WATCH_VERSION } from '@/src/validators/watch';
+import { WATCH_VERSION } from '@/src/validators/watch/watch';
 
 const READING_COUNT = 5;
 const USUAL_MGDL = 100;

@@ -1,5 +1,5 @@
 import { oneAtATime } from '@/src/domain/one-at-a-time';
-import { homeDayOf } from '@/src/domain/reading-id';
+import { homeDayOf } from '@/src/domain/readings/reading-id';
 import type { Dated } from '@/src/validators/kind-rules';
 import { recordKinds } from '@/src/validators/record-kinds';
 import { RECORD_KINDS } from '@/src/validators/record-sets';
@@ -12,8 +12,8 @@ import { bringUpToDate } from './engine/migrations';
 import { SmallTable } from './engine/small-table';
 import type { KeyValueStorage } from './engine/storage';
 import type { Table } from './engine/table';
-import { MIGRATIONS, versionByKeys } from './format';
-import { repairAfterDamage, repairHalfWrite } from './repair';
+import { MIGRATIONS, versionByKeys } from './storage/format';
+import { repairAfterDamage, repairHalfWrite } from './storage/repair';
 import { type Edits, Transaction } from './transaction';
 
 /** Called after each write, with the records it changed: none when it set only device values. */

@@ -6,8 +6,8 @@ import { type DeviceKey, FILE_PREFIX } from './engine/device-values';
 import { StoreError } from './engine/errors';
 import { type Batch, ERASED, erasing } from './engine/storage';
 import type { Entry, Resolve, Writes } from './engine/table';
-import { asEdit } from './stamps';
 import type { Store } from './store';
+import { asEdit } from './sync/stamps';
 
 export type Edits = { [Kind in RecordKind]?: readonly Unstamped<RecordOf<Kind>>[] };
 

@@ -1,5 +1,5 @@
-import { type Scale, shownText } from '@/src/domain/units';
-import { DAY_MS, type DayRange, MINUTE_MS } from '@/src/domain/wall-clock';
+import { type Scale, shownText } from '@/src/domain/readings/units';
+import { DAY_MS, type DayRange, MINUTE_MS } from '@/src/domain/time/wall-clock';
 
 export interface Formatter {
   /** A stored value in a unit, without its symbol: "7.0". */

@@ -1,6 +1,6 @@
-import { targetOfSeries, type TargetRange, type Targets } from '@/src/domain/bands';
-import { SERIES } from '@/src/domain/periods';
-import { glucoseScales, type GlucoseUnit, type GlucoseValue, OFF_SCALE } from '@/src/domain/units';
+import { targetOfSeries, type TargetRange, type Targets } from '@/src/domain/readings/bands';
+import { SERIES } from '@/src/domain/readings/periods';
+import { glucoseScales, type GlucoseUnit, type GlucoseValue, OFF_SCALE } from '@/src/domain/readings/units';
 
 import { t } from '.';
 import type { Formatter } from './formatter';

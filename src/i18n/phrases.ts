@@ -1,5 +1,5 @@
 import { StoreError } from '@/src/db/engine/errors';
-import { DAY_MS, minuteOfDay, minuteToText, wallTimeOf } from '@/src/domain/wall-clock';
+import { DAY_MS, minuteOfDay, minuteToText, wallTimeOf } from '@/src/domain/time/wall-clock';
 import type { Pill, Profile, Reading } from '@/src/validators/records';
 
 import { t } from '.';

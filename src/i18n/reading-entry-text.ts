@@ -1,6 +1,6 @@
-import type { GlucoseUnit } from '@/src/domain/units';
-import { dayOfMoment, minuteOfDay, wallTimeOf } from '@/src/domain/wall-clock';
-import type { ReadingFields } from '@/src/validators/reading-form';
+import type { GlucoseUnit } from '@/src/domain/readings/units';
+import { dayOfMoment, minuteOfDay, wallTimeOf } from '@/src/domain/time/wall-clock';
+import type { ReadingFields } from '@/src/validators/readings/reading-form';
 
 import { t } from '.';
 import type { Formatter } from './formatter';

@@ -1,6 +1,6 @@
-import type { DoseCounts } from '@/src/domain/reminders/doses';
+import type { DoseCounts } from '@/src/domain/medicines/doses';
 import { EVERY_DAY, type DayRule, isOneOff } from '@/src/domain/reminders/recurrence';
-import { dayFromText } from '@/src/domain/wall-clock';
+import { dayFromText } from '@/src/domain/time/wall-clock';
 
 import type { Formatter } from './formatter';
 import { t } from './index';

@@ -1,8 +1,8 @@
-import { DEFAULT_TARGETS } from '@/src/domain/bands';
-import { PERIODS } from '@/src/domain/periods';
-import { PILL_DEFAULTS } from '@/src/domain/reminders/pill-history';
+import { PILL_DEFAULTS } from '@/src/domain/medicines/pill-history';
+import { DEFAULT_TARGETS } from '@/src/domain/readings/bands';
+import { PERIODS } from '@/src/domain/readings/periods';
 import { DAILY } from '@/src/domain/reminders/recurrence';
-import { DAY_MS, dayOf, dayOfMoment, wallTimeOf } from '@/src/domain/wall-clock';
+import { DAY_MS, dayOf, dayOfMoment, wallTimeOf } from '@/src/domain/time/wall-clock';
 
 import { AS_IS, type KindRules } from './kind-rules';
 import {

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
-import { PERIODS, SERIES } from '@/src/domain/periods';
-import { GLUCOSE_UNITS, glucoseScales, storedLimits, WEIGHT_SYSTEMS, weightScales } from '@/src/domain/units';
-import { DAY_MS } from '@/src/domain/wall-clock';
+import { PERIODS, SERIES } from '@/src/domain/readings/periods';
+import { GLUCOSE_UNITS, glucoseScales, storedLimits, WEIGHT_SYSTEMS, weightScales } from '@/src/domain/readings/units';
+import { DAY_MS } from '@/src/domain/time/wall-clock';
 
 export const MAX_PROFILE_NAME_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 500;

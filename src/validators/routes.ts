@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { dayFromText } from '@/src/domain/wall-clock';
+import { dayFromText } from '@/src/domain/time/wall-clock';
 
 import { idSchema } from './records';
 

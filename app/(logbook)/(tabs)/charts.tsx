@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LazyCharts } from '@/components/charts/LazyCharts';
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
 import { Screen } from '@/components/ui/Screen';
-import { useActiveProfile } from '@/hooks/use-profiles';
+import { useActiveProfile } from '@/hooks/profiles/use-profiles';
 
 export default function ChartsRoute(): ReactNode {
   const { t } = useTranslation();

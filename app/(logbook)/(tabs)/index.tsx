@@ -10,7 +10,7 @@ import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { useActiveProfile } from '@/hooks/use-profiles';
+import { useActiveProfile } from '@/hooks/profiles/use-profiles';
 
 export default function LogsRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReportsView } from '@/components/reports/ReportsView';
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
+import { ReportsView } from '@/components/reports/ReportsView';
 import { Screen } from '@/components/ui/Screen';
-import { useActiveProfile } from '@/hooks/use-profiles';
+import { useActiveProfile } from '@/hooks/profiles/use-profiles';
 
 export default function ReportsRoute(): ReactNode {
   const { t } = useTranslation();

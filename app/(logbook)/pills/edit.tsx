@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { PillEditor } from '@/components/pills/PillEditor';
+import { PillEditor } from '@/components/medicines/PillEditor';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { useEditorParams } from '@/hooks/use-editor-params';
-import { useStoredPill } from '@/hooks/use-pills';
+import { useEditorParams } from '@/hooks/forms/use-editor-params';
+import { useStoredPill } from '@/hooks/medicines/use-pills';
 
 export default function PillRoute(): ReactNode {
   const params = useEditorParams();

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PillHistory } from '@/components/doses/PillHistory';
+import { PillHistory } from '@/components/medicines/PillHistory';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Screen } from '@/components/ui/Screen';
-import { useEditorParams } from '@/hooks/use-editor-params';
-import { useStoredPill } from '@/hooks/use-pills';
+import { useEditorParams } from '@/hooks/forms/use-editor-params';
+import { useStoredPill } from '@/hooks/medicines/use-pills';
 
 export default function PillHistoryRoute(): ReactNode {
   const { t } = useTranslation();

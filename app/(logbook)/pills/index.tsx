@@ -3,12 +3,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PillList } from '@/components/medicines/PillList';
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
-import { PillList } from '@/components/pills/PillList';
 import { ReminderWarning } from '@/components/reminders/ScheduleBanners';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useActiveProfile } from '@/hooks/use-profiles';
+import { useActiveProfile } from '@/hooks/profiles/use-profiles';
 
 export default function PillsRoute(): ReactNode {
   const { t } = useTranslation();

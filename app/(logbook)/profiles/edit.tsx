@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { ProfileEditor } from '@/components/profiles/ProfileEditor';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { useKeptForDraft } from '@/hooks/use-drafts';
-import { useEditorParams } from '@/hooks/use-editor-params';
-import { useProfiles } from '@/hooks/use-profiles';
+import { useKeptForDraft } from '@/hooks/forms/use-drafts';
+import { useEditorParams } from '@/hooks/forms/use-editor-params';
+import { useProfiles } from '@/hooks/profiles/use-profiles';
 
 export default function ProfileRoute(): ReactNode {
   const params = useEditorParams();

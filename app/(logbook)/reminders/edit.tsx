@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { ReminderEditor } from '@/components/reminders/ReminderEditor';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { useEditorParams } from '@/hooks/use-editor-params';
-import { useStoredReminder } from '@/hooks/use-reminders';
+import { useEditorParams } from '@/hooks/forms/use-editor-params';
+import { useStoredReminder } from '@/hooks/reminders/use-reminders';
 
 export default function ReminderRoute(): ReactNode {
   const params = useEditorParams();

@@ -7,7 +7,7 @@ import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
 import { ReminderList } from '@/components/reminders/ReminderList';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useActiveProfile } from '@/hooks/use-profiles';
+import { useActiveProfile } from '@/hooks/profiles/use-profiles';
 
 export default function RemindersRoute(): ReactNode {
   const { t } = useTranslation();

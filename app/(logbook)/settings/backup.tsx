@@ -8,7 +8,7 @@ import { RestoreDialog } from '@/components/backup/RestoreDialog';
 import { PhoneCopyCards } from '@/components/phone-copy/PhoneCopyCards';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useBackups } from '@/hooks/use-backup';
+import { useBackups } from '@/hooks/backup/use-backup';
 
 export default function BackupRoute(): ReactNode {
   const { t } = useTranslation();

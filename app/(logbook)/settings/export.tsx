@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ExportScreen } from '@/components/csv/ExportScreen';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { useEditorParams } from '@/hooks/use-editor-params';
+import { useEditorParams } from '@/hooks/forms/use-editor-params';
 
 export default function ExportRoute(): ReactNode {
   const params = useEditorParams();

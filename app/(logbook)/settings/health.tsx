@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { HealthSettings } from '@/components/health/HealthSettings';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { useHealthStore } from '@/hooks/use-health';
+import { useHealthStore } from '@/hooks/health/use-health';
 
 export default function HealthRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LinkList } from '@/components/account/LinkList';
 import { SignedOutNotice } from '@/components/account/SignedOutNotice';
+import { LinkList } from '@/components/reports/LinkList';
 import { Screen } from '@/components/ui/Screen';
-import { useIsSignedIn } from '@/hooks/use-account';
+import { useIsSignedIn } from '@/hooks/account/use-account';
 
 export default function LinksRoute(): ReactNode {
   const { t } = useTranslation();

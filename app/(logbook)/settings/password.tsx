@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PasswordField } from '@/components/account/PasswordField';
 import { SignedOutNotice } from '@/components/account/SignedOutNotice';
-import { PasswordField } from '@/components/sync/PasswordField';
 import { Card } from '@/components/ui/Card';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useIsSignedIn } from '@/hooks/use-account';
-import { usePasswordForm } from '@/hooks/use-password-form';
+import { useIsSignedIn } from '@/hooks/account/use-account';
+import { usePasswordForm } from '@/hooks/account/use-password-form';
 
 export default function PasswordRoute(): ReactNode {
   const { t } = useTranslation();

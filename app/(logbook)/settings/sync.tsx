@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountCard } from '@/components/account/AccountCard';
 import { SignedOutNotice } from '@/components/account/SignedOutNotice';
-import { AccountCard } from '@/components/sync/AccountCard';
-import { SignOutButton } from '@/components/sync/SignOutButton';
+import { SignOutButton } from '@/components/account/SignOutButton';
 import { SyncStatusCard } from '@/components/sync/SyncStatusCard';
 import { Screen } from '@/components/ui/Screen';
-import { useAccount } from '@/hooks/use-account';
+import { useAccount } from '@/hooks/account/use-account';
 
 export default function SyncRoute(): ReactNode {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { TargetEditor } from '@/components/profiles/TargetEditor';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { useEditorParams } from '@/hooks/use-editor-params';
+import { useEditorParams } from '@/hooks/forms/use-editor-params';
 
 export default function TargetRoute(): ReactNode {
   const params = useEditorParams();

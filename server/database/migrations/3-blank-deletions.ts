@@ -6,8 +6,8 @@ import { blanked } from '@/src/validators/record-kinds';
 import { ownerOf, parseRecord } from '@/src/validators/record-sets';
 import type { RecordKind } from '@/src/validators/records';
 
-import { ROW_OVERHEAD_BYTES } from '../../quota';
 import type { MigratingDb } from './support';
+import { ROW_OVERHEAD_BYTES } from '../../account/quota';
 
 const POSITIONS_AT_A_TIME = 5000;
 

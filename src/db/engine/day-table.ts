@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 
 import { parsedJson } from '@/src/domain/parsed-json';
-import { dayOf, type DayRange } from '@/src/domain/wall-clock';
+import { dayOf, type DayRange } from '@/src/domain/time/wall-clock';
 import type { Dated, DayPaging } from '@/src/validators/kind-rules';
 
 import { DayWrites } from './day-writes';

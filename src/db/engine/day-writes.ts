@@ -1,4 +1,4 @@
-import { dayOf } from '@/src/domain/wall-clock';
+import { dayOf } from '@/src/domain/time/wall-clock';
 import type { Dated } from '@/src/validators/kind-rules';
 
 import type { DayPage, DayTable } from './day-table';

@@ -41,7 +41,7 @@ export class Disk {
     const found = new Map<string, string>();
     const present = keys.filter((key) => this.keys.has(key));
     if (present.length === 0) return found;
-    const values = await this.whenSound(() => getWhole(this.storage, present)).catch(
+    const values = await this.afterRollBack(() => getWhole(this.storage, present)).catch(
       failingAs('readFailed', present[0]),
     );
     values.forEach((value, at) => value !== ERASED && found.set(present[at], value));
@@ -49,7 +49,7 @@ export class Disk {
   }
 
   write(values: Batch): Promise<void> {
-    return this.whenSound(async () => {
+    return this.afterRollBack(async () => {
       const batch: Batch = {};
       for (const key in values) {
         for (const oldPart of this.keys.keysIn(partsFolder(key))) batch[oldPart] = ERASED;
@@ -80,7 +80,7 @@ export class Disk {
     this.mustRollBack = false;
   }
 
-  private whenSound<Result>(work: () => Promise<Result>): Promise<Result> {
+  private afterRollBack<Result>(work: () => Promise<Result>): Promise<Result> {
     return this.inTurn(async () => {
       if (this.mustRollBack) await this.finishRollBack();
       return work();

@@ -1,4 +1,4 @@
-import type { DayRange } from '@/src/domain/wall-clock';
+import type { DayRange } from '@/src/domain/time/wall-clock';
 
 import type { KeyIndex } from './key-index';
 

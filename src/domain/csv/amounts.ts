@@ -1,4 +1,4 @@
-import { isWithinScale, type WeightSystem, weightScales } from '@/src/domain/units';
+import { isWithinScale, type WeightSystem, weightScales } from '@/src/domain/readings/units';
 
 import type { FileUnit } from './file-units';
 import { ABOVE_SENSOR_WORDS, BELOW_SENSOR_WORDS, OTHER_UNITS } from './vocabulary';

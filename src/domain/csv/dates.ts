@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/src/domain/wall-clock';
+import { DAY_MS } from '@/src/domain/time/wall-clock';
 
 import { MONTH_NAMES } from './vocabulary';
 import { phrasesOf, squash } from './words';

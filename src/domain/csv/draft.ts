@@ -1,4 +1,4 @@
-import type { Period } from '@/src/domain/periods';
+import type { Period } from '@/src/domain/readings/periods';
 
 import type { GlucoseColumn } from './layout';
 import type { RowDate } from './row-dates';

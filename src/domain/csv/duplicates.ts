@@ -1,10 +1,10 @@
-import { homeDayOf } from '@/src/domain/reading-id';
-import { glucoseScales, shownValue } from '@/src/domain/units';
+import { homeDayOf } from '@/src/domain/readings/reading-id';
+import { glucoseScales, shownValue } from '@/src/domain/readings/units';
 import type { Reading } from '@/src/validators/records';
 
-import { type AsImported, hundredths, type ImportedIds } from './imported-id';
 import type { FileReading } from './file-days';
 import { HALF_DAY, isOpen } from './half-days';
+import { type AsImported, hundredths, type ImportedIds } from './imported-id';
 import { NO_TAG } from './tags';
 
 const MAX_HAND_KEPT_IN_DAY = 24;

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
-import { type PillById, pillsTakenWith } from '@/src/domain/reminders/pill-labels';
-import { glucoseScales, OFF_SCALE, shownText, weightScales } from '@/src/domain/units';
-import { dayOfMoment, dayToText, minuteOfDay, minuteToText, wallTimeOf } from '@/src/domain/wall-clock';
+import { type PillById, pillsTakenWith } from '@/src/domain/medicines/pill-labels';
+import { glucoseScales, OFF_SCALE, shownText, weightScales } from '@/src/domain/readings/units';
+import { dayOfMoment, dayToText, minuteOfDay, minuteToText, wallTimeOf } from '@/src/domain/time/wall-clock';
 import type { Profile, Reading } from '@/src/validators/records';
 
 import { guardFormulas, joinNames } from './cell-text';

@@ -1,4 +1,4 @@
-import type { LoneWeight } from '@/src/domain/join-weights';
+import type { LoneWeight } from '@/src/domain/readings/join-weights';
 import {
   dayOf,
   isInFuture,
@@ -7,10 +7,10 @@ import {
   momentAtWallTime,
   wallTimeFrom,
   type Zone,
-} from '@/src/domain/wall-clock';
+} from '@/src/domain/time/wall-clock';
 
-import { fileScales } from './file-units';
 import type { Dated, Draft } from './draft';
+import { fileScales } from './file-units';
 import { type Pace, ROWS_PER_STEP } from './pace';
 import type { RowResults } from './row-results';
 import { NO_TAG, periodOf } from './tags';

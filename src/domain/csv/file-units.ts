@@ -1,4 +1,4 @@
-import { GLUCOSE_UNITS, glucoseScales, type Scale } from '@/src/domain/units';
+import { GLUCOSE_UNITS, glucoseScales, type Scale } from '@/src/domain/readings/units';
 
 /** Grams per litre is usual in France. Unrecognised, its values would pass for very low mmol/L. */
 export const FILE_UNITS = [...GLUCOSE_UNITS, 'gl'] as const;

@@ -1,7 +1,7 @@
 // Finds the columns of readings: by name where a name says so, and otherwise by how their numbers compare.
-import { FILE_UNITS, fileScales, type FileUnit } from './file-units';
 import { type Column, shareOf } from './column-contents';
 import { mentionsGlucose, mentionsOtherQuantity, type ValueKind } from './column-names';
+import { FILE_UNITS, fileScales, type FileUnit } from './file-units';
 import type { RoleSheet } from './role-sheet';
 import { NO_TAG } from './tags';
 import { squash } from './words';

@@ -1,5 +1,5 @@
 // The times of several readings that share a row.
-import { MINUTES_IN_DAY } from '@/src/domain/wall-clock';
+import { MINUTES_IN_DAY } from '@/src/domain/time/wall-clock';
 
 import { type Draft, isClockFromName } from './draft';
 import type { Clock } from './when';

@@ -1,5 +1,5 @@
 // Times from a 12-hour clock that were written without AM and PM.
-import { MINUTES_IN_DAY } from '@/src/domain/wall-clock';
+import { MINUTES_IN_DAY } from '@/src/domain/time/wall-clock';
 
 import { CLOCK_KINDS, type ClockKind } from './answers';
 import { type Draft, isClockFromName } from './draft';

@@ -1,8 +1,8 @@
 import { v5 as uuidFromName } from 'uuid';
 
-import { type Period, PERIODS } from '@/src/domain/periods';
-import { readingId } from '@/src/domain/reading-id';
-import { MINUTES_IN_DAY } from '@/src/domain/wall-clock';
+import { type Period, PERIODS } from '@/src/domain/readings/periods';
+import { readingId } from '@/src/domain/readings/reading-id';
+import { MINUTES_IN_DAY } from '@/src/domain/time/wall-clock';
 
 // An imported reading's id spells out what the row said:  day - minute and period - profile digits - value.
 // Two devices therefore give one row the same id, and the row is still recognised after its reading was edited.

@@ -1,9 +1,9 @@
-import { type WeightSystem } from '@/src/domain/units';
+import { type WeightSystem } from '@/src/domain/readings/units';
 
 import { weightSystemIn } from './amounts';
-import { type FileUnit } from './file-units';
 import { cellsOf, type Column, sampleOf } from './column-contents';
 import { readKind } from './column-names';
+import { type FileUnit } from './file-units';
 import { holdsMealInitials } from './meals';
 import type { ColumnUse, Role } from './roles';
 import type { Table } from './tables';

@@ -1,5 +1,5 @@
-import { joinWeights } from '@/src/domain/join-weights';
-import { wallTimeFrom } from '@/src/domain/wall-clock';
+import { joinWeights } from '@/src/domain/readings/join-weights';
+import { wallTimeFrom } from '@/src/domain/time/wall-clock';
 
 import type { HeldReading } from './duplicates';
 import type { FileReading, FileWeight } from './file-days';

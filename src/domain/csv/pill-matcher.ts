@@ -1,3 +1,5 @@
+import { PILL_DEFAULTS } from '@/src/domain/medicines/pill-history';
+import { labelAt } from '@/src/domain/medicines/pill-labels';
 import {
   MAX_LABEL_LENGTH,
   MAX_PILLS_PER_READING,
@@ -6,8 +8,6 @@ import {
   type Unstamped,
 } from '@/src/validators/records';
 
-import { PILL_DEFAULTS } from '../reminders/pill-history';
-import { labelAt } from '../reminders/pill-labels';
 import type { ImportedIds } from './imported-id';
 import { cutTo } from './words';
 

@@ -1,4 +1,11 @@
-import { DAY_MS, type DayRange, MINUTE_MS, momentAtWallTime, wallTimeFrom, type Zone } from '@/src/domain/wall-clock';
+import {
+  DAY_MS,
+  type DayRange,
+  MINUTE_MS,
+  momentAtWallTime,
+  wallTimeFrom,
+  type Zone,
+} from '@/src/domain/time/wall-clock';
 import type { Pill, Reading } from '@/src/validators/records';
 
 import { freshRows, type HeldDay, Overlap, secondPassRows } from './duplicates';

@@ -1,7 +1,6 @@
-import type { WeightSystem } from '@/src/domain/units';
-import { dayOf, type Zone } from '@/src/domain/wall-clock';
+import type { WeightSystem } from '@/src/domain/readings/units';
+import { dayOf, type Zone } from '@/src/domain/time/wall-clock';
 
-import type { FileUnit } from './file-units';
 import type { ClockKind } from './answers';
 import { type ColumnGuess, guessColumns } from './columns';
 import { type DateOrderFinding, findDateOrder } from './date-order';
@@ -9,6 +8,7 @@ import type { DateOrder } from './dates';
 import type { CsvText } from './decode';
 import { type FileDays, listByDay } from './file-days';
 import { MAX_ROWS, UnusableFileError } from './file-limits';
+import type { FileUnit } from './file-units';
 import type { Lines, PassedOverReason, Remark, SkipReason } from './findings';
 import { type ClockFinding, settleHalfDays } from './half-days';
 import { type LaidOut, layoutOf } from './layout';

@@ -1,4 +1,4 @@
-import type { Period } from '@/src/domain/periods';
+import type { Period } from '@/src/domain/readings/periods';
 
 /**
  * What a column can hold. A flag column is named after a tag, and says yes in the rows where that applies.

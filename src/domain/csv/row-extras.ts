@@ -1,4 +1,4 @@
-import type { WeightSystem } from '@/src/domain/units';
+import type { WeightSystem } from '@/src/domain/readings/units';
 import { MAX_NOTE_LENGTH } from '@/src/validators/records';
 
 import { isBlank, readWeight, weightSystemIn } from './amounts';

@@ -1,4 +1,4 @@
-import type { WeightSystem } from '@/src/domain/units';
+import type { WeightSystem } from '@/src/domain/readings/units';
 
 import { isBlank, readUnitCell } from './amounts';
 import { isYes } from './column-contents';

@@ -1,4 +1,4 @@
-import { OFF_SCALE } from '@/src/domain/units';
+import { OFF_SCALE } from '@/src/domain/readings/units';
 
 import { type Amount, isBlank, readAmounts } from './amounts';
 import type { Draft } from './draft';

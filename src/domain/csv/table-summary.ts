@@ -1,5 +1,5 @@
 // What the preview shows of each table's columns.
-import type { Period } from '@/src/domain/periods';
+import type { Period } from '@/src/domain/readings/periods';
 
 import type { ColumnGuess } from './columns';
 import type { ColumnDoubt } from './role-sheet';

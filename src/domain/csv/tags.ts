@@ -1,4 +1,4 @@
-import { likelyPeriod, mealPeriodByClock, type Period } from '@/src/domain/periods';
+import { likelyPeriod, mealPeriodByClock, type Period } from '@/src/domain/readings/periods';
 
 import { PHRASES } from './vocabulary';
 import { phraseReader, squash, wordsOf } from './words';

@@ -1,4 +1,4 @@
-import { DAY_MS, dayOf, minuteOfDay } from '@/src/domain/wall-clock';
+import { DAY_MS, dayOf, minuteOfDay } from '@/src/domain/time/wall-clock';
 
 import { knownDate, readDate, type WrittenDate } from './dates';
 import { remembering } from './words';

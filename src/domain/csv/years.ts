@@ -1,4 +1,4 @@
-import { DAY_MS, dayOf } from '@/src/domain/wall-clock';
+import { DAY_MS, dayOf } from '@/src/domain/time/wall-clock';
 
 import { calendarDay, type DateOrder, STAND_IN_YEAR } from './dates';
 import type { RowDate } from './row-dates';

@@ -1,4 +1,4 @@
-import { MINUTE_MS, momentAtWallTime, wallTimeAt, type Zone } from '../wall-clock';
+import { MINUTE_MS, momentAtWallTime, wallTimeAt, type Zone } from '@/src/domain/time/wall-clock';
 
 /** A time that daylight saving repeats is the first; one that it skips is the moment of the jump. */
 export function firingInstant(wallTime: number, zone: Zone): number {

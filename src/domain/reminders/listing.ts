@@ -1,10 +1,10 @@
+import { doseKey } from '@/src/domain/medicines/doses';
+import { effectiveReminders } from '@/src/domain/medicines/pill-schedule';
+import { minuteFromText, minuteOfDay, wallTimeAt } from '@/src/domain/time/wall-clock';
 import type { Pill, Reminder } from '@/src/validators/records';
 
-import { minuteFromText, minuteOfDay, wallTimeAt } from '../wall-clock';
-import { doseKey } from './doses';
 import { notificationId, ownerIdOf, sourceIdOf } from './notification-ids';
 import type { PlanInput } from './occurrences';
-import { effectiveReminders } from './pill-schedule';
 import { upcomingTimes } from './upcoming';
 
 export interface ListedReminder {

@@ -1,8 +1,7 @@
 // A notification's id is its owner and a wall time, so it is the same in every zone.
 
+import { MINUTE_MS } from '@/src/domain/time/wall-clock';
 import type { Reminder } from '@/src/validators/records';
-
-import { MINUTE_MS } from '../wall-clock';
 
 /** The pill, or a reminder that has none. Doses and snoozes name it, because it outlasts a change of time. */
 export const sourceIdOf = (reminder: Reminder): string => reminder.pillId ?? reminder.id;

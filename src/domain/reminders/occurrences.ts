@@ -1,5 +1,5 @@
-import type { Reminder } from '@/src/validators/records';
-
+import { addToGroup } from '@/src/domain/groups';
+import { doseKey } from '@/src/domain/medicines/doses';
 import {
   DAY_MS,
   dayOf,
@@ -10,10 +10,10 @@ import {
   wallTimeAt,
   wallTimeFrom,
   type Zone,
-} from '../wall-clock';
-import { doseKey } from './doses';
+} from '@/src/domain/time/wall-clock';
+import type { Reminder } from '@/src/validators/records';
+
 import { firingInstant } from './firing-time';
-import { addToGroup } from './groups';
 import { followUpId, notificationId, ownerIdOf, readNotificationId, snoozeId, sourceIdOf } from './notification-ids';
 import { isDueOn } from './recurrence';
 import { upcomingTimes } from './upcoming';

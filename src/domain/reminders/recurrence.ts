@@ -1,8 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 
+import { DAY_MS, dayFromText, dayOf, monthOf, weekdayOf } from '@/src/domain/time/wall-clock';
 import type { Recurrence } from '@/src/validators/records';
-
-import { DAY_MS, dayFromText, dayOf, monthOf, weekdayOf } from '../wall-clock';
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 export const DAILY: Recurrence = { repeatDays: EVERY_DAY, interval: null, firstDate: null, lastDate: null };

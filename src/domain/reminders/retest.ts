@@ -1,8 +1,8 @@
+import { derivedReminderId } from '@/src/domain/medicines/pill-schedule';
+import { seriesOfPeriod } from '@/src/domain/readings/periods';
+import { MINUTE_MS } from '@/src/domain/time/wall-clock';
 import type { Reading, Reminder } from '@/src/validators/records';
 
-import { seriesOfPeriod } from '../periods';
-import { MINUTE_MS } from '../wall-clock';
-import { derivedReminderId } from './pill-schedule';
 import { isOneOff } from './recurrence';
 
 export const RETEST_MINUTES = [15, 60, 120] as const;

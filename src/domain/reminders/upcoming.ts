@@ -1,8 +1,8 @@
+import { addToGroup } from '@/src/domain/groups';
+import { dayOf, minuteFromText, wallTimeAt, wallTimeFrom, type Zone } from '@/src/domain/time/wall-clock';
 import type { Reminder } from '@/src/validators/records';
 
-import { dayOf, minuteFromText, wallTimeAt, wallTimeFrom, type Zone } from '../wall-clock';
 import { firingInstant } from './firing-time';
-import { addToGroup } from './groups';
 import { nextDueDay } from './recurrence';
 
 interface DueTime {

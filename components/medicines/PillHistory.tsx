@@ -1,0 +1,75 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { List } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
+import { Pending } from '@/components/ui/Pending';
+import { Text } from '@/components/ui/Text';
+import { useDueTimeText, usePillDoses, useWallNow } from '@/hooks/medicines/use-doses';
+import { useToday } from '@/hooks/ui/use-clock';
+import { useFormat } from '@/hooks/ui/use-format';
+import { countDoses, doseKey, dueBy } from '@/src/domain/medicines/doses';
+import { dayOf, firstDayOfMonth, monthOf } from '@/src/domain/time/wall-clock';
+import { pillText } from '@/src/i18n/phrases';
+import type { Pill, Profile } from '@/src/validators/records';
+
+import { DoseProgress } from './DoseProgress';
+import { DoseRow } from './DoseRow';
+import { Stepper } from './Stepper';
+
+/** One pill's doses, a month at a time, newest first. */
+export function PillHistory({ pill, profile }: { pill: Pill; profile: Profile }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const timeText = useDueTimeText();
+  const today = useToday();
+  const wallNow = useWallNow();
+  const [month, setMonth] = useState(monthOf(today));
+  const loaded = usePillDoses(pill, { firstDay: firstDayOfMonth(month), lastDay: firstDayOfMonth(month + 1) - 1 });
+  const doses = loaded.status === 'ready' ? dueBy(loaded.data, wallNow).reverse() : [];
+  const when = (wallTime: number): string =>
+    `${format.weekday(dayOf(wallTime))}, ${format.dayAndMonth(dayOf(wallTime))}, ${timeText(wallTime)}`;
+  return (
+    <List
+      data={doses}
+      keyExtractor={(dose) => doseKey(dose)}
+      renderItem={({ item }) => (
+        <View className="px-4 pb-2">
+          <Card flush>
+            <DoseRow dose={item} when={when(item.wallTime)} showsWhen />
+          </Card>
+        </View>
+      )}
+      ListHeaderComponent={
+        <View className="gap-2 px-4 pb-3 pt-4">
+          <View>
+            <Text variant="label" tone="muted">
+              {t('readings.editor.forProfile', { name: profile.name })}
+            </Text>
+            <Text variant="title">{pillText(pill)}</Text>
+          </View>
+          <Stepper
+            title={format.monthAndYear(firstDayOfMonth(month))}
+            previousLabel={t('doses.history.previous')}
+            nextLabel={t('doses.history.next')}
+            isLatest={month >= monthOf(today)}
+            onStep={(by) => setMonth(month + by)}
+          />
+          <DoseProgress counts={countDoses(doses)} />
+        </View>
+      }
+      ListEmptyComponent={
+        <View className="px-4">
+          {loaded.status === 'ready' ? (
+            <Notice glyph={CalendarCheck} title={t('doses.history.emptyTitle')} body={t('doses.history.emptyBody')} />
+          ) : (
+            <Pending state={loaded} />
+          )}
+        </View>
+      }
+    />
+  );
+}

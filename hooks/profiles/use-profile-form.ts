@@ -1,0 +1,33 @@
+import { useState } from 'react';
+
+import { type Form, useForm } from '@/hooks/forms/use-form';
+import { useStore } from '@/hooks/storage/use-store';
+import { newId } from '@/services/ids';
+import { regionUnits } from '@/services/locale';
+import { addProfile, updateProfile } from '@/src/db/profiles/profiles';
+import { bringBackIfDeleted } from '@/src/db/profiles/recovery';
+import { DEFAULT_TARGETS } from '@/src/domain/readings/bands';
+import { profileFormSchema, type ProfileFormValues } from '@/src/validators/profiles/profile-form';
+import type { Profile } from '@/src/validators/records';
+
+import { useActiveProfileIfAny, useProfiles } from './use-profiles';
+
+/** Edits `profile`, or adds one. A relative starts with the active profile's units, since meters are bought locally. */
+export function useProfileForm(profile?: Profile): Form<ProfileFormValues> {
+  const store = useStore();
+  const active = useActiveProfileIfAny();
+  const [id] = useState(() => profile?.id ?? newId());
+  const { glucoseUnit, weightSystem } = profile ?? active ?? regionUnits;
+  const others = useProfiles().filter((other) => other.id !== id && other.name !== profile?.name);
+  return useForm({
+    initial: { name: profile?.name ?? '', glucoseUnit, weightSystem },
+    schema: profileFormSchema(others.map((other) => other.name)),
+    stored: profile,
+    async save(fields, changed) {
+      if (!profile)
+        return addProfile(store, { id, ...fields, ...DEFAULT_TARGETS, createdAt: Date.now(), deleted: false });
+      await bringBackIfDeleted(store, profile);
+      return updateProfile(store, id, changed);
+    },
+  });
+}

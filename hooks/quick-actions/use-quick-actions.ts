@@ -1,0 +1,25 @@
+import { router, useGlobalSearchParams, usePathname, useSegments } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useIsLocked } from '@/hooks/lock/use-lock';
+import { useSignal } from '@/hooks/storage/use-signal';
+import { offerQuickActions, pendingQuickAction } from '@/services/quick-actions';
+
+/** Follows each of the icon's quick actions once, as soon as the app is unlocked. */
+export function useQuickActions(): void {
+  const action = useSignal(pendingQuickAction);
+  const isLocked = useIsLocked();
+  const { id } = useGlobalSearchParams();
+  const isAdding = usePathname() === '/reading' && id === undefined;
+  const isOnTab = useSegments().some((segment) => segment === '(tabs)');
+  useEffect(offerQuickActions, []);
+  useEffect(() => {
+    if (!action || isLocked) return;
+    pendingQuickAction.set(null);
+    // Pushed or popped, never replaced: an open editor keeps its draft or asks about it.
+    if (action === 'add') {
+      if (!isAdding) router.push('/reading');
+    } else if (isOnTab) router.navigate('/charts');
+    else router.dismissTo('/charts');
+  }, [action, isLocked, isAdding, isOnTab]);
+}

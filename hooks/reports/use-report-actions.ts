@@ -1,0 +1,81 @@
+import { useRef, useState } from 'react';
+
+import { useAction } from '@/hooks/storage/use-action';
+import { useStore } from '@/hooks/storage/use-store';
+import type { OutgoingFile } from '@/services/files/types';
+import { type ReportJob, startReport } from '@/services/reports/report-job';
+import { t } from '@/src/i18n';
+import { failureText } from '@/src/i18n/phrases';
+import type { ChartPicture, Report } from '@/src/reports/report';
+import type { Profile } from '@/src/validators/records';
+
+import type { ReportForm } from './use-report-form';
+
+export type ReportAction = 'preview' | 'email' | 'print' | 'share';
+
+/** A report that is waiting for pictures of its charts. */
+export interface ChartOrder {
+  id: number;
+  report: Report;
+  deliver(pictures: Promise<ChartPicture[]>): void;
+}
+
+export interface ReportActions {
+  /** Does nothing while another action runs. */
+  run(action: ReportAction): void;
+  running: ReportAction | null;
+  /** Of the last action, for as long as the choices and the number of readings are the same. */
+  outcome?: { kind: 'info' | 'error'; message: string };
+  makeFile(): Promise<OutgoingFile>;
+  previewHtml: string | null;
+  closePreview(): void;
+  chartOrders: readonly ChartOrder[];
+}
+
+class ChartsError extends Error {}
+
+export function useReportActions(profile: Profile, { options, count }: ReportForm): ReportActions {
+  const store = useStore();
+  const [previewHtml, setPreviewHtml] = useState<string | null>(null);
+  const [chartOrders, setChartOrders] = useState<ChartOrder[]>([]);
+  const orderCount = useRef(0);
+  const choices = JSON.stringify([profile.id, options, count]);
+
+  async function drawCharts(report: Report): Promise<ChartPicture[]> {
+    const id = (orderCount.current += 1);
+    try {
+      return await new Promise((deliver) => setChartOrders((orders) => [...orders, { id, report, deliver }]));
+    } catch (cause) {
+      throw new ChartsError('The charts could not be captured', { cause });
+    } finally {
+      setChartOrders((orders) => orders.filter((order) => order.id !== id));
+    }
+  }
+
+  async function start(): Promise<ReportJob> {
+    if (!options) throw new Error('The report form is not valid');
+    return startReport({ store, profile, options, drawCharts });
+  }
+
+  const task = useAction(
+    async ({ action }: { action: ReportAction; choices: string }) => {
+      const job = await start();
+      return action === 'preview' ? setPreviewHtml(await job.html()) : job[action]();
+    },
+    {
+      showsFailureInline: true,
+      describeFailure: (error) => (error instanceof ChartsError ? t('reports.chartsFailed') : failureText(error)),
+    },
+  );
+  const message = task.input?.choices === choices && (task.failure ?? task.result);
+
+  return {
+    run: (action) => void task.run({ action, choices }),
+    running: task.isBusy && task.input ? task.input.action : null,
+    outcome: message ? { kind: task.failure ? 'error' : 'info', message } : undefined,
+    makeFile: async () => (await start()).file(),
+    previewHtml,
+    closePreview: () => setPreviewHtml(null),
+    chartOrders,
+  };
+}

@@ -1,0 +1,3 @@
+import { haptics } from '@/services/ui/haptics';
+
+export const useHaptics = (): typeof haptics => haptics;

@@ -1,3 +1,0 @@
-import { haptics } from '@/services/haptics';
-
-export const useHaptics = (): typeof haptics => haptics;

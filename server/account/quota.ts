@@ -1,0 +1,28 @@
+import type { LockedAccount } from './accounts';
+import type { Db } from '../database';
+import { HttpError } from '../errors';
+
+/** About 900,000 readings, if nothing else is stored. */
+export const DEFAULT_QUOTA_BYTES = 500_000_000;
+/** A row's keys and index entries. */
+export const ROW_OVERHEAD_BYTES = 200;
+
+export const recordBytes = (body: string): number => Buffer.byteLength(body) + ROW_OVERHEAD_BYTES;
+
+/** Refuses to add bytes that would take the account's records, backup and reports past the quota. */
+export async function requireRoom(
+  tx: Db,
+  account: LockedAccount,
+  addedBytes: number,
+  quotaBytes: number,
+): Promise<void> {
+  if (addedBytes <= 0) return;
+  const { fileBytes } = await tx
+    .selectFrom('files')
+    .select(({ fn }) => fn.sum('size').as('fileBytes'))
+    .where('accountId', '=', account.id)
+    .where((where) => where('expiresAt', 'is', null).or('expiresAt', '>', Date.now()))
+    .executeTakeFirstOrThrow();
+  if (account.recordBytes + Number(fileBytes) + addedBytes <= quotaBytes) return;
+  throw new HttpError('accountFull', 'The account has used its storage. Withdraw report links or delete records.');
+}

@@ -1,0 +1,107 @@
+import { v5 as derivedUuid } from 'uuid';
+
+import type { Store } from '@/src/db/store';
+import { asImport } from '@/src/db/sync/stamps';
+import { type IncomingSample, periodOfTag, type SampleKind, validAmount } from '@/src/domain/health/samples';
+import { joinWeights, withJoinedWeight } from '@/src/domain/readings/join-weights';
+import { readingId } from '@/src/domain/readings/reading-id';
+import {
+  dayOfMoment,
+  isInFuture,
+  MINUTE_MS,
+  minuteOfDay,
+  type Moment,
+  wallTimeOf,
+  type Zone,
+} from '@/src/domain/time/wall-clock';
+import { EARLIEST_TAKEN_AT, type Reading, type Unstamped } from '@/src/validators/records';
+
+import { healthLink, healthLinkKey } from './link';
+
+export const NO_COUNTS = { imported: 0, known: 0, invalid: 0, weightsJoined: 0, weightsLeftOut: 0 };
+export type ImportCounts = typeof NO_COUNTS;
+
+export interface SamplePage {
+  profileId: string;
+  kind: SampleKind;
+  samples: readonly IncomingSample[];
+  /** Stored with the readings, so that a failure can neither skip samples nor lose its place. */
+  cursor?: string;
+}
+
+type ValidSample = IncomingSample & Moment;
+interface Outcome extends Partial<ImportCounts> {
+  readings: Unstamped<Reading>[];
+}
+
+const ID_NAMESPACE = '6f1d3c52-8b0e-4a77-9c41-2d5e7b90a3f8';
+const minuteAndValue = (takenAt: number, mgdl: number): string =>
+  `${Math.floor(takenAt / MINUTE_MS)} ${Math.round(mgdl)}`;
+
+async function liveOnDaysOf(store: Store, profileId: string, samples: readonly ValidSample[]): Promise<Reading[]> {
+  const pages = await store.readings.load(profileId, [...new Set(samples.map(dayOfMoment))]);
+  return pages.flatMap((page) => page.live);
+}
+
+async function newReadings(store: Store, profileId: string, samples: readonly ValidSample[]): Promise<Outcome> {
+  // An id names a day, and an earlier import in another zone may have put the same sample a day either way.
+  const possibleIds = samples.map((sample) => {
+    const uuid = derivedUuid(`${profileId}/${sample.id}`, ID_NAMESPACE);
+    return [0, -1, 1].map((shift) => readingId(dayOfMoment(sample) + shift, uuid));
+  });
+  const held = await store.readings.find(profileId, possibleIds.flat());
+  const logged = new Set(
+    (await liveOnDaysOf(store, profileId, samples)).map((each) => minuteAndValue(each.takenAt, each.glucoseMgdl)),
+  );
+
+  const readings: Unstamped<Reading>[] = [];
+  samples.forEach((sample, index) => {
+    const key = minuteAndValue(sample.takenAt, sample.amount);
+    // A reading that the user deleted keeps its sample id and stays deleted; one that a restore removed has none.
+    if (logged.has(key) || possibleIds[index].some((id) => held.get(id)?.healthSampleId)) return;
+    logged.add(key);
+    readings.push({
+      id: possibleIds[index][0],
+      profileId,
+      takenAt: sample.takenAt,
+      utcOffsetMinutes: sample.utcOffsetMinutes,
+      period: periodOfTag(sample.tag, minuteOfDay(wallTimeOf(sample))),
+      glucoseMgdl: sample.amount,
+      offScale: null,
+      weightKg: null,
+      joinedWeightKg: null,
+      pillIds: [],
+      note: '',
+      source: 'health',
+      healthSampleId: sample.id,
+      deleted: false,
+    });
+  });
+  return { readings, imported: readings.length, known: samples.length - readings.length };
+}
+
+async function weighedReadings(store: Store, profileId: string, samples: readonly ValidSample[]): Promise<Outcome> {
+  const weights = samples.map((sample) => ({ wallTime: wallTimeOf(sample), weightKg: sample.amount }));
+  const { joined, known, leftOut } = joinWeights(weights, await liveOnDaysOf(store, profileId, samples));
+  const readings = [...joined].map(([reading, weightKg]) => withJoinedWeight(reading, weightKg));
+  return { readings, known, weightsJoined: joined.size, weightsLeftOut: leftOut };
+}
+
+/** Stores what is new and valid in one page of other apps' samples. */
+export function storeSamplePage(store: Store, page: SamplePage, zone: Zone): Promise<ImportCounts> {
+  const { profileId, kind, samples, cursor } = page;
+  return store.write(async (transaction) => {
+    const link = healthLink(store);
+    if (link?.profileId !== profileId) throw new Error('The health store was linked to another profile meanwhile');
+    const now = store.now();
+    const valid = samples.flatMap((sample): ValidSample[] => {
+      const amount = validAmount(kind, sample.amount);
+      if (amount === null || !(sample.takenAt >= EARLIEST_TAKEN_AT) || isInFuture(sample.takenAt, now)) return [];
+      return [{ ...sample, amount, utcOffsetMinutes: sample.utcOffsetMinutes ?? zone(sample.takenAt) }];
+    });
+    const { readings, ...counts } = await (kind === 'glucose' ? newReadings : weighedReadings)(store, profileId, valid);
+    await transaction.save({ readings }, asImport(now));
+    if (cursor) transaction.setDeviceValue(healthLinkKey, { ...link, cursors: { ...link.cursors, [kind]: cursor } });
+    return { ...NO_COUNTS, ...counts, invalid: samples.length - valid.length };
+  });
+}

@@ -1,0 +1,77 @@
+// A live record whose profile is deleted or missing would be on no screen, so its profile comes back.
+import * as z from 'zod';
+
+import { isLive } from '@/src/db/all-records';
+import { deviceKey } from '@/src/db/engine/device-values';
+import type { Store } from '@/src/db/store';
+import { addNotice } from '@/src/db/sync/notices';
+import { broughtBack } from '@/src/db/sync/stamps';
+import type { Transaction } from '@/src/db/transaction';
+import { DEFAULT_TARGETS } from '@/src/domain/readings/bands';
+import { RECORD_KINDS } from '@/src/validators/record-sets';
+import { idSchema, type Profile, profileSchema } from '@/src/validators/records';
+
+/** The profiles to look at when the next whole sync ends, each as it was before its deletion where that is known. */
+export const profilesToRecheckKey = deviceKey('profilesInDoubt', z.record(idSchema, profileSchema.nullable()), {});
+
+const STAND_IN_NAME = 'Recovered profile';
+export const isStandIn = (profile: Profile): boolean => profile.name === STAND_IN_NAME && profile.createdAt === 0;
+
+/** For a profile whose name is no longer known. The real one outranks it wherever it turns up. */
+const standInFor = (id: string, deletion: Profile | undefined): Profile => ({
+  id,
+  name: STAND_IN_NAME,
+  glucoseUnit: deletion?.glucoseUnit ?? 'mgdl',
+  weightSystem: deletion?.weightSystem ?? 'si',
+  ...DEFAULT_TARGETS,
+  createdAt: 0,
+  updatedAt: 0,
+  deleted: false,
+});
+
+export function recheckProfileAfterSync(transaction: Transaction, id: string, lastKnown: Profile | null = null): void {
+  const toRecheck = transaction.deviceValue(profilesToRecheckKey);
+  if (lastKnown || !(id in toRecheck))
+    transaction.setDeviceValue(profilesToRecheckKey, { ...toRecheck, [id]: lastKnown });
+}
+
+async function ownsLiveRecords(store: Store, id: string): Promise<boolean> {
+  for (const kind of RECORD_KINDS) if ((await store.table(kind).entries(id)).some(isLive)) return true;
+  return false;
+}
+
+async function bringBack(store: Store, transaction: Transaction, id: string, lastKnown: Profile | null): Promise<void> {
+  const held = store.profiles.get(id);
+  await transaction.put({ profiles: [lastKnown ?? standInFor(id, held)] }, (profile) => {
+    if (!held) return { record: profile, queued: true };
+    // One step further than a stand-in that another device may make meanwhile.
+    return broughtBack(profile, { ...held, updatedAt: held.updatedAt + (lastKnown ? 1 : 0) });
+  });
+  if (held) addNotice(transaction, { about: 'profileBack', profileId: id });
+}
+
+async function recover(store: Store, transaction: Transaction, id: string, lastKnown: Profile | null): Promise<void> {
+  const held = store.profiles.get(id);
+  const isNeeded = held?.deleted === false ? lastKnown !== null && isStandIn(held) : await ownsLiveRecords(store, id);
+  if (isNeeded) await bringBack(store, transaction, id, lastKnown);
+}
+
+/** For saving a draft whose profile another device has deleted meanwhile. `profile` is as the form last saw it. */
+export function bringBackIfDeleted(store: Store, profile: Profile): Promise<void> {
+  return store.write(async (transaction) => {
+    if (store.profiles.get(profile.id)?.deleted) await bringBack(store, transaction, profile.id, profile);
+  });
+}
+
+/** Only a whole sync shows what a profile still owns: its records' deletions may be on a later page. */
+export async function recheckProfiles(store: Store, transaction: Transaction): Promise<void> {
+  const toRecheck = Object.entries(store.device.get(profilesToRecheckKey));
+  for (const [id, lastKnown] of toRecheck) await recover(store, transaction, id, lastKnown);
+  if (toRecheck.length > 0) transaction.setDeviceValue(profilesToRecheckKey, {});
+}
+
+/** For after a stored profile was damaged. */
+export async function recoverMissingProfiles(store: Store, transaction: Transaction): Promise<void> {
+  const ownerIds = new Set(RECORD_KINDS.flatMap((kind) => store.table(kind).profileIds()));
+  for (const id of ownerIds) if (!store.profiles.get(id)) await recover(store, transaction, id, null);
+}

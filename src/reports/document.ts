@@ -1,0 +1,58 @@
+import { glucoseScales } from '@/src/domain/readings/units';
+import { dayOfMoment } from '@/src/domain/time/wall-clock';
+import { t } from '@/src/i18n';
+import type { Formatter } from '@/src/i18n/formatter';
+import { targetTexts } from '@/src/i18n/glucose-text';
+
+import { logTables } from './log-tables';
+import { lowsTable } from './lows-table';
+import { type Markup, markup } from './markup';
+import { medicineList } from './medicines';
+import { type ChartPicture, daysIn, type Report, type ReportSource } from './report';
+import { statsTable } from './stats-table';
+import { STYLES } from './styles';
+
+export const reportTitle = ({ profile, range }: ReportSource, format: Formatter): string =>
+  [t('reports.document.title'), profile.name, format.dayRange(range)].join(', ');
+
+function heading({ profile, range, readings }: Report, format: Formatter): Markup {
+  const days = { logged: format.number(new Set(readings.map(dayOfMoment)).size), all: format.number(daysIn(range)) };
+  const facts = [
+    [t('reports.document.range'), format.dayRange(range)],
+    [t('reports.document.unit'), glucoseScales[profile.glucoseUnit].symbol],
+    [t('reports.document.days'), t('reports.document.daysOf', days)],
+    [t('reports.document.target'), targetTexts(profile, format).join(' · ')],
+  ];
+  return markup`<h1>${t('reports.document.title')}: <bdi>${profile.name}</bdi></h1>
+<dl>${facts.map(([name, value]) => markup`<div><dt>${name}</dt><dd>${value}</dd></div>`)}</dl>`;
+}
+
+function charts(pictures: readonly ChartPicture[]): Markup {
+  if (pictures.length === 0) return markup``;
+  const images = pictures.map(({ chart, uri }) => {
+    const description = t(`reports.document.picture.${chart === 'narrowGlucose' ? 'glucose' : chart}`);
+    return markup`<img class="${chart}Chart" src="${uri}" alt="${description}">`;
+  });
+  return markup`<div class="charts">${images}</div>`;
+}
+
+/** The one self-contained page behind the preview, the HTML file, the PDF and print. */
+export function reportDocument(report: Report, pictures: readonly ChartPicture[], format: Formatter): string {
+  return markup`<!doctype html>
+<html lang="en"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="color-scheme" content="only light">
+<meta name="format-detection" content="telephone=no, date=no">
+<title>${reportTitle(report, format)}</title>
+<style>${STYLES}</style></head>
+<body><main aria-label="${t('reports.document.title')}">
+${heading(report, format)}
+${statsTable(report, format)}
+${medicineList(report, format)}
+${lowsTable(report, format)}
+${charts(pictures)}
+${logTables(report, format)}
+</main></body></html>
+`.source;
+}
