@@ -13,6 +13,14 @@ const zones = [
   })),
   { target: ['./src/domain', './src/i18n', './constants'], from: APP_LAYERS.map(folder) },
   { target: './src/domain', from: ['./src/db', './src/i18n'] },
+  // `no-cycle` passes over imports of types, so the store's own layers are spelled out.
+  { target: './src/db/engine', from: './src/db', except: ['./engine'] },
+  {
+    target: './src/db/*.ts',
+    from: './src/db/*/*.ts',
+    except: ['**/src/db/engine/*', '**/src/db/sync/stamps.ts'],
+  },
+  { target: './server/database', from: './server', except: ['./database'] },
   { target: ['./app', './components'], from: ['./services', './src/db'], message: 'Screens go through a hook.' },
   { target: './server', from: [...APP_LAYERS, 'src/db', 'src/i18n'].map(folder) },
   { target: [...APP_LAYERS, 'src'].map(folder), from: ['./server', './scripts', './bench', './__tests__', './e2e'] },
@@ -22,9 +30,14 @@ module.exports = defineConfig([
   expo,
   { ignores: ['dist', '.cache', '.expo', 'ios', 'android', 'test-results', 'expo-env.d.ts', 'nativewind-env.d.ts'] },
   {
-    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
+    settings: {
+      'import/resolver': { typescript: true },
+      'import/internal-regex': '^@/',
+      'import/ignore': ['node_modules'],
+    },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
         'error',
         {

@@ -1,12 +1,12 @@
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { DATABASE_NAME } from '@/src/db/storage/format';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
 import type { Edits } from '@/src/db/transaction';
 
 /** The keys and values that the real store writes for these records. */
 export async function storedValuesOf(records: Edits): Promise<[string, string][]> {
   const storage = new MemoryStorage();
-  await (await Store.open(storage)).save(records);
+  await (await loadStore(storage)).save(records);
   return [...storage.values];
 }
 

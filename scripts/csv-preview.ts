@@ -9,7 +9,8 @@ import { previewImport, storeImport, textsOfFile } from '@/services/csv/importer
 import { problemText } from '@/services/csv/problem-text';
 import type { ReadyPreview } from '@/src/db/csv/import';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
+import type { Store } from '@/src/db/store';
 import { CLOCK_KINDS, EVERYONE } from '@/src/domain/csv/answers';
 import { DATE_ORDERS } from '@/src/domain/csv/dates';
 import type { CsvText } from '@/src/domain/csv/decode';
@@ -96,7 +97,7 @@ async function run(): Promise<object> {
     person: values['one-person'] ? EVERYONE : values.person,
   };
 
-  const store = await Store.open(new MemoryStorage());
+  const store = await loadStore(new MemoryStorage());
   await store.save({ profiles: [profile] });
   if (values.after !== undefined) {
     const earlier = await previewImport(store, profile, await textsAt(values.after), choices, job);

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
 import { storeImport } from '@/services/csv/importer';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
+import type { Store } from '@/src/db/store';
 import { UnusableFileError } from '@/src/domain/csv/file-limits';
 import { PERIODS } from '@/src/domain/readings/periods';
 import { GLUCOSE_UNITS, OFF_SCALE, WEIGHT_SYSTEMS } from '@/src/domain/readings/units';
@@ -142,7 +143,7 @@ test('a fault during the write stores nothing, and the import can be tried again
       await expect(storeImport(store, ready, 'a.csv', JOB)).rejects.toMatchObject({ failure: 'writeFailed' });
       expect([storage.values, await contentOf(store), store.pills.live]).toEqual([before, [], []]);
       await storeImport(store, ready, 'a.csv', JOB);
-      expect(await contentOf(await Store.open(storage))).toEqual(await contentOf(source));
+      expect(await contentOf(await loadStore(storage))).toEqual(await contentOf(source));
     }),
     { ...SEEDED, numRuns: 30 },
   ));

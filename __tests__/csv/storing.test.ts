@@ -3,7 +3,8 @@ import { previewImport, storeImport } from '@/services/csv/importer';
 import { Cancelled, createPacer } from '@/services/csv/pacer';
 import { undoLastImport, undoRecordOf } from '@/src/db/csv/undo';
 import { updateReading } from '@/src/db/readings/readings';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
+import type { Store } from '@/src/db/store';
 import { EVERYONE } from '@/src/domain/csv/answers';
 import { DAY_MS } from '@/src/domain/time/wall-clock';
 
@@ -141,7 +142,7 @@ test('after a restart, undo removes the readings and pills that the import added
   await importInto(store, FILE);
   expect(store.pills.live).toMatchObject([{ name: 'Metformin' }, { name: 'Gliclazide', active: false }]);
 
-  const restarted = await Store.open(storage);
+  const restarted = await loadStore(storage);
   expect(await undoLastImport(restarted, PROFILE.id, JOB.pace)).toEqual({ imported: 1, weights: 0, kept: 0 });
   expect(await restarted.readings.live(PROFILE.id)).toMatchObject([{ id: own.readings[0].id }]);
   expect(restarted.pills.live).toMatchObject([{ id: own.pills[0].id }]);
@@ -209,7 +210,7 @@ describe('a weight without glucose', () => {
     await store.save({ readings: own });
     await importInto(store, `${WEIGHTS}\n2026-05-01,12:00,140,mg/dL,,`);
     await updateReading(store, own[2], { weightKg: 79 });
-    const restarted = await Store.open(storage);
+    const restarted = await loadStore(storage);
     expect(await undoLastImport(restarted, PROFILE.id, JOB.pace)).toEqual({ imported: 1, weights: 1, kept: 0 });
     expect(await weightsIn(restarted)).toEqual([null, null, 79]);
   });

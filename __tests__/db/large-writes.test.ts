@@ -6,7 +6,8 @@ import { Disk } from '@/src/db/engine/disk';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { ERASED } from '@/src/db/engine/storage';
 import { deleteProfile } from '@/src/db/profiles/profiles';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
+import type { Store } from '@/src/db/store';
 import { NO_RECORDS } from '@/src/validators/record-sets';
 
 import { importInto, NOW } from '../support/csv';
@@ -52,14 +53,14 @@ describe.each([
       let refusals = 0;
       for (let nth = 1; ; nth += 1) {
         const storage = new FailingStorage(seed.storage.values);
-        const store = await Store.open(storage, () => NOW);
+        const store = await loadStore(storage, () => NOW);
         storage.failCall(nth, fault === 'one fault' ? 1 : Infinity);
         const isDone = await act(store).then(
           () => true,
           () => false,
         );
         const expected = shown(isDone ? after : before);
-        expect(await shownIn(await Store.open(new MemoryStorage(storage.values)))).toBe(expected);
+        expect(await shownIn(await loadStore(new MemoryStorage(storage.values)))).toBe(expected);
         if (fault === 'one fault' && storage.hasFailed) expect(await shownIn(store)).toBe(expected);
         if (!isDone) refusals += 1;
         if (!storage.hasFailed) break;

@@ -11,7 +11,7 @@ import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { healthLink } from '@/src/db/health/link';
 import { activeProfile } from '@/src/db/profiles/profiles';
 import { notificationIdsKey, snoozesKey } from '@/src/db/reminders/reminders';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
 import { noticesKey } from '@/src/db/sync/notices';
 import { contentOf } from '@/src/domain/sync/merge';
 import { parseBackup } from '@/src/validators/backup/backup';
@@ -46,7 +46,7 @@ const RELEASES = readdirSync(FOLDER);
 describe.each(RELEASES)('data of release %s', (release) => {
   const textOf = (name: string) => readFileSync(`${FOLDER}/${release}/${name}.json`, 'utf8');
   const records = JSON.parse(textOf('records'));
-  const openStore = () => Store.open(new MemoryStorage(Object.entries(JSON.parse(textOf('store')))));
+  const openStore = () => loadStore(new MemoryStorage(Object.entries(JSON.parse(textOf('store')))));
 
   test('the store opens whole, and finds each reading by its id', async () => {
     const store = await openStore();
@@ -70,13 +70,13 @@ describe.each(RELEASES)('data of release %s', (release) => {
     const [sound, damaged] = [{}, { format }].map(
       (change) => new MemoryStorage(Object.entries({ ...JSON.parse(textOf('store')), ...change })),
     );
-    for (const storage of [sound, damaged]) await Store.open(storage);
+    for (const storage of [sound, damaged]) await loadStore(storage);
     sound.values.delete(noticesKey.key);
     expect(Object.fromEntries(damaged.values)).toMatchObject(Object.fromEntries(sound.values));
   });
 
   test('the backup restores whole', async () => {
-    const store = await Store.open(new MemoryStorage());
+    const store = await loadStore(new MemoryStorage());
     await store.write((transaction) => replaceHere(store, transaction, parseBackup(textOf('backup'))));
     const kept = Object.values(records)
       .flat()
@@ -88,14 +88,14 @@ describe.each(RELEASES)('data of release %s', (release) => {
 test('a fault at any storage call of the upgrade loses nothing', async () => {
   const released = Object.entries(JSON.parse(readFileSync(`${FOLDER}/0.1.0/store.json`, 'utf8')));
   const upgraded = new MemoryStorage(released);
-  await Store.open(upgraded);
+  await loadStore(upgraded);
   const filled = (storage) => new Map([...storage.values].filter(([, text]) => text));
   for (let nth = 1; ; nth += 1) {
     const storage = new FailingStorage(released);
     storage.failCall(nth, Infinity);
-    await Store.open(storage).catch(() => undefined);
+    await loadStore(storage).catch(() => undefined);
     const again = new MemoryStorage(storage.values);
-    await Store.open(again);
+    await loadStore(again);
     expect(filled(again)).toEqual(upgraded.values);
     if (!storage.hasFailed) break;
   }
@@ -109,7 +109,7 @@ test('a schema that differs from the last release’s has a higher SCHEMA_VERSIO
 
 test('a replaced logbook and a notice kept by release 0.3.0 survive', async () => {
   const stored = JSON.parse(readFileSync(`${FOLDER}/0.3.0/store.json`, 'utf8'));
-  const store = await Store.open(new MemoryStorage(Object.entries(stored)));
+  const store = await loadStore(new MemoryStorage(Object.entries(stored)));
   const earlier = JSON.parse(readFileSync(`${FOLDER}/0.2.0/backup.json`, 'utf8'));
   expect((await readCopy(store, ownCopies(store)[0])).readings).toHaveLength(earlier.readings.length);
   expect(store.device.get(noticesKey)).toEqual([{ about: 'keptFromDeletion', count: 2 }]);

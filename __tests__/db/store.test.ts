@@ -6,7 +6,8 @@ import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { bringUpToDate } from '@/src/db/engine/migrations';
 import { deleteProfile } from '@/src/db/profiles/profiles';
 import { updateReading } from '@/src/db/readings/readings';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
+import type { Store } from '@/src/db/store';
 import { DAY_MS } from '@/src/domain/time/wall-clock';
 import { withoutContent } from '@/src/validators/record-kinds';
 import { RECORD_KINDS } from '@/src/validators/record-sets';
@@ -29,7 +30,7 @@ test.each([
   const { store: seeded, storage: seed } = await storeWithProfile(now);
   await seeded.save({ readings: OLD, pills: [aPill()], reminders: [aReminder()] });
   const before = await contentsOf(seeded);
-  const healthy = await Store.open(new MemoryStorage(seed.values), now);
+  const healthy = await loadStore(new MemoryStorage(seed.values), now);
   await act(healthy);
   const after = await contentsOf(healthy);
   expect(after).not.toEqual(before);
@@ -37,7 +38,7 @@ test.each([
   let refusals = 0;
   for (let nth = 1; ; nth += 1) {
     const storage = new FailingStorage(seed.values);
-    const store = await Store.open(storage, now);
+    const store = await loadStore(storage, now);
     storage.failCall(nth);
     const isDone = await act(store).then(
       () => true,
@@ -45,11 +46,11 @@ test.each([
     );
     if (!storage.hasFailed) break;
     expect(await contentsOf(store)).toEqual(isDone ? after : before);
-    expect(await contentsOf(await Store.open(storage, now))).toEqual(isDone ? after : before);
+    expect(await contentsOf(await loadStore(storage, now))).toEqual(isDone ? after : before);
     if (isDone) continue;
     refusals += 1;
     await act(store);
-    expect(await contentsOf(await Store.open(storage, now))).toEqual(after);
+    expect(await contentsOf(await loadStore(storage, now))).toEqual(after);
   }
   expect(refusals).toBeGreaterThanOrEqual(2);
 });
@@ -81,7 +82,7 @@ test('overlapping edits, moves and deletes leave one copy of each reading, also 
         }),
       );
       const live = [...model.values()].filter(({ deleted }) => deleted === false).sort((a, b) => a.takenAt - b.takenAt);
-      for (const each of [store, await Store.open(storage)]) {
+      for (const each of [store, await loadStore(storage)]) {
         expect(
           await each.readings.find(
             PROFILE.id,
@@ -111,7 +112,7 @@ test('a launch and a save move as many bytes of values after ten years as after 
     await seeded.save({ readings: madeUpReadings({ profileId: PROFILE.id, count, now: NEW.takenAt, zone: () => 0 }) });
     const reads = jest.spyOn(storage, 'getMany');
     const written = jest.spyOn(storage, 'setMany');
-    const store = await Store.open(storage, now);
+    const store = await loadStore(storage, now);
     await store.readings.latest(PROFILE.id, 40);
     await store.save({ readings: [NEW] });
     const read = await Promise.all(reads.mock.results.map(({ value }) => value));
@@ -124,7 +125,7 @@ test('a store of a newer version is refused, and nothing is overwritten', async 
   const { storage } = await storeWithProfile();
   storage.values.set('format', '2000');
   const before = new Map(storage.values);
-  await expect(Store.open(storage)).rejects.toMatchObject({ failure: 'newerVersion' });
+  await expect(loadStore(storage)).rejects.toMatchObject({ failure: 'newerVersion' });
   expect(storage.values).toEqual(before);
 });
 
@@ -148,8 +149,8 @@ test('an interrupted migration resumes without repeating a step', async () => {
     const storage = new FailingStorage([['format', '1']]);
     const disk = await Disk.open(storage);
     storage.failCall(nth);
-    await expect(bringUpToDate(disk, [append('a'), append('b')])).rejects.toThrow();
-    await bringUpToDate(await Disk.open(storage), [append('a'), append('b')]);
+    await expect(bringUpToDate(disk, { migrations: [append('a'), append('b')], schemaVersion: 1 })).rejects.toThrow();
+    await bringUpToDate(await Disk.open(storage), { migrations: [append('a'), append('b')], schemaVersion: 1 });
     expect(Object.fromEntries(storage.values)).toEqual({ format: '3', trail: 'ab' });
   }
 });
@@ -158,7 +159,7 @@ test('a day of any size is stored, reopened and emptied', async () => {
   const { store, storage } = await storeWithProfile();
   const crowd = Array.from({ length: 6000 }, () => aReading('2026-03-14 08:00', { note: '🙂朝'.repeat(100) }));
   await store.save({ readings: crowd });
-  const reopened = await Store.open(storage);
+  const reopened = await loadStore(storage);
   expect((await reopened.readings.live(PROFILE.id)).map(({ id, note }) => id + note)).toEqual(
     crowd.map(({ id, note }) => id + note).sort(),
   );

@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { accountKey } from '@/src/db/account/account';
 import { ownCopies, readCopy } from '@/src/db/backup/copies';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
 import { parseBackup } from '@/src/validators/backup/backup';
 
 import { anId } from '../support/records';
@@ -23,7 +23,7 @@ const anAccount = () => ({
 
 async function upgraded(changes) {
   const storage = new MemoryStorage(Object.entries({ ...JSON.parse(textOf('store')), ...changes }));
-  return { store: await Store.open(storage), stored: () => [...storage.values.values()].join() };
+  return { store: await loadStore(storage), stored: () => [...storage.values.values()].join() };
 }
 
 test('a joined weight gets its own field, in a store and in a backup', async () => {
@@ -84,9 +84,9 @@ describe('the replaced logbook', () => {
 
 test('an upgrade that is repeated leaves the keys and files that it has already changed', async () => {
   const storage = new MemoryStorage(Object.entries(JSON.parse(textOf('store'))));
-  await Store.open(storage);
+  await loadStore(storage);
   const once = new Map(storage.values);
   storage.values.set('format', '2');
-  await Store.open(storage);
+  await loadStore(storage);
   expect(storage.values).toEqual(once);
 });

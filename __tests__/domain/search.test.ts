@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { searchReadings } from '@/services/logs/search';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
 import { NO_FILTER } from '@/src/domain/logs/reading-filter';
 import { PERIODS } from '@/src/domain/readings/periods';
 import { dayFromText, dayToText, minuteToText } from '@/src/domain/time/wall-clock';
@@ -80,7 +80,7 @@ test('a search finds what a naive scan finds, in the same order, however much is
     );
     const { store: writer, storage } = await storeWithProfile();
     await writer.save({ profiles: [{ ...PROFILE, id: anotherId }], pills: PILLS, readings });
-    const store = await Store.open(storage);
+    const store = await loadStore(storage);
     const logged = all.map((entry, at) => ({ ...entry, id: readings[at].id }));
     const expected = naiveScan(logged, asked);
     const search = { ...asked, text: ` ${written(asked.words)}` };
@@ -101,7 +101,7 @@ async function reopenedWithDays(count) {
   await store.save({
     readings: Array.from({ length: count }, (_, back) => aReading(`${dayToText(FIRST_DAY - back)} 08:00`)),
   });
-  const reopened = await Store.open(new MemoryStorage(storage.values));
+  const reopened = await loadStore(new MemoryStorage(storage.values));
   const load = jest.spyOn(reopened.readings, 'load');
   return { store: reopened, daysRead: () => load.mock.calls.flatMap(([, read]) => read) };
 }

@@ -5,7 +5,8 @@ import { HealthWriter } from '@/services/health/writer';
 import { healthLink, updateHealthLink } from '@/src/db/health/link';
 import { deleteProfile } from '@/src/db/profiles/profiles';
 import { updateReading } from '@/src/db/readings/readings';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
+import type { Store } from '@/src/db/store';
 
 import { importInto } from '../support/csv';
 import { fakeHealth } from '../support/fake-health';
@@ -92,7 +93,7 @@ test('a failed write keeps the reading, and is made good after a restart', async
   expect(writer.waiting.get()).toBe(1);
 
   fakeHealth.failsOn = () => false;
-  const restarted = await Store.open(storage);
+  const restarted = await loadStore(storage);
   expect(await restarted.readings.live(PROFILE.id)).toHaveLength(1);
   expect(await follow(restarted).flush()).toBe('done');
   expect(amounts('glucose')).toEqual([100]);

@@ -12,7 +12,7 @@ import { accountKey } from '@/src/db/account/account';
 import { backupText } from '@/src/db/backup/backups';
 import { updateHealthLink } from '@/src/db/health/link';
 import { deleteProfile } from '@/src/db/profiles/profiles';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
 import { parseBackup } from '@/src/validators/backup/backup';
 
 import { liveIn, newStore } from '../support/devices';
@@ -102,7 +102,7 @@ test('a change that the app was ended before copying, or failed to copy, is copi
   const { store, storage } = await oldPhone();
   await store.save({ readings: [aReading('2026-03-14 08:00')] });
   jest.clearAllTimers();
-  const relaunched = await Store.open(storage);
+  const relaunched = await loadStore(storage);
   const keeper = new CopyKeeper(relaunched);
   await keeper.flush();
   expect(await recordsOnNewPhone()).toEqual(await liveIn(relaunched));

@@ -2,7 +2,8 @@ import { madeUpProfile, seededRandom } from '@/scripts/made-up-readings';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { answerDoses, clearAnswer } from '@/src/db/medicines/doses';
 import { deletePill, deleteReminders, savePill, saveReminder } from '@/src/db/reminders/reminders';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
+import type { Store } from '@/src/db/store';
 
 import { bruteForce, DAY, isoOf, MINUTE, QUARTER } from '../support/brute-force-reminders';
 import { phone } from '../support/fake-notifications';
@@ -57,7 +58,7 @@ test.each([
   let notifier: ReturnType<typeof notifierOn>;
   async function launch() {
     storage = new MemoryStorage(storage.values);
-    store = await Store.open(storage, () => world.now);
+    store = await loadStore(storage, () => world.now);
     notifier = notifierOn(store, zone);
   }
 

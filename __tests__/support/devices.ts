@@ -1,8 +1,9 @@
 import { allRecords } from '@/src/db/all-records';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
+import type { Store } from '@/src/db/store';
 
-export const newStore = (now?: () => number) => Store.open(new MemoryStorage(), now);
+export const newStore = (now?: () => number) => loadStore(new MemoryStorage(), now);
 
 /** Every record that passes `test`, by kind and id. */
 export async function heldBy(store: Store, test = (_entry) => true) {

@@ -12,7 +12,8 @@ import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { answerDoses, clearAnswer } from '@/src/db/medicines/doses';
 import { deleteProfile } from '@/src/db/profiles/profiles';
 import { updateReading } from '@/src/db/readings/readings';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
+import type { Store } from '@/src/db/store';
 import { noticesKey } from '@/src/db/sync/notices';
 import { parseBackup } from '@/src/validators/backup/backup';
 
@@ -64,7 +65,7 @@ export class Device {
   }
 
   async restart() {
-    this.opened = await Store.open(this.storage, clock);
+    this.opened = await loadStore(this.storage, clock);
     return this;
   }
 

@@ -1,6 +1,6 @@
 import { madeUpId, madeUpProfile, seededRandom } from '@/scripts/made-up-readings';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
 import { PILL_DEFAULTS } from '@/src/domain/medicines/pill-history';
 import { readingId } from '@/src/domain/readings/reading-id';
 import { DAILY } from '@/src/domain/reminders/recurrence';
@@ -56,7 +56,7 @@ export const aReminder = (fields: Partial<Reminder> = {}): Reminder => ({
 });
 
 export async function storeWithProfile(now?: () => number, storage = new MemoryStorage()) {
-  const store = await Store.open(storage, now);
+  const store = await loadStore(storage, now);
   await store.save({ profiles: [PROFILE] });
   return { store, storage };
 }

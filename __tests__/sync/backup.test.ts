@@ -3,7 +3,7 @@ import { backupText } from '@/src/db/backup/backups';
 import { ownCopies, readCopy } from '@/src/db/backup/copies';
 import { replaceEverywhere, replaceHere } from '@/src/db/backup/replace-logbook';
 import { deleteProfile } from '@/src/db/profiles/profiles';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
 import { BACKUP_VERSION, parseBackup } from '@/src/validators/backup/backup';
 
 import { heldBy, liveIn, newStore, withoutStamps } from '../support/devices';
@@ -80,14 +80,14 @@ describe.each([replaceHere, replaceEverywhere])('%p', (replace) => {
       readings: [moved, aReading('2026-04-01 08:00', { profileId: OTHER.id })],
       pills: [aPill()],
     });
-    return { storage, before: await liveIn(store), store: await Store.open(storage) };
+    return { storage, before: await liveIn(store), store: await loadStore(storage) };
   }
   const restore = (store, text) => store.write((transaction) => replace(store, transaction, parseBackup(text)));
 
   test('leaves only the backup, and keeps a copy that undoes it', async () => {
     const { store, storage, before } = await storeToReplace();
     await restore(store, textOf({}));
-    const reopened = await Store.open(storage);
+    const reopened = await loadStore(storage);
     const expected = [...FILE.profiles, ...FILE.pills, ...FILE.reminders, ...FILE.readings];
     expect(Object.values(withoutStamps(await liveIn(reopened)))).toEqual(Object.values(withoutStamps(expected)));
     await restore(reopened, JSON.stringify(await readCopy(reopened, ownCopies(reopened)[0])));

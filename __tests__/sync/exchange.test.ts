@@ -1,7 +1,7 @@
 import { madeUpReadings } from '@/scripts/made-up-readings';
 import { exchangeChanges } from '@/services/sync/exchange';
 import { updateReading } from '@/src/db/readings/readings';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
 import { countRecords, NO_RECORDS } from '@/src/validators/record-sets';
 
 import { heldBy, newStore, queuedIn } from '../support/devices';
@@ -56,7 +56,7 @@ test('an edit made during a sync stays queued, also after a restart', async () =
   await exchangeChanges(store, {
     sync: (page) => api.sync(page).finally(() => updateReading(store, READING, { note: 'during' })),
   });
-  const reopened = await Store.open(storage);
+  const reopened = await loadStore(storage);
   expect(await queuedIn(reopened)).toMatchObject([{ note: 'during' }]);
   await exchangeChanges(reopened, api);
   expect(await (await freshDevice(api)).readings.live(PROFILE.id)).toMatchObject([{ note: 'during' }]);

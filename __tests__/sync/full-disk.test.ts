@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { madeUpReadings } from '@/scripts/made-up-readings';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
 import { NO_RECORDS } from '@/src/validators/record-sets';
 
 import { importInto } from '../support/csv';
@@ -111,15 +111,15 @@ test('an upgrade that runs out of room is refused, and goes through once there i
   // Each is renamed, which takes the upgrade past one storage call.
   for (let block = 0; block < 600; block += 1) released.push([`outbox/${PROFILE.id}/${block}`, '1']);
   const roomy = new SmallStorage(released);
-  await Store.open(roomy);
+  await loadStore(roomy);
 
   for (const share of SHARES) {
     const storage = new SmallStorage(released);
     storage.capacity = storage.used + share * (roomy.peak - storage.used);
-    await expect(Store.open(storage)).rejects.toMatchObject({ failure: 'writeFailed' });
+    await expect(loadStore(storage)).rejects.toMatchObject({ failure: 'writeFailed' });
     expect(Object.fromEntries(storage.values)).toEqual({ ...Object.fromEntries(released), format: '2' });
     storage.capacity = Infinity;
-    await Store.open(storage);
+    await loadStore(storage);
     expect(Object.fromEntries(storage.values)).toEqual(Object.fromEntries(roomy.values));
   }
 });

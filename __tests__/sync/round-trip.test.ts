@@ -4,7 +4,7 @@ import { exchangeChanges } from '@/services/sync/exchange';
 import { backupText } from '@/src/db/backup/backups';
 import { replaceHere } from '@/src/db/backup/replace-logbook';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
 import { compareVersions } from '@/src/domain/sync/merge';
 import { parseBackup } from '@/src/validators/backup/backup';
 import { RECORD_KINDS } from '@/src/validators/record-sets';
@@ -36,10 +36,10 @@ test('any records that the schemas allow come back equal from the store, sync, a
       );
       const expected = Object.fromEntries(JSON.parse(given));
       const storage = new MemoryStorage();
-      const first = await Store.open(storage);
+      const first = await loadStore(storage);
       await first.write((transaction) => transaction.put(records, (record) => ({ record, queued: true })));
 
-      const reopened = await Store.open(storage);
+      const reopened = await loadStore(storage);
       expect(await heldBy(reopened)).toEqual(expected);
 
       const [{ api }, second] = [await anAccount(server), await newStore()];
@@ -48,9 +48,9 @@ test('any records that the schemas allow come back equal from the store, sync, a
 
       await api.putBackup(await backupText(second));
       const [backup, thirdStorage] = [parseBackup(await api.getBackup()), new MemoryStorage()];
-      const third = await Store.open(thirdStorage);
+      const third = await loadStore(thirdStorage);
       await third.write((transaction) => replaceHere(third, transaction, backup));
-      expect(await heldBy(await Store.open(thirdStorage))).toEqual(expected);
+      expect(await heldBy(await loadStore(thirdStorage))).toEqual(expected);
     }),
     { seed: 13, numRuns: 40 },
   );

@@ -8,7 +8,8 @@ import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { deleteProfile, updateProfile } from '@/src/db/profiles/profiles';
 import { isStandIn } from '@/src/db/profiles/recovery';
 import { updateReading } from '@/src/db/readings/readings';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
+import type { Store } from '@/src/db/store';
 import { readingId } from '@/src/domain/readings/reading-id';
 import { compareVersions } from '@/src/domain/sync/merge';
 import { DAY_MS, dayOf } from '@/src/domain/time/wall-clock';
@@ -51,7 +52,7 @@ async function simulation(seed: number) {
   while (devices.length < 3) {
     const [storage, error] = [new MemoryStorage(), oneOf(CLOCK_ERRORS)];
     const clock = () => time + error;
-    devices.push({ storage, clock, store: await Store.open(storage, clock), isOnline: true });
+    devices.push({ storage, clock, store: await loadStore(storage, clock), isOnline: true });
   }
 
   /** Every version that a person made, by record. */
@@ -121,7 +122,7 @@ async function simulation(seed: number) {
     if (luck < 0.5) await act(device.store, oneOf(edits));
     else if (luck < 0.8) await trySync(device);
     else if (luck < 0.87) device.isOnline = !device.isOnline;
-    else if (luck < 0.9) device.store = await Store.open(device.storage, device.clock);
+    else if (luck < 0.9) device.store = await loadStore(device.storage, device.clock);
     else if (luck < 0.93) backups.push(parseBackup(await backupText(device.store)));
     else if (luck < 0.96) await trySync(device).then((isSynced) => isSynced && restore(device.store, oneOf(backups)));
     else if (luck < 0.98) loseRecentData = await snapshotAccount(db, accountId);
@@ -132,7 +133,7 @@ async function simulation(seed: number) {
     for (const { store } of [...devices, ...devices]) await exchangeChanges(store, api, PAGE_SIZE);
     const held = await heldBy(devices[0].store);
     for (const { storage } of devices) {
-      const reopened = await Store.open(storage);
+      const reopened = await loadStore(storage);
       expect([await heldBy(reopened), await queuedIn(reopened)]).toEqual([held, []]);
     }
     return held;

@@ -4,7 +4,7 @@ import { receiveFromWatch } from '@/services/watch/receipt';
 import { watchSnapshot } from '@/services/watch/snapshot';
 import { activeProfileKey, deleteProfile, updateProfile } from '@/src/db/profiles/profiles';
 import { updateReading } from '@/src/db/readings/readings';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/src/domain/time/wall-clock';
 import { createFormatter } from '@/src/i18n/formatter';
 import entry from '@/targets/watch/examples/entry.json';
@@ -19,7 +19,7 @@ const NOW = entry.takenAt + 30 * DAY_MS;
 
 async function phone() {
   const storage = new FailingStorage();
-  const store = await Store.open(storage, () => NOW);
+  const store = await loadStore(storage, () => NOW);
   await store.save({ profiles: [WEARER] });
   return {
     store,

@@ -1,11 +1,10 @@
-import type { LockedAccount } from './accounts';
 import type { Db } from '../database';
+import { ROW_OVERHEAD_BYTES } from '../database/tables';
 import { HttpError } from '../errors';
+import type { LockedAccount } from './accounts';
 
 /** About 900,000 readings, if nothing else is stored. */
 export const DEFAULT_QUOTA_BYTES = 500_000_000;
-/** A row's keys and index entries. */
-export const ROW_OVERHEAD_BYTES = 200;
 
 export const recordBytes = (body: string): number => Buffer.byteLength(body) + ROW_OVERHEAD_BYTES;
 

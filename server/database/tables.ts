@@ -32,6 +32,9 @@ export interface Tables {
   drugs: { key: string; name: string; labelRef: string | null };
 }
 
+/** A row's keys and index entries. */
+export const ROW_OVERHEAD_BYTES = 200;
+
 export type Db = Kysely<Tables>;
 
 export interface Database {

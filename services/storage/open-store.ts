@@ -2,7 +2,8 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import { createSignal } from '@/services/signal';
 import { DATABASE_NAME } from '@/src/db/storage/format';
-import { Store } from '@/src/db/store';
+import { loadStore } from '@/src/db/storage/open';
+import type { Store } from '@/src/db/store';
 
 import { claimStorage, type Obstacle } from './claim';
 import { refreshQueries } from './queries';
@@ -23,7 +24,7 @@ async function open(): Promise<Store> {
   try {
     storeStatus.set({ status: 'opening' });
     await (claimed ??= claimStorage((status) => storeStatus.set({ status })));
-    const store = await Store.open(createAsyncStorage(DATABASE_NAME));
+    const store = await loadStore(createAsyncStorage(DATABASE_NAME));
     store.subscribe(refreshQueries);
     await readAhead(store, 'week');
     storeStatus.set({ status: 'open', store });

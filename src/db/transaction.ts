@@ -5,18 +5,11 @@ import type { AnyRecord, RecordKind, RecordOf, Records, Unstamped } from '@/src/
 import { type DeviceKey, FILE_PREFIX } from './engine/device-values';
 import { StoreError } from './engine/errors';
 import { type Batch, ERASED, erasing } from './engine/storage';
-import type { Entry, Resolve, Writes } from './engine/table';
-import type { Store } from './store';
-import { asEdit } from './sync/stamps';
+import type { Writes } from './engine/table';
+import { asEdit, type ResolveAny } from './sync/stamps';
+import type { Tables } from './tables';
 
 export type Edits = { [Kind in RecordKind]?: readonly Unstamped<RecordOf<Kind>>[] };
-
-/** A `Resolve` that serves every kind of record. */
-export type ResolveAny = (
-  incoming: AnyRecord,
-  held: Entry<AnyRecord> | undefined,
-  kind: RecordKind,
-) => ReturnType<Resolve<AnyRecord, AnyRecord>>;
 
 /** Collects changes, which reach the disk together or not at all. Reads from the store do not see them yet. */
 export class Transaction {
@@ -24,7 +17,7 @@ export class Transaction {
   private readonly deviceTexts = new Map<string, string>();
   private readonly rawValues: Batch = {};
 
-  constructor(private readonly store: Store) {}
+  constructor(private readonly store: Tables) {}
 
   /** Adds or replaces records as edits made on this device: stamped, and queued for sync. */
   async save(edits: Edits, stamp = asEdit(this.store.now())): Promise<void> {

@@ -153,7 +153,7 @@ export const dueItemSchema = pillLabelSchema.extend({
 });
 
 /** Names these schemas in sync and in backup files. Raise it in any release that changes one. */
-export const SCHEMA_VERSION = 2;
+export const SCHEMA_VERSION = 3;
 
 /** Owners come before what they own. */
 export const recordSchemas = {

@@ -7,7 +7,7 @@ import { ownerOf, parseRecord } from '@/src/validators/record-sets';
 import type { RecordKind } from '@/src/validators/records';
 
 import type { MigratingDb } from './support';
-import { ROW_OVERHEAD_BYTES } from '../../account/quota';
+import { ROW_OVERHEAD_BYTES } from '../tables';
 
 const POSITIONS_AT_A_TIME = 5000;
 

@@ -1,7 +1,7 @@
 import { dayOf } from '@/src/domain/time/wall-clock';
 import type { Dated } from '@/src/validators/kind-rules';
 
-import type { DayPage, DayTable } from './day-table';
+import type { DayPage, DayPages } from './day-pages';
 import { StoreError } from './errors';
 import type { MovedDays } from './moved-index';
 import { type Batch, ERASED } from './storage';
@@ -29,7 +29,7 @@ export class DayWrites<Held extends Dated> implements Writes<Held> {
   private readonly encoded = new Map<OpenPage<Held>, EncodedPage<Held>>();
   private readonly sentBlocks: string[] = [];
 
-  constructor(private readonly table: DayTable<Held>) {}
+  constructor(private readonly table: DayPages<Held>) {}
 
   async put<Incoming extends Omit<Held, 'updatedAt'>>(
     records: readonly Incoming[],

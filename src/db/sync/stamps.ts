@@ -1,6 +1,12 @@
-import type { Entry } from '@/src/db/engine/table';
-import type { ResolveAny } from '@/src/db/transaction';
-import type { AnyRecord } from '@/src/validators/records';
+import type { Entry, Resolve } from '@/src/db/engine/table';
+import type { AnyRecord, RecordKind } from '@/src/validators/records';
+
+/** A `Resolve` that serves every kind of record. */
+export type ResolveAny = (
+  incoming: AnyRecord,
+  held: Entry<AnyRecord> | undefined,
+  kind: RecordKind,
+) => ReturnType<Resolve<AnyRecord, AnyRecord>>;
 
 /** The record as a new version that waits to be sent. A deletion names the version that it takes. */
 export function stamped(record: AnyRecord, updatedAt: number, held: Entry<AnyRecord> | undefined): Entry<AnyRecord> {
