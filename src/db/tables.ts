@@ -18,6 +18,7 @@ export class Tables implements TableOfEachKind {
   readonly reminders: SmallTable<RecordOf<'reminders'>>;
   readonly readings: DayTable<RecordOf<'readings'>>;
   readonly doses: DayTable<RecordOf<'doses'>>;
+  readonly entries: DayTable<RecordOf<'entries'>>;
   readonly device: DeviceValues;
 
   constructor(
@@ -30,6 +31,7 @@ export class Tables implements TableOfEachKind {
     this.reminders = this.smallTable('reminders');
     this.readings = this.dayTable('readings');
     this.doses = this.dayTable('doses');
+    this.entries = this.dayTable('entries');
   }
 
   /** For code that serves every kind. */

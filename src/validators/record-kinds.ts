@@ -4,6 +4,7 @@ import { PERIODS } from '@/src/domain/readings/periods';
 import { DAILY } from '@/src/domain/reminders/recurrence';
 import { DAY_MS, dayOf, dayOfMoment, wallTimeOf } from '@/src/domain/time/wall-clock';
 
+import { entryKind } from './entries/entry-kind';
 import { AS_IS, type KindRules } from './kind-rules';
 import {
   DOSE_ANSWERS,
@@ -127,6 +128,7 @@ export const recordKinds: { [Kind in RecordKind]: KindRules<RecordOf<Kind>> } = 
       },
     },
   },
+  entries: entryKind,
 };
 
 /** The record as deleted, with none of its content. */

@@ -1,11 +1,15 @@
 import * as z from 'zod';
 
 import { PERIODS, SERIES } from '@/src/domain/readings/periods';
-import { GLUCOSE_UNITS, glucoseScales, storedLimits, WEIGHT_SYSTEMS, weightScales } from '@/src/domain/readings/units';
-import { DAY_MS } from '@/src/domain/time/wall-clock';
+import { GLUCOSE_UNITS, glucoseScales, storedLimits, WEIGHT_SYSTEMS } from '@/src/domain/readings/units';
+
+import { entrySchema } from './entries/entry';
+import { idSchema, instantSchema, momentFields, note, originFields, synced, weightKg, within } from './record-fields';
+
+export { EARLIEST_TAKEN_AT, idSchema, instantSchema, MAX_NOTE_LENGTH, READING_SOURCES } from './record-fields';
 
 export const MAX_PROFILE_NAME_LENGTH = 40;
-export const MAX_NOTE_LENGTH = 500;
+export const MAX_REFERENCE_LENGTH = 60;
 /** For a pill's name and dose, and a reminder's title. */
 export const MAX_LABEL_LENGTH = 120;
 export const MAX_PILLS_PER_READING = 100;
@@ -14,34 +18,16 @@ export const MAX_PILL_TIMES = 48;
 export const MAX_PILL_CHANGES = 200;
 /** In days or months. */
 export const MAX_INTERVAL = 999;
-/** A day's margin keeps the wall-clock day from going negative in any zone. */
-export const EARLIEST_TAKEN_AT = DAY_MS;
-const LATEST_INSTANT = Date.UTC(9999, 0, 1);
 
-export const READING_SOURCES = ['manual', 'health', 'csv', 'watch'] as const;
 export const REMINDER_TYPES = ['medicine', 'doctor', 'measure', 'other'] as const;
 export const DOSE_ANSWERS = ['taken', 'skipped'] as const;
 
-// Every stored row is checked against it, and spelled out it matches a third quicker than with counts such as {8}.
-const UUID = new RegExp(`^${[8, 4, 4, 4, 12].map((digits) => '[0-9a-f]'.repeat(digits)).join('-')}$`);
-export const idSchema = z.string().regex(UUID);
-/** Milliseconds since 1970 UTC. */
-export const instantSchema = z.int().min(0).max(LATEST_INSTANT);
 export const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 export const isClockTime = (time: string): boolean => clockTimeSchema.safeParse(time).success;
 
-const within = ({ min, max }: { min: number; max: number }): z.ZodNumber => z.number().min(min).max(max);
 const glucoseMgdl = within(storedLimits(glucoseScales));
 const targetRange = { targetLowMgdl: glucoseMgdl, targetHighMgdl: glucoseMgdl };
 const label = z.string().max(MAX_LABEL_LENGTH);
-const weightKg = within(storedLimits(weightScales));
-const synced = {
-  id: idSchema,
-  updatedAt: instantSchema,
-  deleted: z.boolean(),
-  /** On a deletion, and on a row imported again after one: the `updatedAt` of the version that was deleted. */
-  deletedVersion: instantSchema.optional(),
-};
 
 const pillLabelSchema = z.object({ name: label.min(1), dose: label });
 const takenPillSchema = pillLabelSchema.extend({ pillId: idSchema });
@@ -78,6 +64,10 @@ export const profileSchema = z.object({
   ...targetRange,
   /** Each replaces the general range for its periods. */
   mealTargets: z.partialRecord(z.enum(SERIES), z.object(targetRange)).optional(),
+  /** A birth date or record number, for the top of a report. */
+  reference: z.string().max(MAX_REFERENCE_LENGTH).optional(),
+  /** The columns of the sheet, once chosen. Until then they are the periods in use. */
+  sheetPeriods: z.array(z.enum(PERIODS)).min(1).max(PERIODS.length).optional(),
   createdAt: instantSchema,
   /** When it last came back from a deletion, which each device tells its user. */
   revivedAt: instantSchema.optional(),
@@ -86,8 +76,7 @@ export const profileSchema = z.object({
 export const readingSchema = z.object({
   ...synced,
   profileId: idSchema,
-  takenAt: z.int().min(EARLIEST_TAKEN_AT).max(LATEST_INSTANT),
-  utcOffsetMinutes: z.int().min(-1080).max(1080),
+  ...momentFields,
   period: z.enum(PERIODS),
   glucoseMgdl,
   /** A meter's HI or LO, for which `glucoseMgdl` holds the limit. */
@@ -98,9 +87,8 @@ export const readingSchema = z.object({
   pillIds: z.array(idSchema).max(MAX_PILLS_PER_READING),
   /** What the editor showed for the ticked pills. Read both through `pillsTakenWith`. */
   pillLabels: z.array(takenPillSchema).max(MAX_PILLS_PER_READING).optional(),
-  note: z.string().max(MAX_NOTE_LENGTH),
-  source: z.enum(READING_SOURCES),
-  healthSampleId: z.string().max(200).nullable(),
+  note,
+  ...originFields,
 });
 
 export const pillSchema = z.object({
@@ -162,6 +150,7 @@ export const recordSchemas = {
   reminders: reminderSchema,
   readings: readingSchema,
   doses: doseSchema,
+  entries: entrySchema,
 };
 
 export type Profile = z.infer<typeof profileSchema>;
@@ -169,6 +158,7 @@ export type Reading = z.infer<typeof readingSchema>;
 export type Pill = z.infer<typeof pillSchema>;
 export type Reminder = z.infer<typeof reminderSchema>;
 export type Dose = z.infer<typeof doseSchema>;
+export type LogEntry = z.infer<typeof entrySchema>;
 
 export type PillLabel = z.infer<typeof pillLabelSchema>;
 export type TakenPill = z.infer<typeof takenPillSchema>;

@@ -117,6 +117,11 @@ export function mergeProfiles(store: Store, { older, newer }: Namesakes): Promis
     const copied: Omit<Records, 'profiles' | keyof typeof edited> = {
       readings: readings.added,
       doses: moving.doses.map(movedDose),
+      entries: moving.entries.map((entry) => ({
+        ...entry,
+        profileId,
+        id: readingId(dayOfMoment(entry), uuidFromName(profileId + entry.id, ID_SPACE)),
+      })),
     };
 
     await deleteProfileIn(store, transaction, newer.id);

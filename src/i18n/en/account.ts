@@ -145,6 +145,8 @@ export const account = {
       reminders_other: '{{shown}} reminders',
       doses_one: '{{shown}} dose',
       doses_other: '{{shown}} doses',
+      entries_one: '{{shown}} other entry',
+      entries_other: '{{shown}} other entries',
     },
     here: 'It replaces every profile and record on this device.',
     everywhere: 'Sync is on, so it replaces every profile and record in your account and on all your devices.',
