@@ -13,6 +13,7 @@ const COMPILED_PACKAGES = [
   '@noble',
   '@exodus',
   'uuid',
+  'saxen',
 ];
 
 const shared = {
