@@ -13,7 +13,7 @@ import { activeProfile } from '@/src/db/profiles/profiles';
 import { notificationIdsKey, snoozesKey } from '@/src/db/reminders/reminders';
 import { loadStore } from '@/src/db/storage/open';
 import { noticesKey } from '@/src/db/sync/notices';
-import { contentOf } from '@/src/domain/sync/merge';
+import { contentOf } from '@/src/domain/sync/content';
 import { parseBackup } from '@/src/validators/backup/backup';
 import { byKind } from '@/src/validators/record-sets';
 import { recordSchemas, SCHEMA_VERSION } from '@/src/validators/records';

@@ -151,7 +151,7 @@ test('an interrupted migration resumes without repeating a step', async () => {
     storage.failCall(nth);
     await expect(bringUpToDate(disk, { migrations: [append('a'), append('b')], schemaVersion: 1 })).rejects.toThrow();
     await bringUpToDate(await Disk.open(storage), { migrations: [append('a'), append('b')], schemaVersion: 1 });
-    expect(Object.fromEntries(storage.values)).toEqual({ format: '3', trail: 'ab' });
+    expect(Object.fromEntries(storage.values)).toEqual({ format: '3', schema: '1', trail: 'ab' });
   }
 });
 

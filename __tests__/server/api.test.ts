@@ -30,7 +30,7 @@ describe.each(ENGINES)('on %s', (engine) => {
 
     test('no password, session token or link token is stored', async () => {
       const { api, token, email } = await signUp(server.origin);
-      const linkToken = (await api.storeReport(REPORT)).split('/').pop();
+      const linkToken = (await api.storeReport(REPORT)).url.split('/').pop();
       const rows = await everyRow(server.database.db);
       expect(rows).toContain(email);
       for (const secret of [PASSWORD, token, linkToken]) expect(rows).not.toContain(secret);
@@ -64,7 +64,7 @@ describe.each(ENGINES)('on %s', (engine) => {
       const { api, accountId } = await signUp(server.origin);
       await push(api, { profiles: [PROFILE] });
       await api.putBackup(backupOf());
-      const link = await api.storeReport(REPORT);
+      const { url: link } = await api.storeReport(REPORT);
       await refused(api.deleteAccount('wrong'), 'wrongPassword');
       await api.deleteAccount(PASSWORD);
       expect(await everyRow(server.database.db)).not.toContain(accountId);
@@ -105,7 +105,7 @@ describe.each(ENGINES)('on %s', (engine) => {
       };
       const { lastSyncAt } = await push(owner.api, mine);
       await owner.api.putBackup(backupOf());
-      const link = await owner.api.storeReport(REPORT);
+      const { url: link } = await owner.api.storeReport(REPORT);
 
       expect((await pull(other.api)).changes).toEqual(NO_RECORDS);
       await refused(pull(other.api, lastSyncAt), 'unknownMark');

@@ -78,7 +78,7 @@ describe('a full disk', () => {
     const acknowledged = [aReading('2026-03-01 08:00')];
     await push(api, { readings: acknowledged });
     await api.putBackup(backupOf());
-    const link = await api.storeReport(aPdf('kept'));
+    const { url: link } = await api.storeReport(aPdf('kept'));
     const page = (seed) => madeUpReadings({ profileId: PROFILE.id, count: 1000, seed });
 
     fill();

@@ -102,7 +102,7 @@ describe.each(ENGINES)('on %s', (engine) => {
   describe('report links', () => {
     test('a link downloads as an attachment until it expires, and then shows a page', async () => {
       const { api, accountId } = await anAccount(server);
-      const link = await api.storeReport(REPORT);
+      const { url: link } = await api.storeReport(REPORT);
       expect(link).toMatch(/\/media\/[\w-]{43}$/);
       const reply = await fetch(link);
       expect(await reply.text()).toBe(REPORT.content);
@@ -139,7 +139,7 @@ describe.each(ENGINES)('on %s', (engine) => {
       expect(await errorOf(tooLarge)).toMatchObject({ error: 'tooLarge' });
 
       const content = randomBytes(2_500_000);
-      const reply = await fetch(await api.storeReport(aPdf(content)));
+      const reply = await fetch((await api.storeReport(aPdf(content))).url);
       expect(content.equals(Buffer.from(await reply.arrayBuffer()))).toBe(true);
     });
 
@@ -168,8 +168,8 @@ describe.each(ENGINES)('on %s', (engine) => {
     test('a link is listed, and can be withdrawn, twice without harm', async () => {
       const { api } = await anAccount(server);
       const [kept, withdrawn] = [
-        await api.storeReport(REPORT, PROFILE.id),
-        await api.storeReport(aPdf('x'), PROFILE.id),
+        (await api.storeReport(REPORT, PROFILE.id)).url,
+        (await api.storeReport(aPdf('x'), PROFILE.id)).url,
       ];
       const { id } = (await api.listLinks()).find(({ name }) => name === 'a.pdf');
       await api.withdrawLink(id);
@@ -182,7 +182,7 @@ describe.each(ENGINES)('on %s', (engine) => {
       const { api } = await anAccount(server);
       const deletion = (updatedAt) => ({ profiles: [{ ...PROFILE, updatedAt, deleted: true }] });
       await push(api, deletion(1));
-      const link = await api.storeReport(REPORT);
+      const { url: link } = await api.storeReport(REPORT);
       await push(api, deletion(2));
       expect(await statusOf(link)).toBe(200);
     });
@@ -191,7 +191,9 @@ describe.each(ENGINES)('on %s', (engine) => {
       const { api } = await anAccount(server);
       const other = { ...madeUpProfile(), id: anId() };
       await push(api, { profiles: [PROFILE, other] });
-      const links = await Promise.all([PROFILE.id, undefined, other.id].map((id) => api.storeReport(REPORT, id)));
+      const links = await Promise.all(
+        [PROFILE.id, undefined, other.id].map(async (id) => (await api.storeReport(REPORT, id)).url),
+      );
       const version = (later, deleted) => ({
         profiles: [{ ...PROFILE, updatedAt: PROFILE.updatedAt + later, deleted }],
       });
@@ -202,7 +204,7 @@ describe.each(ENGINES)('on %s', (engine) => {
       await refused(api.storeReport(REPORT, PROFILE.id), 'profileDeleted');
       await push(api, version(2, false));
       expect(await Promise.all(links.map(statusOf))).toEqual([404, 404, 200]);
-      expect(await statusOf(await api.storeReport(REPORT, PROFILE.id))).toBe(200);
+      expect(await statusOf((await api.storeReport(REPORT, PROFILE.id)).url)).toBe(200);
     });
   });
 });

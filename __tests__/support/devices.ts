@@ -20,6 +20,6 @@ export const withoutStamps = (held) =>
   Object.fromEntries(
     Object.entries(held).map(([key, record]) => [
       key,
-      { ...record, updatedAt: undefined, revivedAt: undefined, deletedVersion: undefined },
+      { ...record, updatedAt: undefined, edits: undefined, automatic: undefined },
     ]),
   );

@@ -72,7 +72,7 @@ export class Device {
   /** Gives the question that was asked. `answer` may be a function of it, and null cancels. */
   async signIn({ origin, accountId, token, email = `${accountId}@example.org` }, answer = 'keep') {
     const session = { server: origin, email, accountId, token };
-    const question = await beginSignIn(this.store, session, false);
+    const question = await beginSignIn(this.store, session);
     const given = !question ? 'keep' : typeof answer === 'function' ? await answer(question) : answer;
     if (given === null) declineSession(session);
     else await finishSignIn(this.store, session, given);

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UnsentNote } from '@/components/sync/UnsentNote';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
@@ -9,76 +8,47 @@ import type { WaitingSignIn } from '@/hooks/account/use-account';
 import { useFormat } from '@/hooks/ui/use-format';
 import { countsText } from '@/src/i18n/count-text';
 
-type LogbookAnswer = Extract<Parameters<WaitingSignIn['answer']>[0], string>;
+import { RemoveLogbookDialog } from './RemoveLogbookDialog';
 
-interface LogbookProps extends Omit<WaitingSignIn, 'answer'> {
-  answer(answer: LogbookAnswer): void;
-}
-
-/** The first button of each question loses nothing. Adding another's logbook is not offered as the usual choice. */
-function LogbookDialog({ question, email, answer, cancel }: LogbookProps): ReactNode {
+/** The first button of each question loses nothing. Adding another account's logbook is not the usual choice. */
+export function SignInQuestionDialog({ question, email, isNew, answer, cancel }: WaitingSignIn): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const [isRemoving, setIsRemoving] = useState(false);
+  if (isRemoving) {
+    return <RemoveLogbookDialog isSigningIn onRemove={() => answer('remove')} onClose={() => setIsRemoving(false)} />;
+  }
+  if (question.about === 'deletions') {
+    return (
+      <Dialog title={t('account.safekeeping.deletions.title')} onClose={cancel}>
+        <Text>
+          {t('account.safekeeping.deletions.body', { email, counts: countsText(question.counts, format, null) })}
+        </Text>
+        <Button label={t('account.safekeeping.deletions.keep')} onPress={() => answer('keep')} />
+        <Button kind="danger" label={t('account.safekeeping.deletions.send')} onPress={() => answer('sendDeletions')} />
+      </Dialog>
+    );
+  }
+  const { names, counts, ownerEmail } = question;
   return (
-    <Dialog title={t(`account.safekeeping.${question.about}.title`)} onClose={cancel}>
-      {question.about === 'otherAccount' && (
+    <Dialog title={t('account.adoption.title')} onClose={cancel}>
+      <Text variant="strong">{names.join(', ')}</Text>
+      <Text>{t('account.adoption.body', { email, counts: countsText({ ...counts, profiles: 0 }, format) })}</Text>
+      {ownerEmail && <Text>{t('account.adoption.owner', { email: ownerEmail })}</Text>}
+      <Button
+        kind={ownerEmail ? 'secondary' : 'primary'}
+        label={t('account.adoption.add')}
+        onPress={() => answer('keep')}
+      />
+      <Button kind="secondary" label={t('account.removal.open')} onPress={() => setIsRemoving(true)} />
+      {!isNew && !ownerEmail && (
         <>
-          <Text>{t('account.safekeeping.otherAccount.body', { previous: question.previousEmail, email })}</Text>
-          <UnsentNote count={question.unsent} email={question.previousEmail} />
-          <Button kind="secondary" label={t('account.safekeeping.otherAccount.add')} onPress={() => answer('keep')} />
-          <Button kind="danger" label={t('account.safekeeping.signOut.remove')} onPress={() => answer('remove')} />
-        </>
-      )}
-      {question.about === 'ownLogbook' && (
-        <>
-          <Text>{t('account.safekeeping.ownLogbook.body', { email })}</Text>
-          <Button label={t('account.safekeeping.ownLogbook.merge')} onPress={() => answer('keep')} />
-          <Button
-            kind="secondary"
-            label={t('account.safekeeping.ownLogbook.useAccount')}
-            onPress={() => answer('remove')}
-          />
-          <Button
-            kind="danger"
-            label={t('account.safekeeping.ownLogbook.useDevice')}
-            onPress={() => answer('replaceAccount')}
-          />
-        </>
-      )}
-      {question.about === 'deletions' && (
-        <>
-          <Text>
-            {t('account.safekeeping.deletions.body', { email, counts: countsText(question.counts, format, null) })}
+          <Text variant="small" tone="muted">
+            {t('account.adoption.replaceHint')}
           </Text>
-          <Button label={t('account.safekeeping.deletions.keep')} onPress={() => answer('keep')} />
-          <Button
-            kind="danger"
-            label={t('account.safekeeping.deletions.send')}
-            onPress={() => answer('sendDeletions')}
-          />
+          <Button kind="danger" label={t('account.adoption.replace')} onPress={() => answer('replaceAccount')} />
         </>
       )}
-    </Dialog>
-  );
-}
-
-export function SignInQuestionDialog({ question, ...waiting }: WaitingSignIn): ReactNode {
-  const { t } = useTranslation();
-  const [wasOwn, setWasOwn] = useState<boolean>();
-  if (question.about !== 'earlierAccount') return <LogbookDialog {...waiting} question={question} />;
-
-  const { next } = question;
-  const finish = (isOwn: boolean, answer: LogbookAnswer = 'keep'): void =>
-    waiting.answer(isOwn ? { afterClaiming: answer } : answer);
-  if (next && wasOwn !== undefined)
-    return <LogbookDialog {...waiting} question={next} answer={(answer) => finish(wasOwn, answer)} />;
-
-  const reply = next ? setWasOwn : finish;
-  return (
-    <Dialog title={t('account.safekeeping.earlierAccount.title')} onClose={waiting.cancel}>
-      <Text>{t('account.safekeeping.earlierAccount.body', { email: waiting.email })}</Text>
-      <Button kind="secondary" label={t('account.safekeeping.earlierAccount.leave')} onPress={() => reply(false)} />
-      <Button kind="secondary" label={t('account.safekeeping.earlierAccount.claim')} onPress={() => reply(true)} />
     </Dialog>
   );
 }

@@ -1,58 +1,41 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UnsentNote } from '@/components/sync/UnsentNote';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
-import { useAccount, useSignOut, useUnsentCount } from '@/hooks/account/use-account';
+import { useAccount, useSignOut } from '@/hooks/account/use-account';
 
-function SignOutDialog({
-  email,
-  isSignedIn,
-  onClose,
-}: {
-  email: string;
-  isSignedIn: boolean;
-  onClose(): void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const signOut = useSignOut();
-  const unsent = useUnsentCount();
-  const leave = (logbook: 'keep' | 'remove'): void => {
-    onClose();
-    void signOut.run(logbook);
-  };
-  return (
-    <Dialog
-      title={t(isSignedIn ? 'account.safekeeping.signOut.title' : 'account.safekeeping.signOut.removeTitle')}
-      onClose={onClose}
-    >
-      <Text>
-        {isSignedIn ? t('account.safekeeping.signOut.body') : t('account.safekeeping.signOut.removeBody', { email })}
-      </Text>
-      <UnsentNote count={unsent} email={email} />
-      {isSignedIn && <Button label={t('account.safekeeping.signOut.keep')} onPress={() => leave('keep')} />}
-      <Button kind="danger" label={t('account.safekeeping.signOut.remove')} onPress={() => leave('remove')} />
-    </Dialog>
-  );
-}
+import { RemoveLogbookDialog } from './RemoveLogbookDialog';
 
 /** Once signed out, it still offers to take the account's logbook off the device. */
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const [isAsking, setIsAsking] = useState(false);
+  const signOut = useSignOut();
+  const [asking, setAsking] = useState<'signOut' | 'remove' | null>(null);
   if (!account) return null;
   const isSignedIn = account.session === 'active';
+  const close = (): void => setAsking(null);
+  const leave = (logbook: 'keep' | 'remove') => (): void => {
+    close();
+    void signOut.run(logbook);
+  };
   return (
     <>
       <Button
         kind="secondary"
-        label={t(isSignedIn ? 'account.signOut' : 'account.safekeeping.signOut.remove')}
-        onPress={() => setIsAsking(true)}
+        label={t(isSignedIn ? 'account.signOut' : 'account.removal.open')}
+        onPress={() => setAsking(isSignedIn ? 'signOut' : 'remove')}
       />
-      {isAsking && <SignOutDialog email={account.email} isSignedIn={isSignedIn} onClose={() => setIsAsking(false)} />}
+      {asking === 'signOut' && (
+        <Dialog title={t('account.safekeeping.signOut.title')} onClose={close}>
+          <Text>{t('account.safekeeping.signOut.body')}</Text>
+          <Button label={t('account.safekeeping.signOut.keep')} onPress={leave('keep')} />
+          <Button kind="secondary" label={t('account.removal.open')} onPress={() => setAsking('remove')} />
+        </Dialog>
+      )}
+      {asking === 'remove' && <RemoveLogbookDialog onRemove={leave('remove')} onClose={close} />}
     </>
   );
 }

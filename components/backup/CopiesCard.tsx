@@ -18,7 +18,7 @@ export function CopiesCard({ backups }: { backups: Backups }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const momentText = useMomentText();
-  const { copies, erase } = useCopies();
+  const { copies, erase, add } = useCopies();
   const [erasing, setErasing] = useState<Copy | null>(null);
   const factsOf = (copy: Copy): { when: string; counts: string } => ({
     when: momentText(copy.madeAt),
@@ -31,16 +31,18 @@ export function CopiesCard({ backups }: { backups: Backups }): ReactNode {
       {copies.map((copy) => (
         <View key={copy.id} testID="copy" className="gap-2 border-t border-divider pt-3">
           <View>
-            <Text variant="strong">{t('account.safekeeping.copies.madeAt', factsOf(copy))}</Text>
+            <Text variant="strong">
+              {t(`account.safekeeping.copies.${copy.holds === 'unsent' ? 'unsentAt' : 'madeAt'}`, factsOf(copy))}
+            </Text>
             <Text variant="small" tone="muted">
               {factsOf(copy).counts}
             </Text>
           </View>
           <Button
             kind="secondary"
-            label={t('account.safekeeping.copies.bringBack')}
+            label={t(`account.safekeeping.copies.${copy.holds === 'unsent' ? 'add' : 'bringBack'}`)}
             {...buttonState(backups, copy.id, 'restore')}
-            onPress={() => backups.open(copy)}
+            onPress={() => (copy.holds === 'unsent' ? add(copy) : backups.open(copy))}
           />
           <Button
             kind="quiet"

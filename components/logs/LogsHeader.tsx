@@ -4,18 +4,20 @@ import { View } from 'react-native';
 import { DueDoses } from '@/components/medicines/DueDoses';
 import { ReminderWarning } from '@/components/reminders/ScheduleBanners';
 import { LogbookNotices } from '@/components/sync/LogbookNotices';
+import { useIsStillFetching } from '@/hooks/sync/use-sync';
 import type { Profile } from '@/src/validators/records';
 
 import { type Summary, SummaryCard, TINTED_CARD } from './SummaryCard';
 
 /** What stands above the readings, or beside them on a tablet. Without readings there is no summary. */
 export function LogsHeader({ profile, summary }: { profile: Profile; summary?: Summary }): ReactNode {
+  const isWhole = !useIsStillFetching();
   return (
     <View>
       <ReminderWarning />
       <View className="gap-3 px-4 pt-3">
         <LogbookNotices />
-        {summary ? <SummaryCard profile={profile} {...summary} /> : <DueDoses className={TINTED_CARD} />}
+        {summary && isWhole ? <SummaryCard profile={profile} {...summary} /> : <DueDoses className={TINTED_CARD} />}
       </View>
     </View>
   );

@@ -6,17 +6,19 @@ import { RestoreDialog } from '@/components/backup/RestoreDialog';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { useIsSignedIn } from '@/hooks/account/use-account';
 import { useBackups } from '@/hooks/backup/use-backup';
 
-/** The ways to a logbook that exists already. The account's comes by signing in. */
+/** The ways to a logbook that exists already. */
 export function ReturningUser(): ReactNode {
   const { t } = useTranslation();
   const backups = useBackups();
+  const isSignedIn = useIsSignedIn();
   return (
     <Card title={t('profiles.onboarding.returning')}>
       <OnboardingAccount />
       {backups.places
-        .filter((place) => place !== 'account')
+        .filter((place) => place !== 'account' || isSignedIn)
         .map((place) => (
           <Button
             key={place}

@@ -22,8 +22,8 @@ export function UnitSettings(): ReactNode {
       <View className="gap-4 px-4 py-2">
         <UnitFields
           units={profile}
-          onGlucoseUnit={(glucoseUnit) => update(profile.id, { glucoseUnit })}
-          onWeightSystem={(weightSystem) => update(profile.id, { weightSystem })}
+          onGlucoseUnit={(glucoseUnit) => update(profile, { glucoseUnit })}
+          onWeightSystem={(weightSystem) => update(profile, { weightSystem })}
         />
       </View>
       <Row

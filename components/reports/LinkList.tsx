@@ -12,6 +12,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Pending } from '@/components/ui/Pending';
 import { Text } from '@/components/ui/Text';
 import { useLinkList } from '@/hooks/reports/use-link-list';
+import { useLinkSharing } from '@/hooks/reports/use-report-link';
 import { useMomentText } from '@/hooks/ui/use-moment-text';
 import type { ListedLink } from '@/src/validators/api';
 
@@ -19,6 +20,7 @@ export function LinkList(): ReactNode {
   const { t } = useTranslation();
   const momentText = useMomentText();
   const { links, withdrawal } = useLinkList();
+  const share = useLinkSharing();
   const [chosen, setChosen] = useState<ListedLink | null>(null);
   const close = (): void => {
     setChosen(null);
@@ -38,9 +40,13 @@ export function LinkList(): ReactNode {
           <View>
             <Text variant="strong">{link.name}</Text>
             <Text variant="small" tone="muted">
-              {t('account.links.until', { when: momentText(link.expiresAt) })}
+              {t('account.links.until', { made: momentText(link.madeAt), when: momentText(link.expiresAt) })}
+            </Text>
+            <Text variant="small" tone="secondary" selectable className="web:break-all">
+              {link.url ?? t('account.links.madeElsewhere')}
             </Text>
           </View>
+          {link.url && <Button kind="secondary" label={t('account.link.share')} onPress={() => share(link.url!)} />}
           <Button
             kind="secondary"
             label={t('account.links.withdraw')}

@@ -8,8 +8,13 @@ import { NamesakesOffer } from '@/components/profiles/NamesakesOffer';
 import { Banner } from '@/components/ui/Banner';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useCopies } from '@/hooks/backup/use-copies';
+import { useMayHaveConflicts } from '@/hooks/sync/use-conflicts';
 import { useNotices } from '@/hooks/sync/use-notices';
 import { useSyncTrouble } from '@/hooks/sync/use-sync';
+
+import { ConflictCard } from './ConflictCard';
+import { FetchingNotice } from './FetchingNotice';
 
 function SyncLine(): ReactNode {
   const { t } = useTranslation();
@@ -33,10 +38,20 @@ function SyncLine(): ReactNode {
 export const LogbookNotices = memo(function LogbookNotices(): ReactNode {
   const { t } = useTranslation();
   const notices = useNotices();
+  const mayHaveConflicts = useMayHaveConflicts();
+  const { copies } = useCopies();
   return (
     <>
       <SyncLine />
+      <FetchingNotice />
+      {mayHaveConflicts && <ConflictCard />}
       <NamesakesOffer />
+      {copies.some(({ holds }) => holds === 'unsent') && (
+        <Banner
+          message={t('account.safekeeping.copies.waiting')}
+          action={{ label: t('account.safekeeping.copies.review'), run: () => router.navigate('/settings/backup') }}
+        />
+      )}
       {notices.map(({ message, dismiss }, index) => (
         <Banner
           key={index}

@@ -17,9 +17,10 @@ import {
 import { beginSignIn, finishSignIn, type SignInAnswer } from '@/services/account/sign-in';
 import { defaultServer } from '@/services/api/default-server';
 import { type Account, accountKey, syncProgressKey } from '@/src/db/account/account';
-import { type SignInQuestion, unsentRecords } from '@/src/db/account/ownership';
+import { type SignInQuestion, countUnsent } from '@/src/db/account/ownership';
+import { mayHaveQueued } from '@/src/db/sync/outbox';
 import { passwordFormSchema, signInFormSchema, type SignInValues } from '@/src/validators/account/account-form';
-import { countRecords, RECORD_KINDS } from '@/src/validators/record-sets';
+import { RECORD_KINDS } from '@/src/validators/record-sets';
 
 /** The account that this device last used, whether or not it is still signed in. */
 export const useAccount = (): Account | null => useStoreValue((store) => store.device.get(accountKey));
@@ -29,6 +30,7 @@ export const useIsSignedIn = (): boolean => useAccount()?.session === 'active';
 export interface WaitingSignIn {
   question: SignInQuestion;
   email: string;
+  isNew: boolean;
   answer(answer: SignInAnswer): void;
   cancel(): void;
 }
@@ -46,7 +48,7 @@ export function useSignInForm(isNew: boolean): { form: Form<SignInValues>; waiti
     describeFailure: accountFailureText,
     async save(values) {
       const session = await openSession(values, isNew);
-      const question = await beginSignIn(store, session, isNew);
+      const question = await beginSignIn(store, session);
       if (question) setAsked({ session, question });
       else await takeUpSession(store, session);
     },
@@ -61,6 +63,7 @@ export function useSignInForm(isNew: boolean): { form: Form<SignInValues>; waiti
     waiting: {
       question: asked.question,
       email: asked.session.email,
+      isNew,
       answer(answer) {
         close();
         void finishing.run([store, asked.session, answer]);
@@ -78,16 +81,17 @@ export function useSignOut(): Action<'keep' | 'remove', void> {
   return useAction((logbook) => (logbook === 'keep' ? signOut(store) : signOutAndRemove(store)));
 }
 
-/** How many records the account may lack. */
-export function useUnsentCount(): number {
+/** How many changes only this device has. Undefined until that is known. */
+export function useUnsentCount(): number | undefined {
   const syncedAt = useStoreValue(({ device }) => device.get(syncProgressKey).lastSyncAt);
+  const hasQueued = useStoreValue(mayHaveQueued);
   const unsent = useStoreQuery({
     kinds: RECORD_KINDS,
     subject: ['unsent'],
-    view: [syncedAt],
-    load: async (store) => countRecords(await unsentRecords(store)),
+    view: [syncedAt, hasQueued],
+    load: countUnsent,
   });
-  return unsent.status === 'ready' ? unsent.data : 0;
+  return unsent.status === 'ready' ? unsent.data : undefined;
 }
 
 export function useAccountDeletionForm(): Form<{ password: string }> {

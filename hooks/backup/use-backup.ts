@@ -8,11 +8,12 @@ import { accountPlace, cloudPlace, filePlace, summaryOf } from '@/services/backu
 import { platformCloud } from '@/services/backup/platform-cloud';
 import { restore } from '@/services/backup/restore';
 import type { ReplacingPlace } from '@/services/backup/types';
+import { isStillFetching } from '@/src/db/account/account';
 import { backupText, currentBackup } from '@/src/db/backup/backups';
 import { type Copy, readCopy } from '@/src/db/backup/copies';
 import { t } from '@/src/i18n';
 import type { BackupSummary } from '@/src/validators/api';
-import { type BackupFile, parseBackup } from '@/src/validators/backup/backup';
+import { BackupError, type BackupFile, parseBackup } from '@/src/validators/backup/backup';
 
 export type PlaceName = 'account' | 'file' | 'icloud' | 'android';
 /** A place, or the id of a copy on this device. */
@@ -74,6 +75,7 @@ export function useBackups(): Backups {
       void task.run({ at, doing: 'backUp', work: write });
     }
     async function work(signal: AbortSignal): Promise<void> {
+      if (isStillFetching(store)) throw new BackupError('stillFetching');
       const old = await placeNamed(at, signal).held();
       if (old) setOverwriting({ old, fresh: summaryOf(await currentBackup(store)), confirm, cancel });
       else await write(signal);

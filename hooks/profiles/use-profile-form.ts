@@ -4,8 +4,8 @@ import { type Form, useForm } from '@/hooks/forms/use-form';
 import { useStore } from '@/hooks/storage/use-store';
 import { newId } from '@/services/ids';
 import { regionUnits } from '@/services/locale';
-import { addProfile, updateProfile } from '@/src/db/profiles/profiles';
-import { bringBackIfDeleted } from '@/src/db/profiles/recovery';
+import { addProfile } from '@/src/db/profiles/add';
+import { updateProfile } from '@/src/db/profiles/profiles';
 import { DEFAULT_TARGETS } from '@/src/domain/readings/bands';
 import { profileFormSchema, type ProfileFormValues } from '@/src/validators/profiles/profile-form';
 import type { Profile } from '@/src/validators/records';
@@ -16,6 +16,7 @@ import { useActiveProfileIfAny, useProfiles } from './use-profiles';
 export function useProfileForm(profile?: Profile): Form<ProfileFormValues> {
   const store = useStore();
   const active = useActiveProfileIfAny();
+  const [opened] = useState(profile);
   const [id] = useState(() => profile?.id ?? newId());
   const { glucoseUnit, weightSystem } = profile ?? active ?? regionUnits;
   const others = useProfiles().filter((other) => other.id !== id && other.name !== profile?.name);
@@ -24,10 +25,9 @@ export function useProfileForm(profile?: Profile): Form<ProfileFormValues> {
     schema: profileFormSchema(others.map((other) => other.name)),
     stored: profile,
     async save(fields, changed) {
-      if (!profile)
+      if (!opened)
         return addProfile(store, { id, ...fields, ...DEFAULT_TARGETS, createdAt: Date.now(), deleted: false });
-      await bringBackIfDeleted(store, profile);
-      return updateProfile(store, id, changed);
+      return updateProfile(store, opened, changed);
     },
   });
 }

@@ -23,7 +23,7 @@ export function useProfiles(): Profile[] {
 
 interface ProfileActions {
   activate(id: string): void;
-  update(id: string, fields: Partial<Profile>): void;
+  update(profile: Profile, fields: Partial<Profile>): void;
   remove(id: string): Promise<void>;
 }
 
@@ -32,7 +32,7 @@ export function useProfileActions(): ProfileActions {
   const { showFailure } = useToast();
   return {
     activate: (id) => void store.setDeviceValue(activeProfileKey, id).catch(showFailure),
-    update: (id, fields) => void updateProfile(store, id, fields).catch(showFailure),
+    update: (profile, fields) => void updateProfile(store, profile, fields).catch(showFailure),
     remove: (id) => deleteProfile(store, id),
   };
 }

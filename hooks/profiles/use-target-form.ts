@@ -4,7 +4,6 @@ import { type Form, useForm } from '@/hooks/forms/use-form';
 import { useStore } from '@/hooks/storage/use-store';
 import { format } from '@/services/locale';
 import { updateProfile } from '@/src/db/profiles/profiles';
-import { bringBackIfDeleted } from '@/src/db/profiles/recovery';
 import { glucoseScales } from '@/src/domain/readings/units';
 import {
   targetFieldsOf,
@@ -25,10 +24,7 @@ export function useTargetForm(current: Profile): Form<TargetFormValues> & { unit
     initial,
     schema: targetFormSchema(profile, initial),
     stored: targetFieldsOf(profile),
-    async save(_targets, changed) {
-      await bringBackIfDeleted(store, current);
-      await updateProfile(store, profile.id, (newest) => targetsWith(newest, changed));
-    },
+    save: (_targets, changed) => updateProfile(store, profile, targetsWith(profile, changed)),
   });
   return { ...form, unit: scale.symbol };
 }

@@ -5,6 +5,7 @@ import { accountFailureText } from '@/services/account/failure-text';
 import { withSession } from '@/services/account/session';
 import type { OutgoingFile } from '@/services/files/types';
 import { sendText } from '@/services/share/share-text';
+import { rememberLink } from '@/src/db/reports/links';
 import { t } from '@/src/i18n';
 
 interface ReportLink {
@@ -13,24 +14,29 @@ interface ReportLink {
   create(): void;
 }
 
-export function useReportLink(profileId: string, makeFile: () => Promise<OutgoingFile>): ReportLink {
-  const store = useStore();
+export function useLinkSharing(): (url: string, onShared?: () => void) => void {
   const toast = useToast();
-  const upload = useAction(() => withSession(store, async (api) => api.storeReport(await makeFile(), profileId)), {
-    describeFailure: accountFailureText,
-  });
-  const { result: url, reset: close } = upload;
-
-  // Sharing is a second tap, because a browser allows it only straight after one.
-  const share = (text: string): void =>
-    void sendText(text).then((outcome) => {
-      close();
+  return (url, onShared) =>
+    void sendText(url).then((outcome) => {
+      onShared?.();
       if (outcome === 'copied') toast.show({ message: t('account.link.copied') });
     }, toast.showFailure);
+}
 
+export function useReportLink(profileId: string, makeFile: () => Promise<OutgoingFile>): ReportLink {
+  const store = useStore();
+  const share = useLinkSharing();
+  async function makeLink(): Promise<string> {
+    const link = await withSession(store, async (api) => api.storeReport(await makeFile(), profileId));
+    await rememberLink(store, link);
+    return link.url;
+  }
+  const upload = useAction(makeLink, { describeFailure: accountFailureText });
+  const { result: url, reset: close } = upload;
   return {
     isBusy: upload.isBusy,
     create: () => void upload.run(),
-    link: url === undefined ? null : { url, close, share: () => share(url) },
+    // Sharing is a second tap, because a browser allows it only straight after one.
+    link: url === undefined ? null : { url, close, share: () => share(url, close) },
   };
 }

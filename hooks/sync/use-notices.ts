@@ -6,10 +6,9 @@ import type { Store } from '@/src/db/store';
 import { dismissNotice, type Notice, noticesKey } from '@/src/db/sync/notices';
 import { dayOfMoment, minuteOfDay, wallTimeOf } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
-import { amountOf } from '@/src/i18n/count-text';
 import { glucoseText } from '@/src/i18n/glucose-text';
 
-/** Null once the profile that it is about has gone. */
+/** Null once the profile that it is about has gone. A conflict has a card of its own. */
 function noticeText(notice: Notice, store: Store): string | null {
   const named = (id: string) => store.profiles.live.find((profile) => profile.id === id);
   switch (notice.about) {
@@ -31,10 +30,12 @@ function noticeText(notice: Notice, store: Store): string | null {
       ];
       return t('account.safekeeping.notice.editReplaced', { name: profile.name, reading: parts.join(', ') });
     }
+    case 'conflict':
+      return null;
     default:
       return t(`account.safekeeping.notice.${notice.about}`, {
-        changes: amountOf('changes', notice.count, format),
-        entries: amountOf('entries', notice.count, format),
+        count: notice.count,
+        shown: format.number(notice.count),
       });
   }
 }

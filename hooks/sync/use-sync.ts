@@ -9,6 +9,7 @@ import { useIsOverlayOpen } from '@/hooks/ui/use-open-overlays';
 import { accountFailureText } from '@/services/account/failure-text';
 import { syncQuietly, syncStatus } from '@/services/sync/runner';
 import { keepSyncing } from '@/services/sync/triggers';
+import { isStillFetching } from '@/src/db/account/account';
 import { mayHaveQueued } from '@/src/db/sync/outbox';
 
 /** Keeps the logbook in sync while signed in. Says whether the server has ended the session since the app opened. */
@@ -56,6 +57,8 @@ export function useSyncTrouble(): 'error' | 'slow' | 'expired' | null {
   });
   return session === 'expired' ? session : session === 'active' ? state : null;
 }
+
+export const useIsStillFetching = (): boolean => useStoreValue(isStillFetching);
 
 export function useSyncNow(): { isBusy: boolean; run(): void } {
   const store = useStore();

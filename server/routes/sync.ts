@@ -8,7 +8,7 @@ import { HttpError } from '../errors';
 import { exchange, type Page } from '../sync/exchange';
 import { countJsonValues } from '../sync/json-size';
 
-// A full page of the largest records that the schemas allow is under 9 MB, and holds under 150,000 values.
+// A device whose page is refused as too large sends smaller ones.
 const MAX_SYNC_BYTES = 10_000_000;
 const MAX_SYNC_VALUES = 200_000;
 
@@ -24,7 +24,7 @@ function replyBytes({ lastSyncAt, hasMore, stored }: Page): Buffer {
 
 function parsePage(json: Buffer): unknown {
   if (json.length > 2 * MAX_SYNC_VALUES && countJsonValues(json) > MAX_SYNC_VALUES) {
-    throw new HttpError('badRequest', 'This is more than a page of records');
+    throw new HttpError('tooLarge', 'This is more than a page of records');
   }
   try {
     return JSON.parse(json.toString());

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
-import { compareVersions } from '@/src/domain/sync/merge';
+import { isSame } from '@/src/domain/sync/content';
+import { mergedVersions } from '@/src/domain/sync/merge';
 import { parseRecord, RECORD_KINDS } from '@/src/validators/record-sets';
 import type { AnyRecord, RecordKind, Records } from '@/src/validators/records';
 
@@ -38,15 +39,15 @@ interface Change extends SentRecord {
  */
 const tableOf = (rows: string[][]) => sql`json_each(${JSON.stringify({ ...rows })})`;
 
-function newestOfEach(changes: Records): SentRecord[] {
-  const newest = new Map<string, SentRecord>();
+function oneOfEach(changes: Records): SentRecord[] {
+  const byId = new Map<string, SentRecord>();
   for (const kind of RECORD_KINDS) {
     for (const record of changes[kind]) {
-      const other = newest.get(kind + record.id);
-      if (!other || compareVersions(record, other.record) > 0) newest.set(kind + record.id, { kind, record });
+      const other = byId.get(kind + record.id);
+      byId.set(kind + record.id, { kind, record: other ? mergedVersions(kind, other.record, record) : record });
     }
   }
-  return [...newest.values()];
+  return [...byId.values()];
 }
 
 async function withStoredVersions(tx: Db, accountId: string, sent: SentRecord[]): Promise<Change[]> {
@@ -62,13 +63,12 @@ async function withStoredVersions(tx: Db, accountId: string, sent: SentRecord[])
   return sent.map(({ kind, record }, index) => ({ kind, record, storedBody: bodies.get(index) ?? null }));
 }
 
-/** Positive when the sent version wins. */
-function compareWithStored({ kind, record, storedBody }: Change): number {
-  if (storedBody === null) return 1;
-  const stored = JSON.parse(storedBody) as AnyRecord;
-  // A tie goes by content, and a row from an earlier release lacks the fields that its schema has since given defaults.
-  const parsed = stored.updatedAt === record.updatedAt ? parseRecord(kind, stored).data : undefined;
-  return compareVersions(record, parsed ?? stored);
+/** A row from an earlier release lacks the fields that its schema has since given defaults. */
+function storedVersion({ kind, record, storedBody }: Change): AnyRecord | undefined {
+  if (storedBody === null) return undefined;
+  const stored = parseRecord(kind, JSON.parse(storedBody)).data;
+  if (!stored) throw new Error(`Stored record ${record.id} is not valid`);
+  return stored;
 }
 
 /** A second device may send a deletion that the server has had for years. */
@@ -110,19 +110,21 @@ async function commit(tx: Db, account: LockedAccount, quotaBytes: number, change
   return latest;
 }
 
-/** Stores the sent records that beat the stored versions, and gives the stored versions that beat the others. */
+/** Merges the sent records with the stored ones, and gives the results that differ from what was sent. */
 export async function storeChanges(
   tx: Db,
   account: LockedAccount,
   quotaBytes: number,
   sent: Records,
-): Promise<{ latest: Head; newerStored: StoredRecords[] }> {
-  const newerSent: Change[] = [];
-  const newerStored: StoredRecords[] = [];
-  for (const change of await withStoredVersions(tx, account.id, newestOfEach(sent))) {
-    const order = compareWithStored(change);
-    if (order > 0) newerSent.push(change);
-    if (order < 0) newerStored.push({ kind: change.kind, json: change.storedBody as string });
+): Promise<{ latest: Head; differing: StoredRecords[] }> {
+  const changes: Change[] = [];
+  const differing: StoredRecords[] = [];
+  for (const change of await withStoredVersions(tx, account.id, oneOfEach(sent))) {
+    const { kind } = change;
+    const stored = storedVersion(change);
+    const record = stored ? mergedVersions(kind, stored, change.record) : change.record;
+    if (record !== stored) changes.push({ ...change, record });
+    if (!isSame(record, change.record)) differing.push({ kind, json: JSON.stringify(record) });
   }
-  return { latest: newerSent.length > 0 ? await commit(tx, account, quotaBytes, newerSent) : account, newerStored };
+  return { latest: changes.length > 0 ? await commit(tx, account, quotaBytes, changes) : account, differing };
 }

@@ -49,8 +49,8 @@ export async function exchange(db: Db, caller: Caller, { lastSyncAt, changes }: 
   if (countRecords(changes) === 0) return readPage(db, accountId, start, caller.head, caller);
 
   return withAccountLocked(db, accountId, async (tx, account) => {
-    const { latest, newerStored } = await storeChanges(tx, account, quotaBytes, changes);
+    const { latest, differing } = await storeChanges(tx, account, quotaBytes, changes);
     const page = await readPage(tx, accountId, start, account.head, latest);
-    return { ...page, stored: [...page.stored, ...newerStored] };
+    return { ...page, stored: [...page.stored, ...differing] };
   });
 }

@@ -1,8 +1,8 @@
 import { JSONParser, type ParsedElementInfo } from '@streamparser/json';
 
 import type { BackupSummary } from '@/src/validators/api';
-import { BACKUP_VERSION, BackupError, parseBackup } from '@/src/validators/backup/backup';
-import { byKind, parseRecord, RECORD_KINDS } from '@/src/validators/record-sets';
+import { BACKUP_VERSION, BackupError, hasOrderedTargets, parseBackup } from '@/src/validators/backup/backup';
+import { byKind, isLiveRecord, parseRecord, RECORD_KINDS } from '@/src/validators/record-sets';
 import type { RecordKind } from '@/src/validators/records';
 
 import { HttpError } from '../errors';
@@ -71,9 +71,10 @@ export class BackupChecker {
     const { data: record, error } = parseRecord(kind, value);
     if (!record)
       throw invalid(`${[kind, list.ids.size, ...error.issues[0].path].join('.')}: ${error.issues[0].message}`);
+    if ('targetLowMgdl' in record && !hasOrderedTargets(record)) throw invalid(`${record.id} has a target upside down`);
     if (list.ids.has(record.id)) throw invalid(`${record.id} is there twice`);
     list.ids.add(record.id);
-    if (!record.deleted) list.liveCount += 1;
+    if (isLiveRecord(record)) list.liveCount += 1;
     if ('profileId' in record) this.ownerIds.add(record.profileId);
   }
 }

@@ -20,7 +20,7 @@ export async function openSession({ server, ...credentials }: SignInValues, isNe
   return { server, email: credentials.email, ...(await (isNew ? api.signUp(credentials) : api.signIn(credentials))) };
 }
 
-/** `choice` answers the `logbookQuestion`, where there is one. */
+/** `choice` answers the `signInQuestion`, where there is one. */
 export async function takeUpSession(store: Store, session: NewSession, choice: SignInChoice = 'keep'): Promise<void> {
   const { token, ...account } = session;
   await secrets.set(TOKEN, token);

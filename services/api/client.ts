@@ -11,6 +11,7 @@ import {
   namedVersionSchema,
   outdatedSide,
   type PasswordChange,
+  type ReportLink,
   reportLinkSchema,
   type Session,
   sessionSchema,
@@ -22,10 +23,7 @@ import { SCHEMA_VERSION } from '@/src/validators/records';
 
 import { ApiError, type Call, readReply, request } from './request';
 
-/** Some other site's page in reply must not count as done. */
-function requireNoContent(reply: string): void {
-  if (reply !== '') throw new ApiError('notOurServer');
-}
+const NO_CONTENT = 204;
 
 /** The backend's routes. */
 export class Api {
@@ -45,15 +43,15 @@ export class Api {
   }
 
   async signOut(): Promise<void> {
-    await this.post('/auth/logout', {});
+    await this.post('/auth/logout', {}, NO_CONTENT);
   }
 
   async changePassword(change: PasswordChange): Promise<void> {
-    requireNoContent(await this.post('/auth/password', change));
+    await this.post('/auth/password', change, NO_CONTENT);
   }
 
   async deleteAccount(password: string): Promise<void> {
-    await this.post('/auth/delete', { password });
+    await this.post('/auth/delete', { password }, NO_CONTENT);
   }
 
   async sync(page: SyncRequest): Promise<SyncReply> {
@@ -67,7 +65,7 @@ export class Api {
   }
 
   async putBackup(text: string): Promise<void> {
-    requireNoContent(await this.send({ method: 'PUT', path: '/backup', body: text, isLarge: true }));
+    await this.send({ method: 'PUT', path: '/backup', body: text, isLarge: true, status: NO_CONTENT });
   }
 
   getBackup(): Promise<string> {
@@ -78,12 +76,13 @@ export class Api {
     return readReply(await this.send({ method: 'GET', path: '/backup/summary' }), backupSummarySchema);
   }
 
-  /** Gives the whole address of the stored file. The link ends with its profile. */
-  async storeReport({ name, mimeType, content }: OutgoingFile, profileId?: string): Promise<string> {
+  /** Its `url` is the whole address. The link ends with its profile. */
+  async storeReport({ name, mimeType, content }: OutgoingFile, profileId?: string): Promise<ReportLink> {
     if (content.length > MAX_REPORT_BYTES) throw new ApiError('tooLarge');
     const path = `/media?name=${encodeURIComponent(name)}${profileId ? `&profileId=${profileId}` : ''}`;
     const reply = await this.send({ method: 'POST', path, body: content, mimeType, isLarge: true });
-    return this.server + readReply(reply, reportLinkSchema).url;
+    const link = readReply(reply, reportLinkSchema);
+    return { ...link, url: this.server + link.url };
   }
 
   async listLinks(): Promise<ListedLink[]> {
@@ -91,7 +90,7 @@ export class Api {
   }
 
   async withdrawLink(id: string): Promise<void> {
-    requireNoContent(await this.send({ method: 'DELETE', path: `/links/${id}` }));
+    await this.send({ method: 'DELETE', path: `/links/${id}`, status: NO_CONTENT });
   }
 
   async findDrugs(prefix: string): Promise<Drug[]> {
@@ -99,8 +98,8 @@ export class Api {
     return readReply(reply, drugListSchema).drugs;
   }
 
-  private post(path: string, value: object): Promise<string> {
-    return this.send({ method: 'POST', path, body: JSON.stringify(value) });
+  private post(path: string, value: object, status?: number): Promise<string> {
+    return this.send({ method: 'POST', path, body: JSON.stringify(value), status });
   }
 
   private send(call: Call): Promise<string> {

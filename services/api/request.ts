@@ -22,6 +22,8 @@ export interface Call {
   mimeType?: string;
   /** A whole backup or report, which may take minutes. */
   isLarge?: boolean;
+  /** Required of a reply that has no body to check: some other site's page must not count as done. */
+  status?: number;
   signal?: AbortSignal;
 }
 
@@ -48,6 +50,7 @@ export async function request(server: string, token: string | null, call: Call):
     .catch(() => Promise.reject(new ApiError('unreachable')))
     .finally(() => clearTimeout(timer));
   if (!ok) throw new ApiError(errorReplySchema.safeParse(parsedJson(text)).data?.error ?? failureOfStatus(status));
+  if (status !== (call.status ?? status)) throw new ApiError('notOurServer');
   return text;
 }
 

@@ -4,14 +4,7 @@ import { startSyncOver, syncProgressKey } from '@/src/db/account/account';
 import { recheckProfiles } from '@/src/db/profiles/recovery';
 import type { Store } from '@/src/db/store';
 import { takeIn } from '@/src/db/sync/incoming';
-import {
-  acknowledge,
-  mayHaveQueued,
-  type OutboxPage,
-  type OutboxPart,
-  queueEverything,
-  readOutbox,
-} from '@/src/db/sync/outbox';
+import { mayHaveQueued, type OutboxPage, type OutboxPart, queueEverything, readOutbox } from '@/src/db/sync/outbox';
 import { RECORDS_PER_PAGE } from '@/src/validators/api';
 
 type SyncApi = Pick<Api, 'sync'>;
@@ -25,11 +18,12 @@ async function exchangePage(store: Store, api: SyncApi, readPage: () => Promise<
   return store.write(async (transaction) => {
     // A restore, a repair or another account has started over meanwhile, and this reply belongs to what came before.
     if (store.device.get(syncProgressKey) !== progress) return true;
+    await transaction.setQueued(sent.records, false);
     await takeIn(store, transaction, changes);
-    await acknowledge(transaction, sent.records);
+    await transaction.tidyOutbox();
     const isCaughtUp = !hasMore && !sent.isFull && sent.isWhole;
     if (lastSyncAt !== progress.lastSyncAt || (isCaughtUp && progress.catchingUp)) {
-      transaction.setDeviceValue(syncProgressKey, isCaughtUp ? { lastSyncAt } : { ...progress, lastSyncAt });
+      transaction.setDeviceValue(syncProgressKey, isCaughtUp ? { lastSyncAt } : { ...progress, lastSyncAt, hasMore });
     }
     return hasMore || sent.isFull;
   });
@@ -39,7 +33,7 @@ async function exchangePage(store: Store, api: SyncApi, readPage: () => Promise<
 export async function exchangeChanges(store: Store, api: SyncApi, pageSize = RECORDS_PER_PAGE): Promise<void> {
   async function exchangeAll(part: OutboxPart = 'all'): Promise<void> {
     while (await exchangePage(store, api, () => readOutbox(store, pageSize, part)));
-    await store.write((transaction) => recheckProfiles(store, transaction));
+    await recheckProfiles(store);
   }
 
   try {
@@ -49,6 +43,7 @@ export async function exchangeChanges(store: Store, api: SyncApi, pageSize = REC
     if (failedWith(error, 'unknownMark')) await store.write((transaction) => startSyncOver(transaction));
     // A full account still takes deletions, which may make room, and still gives what other devices sent.
     else if (failedWith(error, 'accountFull')) await exchangeAll('deletions');
+    else if (failedWith(error, 'tooLarge') && pageSize > 1) return exchangeChanges(store, api, Math.ceil(pageSize / 4));
     else if (failedWith(error, 'diskFull')) await exchangeAll('nothing');
     else throw error;
     await exchangeAll();

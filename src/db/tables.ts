@@ -39,6 +39,17 @@ export class Tables implements TableOfEachKind {
     return this[kind] as Table<AnyRecord>;
   }
 
+  /** The profile that holds this one's records: itself, unless it has been merged into another. */
+  ownerAfterMerges(profileId: string): string {
+    const passed = new Set<string>();
+    let id = profileId;
+    // Only a backup that was edited by hand could lead in a circle.
+    for (let next: string | undefined = id; next && !passed.has(next); next = this.profiles.get(id)?.mergedInto) {
+      passed.add((id = next));
+    }
+    return id;
+  }
+
   private smallTable<Kind extends RecordKind>(kind: Kind): SmallTable<RecordOf<Kind>> {
     return new SmallTable<RecordOf<Kind>>(kind, recordKinds[kind].schema, this.disk);
   }

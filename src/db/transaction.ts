@@ -1,5 +1,5 @@
 import { withoutContent } from '@/src/validators/record-kinds';
-import { RECORD_KINDS, recordsBy } from '@/src/validators/record-sets';
+import { isLiveRecord, RECORD_KINDS, recordsBy } from '@/src/validators/record-sets';
 import type { AnyRecord, RecordKind, RecordOf, Records, Unstamped } from '@/src/validators/records';
 
 import { type DeviceKey, FILE_PREFIX } from './engine/device-values';
@@ -22,8 +22,9 @@ export class Transaction {
   /** Adds or replaces records as edits made on this device: stamped, and queued for sync. */
   async save(edits: Edits, stamp = asEdit(this.store.now())): Promise<void> {
     await this.put(edits as Partial<Records>, (incoming, held, kind) => {
-      if ('profileId' in incoming && !incoming.deleted) this.requireProfile(incoming.profileId);
-      return stamp(incoming, held, kind);
+      if (!('profileId' in incoming) || incoming.deleted) return stamp(incoming, held, kind);
+      const profileId = this.ownerFor(incoming.profileId);
+      return stamp(profileId === incoming.profileId ? incoming : { ...incoming, profileId }, held, kind);
     });
   }
 
@@ -107,10 +108,12 @@ export class Transaction {
     return writes;
   }
 
-  /** What is saved to a deleted profile would be on no screen. */
-  private requireProfile(id: string): void {
-    if (!this.store.profiles.get(id)?.deleted) return;
-    const isBack = this.writes.get('profiles')?.changed.some((profile) => profile.id === id && !profile.deleted);
-    if (!isBack) throw new StoreError('profileGone', id);
+  /** What is saved to a deleted or merged profile would be on no screen. */
+  private ownerFor(profileId: string): string {
+    const stored = this.store.profiles.get(profileId);
+    if (!stored || isLiveRecord(stored)) return profileId;
+    const id = this.store.ownerAfterMerges(profileId);
+    if (this.store.profiles.get(id)?.deleted) throw new StoreError('profileGone', id);
+    return id;
   }
 }

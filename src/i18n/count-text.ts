@@ -13,6 +13,3 @@ export function countsText(
     .map((kind) => t(`account.restore.count.${kind}`, { count: counts[kind], shown: format.number(counts[kind]) }))
     .join(', ');
 }
-
-export const amountOf = (what: 'changes' | 'entries', count: number, format: Formatter): string =>
-  t(`account.safekeeping.${what}`, { count, shown: format.number(count) });

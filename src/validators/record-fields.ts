@@ -20,11 +20,29 @@ export const within = ({ min, max }: { min: number; max: number }): z.ZodNumber 
 export const weightKg = within(storedLimits(weightScales));
 export const note = z.string().max(MAX_NOTE_LENGTH);
 
+export const MAX_EDITS = 200;
+
+const editSchema = z.strictObject({
+  id: z.string().max(40),
+  at: instantSchema,
+  automatic: z.literal(true).optional(),
+  /** Those that the record still has from this edit: see `partsOf`. */
+  parts: z.array(z.string().max(40)).max(50),
+  /** By part, the values that it set and that lost to an edit which had not seen them. */
+  outvoted: z.record(z.string().max(40), z.record(z.string(), z.unknown())).optional(),
+});
+export type Edit = z.infer<typeof editSchema>;
+
+/** What tells one version of a record from another. Every other field is content, and is merged. */
 export const synced = {
   id: idSchema,
   updatedAt: instantSchema,
   deleted: z.boolean(),
-  /** On a deletion, and on a row imported again after one: the `updatedAt` of the version that was deleted. */
+  /** Absent until the record is first changed. Read it through `editsOf`. */
+  edits: z.array(editSchema).max(MAX_EDITS).readonly().optional(),
+  /** On a record without `edits`: no person typed it. */
+  automatic: z.literal(true).optional(),
+  /** Written only by release 0.3.0: the `updatedAt` of the version that was deleted. */
   deletedVersion: instantSchema.optional(),
 };
 

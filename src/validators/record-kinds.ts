@@ -1,8 +1,10 @@
 import { PILL_DEFAULTS } from '@/src/domain/medicines/pill-history';
 import { DEFAULT_TARGETS } from '@/src/domain/readings/bands';
-import { PERIODS } from '@/src/domain/readings/periods';
+import { PERIODS, SERIES } from '@/src/domain/readings/periods';
+import { folded } from '@/src/domain/profiles/namesakes';
+import { glucoseScales, shownValue } from '@/src/domain/readings/units';
 import { DAILY } from '@/src/domain/reminders/recurrence';
-import { DAY_MS, dayOf, dayOfMoment, wallTimeOf } from '@/src/domain/time/wall-clock';
+import { DAY_MS, dayOf, dayOfMoment, MINUTE_MS, wallTimeOf } from '@/src/domain/time/wall-clock';
 
 import { entryKind } from './entries/entry-kind';
 import { AS_IS, type KindRules } from './kind-rules';
@@ -41,12 +43,21 @@ export const recordKinds: { [Kind in RecordKind]: KindRules<RecordOf<Kind>> } = 
       ...DEFAULT_TARGETS,
       createdAt: 0,
     }),
+    merging: {
+      together: [['targetLowMgdl', 'targetHighMgdl']],
+      byKey: { mealTargets: SERIES },
+      quiet: ['createdAt', 'revivedAt', 'mergedInto'],
+    },
   },
   pills: {
     schema: recordSchemas.pills,
     sinceVersion: 1,
     blank: ({ profileId }) => ({ ...PILL_DEFAULTS, profileId, name: NO_NAME, active: false }),
     keptWhenDeleted: ['name', 'dose', 'formerLabels', 'formerSchedules'],
+    merging: {
+      together: [['repeatDays', 'interval', 'firstDate', 'lastDate']],
+      quiet: ['labelRef', 'formerLabels', 'formerSchedules'],
+    },
   },
   reminders: {
     schema: recordSchemas.reminders,
@@ -64,6 +75,11 @@ export const recordKinds: { [Kind in RecordKind]: KindRules<RecordOf<Kind>> } = 
       pillId: null,
     }),
     keptWhenDeleted: ['history'],
+    merging: { together: [['repeatDays', 'interval', 'firstDate', 'lastDate', 'date']], quiet: ['pillId', 'history'] },
+    twins: {
+      keyOf: ({ type, title, time, pillId }) => (pillId ? null : `${type} ${time} ${folded(title)}`),
+      compared: ['title'],
+    },
   },
   readings: {
     schema: recordSchemas.readings,
@@ -84,6 +100,22 @@ export const recordKinds: { [Kind in RecordKind]: KindRules<RecordOf<Kind>> } = 
       healthSampleId: reading.healthSampleId,
     }),
     upgrade: withJoinedWeightField,
+    merging: {
+      together: [
+        ['takenAt', 'utcOffsetMinutes'],
+        ['glucoseMgdl', 'offScale'],
+        ['weightKg', 'joinedWeightKg'],
+        ['pillIds', 'pillLabels'],
+      ],
+      quiet: ['source', 'healthSampleId'],
+    },
+    twins: {
+      keyOf: (reading, { glucoseUnit }) =>
+        `${Math.floor(wallTimeOf(reading) / MINUTE_MS)} ${reading.period} ${reading.offScale ?? shownValue(reading.glucoseMgdl, glucoseScales[glucoseUnit])}`,
+      compared: ['takenAt', 'glucoseMgdl'],
+      // An imported reading's id spells out its row, with the profile's digits in the middle.
+      rowOf: ({ id, source }) => (source === 'csv' ? id.slice(0, 13) + id.slice(32) : null),
+    },
     paging: {
       wallTimeOf,
       columns: {
@@ -100,6 +132,8 @@ export const recordKinds: { [Kind in RecordKind]: KindRules<RecordOf<Kind>> } = 
         offScale: AS_IS,
         joinedWeightKg: AS_IS,
         pillLabels: AS_IS,
+        automatic: AS_IS,
+        edits: AS_IS,
       },
     },
   },
@@ -115,6 +149,12 @@ export const recordKinds: { [Kind in RecordKind]: KindRules<RecordOf<Kind>> } = 
       answer: 'skipped',
       answeredAt: 0,
     }),
+    merging: {
+      together: [['answer', 'name', 'dose']],
+      quiet: ['sourceId', 'dueWallTime', 'answeredAt'],
+      rank: ({ answer }) => (answer === 'taken' ? 1 : 0),
+      hasDerivedIds: true,
+    },
     paging: {
       wallTimeOf: ({ dueWallTime }) => dueWallTime,
       columns: {
@@ -125,6 +165,8 @@ export const recordKinds: { [Kind in RecordKind]: KindRules<RecordOf<Kind>> } = 
         answer: DOSE_ANSWERS,
         answeredAt: AS_IS,
         deletedVersion: AS_IS,
+        automatic: AS_IS,
+        edits: AS_IS,
       },
     },
   },
@@ -133,8 +175,14 @@ export const recordKinds: { [Kind in RecordKind]: KindRules<RecordOf<Kind>> } = 
 
 /** The record as deleted, with none of its content. */
 export function blanked<Kind extends RecordKind>(kind: Kind, record: RecordOf<Kind>): RecordOf<Kind> {
-  const { id, updatedAt, deletedVersion } = record;
-  const stamps = { id, updatedAt, deleted: true, ...(deletedVersion !== undefined && { deletedVersion }) };
+  const { id, updatedAt, edits, deletedVersion } = record;
+  const stamps = {
+    id,
+    updatedAt,
+    deleted: true,
+    ...(edits && { edits }),
+    ...(deletedVersion !== undefined && { deletedVersion }),
+  };
   return { ...stamps, ...recordKinds[kind].blank(record) } as unknown as RecordOf<Kind>;
 }
 

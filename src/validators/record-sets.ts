@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import { outvotedIn, withOutvotedValue } from '@/src/domain/sync/conflicts';
+
 import { inCurrentForm } from './record-kinds';
 import { type AnyRecord, type RecordKind, type RecordOf, type Records, recordSchemas } from './records';
 
@@ -29,18 +31,31 @@ export const NO_RECORDS = recordsBy(() => []);
 export const countRecords = (records: Records): number =>
   RECORD_KINDS.reduce((count, kind) => count + records[kind].length, 0);
 
-export const countLive = (records: Records): Record<RecordKind, number> =>
-  byKind((kind) => records[kind].filter(({ deleted }) => !deleted).length);
+/** Neither deleted nor merged into another. */
+export const isLiveRecord = (record: { deleted: boolean; mergedInto?: string | null }): boolean =>
+  !record.deleted && !record.mergedInto;
 
-export const sumOf = (counts: Record<string, number>): number => Object.values(counts).reduce((a, b) => a + b, 0);
+export const countLive = (records: Records): Record<RecordKind, number> =>
+  byKind((kind) => records[kind].filter(isLiveRecord).length);
 
 const compiled = new Map<RecordKind, z.ZodType>();
 
+function strictSchemaOf(kind: RecordKind): z.ZodType {
+  if (!compiled.has(kind)) compiled.set(kind, z.compile(recordSchemas[kind].strict()));
+  return compiled.get(kind)!;
+}
+
 /** Checks a record from outside, and gives it in its current form. An unknown field is refused, never dropped. */
 export function parseRecord<Kind extends RecordKind>(kind: Kind, value: unknown): z.ZodSafeParseResult<RecordOf<Kind>> {
-  if (!compiled.has(kind)) compiled.set(kind, z.compile(recordSchemas[kind].strict()));
-  const parsed = compiled.get(kind)!.safeParse(value) as z.ZodSafeParseResult<RecordOf<Kind>>;
-  return parsed.success ? { success: true, data: inCurrentForm(kind, parsed.data) } : parsed;
+  const parse = (given: unknown) => strictSchemaOf(kind).safeParse(given) as z.ZodSafeParseResult<RecordOf<Kind>>;
+  const parsed = parse(value);
+  if (!parsed.success) return parsed;
+  // A value that lost a conflict can still be taken, so it must be as valid as the one that won.
+  for (const outvoted of parsed.data.edits ? outvotedIn(parsed.data) : []) {
+    const other = parse(withOutvotedValue(kind, parsed.data, outvoted) ?? parsed.data);
+    if (!other.success) return other;
+  }
+  return { success: true, data: inCurrentForm(kind, parsed.data) };
 }
 
 /** Stops at the first bad record: listing every fault of a large input would take far more memory than the input. */

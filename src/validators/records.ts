@@ -29,11 +29,11 @@ const glucoseMgdl = within(storedLimits(glucoseScales));
 const targetRange = { targetLowMgdl: glucoseMgdl, targetHighMgdl: glucoseMgdl };
 const label = z.string().max(MAX_LABEL_LENGTH);
 
-const pillLabelSchema = z.object({ name: label.min(1), dose: label });
+const pillLabelSchema = z.strictObject({ name: label.min(1), dose: label });
 const takenPillSchema = pillLabelSchema.extend({ pillId: idSchema });
 
 /** The days on which a pill or a reminder is due. */
-const recurrenceSchema = z.object({
+const recurrenceSchema = z.strictObject({
   /** 0 is Sunday. */
   repeatDays: z
     .array(z.int().min(0).max(6))
@@ -41,7 +41,7 @@ const recurrenceSchema = z.object({
     .default(() => [0, 1, 2, 3, 4, 5, 6]),
   /** Takes the place of `repeatDays`, counting from `firstDate`. */
   interval: z
-    .object({ count: z.int().min(1).max(MAX_INTERVAL), unit: z.enum(['days', 'months']) })
+    .strictObject({ count: z.int().min(1).max(MAX_INTERVAL), unit: z.enum(['days', 'months']) })
     .nullable()
     .default(null),
   firstDate: z.iso.date().nullable().default(null),
@@ -63,13 +63,15 @@ export const profileSchema = z.object({
   weightSystem: z.enum(WEIGHT_SYSTEMS),
   ...targetRange,
   /** Each replaces the general range for its periods. */
-  mealTargets: z.partialRecord(z.enum(SERIES), z.object(targetRange)).optional(),
+  mealTargets: z.partialRecord(z.enum(SERIES), z.strictObject(targetRange)).optional(),
   /** A birth date or record number, for the top of a report. */
   reference: z.string().max(MAX_REFERENCE_LENGTH).optional(),
   /** The columns of the sheet, once chosen. Until then they are the periods in use. */
   sheetPeriods: z.array(z.enum(PERIODS)).min(1).max(PERIODS.length).optional(),
   createdAt: instantSchema,
-  /** When it last came back from a deletion, which each device tells its user. */
+  /** The older profile that this one's records have moved to, and that any which turn up later follow. */
+  mergedInto: idSchema.optional(),
+  /** Written only by release 0.3.0: when it came back from a deletion. */
   revivedAt: instantSchema.optional(),
 });
 
@@ -117,7 +119,7 @@ export const reminderSchema = z.object({
   followUp,
   pillId: idSchema.nullable(),
   /** Of a medicine that has no pill: its past, as a pill keeps it. */
-  history: z.object({ formerLabels, formerSchedules }).optional(),
+  history: z.strictObject({ formerLabels, formerSchedules }).optional(),
 });
 
 /** The answer to one dose. A dose that has none has no record. */
@@ -133,7 +135,8 @@ export const doseSchema = z.object({
 });
 
 /** A dose or another reminder at one wall time. It is no record, but notifications carry it. */
-export const dueItemSchema = pillLabelSchema.extend({
+export const dueItemSchema = z.object({
+  ...pillLabelSchema.shape,
   sourceId: idSchema,
   profileId: idSchema,
   type: z.enum(REMINDER_TYPES),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LazyCharts } from '@/components/charts/LazyCharts';
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
+import { FetchingNotice } from '@/components/sync/FetchingNotice';
 import { Screen } from '@/components/ui/Screen';
 import { useActiveProfile } from '@/hooks/profiles/use-profiles';
 
@@ -11,6 +12,7 @@ export default function ChartsRoute(): ReactNode {
   const profile = useActiveProfile();
   return (
     <Screen kind="tab" title={t('common.tabs.charts')} headerEnd={<ProfileSwitcher />} wide>
+      <FetchingNotice />
       <LazyCharts key={profile.id} profile={profile} />
     </Screen>
   );

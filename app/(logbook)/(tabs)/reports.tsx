@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
 import { ReportsView } from '@/components/reports/ReportsView';
+import { FetchingNotice } from '@/components/sync/FetchingNotice';
 import { Screen } from '@/components/ui/Screen';
 import { useActiveProfile } from '@/hooks/profiles/use-profiles';
 
@@ -11,6 +12,7 @@ export default function ReportsRoute(): ReactNode {
   const profile = useActiveProfile();
   return (
     <Screen kind="tab" title={t('common.tabs.reports')} headerEnd={<ProfileSwitcher />}>
+      <FetchingNotice />
       <ReportsView key={profile.id} profile={profile} />
     </Screen>
   );

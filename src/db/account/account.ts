@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { type DeviceKey, deviceKey } from '@/src/db/engine/device-values';
+import type { Tables } from '@/src/db/tables';
 import type { Transaction } from '@/src/db/transaction';
 import { idSchema } from '@/src/validators/records';
 
@@ -29,12 +30,17 @@ const syncProgressSchema = z.object({
   lastSyncAt: z.string().nullable(),
   /** Set from starting over until a whole sync has ended. */
   catchingUp: z.enum(CATCH_UPS).optional(),
+  /** The account has more to give, so the logbook is not whole yet. */
+  hasMore: z.boolean().optional(),
 });
 export const syncProgressKey: DeviceKey<z.infer<typeof syncProgressSchema>> = {
   ...deviceKey('syncMark', syncProgressSchema, { lastSyncAt: null }),
   // It may have told of a restore, which the account's deletions must not undo.
   ifDamaged: { lastSyncAt: null, catchingUp: 'alone' },
 };
+
+export const isStillFetching = ({ device }: Tables): boolean =>
+  device.get(accountKey)?.session === 'active' && device.get(syncProgressKey).hasMore === true;
 
 export function startSyncOver(transaction: Transaction, reason: CatchUp = 'resend'): void {
   const { catchingUp: unfinished = reason } = transaction.deviceValue(syncProgressKey);

@@ -1,9 +1,9 @@
-import { v5 as uuidFromName } from 'uuid';
 import * as z from 'zod';
 
-import { accountKey, type Identity } from '@/src/db/account/account';
+import { accountKey } from '@/src/db/account/account';
 import { deviceKey, FILE_PREFIX } from '@/src/db/engine/device-values';
 import type { Store } from '@/src/db/store';
+import { takeIn } from '@/src/db/sync/incoming';
 import type { Transaction } from '@/src/db/transaction';
 import { type BackupFile, BackupError, parseBackup } from '@/src/validators/backup/backup';
 import { countLive } from '@/src/validators/record-sets';
@@ -15,12 +15,10 @@ export const UNKNOWN_OWNER = 'unknown';
 const copySchema = z.object({
   id: z.int(),
   madeAt: instantSchema,
-  /** A whole logbook that was replaced, or the changes that had not reached its account when it was removed. */
+  /** A whole logbook that was replaced, or the unsent changes that release 0.3.0 kept of a removed one. */
   holds: z.enum(['replaced', 'unsent']),
   /** An account's id. Null for a logbook without one, until an account takes it up. */
   owner: z.string().nullable(),
-  /** A digest of the owner's server and e-mail address, which outlast a deleted account's id. */
-  address: z.string().optional(),
   profileIds: z.array(idSchema),
   counts: z.record(z.string(), z.int()),
 });
@@ -31,37 +29,27 @@ export const copiesKey = deviceKey('copies', z.array(copySchema), []);
 const COPY_FOLDER = 'copy/';
 export const copyFile = (id: number): string => COPY_FOLDER + id;
 
-export const addressOf = ({ server, email }: Identity): string => uuidFromName(`${server}/${email}`, uuidFromName.URL);
-
-const ownedBy = (account: Identity | null): Pick<Copy, 'owner' | 'address'> =>
-  account ? { owner: account.accountId, address: addressOf(account) } : { owner: null, address: undefined };
-
 export function copyEntry(id: number, backup: BackupFile, owner: Copy['owner']): Copy {
   const profileIds = backup.profiles.map((profile) => profile.id);
   return { id, madeAt: backup.exportedAt, holds: 'replaced', owner, profileIds, counts: countLive(backup) };
 }
 
-export function keepCopy(
-  transaction: Transaction,
-  holds: Copy['holds'],
-  backup: BackupFile,
-  counts = countLive(backup),
-): void {
+export function keepCopy(transaction: Transaction, backup: BackupFile): void {
   const copies = transaction.deviceValue(copiesKey);
   const id = Math.max(backup.exportedAt, ...copies.map((copy) => copy.id + 1));
-  const { owner, address } = ownedBy(transaction.deviceValue(accountKey));
+  const owner = transaction.deviceValue(accountKey)?.accountId ?? null;
   transaction.setDeviceFile(copyFile(id), JSON.stringify(backup));
-  transaction.setDeviceValue(copiesKey, [{ ...copyEntry(id, backup, owner), address, holds, counts }, ...copies]);
+  transaction.setDeviceValue(copiesKey, [copyEntry(id, backup, owner), ...copies]);
 }
 
-/** The replaced logbooks that whoever's logbook is on the device may see, newest first. */
+/** The copies that whoever's logbook is on the device may see, newest first. */
 export function ownCopies(store: Store): Copy[] {
   const accountId = store.device.get(accountKey)?.accountId ?? null;
   const isOwn = ({ owner, profileIds }: Copy): boolean =>
     owner === UNKNOWN_OWNER
       ? accountId === null || profileIds.some((id) => store.profiles.get(id))
       : owner === accountId;
-  return store.device.get(copiesKey).filter((copy) => copy.holds === 'replaced' && isOwn(copy));
+  return store.device.get(copiesKey).filter(isOwn);
 }
 
 export async function readCopy(store: Store, { id }: Pick<Copy, 'id'>): Promise<BackupFile> {
@@ -76,11 +64,23 @@ export function eraseCopy(transaction: Transaction, { id }: Copy): void {
   transaction.setDeviceValue(copiesKey, others);
 }
 
-export function handOverCopies(transaction: Transaction, isHanded: (copy: Copy) => boolean, to: Identity | null): void {
+export function eraseCopiesOf(transaction: Transaction, owner: Copy['owner']): void {
+  for (const copy of transaction.deviceValue(copiesKey)) if (copy.owner === owner) eraseCopy(transaction, copy);
+}
+
+export function handOverCopies(transaction: Transaction, from: Copy['owner'], to: Copy['owner']): void {
   const copies = transaction
     .deviceValue(copiesKey)
-    .map((copy) => (isHanded(copy) ? { ...copy, ...ownedBy(to) } : copy));
+    .map((copy) => (copy.owner === from ? { ...copy, owner: to } : copy));
   transaction.setDeviceValue(copiesKey, copies);
+}
+
+/** Merges a copy of unsent changes into the logbook, and erases it. */
+export function addCopyToLogbook(store: Store, copy: Copy): Promise<void> {
+  return store.write(async (transaction) => {
+    await takeIn(store, transaction, await readCopy(store, copy), 'copy');
+    eraseCopy(transaction, copy);
+  });
 }
 
 /** For after the list was damaged: the copies themselves are still there. */

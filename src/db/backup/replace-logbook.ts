@@ -6,17 +6,16 @@ import { blankedWithProfiles } from '@/src/db/profiles/profiles';
 import { profilesToRecheckKey } from '@/src/db/profiles/recovery';
 import type { Store } from '@/src/db/store';
 import { noticesKey } from '@/src/db/sync/notices';
-import { stamped } from '@/src/db/sync/stamps';
+import { asEdit, queued } from '@/src/db/sync/stamps';
 import type { Transaction } from '@/src/db/transaction';
-import { hasSameContent } from '@/src/domain/sync/merge';
 import { byKind, filterRecords, ownerOf, recordsBy } from '@/src/validators/record-sets';
 import type { Records } from '@/src/validators/records';
 
 import { backupOf } from './backups';
 import { keepCopy } from './copies';
 
-export function keepCopyOfLogbook(store: Store, transaction: Transaction, held: Records): void {
-  if (store.profiles.live.length > 0) keepCopy(transaction, 'replaced', backupOf(held, store.now()));
+function keepCopyOfLogbook(store: Store, transaction: Transaction, held: Records): void {
+  if (store.profiles.live.length > 0) keepCopy(transaction, backupOf(held, store.now()));
 }
 
 /** The user did not reject the health samples that go with a logbook, so the next import may bring them back. */
@@ -52,15 +51,8 @@ export async function replaceEverywhere(store: Store, transaction: Transaction, 
     });
   }
 
-  const now = store.now();
-  await transaction.put(replacement, (record, held, kind) => {
-    if (!held) return stamped(record, now, held);
-    // What already equals the backup is left alone, or every device would fetch it, and write it to its health store, again.
-    if (hasSameContent(held.record, record)) return null;
-    const updatedAt = Math.max(now, held.record.updatedAt + 1);
-    const isProfileBack = kind === 'profiles' && held.record.deleted;
-    return stamped(isProfileBack ? { ...record, revivedAt: updatedAt } : record, updatedAt, held);
-  });
+  const asRestored = asEdit(store.now());
+  await transaction.put(replacement, (record, held, kind) => (held ? asRestored(record, held, kind) : queued(record)));
 }
 
 /** Replaces the logbook on this device alone. Records keep their age, so an old backup cannot undo newer edits. */
@@ -68,6 +60,6 @@ export async function replaceHere(store: Store, transaction: Transaction, replac
   const previous = await allRecords(store);
   keepCopyOfLogbook(store, transaction, previous);
   await eraseLogbook(store, transaction, previous);
-  await transaction.put(replacement, (record) => ({ record, queued: true }));
+  await transaction.put(replacement, queued);
   startSyncOver(transaction, 'alone');
 }

@@ -1,6 +1,6 @@
 import { StoreError } from '@/src/db/engine/errors';
 import type { Store } from '@/src/db/store';
-import { asImport } from '@/src/db/sync/stamps';
+import { asAutomatic } from '@/src/db/sync/stamps';
 import type { CsvText } from '@/src/domain/csv/decode';
 import type { HeldReading } from '@/src/domain/csv/duplicates';
 import { countOf } from '@/src/domain/csv/findings';
@@ -104,7 +104,7 @@ export function storeImport(
     const summary = { fileName, day, ...addedBy(plan), skipped: countOf(plan.skipped) };
     if (!addsAnything(summary)) return summary;
 
-    const stamp = asImport(store.now());
+    const stamp = asAutomatic(store.now());
     await transaction.save({ pills: plan.pills.added, readings: await withWeights(store, plan) }, stamp);
     const steps = inSteps(plan.days, ({ fresh }) => fresh.length);
     for (const [step, days] of steps.entries()) {

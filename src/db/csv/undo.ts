@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { type DeviceKey, deviceKey } from '@/src/db/engine/device-values';
 import type { Store } from '@/src/db/store';
-import { asImport } from '@/src/db/sync/stamps';
+import { asAutomatic } from '@/src/db/sync/stamps';
 import type { Transaction } from '@/src/db/transaction';
 import type { AddedWeight } from '@/src/domain/csv/lone-weights';
 import { type Pace, ROWS_PER_STEP } from '@/src/domain/csv/pace';
@@ -142,7 +142,7 @@ export function undoLastImport(
     const undone = { imported: 0, weights: 0, kept: 0 };
     const { last, ids, weights } = await undoRecordOf(store, profileId);
     if (!last) return undone;
-    const stamp = asImport(store.now());
+    const stamp = asAutomatic(store.now());
     const lines = ids?.split('\n') ?? [];
     for (const [step, line] of lines.entries()) {
       const { untouched, kept } = await importedOn(store, profileId, line);

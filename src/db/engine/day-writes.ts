@@ -36,13 +36,21 @@ export class DayWrites<Held extends Dated> implements Writes<Held> {
     resolve: Resolve<Incoming, Held>,
   ): Promise<void> {
     await this.table.moved.load(records.map((record) => record.id));
+    const days = new Set<number>();
+    const profileIds = new Set([...this.table.profileIds(), ...this.openByProfile.keys()]);
+    for (const record of records) {
+      days.add(this.dayHolding(record.id)).add(this.dayOf(record));
+      profileIds.add(record.profileId);
+    }
+    // A record keeps its id when two profiles are merged, so it may be held under any of them.
+    for (const profileId of profileIds) await this.open(profileId, days);
+    const openOfEach = [...this.openByProfile.values()];
+
     for (const incoming of records) {
-      const { id, profileId } = incoming;
+      const { id } = incoming;
       const heldDay = this.dayHolding(id);
-      const open = this.openPages(profileId);
-      if (!open.has(heldDay)) await this.openAll(profileId, records);
-      const from = open.get(heldDay) as OpenPage<Held>;
-      const held = from.entries.get(id);
+      const from = openOfEach.find((open) => open.get(heldDay)?.entries.has(id))?.get(heldDay);
+      const held = from?.entries.get(id);
       const entry = resolve(incoming, held);
       if (!entry) continue;
       if (entry === 'erase') {
@@ -54,13 +62,12 @@ export class DayWrites<Held extends Dated> implements Writes<Held> {
         if (!this.table.codec.isValid(entry.record)) throw new StoreError('invalidRecord', `${this.table.name}/${id}`);
         this.changed.push(entry.record);
       }
-      const day = this.dayOf(entry.record);
-      if (day !== heldDay) {
-        this.remove(from, id);
-        if (!open.has(day)) await this.openAll(profileId, [entry.record]);
-        this.noteMove(id, day);
-      }
+      const [day, { profileId }] = [this.dayOf(entry.record), entry.record];
+      if (day !== heldDay) this.noteMove(id, day);
+      const open = this.openPages(profileId);
+      if (!open.has(day)) await this.open(profileId, [day]);
       const to = open.get(day) as OpenPage<Held>;
+      if (to !== from) this.remove(from, id);
       to.entries.set(id, entry);
       this.unprepared.add(to);
     }
@@ -110,8 +117,8 @@ export class DayWrites<Held extends Dated> implements Writes<Held> {
     return (this.moved.size > 0 ? this.moved.get(moved.keyOf(id))?.[id] : undefined) ?? moved.dayHolding(id);
   }
 
-  private remove(page: OpenPage<Held>, id: string): void {
-    if (page.entries.delete(id)) this.unprepared.add(page);
+  private remove(page: OpenPage<Held> | undefined, id: string): void {
+    if (page?.entries.delete(id)) this.unprepared.add(page);
   }
 
   private noteMove(id: string, day: number): void {
@@ -130,14 +137,9 @@ export class DayWrites<Held extends Dated> implements Writes<Held> {
     return open;
   }
 
-  /** Opens, in one read, every page that this profile's records may leave or enter. */
-  private async openAll(profileId: string, records: readonly Omit<Held, 'updatedAt'>[]): Promise<void> {
+  private async open(profileId: string, wanted: Iterable<number>): Promise<void> {
     const open = this.openPages(profileId);
-    const touched = new Set<number>();
-    for (const record of records) {
-      if (record.profileId === profileId) touched.add(this.dayHolding(record.id)).add(this.dayOf(record));
-    }
-    const days = [...touched].filter((day) => !open.has(day));
+    const days = [...wanted].filter((day) => !open.has(day));
     (await this.table.load(profileId, days)).forEach((page, index) => {
       const entries = new Map<string, Entry<Held>>();
       for (const entry of page.entries) entries.set(entry.record.id, entry);

@@ -1,19 +1,20 @@
 import * as z from 'zod';
 
+import { isLiveRecord, ownerOf } from '@/src/validators/record-sets';
+
 import type { Disk } from './disk';
 import { StoreError } from './errors';
 import { type Batch, ERASED } from './storage';
 import { asErased, type Entry, type Resolve, type Stored, type Table, type Writes } from './table';
 
-type Small = Stored & { profileId?: string };
-const ownerOf = (record: Small): string => record.profileId ?? record.id;
+type Small = Stored & { profileId?: string; mergedInto?: string | null };
 
 export const entrySchemaOf = <Held>(record: z.ZodType<Held>): z.ZodType<Entry<Held>> =>
   z.object({ record, queued: z.boolean() });
 
 /** For kinds with few records: one key each, all held in memory. */
 export class SmallTable<Held extends Small> implements Table<Held> {
-  /** A new array after each change, so it can be compared by identity. */
+  /** Neither deleted nor merged into another. A new array after each change, so it can be compared by identity. */
   live: readonly Held[] = [];
   version = 0;
   private readonly byId = new Map<string, Entry<Held>>();
@@ -37,6 +38,10 @@ export class SmallTable<Held extends Small> implements Table<Held> {
   /** Also finds deleted records. */
   get(id: string): Held | undefined {
     return this.byId.get(id)?.record;
+  }
+
+  async find(_profileId: string, ids: readonly string[]): Promise<Map<string, Held>> {
+    return new Map(this.all.flatMap((record) => (ids.includes(record.id) ? [[record.id, record]] : [])));
   }
 
   entry(id: string): Entry<Held> | undefined {
@@ -75,7 +80,7 @@ export class SmallTable<Held extends Small> implements Table<Held> {
       else this.byId.delete(id);
     }
     if (!hasNews) return;
-    this.live = this.all.filter((record) => !record.deleted);
+    this.live = this.all.filter(isLiveRecord);
     this.version += 1;
   }
 }

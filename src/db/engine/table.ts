@@ -28,6 +28,8 @@ export interface Table<Held extends Stored> {
   open(): Promise<void>;
   /** Deleted records too, of one profile or of all. */
   entries(profileId?: string): Promise<Entry<Held>[]>;
+  /** The held version of each id that is known, deleted or not. */
+  find(profileId: string, ids: readonly string[]): Promise<Map<string, Held>>;
   /** Every profile that records are stored for, whether or not the profile itself is. */
   profileIds(): string[];
   /** Costs no read, and may say yes for records that were sent a moment ago. */

@@ -1,7 +1,7 @@
 import { v5 as derivedUuid } from 'uuid';
 
 import type { Store } from '@/src/db/store';
-import { asImport } from '@/src/db/sync/stamps';
+import { asAutomatic } from '@/src/db/sync/stamps';
 import { type IncomingSample, periodOfTag, type SampleKind, validAmount } from '@/src/domain/health/samples';
 import { joinWeights, withJoinedWeight } from '@/src/domain/readings/join-weights';
 import { readingId } from '@/src/domain/readings/reading-id';
@@ -100,7 +100,7 @@ export function storeSamplePage(store: Store, page: SamplePage, zone: Zone): Pro
       return [{ ...sample, amount, utcOffsetMinutes: sample.utcOffsetMinutes ?? zone(sample.takenAt) }];
     });
     const { readings, ...counts } = await (kind === 'glucose' ? newReadings : weighedReadings)(store, profileId, valid);
-    await transaction.save({ readings }, asImport(now));
+    await transaction.save({ readings }, asAutomatic(now));
     if (cursor) transaction.setDeviceValue(healthLinkKey, { ...link, cursors: { ...link.cursors, [kind]: cursor } });
     return { ...NO_COUNTS, ...counts, invalid: samples.length - valid.length };
   });

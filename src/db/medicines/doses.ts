@@ -3,7 +3,7 @@ import { doseKey, doseRecord, type DoseStatus, doseStatuses, inTimeOrder, widene
 import { lacksHistory, withKnownStart } from '@/src/domain/medicines/pill-history';
 import { asPill, hasOwnDoses } from '@/src/domain/medicines/reminder-history';
 import { reminderTimetable } from '@/src/domain/medicines/timetable';
-import { labelKey } from '@/src/domain/profiles/namesakes';
+import { folded } from '@/src/domain/profiles/namesakes';
 import { type DayRange, dayOf, minuteFromText, minuteOfDay, type Zone } from '@/src/domain/time/wall-clock';
 import type { Dose, DueItem, Pill, Reminder, Unstamped } from '@/src/validators/records';
 
@@ -39,7 +39,9 @@ export async function readDay(store: Store, day: number, zone: Zone): Promise<Do
   return [...(await readDoses(store, range, zone)), ...others].sort(inTimeOrder);
 }
 
-const isLiveProfile = (store: Store, id: string): boolean => store.profiles.get(id)?.deleted === false;
+const isLiveProfile = (store: Store, id: string): boolean => store.profiles.live.some((each) => each.id === id);
+
+const labelKey = ({ name, dose }: Pick<Pill, 'name' | 'dose'>): string => folded(`${name} ${dose}`);
 
 /** The live pill or reminder that a merge kept in place of the one that `due` names. */
 function twinOf(store: Store, due: DueItem): Pill | Reminder | undefined {

@@ -3,8 +3,11 @@ import * as z from 'zod';
 import { deviceKey } from '@/src/db/engine/device-values';
 import type { Store } from '@/src/db/store';
 import type { Transaction } from '@/src/db/transaction';
-import { contentOf } from '@/src/domain/sync/merge';
-import { idSchema, readingSchema } from '@/src/validators/records';
+import { outvotedIn } from '@/src/domain/sync/conflicts';
+import { isSame } from '@/src/domain/sync/content';
+import { DELETED } from '@/src/domain/sync/edits';
+import { ownerOf, RECORD_KINDS } from '@/src/validators/record-sets';
+import { type AnyRecord, idSchema, readingSchema, type RecordKind } from '@/src/validators/records';
 
 const count = z.int().min(1);
 const noticeSchema = z.discriminatedUnion('about', [
@@ -12,28 +15,55 @@ const noticeSchema = z.discriminatedUnion('about', [
   z.object({ about: z.literal('profileBack'), profileId: idSchema }),
   z.object({ about: z.literal('keptFromDeletion'), count }),
   z.object({ about: z.literal('mergedBack'), count }),
+  // These two are written only by release 0.3.0. `reading` is the version that lost.
   z.object({ about: z.literal('unsentBack'), count }),
-  /** `reading` is this device's version, which lost. */
   z.object({ about: z.literal('editReplaced'), reading: readingSchema }),
+  /** The record holds both values, until an edit replaces them. */
+  z.object({
+    about: z.literal('conflict'),
+    kind: z.enum(RECORD_KINDS),
+    id: idSchema,
+    profileId: idSchema,
+    editId: z.string(),
+    part: z.string(),
+  }),
 ]);
 
 /** Something that happened to the logbook without the user asking. It stays on Logs until dismissed. */
 export type Notice = z.infer<typeof noticeSchema>;
+export type ConflictNotice = Extract<Notice, { about: 'conflict' }>;
 export const noticesKey = deviceKey('notices', z.array(noticeSchema), []);
 
-const isSame = (a: Notice, b: Notice): boolean => contentOf({ ...a, count: 0 }) === contentOf({ ...b, count: 0 });
+const isSameNotice = (a: Notice, b: Notice): boolean => isSame({ ...a, count: 0 }, { ...b, count: 0 });
 
 /** A notice that is already showing is not repeated: its count grows. */
 export function addNotice(transaction: Transaction, notice: Notice): void {
   const showing = transaction.deviceValue(noticesKey);
-  const twin = showing.find((each) => isSame(each, notice));
+  const twin = showing.find((each) => isSameNotice(each, notice));
   const added = twin && 'count' in twin && 'count' in notice ? { ...notice, count: twin.count + notice.count } : notice;
   transaction.setDeviceValue(noticesKey, [...showing.filter((each) => each !== twin), added]);
 }
 
-export function dismissNotice(store: Store, notice: Notice): Promise<void> {
-  return store.write((transaction) => {
-    const others = store.device.get(noticesKey).filter((each) => !isSame(each, notice));
-    transaction.setDeviceValue(noticesKey, others);
-  });
+export function removeNotice(transaction: Transaction, notice: Notice): void {
+  const others = transaction.deviceValue(noticesKey).filter((each) => !isSameNotice(each, notice));
+  transaction.setDeviceValue(noticesKey, others);
+}
+
+export const dismissNotice = (store: Store, notice: Notice): Promise<void> =>
+  store.write((transaction) => removeNotice(transaction, notice));
+
+/** Tells of each value or deletion that has lost in `record`, and had not in the version that this device held. */
+export function tellOfOutvoted(transaction: Transaction, kind: RecordKind, record: AnyRecord, held?: AnyRecord): void {
+  if (!record.edits) return;
+  const known = held ? outvotedIn(held) : [];
+  const profileId = ownerOf(record);
+  for (const outvoted of outvotedIn(record).filter((each) => !known.some((old) => isSame(old, each)))) {
+    if (outvoted.part !== DELETED)
+      addNotice(transaction, { about: 'conflict', kind, id: record.id, profileId, ...outvoted });
+    else
+      addNotice(
+        transaction,
+        kind === 'profiles' ? { about: 'profileBack', profileId } : { about: 'keptFromDeletion', count: 1 },
+      );
+  }
 }

@@ -39,12 +39,6 @@ export async function readOutbox(store: Store, size = Infinity, part: OutboxPart
   return { records: { ...records, profiles }, isFull: room === 0, isWhole: !onlyDeletions };
 }
 
-/** Takes a sent page out of the queue. A record that was edited since it was read stays in. */
-export async function acknowledge(transaction: Transaction, sent: Records): Promise<void> {
-  await transaction.setQueued(sent, false);
-  await transaction.tidyOutbox();
-}
-
 export async function queueEverything(store: Store, transaction: Transaction): Promise<void> {
   await transaction.setQueued(await allRecords(store, ({ queued }) => !queued), true);
 }

@@ -10,7 +10,8 @@ export const passwordChange = {
 export const links = {
   title: 'Report links',
   intro: 'Anyone with one of these links can download its report, until it expires or you withdraw it.',
-  until: 'Works until {{when}}',
+  until: 'Made {{made}}. Works until {{when}}',
+  madeElsewhere: 'Its address is on the device that made it.',
   none: 'No report links',
   noneBody: 'Make one under Reports, with “Get a link”. It is listed here for as long as it works.',
   openReports: 'Open Reports',

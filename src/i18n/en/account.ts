@@ -28,6 +28,25 @@ export const account = {
     done: 'Signed in',
     doneEmpty: 'Signed in. This account has no profile yet.',
   },
+  adoption: {
+    title: 'Add this logbook to the account?',
+    body: 'This device holds {{counts}}. Adding them to {{email}} deletes nothing there.',
+    owner: 'The logbook belongs to another account, {{email}}.',
+    add: 'Add to this account',
+    replaceHint: 'Or let it take the place of the account’s logbook, on all your devices.',
+    replace: 'Replace the account’s',
+  },
+  removal: {
+    open: 'Remove from this device',
+    title: 'Remove the logbook from this device?',
+    owned: 'Nothing is deleted in {{email}}. Signing in again brings it back, unless that account has been deleted.',
+    unowned: 'No account has this logbook. Without a backup it is lost, with its replaced copies.',
+    unsent_one: '{{shown}} change has not reached the account, and would be lost.',
+    unsent_other: '{{shown}} changes have not reached the account, and would be lost.',
+    signIn: 'Sign in to sync',
+    confirm: 'Remove',
+    discard: 'Discard and remove',
+  },
   problem: {
     email: 'Enter an e-mail address, such as name@example.org.',
     noPassword: 'Enter a password.',
@@ -127,6 +146,7 @@ export const account = {
       notFound: 'No backup was found there.',
       cloudOff: 'iCloud Drive is off. Turn it on in the Settings app, then try again.',
       cloudPending: 'The backup is still downloading from iCloud. Try again in a moment.',
+      stillFetching: 'Part of your logbook has not reached this device yet. Let it sync, then back up.',
       notCaughtUp:
         'Nothing was restored, because the logbook could not be synced first. Try again when online, or sign out to restore on this device only.',
     },

@@ -10,6 +10,7 @@ import { readings } from './readings';
 import { reminders } from './reminders';
 import { reports } from './reports';
 import { settings } from './settings';
+import { sync } from './sync';
 
 export const en = {
   account,
@@ -24,4 +25,5 @@ export const en = {
   reminders,
   reports,
   settings,
+  sync,
 } as const;

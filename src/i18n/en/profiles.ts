@@ -16,6 +16,17 @@ export const profiles = {
   deleteTitle: 'Delete {{name}}?',
   deleteBody: 'All of this person’s readings, pills and reminders are deleted too. This cannot be undone.',
   problem: { name: 'Enter a name.', nameTaken: 'Another profile has this name.' },
+  merge: {
+    open: 'Merge with another profile',
+    which: 'Which profile is {{name}} too?',
+    namesakes: 'Two profiles are called {{name}}. If they are the same person, you can merge them.',
+    review: 'Merge or keep both',
+    title: 'Merge {{first}} and {{second}}?',
+    body: 'Everything in both ends up in one profile, {{name}}, on all your devices. What both have is kept once. The target will be {{target}}. This cannot be undone.',
+    confirm: 'Merge',
+    keepApart: 'They are different people',
+    done: 'Profiles merged',
+  },
   onboarding: {
     title: 'Welcome',
     intro:

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { recordKinds } from '@/src/validators/record-kinds';
 import { RECORD_KINDS, recordSetSchema } from '@/src/validators/record-sets';
-import { instantSchema, type Records, SCHEMA_VERSION } from '@/src/validators/records';
+import { instantSchema, type Profile, type Records, SCHEMA_VERSION } from '@/src/validators/records';
 
 export const BACKUP_VERSION = SCHEMA_VERSION;
 /** About 400,000 readings. */
@@ -23,7 +23,8 @@ export type BackupFailure =
   | 'notFound'
   | 'cloudOff'
   | 'cloudPending'
-  | 'notCaughtUp';
+  | 'notCaughtUp'
+  | 'stillFetching';
 
 export class BackupError extends Error {
   constructor(
@@ -38,6 +39,9 @@ export class BackupError extends Error {
 const headerSchema = z.object({ version: z.int().min(1), exportedAt: z.unknown(), readings: z.unknown() });
 const backupSchema = recordSetSchema.extend({ version: z.int(), exportedAt: instantSchema });
 const OPENS_LIKE_A_BACKUP = /^\s*\{\s*"version"\s*:\s*\d+\s*,\s*"exportedAt"/;
+
+export const hasOrderedTargets = (profile: Profile): boolean =>
+  [profile, ...Object.values(profile.mealTargets ?? {})].every((range) => range.targetLowMgdl <= range.targetHighMgdl);
 
 function holdsTogether(backup: Records): boolean {
   const profileIds = new Set(backup.profiles.map((profile) => profile.id));
@@ -63,6 +67,7 @@ export function parseBackup(text: string): BackupFile {
   const lacksAList = RECORD_KINDS.some(
     (kind) => !(kind in (value as object)) && header.version >= recordKinds[kind].sinceVersion,
   );
-  if (!backup || lacksAList || !holdsTogether(backup)) throw new BackupError('damaged');
+  if (!backup || lacksAList || !holdsTogether(backup) || !backup.profiles.every(hasOrderedTargets))
+    throw new BackupError('damaged');
   return backup;
 }

@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 
-import { DAY_MS, dayOfMoment, wallTimeOf } from '@/src/domain/time/wall-clock';
+import { DAY_MS, dayOfMoment, MINUTE_MS, wallTimeOf } from '@/src/domain/time/wall-clock';
 import { AS_IS, type KindRules } from '@/src/validators/kind-rules';
 import { EARLIEST_TAKEN_AT, READING_SOURCES } from '@/src/validators/record-fields';
 
@@ -20,6 +20,8 @@ export const entryKind: KindRules<z.infer<typeof entrySchema>> = {
     source: entry.source,
     healthSampleId: entry.healthSampleId,
   }),
+  merging: { together: [['takenAt', 'utcOffsetMinutes']], quiet: ['source', 'healthSampleId'] },
+  twins: { keyOf: (entry) => String(Math.floor(wallTimeOf(entry) / MINUTE_MS)), compared: ['takenAt'] },
   paging: {
     wallTimeOf,
     columns: {
@@ -31,6 +33,8 @@ export const entryKind: KindRules<z.infer<typeof entrySchema>> = {
       note: AS_IS,
       a1c: AS_IS,
       deletedVersion: AS_IS,
+      automatic: AS_IS,
+      edits: AS_IS,
     },
   },
 };

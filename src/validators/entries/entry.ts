@@ -4,8 +4,8 @@ import { a1cScales } from '@/src/domain/entries/a1c';
 import { idSchema, momentFields, note, originFields, synced, weightKg, within } from '@/src/validators/record-fields';
 
 const a1cSchema = z.discriminatedUnion('unit', [
-  z.object({ value: within(a1cScales.percent), unit: z.literal('percent') }),
-  z.object({ value: within(a1cScales.mmolMol), unit: z.literal('mmolMol') }),
+  z.strictObject({ value: within(a1cScales.percent), unit: z.literal('percent') }),
+  z.strictObject({ value: within(a1cScales.mmolMol), unit: z.literal('mmolMol') }),
 ]);
 
 /** What is logged without a glucose value: any of a weight, a lab A1c and a note. */
