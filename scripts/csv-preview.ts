@@ -22,7 +22,7 @@ import type { Question } from '@/src/domain/csv/read-file';
 import { isLeftOut } from '@/src/domain/csv/roles';
 import { runtimeZone } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
-import { dateAndTimeOf } from '@/src/validators/readings/reading-form';
+import { dateAndTimeOf } from '@/src/validators/readings/moment-form';
 
 import { madeUpProfile } from './made-up-readings';
 

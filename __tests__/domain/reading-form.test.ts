@@ -1,7 +1,8 @@
 import { glucoseScales, weightScales } from '@/src/domain/readings/units';
 import { momentAt, wallTimeOf } from '@/src/domain/time/wall-clock';
 import { createFormatter } from '@/src/i18n/formatter';
-import { dateAndTimeOf, readingFormSchema } from '@/src/validators/readings/reading-form';
+import { dateAndTimeOf } from '@/src/validators/readings/moment-form';
+import { readingFormSchema } from '@/src/validators/readings/reading-form';
 import { readingSchema } from '@/src/validators/records';
 
 import { aReading } from '../support/records';

@@ -17,6 +17,7 @@ const report = (fields: Partial<ReportSource>) =>
     range: range('2026-03-01', '2026-03-31'),
     grouping: 'date',
     readings: [aReading('2026-03-02 08:00')],
+    entries: [],
     medicines: [],
     doses: [],
     pillById: (name) => ({ name, dose: '', formerLabels: [] }),

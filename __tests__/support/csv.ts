@@ -7,7 +7,7 @@ import type { Choices } from '@/src/domain/csv/read-file';
 import { isLeftOut } from '@/src/domain/csv/roles';
 import { glucoseScales, type GlucoseUnit, shownText } from '@/src/domain/readings/units';
 import type { Zone } from '@/src/domain/time/wall-clock';
-import { dateAndTimeOf } from '@/src/validators/readings/reading-form';
+import { dateAndTimeOf } from '@/src/validators/readings/moment-form';
 import type { Reading } from '@/src/validators/records';
 
 import { PROFILE, storeWithProfile } from './records';

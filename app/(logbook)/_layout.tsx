@@ -28,6 +28,7 @@ export default function LogbookLayout(): ReactNode {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="reading" options={SHEET} />
+        <Stack.Screen name="entry" options={SHEET} />
       </Stack>
       <DeviceLinks />
       <ReminderLinks />

@@ -13,8 +13,8 @@ export default function FindRoute(): ReactNode {
   const { t } = useTranslation();
   const profile = useActiveProfile();
   const isOneOfSeveral = useProfiles().length > 1;
-  const { data: days } = findParamsSchema.safeParse(useLocalSearchParams());
-  if (!days) return <NotFoundScreen />;
+  const { data: start } = findParamsSchema.safeParse(useLocalSearchParams());
+  if (!start) return <NotFoundScreen />;
   const whose = isOneOfSeveral && (
     <Text variant="strong" tone="onPrimary" numberOfLines={1}>
       {profile.name}
@@ -22,7 +22,7 @@ export default function FindRoute(): ReactNode {
   );
   return (
     <Screen title={t('readings.find.title')} headerEnd={whose} holdsList wide>
-      <FindView key={`${profile.id} ${days.firstDay} ${days.lastDay}`} profile={profile} days={days} />
+      <FindView key={JSON.stringify([profile.id, start])} profile={profile} start={start} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ReadingEditor, StoredReadingEditor } from '@/components/readings/ReadingEditor';
+import { StoredRecord } from '@/components/logs/StoredRecord';
+import { ReadingEditor } from '@/components/readings/ReadingEditor';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { useEditorParams } from '@/hooks/forms/use-editor-params';
 
@@ -9,7 +10,9 @@ export default function ReadingRoute(): ReactNode {
   if (!params) return <NotFoundScreen />;
   const { profile, id } = params;
   return id ? (
-    <StoredReadingEditor key={id} profile={profile} id={id} />
+    <StoredRecord key={id} kind="readings" profileId={profile.id} id={id}>
+      {(reading) => <ReadingEditor profile={profile} reading={reading} />}
+    </StoredRecord>
   ) : (
     <ReadingEditor key={profile.id} profile={profile} />
   );

@@ -7,8 +7,8 @@ import { useFormat } from '@/hooks/ui/use-format';
 import { usePalette } from '@/hooks/ui/use-theme';
 import { MIN_POINTS_FOR_LINE } from '@/src/domain/charts/chart-data';
 import { limitsText, rangeText } from '@/src/i18n/glucose-text';
+import { lowCountText } from '@/src/i18n/phrases';
 
-import { lowCountText } from './chart-text';
 import { ChartText } from './ChartText';
 import type { Plotted } from './lines';
 import { LOOKS, type Mark, markerPath } from './marks';

@@ -6,12 +6,12 @@ import { Pressable, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { openReadings } from '@/hooks/logs/use-find';
+import { openPart } from '@/hooks/logs/use-find';
 import { useFormat } from '@/hooks/ui/use-format';
 
 import { markText } from './chart-text';
 import type { Plotted } from './lines';
-import { daysOfMark, type Mark } from './marks';
+import { type Mark, partOf } from './marks';
 
 function MarkLink({ mark, plotted }: { mark: Mark; plotted: Plotted }): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ function MarkLink({ mark, plotted }: { mark: Mark; plotted: Plotted }): ReactNod
   return (
     <Pressable
       role="button"
-      onPress={() => openReadings(daysOfMark(mark, plotted.window.bucket))}
+      onPress={() => openPart(partOf(mark))}
       className="min-h-11 flex-row items-center gap-2 rounded-xl bg-page px-3 py-2 active:opacity-60"
     >
       <View className="flex-1">

@@ -9,9 +9,8 @@ import { targetOfPeriod } from '@/src/domain/readings/bands';
 import { PERIODS, seriesOfPeriod } from '@/src/domain/readings/periods';
 import { glucoseScales } from '@/src/domain/readings/units';
 import { offScaleNote } from '@/src/i18n/glucose-text';
-import { readingCountText } from '@/src/i18n/phrases';
+import { lowCountText, readingCountText } from '@/src/i18n/phrases';
 
-import { lowCountText } from './chart-text';
 import { ChartText, ChartTitle } from './ChartText';
 import type { ChartProps } from './TrendCharts';
 

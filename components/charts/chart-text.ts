@@ -5,7 +5,7 @@ import { dayOf, minuteOfDay, wallTimeOf } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import { glucoseText, offScaleNote } from '@/src/i18n/glucose-text';
-import { readingCountText } from '@/src/i18n/phrases';
+import { lowCountText, readingCountText } from '@/src/i18n/phrases';
 
 import type { Plotted } from './lines';
 import type { Mark } from './marks';
@@ -15,9 +15,6 @@ export function tickText(at: number, { bucket, firstDay, lastDay }: ChartWindow,
   if (firstDay === lastDay) return format.time(minuteOfDay(at));
   return lastDay - firstDay < 7 ? format.weekday(dayOf(at)) : format.dayAndMonth(dayOf(at));
 }
-
-export const lowCountText = (count: number, format: Formatter): string =>
-  t('charts.lowCount', { count, shown: format.number(count) });
 
 const momentText = (at: number, format: Formatter): string =>
   `${format.dayAndMonth(dayOf(at))}, ${format.time(minuteOfDay(at))}`;

@@ -1,8 +1,8 @@
 import type { ColorToken } from '@/constants/colors';
 import type { ChartPoint } from '@/src/domain/charts/chart-data';
-import { type Bucket, daysOfBucket } from '@/src/domain/charts/chart-range';
 import { type LowGroup, lowsWithin } from '@/src/domain/charts/lows';
-import { dayOf, dayOfMoment, type DayRange, wallTimeOf } from '@/src/domain/time/wall-clock';
+import type { Part } from '@/src/domain/logs/filter';
+import { wallTimeOf } from '@/src/domain/time/wall-clock';
 
 import type { LineName, Plotted } from './lines';
 
@@ -35,11 +35,11 @@ export function marksOf({ lines, lows }: Plotted, msPerPixel: number): Mark[] {
   ];
 }
 
-/** The days of the readings behind a mark. */
-export function daysOfMark(mark: Mark, bucket: Bucket): DayRange {
-  if (mark.name !== 'low') return daysOfBucket(dayOf(mark.at), bucket);
+/** The rows behind a mark. */
+export function partOf(mark: Mark): Part {
+  if (mark.name !== 'low') return mark;
   const { readings } = mark;
-  return { firstDay: dayOfMoment(readings[0]), lastDay: dayOfMoment(readings[readings.length - 1]) };
+  return { name: 'low', firstAt: wallTimeOf(readings[0]), lastAt: wallTimeOf(readings[readings.length - 1]) };
 }
 
 /** An SVG path for a marker centred on x, y. */

@@ -5,9 +5,8 @@ import { View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { Pending } from '@/components/ui/Pending';
-import { type Search, usePillsText, useSearch } from '@/hooks/logs/use-find';
-import { isFiltering, NO_FILTER } from '@/src/domain/logs/reading-filter';
-import type { DayRange } from '@/src/domain/time/wall-clock';
+import { isOneDay, type Search, usePillsText, useSearch } from '@/hooks/logs/use-find';
+import { isFiltering, NO_FILTER } from '@/src/domain/logs/filter';
 import type { Profile } from '@/src/validators/records';
 
 import { FindControls } from './FindControls';
@@ -15,9 +14,9 @@ import { FindStatus } from './FindStatus';
 import { LogList } from './LogList';
 import { SidePane, useHasSidePane } from './SidePane';
 
-export function FindView({ profile, days }: { profile: Profile; days: Partial<DayRange> }): ReactNode {
+export function FindView({ profile, start }: { profile: Profile; start: Partial<Search> }): ReactNode {
   const { t } = useTranslation();
-  const [search, setSearch] = useState<Search>({ ...NO_FILTER, ...days });
+  const [search, setSearch] = useState<Search>({ ...NO_FILTER, ...start });
   // A typed letter is drawn before the search for it starts.
   const found = useSearch(profile, useDeferredValue(search));
   const results = found.status === 'ready' ? found.data : undefined;
@@ -25,10 +24,9 @@ export function FindView({ profile, days }: { profile: Profile; days: Partial<Da
   const isBeside = useHasSidePane();
   const change = (changed: Partial<Search>): void => setSearch((current) => ({ ...current, ...changed }));
 
-  const isOneDay = search.firstDay !== undefined && search.firstDay === search.lastDay;
   const header = (
     <View className="gap-2 px-4 pt-4">
-      {!isOneDay && <FindControls search={search} onChange={change} />}
+      {!isOneDay(search) && !search.part && <FindControls search={search} onChange={change} />}
       <FindStatus search={search} results={results} onChange={change} />
     </View>
   );
@@ -53,7 +51,7 @@ export function FindView({ profile, days }: { profile: Profile; days: Partial<Da
     <SidePane side={isBeside && header}>
       <LogList
         profile={profile}
-        readings={results?.readings}
+        rows={results?.rows}
         loadMore={results?.loadMore}
         pillsTextOf={pillsTextOf}
         scrollKey={isBeside ? search : undefined}

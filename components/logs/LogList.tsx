@@ -1,23 +1,27 @@
 import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { FlatList } from 'react-native';
 
+import { EntryRow } from '@/components/entries/EntryRow';
 import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { useReadingActions } from '@/hooks/readings/use-reading-actions';
 import { useToday } from '@/hooks/ui/use-clock';
 import { useFormat } from '@/hooks/ui/use-format';
-import { dayOfMoment } from '@/src/domain/time/wall-clock';
+import type { TimelineRow } from '@/src/domain/logs/timeline';
+import { dayOf } from '@/src/domain/time/wall-clock';
 import { dayText } from '@/src/i18n/phrases';
 import type { Profile, Reading } from '@/src/validators/records';
 
 import { ReadingMenu } from './ReadingMenu';
+import { SensorRow } from './SensorRow';
 import { SwipeableReading } from './SwipeableReading';
 
 interface Props {
   profile: Profile;
   /** Newest first. */
-  readings?: readonly Reading[];
+  rows?: readonly TimelineRow[];
   loadMore?: () => void;
+  /** Given among search results. */
   pillsTextOf?: (reading: Reading) => string;
   /** The list returns to its top when this changes. */
   scrollKey?: unknown;
@@ -27,51 +31,62 @@ interface Props {
 }
 
 /** A number is the heading of that day. */
-type Item = number | Reading;
+type Item = number | TimelineRow;
 
-const keyOf = (item: Item): string => (typeof item === 'number' ? String(item) : item.id);
+const keyOf = (item: Item): string => (typeof item === 'number' ? String(item) : item.key);
 /** What fits under the header on a phone. The rest follows in the next frames. */
 const FIRST_ITEMS = 5;
 const FILL = { flexGrow: 1 };
 
-function withDayHeadings(readings: readonly Reading[] = []): Item[] {
+function withDayHeadings(rows: readonly TimelineRow[] = []): Item[] {
   const items: Item[] = [];
   let currentDay: number | undefined;
-  for (const reading of readings) {
-    const day = dayOfMoment(reading);
+  for (const row of rows) {
+    const day = dayOf(row.wallTime);
     if (day !== currentDay) items.push(day);
-    items.push(reading);
+    items.push(row);
     currentDay = day;
   }
   return items;
 }
 
-export function LogList({ profile, readings, loadMore, pillsTextOf, scrollKey, header, empty }: Props): ReactNode {
+export function LogList({ profile, rows, loadMore, pillsTextOf, scrollKey, header, empty }: Props): ReactNode {
   const actions = useReadingActions(profile);
   const today = useToday();
   const format = useFormat();
   const [menuReading, setMenuReading] = useState<Reading | null>(null);
-  const items = useMemo(() => withDayHeadings(readings), [readings]);
+  const items = useMemo(() => withDayHeadings(rows), [rows]);
   const list = useRef<FlatList<Item>>(null);
   useEffect(() => {
     if (scrollKey !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollKey]);
 
   const renderItem = useCallback(
-    ({ item }: { item: Item }) =>
-      typeof item === 'number' ? (
-        <Text variant="label" tone="muted" heading={2} className="px-5 pb-2 pt-3">
-          {dayText(item, today, format)}
-        </Text>
-      ) : (
-        <SwipeableReading
-          reading={item}
-          profile={profile}
-          pillsText={pillsTextOf?.(item)}
-          actions={actions}
-          onMenu={setMenuReading}
-        />
-      ),
+    ({ item }: { item: Item }): ReactElement => {
+      if (typeof item === 'number') {
+        return (
+          <Text variant="label" tone="muted" heading={2} className="px-5 pb-2 pt-3">
+            {dayText(item, today, format)}
+          </Text>
+        );
+      }
+      switch (item.kind) {
+        case 'reading':
+          return (
+            <SwipeableReading
+              reading={item.reading}
+              profile={profile}
+              pillsText={pillsTextOf?.(item.reading)}
+              actions={actions}
+              onMenu={setMenuReading}
+            />
+          );
+        case 'entry':
+          return <EntryRow entry={item.entry} profile={profile} showsWholeNote={pillsTextOf !== undefined} />;
+        case 'sensor':
+          return <SensorRow readings={item.readings} profile={profile} />;
+      }
+    },
     [today, format, profile, actions, pillsTextOf],
   );
 

@@ -16,8 +16,8 @@ import { SidePane, useHasSidePane } from './SidePane';
 // Opening and closing the editor renders the tab again, with the same readings.
 const LoadedLogs = memo(function LoadedLogs({ profile, logs }: { profile: Profile; logs: Logs }): ReactNode {
   const { t } = useTranslation();
-  const { readings, week, loadMore } = logs;
-  const summary = readings.length > 0 ? { latest: readings[0], week } : undefined;
+  const { rows, latest, week, loadMore } = logs;
+  const summary = latest && { latest, week };
   const header = <LogsHeader profile={profile} summary={summary} />;
   const isBeside = useHasSidePane() && summary !== undefined;
   const empty = (
@@ -30,13 +30,7 @@ const LoadedLogs = memo(function LoadedLogs({ profile, logs }: { profile: Profil
   );
   return (
     <SidePane side={isBeside && header}>
-      <LogList
-        profile={profile}
-        readings={readings}
-        loadMore={loadMore}
-        header={isBeside ? undefined : header}
-        empty={empty}
-      />
+      <LogList profile={profile} rows={rows} loadMore={loadMore} header={isBeside ? undefined : header} empty={empty} />
     </SidePane>
   );
 });

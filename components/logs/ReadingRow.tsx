@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Tablets from 'lucide-react-native/icons/tablets';
 import type { ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { openReadingEditor } from '@/hooks/logs/open-editors';
 import { useFormat } from '@/hooks/ui/use-format';
 import { useTextScale } from '@/hooks/ui/use-text-scale';
 import { bandOf } from '@/src/domain/readings/bands';
@@ -51,7 +51,7 @@ export function ReadingRow({ reading, profile, pillsText, onMenu, isSwiping }: R
   const hasPills = reading.pillIds.length > 0;
   const band = t(`readings.band.${bandOf(reading, profile)}`);
   const name = [glucoseText(reading, profile.glucoseUnit, format), band, period, time].join(', ');
-  const edit = (): void => router.navigate({ pathname: '/reading', params: { id: reading.id, profileId: profile.id } });
+  const edit = (): void => openReadingEditor({ profileId: profile.id, id: reading.id });
 
   return (
     <View className="mx-4 mb-2 flex-row items-center rounded-2xl border border-divider bg-card">

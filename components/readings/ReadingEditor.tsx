@@ -3,17 +3,13 @@ import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Button } from '@/components/ui/Button';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
-import { Pending } from '@/components/ui/Pending';
 import { SaveBar } from '@/components/ui/SaveBar';
-import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { goBack, useLeaveGuard } from '@/hooks/forms/use-leave-guard';
 import { useReadingActions } from '@/hooks/readings/use-reading-actions';
 import { useReadingForm } from '@/hooks/readings/use-reading-form';
-import { useStoredReading } from '@/hooks/readings/use-stored-reading';
 import { useIsTextLarge } from '@/hooks/ui/use-large-text';
 import type { Profile, Reading } from '@/src/validators/records';
 
@@ -81,18 +77,5 @@ export function ReadingEditor({ profile, reading }: { profile: Profile; reading?
       {form.twinQuestion && <TwinDialog {...form.twinQuestion} unit={form.profile.glucoseUnit} />}
       <DiscardDialog guard={guard} />
     </Sheet>
-  );
-}
-
-export function StoredReadingEditor({ profile, id }: { profile: Profile; id: string }): ReactNode {
-  const { t } = useTranslation();
-  const reading = useStoredReading(profile.id, id);
-  if (reading.status === 'loading') return null;
-  if (reading.status === 'ready')
-    return reading.data ? <ReadingEditor profile={profile} reading={reading.data} /> : <NotFoundScreen />;
-  return (
-    <Screen title={t('readings.editor.editTitle')}>
-      <Pending state={reading} />
-    </Screen>
   );
 }

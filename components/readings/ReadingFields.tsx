@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/Choices';
-import { DateTimeField } from '@/components/ui/DateTimeField';
-import { FieldRow } from '@/components/ui/FieldRow';
 import { memoControl } from '@/components/ui/memo-control';
 import { TextField } from '@/components/ui/TextField';
 import type { ReadingForm } from '@/hooks/readings/use-reading-form';
@@ -12,6 +10,7 @@ import { PERIODS } from '@/src/domain/readings/periods';
 import { weightScales } from '@/src/domain/readings/units';
 import { MAX_NOTE_LENGTH } from '@/src/validators/records';
 
+import { MomentFields } from './MomentFields';
 import { PillPicker } from './PillPicker';
 
 export function NextEntryButton({ onPress }: { onPress(): void }): ReactNode {
@@ -44,18 +43,7 @@ export const ReadingFields = memoControl(function ReadingFields({
         value={values.period}
         onChange={(period) => onChange('period', period)}
       />
-      <FieldRow>
-        {(['date', 'time'] as const).map((mode) => (
-          <DateTimeField
-            key={mode}
-            mode={mode}
-            label={t(`common.${mode}`)}
-            value={values[mode]}
-            error={errors[mode]}
-            onChange={(value) => onChange(mode, value)}
-          />
-        ))}
-      </FieldRow>
+      <MomentFields values={values} errors={errors} onChange={onChange} />
       {onNextEntry && <NextEntryButton onPress={onNextEntry} />}
       <PillPicker
         profileId={profile.id}

@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
 
+import { useDelete } from '@/hooks/logs/use-delete';
+import { useProfiles } from '@/hooks/profiles/use-profiles';
 import { useStore } from '@/hooks/storage/use-store';
 import { useToday } from '@/hooks/ui/use-clock';
 import { useToast } from '@/hooks/ui/use-toast';
@@ -31,23 +33,23 @@ export function useReadingActions(profile: Profile): ReadingActions {
   const store = useStore();
   const today = useToday();
   const { show, showFailure } = useToast();
-  return useMemo(
-    () => ({
-      remove(reading) {
-        const undo = (): void => void updateReading(store, reading, { deleted: false }).catch(showFailure);
-        updateReading(store, reading, { deleted: true }).then(
-          () => show({ message: deletedText(reading, profile), action: { label: t('common.undo'), run: undo } }),
-          showFailure,
-        );
-      },
-      textToShare: (reading) => shareText(reading, profile, today, format),
+  const deleteWithUndo = useDelete();
+  const isOneOfSeveral = useProfiles().length > 1;
+  return useMemo(() => {
+    const textToShare = (reading: Reading): string => shareText(reading, profile, today, format, isOneOfSeveral);
+    return {
+      remove: (reading) =>
+        deleteWithUndo({
+          message: deletedText(reading, profile),
+          setDeleted: (deleted) => updateReading(store, reading, { deleted }),
+        }),
+      textToShare,
       share(reading) {
-        const text = shareText(reading, profile, today, format);
+        const text = textToShare(reading);
         return sendText(text).then((how) => {
           if (how === 'copied') show({ message: t('readings.copied', { text }) });
         }, showFailure);
       },
-    }),
-    [store, profile, today, show, showFailure],
-  );
+    };
+  }, [store, profile, today, isOneOfSeveral, deleteWithUndo, show, showFailure]);
 }

@@ -23,8 +23,8 @@ import { dayOf, dayOfMoment, wallTimeAt } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import { glucoseAmountText } from '@/src/i18n/glucose-text';
 import { entryText, savedText } from '@/src/i18n/reading-entry-text';
+import { dateAndTimeOf } from '@/src/validators/readings/moment-form';
 import {
-  dateAndTimeOf,
   type ReadingDraft,
   type ReadingFields,
   readingFormSchema,

@@ -2,23 +2,18 @@ import { loadImporter } from '@/services/csv/load-importer';
 import { sendFile } from '@/services/files/send-file';
 import type { OutgoingFile } from '@/services/files/types';
 import { format } from '@/services/locale';
-import { deviceZone } from '@/services/time-zone';
-import { readDosesOf } from '@/src/db/medicines/doses';
 import type { Store } from '@/src/db/store';
 import { groupByPeriod } from '@/src/domain/charts/stats';
 import { CSV_MIME_TYPE } from '@/src/domain/csv/mime-type';
-import { dueBy } from '@/src/domain/medicines/doses';
-import type { PillById } from '@/src/domain/medicines/pill-labels';
-import { hasEnded } from '@/src/domain/reminders/recurrence';
-import { dayOf, wallTimeAt } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import { reportDocument, reportTitle } from '@/src/reports/document';
 import { reportFileName } from '@/src/reports/file-names';
-import { type ChartPicture, type Report, reportOf, type ReportSource } from '@/src/reports/report';
+import { type ChartPicture, type Report, reportOf } from '@/src/reports/report';
 import type { Profile } from '@/src/validators/records';
 import type { ReportOptions } from '@/src/validators/reports/report-form';
 
 import { outlets } from './outlets';
+import { readReportSource } from './report-source';
 
 const MIME_TYPES = { pdf: 'application/pdf', csv: CSV_MIME_TYPE, html: 'text/html' };
 
@@ -43,15 +38,8 @@ interface Request {
 
 export async function startReport({ store, profile, options, drawCharts }: Request): Promise<ReportJob> {
   const { range, grouping, fileFormat, includesCharts } = options;
-  const readings = await store.readings.live(profile.id, range);
-  const pillById: PillById = (id) => store.pills.get(id);
-  const wallNow = wallTimeAt(store.now(), deviceZone);
-  const soFar = { ...range, lastDay: Math.min(range.lastDay, dayOf(wallNow)) };
-  const doses = dueBy(await readDosesOf(store, profile.id, soFar, deviceZone), wallNow);
-  const medicines = store.pills.live
-    .filter((pill) => pill.profileId === profile.id && pill.active && !hasEnded(pill, dayOf(wallNow)))
-    .sort((a, b) => a.name.localeCompare(b.name));
-  const source: ReportSource = { profile, range, grouping, readings, medicines, doses, pillById };
+  const source = await readReportSource(store, profile, options);
+  const { readings, pillById } = source;
   const title = reportTitle(source, format);
   const needsPrintDialog = fileFormat === 'pdf' && !outlets.makePdf;
 

@@ -8,5 +8,6 @@ import { dayOf, wallTimeAt } from '@/src/domain/time/wall-clock';
 export async function readAhead(store: Store, span: 'week' | 'month'): Promise<void> {
   const profile = activeProfile(store);
   const days = chartWindow(span, dayOf(wallTimeAt(store.now(), deviceZone)), 0);
-  if (profile) await Promise.allSettled([store.readings, store.doses].map((table) => table.live(profile.id, days)));
+  if (profile)
+    await Promise.allSettled([store.readings, store.entries, store.doses].map((table) => table.live(profile.id, days)));
 }

@@ -13,6 +13,9 @@ export const failureText = (error: unknown): string =>
 export const readingCountText = (count: number, format: Formatter): string =>
   t('readings.count', { count, shown: format.number(count) });
 
+export const lowCountText = (count: number, format: Formatter): string =>
+  t('charts.lowCount', { count, shown: format.number(count) });
+
 /** What an import adds: "3 readings", "2 weights" or both. */
 export function addedText(added: { imported: number; weights: number }, format: Formatter): string {
   const readings = readingCountText(added.imported, format);
@@ -29,12 +32,19 @@ export function dayText(day: number, today: number, format: Formatter): string {
 }
 
 /** The time is 24-hour and the month a word, so that a reader in another locale cannot mistake either. */
-export function shareText(reading: Reading, profile: Profile, today: number, format: Formatter): string {
+export function shareText(
+  reading: Reading,
+  profile: Profile,
+  today: number,
+  format: Formatter,
+  isNamed = false,
+): string {
   const wallTime = wallTimeOf(reading);
   const [, dayOfMonth, month, year] = new Date(wallTime).toUTCString().split(' ');
   const date = `${Number(dayOfMonth)} ${month}`;
   const isThisYear = Number(year) === new Date(today * DAY_MS).getUTCFullYear();
-  return t('readings.shareText', {
+  return t(isNamed ? 'readings.shareTextFor' : 'readings.shareText', {
+    name: profile.name,
     value: glucoseText(reading, profile.glucoseUnit, format),
     period: t(`readings.period.${reading.period}`).toLowerCase(),
     when: `${minuteToText(minuteOfDay(wallTime))} ${isThisYear ? date : `${date} ${year}`}`,

@@ -9,6 +9,7 @@ import { lowsTable } from './lows-table';
 import { type Markup, markup } from './markup';
 import { medicineList } from './medicines';
 import { type ChartPicture, daysIn, type Report, type ReportSource } from './report';
+import { sensorTable } from './sensor-table';
 import { statsTable } from './stats-table';
 import { STYLES } from './styles';
 
@@ -53,6 +54,7 @@ ${medicineList(report, format)}
 ${lowsTable(report, format)}
 ${charts(pictures)}
 ${logTables(report, format)}
+${sensorTable(report, format)}
 </main></body></html>
 `.source;
 }

@@ -1,49 +1,74 @@
 import { pillsTakenWith } from '@/src/domain/medicines/pill-labels';
 import { bandOf } from '@/src/domain/readings/bands';
-import { PERIODS } from '@/src/domain/readings/periods';
 import { weightScales } from '@/src/domain/readings/units';
-import { dayOfMoment, minuteOfDay, wallTimeOf } from '@/src/domain/time/wall-clock';
+import { dayOf, minuteOfDay } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
+import { a1cText } from '@/src/i18n/entries/entry-text';
 import type { Formatter } from '@/src/i18n/formatter';
 import { glucoseText } from '@/src/i18n/glucose-text';
 import { pillText, readingCountText } from '@/src/i18n/phrases';
-import type { Reading } from '@/src/validators/records';
 
 import { type Markup, markup } from './markup';
 import { type Report } from './report';
-import { sectionsOf } from './sections';
+import { type LogRow, sectionsOf } from './sections';
 import { longTable, type Row } from './table';
 
-/** Text is looked up once here, because `t` is too slow to call for each row. */
-function rowWriter(report: Report, format: Formatter): (reading: Reading, previous?: Reading) => Row {
-  const { profile, grouping, pillById } = report;
-  const weightScale = weightScales[profile.weightSystem];
+/** What a row holds after its date and time. A cell left out stays empty. */
+interface Cells {
+  period?: string;
+  glucose?: Markup;
+  weightKg?: number | null;
+  pills?: string;
+  note?: string;
+}
+
+const NO_GLUCOSE = markup`<td class="glucose"></td>`;
+
+function cellReader({ profile, pillById }: Report, format: Formatter): (row: LogRow) => Cells {
   const flags = {
     low: markup` <b>▼ ${t('readings.band.low')}</b>`,
     inRange: '',
     high: markup` <b>▲ ${t('readings.band.high')}</b>`,
   };
-  const periodCells = Object.fromEntries(
-    PERIODS.map((period) => [
-      period,
-      grouping === 'date' ? markup`<td class="period">${t(`readings.period.${period}`)}</td>` : '',
-    ]),
-  );
+  return (row) => {
+    switch (row.kind) {
+      case 'reading': {
+        const { reading } = row;
+        const band = bandOf(reading, profile);
+        return {
+          period: t(`readings.period.${reading.period}`),
+          glucose: markup`<td class="glucose ${band}">${glucoseText(reading, profile.glucoseUnit, format)}${flags[band]}</td>`,
+          weightKg: reading.weightKg,
+          pills: pillsTakenWith(reading, pillById).map(pillText).join('\n'),
+          note: reading.note,
+        };
+      }
+      case 'entry': {
+        const { a1c, weightKg, note } = row.entry;
+        const result =
+          a1c && markup`<td class="glucose"><b>${t('entries.a1c', { value: a1cText(a1c, format) })}</b></td>`;
+        return { glucose: result ?? undefined, weightKg, note };
+      }
+    }
+  };
+}
 
-  return (reading, previous) => {
-    const day = dayOfMoment(reading);
+function rowWriter(report: Report, format: Formatter): (row: LogRow, previous?: LogRow) => Row {
+  const weightScale = weightScales[report.profile.weightSystem];
+  const cellsOf = cellReader(report, format);
+  return (row, previous) => {
+    const { period = '', glucose = NO_GLUCOSE, weightKg, pills = '', note = '' } = cellsOf(row);
+    const day = dayOf(row.wallTime);
     const date = format.dateWithWeekday(day);
-    const band = bandOf(reading, profile);
-    const weight = reading.weightKg === null ? '' : format.quantity(reading.weightKg, weightScale);
-    const pills = pillsTakenWith(reading, pillById).map(pillText).join('\n');
     const start =
-      previous && dayOfMoment(previous) === day
+      previous && dayOf(previous.wallTime) === day
         ? markup`<tr><td class="date again">${date}</td>`
         : markup`<tr class="day"><td class="date">${date}</td>`;
-    const html = markup`${start}<td class="time">${format.time(minuteOfDay(wallTimeOf(reading)))}</td>${periodCells[reading.period]}\
-<td class="glucose ${band}">${glucoseText(reading, profile.glucoseUnit, format)}${flags[band]}</td><td class="weight">${weight}</td>\
-<td class="pills" dir="auto">${pills}</td><td class="note" dir="auto">${reading.note}</td></tr>\n`;
-    return { html, freeText: `${pills}\n${reading.note}` };
+    const periodCell = report.grouping === 'date' ? markup`<td class="period">${period}</td>` : '';
+    const html = markup`${start}<td class="time">${format.time(minuteOfDay(row.wallTime))}</td>${periodCell}\
+${glucose}<td class="weight">${weightKg ? format.quantity(weightKg, weightScale) : ''}</td>\
+<td class="pills" dir="auto">${pills}</td><td class="note" dir="auto">${note}</td></tr>\n`;
+    return { html, freeText: `${pills}\n${note}` };
   };
 }
 
@@ -58,15 +83,17 @@ export function logTables(report: Report, format: Formatter): Markup {
     pills: t('reports.document.pills'),
     note: t('reports.document.note'),
   };
-  const row = rowWriter(report, format);
-  const tables = sectionsOf(report, format).map(({ title, readings }) =>
-    longTable({
+  const write = rowWriter(report, format);
+  const tables = sectionsOf(report, format).map(({ title, rows }) => {
+    const count = rows.filter(({ kind }) => kind === 'reading').length;
+    return longTable({
       kind: 'log',
-      title: markup`<h3>${title}</h3> ${readingCountText(readings.length, format)}`,
+      title: markup`<h3>${title}</h3> ${count > 0 ? readingCountText(count, format) : ''}`,
       patient: profile.name,
       columns,
-      rows: readings.map((reading, index) => row(reading, readings[index - 1])),
-    }),
-  );
+      rows: rows.map((row, index) => write(row, rows[index - 1])),
+    });
+  });
+  if (tables.length === 0) return markup``;
   return markup`<h2>${t(`reports.document.log.${grouping}`)}</h2>\n<div class="by-${grouping}">${tables}</div>`;
 }

@@ -1,19 +1,19 @@
 import { type ChartData, chartDataOf } from '@/src/domain/charts/chart-data';
 import { type ChartWindow, daysOfBucket } from '@/src/domain/charts/chart-range';
+import { type Logged, timelineOf, type TimelineRow } from '@/src/domain/logs/timeline';
 import type { DoseStatus } from '@/src/domain/medicines/doses';
 import type { PillById } from '@/src/domain/medicines/pill-labels';
 import { type DayRange, dayOfMoment } from '@/src/domain/time/wall-clock';
-import type { Pill, Profile, Reading } from '@/src/validators/records';
+import type { Pill, Profile } from '@/src/validators/records';
 import type { ReportOptions } from '@/src/validators/reports/report-form';
 
 /** Ten years of four readings a day. Laying out more pages than that would look like a hang. CSV has no limit. */
 export const MAX_DOCUMENT_READINGS = 15_000;
 const MAX_DAYS_AS_POINTS = 93;
 
-export interface ReportSource extends Pick<ReportOptions, 'range' | 'grouping'> {
+/** What was logged in the range includes at least one reading. */
+export interface ReportSource extends Pick<ReportOptions, 'range' | 'grouping'>, Logged {
   profile: Profile;
-  /** The range's live readings, oldest first. There is at least one. */
-  readings: readonly Reading[];
   /** The pills that the person takes now. */
   medicines: readonly Pill[];
   /** The range's doses that have been due so far, in time order. */
@@ -23,6 +23,7 @@ export interface ReportSource extends Pick<ReportOptions, 'range' | 'grouping'> 
 
 export interface Report extends ReportSource {
   data: ChartData;
+  timeline: readonly TimelineRow[];
 }
 
 export interface ChartPicture {
@@ -49,5 +50,6 @@ function chartWindowOf({ range, readings }: ReportSource): ChartWindow {
 
 export const reportOf = (source: ReportSource): Report => ({
   ...source,
+  timeline: timelineOf(source),
   data: chartDataOf(source.readings, chartWindowOf(source), source.profile),
 });

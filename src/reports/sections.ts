@@ -1,37 +1,45 @@
-import { groupByPeriod } from '@/src/domain/charts/stats';
+import { addToGroup } from '@/src/domain/groups';
+import type { TimelineRow } from '@/src/domain/logs/timeline';
 import { PERIODS } from '@/src/domain/readings/periods';
-import { dayOfMoment, firstDayOfMonth, monthOf } from '@/src/domain/time/wall-clock';
+import { dayOf, firstDayOfMonth, monthOf } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
-import type { Reading } from '@/src/validators/records';
 
 import { type Report } from './report';
 
+/** A sensor's days have a table of their own. */
+export type LogRow = Exclude<TimelineRow, { kind: 'sensor' }>;
+
 export interface Section {
   title: string;
-  readings: Reading[];
+  rows: LogRow[];
 }
 
-function periodSections(readings: readonly Reading[]): Section[] {
-  const groups = groupByPeriod(readings);
-  const logged = PERIODS.filter((period) => groups[period].length > 0);
-  return logged.map((period) => ({ title: t(`readings.period.${period}`), readings: groups[period] }));
+function periodSections(rows: readonly LogRow[]): Section[] {
+  const groups = new Map<string | null, LogRow[]>();
+  for (const row of rows) addToGroup(groups, row.kind === 'reading' ? row.reading.period : null, row);
+  return [...PERIODS, null].flatMap((period) => {
+    const title = period ? t(`readings.period.${period}`) : t('reports.document.withoutReading');
+    return groups.has(period) ? { title, rows: groups.get(period)! } : [];
+  });
 }
 
-function monthSections(readings: readonly Reading[], format: Formatter): Section[] {
+function monthSections(rows: readonly LogRow[], format: Formatter): Section[] {
   const sections: Section[] = [];
   let nextMonthStart = -Infinity;
-  for (const reading of readings) {
-    const day = dayOfMoment(reading);
+  for (const row of rows) {
+    const day = dayOf(row.wallTime);
     if (day >= nextMonthStart) {
       nextMonthStart = firstDayOfMonth(monthOf(day) + 1);
-      sections.push({ title: format.monthAndYear(day), readings: [] });
+      sections.push({ title: format.monthAndYear(day), rows: [] });
     }
-    sections[sections.length - 1].readings.push(reading);
+    sections[sections.length - 1].rows.push(row);
   }
   return sections;
 }
 
-/** One for each month, or each period, that has readings. */
-export const sectionsOf = ({ grouping, readings }: Report, format: Formatter): Section[] =>
-  grouping === 'date' ? monthSections(readings, format) : periodSections(readings);
+/** One for each month, or each period, that has rows. */
+export function sectionsOf({ grouping, timeline }: Report, format: Formatter): Section[] {
+  const rows = timeline.filter((row) => row.kind !== 'sensor');
+  return grouping === 'period' ? periodSections(rows) : monthSections(rows, format);
+}

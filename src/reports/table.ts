@@ -7,7 +7,7 @@ export interface Row {
 }
 
 interface Table {
-  kind: 'lows' | 'log';
+  kind: 'lows' | 'log' | 'sensor';
   title: Markup;
   patient: string;
   /** Titles by the class of the column's cells. */

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AddButtons } from '@/components/logs/AddButtons';
 import { LogsView } from '@/components/logs/LogsView';
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useActiveProfile } from '@/hooks/profiles/use-profiles';
@@ -15,7 +14,7 @@ import { useActiveProfile } from '@/hooks/profiles/use-profiles';
 export default function LogsRoute(): ReactNode {
   const { t } = useTranslation();
   const profile = useActiveProfile();
-  const add = <Button glyph={Plus} label={t('readings.add')} onPress={() => router.navigate('/reading')} />;
+  const add = <AddButtons profileId={profile.id} />;
   const controls = (
     <View className="flex-row items-center gap-2">
       <IconButton

@@ -15,6 +15,9 @@ export interface ChartPoint {
   /** The mean, in the stored unit. */
   value: number;
   count: number;
+  /** Wall times of the first and the last value in it. */
+  firstAt: number;
+  lastAt: number;
   offScaleCounts: Record<OffScale, number>;
 }
 
@@ -44,16 +47,24 @@ class Line {
     if (wallTime >= this.bucketEnd) {
       const { start, end } = bucketAround(wallTime, this.bucket);
       this.bucketEnd = end;
-      this.sums.push({ at: (start + end) / 2, sum: 0, count: 0, offScaleCounts: { low: 0, high: 0 } });
+      this.sums.push({
+        at: (start + end) / 2,
+        firstAt: wallTime,
+        lastAt: wallTime,
+        sum: 0,
+        count: 0,
+        offScaleCounts: { low: 0, high: 0 },
+      });
     }
     const last = this.sums[this.sums.length - 1];
     last.sum += value;
     last.count += 1;
+    last.lastAt = wallTime;
     if (offScale) last.offScaleCounts[offScale] += 1;
   }
 
   points(): ChartPoint[] {
-    return this.sums.map(({ at, sum, count, offScaleCounts }) => ({ at, value: sum / count, count, offScaleCounts }));
+    return this.sums.map(({ sum, ...point }) => ({ ...point, value: sum / point.count }));
   }
 }
 

@@ -11,9 +11,10 @@ export interface A1c {
 
 const asTyped = { toStored: (value: number): number => value, fromStored: (value: number): number => value };
 
+/** The two ranges share no number, so a result typed under the wrong unit is refused. */
 export const a1cScales: Record<A1cUnit, Scale> = {
   percent: { symbol: '%', decimals: 1, min: 3, max: 20, ...asTyped },
-  mmolMol: { symbol: 'mmol/mol', decimals: 0, min: 9, max: 195, ...asTyped },
+  mmolMol: { symbol: 'mmol/mol', decimals: 0, min: 21, max: 195, ...asTyped },
 };
 
 export const otherA1cUnit = (unit: A1cUnit): A1cUnit => (unit === 'percent' ? 'mmolMol' : 'percent');

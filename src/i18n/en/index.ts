@@ -4,6 +4,7 @@ import { common } from './common';
 import { csv } from './csv';
 import { device } from './device';
 import { doses } from './doses';
+import { entries } from './entries';
 import { pills } from './pills';
 import { profiles } from './profiles';
 import { readings } from './readings';
@@ -19,6 +20,7 @@ export const en = {
   csv,
   device,
   doses,
+  entries,
   pills,
   profiles,
   readings,

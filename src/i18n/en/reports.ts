@@ -42,6 +42,8 @@ export const reports = {
       weight: 'Line chart of weight',
     },
     log: { date: 'Readings by date', period: 'Readings by period' },
+    withoutReading: 'Without a reading',
+    sensorDays: 'Sensor, by day ({{unit}})',
     medicines: { title: 'Current medicines', none: 'None recorded.' },
     lows: {
       title: 'Lows',

@@ -4,23 +4,7 @@ import { type ChosenTime, type EntryTime, entryTime } from '@/src/domain/reading
 import type { Habit } from '@/src/domain/readings/habit';
 import { PERIODS } from '@/src/domain/readings/periods';
 import { type GlucoseUnit, type GlucoseValue, OFF_SCALE, weightScales } from '@/src/domain/readings/units';
-import {
-  dayFromText,
-  dayOfMoment,
-  dayToText,
-  isInFuture,
-  MINUTE_MS,
-  minuteFromText,
-  minuteOfDay,
-  minuteToText,
-  type Moment,
-  momentAt,
-  momentAtWallTime,
-  wallTimeAt,
-  wallTimeFrom,
-  wallTimeOf,
-  type Zone,
-} from '@/src/domain/time/wall-clock';
+import { wallTimeAt } from '@/src/domain/time/wall-clock';
 import {
   orReject,
   type Problem,
@@ -30,29 +14,15 @@ import {
   typedAmount,
   typedGlucose,
 } from '@/src/validators/forms/problems';
-import { EARLIEST_TAKEN_AT, isClockTime, MAX_NOTE_LENGTH, type Profile } from '@/src/validators/records';
+import { MAX_NOTE_LENGTH, type Profile } from '@/src/validators/records';
 
-export interface ReadingFormContext {
+import { dateAndTimeFields, type MomentContext, typedMoment } from './moment-form';
+
+export interface ReadingFormContext extends MomentContext {
   profile: Pick<Profile, 'glucoseUnit' | 'weightSystem'>;
-  /** The moment of the reading being edited. A new one is taken at the moment of saving. */
-  moment?: Moment;
   habit?: Habit;
   shownGlucose?: Shown;
   shownWeight?: Shown;
-  now: () => number;
-  zone: Zone;
-}
-
-export const dateAndTimeOf = (moment: Moment): { date: string; time: string } => ({
-  date: dayToText(dayOfMoment(moment)),
-  time: minuteToText(minuteOfDay(wallTimeOf(moment))),
-});
-
-/** A reading taken in another zone stays in that zone when its time is corrected. */
-function movedTo(wallTime: number, from: Moment, zone: Zone): Moment {
-  const { utcOffsetMinutes } = from;
-  if (zone(from.takenAt) === utcOffsetMinutes) return momentAtWallTime(wallTime, zone);
-  return { takenAt: wallTime - utcOffsetMinutes * MINUTE_MS, utcOffsetMinutes };
 }
 
 /** A number as `typedGlucose` reads it, or a meter's HI or LO. */
@@ -77,7 +47,7 @@ export type ReadingDraft = Typed & ChosenTime;
 export type ReadingFormValues = Typed & EntryTime;
 
 export function readingFormSchema(form: ReadingFormContext) {
-  const { profile, moment, habit = [], shownGlucose, shownWeight, now, zone } = form;
+  const { profile, habit = [], shownGlucose, shownWeight, now, zone } = form;
   const fields = z
     .object({
       glucose: z.string().transform((text, context) => {
@@ -89,26 +59,13 @@ export function readingFormSchema(form: ReadingFormContext) {
         .transform((text, context) =>
           orReject<number | null>(context, typedAmount(text, weightScales[profile.weightSystem], shownWeight)),
         ),
-      date: z.iso.date('common.problem.date'),
-      time: z.string().refine(isClockTime, 'common.problem.time'),
+      ...dateAndTimeFields,
       period: z.enum(PERIODS),
       pillIds: z.array(z.string()),
       note: z.string().transform(textWithin(MAX_NOTE_LENGTH)),
     })
     .transform(({ glucose, weight, date, time, ...rest }, context) => {
-      const from = moment ?? momentAt(now(), zone);
-      const unmoved = dateAndTimeOf(from);
-      const isMoved = date !== unmoved.date || time !== unmoved.time;
-      const { takenAt, utcOffsetMinutes } = isMoved
-        ? movedTo(wallTimeFrom(dayFromText(date), minuteFromText(time)), from, zone)
-        : from;
-      if (isMoved && isInFuture(takenAt, now())) {
-        const today = dateAndTimeOf({ takenAt: now(), utcOffsetMinutes }).date;
-        if (date > today) reject(context, { key: 'readings.entry.problem.futureDate' }, 'date');
-        else reject(context, { key: 'readings.problem.future' }, 'time');
-      }
-      if (takenAt < EARLIEST_TAKEN_AT) reject(context, { key: 'readings.problem.tooEarly' }, 'date');
-      return { ...rest, ...glucose, takenAt, utcOffsetMinutes, weightKg: weight };
+      return { ...rest, ...glucose, ...typedMoment({ date, time }, form, context), weightKg: weight };
     });
   return z
     .custom<ReadingDraft>()

@@ -1,0 +1,25 @@
+import { deviceZone } from '@/services/time-zone';
+import { readLogged } from '@/src/db/logs/logged';
+import { readDosesOf } from '@/src/db/medicines/doses';
+import type { Store } from '@/src/db/store';
+import { dueBy } from '@/src/domain/medicines/doses';
+import type { PillById } from '@/src/domain/medicines/pill-labels';
+import { hasEnded } from '@/src/domain/reminders/recurrence';
+import { dayOf, wallTimeAt } from '@/src/domain/time/wall-clock';
+import type { ReportSource } from '@/src/reports/report';
+import type { Profile } from '@/src/validators/records';
+import type { ReportOptions } from '@/src/validators/reports/report-form';
+
+/** Reads all that a report is made from. */
+export async function readReportSource(store: Store, profile: Profile, options: ReportOptions): Promise<ReportSource> {
+  const { range, grouping } = options;
+  const logged = await readLogged(store, profile.id, range);
+  const pillById: PillById = (id) => store.pills.get(id);
+  const wallNow = wallTimeAt(store.now(), deviceZone);
+  const soFar = { ...range, lastDay: Math.min(range.lastDay, dayOf(wallNow)) };
+  const doses = dueBy(await readDosesOf(store, profile.id, soFar, deviceZone), wallNow);
+  const medicines = store.pills.live
+    .filter((pill) => pill.profileId === profile.id && pill.active && !hasEnded(pill, dayOf(wallNow)))
+    .sort((a, b) => a.name.localeCompare(b.name));
+  return { ...logged, profile, range, grouping, medicines, doses, pillById };
+}
