@@ -92,7 +92,7 @@ test.each([METRIC, BRITISH])('HI and LO are stored at the limit with a mark, whi
 
 test('15 mg/dL points to LO, and 5.6 only to the other unit', () => {
   expect(problems(formFor(METRIC)({ glucose: '15' }))).toEqual(['glucose readings.entry.problem.lowOrOtherUnit']);
-  expect(problems(formFor(METRIC)({ glucose: '5.6' }))).toEqual(['glucose common.problem.otherUnit']);
+  expect(problems(formFor(METRIC)({ glucose: '5.6' }))).toEqual(['glucose readings.entry.problem.otherUnit']);
 });
 
 test('a note may have 500 characters and no more', () => {

@@ -1,19 +1,13 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { StoredRecord } from '@/components/logs/StoredRecord';
 import { ReadingEditor } from '@/components/readings/ReadingEditor';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { useEditorParams } from '@/hooks/forms/use-editor-params';
+import { cellParamsSchema } from '@/src/validators/routes';
 
 export default function ReadingRoute(): ReactNode {
   const params = useEditorParams();
-  if (!params) return <NotFoundScreen />;
-  const { profile, id } = params;
-  return id ? (
-    <StoredRecord key={id} kind="readings" profileId={profile.id} id={id}>
-      {(reading) => <ReadingEditor profile={profile} reading={reading} />}
-    </StoredRecord>
-  ) : (
-    <ReadingEditor key={profile.id} profile={profile} />
-  );
+  const cell = cellParamsSchema.safeParse(useLocalSearchParams());
+  return params && cell.success ? <ReadingEditor {...params} cell={cell.data} /> : <NotFoundScreen />;
 }

@@ -8,10 +8,11 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { openEntryEditor, openReadingEditor } from '@/hooks/logs/open-editors';
 import { useIsTextLarge } from '@/hooks/ui/use-large-text';
+import type { Profile } from '@/src/validators/records';
 
-export function AddButtons({ profileId }: { profileId: string }): ReactNode {
+export function AddButtons({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
-  const addEntry = (): void => openEntryEditor({ profileId });
+  const addEntry = (): void => openEntryEditor({ profileId: profile.id });
   const isTextLarge = useIsTextLarge();
   return (
     <View className="flex-row items-center gap-2">
@@ -19,7 +20,7 @@ export function AddButtons({ profileId }: { profileId: string }): ReactNode {
         <Button
           glyph={isTextLarge ? undefined : Plus}
           label={t('readings.add')}
-          onPress={() => openReadingEditor({ profileId })}
+          onPress={() => openReadingEditor({ profile })}
         />
       </View>
       {isTextLarge ? (

@@ -51,7 +51,7 @@ export function ReadingRow({ reading, profile, pillsText, onMenu, isSwiping }: R
   const hasPills = reading.pillIds.length > 0;
   const band = t(`readings.band.${bandOf(reading, profile)}`);
   const name = [glucoseText(reading, profile.glucoseUnit, format), band, period, time].join(', ');
-  const edit = (): void => openReadingEditor({ profileId: profile.id, id: reading.id });
+  const edit = (): void => openReadingEditor({ profile, id: reading.id });
 
   return (
     <View className="mx-4 mb-2 flex-row items-center rounded-2xl border border-divider bg-card">

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { memoControl } from '@/components/ui/memo-control';
 import { TextField } from '@/components/ui/TextField';
 import type { Band } from '@/src/domain/readings/bands';
-import { glucoseScales, type GlucoseUnit, OFF_SCALE } from '@/src/domain/readings/units';
+import { glucoseScales, type GlucoseUnit, OFF_SCALE, otherGlucoseUnit } from '@/src/domain/readings/units';
 
 import { BandBadge } from './BandBadge';
 
@@ -20,6 +20,8 @@ interface Props {
   autoFocus: boolean;
   onChange(value: string): void;
   onSubmit(): void;
+  /** Given when the refused number looks like the other unit's. */
+  onSwitchUnit?(): void;
   ref?: Ref<TextInput>;
 }
 
@@ -32,6 +34,7 @@ export const GlucoseField = memoControl(function GlucoseField({
   autoFocus,
   onChange,
   onSubmit,
+  onSwitchUnit,
   ref,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -58,6 +61,13 @@ export const GlucoseField = memoControl(function GlucoseField({
           </View>
         }
       />
+      {onSwitchUnit && (
+        <Button
+          kind="secondary"
+          label={t('readings.entry.switchUnit', { unit: glucoseScales[otherGlucoseUnit(unit)].symbol })}
+          onPress={onSwitchUnit}
+        />
+      )}
       {error !== undefined && (
         <View className="flex-row flex-wrap gap-2">
           {WORDS.map((word) => (

@@ -2,55 +2,78 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import type { ReadingForm } from '@/hooks/readings/use-reading-form';
 import { useToday } from '@/hooks/ui/use-clock';
 import { useFormat } from '@/hooks/ui/use-format';
-import { dayFromText, dayToText, minuteFromText } from '@/src/domain/time/wall-clock';
+import type { Cell } from '@/src/domain/sheet/cells';
+import { minuteFromText } from '@/src/domain/time/wall-clock';
 
-/** Keeps the entry's day in view above the keyboard, and steps it without a picker. */
-function EntryDay({ form }: { form: ReadingForm }): ReactNode {
+interface Props {
+  form: ReadingForm;
+  /** Each move leaves the keyboard on the value. */
+  onMove(cell: Cell): void;
+}
+
+/** Keeps the cell in view above the keyboard, and steps its day without a picker. */
+function CurrentCell({ cell, form, onMove }: Props & { cell: Cell }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const day = dayFromText(form.values.date);
-  if (Number.isNaN(day) || form.values.time === '') return null;
-  const stepTo = (other: number) => (): void => form.set('date', dayToText(other));
-  const time = format.time(minuteFromText(form.values.time));
+  const stepBy = (days: number) => (): void => onMove({ ...cell, day: cell.day + days });
+  const when = { date: format.dateWithWeekday(cell.day), time: format.time(minuteFromText(form.values.time)) };
   return (
     <View className="flex-row items-center rounded-xl border border-divider bg-card">
-      <IconButton
-        label={t('readings.entry.dayBefore')}
-        glyph={ChevronLeft}
-        tone="secondary"
-        onPress={stepTo(day - 1)}
-      />
-      <Text variant="strong" aria-live="polite" className="flex-1 py-1 text-center">
-        {t('readings.entry.when', { date: format.dateWithWeekday(day), time })}
-      </Text>
+      <IconButton label={t('readings.entry.dayBefore')} glyph={ChevronLeft} tone="secondary" onPress={stepBy(-1)} />
+      <View testID="paper-cell" aria-live="polite" className="flex-1 py-1">
+        <Text variant="strong" className="text-center">
+          {t(`readings.period.${cell.period}`)}
+        </Text>
+        <Text variant="small" className="text-center">
+          {t('readings.entry.when', when)}
+        </Text>
+      </View>
       <IconButton
         label={t('readings.entry.dayAfter')}
         glyph={ChevronRight}
         tone="secondary"
-        disabled={day >= today}
-        onPress={stepTo(day + 1)}
+        disabled={cell.day >= today}
+        onPress={stepBy(1)}
       />
     </View>
   );
 }
 
-/** Tops the editor from the second entry of a paper log on. */
-export function PaperLogBar({ form, lastSaved }: { form: ReadingForm; lastSaved: string }): ReactNode {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(lastSaved), [lastSaved]);
+/** Tops the editor while it fills in the sheet. */
+export function PaperLogBar({ form, onMove }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { lastSaved, cell, nextCell } = form;
+  useEffect(() => {
+    if (lastSaved !== null) AccessibilityInfo.announceForAccessibility(lastSaved);
+  }, [lastSaved]);
   return (
-    <View className="gap-2">
-      <Text variant="small" tone="inRange" role="status">
-        {lastSaved}
-      </Text>
-      <EntryDay form={form} />
+    <View className="-mb-2">
+      {cell && <CurrentCell cell={cell} form={form} onMove={onMove} />}
+      <View className="min-h-11 flex-row items-center gap-2">
+        <Text variant="small" tone="inRange" role="status" className="flex-1">
+          {lastSaved}
+        </Text>
+        {nextCell !== null && (
+          // Not a Button, which would swallow the second tap of skipping two cells.
+          <Pressable
+            role="button"
+            onPress={() => nextCell && onMove(nextCell)}
+            className="min-h-11 justify-center px-3 active:opacity-60"
+          >
+            <Text variant="button" tone="secondary">
+              {t('readings.entry.skip')}
+            </Text>
+          </Pressable>
+        )}
+      </View>
     </View>
   );
 }

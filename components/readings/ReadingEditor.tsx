@@ -3,34 +3,47 @@ import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
+import { StoredRecord } from '@/components/logs/StoredRecord';
 import { Button } from '@/components/ui/Button';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { SaveBar } from '@/components/ui/SaveBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { goBack, useLeaveGuard } from '@/hooks/forms/use-leave-guard';
+import type { ReadingRequest } from '@/hooks/logs/open-editors';
 import { useReadingActions } from '@/hooks/readings/use-reading-actions';
 import { useReadingForm } from '@/hooks/readings/use-reading-form';
 import { useIsTextLarge } from '@/hooks/ui/use-large-text';
+import type { Cell } from '@/src/domain/sheet/cells';
 import type { Profile, Reading } from '@/src/validators/records';
 
 import { GlucoseField } from './GlucoseField';
 import { PaperLogBar } from './PaperLogBar';
-import { NextEntryButton, ReadingFields } from './ReadingFields';
+import { ReadingFields } from './ReadingFields';
 import { TwinDialog } from './TwinDialog';
 
-export function ReadingEditor({ profile, reading }: { profile: Profile; reading?: Reading }): ReactNode {
+function Editor({ profile, reading, cell }: { profile: Profile; reading?: Reading; cell?: Cell }): ReactNode {
   const { t } = useTranslation();
-  const form = useReadingForm(profile, reading);
+  const form = useReadingForm(profile, reading, cell);
   const guard = useLeaveGuard(form.isDirty);
   const { remove } = useReadingActions(profile);
   const glucoseInput = useRef<TextInput>(null);
-  const isPaperLog = form.lastSaved !== null;
-  // With large text, a second button would leave no room for the value above the keyboard.
-  const isNextInFooter = !useIsTextLarge() && isPaperLog;
+  const isTextLarge = useIsTextLarge();
+  const hasContinued = form.lastSaved !== null;
+  const isFillingSheet = cell !== undefined || hasContinued;
+  const canContinue = form.cell !== undefined && form.nextCell !== null;
 
   const save = (): void => void form.submit().then((isSaved) => isSaved && guard.leave());
-  const saveAndContinue = (): void =>
-    void form.submitAndContinue().then((isSaved) => isSaved && glucoseInput.current?.focus());
+  const finish = (): void => (hasContinued && !form.isDirty ? guard.leave() : save());
+  async function saveAndContinue(): Promise<void> {
+    const outcome = await form.submitAndContinue();
+    if (outcome === 'ended') guard.leave();
+    if (outcome === 'continued') glucoseInput.current?.focus();
+  }
+  const next = { label: t('readings.entry.saveAndNext'), run: () => void saveAndContinue() };
+  const end = { label: t(hasContinued ? 'readings.entry.done' : 'common.save'), run: finish };
+  const [main, other] = !canContinue ? [end] : isFillingSheet ? [next, end] : [end, next];
+  const otherButton = other && <Button grow kind="secondary" label={other.label} onPress={other.run} />;
+
   const { glucose, ...otherValues } = form.values;
   return (
     <Sheet
@@ -39,12 +52,21 @@ export function ReadingEditor({ profile, reading }: { profile: Profile; reading?
       onClose={goBack}
       scrollsToTopOn={form.lastSaved}
       footer={
-        <SaveBar form={form} onSaved={guard.leave}>
-          {isNextInFooter && <NextEntryButton onPress={saveAndContinue} />}
+        <SaveBar form={form} label={main.label} onPress={main.run}>
+          {/* With large text, a second button would leave no room for the value above the keyboard. */}
+          {!isTextLarge && otherButton}
         </SaveBar>
       }
     >
-      {form.lastSaved !== null && <PaperLogBar form={form} lastSaved={form.lastSaved} />}
+      {isFillingSheet && (
+        <PaperLogBar
+          form={form}
+          onMove={(to) => {
+            form.moveTo(to);
+            glucoseInput.current?.focus();
+          }}
+        />
+      )}
       <GlucoseField
         ref={glucoseInput}
         value={glucose}
@@ -53,15 +75,17 @@ export function ReadingEditor({ profile, reading }: { profile: Profile; reading?
         error={form.errors.glucose}
         autoFocus={!reading}
         onChange={(text) => form.set('glucose', text)}
-        onSubmit={isPaperLog ? saveAndContinue : save}
+        onSubmit={main.run}
+        onSwitchUnit={form.switchUnit}
       />
+      {isTextLarge && otherButton}
       <ReadingFields
         {...otherValues}
         errors={form.errors}
         profile={form.profile}
         reading={form.reading}
+        otherMinute={form.otherMinute}
         onChange={form.set}
-        onNextEntry={reading || isNextInFooter ? undefined : saveAndContinue}
       />
       {reading && (
         <Button
@@ -77,5 +101,14 @@ export function ReadingEditor({ profile, reading }: { profile: Profile; reading?
       {form.twinQuestion && <TwinDialog {...form.twinQuestion} unit={form.profile.glucoseUnit} />}
       <DiscardDialog guard={guard} />
     </Sheet>
+  );
+}
+
+export function ReadingEditor({ profile, id, cell }: ReadingRequest): ReactNode {
+  if (!id) return <Editor key={JSON.stringify([profile.id, cell])} profile={profile} cell={cell} />;
+  return (
+    <StoredRecord key={id} kind="readings" profileId={profile.id} id={id}>
+      {(reading) => <Editor profile={profile} reading={reading} />}
+    </StoredRecord>
   );
 }

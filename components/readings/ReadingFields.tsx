@@ -6,22 +6,18 @@ import { ChoiceField } from '@/components/ui/Choices';
 import { memoControl } from '@/components/ui/memo-control';
 import { TextField } from '@/components/ui/TextField';
 import type { ReadingForm } from '@/hooks/readings/use-reading-form';
+import { useFormat } from '@/hooks/ui/use-format';
 import { PERIODS } from '@/src/domain/readings/periods';
 import { weightScales } from '@/src/domain/readings/units';
+import { minuteToText } from '@/src/domain/time/wall-clock';
 import { MAX_NOTE_LENGTH } from '@/src/validators/records';
 
 import { MomentFields } from './MomentFields';
 import { PillPicker } from './PillPicker';
 
-export function NextEntryButton({ onPress }: { onPress(): void }): ReactNode {
-  const { t } = useTranslation();
-  return <Button grow kind="secondary" label={t('readings.entry.saveAndNext')} onPress={onPress} />;
-}
-
-interface Props extends Omit<ReadingForm['values'], 'glucose'>, Pick<ReadingForm, 'errors' | 'profile' | 'reading'> {
+interface Props
+  extends Omit<ReadingForm['values'], 'glucose'>, Pick<ReadingForm, 'errors' | 'profile' | 'reading' | 'otherMinute'> {
   onChange: ReadingForm['set'];
-  /** Given when its button belongs under the date. */
-  onNextEntry?(): void;
 }
 
 /** Everything about a reading but its value, so that typing the value draws none of it again. */
@@ -30,10 +26,11 @@ export const ReadingFields = memoControl(function ReadingFields({
   profile,
   reading,
   onChange,
-  onNextEntry,
+  otherMinute,
   ...values
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   return (
     <>
       <ChoiceField
@@ -43,8 +40,14 @@ export const ReadingFields = memoControl(function ReadingFields({
         value={values.period}
         onChange={(period) => onChange('period', period)}
       />
+      {otherMinute !== undefined && (
+        <Button
+          kind="secondary"
+          label={t('readings.entry.useTime', { time: format.time(otherMinute) })}
+          onPress={() => onChange('time', minuteToText(otherMinute))}
+        />
+      )}
       <MomentFields values={values} errors={errors} onChange={onChange} />
-      {onNextEntry && <NextEntryButton onPress={onNextEntry} />}
       <PillPicker
         profileId={profile.id}
         reading={reading}

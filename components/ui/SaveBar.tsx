@@ -12,12 +12,14 @@ interface Props<Values> {
   form: Form<Values>;
   label?: string;
   onSaved?(): void;
+  /** For a form with more than one way to submit. */
+  onPress?(): void;
   /** Another button, before Save. */
   children?: ReactNode;
 }
 
 /** The Save button with whatever stopped it. The field at fault may be scrolled out of view, so the bar says so too. */
-export function SaveBar<Values>({ form, label, onSaved, children }: Props<Values>): ReactNode {
+export function SaveBar<Values>({ form, label, onSaved, onPress, children }: Props<Values>): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -33,7 +35,7 @@ export function SaveBar<Values>({ form, label, onSaved, children }: Props<Values
           grow
           label={label ?? t('common.save')}
           busy={form.isSaving}
-          onPress={() => void form.submit().then((isSaved) => isSaved && onSaved?.())}
+          onPress={onPress ?? (() => void form.submit().then((isSaved) => isSaved && onSaved?.()))}
         />
       </View>
     </>

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/hooks/forms/use-leave-guard';
+import { useTextScale } from '@/hooks/ui/use-text-scale';
 
 import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
@@ -23,9 +24,12 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
+const MIN_END_WIDTH = 120;
+
 export function Screen({ title, kind = 'page', headerEnd, footer, holdsList, wide, children }: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const textScale = Math.min(useTextScale(), 2.5);
   const column = `w-full self-center ${wide ? 'max-w-wide' : 'max-w-form'}`;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
@@ -37,10 +41,15 @@ export function Screen({ title, kind = 'page', headerEnd, footer, holdsList, wid
           {kind === 'page' && (
             <IconButton label={t('common.back')} glyph={ArrowLeft} tone="onPrimary" onPress={goBack} />
           )}
-          <Text variant="title" tone="onPrimary" heading={1} className={headerEnd ? 'grow' : 'flex-1'}>
+          <Text variant="title" tone="onPrimary" heading={1} className={headerEnd ? 'max-w-full' : 'flex-1'}>
             {title}
           </Text>
-          {headerEnd && <View className="max-w-full pl-2">{headerEnd}</View>}
+          {/* It takes the room that is left, so that a long name is cut short and only large text adds a line. */}
+          {headerEnd && (
+            <View className="grow basis-0 items-end pl-2" style={{ minWidth: MIN_END_WIDTH * textScale }}>
+              {headerEnd}
+            </View>
+          )}
         </View>
       </View>
       <KeyboardAvoidingView role="main" behavior="padding" style={{ ...sides, flex: 1 }}>

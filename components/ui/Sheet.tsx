@@ -75,7 +75,7 @@ const Frame = memoControl(function Frame({ title, subtitle, onClose, scrollsToTo
           <Text variant="title" heading={1}>
             {title}
           </Text>
-          <Text variant="strong" tone="primary" numberOfLines={1} className="shrink">
+          <Text variant="strong" tone="primary" numberOfLines={1} className="min-w-20 grow basis-0">
             {subtitle}
           </Text>
         </View>

@@ -5,6 +5,7 @@ const VARIANTS = {
   body: 'text-base',
   strong: 'text-base font-bold',
   small: 'text-sm',
+  tiny: 'text-xs',
   label: 'text-xs font-bold uppercase tracking-wider',
   tab: 'text-xs font-bold',
   button: 'text-sm font-bold uppercase tracking-wider',
@@ -59,7 +60,9 @@ export function Text({
   const fit = className.includes('flex-1') ? 'min-w-0' : '';
   return (
     <NativeText className={`${VARIANTS[variant]} ${TONES[tone]} ${fit} ${className}`} {...headingProps} {...props}>
-      {variant === 'label' && typeof children === 'string' ? withUnitsInOwnCase(children) : children}
+      {(variant === 'label' || variant === 'button') && typeof children === 'string'
+        ? withUnitsInOwnCase(children)
+        : children}
     </NativeText>
   );
 }

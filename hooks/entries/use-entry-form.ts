@@ -80,14 +80,14 @@ export function useEntryForm(current: Profile, existing?: LogEntry): EntryForm {
       if (field === 'time') form.set('date', values.date);
     },
     remove:
-      entry &&
+      existing &&
       (() =>
         deleteWithUndo({
           message: t('entries.deleted', {
-            entry: entryName(entry, weightSystem, format),
-            date: format.date(dayOfMoment(entry)),
+            entry: entryName(existing, weightSystem, format),
+            date: format.date(dayOfMoment(existing)),
           }),
-          setDeleted: (deleted) => updateEntry(store, entry, { deleted }),
+          setDeleted: (deleted) => updateEntry(store, existing, { deleted }),
         })),
   };
 }

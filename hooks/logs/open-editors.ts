@@ -1,23 +1,28 @@
 import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
 
-import type { Period } from '@/src/domain/readings/periods';
+import type { Cell } from '@/src/domain/sheet/cells';
 import { dayToText } from '@/src/domain/time/wall-clock';
+import type { Profile } from '@/src/validators/records';
 
 /** All that the reading editor is opened with. */
 export interface ReadingRequest {
-  profileId: string;
+  profile: Profile;
   /** The reading to edit. Without it, one is added. */
   id?: string;
   /** The empty cell of the sheet that a new reading is for. */
-  cell?: { day: number; period: Period };
+  cell?: Cell;
 }
 
 // A search field keeps the keyboard up on Android, where it would then cover the editor's Save.
 
-export function openReadingEditor({ cell, ...whose }: ReadingRequest): void {
+export function openReadingEditor({ profile, id, cell }: ReadingRequest): void {
   Keyboard.dismiss();
-  const params = { ...whose, ...(cell && { date: dayToText(cell.day), period: cell.period }) };
+  const params = {
+    profileId: profile.id,
+    ...(id && { id }),
+    ...(cell && { date: dayToText(cell.day), period: cell.period }),
+  };
   router.navigate({ pathname: '/reading', params });
 }
 

@@ -10,16 +10,25 @@ import { useToast } from '@/hooks/ui/use-toast';
 import { newId } from '@/services/ids';
 import { format } from '@/services/locale';
 import { deviceZone } from '@/services/time-zone';
-import { activeProfile } from '@/src/db/profiles/profiles';
+import { activeProfile, updateProfile } from '@/src/db/profiles/profiles';
 import { bringBackIfDeleted } from '@/src/db/profiles/recovery';
 import { updateReading } from '@/src/db/readings/readings';
 import { type PillById, pillsTakenWith } from '@/src/domain/medicines/pill-labels';
 import { type Band, bandOf } from '@/src/domain/readings/bands';
-import { entryTime, nextEntry } from '@/src/domain/readings/entry-time';
+import { entryTime, otherLikelyMinute } from '@/src/domain/readings/entry-time';
 import { type Habit, HABIT_READINGS, habitOf } from '@/src/domain/readings/habit';
 import { readingId } from '@/src/domain/readings/reading-id';
-import { weightScales } from '@/src/domain/readings/units';
-import { dayOf, dayOfMoment, wallTimeAt } from '@/src/domain/time/wall-clock';
+import { otherGlucoseUnit, weightScales } from '@/src/domain/readings/units';
+import { type Cell, cellAt } from '@/src/domain/sheet/cells';
+import {
+  dayFromText,
+  dayOf,
+  dayOfMoment,
+  minuteFromText,
+  wallTimeAt,
+  wallTimeFrom,
+  wallTimeOf,
+} from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import { glucoseAmountText } from '@/src/i18n/glucose-text';
 import { entryText, savedText } from '@/src/i18n/reading-entry-text';
@@ -33,6 +42,7 @@ import {
 } from '@/src/validators/readings/reading-form';
 import type { Profile, Reading } from '@/src/validators/records';
 
+import { usePaperLog } from './use-paper-log';
 import { type TwinQuestion, useTwinQuestion } from './use-twin-question';
 
 export interface ReadingForm extends Form<ReadingFormValues> {
@@ -41,8 +51,17 @@ export interface ReadingForm extends Form<ReadingFormValues> {
   reading?: Reading;
   band: Band | null;
   twinQuestion: TwinQuestion | null;
-  /** Saves, and starts on the next entry of a paper log. */
-  submitAndContinue(): Promise<boolean>;
+  /** Set while the refused number looks like the other unit's. It changes the profile's unit and keeps what was typed. */
+  switchUnit?(): void;
+  /** The other time of day that today's reading may well have been taken at. */
+  otherMinute?: number;
+  /** Where a new reading stands in the sheet, if it was opened from there or is for a past date. */
+  cell?: Cell;
+  /** The sheet's next empty cell. Null when there is none. */
+  nextCell?: Cell | null;
+  moveTo(cell: Cell): void;
+  /** Saves, and moves to the next empty cell. */
+  submitAndContinue(): Promise<'continued' | 'ended' | 'refused'>;
   /** Says what `submitAndContinue` last saved. A toast would lie under the sheet. */
   lastSaved: string | null;
 }
@@ -69,24 +88,28 @@ function draftOf(reading: Reading, { glucoseUnit, weightSystem }: Profile): Read
   return { glucose, weight, period, pillIds, note, ...dateAndTimeOf(reading) };
 }
 
-/** Edits `existing`, or adds a reading. */
-export function useReadingForm(current: Profile, existing?: Reading): ReadingForm {
+const inCell = ({ day, period }: Cell): ReadingDraft => ({ ...EMPTY, sheetDay: day, period });
+
+/** Edits `existing`, or adds a reading, for a cell of the sheet if one is given. */
+export function useReadingForm(current: Profile, existing?: Reading, firstCell?: Cell): ReadingForm {
   const store = useStore();
   const toast = useToast();
   const retestOffer = useRetestOffer();
-  const [{ profile, reading, initial, pillsAtOpening }] = useState(() => ({
-    profile: current,
+  const [{ opened, reading, initial, pillsAtOpening }] = useState(() => ({
+    opened: current,
     reading: existing,
     pillsAtOpening: store.pills.all,
-    initial: existing ? draftOf(existing, current) : EMPTY,
+    initial: existing ? draftOf(existing, current) : firstCell ? inCell(firstCell) : EMPTY,
   }));
+  const [profile, setProfile] = useState(opened);
   const habit = useHabit(profile.id, !reading);
   const minute = useCurrentMinute();
   const twins = useTwinQuestion(profile);
   const [lastSaved, setLastSaved] = useState<string | null>(null);
-  const submitted = useRef({ thenContinue: false, glucose: '' });
+  const submitted = useRef({ thenContinue: false, glucose: '', hasEnded: false });
   const unit = profile.glucoseUnit;
-  const shownGlucose = reading && { stored: reading.glucoseMgdl, text: initial.glucose };
+  const shownGlucose =
+    reading && unit === opened.glucoseUnit ? { stored: reading.glucoseMgdl, text: initial.glucose } : undefined;
   const shownWeight = reading?.weightKg ? { stored: reading.weightKg, text: initial.weight } : undefined;
 
   /** A pill that went with its profile meanwhile has lost its name in the store. */
@@ -100,12 +123,16 @@ export function useReadingForm(current: Profile, existing?: Reading): ReadingFor
     const saved = reading
       ? await updateReading(store, reading, { ...changed, ...labels, deleted: false })
       : await add({ ...fields, ...labels });
-    if (submitted.current.thenContinue) {
+    // The reading is stored by now, so a failure to look ahead must not pass for a failed save.
+    const next =
+      submitted.current.thenContinue &&
+      (await paperLog.findNext(cellAt(wallTimeOf(saved), saved.period)).catch(() => null));
+    submitted.current.hasEnded = !next;
+    if (next) {
       setLastSaved(t('readings.saved', { value: entryText(saved, unit, format) }));
-      const next = nextEntry({ ...dateAndTimeOf(saved), period: saved.period }, wallTimeNow());
       // Digits typed during the save begin the next number: 145 must not become 45.
       const sent = submitted.current.glucose;
-      return form.reset({ ...EMPTY, ...next }, ({ glucose }) => ({
+      return form.reset(inCell(next), ({ glucose }) => ({
         glucose: glucose.startsWith(sent) ? glucose.slice(sent.length) : '',
       }));
     }
@@ -147,29 +174,51 @@ export function useReadingForm(current: Profile, existing?: Reading): ReadingFor
   });
 
   function submit(thenContinue: boolean): Promise<boolean> {
-    if (!form.isSaving) submitted.current = { thenContinue, glucose: form.values.glucose };
+    if (!form.isSaving) submitted.current = { thenContinue, glucose: form.values.glucose, hasEnded: false };
     return form.submit();
   }
 
-  const values = { ...form.values, ...entryTime(form.values, habit, wallTimeAt(minute, deviceZone)) };
+  const now = wallTimeAt(minute, deviceZone);
+  const values = { ...form.values, ...entryTime(form.values, habit, now) };
+  const wallTime = wallTimeFrom(dayFromText(values.date), minuteFromText(values.time));
+  const isInSheet = form.values.sheetDay !== undefined;
+  const isPaper = !reading && values.time !== '' && (isInSheet ? wallTime >= 0 : dayOf(wallTime) < dayOf(now));
+  const cell = isPaper ? cellAt(wallTime, values.period) : undefined;
+  const paperLog = usePaperLog(profile, habit, cell);
   const glucose = typedReading(values.glucose, unit, shownGlucose);
+  const isOtherUnit = 'key' in glucose && glucose.values?.otherUnit !== undefined && form.errors.glucose !== undefined;
+
+  function switchUnit(): void {
+    const glucoseUnit = otherGlucoseUnit(unit);
+    updateProfile(store, current, { glucoseUnit }).then(
+      () => setProfile({ ...profile, glucoseUnit }),
+      toast.showFailure,
+    );
+  }
+
   return {
     ...form,
     values,
     profile,
     reading,
     lastSaved,
+    cell,
+    nextCell: paperLog.next,
     band: 'key' in glucose ? null : bandOf({ ...glucose, period: values.period }, profile),
     twinQuestion: twins.question,
-    // Moving through a paper log's days and periods types nothing that could be lost.
-    isDirty:
-      lastSaved === null ? form.isDirty : [values.glucose, values.weight, values.note, ...values.pillIds].some(Boolean),
+    otherMinute: otherLikelyMinute(form.values, habit, now),
+    switchUnit: isOtherUnit ? switchUnit : undefined,
+    // Moving through the sheet's days and periods types nothing that could be lost.
+    isDirty: isInSheet ? [values.glucose, values.weight, values.note, ...values.pillIds].some(Boolean) : form.isDirty,
     set(field, value) {
       form.set(field, value);
       // A time chosen before midnight must keep its day.
-      if (field === 'time') form.set('date', values.date);
+      if (field === 'time' && !isInSheet) form.set('date', values.date);
     },
+    moveTo: (to) =>
+      form.reset(inCell(to), ({ date: _date, time: _time, period: _period, sheetDay: _day, ...typed }) => typed),
     submit: () => submit(false),
-    submitAndContinue: () => submit(true),
+    submitAndContinue: async () =>
+      !(await submit(true)) ? 'refused' : submitted.current.hasEnded ? 'ended' : 'continued',
   };
 }

@@ -1,3 +1,4 @@
+import type { Stats } from '@/src/domain/charts/stats';
 import { targetOfSeries, type TargetRange, type Targets } from '@/src/domain/readings/bands';
 import { SERIES } from '@/src/domain/readings/periods';
 import { glucoseScales, type GlucoseUnit, type GlucoseValue, OFF_SCALE } from '@/src/domain/readings/units';
@@ -12,6 +13,13 @@ export const glucoseAmountText = (value: GlucoseValue, unit: GlucoseUnit, format
 /** "7.0 mmol/L", or "HI", which has no unit. */
 export const glucoseText = (value: GlucoseValue, unit: GlucoseUnit, format: Formatter): string =>
   value.offScale ? OFF_SCALE[value.offScale].word : format.quantity(value.glucoseMgdl, glucoseScales[unit]);
+
+/** Beside a value where there is no room for the band's word. */
+export const BAND_SIGNS = { low: '▼', high: '▲' } as const;
+
+/** "7.0", with an asterisk that leads to `offScaleNote` if it includes a HI or a LO. */
+export const averageText = ({ meanMgdl, offScaleCounts }: Stats, unit: GlucoseUnit, format: Formatter): string =>
+  format.amount(meanMgdl, glucoseScales[unit]) + (offScaleCounts.low + offScaleCounts.high > 0 ? '*' : '');
 
 /** What must stand beside an average that includes a HI or a LO, if it does. */
 export function offScaleNote(

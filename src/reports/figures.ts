@@ -3,11 +3,9 @@ import type { Band } from '@/src/domain/readings/bands';
 import { glucoseScales, type GlucoseUnit } from '@/src/domain/readings/units';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
-import { glucoseAmountText } from '@/src/i18n/glucose-text';
+import { averageText, glucoseAmountText } from '@/src/i18n/glucose-text';
 
 export const NO_FIGURE = '–';
-/** On an average that includes a HI or a LO. */
-export const FOOTNOTE_MARK = '*';
 
 export interface Figure {
   title: string;
@@ -29,10 +27,7 @@ export function figuresOf(unit: GlucoseUnit, format: Formatter): Record<FigureNa
   });
   return {
     count: { title: t('charts.stats.count'), text: ({ count }) => format.number(count) },
-    average: {
-      title: t('charts.stats.average'),
-      text: ({ meanMgdl, offScaleCounts: { low, high } }) => amount(meanMgdl) + (low + high > 0 ? FOOTNOTE_MARK : ''),
-    },
+    average: { title: t('charts.stats.average'), text: (stats) => averageText(stats, unit, format) },
     min: { title: t('charts.stats.min'), text: ({ lowest }) => glucoseAmountText(lowest, unit, format) },
     max: { title: t('charts.stats.max'), text: ({ highest }) => glucoseAmountText(highest, unit, format) },
     sd: {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
+import Table from 'lucide-react-native/icons/table';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,16 +15,17 @@ import { useActiveProfile } from '@/hooks/profiles/use-profiles';
 export default function LogsRoute(): ReactNode {
   const { t } = useTranslation();
   const profile = useActiveProfile();
-  const add = <AddButtons profileId={profile.id} />;
+  const add = <AddButtons profile={profile} />;
   const controls = (
-    <View className="flex-row items-center gap-2">
+    <View className="max-w-full flex-row items-center">
+      <IconButton glyph={Table} tone="onPrimary" label={t('sheet.open')} onPress={() => router.navigate('/sheet')} />
       <IconButton
         glyph={Search}
         tone="onPrimary"
         label={t('readings.find.title')}
         onPress={() => router.navigate('/find')}
       />
-      <View className="shrink">
+      <View className="shrink pl-2">
         <ProfileSwitcher />
       </View>
     </View>

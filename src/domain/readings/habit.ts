@@ -1,16 +1,17 @@
-import { minuteOfDay, MINUTES_IN_DAY, type Moment, wallTimeOf } from '@/src/domain/time/wall-clock';
+import { HOUR_MS, MINUTE_MS, minuteOfDay, MINUTES_IN_DAY, type Moment, wallTimeOf } from '@/src/domain/time/wall-clock';
 
-import { likelyPeriod, type Period } from './periods';
+import { isAfterMidnight, likelyPeriod, type Period, PERIODS, seriesOfPeriod } from './periods';
+import { isTyped } from './sensor';
 
 /** When one person has lately tested, and for which period. */
-export type Habit = readonly { minute: number; period: Period }[];
+export type Habit = readonly { wallTime: number; minute: number; period: Period }[];
 
 /** About a month at four tests a day. */
 export const HABIT_READINGS = 120;
 const NEAR_MINUTES = 60;
 const ENOUGH = 3;
-/** A bedtime before this hour belongs to the evening before. */
-const NIGHT_ENDS = 4 * 60;
+/** A second test sooner than this checks the first, and one later than that is for the next meal. */
+const MEAL_MS = { min: 45 * MINUTE_MS, max: 4 * HOUR_MS };
 
 const COMMON_HOURS: Record<Period, number> = {
   before_breakfast: 7,
@@ -26,8 +27,12 @@ const COMMON_HOURS: Record<Period, number> = {
 /** An import says "other" when its source named no period, which is nobody's choice. */
 export const habitOf = (readings: readonly (Moment & { period: Period; source: string })[]): Habit =>
   readings
-    .filter(({ period, source }) => period !== 'other' || source === 'manual' || source === 'watch')
-    .map((reading) => ({ minute: minuteOfDay(wallTimeOf(reading)), period: reading.period }));
+    .filter((reading) => reading.period !== 'other' || isTyped(reading))
+    .map((reading) => ({
+      wallTime: wallTimeOf(reading),
+      minute: minuteOfDay(wallTimeOf(reading)),
+      period: reading.period,
+    }));
 
 /** The period of most readings within an hour of this time, or else the clock's. */
 export function usualPeriod(habit: Habit, minute: number): Period {
@@ -41,11 +46,21 @@ export function usualPeriod(habit: Habit, minute: number): Period {
   return usual?.[0] ?? likelyPeriod(minute);
 }
 
-/** The median time of this period's readings, or else a common one. Bedtime stays at the end of its day. */
+/** The usual period, unless that is before a meal which has had its test already. */
+export function periodAt(habit: Habit, wallTime: number): Period {
+  const usual = usualPeriod(habit, minuteOfDay(wallTime));
+  const isLogged = habit.some(
+    (each) =>
+      each.period === usual && wallTime - each.wallTime >= MEAL_MS.min && wallTime - each.wallTime <= MEAL_MS.max,
+  );
+  return isLogged && seriesOfPeriod[usual] === 'beforeMeal' ? PERIODS[PERIODS.indexOf(usual) + 1] : usual;
+}
+
+/** The median time of this period's readings, or else a common one. Past midnight, it counts on from the day before. */
 export function usualMinute(habit: Habit, period: Period): number {
   const minutes = habit
     .filter((each) => each.period === period)
-    .map(({ minute }) => (period === 'bedtime' && minute < NIGHT_ENDS ? MINUTES_IN_DAY - 1 : minute))
+    .map(({ minute }) => (isAfterMidnight(period, minute) ? MINUTES_IN_DAY + minute : minute))
     .sort((a, b) => a - b);
   return minutes.length >= ENOUGH ? minutes[Math.floor(minutes.length / 2)] : COMMON_HOURS[period] * 60;
 }

@@ -24,6 +24,12 @@ export const seriesOfPeriod: Record<Period, Series | null> = {
   other: null,
 };
 
+const NIGHT_ENDS = 4 * 60;
+
+/** Whether a reading at this time of day belongs to the evening before. */
+export const isAfterMidnight = (period: Period, minuteOfDay: number): boolean =>
+  minuteOfDay < NIGHT_ENDS && (period === 'bedtime' || period === 'after_dinner');
+
 /** The period that a reading at this time of day most likely belongs to. */
 export function likelyPeriod(minuteOfDay: number): Period {
   const hour = minuteOfDay / 60;

@@ -2,6 +2,7 @@ export const charts = {
   range: { label: 'Range', day: 'Day', week: 'Week', month: 'Month', year: 'Year' },
   earlier: 'Earlier',
   later: 'Later',
+  backToToday: 'Back to today',
   notEnoughData: 'Not enough data',
   empty: 'There are no readings in this range. Add one, or look at another range.',
   series: { beforeMeal: 'Before meal', afterMeal: 'After meal', bedtime: 'Bedtime', weight: 'Weight' },

@@ -11,6 +11,7 @@ import { readings } from './readings';
 import { reminders } from './reminders';
 import { reports } from './reports';
 import { settings } from './settings';
+import { sheet } from './sheet';
 import { sync } from './sync';
 
 export const en = {
@@ -27,5 +28,6 @@ export const en = {
   reminders,
   reports,
   settings,
+  sheet,
   sync,
 } as const;

@@ -1,5 +1,9 @@
 export const readingEntry = {
   saveAndNext: 'Save and add next',
+  done: 'Done',
+  skip: 'Skip',
+  useTime: 'Taken at {{time}}?',
+  switchUnit: 'Switch the unit ({{unit}})',
   dayBefore: 'Day before',
   dayAfter: 'Day after',
   when: '{{date}}, {{time}}',
@@ -15,7 +19,8 @@ export const readingEntry = {
   },
   problem: {
     lowOrOtherUnit:
-      'Enter a value from {{min}} to {{max}} {{unit}}. A meter shows anything lower as LO. If yours measures in {{otherUnit}}, change the unit in Settings.',
+      'Enter a value from {{min}} to {{max}} {{unit}}. A meter shows anything lower as LO. If yours measures in {{otherUnit}}, switch the unit.',
+    otherUnit: 'Enter a value from {{min}} to {{max}} {{unit}}. This looks like {{otherUnit}}.',
     futureDate: 'This date is in the future.',
   },
 } as const;

@@ -31,9 +31,10 @@ export function typedReading(text: string, unit: GlucoseUnit, shown?: Shown): Re
   if (offScale) return { glucoseMgdl: OFF_SCALE[offScale].glucoseMgdl, offScale };
   const typed = typedGlucose(text, unit, 'readings.problem.glucoseMissing', shown);
   if (typeof typed === 'number') return { glucoseMgdl: typed, offScale: null };
+  if (typed.key !== 'common.problem.otherUnit') return typed;
   // 15 is as likely to be a dangerous low as a value in mmol/L. 5.6 is not.
-  const mayBeLow = unit === 'mgdl' && typed.key === 'common.problem.otherUnit' && !/[.,٫]/.test(text);
-  return mayBeLow ? { ...typed, key: 'readings.entry.problem.lowOrOtherUnit' } : typed;
+  const mayBeLow = unit === 'mgdl' && !/[.,٫]/.test(text);
+  return { ...typed, key: mayBeLow ? 'readings.entry.problem.lowOrOtherUnit' : 'readings.entry.problem.otherUnit' };
 }
 
 interface Typed {
