@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 import * as z from 'zod';
 
+import { recordSchemas } from '@/src/validators/records';
+
 function arbitraryOf(json) {
   const choices =
     json.anyOf ?? json.oneOf ?? (Array.isArray(json.type) && json.type.map((type) => ({ ...json, type })));
@@ -38,3 +40,9 @@ function arbitraryOf(json) {
 /** Any value that the schema accepts, so a new field is covered without a line of test code. */
 export const fromSchema = (schema) =>
   arbitraryOf(z.toJSONSchema(schema)).filter((value) => schema.safeParse(value).success);
+
+/** Live records that were never edited or merged, with any content. */
+export const recordsOf = (kind) =>
+  fromSchema(recordSchemas[kind].omit({ edits: true, automatic: true, deletedVersion: true })).map(
+    ({ mergedInto, ...record }) => ({ ...record, deleted: false, ...(mergedInto === null && { mergedInto }) }),
+  );

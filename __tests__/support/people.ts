@@ -10,7 +10,7 @@ import { previewImport, storeImport } from '@/src/db/csv/import';
 import { undoLastImport } from '@/src/db/csv/undo';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { answerDoses, clearAnswer } from '@/src/db/medicines/doses';
-import { deleteProfile } from '@/src/db/profiles/profiles';
+import { deleteProfile, updateProfile } from '@/src/db/profiles/profiles';
 import { updateReading } from '@/src/db/readings/readings';
 import { loadStore } from '@/src/db/storage/open';
 import type { Store } from '@/src/db/store';
@@ -49,6 +49,7 @@ export class Device {
   secrets = new Map();
   isOnline = true;
   losesReply;
+  clockError = 0;
   private opened;
 
   constructor(readonly storage = new MemoryStorage()) {}
@@ -65,7 +66,7 @@ export class Device {
   }
 
   async restart() {
-    this.opened = await loadStore(this.storage, clock);
+    this.opened = await loadStore(this.storage, () => clock() + this.clockError);
     return this;
   }
 
@@ -104,6 +105,7 @@ export class Device {
   find = async (note: string) => (await this.readings()).find((reading) => reading.note === note);
   edit = async (note: string, fields) => updateReading(this.store, await this.find(note), fields);
   delete = (note: string) => this.edit(note, { deleted: true });
+  updateProfile = (fields, id = PROFILE.id) => updateProfile(this.store, this.store.profiles.get(id), fields);
   deleteProfile = (id = PROFILE.id) => deleteProfile(this.store, id);
 
   /** One row for each note. Another `year` makes it another file. */

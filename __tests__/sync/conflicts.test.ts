@@ -1,4 +1,7 @@
-import { updateProfile } from '@/src/db/profiles/profiles';
+import { updateReading } from '@/src/db/readings/readings';
+import { readConflicts, takeOtherValue } from '@/src/db/sync/conflicts';
+import { DAY_MS } from '@/src/domain/time/wall-clock';
+import { MAX_EDITS } from '@/src/validators/record-fields';
 
 import { Device, syncInTurn, uploads } from '../support/people';
 import { aPill, aReading, aReminder, PROFILE } from '../support/records';
@@ -40,7 +43,7 @@ describe.each(ORDERS)('%s', (_order, settle) => {
   test.each(['before', 'after'])('a unit changed on B %s the profile is deleted on A is explained', async (when) => {
     const { a, b } = await twoDevices('old');
     if (when === 'after') await a.deleteProfile();
-    await updateProfile(b.store, PROFILE.id, { glucoseUnit: 'mmol' });
+    await b.updateProfile({ glucoseUnit: 'mmol' });
     if (when === 'before') await a.deleteProfile();
     await settle(a, b);
     for (const device of [a, b]) {
@@ -56,7 +59,70 @@ describe.each(ORDERS)('%s', (_order, settle) => {
     await a.delete('second');
     await settle(a, b);
     expect([await a.notes(), await b.notes()]).toEqual([['corrected'], ['corrected']]);
-    expect(b.notices()).toEqual([{ about: 'keptFromDeletion', count: 1 }]);
+    for (const device of [a, b]) expect(device.notices()).toEqual([{ about: 'keptFromDeletion', count: 1 }]);
+  });
+
+  test('changes to different fields all stay, whatever the clocks say', async () => {
+    const { a, b } = await twoDevices('first');
+    const [bedtime, beforeMeal] = [90, 80].map((low) => ({ targetLowMgdl: low, targetHighMgdl: 150 }));
+    b.clockError = DAY_MS;
+    await b.edit('first', { period: 'bedtime' });
+    await b.updateProfile({ name: 'Renamed', mealTargets: { bedtime } });
+    await a.edit('first', { glucoseMgdl: 130 });
+    await a.updateProfile({ targetHighMgdl: 140, mealTargets: { beforeMeal } });
+    await settle(a, b);
+    for (const device of [a, b]) {
+      expect([await device.readings(), device.store.profiles.live, device.notices()]).toMatchObject([
+        [{ period: 'bedtime', glucoseMgdl: 130 }],
+        [{ name: 'Renamed', targetHighMgdl: 140, mealTargets: { bedtime, beforeMeal } }],
+        [],
+      ]);
+    }
+  });
+
+  test('of two changes to one field the later wins, both devices show both, and either takes the other', async () => {
+    const { a, b } = await twoDevices();
+    await b.updateProfile({ targetLowMgdl: 160 });
+    await a.updateProfile({ targetHighMgdl: 140 });
+    await settle(a, b);
+    const [later, earlier] = [
+      { targetLowMgdl: 70, targetHighMgdl: 140 },
+      { targetLowMgdl: 160, targetHighMgdl: 180 },
+    ];
+    for (const { store } of [a, b]) expect(await readConflicts(store)).toMatchObject([{ kept: later, other: earlier }]);
+
+    await takeOtherValue(a.store, (await readConflicts(a.store))[0]);
+    await settle(a, b);
+    for (const { store } of [a, b]) {
+      expect([store.profiles.live, await readConflicts(store)]).toMatchObject([[earlier], []]);
+    }
+  });
+
+  test('an edit made after seeing another replaces it without a word, even from a slower clock', async () => {
+    const { a, b } = await twoDevices('first');
+    b.clockError = DAY_MS;
+    await b.edit('first', { note: 'second' });
+    await syncInTurn(b, a);
+    await a.edit('second', { note: 'third' });
+    await settle(a, b);
+    for (const device of [a, b]) expect([await device.notes(), device.notices()]).toEqual([['third'], []]);
+  });
+
+  test('the same change on both devices is no conflict', async () => {
+    const { a, b } = await twoDevices('first');
+    for (const device of [a, b]) await device.edit('first', { note: 'same' });
+    await settle(a, b);
+    for (const device of [a, b]) expect([await device.notes(), device.notices()]).toEqual([['same'], []]);
+  });
+
+  test('a deletion that was undone undoes no edit from the other device', async () => {
+    const { a, b } = await twoDevices('first');
+    await b.edit('first', { note: 'corrected' });
+    const reading = await a.find('first');
+    await a.delete('first');
+    await updateReading(a.store, reading, {});
+    await settle(a, b);
+    for (const device of [a, b]) expect([await device.notes(), device.notices()]).toEqual([['corrected'], []]);
   });
 
   test.each(['before', 'after'])('a file imported on B %s A does not outrank A’s edit or delete', async (when) => {
@@ -149,15 +215,25 @@ test('an import that was undone can be made again, however often, and each reach
   }
 });
 
-test('the device whose edit loses to a later one is shown what it had', async () => {
+test('a form that was open while another device changed the same field tells both', async () => {
   const { a, b } = await twoDevices('first');
-  await b.edit('first', { note: 'earlier' });
-  await a.edit('first', { note: 'later' });
+  const opened = await a.find('first');
+  await b.edit('first', { note: 'meanwhile' });
+  await syncInTurn(b, a);
+  await updateReading(a.store, opened, { note: 'typed' });
   await syncInTurn(a, b);
-  expect([await b.notes(), b.notices()]).toMatchObject([
-    ['later'],
-    [{ about: 'editReplaced', reading: { note: 'earlier' } }],
-  ]);
+  for (const { store } of [a, b]) {
+    expect(await readConflicts(store)).toMatchObject([{ kept: { note: 'typed' }, other: { note: 'meanwhile' } }]);
+  }
+});
+
+test('a record that is edited for years stays small, and an edit from before then is still kept', async () => {
+  const { a, b } = await twoDevices();
+  await b.updateProfile({ targetHighMgdl: 140 });
+  for (let count = 0; count <= MAX_EDITS; count += 1) await a.updateProfile({ name: `Name ${count}` });
+  await syncInTurn(a, b, a);
+  expect(a.store.profiles.live).toMatchObject([{ name: `Name ${MAX_EDITS}`, targetHighMgdl: 140 }]);
+  expect([a.store.profiles.live[0].edits.length, a.notices(), b.notices()]).toEqual([MAX_EDITS / 2, [], []]);
 });
 
 test('a deletion is stored and sent without its content, also one made before there was an account', async () => {

@@ -43,6 +43,7 @@ test('whichever stored value is damaged, it is kept, the rest works, and sync br
     'profiles',
     'readings',
     'reminders',
+    'schema',
   ]);
 
   for (let index = 0; index < keys.length; index += 1) {
@@ -110,7 +111,7 @@ test.each(['before', 'after'])('a signed-out restore outlasts a sync mark damage
   await device.signOut();
   await device.restore(backup);
   if (when === 'before') await damage(device, 'device/syncMark');
-  expect(await device.signIn(account)).toEqual({ about: 'ownLogbook' });
+  expect(await device.signIn(account)).toMatchObject({ about: 'logbook' });
   if (when === 'after') await damage(device, 'device/syncMark');
   await device.sync();
   expect(await device.notes()).toEqual(['first', 'moved', 'row']);
@@ -172,6 +173,6 @@ describe('a large write that was cut off, and whose journal is damaged', () => {
     await device.signOut();
     const torn = await cutOff(device, () => device.signIn(next, 'remove'));
     await expect(torn.sync()).rejects.toMatchObject({ failure: 'signedOut' });
-    expect(await torn.signIn(next, null)).toEqual({ about: 'ownLogbook' });
+    expect(await torn.signIn(next, null)).toMatchObject({ about: 'logbook' });
   });
 });

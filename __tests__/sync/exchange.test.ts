@@ -39,7 +39,7 @@ test('a history of several pages reaches a second device, and is not sent back t
 
 test('an acknowledgement reloads no screen, and a sync with nothing new touches no storage', async () => {
   const { store, storage, api } = await syncedDevice(new FailingStorage());
-  await store.save({ profiles: [PROFILE], readings: [READING] });
+  await store.save({ profiles: [{ ...PROFILE, name: 'Other' }], readings: [{ ...READING, note: 'changed' }] });
   const [version, profiles, heard] = [store.readings.version, store.profiles.live, []];
   store.subscribe((changed) => heard.push(changed));
   await exchangeChanges(store, api);

@@ -2,7 +2,7 @@ import { replaceEverywhere, replaceHere } from '@/src/db/backup/replace-logbook'
 import { storeSamplePage } from '@/src/db/health/import';
 import { healthLink, updateHealthLink } from '@/src/db/health/link';
 import { updateReading } from '@/src/db/readings/readings';
-import { compareVersions } from '@/src/domain/sync/merge';
+import { mergedVersions } from '@/src/domain/sync/merge';
 import { NO_RECORDS } from '@/src/validators/record-sets';
 
 import { aPill, aReading, PROFILE, storeWithProfile } from '../support/records';
@@ -16,7 +16,7 @@ test('a signed-out restore does not outrank the newer edit that it replaced', as
     replaceHere(store, transaction, { ...NO_RECORDS, profiles: [PROFILE], pills: [pill] }),
   );
   expect(store.pills.get(pill.id).active).toBe(true);
-  expect(compareVersions(paused, store.pills.get(pill.id))).toBeGreaterThan(0);
+  expect(mergedVersions('pills', store.pills.get(pill.id), paused)).toBe(paused);
 });
 
 test('a signed-in restore rewrites only what differs', async () => {
