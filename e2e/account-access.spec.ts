@@ -61,7 +61,9 @@ test('a link is listed and withdrawn, and the doctor then sees a plain page', as
   await expect(page.getByText(/could not be reached/)).toBeVisible();
   await page.unroute('**/links');
   await button(page, 'Try again').click();
-  await expect(page.getByText(/^Works until/)).toBeVisible();
+  await expect(page.getByText(/^Made .* Works until/)).toBeVisible();
+  await expect(page.getByText(/\/media\//)).toBeVisible();
+  await expect(button(page, 'Share link')).toBeVisible();
   await expectAccessible(page);
   await shot(page, 'links');
   await page.addStyleTag({ content: 'html { font-size: 32px }' });

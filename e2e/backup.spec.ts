@@ -149,7 +149,7 @@ test('after a signed-out restore, signing in offers a choice, and keeping both o
   await submitSignIn(secondDevice, email);
   await expect(secondDevice.getByText('Which logbook do you want?')).toBeVisible();
   await expectAccessible(secondDevice);
-  await button(secondDevice, 'Keep both').click();
+  await button(secondDevice, 'Add to this account').click();
   await expect(secondDevice.getByText('that your account had deleted and this device still had')).toBeVisible();
   for (const device of [secondDevice, page]) await expect(readingRows(device)).toHaveCount(2, { timeout: 30_000 });
 });

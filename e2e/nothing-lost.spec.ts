@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { madeUpProfile } from '@/scripts/made-up-readings';
 
 import {
@@ -21,7 +23,7 @@ import {
   readingRows,
   textbox,
 } from './support/app';
-import { aReading } from '../__tests__/support/records';
+import { aReading, PROFILE } from '../__tests__/support/records';
 
 async function deleteProfile(page) {
   await backToTab(page, 'More');
@@ -81,6 +83,7 @@ test('a borrowed device is cleared by signing out, and deleting there while sign
   await button(page, 'Sign out').click();
   await expectAccessible(page);
   await button(page, 'Remove from this device').click();
+  await button(page, 'Remove').click();
   await button(page, 'Sign in to sync').click();
   await expect(textbox(page, 'E-mail')).toHaveValue('');
   await submitSignIn(page, email);
@@ -96,7 +99,7 @@ test('a borrowed device is cleared by signing out, and deleting there while sign
   await expect(readingRows(page)).toHaveCount(1);
 });
 
-test('unsent readings and replaced logbooks wait for their own account, out of the next one’s sight', async ({
+test('unsent readings can be saved to a file before another account signs in, which sees no replaced logbook', async ({
   page,
 }) => {
   const email = await signedIn(page);
@@ -114,8 +117,14 @@ test('unsent readings and replaced logbooks wait for their own account, out of t
 
   await page.goto('/sign-in');
   await submitSignIn(page, anEmail(), { isNew: true });
-  await expect(page.getByRole('dialog')).toContainText(`Not yet sent to ${email}: 2 changes`);
+  await expect(page.getByRole('dialog')).toContainText(/Sample.*3 readings.*belongs to another account/);
+  await page.screenshot({ path: '/tmp/s-adopt.png' });
   await button(page, 'Remove from this device').click();
+  await expect(page.getByRole('dialog')).toContainText('2 changes have not reached the account');
+  await expectAccessible(page);
+  const [file] = await Promise.all([page.waitForEvent('download'), button(page, 'Back up to a file').click()]);
+  expect(JSON.parse(readFileSync(await file.path(), 'utf8')).readings).toHaveLength(3);
+  await button(page, 'Discard and remove').click();
   await expect(button(page, 'Start logging')).toBeVisible();
   await onboard(page, 'Next');
   await page.goto('/settings/backup');
@@ -127,10 +136,32 @@ test('unsent readings and replaced logbooks wait for their own account, out of t
   await button(page, 'Sign in').click();
   await submitSignIn(page, email);
   await button(page.getByRole('dialog'), 'Remove from this device').click();
+  await button(page, 'Remove').click();
   await expect(page.getByText('Signed in', { exact: true })).toBeVisible();
   await syncAndShowLogs(page);
-  await expect(readingRows(page)).toHaveCount(3);
-  await expect(page.getByText('Brought back 2 changes')).toBeVisible();
+  await expect(readingRows(page)).toHaveCount(1);
+  await page.goto('/settings/backup');
+  await expect(button(page, 'Bring it back')).toBeVisible();
+});
+
+test('removing a logbook with an unsent deletion offers to sync it first', async ({ page, faults }) => {
+  await signedIn(page);
+  await page.goto('/settings/backup');
+  await button(page, 'Back up to account').click();
+  await expect(page.getByText('Backup saved')).toBeVisible();
+  faults.status = 500;
+  await deleteProfile(page);
+  await expect(button(page, 'Restore from account')).toBeVisible();
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('2 changes have not reached the account');
+  await page.screenshot({ path: '/tmp/s-remove.png' });
+  faults.status = undefined;
+  await expect(button(page, 'Sync now')).toBeVisible();
+  await expect(button(page, 'Remove')).toBeVisible({ timeout: 30_000 });
+  await button(page, 'Cancel').click();
+  await button(page, 'Restore from account').click();
+  await button(page, 'Replace').click();
+  await expect(readingRows(page)).toHaveCount(1);
 });
 
 test('the note on unsent changes fits a small screen at 200% text', async ({ page }) => {
@@ -141,7 +172,7 @@ test('the note on unsent changes fits a small screen at 200% text', async ({ pag
   await page.goto('/settings/sync');
   await button(page, 'Remove from this device').click();
   await page.addStyleTag({ content: 'html { font-size: 32px !important }' });
-  const { x, width } = await page.getByText(/^Not yet sent to/).boundingBox();
+  const { x, width } = await page.getByText(/^1 change has not reached/).boundingBox();
   expect(x + width).toBeLessThan(340);
 });
 
@@ -203,6 +234,7 @@ test('two devices that each made a profile of one name are offered a merge, whic
   );
   await openWith(secondDevice, { profiles: [namesake], readings }, '/sign-in');
   await submitSignIn(secondDevice, email);
+  await button(secondDevice, 'Add to this account').click();
   await button(secondDevice, 'Merge or keep both').click();
   await expectAccessible(secondDevice);
   await button(secondDevice, 'Merge').click();
@@ -212,4 +244,18 @@ test('two devices that each made a profile of one name are offered a merge, whic
     await expect(readingRows(device)).toHaveCount(2);
     await expect(device.getByText('Two profiles are called')).toHaveCount(0);
   }
+});
+
+test('one person under two names is merged from a profile’s page', async ({ page }) => {
+  const mum = madeUpProfile({ name: 'Mum' }, 2);
+  const readings = [PROFILE, mum].map(({ id }, day) => aReading(`2026-03-0${day + 1} 08:00`, { profileId: id }));
+  await openWith(page, { profiles: [PROFILE, mum], readings });
+  await openMore(page, /^Profiles/, 'Edit Mum', 'Merge with another profile', 'Sample');
+  await expectAccessible(page);
+  await page.screenshot({ path: '/tmp/s-merge.png' });
+  await button(page, 'Merge').click();
+  await expect(page.getByText('Profiles merged')).toBeVisible();
+  await backToTab(page, 'Logs');
+  await expect(button(page, 'Mum, switch profile')).toBeVisible();
+  await expect(readingRows(page)).toHaveCount(2);
 });

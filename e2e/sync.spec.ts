@@ -83,9 +83,10 @@ for (const [choice, arrives] of [
     await button(page, 'Sign in').click();
     const email = anEmail();
     await submitSignIn(page, email, { isNew: true });
-    await expect(page.getByText('Upload this logbook?')).toBeVisible();
+    await expect(page.getByText('The logbook belongs to another account')).toBeVisible();
     await expectAccessible(page);
     await button(page, choice).click();
+    if (!arrives) await button(page, 'Remove').click();
     await expect(arrives ? page.getByText('Up to date') : button(page, 'Start logging')).toBeVisible();
 
     await signInFromOnboarding(secondDevice, email);

@@ -25,8 +25,8 @@ test('wherever the disk fills up between two accounts, trying again loses and le
     await device.log('sent');
     await device.signIn(own);
     await device.sync();
-    await device.log('unsent');
     const before = await liveIn(device.store);
+    await device.log('discarded');
 
     storage.failCall(nth);
     const steps = [

@@ -72,7 +72,7 @@ async function simulate(seed: number) {
   const hands = [];
   while (hands.length < 3) {
     const device = await Device.with();
-    device.clockError = (random() - 0.5) * DAY_MS;
+    device.clockError = Math.round((random() - 0.5) * DAY_MS);
     device.losesReply = () => random() < 0.06;
     // `account` is whose logbook the person takes it to be. `adopted` goes to the first account that signs in.
     hands.push({ device, account: null, isSignedIn: false, adopted: [], deletedSignedOut: [] });
@@ -123,7 +123,11 @@ async function simulate(seed: number) {
     const adopted = hand.adopted.splice(0);
     if (wasAsked && answer !== 'remove') diary.allow(shown, account);
     // Copies stay on the device, and follow a logbook that had no account.
-    if (!hand.account && answer !== 'remove') diary.allow(adopted.filter((word) => !shown.includes(word)), account);
+    if (!hand.account && answer !== 'remove')
+      diary.allow(
+        adopted.filter((word) => !shown.includes(word)),
+        account,
+      );
     Object.assign(hand, { account, isSignedIn: true });
   }
 
@@ -201,9 +205,7 @@ async function simulate(seed: number) {
       await hand.device.clearAnswer(dose);
       deleted(hand, wordsIn(dose));
     },
-    changeUnit: withProfile((hand, { id }) =>
-      hand.device.updateProfile({ glucoseUnit: oneOf(['mgdl', 'mmol']) }, id),
-    ),
+    changeUnit: withProfile((hand, { id }) => hand.device.updateProfile({ glucoseUnit: oneOf(['mgdl', 'mmol']) }, id)),
     deleteProfile: withProfile(async (hand, { id }) => {
       deleted(hand, wordsIn((await entriesOn(hand)).filter(({ profileId }) => profileId === id)));
       await hand.device.deleteProfile(id);
@@ -265,9 +267,7 @@ async function simulate(seed: number) {
       const account = hand.account && random() < 0.6 ? hand.account : accounts[random() < 0.75 ? 0 : 1];
       await signIn(hand, account, ({ about, ownerEmail }) => {
         if (about === 'deletions') return oneOf(['keep', 'sendDeletions']);
-        return oneOf(
-          !ownerEmail ? ['keep', 'keep', 'remove', 'replaceAccount'] : ['keep', 'remove', 'remove'],
-        );
+        return oneOf(!ownerEmail ? ['keep', 'keep', 'remove', 'replaceAccount'] : ['keep', 'remove', 'remove']);
       });
     },
   };

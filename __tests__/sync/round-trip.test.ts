@@ -14,11 +14,20 @@ import { anAccount, serverForTests } from '../support/server';
 
 const server = serverForTests();
 
-const listOf = (kind) =>
-  fc.uniqueArray(recordsOf(kind), { minLength: 1, maxLength: 4, selector: ({ id }) => id });
+const ordered = ({ targetLowMgdl: low, targetHighMgdl: high }) => ({
+  targetLowMgdl: Math.min(low, high),
+  targetHighMgdl: Math.max(low, high),
+});
+const withOrderedTargets = ({ mealTargets, ...profile }) => ({
+  ...ordered(profile),
+  mealTargets:
+    mealTargets && Object.fromEntries(Object.entries(mealTargets).map(([meal, range]) => [meal, ordered(range)])),
+});
+const listOf = (kind) => fc.uniqueArray(recordsOf(kind), { minLength: 1, maxLength: 4, selector: ({ id }) => id });
 const logbooks = fc.record(Object.fromEntries(RECORD_KINDS.map((kind) => [kind, listOf(kind)]))).map((records) => {
   const owned = (record, index) => ({
     ...record,
+    ...('targetLowMgdl' in record && withOrderedTargets(record)),
     ...('profileId' in record && { profileId: records.profiles[index % records.profiles.length].id }),
   });
   return Object.fromEntries(RECORD_KINDS.map((kind) => [kind, records[kind].map(owned)]));

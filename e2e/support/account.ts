@@ -57,6 +57,7 @@ export async function createAccount(page: Page) {
   const email = anEmail();
   await button(page, 'Sign in').click();
   await submitSignIn(page, email, { isNew: true });
+  await button(page, 'Add to this account').click();
   await expect(page.getByText('Up to date')).toBeVisible({ timeout: 60_000 });
   return email;
 }
@@ -68,9 +69,9 @@ export async function signInFromOnboarding(page: Page, email: string) {
 }
 
 /** From the Sync screen. */
-export async function signOut(page: Page, how = 'Sign out and keep it here') {
+export async function signOut(page: Page) {
   await button(page, 'Sign out').click();
-  await button(page, how).click();
+  await button(page, 'Sign out and keep it here').click();
 }
 
 /** Waits until this device has sent and fetched everything, and leaves it on Logs. */

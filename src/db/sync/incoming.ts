@@ -17,6 +17,8 @@ export async function takeIn(
 ): Promise<void> {
   const { catchingUp } = store.device.get(syncProgressKey);
   const isCopy = from === 'copy';
+  // A logbook that joins an account is not subject to what the account deleted earlier.
+  const isJoining = catchingUp === 'merge' || catchingUp === 'alone';
   let keptCount = 0;
   await transaction.put(changes, (incoming, held, kind) => {
     if (!held) {
@@ -24,11 +26,11 @@ export async function takeIn(
       if (!catchingUp) tellOfOutvoted(transaction, kind, incoming);
       return { record: incoming, queued: isCopy };
     }
-    const isKept = catchingUp === 'merge' && incoming.deleted && !held.record.deleted;
-    if (isKept) keptCount += 1;
     let record = incoming;
-    if (isKept) record = outlasting(held.record, incoming, false);
-    else if (held.queued || isCopy) record = mergedVersions(kind, incoming, held.record);
+    if (isJoining && incoming.deleted && !held.record.deleted) {
+      record = outlasting(held.record, incoming, false);
+      if (record !== held.record) keptCount += 1;
+    } else if (held.queued || isCopy) record = mergedVersions(kind, incoming, held.record);
     tellOfOutvoted(transaction, kind, record, held.record);
     return { record, queued: isCopy || record !== incoming };
   });

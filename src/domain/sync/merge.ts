@@ -97,11 +97,17 @@ function mergedDeletions(newer: AnyRecord, older: AnyRecord): AnyRecord {
   return asVersion(newer, newer.updatedAt, edits);
 }
 
-/** Whether two versions have the same values from the same edits, however each of them lists those. */
+/** Whether two versions have the same values from the same edits, and know of the same edits by people. */
 function isSameVersion(kind: RecordKind, a: AnyRecord, b: AnyRecord): boolean {
   const stateOf = (record: AnyRecord): unknown => [
-    seenByEither(editsOf(record), []).map(({ id, at, outvoted }) => [id, at, outvoted]),
-    record.deleted ? deletionsIn(record).length : partsOf(kind).map(({ name }) => sourceOf(editsOf(record), name).id),
+    seenByEither(editsOf(record), [])
+      .filter(({ automatic }) => !automatic)
+      .map(({ id, at, outvoted }) => [id, at, outvoted]),
+    record.deleted
+      ? deletionsIn(record)
+          .map(({ id }) => id)
+          .sort()
+      : partsOf(kind).map(({ name }) => sourceOf(editsOf(record), name).id),
     partsOf(kind).map((part) => part.valueIn(record)),
   ];
   return isSame(stateOf(a), stateOf(b));

@@ -17,6 +17,8 @@ export const sync = {
   },
   field: {
     name: 'Name',
+    reference: 'Birth date or record number',
+    columns: 'Columns of the sheet',
     glucoseUnit: 'Glucose unit',
     weightUnit: 'Weight unit',
     target: 'Target',

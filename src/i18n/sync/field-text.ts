@@ -43,6 +43,11 @@ export const WORDING: { [Kind in RecordKind]: Wording<RecordOf<Kind>> } = {
     subject: () => t('sync.conflict.profile'),
     parts: {
       name: ['name', ({ name }) => name],
+      reference: ['reference', ({ reference }) => reference],
+      sheetPeriods: [
+        'columns',
+        ({ sheetPeriods }) => sheetPeriods?.map((period) => t(`readings.period.${period}`)).join(', '),
+      ],
       glucoseUnit: ['glucoseUnit', ({ glucoseUnit }) => glucoseScales[glucoseUnit].symbol],
       weightSystem: ['weightUnit', ({ weightSystem }) => weightScales[weightSystem].symbol],
       targetLowMgdl: ['target', (profile, { format }) => rangeText(profile, profile.glucoseUnit, format)],
