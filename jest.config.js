@@ -59,6 +59,7 @@ module.exports = {
           {
             configFile: false,
             presets: [['babel-preset-expo', { enableBabelRuntime: false }]],
+            plugins: ['./__tests__/support/import-as-require'],
             caller: { name: 'metro', isServer: true, platform: 'web' },
           },
         ],

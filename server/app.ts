@@ -22,6 +22,7 @@ declare module 'fastify' {
   }
   interface FastifyRequest {
     db: Db;
+    withSpareRoom: Database['withSpareRoom'];
     /** Set only on routes that need a token. */
     caller: Caller;
   }
@@ -83,6 +84,8 @@ export async function buildServer(options: ServerOptions = {}): Promise<FastifyI
   // There are no cookies, so a page on another origin gains nothing unless it has been given a token.
   await server.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 7200 });
 
+  if (webRoot) await serveWebApp(server, webRoot);
+
   let inMemory: Promise<Database> | undefined;
   const getDatabase = async (): Promise<Database> => database ?? (inMemory ??= openDatabase());
   const tidyNow = async (): Promise<void> => tidy(await getDatabase(), server.log);
@@ -90,14 +93,13 @@ export async function buildServer(options: ServerOptions = {}): Promise<FastifyI
   await server.register(async (api) => {
     api.addHook('onRequest', async (request, reply) => {
       reply.header('cache-control', 'no-store');
-      request.db = (await getDatabase()).db;
+      const { db, withSpareRoom } = await getDatabase();
+      Object.assign(request, { db, withSpareRoom });
     });
     signInRoutes(api, isSignUpOpen);
     reportDownloadRoutes(api);
     drugRoutes(api);
     await api.register(signedInRoutes, { quotaBytes, tidyNow });
   });
-
-  if (webRoot) await serveWebApp(server, webRoot);
   return server;
 }

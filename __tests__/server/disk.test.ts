@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -6,9 +6,11 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 
 import { madeUpReadings, seededRandom } from '@/scripts/made-up-readings';
+import { unpackReleasedFolder } from '@/scripts/released-server-data';
 import { closeAccount, createAccount } from '@/server/account/accounts';
 import { openDatabase } from '@/server/database';
 import { Api } from '@/services/api/client';
+import { MAX_REPORT_LINKS } from '@/src/validators/api';
 
 import { aReading, PROFILE } from '../support/records';
 import { PASSWORD, signUp } from '../support/server';
@@ -23,7 +25,7 @@ test('the embedded database waits for the disk at each commit, and only its owne
   const FULL = 2;
   expect((await sql`pragma synchronous`.execute(db)).rows).toEqual([{ synchronous: FULL }]);
   expect(readdirSync(processes.folder).map((name) => statSync(join(processes.folder, name)).mode & 0o077)).toEqual([
-    0, 0, 0,
+    0, 0, 0, 0,
   ]);
   await close();
 });
@@ -105,15 +107,66 @@ describe('a full disk', () => {
   }
 
   testIfSmallDisk()('is an error that says so, and the server recovers when there is space', async () => {
-    const server = await processes.start(undefined, onSmallDisk(processes.folder, 32));
+    const server = await processes.start(undefined, onSmallDisk(processes.folder, 48));
     const ballast = `/proc/${server.pid}/root${processes.folder}/ballast`;
     await expectRecovery(
       server,
       'diskFull',
-      () => writeFileSync(ballast, Buffer.alloc(31_000_000)),
+      () => writeFileSync(ballast, Buffer.alloc(31_500_000)),
       () => rmSync(ballast),
     );
   });
+
+  const FILL_THEN_RUN = 'cat /dev/zero > "$0/ballast" 2> /dev/null; exec "$@"';
+  const onFullDisk = () => [...onSmallDisk(processes.folder, 32), 'sh', '-c', FILL_THEN_RUN, processes.folder];
+
+  async function withMostLinks(origin) {
+    const { api, token } = await signUp(origin);
+    const links = [];
+    for (let count = 0; count < MAX_REPORT_LINKS; count += 1)
+      links.push(new URL((await api.storeReport(aPdf(randomBytes(count === 0 ? 3_000_000 : 50_000)))).url).pathname);
+    return { token, links };
+  }
+
+  async function expectToWithdrawAll(origin, { token, links }) {
+    const api = new Api(origin, token);
+    const statuses = async () => new Set(await Promise.all(links.map(async (link) => (await fetch(origin + link)).ok)));
+    expect(await statuses()).toEqual(new Set([true]));
+    for (const { id } of await api.listLinks()) await api.withdrawLink(id);
+    expect(await statuses()).toEqual(new Set([false]));
+    await api.signOut();
+    await refused(api.listLinks(), 'signedOut');
+  }
+
+  testIfSmallDisk()('still lets a person withdraw every link and sign out', async () => {
+    const { origin, pid } = await processes.start(undefined, onSmallDisk(processes.folder, 48));
+    const account = await withMostLinks(origin);
+    const other = await signUp(origin);
+    spawnSync('sh', ['-c', 'cat /dev/zero > "$0"', `/proc/${pid}/root${processes.folder}/ballast`]);
+    const page = (seed) => madeUpReadings({ profileId: PROFILE.id, count: 20, seed });
+    await refused(
+      (async () => {
+        for (let seed = 1; seed < 5000; seed += 1) await push(other.api, { readings: page(seed) });
+      })(),
+      'diskFull',
+    );
+    await expectToWithdrawAll(origin, account);
+  });
+
+  testIfSmallDisk()('does not keep the server from starting, or links from being withdrawn then', async () => {
+    const earlier = await processes.start();
+    const account = await withMostLinks(earlier.origin);
+    await earlier.stop();
+    await expectToWithdrawAll((await processes.start(undefined, onFullDisk())).origin, account);
+  });
+
+  testIfSmallDisk().each(['a new folder', 'a folder of release 0.3.0'])(
+    'with no room held back, in %s, is named at the start with what to do',
+    async (folder) => {
+      if (folder !== 'a new folder') unpackReleasedFolder('0.3.0', processes.folder);
+      await expect(processes.start(undefined, onFullDisk())).rejects.toThrow(/disk that holds .* is full.*Free some/);
+    },
+  );
 
   testIfRuns(['prlimit', '--fsize=unlimited:', 'true'])('as a limit on file size is survived too', async () => {
     const server = await processes.start();

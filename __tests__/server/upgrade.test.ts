@@ -18,12 +18,13 @@ import { byKind, NO_RECORDS, RECORD_KINDS } from '@/src/validators/record-sets';
 
 import { ENGINES, newDatabaseUrl } from '../support/server';
 import { everyRow, pull, push } from '../support/server-calls';
-import { onSmallDisk, processesForTests, testIfSmallDisk } from '../support/server-processes';
+import { onSmallDisk, preloading, processesForTests, testIfRuns, testIfSmallDisk } from '../support/server-processes';
 
 const processes = processesForTests();
 const inFolder = (name) => join(processes.folder, name);
 const otherThanSqlite = () => readdirSync(processes.folder).filter((name) => !name.startsWith('glucose-log.sqlite'));
 const SCRATCH = 'pglite-to-sqlite';
+const AS_ON_WINDOWS = preloading('windows-open-files.js');
 const byId = (a, b) => a.id.localeCompare(b.id);
 
 /** Holds the server against what was sent to a release. There, whatever should be erased says "ERASED". */
@@ -75,6 +76,20 @@ describe('a PGlite folder of release 0.2.0', () => {
     expect(processes.textOnDisk().includes('ERASED')).toBe(false);
     await expectWhole(origin, releasedAccounts('0.2.0'));
   });
+
+  testIfRuns(['test', '-d', '/proc/self/fd'])(
+    'is moved where an open file cannot be removed, as on Windows',
+    async () => {
+      const first = await processes.start(undefined, AS_ON_WINDOWS);
+      expect(readdirSync(inFolder(SCRATCH))).toContain('glucose-log.sqlite');
+      expect(statSync(inFolder(`${SCRATCH}/glucose-log.sqlite`)).size).toBe(0);
+      expect(processes.textOnDisk().includes('ERASED')).toBe(false);
+      await first.stop();
+
+      await expectWhole((await processes.start(undefined, AS_ON_WINDOWS)).origin, releasedAccounts('0.2.0'));
+      expect(otherThanSqlite()).toEqual([]);
+    },
+  );
 
   test('is still whole after kill -9 while it is read, and again once it is copied', async () => {
     const sizeOf = (name) => statSync(inFolder(name), { throwIfNoEntry: false })?.size ?? 0;

@@ -15,6 +15,12 @@ export function onSmallDisk(folder: string, megabytes: number) {
   return ['unshare', '-rm', 'sh', '-c', script, folder];
 }
 
+/** A launcher that first runs a script of this folder in the server's process. */
+export const preloading = (script: string) => [
+  'env',
+  `NODE_OPTIONS=--require ${JSON.stringify(join(__dirname, script))}`,
+];
+
 export const testIfRuns = ([program, ...args]: string[]) => (spawnSync(program, args).status === 0 ? test : test.skip);
 
 /** Containers often allow a namespace and then refuse the mount, so the whole of it is tried. */

@@ -41,5 +41,7 @@ export interface Database {
   db: Db;
   /** Rewrites the embedded database's files without what has been deleted. PostgreSQL's files are its own business. */
   compact(): Promise<void>;
+  /** For a small change that must succeed on a full disk too. It may be run twice. */
+  withSpareRoom<Result>(work: () => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }

@@ -57,8 +57,8 @@ export function accountRoutes(api: FastifyInstance, eraseClosedAccounts: () => P
     return withPassword(request, { email: request.caller.email, password }, whenWrong, work);
   };
 
-  api.post('/auth/logout', async ({ db, caller }, reply) => {
-    await db.deleteFrom('sessions').where('tokenHash', '=', caller.tokenHash).execute();
+  api.post('/auth/logout', async ({ db, withSpareRoom, caller }, reply) => {
+    await withSpareRoom(() => db.deleteFrom('sessions').where('tokenHash', '=', caller.tokenHash).execute());
     return reply.status(204).send();
   });
 

@@ -77,10 +77,10 @@ export async function reportLinkRoutes(api: FastifyInstance): Promise<void> {
 
   api.get('/links', async ({ db, caller }) => ({ links: await linksOf(db, caller.accountId) }));
 
-  api.delete('/links/:id', async ({ db, caller, params }, reply) => {
+  api.delete('/links/:id', async ({ db, withSpareRoom, caller, params }, reply) => {
     const { id } = z.object({ id: idSchema }).parse(params);
     const own = liveReports(db).select('id').where('id', '=', id).where('accountId', '=', caller.accountId);
-    await db.deleteFrom('files').where('id', 'in', own).execute();
+    await withSpareRoom(() => db.deleteFrom('files').where('id', 'in', own).execute());
     return reply.status(204).send();
   });
 }
