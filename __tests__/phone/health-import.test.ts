@@ -133,6 +133,27 @@ if (isIos) {
     expect(healthLink(store)).toMatchObject({ reads: false, denied: 'read' });
   });
 
+  test('access to the history that is granted later brings the older samples, once', async () => {
+    fakeHealth.agreesTo.delete('read history');
+    const { counts, live } = await phone();
+    addGlucose(100, Date.now() - 24 * HOUR_MS);
+    addGlucose(110, Date.now() - 2000 * HOUR_MS);
+    addGlucose(150, Date.now() - 3000 * HOUR_MS, { isOurs: true, syncId: 'glucose-log/any/glucose', version: 1 });
+    expect(await counts()).toEqual({ ...NO_COUNTS, imported: 1 });
+    expect(await counts()).toEqual(NO_COUNTS);
+    fakeHealth.agreesTo.add('read history');
+    expect(await counts()).toEqual({ ...NO_COUNTS, imported: 1 });
+    expect(await counts()).toEqual(NO_COUNTS);
+    expect((await live()).map(({ glucoseMgdl }) => glucoseMgdl)).toEqual([110, 100]);
+  });
+
+  test('the bare token that release 0.3.0 kept leads to a full read', async () => {
+    const { store, counts } = await phone();
+    addGlucose(100, at('08:00'));
+    await updateHealthLink(store, PROFILE.id, { cursors: { glucose: `BloodGlucose:${fakeHealth.log.length}` } });
+    expect(await counts()).toEqual({ ...NO_COUNTS, imported: 1 });
+  });
+
   test('an expired token leads to a full read, and a sample keeps its own zone', async () => {
     const { counts, live } = await phone();
     addGlucose(100, at('08:00'));

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { turnOff, turnOn } from '@/services/health/access';
 import { importSamples } from '@/services/health/import';
 import { openHealthStore } from '@/services/health/open';
@@ -165,3 +167,32 @@ test('a weight that a CSV file joins to a typed reading is not written', async (
   await writer.flush();
   expect([amounts('glucose'), amounts('weight')]).toEqual([[100], []]);
 });
+
+test('turning on either direction leaves the other working', async () => {
+  const { store, health, save } = await phone();
+  await turnOn(store, health, PROFILE.id, 'read');
+  expect(await save(aReading('2026-03-14 08:00'))).toBe('done');
+  await turnOn(store, health, PROFILE.id, 'write');
+  fakeHealth.add({ kind: 'glucose', amount: 90, time: Date.parse('2026-03-15T08:00Z') });
+  expect((await importSamples(store, health))?.counts.imported).toBe(1);
+});
+
+test('a reading a few minutes ahead of the clock is written', async () => {
+  const { save } = await phone();
+  const soon = new Date(Date.now() + 4 * 60_000).toISOString().slice(0, 16).replace('T', ' ');
+  expect(await save(aReading(soon, { glucoseMgdl: 126 }))).toBe('done');
+  expect(amounts('glucose')).toEqual([126]);
+});
+
+if (Platform.OS === 'android') {
+  test('a deletion that meets the rate limit waits, and is done later', async () => {
+    const { save, writer } = await phone();
+    const reading = aReading('2026-03-14 08:00');
+    await save(reading);
+    fakeHealth.isRateLimited = true;
+    expect(await save({ ...reading, deleted: true })).toBe('failed');
+    fakeHealth.isRateLimited = false;
+    expect(await writer.flush()).toBe('done');
+    expect(fakeHealth.held.size).toBe(0);
+  });
+}

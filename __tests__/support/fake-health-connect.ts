@@ -16,11 +16,12 @@ const PAGE_SIZE = 1000;
 const HISTORY_MS = 30 * 86_400_000;
 let isInitialized = false;
 
-const refusal = (code: string) => Object.assign(new Error(code), { code });
+const refusal = (code: string, message = code) => Object.assign(new Error(message), { code });
 
 function need(access: string, kind: Kind) {
   if (!isInitialized) throw refusal('CLIENT_NOT_INITIALIZED');
   if (!fakeHealth.may(access, kind)) throw refusal('PERMISSION_ERROR');
+  if (fakeHealth.isRateLimited) throw refusal('UNDERLYING_ERROR', 'Rate limited request quota has been exceeded.');
 }
 
 const shown = (sample: HeldSample) => ({
@@ -50,7 +51,7 @@ export const getGrantedPermissions = async () =>
 
 export async function requestPermission(permissions: { accessType: string; recordType: string }[]) {
   for (const { accessType, recordType } of permissions) {
-    fakeHealth.asked.add(`${accessType} ${KINDS[recordType] ?? recordType}`);
+    fakeHealth.asked.add(`${accessType} ${KINDS[recordType] ?? { ReadHealthDataHistory: 'history' }[recordType]}`);
   }
   return getGrantedPermissions();
 }
@@ -60,6 +61,8 @@ export async function insertRecords(records) {
   fakeHealth.call('write');
   return records.map(({ recordType, time, level, weight, relationToMeal, mealType, metadata }) => {
     need('write', KINDS[recordType]);
+    if (Date.parse(time) > Date.now())
+      throw refusal('ARGUMENT_VALIDATION_ERROR', 'Record time must not be in the future');
     // A unit that the library does not know is taken as grams.
     const amount = weight
       ? weight.value / (weight.unit === 'kilograms' ? 1 : 1000)
@@ -81,17 +84,18 @@ export async function deleteRecordsByUuids(recordType: string, _ids: string[], c
   need('write', KINDS[recordType]);
   fakeHealth.call('delete');
   const found = fakeHealth.ours(KINDS[recordType]).filter(({ syncId }) => clientIds.includes(syncId!));
-  if (found.length < clientIds.length) throw refusal('UNDERLYING_ERROR');
+  if (found.length < clientIds.length) throw refusal('UNDERLYING_ERROR', 'Request contains invalid UID.');
   for (const sample of found) fakeHealth.delete(sample);
 }
 
 export async function readRecords(recordType: string, { timeRangeFilter, pageToken = '0' }) {
   need('read', KINDS[recordType]);
   fakeHealth.call('read');
-  const earliest = fakeHealth.asked.has('read ReadHealthDataHistory') ? 0 : Date.now() - HISTORY_MS;
-  const from = Math.max(earliest, Date.parse(timeRangeFilter.startTime));
+  const earliest = fakeHealth.may('read', 'history') ? 0 : Date.now() - HISTORY_MS;
+  if (timeRangeFilter.operator !== 'before') throw new Error('The fake knows no other filter');
+  const until = Date.parse(timeRangeFilter.endTime);
   const all = [...fakeHealth.held.values()]
-    .filter(({ kind, time }) => kind === KINDS[recordType] && time >= from)
+    .filter(({ kind, time, isOurs }) => kind === KINDS[recordType] && (isOurs || time >= earliest) && time < until)
     .sort((a, b) => a.time - b.time);
   const end = Number(pageToken) + PAGE_SIZE;
   return { records: all.slice(Number(pageToken), end).map(shown), pageToken: end < all.length ? String(end) : null };

@@ -28,13 +28,14 @@ class FakeHealth {
   failsOn: (call: string) => boolean = () => false;
   calls: string[] = [];
   tokensExpired = false;
+  isRateLimited = false;
 
   reset() {
     Object.assign(this, new FakeHealth());
-    this.agreesTo = new Set(['read glucose', 'read weight', 'write glucose', 'write weight']);
+    this.agreesTo = new Set(['read glucose', 'read weight', 'write glucose', 'write weight', 'read history']);
   }
 
-  may(access: string, kind: Kind) {
+  may(access: string, kind: Kind | 'history') {
     return this.asked.has(`${access} ${kind}`) && this.agreesTo.has(`${access} ${kind}`);
   }
 

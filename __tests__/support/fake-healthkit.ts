@@ -40,6 +40,9 @@ function visibility(kind: Kind) {
 export const isHealthDataAvailable = () => true;
 
 export async function requestAuthorization({ toShare = [], toRead = [] }: Record<string, string[]>) {
+  // A type that is named for one direction only loses the other.
+  for (const type of [...toShare, ...toRead])
+    for (const access of ['read', 'write']) fakeHealth.asked.delete(`${access} ${KINDS[type]}`);
   for (const type of toShare) fakeHealth.asked.add(`write ${KINDS[type]}`);
   for (const type of toRead) fakeHealth.asked.add(`read ${KINDS[type]}`);
   // Says that the question was put, not what the answer was.

@@ -19,12 +19,14 @@ import {
 
 import {
   type IncomingSample,
+  isOwnSample,
   type MealTag,
   MEALS,
   type OutgoingSample,
   SAMPLE_KINDS,
   type SampleKind,
 } from '@/src/domain/health/samples';
+import { DAY_MS } from '@/src/domain/time/wall-clock';
 
 import type { HealthStore, OpenHealthStore, TakePage } from './types';
 
@@ -38,9 +40,8 @@ const MEAL_TYPES = {
 };
 // Without it, reading starts 30 days before the first grant.
 const HISTORY = { accessType: 'read', recordType: 'ReadHealthDataHistory' } as const;
-const ALL_TIME = { operator: 'after', startTime: new Date(0).toISOString() } as const;
-// Before Android 14, deleting an id that does not exist fails as a remote error.
-const NO_SUCH_RECORD = 'UNDERLYING_ERROR';
+// Before Android 14, deleting an id that does not exist fails. Only its words tell that from a rate limit.
+const NO_SUCH_RECORD = /invalid uid/i;
 
 type StoredRecord = RecordResult<'BloodGlucose'> | RecordResult<'Weight'>;
 
@@ -62,7 +63,8 @@ const toIncoming = (record: StoredRecord): IncomingSample => ({
 
 function toRecord(kind: SampleKind, { syncId, version, takenAt, amount, tag }: OutgoingSample): HealthConnectRecord {
   const common = {
-    time: new Date(takenAt).toISOString(),
+    // A reading may be a few minutes ahead of the clock, which Health Connect refuses.
+    time: new Date(Math.min(takenAt, Date.now())).toISOString(),
     metadata: {
       clientRecordId: syncId,
       clientRecordVersion: version,
@@ -80,16 +82,51 @@ function toRecord(kind: SampleKind, { syncId, version, takenAt, amount, tag }: O
   };
 }
 
-async function readEverything(kind: SampleKind, take: TakePage): Promise<void> {
-  // Taken first, so that what arrives during the read is found next time.
-  const { nextChangesToken } = await getChanges({ recordTypes: [TYPES[kind]] });
+/** How far an import has come: in the feed of changes, and back in time. */
+interface Place {
+  changesToken: string;
+  oldestSeen: number;
+}
+
+const cursorOf = ({ changesToken, oldestSeen }: Place): string => `${oldestSeen} ${changesToken}`;
+
+function placeOf(cursor = ''): Place | null {
+  const [, oldestSeen, changesToken] = /^(-?\d+) (.+)$/s.exec(cursor) ?? [];
+  return changesToken ? { changesToken, oldestSeen: Number(oldestSeen) } : null;
+}
+
+/** The place after the changes since `from`, or null when its token has expired, as it does in 30 days. */
+async function readChanges(from: Place, take: TakePage): Promise<Place | null> {
+  for (let place = from; ;) {
+    const page = await getChanges({ changesToken: place.changesToken });
+    if (page.changesTokenExpired) return null;
+    place = { ...place, changesToken: page.nextChangesToken };
+    await take(
+      page.upsertionChanges.map(({ record }) => toIncoming(record as StoredRecord)),
+      cursorOf(place),
+    );
+    if (!page.hasMore) return place;
+  }
+}
+
+async function readHistory(kind: SampleKind, { changesToken, oldestSeen }: Place, take: TakePage): Promise<void> {
+  const timeRangeFilter = { operator: 'before', endTime: new Date(oldestSeen).toISOString() } as const;
   let pageToken: string | undefined;
   do {
-    const page = await readRecords(TYPES[kind], { timeRangeFilter: ALL_TIME, ...(pageToken && { pageToken }) });
+    const page = await readRecords(TYPES[kind], { timeRangeFilter, ...(pageToken && { pageToken }) });
+    const samples = (page.records as StoredRecord[]).map(toIncoming);
+    // An app always sees its own samples, so they say nothing of how far back it may read.
+    oldestSeen = Math.min(oldestSeen, ...samples.flatMap((sample) => (isOwnSample(sample) ? [] : sample.takenAt)));
     pageToken = page.pageToken;
-    await take((page.records as StoredRecord[]).map(toIncoming), pageToken ? undefined : nextChangesToken);
+    await take(samples, pageToken ? undefined : cursorOf({ changesToken, oldestSeen }));
   } while (pageToken);
 }
+
+/** The token is taken before the history is read, so that what arrives meanwhile is found next time. */
+const startingPlace = async (kind: SampleKind): Promise<Place> => ({
+  changesToken: (await getChanges({ recordTypes: [TYPES[kind]] })).nextChangesToken,
+  oldestSeen: Date.now() + DAY_MS,
+});
 
 const healthConnect: HealthStore = {
   hidesReadDenial: false,
@@ -105,22 +142,21 @@ const healthConnect: HealthStore = {
     await insertRecords([toRecord(kind, sample)]);
   },
   remove: (kind, syncId) =>
-    deleteRecordsByUuids(TYPES[kind], [], [syncId]).catch((error: { code?: string }) => {
-      if (error.code !== NO_SUCH_RECORD) throw error;
+    deleteRecordsByUuids(TYPES[kind], [], [syncId]).catch((error: Error) => {
+      if (!NO_SUCH_RECORD.test(error.message)) throw error;
     }),
   async read(kind, cursor, take) {
-    for (let changesToken = cursor; changesToken;) {
-      const page = await getChanges({ changesToken });
-      // A token lasts 30 days.
-      if (page.changesTokenExpired) break;
-      changesToken = page.nextChangesToken;
-      await take(
-        page.upsertionChanges.map(({ record }) => toIncoming(record as StoredRecord)),
-        changesToken,
+    const taken = new Set<string>();
+    // A backdated sample is both a change and history.
+    const takeOnce: TakePage = (samples, next) =>
+      take(
+        samples.filter(({ id }) => !taken.has(id) && taken.add(id)),
+        next,
       );
-      if (!page.hasMore) return;
-    }
-    await readEverything(kind, take);
+    const earlier = placeOf(cursor);
+    const place = (earlier && (await readChanges(earlier, takeOnce))) ?? (await startingPlace(kind));
+    // Access to the history can be granted at any time and is never reported, so each import looks further back.
+    await readHistory(kind, place, takeOnce);
   },
   openSettings: openHealthConnectSettings,
 };

@@ -58,8 +58,9 @@ function toIncoming({ uuid, startDate, quantity, metadata }: QuantitySample): In
 
 const healthKit: HealthStore = {
   hidesReadDenial: true,
-  async ask(access) {
-    await requestAuthorization(access === 'write' ? { toShare: ALL_TYPES } : { toRead: ALL_TYPES });
+  async ask() {
+    // Asking for one direction alone takes back the other.
+    await requestAuthorization({ toShare: ALL_TYPES, toRead: ALL_TYPES });
   },
   allowed: async (access) =>
     SAMPLE_KINDS.filter(
