@@ -17,6 +17,8 @@ export default defineConfig({
     viewport: { width: 360, height: 740 },
     locale: 'en-US',
     timezoneId: 'UTC',
+    // Each context would fetch the whole app into it. The tests of it allow it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
   },
 });

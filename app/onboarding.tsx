@@ -2,6 +2,7 @@ import { Redirect, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BrowserWelcome } from '@/components/browser/BrowserWelcome';
 import { ReturningUser } from '@/components/onboarding/ReturningUser';
 import { ArrivedCopies } from '@/components/phone-copy/ArrivedCopies';
 import { ProfileFields } from '@/components/profiles/ProfileFields';
@@ -27,6 +28,7 @@ export default function OnboardingRoute(): ReactNode {
       <Text variant="figure" heading={2}>
         {t('profiles.onboarding.title')}
       </Text>
+      <BrowserWelcome />
       {phoneCopy && <ArrivedCopies phoneCopy={phoneCopy} />}
       <Text tone="muted">{t('profiles.onboarding.intro')}</Text>
       <ProfileFields form={form} />

@@ -219,6 +219,7 @@ test('printing, and making a PDF, print the report and not the app', async ({ pa
   await button(page, 'Print').click();
   await expect(page.getByText('Opened the report in the print dialog.', { exact: true })).toBeVisible();
   await button(page, 'Share').click();
+  await button(page, 'Open the print dialog').click();
   await expect(page.getByText(/Choose “Save as PDF” there to get the file/)).toBeVisible();
   await expect.poll(() => printed).toEqual(['Glucose report: Sample', 'Glucose report: Sample']);
   await expect(page).toHaveTitle(appTitle);

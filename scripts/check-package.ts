@@ -41,6 +41,17 @@ async function checkUpgrade(program: string, data: string): Promise<void> {
   });
 }
 
+/** One listed file that the package lacks would keep the service worker from installing. */
+async function checkOfflineFiles(origin: string, page: string): Promise<void> {
+  const worker = await fetch(`${origin}/service-worker.js`);
+  assert.equal(worker.headers.get('cache-control'), 'no-cache');
+  const kept = [...(await worker.text()).matchAll(/\burl:"([^"]+)"/g)].map(([, file]) => `/${file}`);
+  for (const [, file] of page.matchAll(/(?:src|href)="([^"]+)"/g))
+    assert.ok(kept.includes(file), `${file} is not kept`);
+  for (const file of kept) assert.ok((await fetch(origin + file, { method: 'HEAD' })).ok, `${file} is missing`);
+  assert.equal((await fetch(`${origin}/sync`)).status, 404);
+}
+
 /** Gives the installed size. */
 async function checkInstall(folder: string, source: string): Promise<number> {
   writeFileSync(join(folder, 'package.json'), '{}');
@@ -57,6 +68,7 @@ async function checkInstall(folder: string, source: string): Promise<number> {
     const { headers } = await fetch(origin + /<script src="([^"]+)"/.exec(page)?.[1], { method: 'HEAD' });
     assert.match(`${headers.get('content-type')} ${headers.get('cache-control')}`, /javascript.*immutable/);
     assert.equal(headers.get('content-encoding'), 'gzip');
+    await checkOfflineFiles(origin, page);
     await new Api(origin, (await new Api(origin).signUp(credentials)).token).sync({ lastSyncAt: null, changes });
   });
   await withServer(command, async (origin) => {

@@ -7,6 +7,7 @@ const SETTLE_MS = 800;
 
 void withWebApp(async (openWith) => {
   const page = await openWith(demoRecords());
+  await page.addInitScript('navigator.storage.persisted = async () => true');
   async function take(name: string): Promise<void> {
     await page.waitForTimeout(SETTLE_MS);
     await page.screenshot({ path: `docs/images/${name}.png` });

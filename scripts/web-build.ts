@@ -15,6 +15,7 @@ const INPUTS = [
     'index.ts',
     'metro.config.js',
     'package-lock.json',
+    'scripts/offline-app.ts',
     'tailwind.config.ts',
   ],
 ];
@@ -29,5 +30,6 @@ export function buildWebIfStale(): void {
   const sources = hash.digest('hex');
   if (existsSync(join(WEB_ROOT, 'index.html')) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
   run('npx', ['expo', 'export', '--platform', 'web', '--output-dir', WEB_ROOT]);
+  run('npx', ['tsx', 'scripts/offline-app.ts', WEB_ROOT]);
   writeFileSync(STAMP, sources);
 }

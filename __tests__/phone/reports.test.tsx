@@ -82,7 +82,7 @@ test('with no mail account the share sheet opens, and only the last file is kept
   choose('CSV');
   press('Send by e-mail');
 
-  expect(await screen.findByText(/no mail account/)).toBeTruthy();
+  expect(await screen.findByText(/No mail app/)).toBeTruthy();
   expect(composeAsync).not.toHaveBeenCalled();
   expect(jest.mocked(shareAsync).mock.calls.map(([, options]) => options?.mimeType)).toEqual(['text/html', 'text/csv']);
   expect(outgoing()).toEqual([expect.stringMatching(/\.csv$/)]);

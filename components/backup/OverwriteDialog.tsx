@@ -11,16 +11,21 @@ export function OverwriteDialog({ old, fresh, confirm, cancel }: NonNullable<Bac
   const { t } = useTranslation();
   const format = useFormat();
   const momentText = useMomentText();
-  const facts = {
-    when: momentText(old.exportedAt),
-    old: countsText(old.counts, format),
-    fresh: countsText(fresh.counts, format),
-  };
+  const counts = countsText(fresh.counts, format);
+  const key = old === 'unseen' ? 'account.safekeeping.overwrite.unseen' : 'account.safekeeping.overwrite';
+  const body =
+    old === 'unseen'
+      ? t('account.safekeeping.overwrite.unseen.body', { fresh: counts })
+      : t('account.safekeeping.overwrite.body', {
+          when: momentText(old.exportedAt),
+          old: countsText(old.counts, format),
+          fresh: counts,
+        });
   return (
     <ConfirmDialog
-      title={t('account.safekeeping.overwrite.title')}
-      body={t('account.safekeeping.overwrite.body', facts)}
-      confirmLabel={t('account.safekeeping.overwrite.confirm')}
+      title={t(`${key}.title`)}
+      body={body}
+      confirmLabel={t(`${key}.confirm`)}
       onConfirm={confirm}
       onClose={cancel}
     />

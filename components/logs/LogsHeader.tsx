@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ErasureOffer } from '@/components/browser/ErasureOffer';
+import { UpdateOffer } from '@/components/browser/UpdateOffer';
 import { DueDoses } from '@/components/medicines/DueDoses';
 import { ReminderWarning } from '@/components/reminders/ScheduleBanners';
 import { LogbookNotices } from '@/components/sync/LogbookNotices';
@@ -16,8 +18,10 @@ export function LogsHeader({ profile, summary }: { profile: Profile; summary?: S
     <View>
       <ReminderWarning />
       <View className="gap-3 px-4 pt-3">
+        <UpdateOffer />
         <LogbookNotices />
         {summary && isWhole ? <SummaryCard profile={profile} {...summary} /> : <DueDoses className={TINTED_CARD} />}
+        {summary && <ErasureOffer />}
       </View>
     </View>
   );

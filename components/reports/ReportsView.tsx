@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PdfDialog } from '@/components/browser/PdfDialog';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useReportActions } from '@/hooks/reports/use-report-actions';
@@ -57,6 +58,7 @@ export function ReportsView({ profile }: { profile: Profile }): ReactNode {
       {actions.chartOrders.map((order) => (
         <LazyChartStage key={order.id} order={order} />
       ))}
+      {actions.pdfQuestion && <PdfDialog {...actions.pdfQuestion} />}
       {actions.previewHtml !== null && <ReportPreview html={actions.previewHtml} onClose={actions.closePreview} />}
     </>
   );

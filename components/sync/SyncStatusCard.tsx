@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { UpdateOffer } from '@/components/browser/UpdateOffer';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -30,6 +31,7 @@ export function SyncStatusCard(): ReactNode {
         </Text>
       </View>
       {status.state === 'error' && <Banner kind="warning" message={status.message} />}
+      <UpdateOffer onlyIfNeeded />
       <Button glyph={RefreshCw} label={t('account.sync.now')} busy={isBusy} onPress={run} />
     </Card>
   );

@@ -8,7 +8,10 @@ import type { Edits } from '@/src/db/transaction';
 
 export { expect };
 
-export const test = base.extend<{ uncaughtErrors: string[] }, { origin: string }>({
+export const test = base.extend<
+  { uncaughtErrors: string[]; isStorageKept: boolean; storageAnswer: void },
+  { origin: string }
+>({
   origin: [
     async ({}, use) => {
       const server = await buildServer({ webRoot: WEB_ROOT });
@@ -18,6 +21,18 @@ export const test = base.extend<{ uncaughtErrors: string[] }, { origin: string }
     { scope: 'worker' },
   ],
   baseURL: ({ origin }, use) => use(origin),
+  /** Chromium would refuse, and every test's Logs would offer a backup. */
+  isStorageKept: [true, { option: true }],
+  storageAnswer: [
+    async ({ browser, isStorageKept }, use) => {
+      const answer = (context: BrowserContext) =>
+        context.addInitScript(() => navigator.storage && (navigator.storage.persisted = async () => true));
+      if (isStorageKept) browser.on('context', answer);
+      await use();
+      browser.off('context', answer);
+    },
+    { auto: true },
+  ],
   /** Fails the test on an uncaught error or rejection in any page of any context. */
   uncaughtErrors: [
     async ({ browser }, use) => {

@@ -8,6 +8,7 @@ import { accountPlace, cloudPlace, filePlace, summaryOf } from '@/services/backu
 import { platformCloud } from '@/services/backup/platform-cloud';
 import { restore } from '@/services/backup/restore';
 import type { ReplacingPlace } from '@/services/backup/types';
+import { noteIfErasable } from '@/services/browser/safeguards';
 import { isStillFetching } from '@/src/db/account/account';
 import { backupText, currentBackup } from '@/src/db/backup/backups';
 import { type Copy, readCopy } from '@/src/db/backup/copies';
@@ -31,7 +32,7 @@ export interface Backups {
   /** A backup that has been read and checked, and waits for the user's word. */
   opened: (Question & { backup: BackupFile }) | null;
   /** A backup that would take the place of another. */
-  overwriting: (Question & { old: BackupSummary; fresh: BackupSummary }) | null;
+  overwriting: (Question & { old: BackupSummary | 'unseen'; fresh: BackupSummary }) | null;
   backUp(place: PlaceName): void;
   open(source: PlaceName | Copy): void;
   /** Stops waiting for the server. */
@@ -67,6 +68,8 @@ export function useBackups(): Backups {
   function backUp(at: PlaceName): void {
     async function write(signal: AbortSignal): Promise<void> {
       const outcome = await placeNamed(at, signal).write(await backupText(store));
+      if (outcome === 'cancelled') return;
+      noteIfErasable(store, 'backedUp');
       if (outcome !== 'offered') toast.show({ message: t(`account.backup.${at}.done`) });
     }
     const cancel = (): void => setOverwriting(null);

@@ -13,6 +13,8 @@ export function useCountAsDraft(isDirty: boolean): void {
   }, [isDirty]);
 }
 
+export const useHasDraft = (): boolean => useSyncExternalStore(draftCount.subscribe, () => draftCount.get() > 0);
+
 /** `live`, or its last version if it went while a draft is open: a deletion elsewhere must not take typed text away. */
 export function useKeptForDraft<Value>(live: Value | undefined): Value | undefined {
   const isNeeded = useSyncExternalStore(draftCount.subscribe, () => live === undefined && draftCount.get() > 0);

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useAction } from '@/hooks/storage/use-action';
 import { useStore } from '@/hooks/storage/use-store';
 import type { OutgoingFile } from '@/services/files/types';
-import { type ReportJob, startReport } from '@/services/reports/report-job';
+import { pdfNeedsPrinting, type ReportJob, startReport } from '@/services/reports/report-job';
 import { t } from '@/src/i18n';
 import { failureText } from '@/src/i18n/phrases';
 import type { ChartPicture, Report } from '@/src/reports/report';
@@ -24,6 +24,8 @@ export interface ReportActions {
   /** Does nothing while another action runs. */
   run(action: ReportAction): void;
   running: ReportAction | null;
+  /** Set while a browser asks how to send a PDF. */
+  pdfQuestion: { action: 'email' | 'share'; onChoose(fileFormat: 'pdf' | 'html'): void; onClose(): void } | null;
   /** Of the last action, for as long as the choices and the number of readings are the same. */
   outcome?: { kind: 'info' | 'error'; message: string };
   makeFile(): Promise<OutgoingFile>;
@@ -38,6 +40,7 @@ export function useReportActions(profile: Profile, { options, count }: ReportFor
   const store = useStore();
   const [previewHtml, setPreviewHtml] = useState<string | null>(null);
   const [chartOrders, setChartOrders] = useState<ChartOrder[]>([]);
+  const [askedFor, setAskedFor] = useState<'email' | 'share' | null>(null);
   const orderCount = useRef(0);
   const choices = JSON.stringify([profile.id, options, count]);
 
@@ -52,14 +55,14 @@ export function useReportActions(profile: Profile, { options, count }: ReportFor
     }
   }
 
-  async function start(): Promise<ReportJob> {
+  async function start(chosen?: { fileFormat: 'pdf' | 'html' }): Promise<ReportJob> {
     if (!options) throw new Error('The report form is not valid');
-    return startReport({ store, profile, options, drawCharts });
+    return startReport({ store, profile, options: { ...options, ...chosen }, drawCharts });
   }
 
   const task = useAction(
-    async ({ action }: { action: ReportAction; choices: string }) => {
-      const job = await start();
+    async ({ action, chosen }: { action: ReportAction; choices: string; chosen?: Parameters<typeof start>[0] }) => {
+      const job = await start(chosen);
       return action === 'preview' ? setPreviewHtml(await job.html()) : job[action]();
     },
     {
@@ -70,7 +73,20 @@ export function useReportActions(profile: Profile, { options, count }: ReportFor
   const message = task.input?.choices === choices && (task.failure ?? task.result);
 
   return {
-    run: (action) => void task.run({ action, choices }),
+    run(action) {
+      const isPrintedToSend =
+        pdfNeedsPrinting && options?.fileFormat === 'pdf' && (action === 'email' || action === 'share');
+      if (!isPrintedToSend) void task.run({ action, choices });
+      else if (!task.isBusy) setAskedFor(action);
+    },
+    pdfQuestion: askedFor && {
+      action: askedFor,
+      onChoose(fileFormat) {
+        setAskedFor(null);
+        void task.run({ action: askedFor, choices, chosen: { fileFormat } });
+      },
+      onClose: () => setAskedFor(null),
+    },
     running: task.isBusy && task.input ? task.input.action : null,
     outcome: message ? { kind: task.failure ? 'error' : 'info', message } : undefined,
     makeFile: async () => (await start()).file(),

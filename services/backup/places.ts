@@ -40,6 +40,7 @@ export const cloudPlace = (cloud: BackupPlace): ReplacingPlace => ({
     try {
       return summaryOf(parseBackup((await cloud.read()) ?? ''));
     } catch (error) {
+      if (error instanceof BackupError && error.failure === 'cloudUnseen') return 'unseen';
       if (error instanceof BackupError && NOTHING_TO_LOSE.includes(error.failure)) return null;
       throw error;
     }

@@ -21,12 +21,12 @@ export const platformCloud: PlatformCloud | null = {
   },
   async read() {
     await requireICloud();
-    // This only starts a download, and fails when iCloud knows of no such file.
+    // This only starts a download, and fails for a file that this phone has not discovered yet, as for none.
     const isKnown = await CloudStorage.triggerSync(PATH, SCOPE).then(
       () => true,
       () => false,
     );
-    if (!(await CloudStorage.exists(PATH, SCOPE))) throw new BackupError(isKnown ? 'cloudPending' : 'notFound');
+    if (!(await CloudStorage.exists(PATH, SCOPE))) throw new BackupError(isKnown ? 'cloudPending' : 'cloudUnseen');
     return CloudStorage.readFile(PATH, SCOPE);
   },
 };

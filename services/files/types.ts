@@ -10,3 +10,9 @@ export interface PickedFile {
   size: number;
   bytes(): Promise<Uint8Array>;
 }
+
+/** Whether a file is for its owner to keep, or for someone else. */
+export type SendPurpose = 'keep' | 'share';
+
+/** Only a browser says that its share sheet was cancelled. */
+export type SendOutcome = 'offered' | 'downloaded' | 'cancelled';

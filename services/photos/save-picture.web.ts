@@ -8,6 +8,5 @@ import type { PictureResult } from './save-picture';
 export async function savePicture(view: View, name: string): Promise<PictureResult> {
   const [, base64] = (await capture(view, 'data-uri')).split(',');
   const content = Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0));
-  await sendFile({ name, mimeType: 'image/png', content });
-  return 'downloaded';
+  return sendFile({ name, mimeType: 'image/png', content });
 }

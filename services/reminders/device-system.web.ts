@@ -1,35 +1,38 @@
+import { closeNotification, showNotification, shownNotifications } from '@/services/browser/notifications';
+import { takePresses } from '@/services/browser/presses';
+import { t } from '@/src/i18n';
+
 import type { NotificationEvent, NotificationSystem, PlannedNotification, ShownNotification } from './system';
 
 // A long timer does not count the time a computer sleeps, so the clock is looked at this often.
 const LONGEST_WAIT_MS = 15_000;
 
+const EVENT_OF_BUTTON: Record<string, NotificationEvent['kind']> = {
+  taken: 'taken',
+  skip: 'skipped',
+  snooze: 'snoozed',
+};
+
 const pending = new Map<string, PlannedNotification>();
-const onScreen = new Map<string, ShownNotification & { close(): void }>();
 const listeners = new Set<(event: NotificationEvent) => unknown>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 const emit = (event: NotificationEvent): void => listeners.forEach((listener) => listener(event));
 
-function show({ id, title, body, due }: PlannedNotification): void {
+async function show({ id, title, body, due }: PlannedNotification): Promise<void> {
   pending.delete(id);
-  try {
-    const notification = new Notification(title, { body, tag: id, requireInteraction: true });
-    onScreen.set(id, { id, due, close: () => notification.close() });
-    notification.onclose = () => onScreen.delete(id);
-    notification.onclick = () => {
-      window.focus();
-      notification.close();
-      emit({ kind: 'tapped', id, due });
-    };
-  } catch {
-    // Browsers on Android refuse this call. The page shows every reminder itself too.
-  }
+  const buttons = (due[0].type === 'medicine' ? (['taken', 'skip', 'snooze'] as const) : (['snooze'] as const)).map(
+    (action) => ({ action, title: t(`reminders.button.${action}`) }),
+  );
+  const onPress = (): void => emit({ kind: 'tapped', id, due });
+  // Where the browser refuses, the page still shows the reminder itself.
+  await showNotification({ id, title, body, data: due, buttons }, onPress).catch(() => undefined);
   emit({ kind: 'arrived', id, due });
 }
 
 function showDueAndWait(): void {
   clearTimeout(timer);
-  for (const notification of pending.values()) if (notification.at <= Date.now()) show(notification);
+  for (const notification of pending.values()) if (notification.at <= Date.now()) void show(notification);
   const waits = [...pending.values()].map(({ at }) => at - Date.now());
   if (waits.length > 0) timer = setTimeout(showDueAndWait, Math.min(LONGEST_WAIT_MS, ...waits));
 }
@@ -48,13 +51,16 @@ export const deviceSystem: NotificationSystem = {
     showDueAndWait();
   },
   disarm: async (id) => void pending.delete(id),
-  shown: async () => [...onScreen.values()],
-  async dismiss(id) {
-    onScreen.get(id)?.close();
-    onScreen.delete(id);
-  },
+  shown: async () => (await shownNotifications()).map(({ tag, data }) => ({ id: tag, due: data })),
+  dismiss: closeNotification,
   listen(listener) {
     listeners.add(listener);
-    return () => void listeners.delete(listener);
+    const stopTaking = takePresses(({ id, button, data }) =>
+      listener({ kind: EVENT_OF_BUTTON[button] ?? 'tapped', id, due: data as ShownNotification['due'] }),
+    );
+    return () => {
+      listeners.delete(listener);
+      stopTaking();
+    };
   },
 };

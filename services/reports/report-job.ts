@@ -17,6 +17,9 @@ import { readReportSource } from './report-source';
 
 const MIME_TYPES = { pdf: 'application/pdf', csv: CSV_MIME_TYPE, html: 'text/html' };
 
+/** In a browser, only the print dialog can make a PDF. */
+export const pdfNeedsPrinting = !outlets.makePdf;
+
 /** What to tell the user afterwards; null where the system's own screen has said it all. */
 type Outcome = string | null;
 
@@ -41,7 +44,7 @@ export async function startReport({ store, profile, options, drawCharts }: Reque
   const source = await readReportSource(store, profile, options);
   const { readings, pillById } = source;
   const title = reportTitle(source, format);
-  const needsPrintDialog = fileFormat === 'pdf' && !outlets.makePdf;
+  const needsPrintDialog = fileFormat === 'pdf' && pdfNeedsPrinting;
 
   async function html(): Promise<string> {
     const report = reportOf(source);
@@ -76,15 +79,17 @@ export async function startReport({ store, profile, options, drawCharts }: Reque
     async share() {
       if (needsPrintDialog) return printThenSay('saveAsPdf');
       const shared = await file();
-      return (await sendFile(shared)) === 'downloaded' ? t('reports.outcome.downloaded', { file: shared.name }) : null;
+      return (await sendFile(shared, 'share')) === 'downloaded'
+        ? t('reports.outcome.downloaded', { file: shared.name })
+        : null;
     },
     async email() {
       if (needsPrintDialog) return printThenSay('saveAsPdfToAttach');
       const attachment = await file();
       if (await outlets.compose({ subject: title, body: t('reports.mailBody'), attachment })) return null;
-      return (await sendFile(attachment)) === 'downloaded'
-        ? t('reports.outcome.downloadedToAttach', { file: attachment.name })
-        : t('reports.outcome.sharedInstead');
+      const outcome = await sendFile(attachment, 'share');
+      if (outcome === 'downloaded') return t('reports.outcome.downloadedToAttach', { file: attachment.name });
+      return outcome === 'offered' ? t('reports.outcome.sharedInstead') : null;
     },
   };
 }

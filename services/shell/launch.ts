@@ -1,3 +1,4 @@
+import { startInBrowser } from '@/services/browser/start';
 import { emptyOutgoingWhenProfileGoes } from '@/services/files/outgoing-folder';
 import { healthWriter } from '@/services/health';
 import { phoneCopyOf } from '@/services/phone-copy';
@@ -11,6 +12,8 @@ storeStatus.subscribe(() => {
   const opening = storeStatus.get();
   if (opening.status === 'open') for (const follow of FOLLOWERS) void Promise.resolve(opening.store).then(follow);
 });
+
+startInBrowser();
 
 // Storage answers while the screens' code is still loading. A failure is shown through the store's status.
 openStore().catch(() => undefined);

@@ -19,8 +19,6 @@ export function claimStorage(onObstacle: (obstacle: Obstacle) => void): Promise<
         isOurs = true;
         clearTimeout(notice);
         resolve();
-        // Asks the browser not to evict the logbook when the disk runs low.
-        void navigator.storage?.persist?.();
         return new Promise<never>(() => undefined);
       })
       .catch(reject);

@@ -147,6 +147,7 @@ export const account = {
       cloudOff: 'iCloud Drive is off. Turn it on in the Settings app, then try again.',
       cloudPending: 'The backup is still downloading from iCloud. Try again in a moment.',
       stillFetching: 'Part of your logbook has not reached this device yet. Let it sync, then back up.',
+      cloudUnseen: 'iCloud shows no backup yet. On a new phone one can take a while to appear, so try again later.',
       notCaughtUp:
         'Nothing was restored, because the logbook could not be synced first. Try again when online, or sign out to restore on this device only.',
     },

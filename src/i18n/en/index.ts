@@ -1,4 +1,5 @@
 import { account } from './account';
+import { browser } from './browser';
 import { charts } from './charts';
 import { common } from './common';
 import { csv } from './csv';
@@ -16,6 +17,7 @@ import { sync } from './sync';
 
 export const en = {
   account,
+  browser,
   charts,
   common,
   csv,

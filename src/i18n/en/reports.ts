@@ -19,7 +19,7 @@ export const reports = {
     printDialog: 'Opened the report in the print dialog.',
     saveAsPdf: 'Opened the report in the print dialog. Choose “Save as PDF” there to get the file.',
     saveAsPdfToAttach: 'Opened the report in the print dialog. Choose “Save as PDF” there, then add it to an e-mail.',
-    sharedInstead: 'This device has no mail account set up, so the share sheet opened instead.',
+    sharedInstead: 'No mail app can be opened from here, so the share sheet opened instead.',
   },
   chartsFailed: 'The charts could not be drawn. Try again, or turn off “Include charts”.',
   mailBody: 'The glucose report is attached.',

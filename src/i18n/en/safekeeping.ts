@@ -35,6 +35,11 @@ export const safekeeping = {
     title: 'Replace the backup that is there?',
     body: 'The one there is from {{when}} and holds {{old}}.\n\nThe new one holds {{fresh}}. Only the latest is kept.',
     confirm: 'Replace the backup',
+    unseen: {
+      title: 'Is this your first iCloud backup?',
+      body: 'iCloud shows none yet, but on a new phone one can take a while to appear. If there is one, this replaces it with {{fresh}}.',
+      confirm: 'Back up now',
+    },
   },
   cancelled: 'Cancelled',
   copies: {

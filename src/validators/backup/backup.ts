@@ -23,6 +23,7 @@ export type BackupFailure =
   | 'notFound'
   | 'cloudOff'
   | 'cloudPending'
+  | 'cloudUnseen'
   | 'notCaughtUp'
   | 'stillFetching';
 

@@ -1,0 +1,16 @@
+import { leavePress } from '../presses';
+
+/** Of several tabs, only the one that holds the storage lock shows the logbook. */
+async function logbookWindow(clients: Clients): Promise<WindowClient | undefined> {
+  const { held = [] } = await navigator.locks.query();
+  const windows = await clients.matchAll({ type: 'window', includeUncontrolled: true });
+  return windows.find(({ id }) => held.some(({ clientId }) => clientId === id));
+}
+
+/** The page alone writes to the logbook, so a press is left for it, and it is opened if it has been closed. */
+export async function passOnPress({ action, notification }: NotificationEvent, clients: Clients): Promise<void> {
+  await leavePress({ id: notification.tag, button: action, data: notification.data, at: Date.now() });
+  notification.close();
+  const page = await logbookWindow(clients);
+  await (page ? page.focus() : clients.openWindow('/'));
+}
