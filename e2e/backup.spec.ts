@@ -147,7 +147,7 @@ test('after a signed-out restore, signing in offers a choice, and keeping both o
   await addReading(secondDevice, '143');
   await secondDevice.goto('/sign-in');
   await submitSignIn(secondDevice, email);
-  await expect(secondDevice.getByText('Which logbook do you want?')).toBeVisible();
+  await expect(secondDevice.getByText('Add this logbook to the account?')).toBeVisible();
   await expectAccessible(secondDevice);
   await button(secondDevice, 'Add to this account').click();
   await expect(secondDevice.getByText('that your account had deleted and this device still had')).toBeVisible();

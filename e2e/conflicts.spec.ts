@@ -103,7 +103,6 @@ test('acceptance 22: changes to different fields all stay, and both devices show
   };
   await apart(changes(b, '12 units', '120', 'Bea'), changes(a, '14 units', '140', 'Ann'));
   await expectAccessible(a);
-  await a.screenshot({ path: '/tmp/s-conflict.png' });
   const conflicts = [
     /Name, now: Ann.*The other change: Bea/,
     /now: .*14 units.*The other change: .*12 units/,

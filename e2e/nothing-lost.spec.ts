@@ -118,7 +118,6 @@ test('unsent readings can be saved to a file before another account signs in, wh
   await page.goto('/sign-in');
   await submitSignIn(page, anEmail(), { isNew: true });
   await expect(page.getByRole('dialog')).toContainText(/Sample.*3 readings.*belongs to another account/);
-  await page.screenshot({ path: '/tmp/s-adopt.png' });
   await button(page, 'Remove from this device').click();
   await expect(page.getByRole('dialog')).toContainText('2 changes have not reached the account');
   await expectAccessible(page);
@@ -154,7 +153,6 @@ test('removing a logbook with an unsent deletion offers to sync it first', async
   await expect(button(page, 'Restore from account')).toBeVisible();
   await button(page, 'Sign out').click();
   await expect(page.getByRole('dialog')).toContainText('2 changes have not reached the account');
-  await page.screenshot({ path: '/tmp/s-remove.png' });
   faults.status = undefined;
   await expect(button(page, 'Sync now')).toBeVisible();
   await expect(button(page, 'Remove')).toBeVisible({ timeout: 30_000 });
@@ -252,7 +250,6 @@ test('one person under two names is merged from a profile’s page', async ({ pa
   await openWith(page, { profiles: [PROFILE, mum], readings });
   await openMore(page, /^Profiles/, 'Edit Mum', 'Merge with another profile', 'Sample');
   await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/s-merge.png' });
   await button(page, 'Merge').click();
   await expect(page.getByText('Profiles merged')).toBeVisible();
   await backToTab(page, 'Logs');
