@@ -56,6 +56,7 @@ test.describe('in a browser that may erase the logbook', () => {
     await button(page, OFFER).click();
     await button(page, 'Sign in to sync').click();
     await submitSignIn(page, anEmail(), { isNew: true });
+    await button(page, 'Add to this account').click();
     await expect(readingRows(page)).toHaveCount(1);
     await page.goto('/settings/sync');
     await expect(page.getByText('Up to date')).toBeVisible();

@@ -56,4 +56,7 @@ export async function keepAppOffline(): Promise<void> {
   offerWhenWaiting(registration);
   lookForUpdates(registration);
   updateBlockedPage();
+  // A page that was loading as the worker started, or was reloaded past it, has none until it asks.
+  const { active } = await navigator.serviceWorker.ready;
+  if (!navigator.serviceWorker.controller) active?.postMessage({ type: 'CLAIM' });
 }

@@ -21,4 +21,5 @@ const serwist = new Serwist({
 });
 serwist.addEventListeners();
 
+self.addEventListener('message', (event) => event.data?.type === 'CLAIM' && event.waitUntil(self.clients.claim()));
 self.addEventListener('notificationclick', (event) => event.waitUntil(passOnPress(event, self.clients)));
