@@ -18,7 +18,7 @@ test('charts step back in time, show a tapped point, and own up to what is not d
   await expect(page.getByTestId('chart-window')).toHaveText('Mar 8, 2026 – Mar 14, 2026');
   await expect(page.getByTestId('stat-average')).toHaveText('Average140');
   await expect(page.getByTestId('share-inRange')).toContainText('75%');
-  await expect(page.getByText(/1 “Other” reading is counted/)).toBeVisible();
+  await expect(page.getByText(/1 “Other” reading has no line/)).toBeVisible();
 
   const chart = page.getByRole('img', { name: /^Before meal: 2 points from 110 mg\/dL to 190 mg\/dL/ });
   await chart.click({ position: { x: 60, y: 140 } });
@@ -128,4 +128,48 @@ test.describe('after flying west over the date line', () => {
     );
     await expect(page.getByTestId('stat-count')).toHaveText('Readings1');
   });
+});
+
+test('charts compare with the range before, name only the series in use, and a point opens just its readings', async ({
+  page,
+}) => {
+  await page.clock.setFixedTime('2026-03-14T22:00Z');
+  const at = (when: string, period: string, glucoseMgdl: number) =>
+    aReading(`2026-03-${when}`, { period, glucoseMgdl });
+  const readings = [
+    at('02 07:00', 'before_breakfast', 251),
+    at('03 07:00', 'before_breakfast', 53),
+    at('13 03:10', 'other', 400),
+    at('13 07:00', 'before_breakfast', 100),
+    at('13 09:00', 'after_breakfast', 150),
+    at('13 12:00', 'before_lunch', 110),
+    at('13 14:00', 'after_lunch', 170),
+    at('14 07:00', 'before_breakfast', 90),
+  ];
+  await openWith(page, { profiles: [PROFILE], readings }, '/charts');
+  for (const [name, now, before] of [
+    ['average', 'Average170', '152'],
+    ['inRange', 'In range83%', '0%'],
+    ['veryLow', 'Under 54 mg/dL0', '1'],
+    ['veryHigh', 'Over 250 mg/dL1', '1'],
+  ]) {
+    await expect(page.getByTestId(`stat-${name}`)).toHaveText(now);
+    await expect(page.getByTestId(`was-${name}`)).toHaveText(`was ${before}`);
+  }
+  await expect(page.getByText('After meal: Not enough data')).toBeVisible();
+  await expect(page.getByText(/^Bedtime/)).toHaveCount(0);
+  await expect(page.getByTestId('time-of-day').getByTestId('high-dots')).toHaveAttribute('d', /^M[^M]+$/);
+  await expectAccessible(page);
+
+  await button(page, 'Show values').first().click();
+  await button(page, /After meal · 160 mg\/dL · 2 readings/).click();
+  await expect(readingRows(page)).toContainText(['170', '150']);
+  await expect(readingRows(page)).toHaveCount(2);
+  await button(page, 'Show everything').click();
+  await expect(readingRows(page)).toHaveCount(5);
+  await button(page, 'Back').click();
+
+  await button(page, 'Earlier').click();
+  await button(page, 'Back to today').click();
+  await expect(page.getByTestId('chart-window')).toHaveText('Mar 8, 2026 – Mar 14, 2026');
 });

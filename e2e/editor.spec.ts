@@ -1,13 +1,10 @@
-import { readFileSync } from 'node:fs';
-
 import type { Page } from '@playwright/test';
 
 import { anId, aReading, PROFILE } from '@/__tests__/support/records';
 
-import { createAccount, signInFromOnboarding, test } from './support/account';
+import { backUp, download, pair, restoreOnNewDevice, test } from './support/account';
 import {
   addReading,
-  backToTab,
   button,
   expect,
   expectAccessible,
@@ -23,23 +20,6 @@ const glucose = (page: Page) => textbox(page, /^Glucose/);
 async function save(page: Page) {
   await button(page, 'Save').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
-async function download(page: Page, name: string) {
-  const started = page.waitForEvent('download');
-  await button(page, name).click();
-  return readFileSync(await (await started).path());
-}
-
-const backUp = async (page: Page) => {
-  await openMore(page, 'Settings', /^Backup/);
-  return download(page, 'Back up to a file');
-};
-
-async function pair(page: Page, other: Page, readings = []) {
-  await openWith(page, { profiles: [PROFILE], readings }, '/settings/sync');
-  await signInFromOnboarding(other, await createAccount(page));
-  await backToTab(page, 'Logs');
 }
 
 test('acceptance 15: a HI survives restart, sync, backup and CSV export', async ({
@@ -63,11 +43,7 @@ test('acceptance 15: a HI survives restart, sync, backup and CSV export', async 
 
   const buffer = await backUp(secondDevice);
   const restored = await browser.newPage({ baseURL });
-  await restored.goto('/');
-  const chooser = restored.waitForEvent('filechooser');
-  await button(restored, 'Restore from a file').click();
-  await (await chooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
-  await restored.getByRole('dialog').getByRole('button').first().click();
+  await restoreOnNewDevice(restored, buffer);
   await expect(readingRows(restored)).toHaveText(HIGH);
 
   await openMore(restored, 'Settings', 'Export CSV');
@@ -106,7 +82,8 @@ test('acceptance 17: a week of paper entries needs no date or time picker after 
     ['Bedtime', 'bedtime', '22:30'],
   ];
   await page.clock.setFixedTime('2026-03-14T08:40Z');
-  await openWith(page, { profiles: [PROFILE] }, '/reading');
+  const profile = { ...PROFILE, sheetPeriods: TESTS.map(([, period]) => period) };
+  await openWith(page, { profiles: [profile] }, '/reading');
   await page.getByLabel('Date').fill('2026-03-02');
   const paper = [];
   for (let day = 2; day <= 8; day += 1) {
@@ -115,7 +92,6 @@ test('acceptance 17: a week of paper entries needs no date or time picker after 
     for (const [label, period, time] of day === 5 ? [] : TESTS) {
       const value = 100 + paper.length;
       paper.push([`2026-03-0${day}T${time}`, period, value]);
-      if (label === 'Bedtime') await radio(page, label).click();
       await glucose(page).fill(String(value));
       if (day === 8 && label === 'Bedtime') break;
       await button(page, 'Save and add next').click();
@@ -124,7 +100,7 @@ test('acceptance 17: a week of paper entries needs no date or time picker after 
     }
   }
   await expectAccessible(page);
-  await save(page);
+  await button(page, 'Done').click();
   await expect(page.getByText('Saved 117 mg/dL on Sun, Mar 8, 2026')).toBeVisible();
 
   const { readings } = JSON.parse(String(await backUp(page)));
@@ -254,4 +230,44 @@ test('Save stays at the bottom edge when a tablet is turned or a window resized'
     }).toPass({ timeout: 5000 });
   }
   await expect(glucose(page)).toBeFocused();
+});
+
+test('a number in the other unit switches the unit without losing the entry', async ({ page }) => {
+  await openWith(page, { profiles: [PROFILE] });
+  await button(page, 'Add reading').click();
+  await glucose(page).fill('5.6');
+  await textbox(page, /^Note/).fill('New meter');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('This looks like mmol/L');
+  await button(page, 'Switch the unit (mmol/L)').click();
+  await expect(textbox(page, 'Glucose (mmol/L)')).toHaveValue('5.6');
+  await save(page);
+  await expect(readingRows(page)).toHaveText(/^5.6 mmol\/L.*New meter/);
+});
+
+test('a long name is cut short on the title’s line, and shared text has it among several profiles', async ({
+  page,
+}) => {
+  const name = 'Maria Aparecida dos Santos Albuquerque';
+  const profiles = [
+    { ...PROFILE, name },
+    { ...PROFILE, id: anId(), createdAt: PROFILE.createdAt + 1 },
+  ];
+  await openWith(page, { profiles, readings: [aReading('2026-03-01 08:00')] });
+  async function expectOneLine(title: string, named) {
+    await expect(async () => {
+      const [first, second] = [
+        await page.getByRole('heading', { name: title }).boundingBox(),
+        await named.boundingBox(),
+      ];
+      expect(second.y).toBeLessThan(first.y + first.height / 2);
+      expect(second.x + second.width).toBeLessThanOrEqual(360);
+    }).toPass({ timeout: 5000 });
+  }
+  await expectOneLine('Logs', button(page, /switch profile$/));
+  await button(page, /^Share or delete/).click();
+  await expect(page.getByRole('dialog')).toContainText(`${name}: Glucose 100 mg/dL, before breakfast`);
+  await button(page, 'Cancel').click();
+  await button(page, 'Add reading').click();
+  await expectOneLine('New reading', page.getByText(`For ${name}`));
 });

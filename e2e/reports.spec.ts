@@ -5,7 +5,7 @@ import type { Locator, Page } from '@playwright/test';
 import { aPill, aReading, PROFILE } from '@/__tests__/support/records';
 import { palettes } from '@/constants/colors';
 import { madeUpReadings } from '@/scripts/made-up-readings';
-import { MAX_DOCUMENT_READINGS } from '@/src/reports/report';
+import { DOCUMENT_LIMITS } from '@/src/reports/report';
 
 import { button, expect, expectAccessible, openTab, openWith, radio, readingRows, test } from './support/app';
 import { inspectPicture } from './support/pictures';
@@ -69,9 +69,9 @@ test('acceptance 6: the preview of March by period has statistics, charts and ro
   expect(await under('Before breakfast').first().locator('td').last().innerText()).toBe(NOTE);
 
   // Each chart is drawn, not only its legend, and in light colours although the app is dark.
-  await expect(preview.getByRole('img')).toHaveCount(3);
+  await expect(preview.getByRole('img')).toHaveCount(4);
   const { beforeMeal, secondary } = palettes.light;
-  for (const [index, color] of [beforeMeal, beforeMeal, secondary].entries()) {
+  for (const [index, color] of [beforeMeal, palettes.light.inRangeTint, beforeMeal, secondary].entries()) {
     const { matching } = await inspectPicture(
       page,
       (await preview.getByRole('img').nth(index).getAttribute('src'))!,
@@ -91,7 +91,7 @@ test('a report is the same file at any text size, with its charts', async ({ pag
   await openMarch(page);
   await radio(page, 'HTML').click();
   const standard = (await download(page, 'Share')).bytes;
-  expect(standard.toString().match(/src="data:image\/png/g)).toHaveLength(4);
+  expect(standard.toString().match(/src="data:image\/png/g)).toHaveLength(5);
   await page.addStyleTag({ content: 'html { font-size: 32px }' });
   expect((await download(page, 'Share')).bytes.equals(standard)).toBe(true);
 });
@@ -157,7 +157,7 @@ test('on a phone the preview shows every statistic, and its charts at nearly the
     .all()) {
     await expect(cell).toBeInViewport({ ratio: 1 });
   }
-  await expect(preview.getByRole('img')).toHaveCount(3);
+  await expect(preview.getByRole('img')).toHaveCount(4);
   const shrinkage = await preview.getByRole('img').evaluateAll((images) =>
     // The pictures have two dots to a pixel.
     images.map((image: HTMLImageElement) => image.naturalWidth / 2 / image.clientWidth),
@@ -227,7 +227,7 @@ test('printing, and making a PDF, print the report and not the app', async ({ pa
 });
 
 test('a range too large to print offers CSV, which holds every reading', async ({ page }) => {
-  const count = MAX_DOCUMENT_READINGS + 1;
+  const count = DOCUMENT_LIMITS.rows + 1;
   const readings = madeUpReadings({ profileId: PROFILE.id, count, perDay: 100, now: Date.UTC(2026, 11, 1) });
   await openWith(page, { profiles: [PROFILE], readings }, '/reports');
   await chooseRange(page, '2026-01-01', '2026-12-31');

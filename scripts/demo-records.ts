@@ -1,5 +1,8 @@
 import type { Edits } from '@/src/db/transaction';
+import { EMPTY_ENTRY } from '@/src/domain/entries/entry';
 import { PILL_DEFAULTS } from '@/src/domain/medicines/pill-history';
+import { readingId } from '@/src/domain/readings/reading-id';
+import { DAY_MS, dayOfMoment, momentAt, runtimeZone } from '@/src/domain/time/wall-clock';
 import type { Pill } from '@/src/validators/records';
 
 import { madeUpId, madeUpProfile, madeUpReadings, seededRandom } from './made-up-readings';
@@ -24,5 +27,10 @@ export function demoRecords(now = Date.now()): Edits {
       ...madeUpReadings({ profileId: sample.id, count: 365 * 5, perDay: 5, pillIds: [pill.id], now }),
       ...madeUpReadings({ profileId: relative.id, count: 365 * 2, perDay: 2, seed: 2, now }),
     ],
+    entries: [8.1, 7.4].map((value, index) => {
+      const moment = momentAt(now - (93 - 91 * index) * DAY_MS, runtimeZone);
+      const id = readingId(dayOfMoment(moment), madeUpId(seededRandom(4 + index)));
+      return { ...EMPTY_ENTRY, ...moment, id, profileId: sample.id, a1c: { value, unit: 'percent' } };
+    }),
   };
 }

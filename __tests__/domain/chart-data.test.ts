@@ -79,6 +79,10 @@ function naiveStats(rows) {
     highest: { glucoseMgdl: Math.max(...values), offScale: null },
     offScaleCounts: { low: 0, high: 0 },
     bandCounts: { low, inRange: values.length - low - high, high },
+    extremeCounts: {
+      veryLow: values.filter((value) => value < 53.5).length,
+      veryHigh: values.filter((value) => value >= 250.5).length,
+    },
     spread:
       values.length < 30
         ? { status: 'notEnoughData' }
@@ -100,7 +104,11 @@ test('statistics and buckets read from the store equal a naive version', async (
 
       for (const range of CHART_RANGES) {
         const window = chartWindow(range, dayFromText(today), stepsBack);
-        const data = chartDataOf(await store.readings.live(PROFILE.id, window), window, PROFILE);
+        const data = chartDataOf(
+          { readings: await store.readings.live(PROFILE.id, window), entries: [] },
+          window,
+          PROFILE,
+        );
         const [first, last] = naiveWindow(range, today, stepsBack);
         const inside = rows.filter(({ clock }) => clock.slice(0, 10) >= first && clock.slice(0, 10) <= last);
         const length = { day: 16, week: 10, month: 10, year: 7 }[range];
@@ -151,7 +159,7 @@ test('a HI or a LO counts at the limit, is the extreme, and is known to the poin
     aReading('2026-03-14 09:00', { glucoseMgdl: 600, offScale: 'high' }),
   ];
   const widest = { ...PROFILE, targetLowMgdl: 20, targetHighMgdl: 600 };
-  const data = chartDataOf(readings, chartWindow('week', dayFromText('2026-03-14'), 0), widest);
+  const data = chartDataOf({ readings, entries: [] }, chartWindow('week', dayFromText('2026-03-14'), 0), widest);
   const offScaleCounts = { low: 1, high: 1 };
   expect(data).toMatchObject({
     stats: {

@@ -29,7 +29,7 @@ async function phone() {
 beforeEach(() => fakeHealth.reset());
 
 test('samples arrive in mg/dL and kg with their meal tags, and bad ones are counted', async () => {
-  const { counts, live } = await phone();
+  const { store, counts, live } = await phone();
   const first = addGlucose(95, at('07:00'), { side: 'fasting' });
   addGlucose(160, at('14:00'), { side: 'after' });
   addGlucose(110, at('16:00'), { side: 'before', meal: 'lunch' });
@@ -40,9 +40,13 @@ test('samples arrive in mg/dL and kg with their meal tags, and bad ones are coun
   fakeHealth.add({ kind: 'weight', amount: 401, time: at('08:30') });
   fakeHealth.add({ kind: 'weight', amount: 82, time: at('07:30') - 24 * HOUR_MS });
 
-  expect(await counts()).toEqual({ imported: 4, known: 0, invalid: 5, weightsJoined: 1, weightsLeftOut: 1 });
+  expect(await counts()).toEqual({ imported: 6, known: 0, invalid: 5, weights: 2 });
+  expect(await store.entries.live(PROFILE.id)).toMatchObject([
+    { weightKg: 82 },
+    { weightKg: 81.5, takenAt: at('07:30') },
+  ]);
   expect(await live()).toMatchObject([
-    { glucoseMgdl: 95, period: 'before_breakfast', weightKg: 81.5, source: 'health', healthSampleId: first.id },
+    { glucoseMgdl: 95, period: 'before_breakfast', weightKg: null, source: 'health', healthSampleId: first.id },
     { glucoseMgdl: 160, period: 'after_lunch' },
     { glucoseMgdl: 110, period: isIos ? 'before_dinner' : 'before_lunch' },
     { glucoseMgdl: 1.1 * 18.016, period: 'other' },
@@ -76,6 +80,17 @@ test('a known sample is skipped even after an edit, a delete or a change of zone
   await updateHealthLink(store, PROFILE.id, { cursors: {} });
   expect(await counts(540)).toEqual({ ...NO_COUNTS, known: 3 });
   expect((await live()).map(({ glucoseMgdl }) => glucoseMgdl)).toEqual([140, 100]);
+});
+
+test('a weight comes once: not after its entry was deleted, nor when its day has it already', async () => {
+  const { store, counts } = await phone();
+  await store.save({ readings: [aReading('2026-03-14 08:00', { weightKg: 81.5 })] });
+  for (const amount of [81.52, 82]) fakeHealth.add({ kind: 'weight', amount, time: at('07:30') });
+  expect(await counts()).toEqual({ ...NO_COUNTS, imported: 1, weights: 1, known: 1 });
+  const [entry] = await store.entries.live(PROFILE.id);
+  await store.save({ entries: [{ ...entry, deleted: true }] });
+  await updateHealthLink(store, PROFILE.id, { cursors: {} });
+  expect(await counts()).toEqual({ ...NO_COUNTS, known: 2 });
 });
 
 test('our own samples, and one that was also typed in, are not imported', async () => {

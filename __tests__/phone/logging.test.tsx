@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { ScrollView as SheetScrollView } from 'react-native-actions-sheet';
 
 import { openStore } from '@/services/storage/open-store';
@@ -54,4 +55,14 @@ test('a swipe uncovers Delete, which removes the reading', async () => {
 
   expect(await screen.findByText('No readings yet')).toBeTruthy();
   expect(await store.readings.live(PROFILE.id)).toEqual([]);
+});
+
+test('opening a search result puts the keyboard away', async () => {
+  await openApp({ profiles: [PROFILE], readings: [aReading('2026-03-14 08:05')] }, '/find');
+  const result = await screen.findByTestId('reading');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  dismiss.mockImplementationOnce(() => expect(screen.queryByText('Edit reading')).toBeNull());
+  fireEvent.press(result);
+  expect(dismiss).toHaveBeenCalled();
+  await screen.findByText('Edit reading');
 });

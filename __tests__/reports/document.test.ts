@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { aPill, aReading, PROFILE, storeWithProfile } from '@/__tests__/support/records';
+import { anEntry, aPill, aReading, PROFILE, storeWithProfile } from '@/__tests__/support/records';
+import { sensorReadings } from '@/__tests__/support/sensor';
 import { madeUpReadings } from '@/scripts/made-up-readings';
 import { countReadings } from '@/services/reports/count-readings';
 import { wallTimeSpan } from '@/src/domain/charts/chart-axes';
@@ -18,6 +19,8 @@ const report = (fields: Partial<ReportSource>) =>
     grouping: 'date',
     readings: [aReading('2026-03-02 08:00')],
     entries: [],
+    labResults: [],
+    isSummaryOnly: false,
     medicines: [],
     doses: [],
     pillById: (name) => ({ name, dose: '', formerLabels: [] }),
@@ -87,8 +90,9 @@ test('the statistics are overall and for each period, with a spread only from 30
     'All readings': '31|105|60|255|49|46%|48% (15)|48% (15)|3% (1)',
     'Before breakfast': '30|100|60|140|41|41%|50% (15)|50% (15)|0% (0)',
     Bedtime: '1|255|255|255|–|–|0% (0)|0% (0)|100% (1)',
-    Other: '–|–|–|–|–|–|–|–|–',
   });
+  expect(rows).not.toHaveProperty('Other');
+  expect(textOf(documentOf({ readings }))).toContain('Under 54 mg/dL 0% (0) Over 250 mg/dL 3% (1)');
 });
 
 test('whatever is typed as a name, pill or note comes out as that text and adds no markup', () => {
@@ -110,7 +114,7 @@ test('whatever is typed as a name, pill or note comes out as that text and adds 
   const typed = fc.string({ unit: fc.oneof(fc.constantFrom(...pieces), fc.string()), minLength: 1 });
   const documentWith = (text: string) =>
     documentOf({
-      profile: { ...PROFILE, name: text },
+      profile: { ...PROFILE, name: text, reference: text },
       readings: [aReading('2026-03-02 08:00', { glucoseMgdl: 50, note: text, pillIds: [text] })],
       medicines: [aPill({ name: text })],
     });
@@ -124,7 +128,7 @@ test('whatever is typed as a name, pill or note comes out as that text and adds 
       expect(matches(html, PATIENT).map(textOf)).toEqual([text, text]);
       expect(logRows(html)[0].slice(-2)).toEqual([text.trim(), text]);
       expect(lowRows(html)[0].at(-1)).toBe(text);
-      expect(matches(html, /<h1>(.*)<\/h1>/gs).map(textOf)).toEqual([`Glucose report: ${text}`]);
+      expect(matches(html, /<h1>(.*)<\/h1>/gs).map(textOf)).toEqual([`Glucose report: ${text} ${text}`]);
     }),
     { seed: 5 },
   );
@@ -190,10 +194,15 @@ test('counting takes in both ends of the range, skips deleted readings, and stop
   const earlier = madeUpReadings({ profileId: PROFILE.id, count: 2000, now: Date.UTC(2026, 0, 1) });
   await store.save({ readings: [...earlier, ...edges, aReading('2026-03-05 08:00', { deleted: true })] });
 
-  expect(await countReadings(store, PROFILE.id, range('2026-03-01', '2026-03-31'), 100)).toBe(2);
-  const capped = await countReadings(store, PROFILE.id, range('2000-01-01', '2026-12-31'), 100);
-  expect(capped).toBeGreaterThan(100);
-  expect(capped).toBeLessThan(500);
+  const count = (from, to) => countReadings(store, PROFILE.id, range(from, to), { rows: 100, readings: 1000 });
+  expect(await count('2026-03-01', '2026-03-31')).toEqual({ readings: 2, isTooLarge: false });
+  const capped = await count('2000-01-01', '2026-12-31');
+  expect(capped.isTooLarge).toBe(true);
+  expect(capped.readings).toBeLessThan(500);
+
+  await store.save({ readings: sensorReadings('2026-06-04', 4, 150) });
+  expect(await count('2026-06-01', '2026-06-03')).toEqual({ readings: 864, isTooLarge: false });
+  expect(await count('2026-06-01', '2026-06-04')).toMatchObject({ isTooLarge: true });
 });
 
 test.each([
@@ -207,4 +216,44 @@ test.each([
   const runs = matches(html, /<tbody data-patient="Ana &quot;Mum&quot;">(.*?)<\/tbody>/gs).map(rowsOf);
   expect(runs.flat()).toHaveLength(200);
   expect(Math.max(...runs.map((run) => run.length))).toBeLessThanOrEqual(most);
+});
+
+test('the statistics show a fall between the first and the last 14 days', () => {
+  const readings = Array.from({ length: 90 }, (_, day) =>
+    aReading(`${dayToText(dayFromText('2026-01-01') + day)} 07:00`, {
+      glucoseMgdl: day < 14 ? 188 : day < 76 ? 127 : 118,
+    }),
+  );
+  const html = documentOf({ readings, range: range('2026-01-01', '2026-03-31') });
+  expect(
+    rowsOf(html)
+      .slice(0, 3)
+      .map((row) => row.slice(0, 5)),
+  ).toEqual([
+    ['Period', 'Readings', 'Average', 'First 14 days', 'Last 14 days'],
+    ['All readings', '90', '135', '188', '118'],
+    ['Before breakfast', '90', '135', '188', '118'],
+  ]);
+  expect(textOf(html)).toContain('Last 14 days 18 Mar – 31 Mar: 100% in range');
+});
+
+test('the sheet holds readings, weights, lab results and notes, and a summary has no list at all', () => {
+  const source = {
+    grouping: 'sheet',
+    readings: [
+      aReading('2026-03-02 08:00', { note: '<b>Late</b>' }),
+      aReading('2026-03-03 00:20', { period: 'bedtime', glucoseMgdl: 200 }),
+      ...sensorReadings('2026-03-05', 1, 150),
+    ],
+    entries: [anEntry('2026-03-04 09:00', { weightKg: 80, a1c: { value: 7.2, unit: 'percent' } })],
+  };
+  const html = documentOf(source);
+  expect(rowsOf(html.slice(html.indexOf('list sheet'), html.indexOf('list sensor'))).slice(1)).toEqual([
+    ['Date', 'Before breakfast', 'Bedtime', 'Notes'],
+    [expect.stringContaining('2 Mar'), '100', '200 ▲', '8:00 <b>Late</b>'],
+    [expect.stringContaining('4 Mar'), '', '', 'Weight 80.0 kg\nA1c 7.2%'],
+    ['Average', '100', '200', ''],
+  ]);
+  expect(rowsOf(html).at(-1).slice(0, 2)).toEqual([expect.stringContaining('5 Mar'), '288']);
+  expect(documentOf({ ...source, isSummaryOnly: true })).not.toMatch(/class="list (log|sheet|sensor)/);
 });

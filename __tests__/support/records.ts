@@ -1,11 +1,12 @@
 import { madeUpId, madeUpProfile, seededRandom } from '@/scripts/made-up-readings';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { loadStore } from '@/src/db/storage/open';
+import { EMPTY_ENTRY } from '@/src/domain/entries/entry';
 import { PILL_DEFAULTS } from '@/src/domain/medicines/pill-history';
 import { readingId } from '@/src/domain/readings/reading-id';
 import { DAILY } from '@/src/domain/reminders/recurrence';
 import { dayOf, MINUTE_MS } from '@/src/domain/time/wall-clock';
-import type { Pill, Reading, Reminder } from '@/src/validators/records';
+import type { LogEntry, Pill, Reading, Reminder } from '@/src/validators/records';
 
 const random = seededRandom(99);
 export const anId = () => madeUpId(random);
@@ -59,4 +60,9 @@ export async function storeWithProfile(now?: () => number, storage = new MemoryS
   const store = await loadStore(storage, now);
   await store.save({ profiles: [PROFILE] });
   return { store, storage };
+}
+
+export function anEntry(wallClock: string, fields: Partial<LogEntry>): LogEntry {
+  const { id, profileId, updatedAt, takenAt, utcOffsetMinutes } = aReading(wallClock);
+  return { ...EMPTY_ENTRY, id, profileId, updatedAt, takenAt, utcOffsetMinutes, ...fields };
 }

@@ -6,7 +6,7 @@ import { usePalette } from '@/hooks/ui/use-theme';
 
 import type { PlotFrame } from './plot-frame';
 
-const FONT_FAMILY = Platform.select({ web: 'system-ui, sans-serif', default: 'System' });
+export const FONT_FAMILY = Platform.select({ web: 'system-ui, sans-serif', default: 'System' });
 const TICK_LENGTH = 4;
 const LABEL_GAP = 5;
 

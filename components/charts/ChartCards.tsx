@@ -1,24 +1,29 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { leadsWithTimeOfDay } from '@/src/domain/charts/chart-data';
+
 import { BelowFold } from './BelowFold';
-import type { CardOptions } from './LineChart';
+import type { CardOptions, ChartProps } from './lines';
 import { MainFigures } from './MainFigures';
 import { PeriodHistogram } from './PeriodHistogram';
 import { SpreadCard } from './SpreadCard';
-import { type ChartProps, GlucoseChart, WeightChart } from './TrendCharts';
+import { TimeOfDayChart } from './TimeOfDayChart';
+import { GlucoseChart, WeightChart } from './TrendCharts';
 
 export const ChartCards = memo(function ChartCards(props: ChartProps & CardOptions): ReactNode {
   const { data, profile, still } = props;
+  const [First, Second] = leadsWithTimeOfDay(data) ? [TimeOfDayChart, GlucoseChart] : [GlucoseChart, TimeOfDayChart];
   return (
     <>
       <MainFigures data={data} profile={profile} />
-      <GlucoseChart {...props} />
+      <First {...props} />
       <BelowFold isNeededNow={still}>
+        <Second {...props} />
         <View className="gap-4 md:flex-row">
           {data.stats.status === 'ready' && (
             <View className="md:flex-1">
-              <SpreadCard stats={data.stats} unit={profile.glucoseUnit} />
+              <SpreadCard stats={data.stats} before={data.before?.stats} unit={profile.glucoseUnit} />
             </View>
           )}
           <View className="md:flex-1">

@@ -13,19 +13,28 @@ import { ChartText } from './ChartText';
 import type { Plotted } from './lines';
 import { LOOKS, type Mark, markerPath } from './marks';
 
-function Entry({ sign, children }: { sign: Mark['name'] | 'band'; children: ReactNode }): ReactNode {
+/** A marker, the target's shading, a line, an upright rule, or an area of this opacity. */
+type SignName = Mark['name'] | 'band' | 'line' | 'rule' | { opacity: number };
+
+function Sign({ sign }: { sign: SignName }): ReactNode {
   const palette = usePalette();
+  if (typeof sign === 'object') return <View className="h-3 w-4 bg-secondary" style={sign} />;
+  if (sign === 'band') return <View className="h-3 w-4 border border-inRange bg-inRangeTint" />;
+  if (sign === 'line' || sign === 'rule')
+    return <View className={`bg-ink ${sign === 'line' ? 'h-0.5 w-4' : 'h-4 w-px'}`} />;
+  return (
+    <View aria-hidden>
+      <Svg width={14} height={14}>
+        <Path d={markerPath(LOOKS[sign].marker, 7, 7, 5)} fill={palette[LOOKS[sign].tone]} />
+      </Svg>
+    </View>
+  );
+}
+
+export function LegendEntry({ sign, children }: { sign: SignName; children: ReactNode }): ReactNode {
   return (
     <View className="max-w-full flex-row items-center gap-1.5">
-      {sign === 'band' ? (
-        <View className="h-3 w-4 border border-inRange bg-inRangeTint" />
-      ) : (
-        <View aria-hidden>
-          <Svg width={14} height={14}>
-            <Path d={markerPath(LOOKS[sign].marker, 7, 7, 5)} fill={palette[LOOKS[sign].tone]} />
-          </Svg>
-        </View>
-      )}
+      <Sign sign={sign} />
       <ChartText variant="small" className="shrink">
         {children}
       </ChartText>
@@ -33,27 +42,37 @@ function Entry({ sign, children }: { sign: Mark['name'] | 'band'; children: Reac
   );
 }
 
-export function Legend({ lines, lows, band, glucoseUnit }: Plotted): ReactNode {
+export function LegendRow({ children }: { children: ReactNode }): ReactNode {
+  return <View className="flex-row flex-wrap gap-x-4 gap-y-1">{children}</View>;
+}
+
+export function Legend({ lines, lows, band, glucoseUnit, events }: Plotted): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const isByMeal = lines.some((line) => line.target);
   return (
-    <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+    <LegendRow>
+      {lines.length === 0 && (
+        <ChartText variant="small" tone="muted">
+          {t('charts.notEnoughData')}
+        </ChartText>
+      )}
       {lines.map(({ name, points, target }) => (
-        <Entry key={name} sign={name}>
+        <LegendEntry key={name} sign={name}>
           {t(`charts.series.${name}`)}
           {target && ` ${t('charts.ownTarget', { range: limitsText(target, glucoseUnit, format) })}`}
           {points.length < MIN_POINTS_FOR_LINE && (
             <ChartText variant="small" tone="muted">{`: ${t('charts.notEnoughData')}`}</ChartText>
           )}
-        </Entry>
+        </LegendEntry>
       ))}
-      {lows.length > 0 && <Entry sign="low">{lowCountText(lows.length, format)}</Entry>}
+      {lows.length > 0 && <LegendEntry sign="low">{lowCountText(lows.length, format)}</LegendEntry>}
       {band && (
-        <Entry sign="band">
+        <LegendEntry sign="band">
           {t(isByMeal ? 'charts.commonTarget' : 'charts.target', { range: rangeText(band, glucoseUnit, format) })}
-        </Entry>
+        </LegendEntry>
       )}
-    </View>
+      {events && <LegendEntry sign="rule">{events.legend}</LegendEntry>}
+    </LegendRow>
   );
 }

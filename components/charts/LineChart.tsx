@@ -4,25 +4,16 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { useFormat } from '@/hooks/ui/use-format';
-import { useTextScale } from '@/hooks/ui/use-text-scale';
 import { dayOf } from '@/src/domain/time/wall-clock';
 
 import { BelowFold } from './BelowFold';
 import { ChartText, ChartTitle } from './ChartText';
 import { Legend } from './Legend';
-import type { Plotted } from './lines';
+import type { CardOptions, Plotted } from './lines';
 import { MarkList, SelectedMark } from './MarkDetails';
 import { type Mark, marksOf } from './marks';
 import { Plot } from './Plot';
-import { plotFrame } from './plot-frame';
-
-export interface CardOptions {
-  /** Of the whole card. Given from outside, so that the drawing need not wait for the card's own layout. */
-  width: number;
-  /** For a picture of the chart: no hints or buttons. */
-  still?: boolean;
-  onSelectDay?(day: number): void;
-}
+import { plotFrame, storedValues, usePlotSize } from './plot-frame';
 
 interface Props extends CardOptions {
   title: string;
@@ -31,19 +22,14 @@ interface Props extends CardOptions {
   footnotes?: readonly (string | false | undefined)[];
 }
 
-const AXIS_FONT_SIZE = 12;
-const MAX_AXIS_SCALE = 1.6;
-/** A card's padding and border, on both sides. */
-const CARD_INSET = 34;
-
 export function LineChart({ title, width, height, plotted, footnotes = [], still, onSelectDay }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const fontSize = AXIS_FONT_SIZE * Math.min(useTextScale(), still ? 1 : MAX_AXIS_SCALE);
+  const size = usePlotSize({ width, still }, height);
   const [tapped, setTapped] = useState<Mark>();
 
   const isEmpty = plotted.lows.length === 0 && plotted.lines.every((line) => line.points.length === 0);
-  const frame = isEmpty ? null : plotFrame(plotted, { width: width - CARD_INSET, height, fontSize }, format);
+  const frame = isEmpty ? null : plotFrame({ ...plotted, values: storedValues(plotted) }, size, format);
   const marks = frame ? marksOf(plotted, frame.msPerPixel) : [];
   const selected = marks.find(
     ({ name, at, value }) => name === tapped?.name && at === tapped.at && value === tapped.value,

@@ -8,11 +8,11 @@ import { usePalette } from '@/hooks/ui/use-theme';
 import { targetOfPeriod } from '@/src/domain/readings/bands';
 import { PERIODS, seriesOfPeriod } from '@/src/domain/readings/periods';
 import { glucoseScales } from '@/src/domain/readings/units';
-import { offScaleNote } from '@/src/i18n/glucose-text';
+import { averageText, offScaleNote } from '@/src/i18n/glucose-text';
 import { lowCountText, readingCountText } from '@/src/i18n/phrases';
 
 import { ChartText, ChartTitle } from './ChartText';
-import type { ChartProps } from './TrendCharts';
+import type { ChartProps } from './lines';
 
 /** The bars run sideways and their labels are real text, so all eight names fit at any text size. */
 export function PeriodHistogram({ data, profile }: ChartProps): ReactNode {
@@ -34,6 +34,7 @@ export function PeriodHistogram({ data, profile }: ChartProps): ReactNode {
       {bars.map(({ period, meanMgdl, count, bandCounts, offScaleCounts }) => {
         const backgroundColor = palette[seriesOfPeriod[period] ?? 'outline'];
         const note = offScaleNote(offScaleCounts, profile.glucoseUnit, format);
+        const before = data.before?.byPeriod[period];
         return (
           <View key={period} accessible testID={`bar-${period}`} className="-mt-1 gap-1">
             <View className="flex-row items-end justify-between gap-2">
@@ -42,6 +43,12 @@ export function PeriodHistogram({ data, profile }: ChartProps): ReactNode {
                 <ChartText variant="small" tone="muted">{` · ${readingCountText(count, format)}`}</ChartText>
                 {bandCounts.low > 0 && (
                   <ChartText variant="small" tone="low">{` · ${lowCountText(bandCounts.low, format)}`}</ChartText>
+                )}
+                {before?.status === 'ready' && (
+                  <ChartText
+                    variant="small"
+                    tone="muted"
+                  >{` · ${t('charts.stats.was', { value: averageText(before, profile.glucoseUnit, format) })}`}</ChartText>
                 )}
               </ChartText>
               <ChartText variant="strong">{format.amount(meanMgdl, scale)}</ChartText>

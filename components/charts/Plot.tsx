@@ -10,6 +10,7 @@ import { MIN_POINTS_FOR_LINE } from '@/src/domain/charts/chart-data';
 
 import { Axes } from './Axes';
 import { plotText } from './chart-text';
+import { EventRules } from './EventRules';
 import type { Plotted } from './lines';
 import { LOOKS, type Mark, markerPath } from './marks';
 import type { PlotFrame } from './plot-frame';
@@ -33,7 +34,7 @@ export function Plot({ plotted, frame, marks, selected, onSelect }: Props): Reac
   const format = useFormat();
   const { lines, scale } = plotted;
   const { width, height, padding, domain, innerWidth, xOf, yOf } = frame;
-  const radius = Math.min(4.5, Math.max(2.5, innerWidth / Math.max(...lines.map((line) => line.points.length)) / 3));
+  const radius = Math.min(4.5, Math.max(2.5, innerWidth / Math.max(1, ...lines.map((line) => line.points.length)) / 3));
 
   // One path for each kind: a component per marker makes a month slow to draw on a phone.
   const markersOf = (name: Mark['name'], size: number): string =>
@@ -57,8 +58,9 @@ export function Plot({ plotted, frame, marks, selected, onSelect }: Props): Reac
     >
       <View aria-hidden pointerEvents="none">
         <Svg width={width} height={height}>
-          <TargetShading plotted={plotted} frame={frame} />
+          <TargetShading band={plotted.band} lines={lines} frame={frame} />
           <Axes frame={frame} />
+          {plotted.events && <EventRules events={plotted.events} frame={frame} />}
           {lines
             .filter((line) => line.points.length >= MIN_POINTS_FOR_LINE)
             .map(({ name, points }) => (

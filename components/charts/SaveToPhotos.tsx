@@ -13,7 +13,7 @@ import { reportFileName } from '@/src/reports/file-names';
 
 import { ChartCards } from './ChartCards';
 import { OutOfSight } from './OutOfSight';
-import type { ChartProps } from './TrendCharts';
+import type { ChartProps } from './lines';
 
 const MARGIN = 16;
 

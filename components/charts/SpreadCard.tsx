@@ -10,16 +10,18 @@ import { usePalette } from '@/hooks/ui/use-theme';
 import { MIN_READINGS_FOR_SPREAD, type Stats } from '@/src/domain/charts/stats';
 import { BANDS } from '@/src/domain/readings/bands';
 import { glucoseScales, type GlucoseUnit } from '@/src/domain/readings/units';
+import { extremeLimitText } from '@/src/i18n/glucose-text';
 import { readingCountText } from '@/src/i18n/phrases';
 
 import { Figure } from './Figure';
 
 /** How the readings fall into the bands, and how far they scatter. */
-export function SpreadCard({ stats, unit }: { stats: Stats; unit: GlucoseUnit }): ReactNode {
+export function SpreadCard({ stats, before, unit }: { stats: Stats; before?: Stats; unit: GlucoseUnit }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const palette = usePalette();
   const { spread, bandCounts, count } = stats;
+  const spreadBefore = before?.spread.status === 'ready' ? before.spread : undefined;
   return (
     <Card title={t('charts.stats.bands')}>
       <View className="h-3 flex-row overflow-hidden rounded-full">
@@ -38,10 +40,30 @@ export function SpreadCard({ stats, unit }: { stats: Stats; unit: GlucoseUnit })
           </View>
         ))}
       </View>
+      <View className="flex-row flex-wrap gap-x-6 gap-y-1">
+        {(['veryLow', 'veryHigh'] as const).map((side) => (
+          <Figure
+            key={side}
+            name={side}
+            limit={extremeLimitText(side, unit, format)}
+            value={format.number(stats.extremeCounts[side])}
+            before={before && format.number(before.extremeCounts[side])}
+            tone={side === 'veryLow' && stats.extremeCounts.veryLow > 0 ? 'low' : 'ink'}
+          />
+        ))}
+      </View>
       {spread.status === 'ready' ? (
         <View className="flex-row flex-wrap gap-x-6 gap-y-1">
-          <Figure name="sd" value={format.quantity(spread.sdMgdl, glucoseScales[unit])} />
-          <Figure name="cv" value={format.percent(spread.cvPercent, 100)} />
+          <Figure
+            name="sd"
+            value={format.quantity(spread.sdMgdl, glucoseScales[unit])}
+            before={spreadBefore && format.amount(spreadBefore.sdMgdl, glucoseScales[unit])}
+          />
+          <Figure
+            name="cv"
+            value={format.percent(spread.cvPercent, 100)}
+            before={spreadBefore && format.percent(spreadBefore.cvPercent, 100)}
+          />
         </View>
       ) : (
         <Text variant="small" tone="muted">

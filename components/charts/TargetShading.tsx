@@ -7,8 +7,12 @@ import type { Plotted } from './lines';
 import { LOOKS } from './marks';
 import type { PlotFrame } from './plot-frame';
 
+interface Props extends Partial<Pick<Plotted, 'band' | 'lines'>> {
+  frame: PlotFrame;
+}
+
 /** The shaded band, and a dotted rule in a line's colour for each of its limits that lies outside the band. */
-export function TargetShading({ plotted: { band, lines }, frame }: { plotted: Plotted; frame: PlotFrame }): ReactNode {
+export function TargetShading({ band, lines = [], frame }: Props): ReactNode {
   const palette = usePalette();
   const { padding, innerWidth, yOf } = frame;
   return (

@@ -2,41 +2,34 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/ui/use-format';
-import type { ChartData } from '@/src/domain/charts/chart-data';
 import { commonRange, targetOfSeries } from '@/src/domain/readings/bands';
-import { SERIES } from '@/src/domain/readings/periods';
 import { glucoseScales, weightScales } from '@/src/domain/readings/units';
 import { offScaleNote } from '@/src/i18n/glucose-text';
-import type { Profile } from '@/src/validators/records';
 
-import { type CardOptions, LineChart } from './LineChart';
-
-export interface ChartProps {
-  data: ChartData;
-  profile: Profile;
-}
+import { LineChart } from './LineChart';
+import type { CardOptions, ChartProps } from './lines';
 
 export function GlucoseChart({ data, profile, ...options }: ChartProps & CardOptions): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { glucoseUnit } = profile;
-  const { window, lows, stats, byPeriod } = data;
+  const { window, lows, stats, byPeriod, series, events } = data;
   const scale = glucoseScales[glucoseUnit];
-  const isByMeal = SERIES.some((name) => profile.mealTargets?.[name]);
-  const lines = SERIES.map((name) => ({
+  const isByMeal = series.some((name) => profile.mealTargets?.[name]);
+  const lines = series.map((name) => ({
     name,
     points: data.glucose[name],
     target: isByMeal ? targetOfSeries(name, profile) : undefined,
   }));
   // Nothing that is high or low for its own line may sit in the shading.
-  const band = commonRange(SERIES.map((name) => targetOfSeries(name, profile)));
+  const band = commonRange(series.length > 0 ? series.map((name) => targetOfSeries(name, profile)) : [profile]);
   const { other } = byPeriod;
   return (
     <LineChart
       {...options}
       title={t('charts.glucose', { unit: scale.symbol })}
       height={240}
-      plotted={{ lines, lows, window, scale, glucoseUnit, band }}
+      plotted={{ lines, lows, window, scale, glucoseUnit, band, events }}
       footnotes={[
         isByMeal && t('charts.dottedLimits'),
         stats.status === 'ready' && offScaleNote(stats.offScaleCounts, glucoseUnit, format),

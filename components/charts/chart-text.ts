@@ -1,6 +1,7 @@
-import { type ChartPoint, MIN_POINTS_FOR_LINE } from '@/src/domain/charts/chart-data';
+import { type ChartData, type ChartPoint, MIN_POINTS_FOR_LINE } from '@/src/domain/charts/chart-data';
 import type { ChartWindow } from '@/src/domain/charts/chart-range';
 import { type LowGroup, lowsWithin } from '@/src/domain/charts/lows';
+import { glucoseScales, type GlucoseUnit } from '@/src/domain/readings/units';
 import { dayOf, minuteOfDay, wallTimeOf } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
@@ -72,4 +73,34 @@ export function plotText(plotted: Plotted, format: Formatter): string {
     }),
   );
   return [...sentences, ...lows].join(' ');
+}
+
+/** When the highest and the lowest reading were taken. */
+export function extremesText({ extremes }: ChartData, unit: GlucoseUnit, format: Formatter): string {
+  if (!extremes) return '';
+  const sides = extremes.highest === extremes.lowest ? (['highest'] as const) : (['highest', 'lowest'] as const);
+  return sides
+    .map((side) =>
+      t(`charts.timeOfDay.${side}`, {
+        value: glucoseText(extremes[side], unit, format),
+        when: momentText(wallTimeOf(extremes[side]), format),
+      }),
+    )
+    .join(' ');
+}
+
+const HOURS_BETWEEN_SPOKEN = 3;
+
+/** What a screen reader says in place of the time-of-day picture. */
+export function timeOfDayText(data: ChartData, unit: GlucoseUnit, format: Formatter): string {
+  const medians = data.timeOfDay.runs
+    .flat()
+    .filter(({ hour }) => hour % HOURS_BETWEEN_SPOKEN === 0)
+    .map(({ hour, percentiles }) =>
+      t('charts.timeOfDay.medianAt', {
+        time: format.time(hour * 60),
+        value: format.quantity(percentiles[50], glucoseScales[unit]),
+      }),
+    );
+  return [t('charts.timeOfDay.spoken'), extremesText(data, unit, format), ...medians].join(' ');
 }

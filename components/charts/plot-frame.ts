@@ -1,8 +1,9 @@
+import { useTextScale } from '@/hooks/ui/use-text-scale';
 import { timeTicks, valueTicks, wallTimeSpan } from '@/src/domain/charts/chart-axes';
 import type { Formatter } from '@/src/i18n/formatter';
 
 import { tickText } from './chart-text';
-import type { Plotted } from './lines';
+import type { CardOptions, Plotted } from './lines';
 
 export interface PlotSize {
   width: number;
@@ -24,35 +25,49 @@ export interface PlotFrame extends PlotSize {
   msPerPixel: number;
   xOf(at: number): number;
   yOf(stored: number): number;
+  widthOf(text: string): number;
   xTicks: Tick[];
   yTicks: Tick[];
 }
 
 const CHARACTER_WIDTH = 0.6;
+const AXIS_FONT_SIZE = 12;
+const MAX_AXIS_SCALE = 1.6;
+/** A card's padding and border, on both sides. */
+const CARD_INSET = 34;
 
-function storedExtent({ lines, lows, band }: Plotted): [number, number] {
+export function usePlotSize({ width, still }: CardOptions, height: number): PlotSize {
+  const fontSize = AXIS_FONT_SIZE * Math.min(useTextScale(), still ? 1 : MAX_AXIS_SCALE);
+  return { width: width - CARD_INSET, height, fontSize };
+}
+
+/** All that a line chart's axis must hold. */
+export function storedValues({ lines, lows, band }: Plotted): number[] {
   const targets = [band, ...lines.map((line) => line.target)].filter((target) => target !== undefined);
-  const values = [
+  return [
     ...lines.flatMap(({ points }) => points.map((point) => point.value)),
     ...lows.map((low) => low.glucoseMgdl),
     ...targets.flatMap((target) => [target.targetLowMgdl, target.targetHighMgdl]),
   ];
-  // A year of a sensor's lows is more than a call can take as arguments.
-  return [values.reduce((a, b) => Math.min(a, b)), values.reduce((a, b) => Math.max(a, b))];
 }
 
-/** It needs at least one point or low. */
-export function plotFrame(plotted: Plotted, size: PlotSize, format: Formatter): PlotFrame {
-  const { window, scale } = plotted;
+interface Framed extends Pick<Plotted, 'window' | 'scale' | 'events'> {
+  /** At least one, in the stored unit. */
+  values: readonly number[];
+}
+
+export function plotFrame(framed: Framed, size: PlotSize, format: Formatter): PlotFrame {
+  const { window, scale, events } = framed;
   const { width, height, fontSize } = size;
-  const [min, max] = storedExtent(plotted).map(scale.fromStored);
+  // A year of a sensor's lows is more than a call can take as arguments.
+  const [min, max] = [Math.min, Math.max].map((pick) => scale.fromStored(framed.values.reduce((a, b) => pick(a, b))));
   const values = valueTicks(min, max);
   const [start, end] = wallTimeSpan(window);
   const [bottom, top] = [values[0], values[values.length - 1]];
 
   const widthOf = (text: string): number => text.length * fontSize * CHARACTER_WIDTH;
   const left = Math.max(...values.map((value) => widthOf(format.number(value)))) + 8;
-  const padding = { left, right: 10, top: fontSize / 2 + 2, bottom: fontSize + 14 };
+  const padding = { left, right: 10, top: events ? fontSize + 8 : fontSize / 2 + 2, bottom: fontSize + 14 };
   const innerWidth = width - padding.left - padding.right;
   const msPerPixel = (end - start) / innerWidth;
   const xOf = (at: number): number => left + (at - start) / msPerPixel;
@@ -67,6 +82,7 @@ export function plotFrame(plotted: Plotted, size: PlotSize, format: Formatter): 
     innerWidth,
     msPerPixel,
     xOf,
+    widthOf,
     yOf: (stored) => yOfShown(scale.fromStored(stored)),
     xTicks: times.map((at) => ({ pixel: xOf(at), text: tickText(at, window, format) })),
     yTicks: values.map((value) => ({ pixel: yOfShown(value), text: format.number(value) })),

@@ -6,7 +6,7 @@ import type { ImportResult } from '@/hooks/health/use-health';
 import { useFormat } from '@/hooks/ui/use-format';
 import { failureText } from '@/src/i18n/phrases';
 
-const DETAILS = ['known', 'invalid', 'weightsJoined', 'weightsLeftOut'] as const;
+const DETAILS = ['weights', 'known', 'invalid'] as const;
 
 interface Props {
   result: ImportResult;

@@ -4,17 +4,20 @@ import { Platform, View } from 'react-native';
 import { IsTextFixed } from '@/components/charts/ChartText';
 import { OutOfSight } from '@/components/charts/OutOfSight';
 import { PeriodHistogram } from '@/components/charts/PeriodHistogram';
+import { TimeOfDayChart } from '@/components/charts/TimeOfDayChart';
 import { GlucoseChart, WeightChart } from '@/components/charts/TrendCharts';
 import type { ChartOrder } from '@/hooks/reports/use-report-actions';
-import { useReportPictures } from '@/hooks/reports/use-report-pictures';
+import { type Pictured, useReportPictures } from '@/hooks/reports/use-report-pictures';
+import { chartsOf, type Report } from '@/src/reports/report';
 
-// On paper the glucose chart has a row to itself and the last two share one. Narrow ones stay legible on a phone.
-const CHARTS = [
-  { chart: 'glucose', Chart: GlucoseChart, width: 820 },
-  { chart: 'narrowGlucose', Chart: GlucoseChart, width: 360 },
-  { chart: 'histogram', Chart: PeriodHistogram, width: 390 },
-  { chart: 'weight', Chart: WeightChart, width: 390 },
-] as const;
+const CHARTS = { glucose: GlucoseChart, timeOfDay: TimeOfDayChart, histogram: PeriodHistogram, weight: WeightChart };
+const WIDTHS = { wide: 820, narrow: 360, half: 390 };
+
+/** On paper the first chart has a row to itself, and the others pair up. Narrow ones stay legible on a phone. */
+const picturesOf = (report: Report): Pictured[] =>
+  chartsOf(report).flatMap((chart, index) =>
+    (index === 0 ? (['wide', 'narrow'] as const) : (['half'] as const)).map((size) => ({ chart, size })),
+  );
 
 // A picture has the screen's density, which on a desktop monitor is too coarse for paper.
 const ENLARGED = Platform.OS === 'web' && { transform: [{ scale: 2 / devicePixelRatio }], transformOrigin: 'top left' };
@@ -23,15 +26,23 @@ const ENLARGED = Platform.OS === 'web' && { transform: [{ scale: 2 / devicePixel
 export function ChartStage({ order }: { order: ChartOrder }): ReactNode {
   const { frame, takePictures } = useReportPictures(order);
   const { data, profile } = order.report;
-  const drawn = CHARTS.filter(({ chart }) => chart !== 'weight' || data.weight.length > 0);
   return (
-    <OutOfSight scheme="light" width={CHARTS[0].width} onDrawn={takePictures}>
+    <OutOfSight scheme="light" width={WIDTHS.wide} onDrawn={takePictures}>
       <IsTextFixed value>
-        {drawn.map(({ chart, Chart, width }) => (
-          <View key={chart} ref={frame(chart)} collapsable={false} className="bg-card" style={{ width, ...ENLARGED }}>
-            <Chart still data={data} profile={profile} width={width} />
-          </View>
-        ))}
+        {picturesOf(order.report).map((picture, index) => {
+          const [Chart, width] = [CHARTS[picture.chart], WIDTHS[picture.size]];
+          return (
+            <View
+              key={index}
+              ref={frame(index, picture)}
+              collapsable={false}
+              className="bg-card"
+              style={{ width, ...ENLARGED }}
+            >
+              <Chart still data={data} profile={profile} width={width} />
+            </View>
+          );
+        })}
       </IsTextFixed>
     </OutOfSight>
   );

@@ -1,18 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { ChoiceField } from '@/components/ui/Choices';
+import { ChoiceField, Segments } from '@/components/ui/Choices';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { Toggle } from '@/components/ui/Toggle';
 import type { ReportForm } from '@/hooks/reports/use-report-form';
-import { REPORT_FORMATS, REPORT_GROUPINGS } from '@/src/validators/reports/report-form';
+import { REPORT_FORMATS, REPORT_GROUPINGS, REPORT_SPANS } from '@/src/validators/reports/report-form';
 
-export function ReportFields({ form: { values, errors, set } }: { form: ReportForm }): ReactNode {
+export function ReportFields({ form: { values, errors, set, days, setDays } }: { form: ReportForm }): ReactNode {
   const { t } = useTranslation();
   return (
     <Card>
+      <Segments
+        label={t('reports.span.label')}
+        options={REPORT_SPANS.map((count) => ({ value: count, label: t('reports.span.days', { count }) }))}
+        value={days}
+        onChange={setDays}
+      />
       <FieldRow>
         {(['from', 'to'] as const).map((end) => (
           <DateTimeField
@@ -38,11 +45,18 @@ export function ReportFields({ form: { values, errors, set } }: { form: ReportFo
         value={values.fileFormat}
         onChange={(fileFormat) => set('fileFormat', fileFormat)}
       />
-      <Toggle
-        label={t('reports.includeCharts')}
-        isOn={values.includesCharts}
-        onChange={(isOn) => set('includesCharts', isOn)}
-      />
+      <View>
+        <Toggle
+          label={t('reports.summaryOnly')}
+          isOn={values.isSummaryOnly}
+          onChange={(isOn) => set('isSummaryOnly', isOn)}
+        />
+        <Toggle
+          label={t('reports.includeCharts')}
+          isOn={values.includesCharts}
+          onChange={(isOn) => set('includesCharts', isOn)}
+        />
+      </View>
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 
 import type { Page } from '@playwright/test';
@@ -6,7 +7,7 @@ import type { Page } from '@playwright/test';
 import { WEB_ROOT } from '@/scripts/web-build';
 import { buildServer } from '@/server/app';
 
-import { button, expect, openWith, radio, test as base, textbox } from './app';
+import { backToTab, button, expect, openMore, openWith, radio, test as base, textbox } from './app';
 import { aReading, PROFILE } from '../../__tests__/support/records';
 
 export const PASSWORD = 'correct horse';
@@ -86,4 +87,29 @@ export async function signedIn(page: Page) {
   const readings = [aReading('2026-03-01 08:00', { glucoseMgdl: 101 })];
   await openWith(page, { profiles: [PROFILE], readings }, '/settings/sync');
   return createAccount(page);
+}
+
+export async function download(page: Page, name: string) {
+  const started = page.waitForEvent('download');
+  await button(page, name).click();
+  return readFileSync(await (await started).path());
+}
+
+export const backUp = async (page: Page) => {
+  await openMore(page, 'Settings', /^Backup/);
+  return download(page, 'Back up to a file');
+};
+
+export async function pair(page: Page, other: Page, readings = []) {
+  await openWith(page, { profiles: [PROFILE], readings }, '/settings/sync');
+  await signInFromOnboarding(other, await createAccount(page));
+  await backToTab(page, 'Logs');
+}
+
+export async function restoreOnNewDevice(page: Page, buffer: Buffer) {
+  await page.goto('/');
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Restore from a file').click();
+  await (await chooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+  await page.getByRole('dialog').getByRole('button').first().click();
 }

@@ -6,6 +6,9 @@ import { useToday } from '@/hooks/ui/use-clock';
 import type { Store } from '@/src/db/store';
 import { type ChartData, chartDataOf } from '@/src/domain/charts/chart-data';
 import { type ChartRange, chartWindow, stepsBackTo } from '@/src/domain/charts/chart-range';
+import { comparedOf } from '@/src/domain/charts/comparison';
+import { HABIT_READINGS } from '@/src/domain/readings/habit';
+import { SERIES, seriesOfPeriod } from '@/src/domain/readings/periods';
 import { dayOfMoment } from '@/src/domain/time/wall-clock';
 import type { Profile } from '@/src/validators/records';
 
@@ -26,15 +29,16 @@ async function newestDay(store: Store, profileId: string, today: number): Promis
   return ahead.length > 0 ? dayOfMoment(ahead[ahead.length - 1]) : today;
 }
 
-/** Reads the last year in small steps while the first chart is being looked at, so that every range opens at once. */
+/** Reads the last year, and the one that it is compared with, in small steps while the first chart is being looked at, so that every range opens at once. */
 function useReadAhead(profileId: string, today: number, isReady: boolean): void {
   const store = useStore();
   useEffect(() => {
     let isWanted = isReady;
-    const { firstDay } = chartWindow('year', today, 0);
+    const { firstDay } = chartWindow('year', today, 1);
     void (async () => {
       for (let lastDay = today; isWanted && lastDay >= firstDay; lastDay -= DAYS_PER_READ_AHEAD) {
-        await store.readings.live(profileId, { firstDay: lastDay - DAYS_PER_READ_AHEAD + 1, lastDay });
+        const days = { firstDay: lastDay - DAYS_PER_READ_AHEAD + 1, lastDay };
+        await Promise.all([store.readings.live(profileId, days), store.entries.live(profileId, days)]);
       }
       // A day that cannot be read is reported when a chart asks for it.
     })().catch(() => undefined);
@@ -47,7 +51,7 @@ function useReadAhead(profileId: string, today: number, isReady: boolean): void 
 export function useCharts(profile: Profile, range: ChartRange, day: ChartDay): Loaded<ChartPage> {
   const today = useToday();
   const page = useStoreQuery({
-    kinds: ['readings'],
+    kinds: ['readings', 'entries'],
     subject: ['charts', profile.id],
     view: [profile, range, day, today],
     async load(store): Promise<ChartPage> {
@@ -55,9 +59,22 @@ export function useCharts(profile: Profile, range: ChartRange, day: ChartDay): L
       const stepsBack = day === 'newest' ? 0 : stepsBackTo(day, range, newest);
       const window = chartWindow(range, newest, stepsBack);
       const next = stepsBack === 1 ? 'newest' : chartWindow(range, newest, stepsBack - 1).lastDay;
+      const windowBefore = chartWindow(range, newest, stepsBack + 1);
+      const [readings, entries, readingsBefore, { records: lately }] = await Promise.all([
+        store.readings.live(profile.id, window),
+        store.entries.live(profile.id, window),
+        store.readings.live(profile.id, windowBefore),
+        store.readings.latest(profile.id, HABIT_READINGS),
+      ]);
+      const data = chartDataOf({ readings, entries }, window, profile);
+      const inUse = new Set([...data.series, ...lately.map(({ period }) => seriesOfPeriod[period])]);
+      const hasEarlier = [store.readings, store.entries].some((table) => table.days(profile.id)[0] < window.firstDay);
       return {
-        ...chartDataOf(await store.readings.live(profile.id, window), window, profile),
-        earlier: store.readings.days(profile.id)[0] < window.firstDay ? window.firstDay - 1 : undefined,
+        ...data,
+        // Before the first reading, the names show what the chart will hold.
+        series: lately.length === 0 ? SERIES : SERIES.filter((name) => inUse.has(name)),
+        before: comparedOf(readingsBefore, windowBefore, profile),
+        earlier: hasEarlier ? window.firstDay - 1 : undefined,
         later: stepsBack > 0 ? next : undefined,
       };
     },

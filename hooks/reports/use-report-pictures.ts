@@ -6,24 +6,25 @@ import type { ChartPicture } from '@/src/reports/report';
 
 import type { ChartOrder } from './use-report-actions';
 
-type Chart = ChartPicture['chart'];
+export type Pictured = Omit<ChartPicture, 'uri'>;
+type Framed = Pictured & { view: View };
 
 interface Stage {
-  frame(chart: Chart): (view: View | null) => void;
+  frame(index: number, picture: Pictured): (view: View | null) => void;
   /** Fills the order with a picture of each framed view. */
   takePictures(): void;
 }
 
-async function captureAll(views: ReadonlyMap<Chart, View>): Promise<ChartPicture[]> {
+async function captureAll(views: readonly Framed[]): Promise<ChartPicture[]> {
   const pictures: ChartPicture[] = [];
-  for (const [chart, view] of [...views]) pictures.push({ chart, uri: await capture(view, 'data-uri') });
+  for (const { view, ...picture } of views) pictures.push({ ...picture, uri: await capture(view, 'data-uri') });
   return pictures;
 }
 
 export function useReportPictures({ deliver }: ChartOrder): Stage {
-  const views = useRef(new Map<Chart, View>());
+  const views = useRef<Framed[]>([]);
   return {
-    frame: (chart) => (view) => void (view && views.current.set(chart, view)),
-    takePictures: () => deliver(captureAll(views.current)),
+    frame: (index, picture) => (view) => void (view && (views.current[index] = { ...picture, view })),
+    takePictures: () => deliver(captureAll([...views.current])),
   };
 }

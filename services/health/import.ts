@@ -27,7 +27,6 @@ export async function importSamples(
       await noteHealthDenial(store, 'read');
       return null;
     }
-    // Glucose comes first, so that the weights find its readings.
     for (const kind of kinds) {
       await health.read(kind, link.cursors[kind], async (page, cursor) => {
         const samples = page.filter((sample) => !isOwnSample(sample));

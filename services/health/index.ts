@@ -16,8 +16,8 @@ let writer: HealthWriter | undefined;
 export function healthWriter(store: Store): HealthWriter {
   if (writer) return writer;
   const started = (writer = new HealthWriter(store, openHealthStore));
-  store.subscribe(async ({ readings }) => {
-    if (!started.notice(readings)) return;
+  store.subscribe(async ({ readings, entries }) => {
+    if (!started.notice([...readings, ...entries])) return;
     const outcome = await started.flush();
     // The return to the app tries again, and would find this toast out of date.
     if (outcome === 'done' || (outcome === 'failed' && AppState.currentState === 'background')) return;

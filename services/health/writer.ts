@@ -5,7 +5,8 @@ import { healthLink, noteHealthDenial } from '@/src/db/health/link';
 import type { Store } from '@/src/db/store';
 import { type SampleKind, syncIdOf, tagOfPeriod } from '@/src/domain/health/samples';
 import { oneAtATime } from '@/src/domain/one-at-a-time';
-import { idSchema, type Reading } from '@/src/validators/records';
+import { isTyped } from '@/src/domain/readings/sensor';
+import { idSchema, type LogEntry, type Reading } from '@/src/validators/records';
 
 import type { HealthStore, OpenHealthStore } from './types';
 
@@ -16,26 +17,29 @@ const FAILURES_PER_ROUND = 5;
 
 export type WriteOutcome = 'done' | 'failed' | 'denied';
 
+type Mirrored = Reading | LogEntry;
+
 /** Null when the health store should hold no such sample of ours. */
-function amountToWrite(reading: Reading, kind: SampleKind): number | null {
-  const { deleted, glucoseMgdl, offScale, weightKg, joinedWeightKg } = reading;
-  if (deleted) return null;
+function amountToWrite(record: Mirrored, kind: SampleKind): number | null {
+  if (record.deleted) return null;
+  if (!('period' in record)) return record.weightKg;
   // Other apps would take the limit that stands for a HI or LO as measured.
-  if (kind === 'glucose') return offScale ? null : glucoseMgdl;
-  return weightKg === joinedWeightKg ? null : weightKg;
+  if (kind === 'glucose') return record.offScale ? null : record.glucoseMgdl;
+  return record.weightKg === record.joinedWeightKg ? null : record.weightKg;
 }
 
-async function mirror(health: HealthStore, reading: Reading, kinds: readonly SampleKind[]): Promise<void> {
-  for (const kind of kinds) {
-    const syncId = syncIdOf(reading.id, kind);
-    const amount = amountToWrite(reading, kind);
-    const tag = kind === 'glucose' ? tagOfPeriod(reading.period) : undefined;
+async function mirror(health: HealthStore, record: Mirrored, kinds: readonly SampleKind[]): Promise<void> {
+  const isReading = 'period' in record;
+  for (const kind of kinds.filter((each) => isReading || each === 'weight')) {
+    const syncId = syncIdOf(record.id, kind);
+    const amount = amountToWrite(record, kind);
+    const tag = isReading && kind === 'glucose' ? tagOfPeriod(record.period) : undefined;
     if (amount === null) await health.remove(kind, syncId);
-    else await health.write(kind, { syncId, version: reading.updatedAt, takenAt: reading.takenAt, amount, tag });
+    else await health.write(kind, { syncId, version: record.updatedAt, takenAt: record.takenAt, amount, tag });
   }
 }
 
-/** Copies the linked profile's typed readings to the health store, through an outbox that outlasts failures and restarts. */
+/** Copies the linked profile's typed readings and weights to the health store, through an outbox that outlasts failures and restarts. */
 export class HealthWriter {
   /** How many changes the last round left unwritten. */
   readonly waiting = createSignal(0);
@@ -52,14 +56,13 @@ export class HealthWriter {
   ) {}
 
   /** Says whether any of the changes is for the health store. Imported readings are not: they have a source of their own. */
-  notice(changed: readonly Reading[]): boolean {
+  notice(changed: readonly Mirrored[]): boolean {
     const link = healthLink(this.store);
     if (link?.writesSince == null) return false;
     const before = this.noticed.size;
     for (const { id, profileId, source, updatedAt } of changed) {
-      const isTyped = source === 'manual' || source === 'watch';
       const isNew = updatedAt >= link.writesSince && updatedAt !== this.writtenVersions.get(id);
-      if (profileId === link.profileId && isTyped && isNew) this.noticed.add(id);
+      if (profileId === link.profileId && isTyped({ source }) && isNew) this.noticed.add(id);
     }
     return this.noticed.size > before;
   }
@@ -91,17 +94,18 @@ export class HealthWriter {
     const ids = [...outbox];
     // Looked up in the linked profile, so that what waited under an earlier link is dropped.
     const readings = await this.store.readings.find(link.profileId, ids);
+    const entries = await this.store.entries.find(link.profileId, ids);
     let failures = 0;
     for (const id of ids) {
       const current = healthLink(this.store);
       if (failures === FAILURES_PER_ROUND || current?.profileId !== link.profileId || current.writesSince === null)
         break;
-      const reading = readings.get(id);
+      const record = readings.get(id) ?? entries.get(id);
       outbox.delete(id);
-      if (!reading || reading.updatedAt === this.writtenVersions.get(id)) continue;
+      if (!record || record.updatedAt === this.writtenVersions.get(id)) continue;
       try {
-        await mirror(health, reading, kinds);
-        this.writtenVersions.set(id, reading.updatedAt);
+        await mirror(health, record, kinds);
+        this.writtenVersions.set(id, record.updatedAt);
       } catch {
         failures += 1;
         outbox.add(id);

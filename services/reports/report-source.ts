@@ -1,4 +1,5 @@
 import { deviceZone } from '@/services/time-zone';
+import { lastLabResults } from '@/src/db/entries/entries';
 import { readLogged } from '@/src/db/logs/logged';
 import { readDosesOf } from '@/src/db/medicines/doses';
 import type { Store } from '@/src/db/store';
@@ -10,9 +11,11 @@ import type { ReportSource } from '@/src/reports/report';
 import type { Profile } from '@/src/validators/records';
 import type { ReportOptions } from '@/src/validators/reports/report-form';
 
+const LAB_RESULTS_SHOWN = 2;
+
 /** Reads all that a report is made from. */
 export async function readReportSource(store: Store, profile: Profile, options: ReportOptions): Promise<ReportSource> {
-  const { range, grouping } = options;
+  const { range, grouping, isSummaryOnly } = options;
   const logged = await readLogged(store, profile.id, range);
   const pillById: PillById = (id) => store.pills.get(id);
   const wallNow = wallTimeAt(store.now(), deviceZone);
@@ -21,5 +24,6 @@ export async function readReportSource(store: Store, profile: Profile, options: 
   const medicines = store.pills.live
     .filter((pill) => pill.profileId === profile.id && pill.active && !hasEnded(pill, dayOf(wallNow)))
     .sort((a, b) => a.name.localeCompare(b.name));
-  return { ...logged, profile, range, grouping, medicines, doses, pillById };
+  const labResults = await lastLabResults(store, profile.id, range.lastDay, LAB_RESULTS_SHOWN);
+  return { ...logged, profile, range, grouping, isSummaryOnly, labResults, medicines, doses, pillById };
 }

@@ -1,5 +1,11 @@
 import type { Stats } from '@/src/domain/charts/stats';
-import { targetOfSeries, type TargetRange, type Targets } from '@/src/domain/readings/bands';
+import {
+  type Extreme,
+  EXTREME_LIMITS_MGDL,
+  targetOfSeries,
+  type TargetRange,
+  type Targets,
+} from '@/src/domain/readings/bands';
 import { SERIES } from '@/src/domain/readings/periods';
 import { glucoseScales, type GlucoseUnit, type GlucoseValue, OFF_SCALE } from '@/src/domain/readings/units';
 
@@ -42,6 +48,10 @@ export function offScaleNote(
     second: parts[1],
   });
 }
+
+/** "54 mg/dL", or "3.0 mmol/L". */
+export const extremeLimitText = (side: Extreme, unit: GlucoseUnit, format: Formatter): string =>
+  format.quantity(EXTREME_LIMITS_MGDL[side], glucoseScales[unit]);
 
 /** "70–180". */
 export const limitsText = (range: TargetRange, unit: GlucoseUnit, format: Formatter): string =>

@@ -4,12 +4,14 @@ import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import { targetTexts } from '@/src/i18n/glucose-text';
 
+import { labResultList } from './lab-results';
 import { logTables } from './log-tables';
 import { lowsTable } from './lows-table';
 import { type Markup, markup } from './markup';
 import { medicineList } from './medicines';
 import { type ChartPicture, daysIn, type Report, type ReportSource } from './report';
 import { sensorTable } from './sensor-table';
+import { sheetTable } from './sheet-table';
 import { statsTable } from './stats-table';
 import { STYLES } from './styles';
 
@@ -24,21 +26,27 @@ function heading({ profile, range, readings }: Report, format: Formatter): Marku
     [t('reports.document.days'), t('reports.document.daysOf', days)],
     [t('reports.document.target'), targetTexts(profile, format).join(' · ')],
   ];
-  return markup`<h1>${t('reports.document.title')}: <bdi>${profile.name}</bdi></h1>
+  return markup`<h1>${t('reports.document.title')}: <bdi>${profile.name}</bdi>${profile.reference ? markup` <small><bdi>${profile.reference}</bdi></small>` : ''}</h1>
 <dl>${facts.map(([name, value]) => markup`<div><dt>${name}</dt><dd>${value}</dd></div>`)}</dl>`;
 }
 
 function charts(pictures: readonly ChartPicture[]): Markup {
   if (pictures.length === 0) return markup``;
-  const images = pictures.map(({ chart, uri }) => {
-    const description = t(`reports.document.picture.${chart === 'narrowGlucose' ? 'glucose' : chart}`);
-    return markup`<img class="${chart}Chart" src="${uri}" alt="${description}">`;
-  });
+  const images = pictures.map(
+    ({ chart, size, uri }) =>
+      markup`<img class="${size}" src="${uri}" alt="${t(`reports.document.picture.${chart}`)}">`,
+  );
   return markup`<div class="charts">${images}</div>`;
+}
+
+function log(report: Report, format: Formatter): Markup {
+  if (report.isSummaryOnly) return markup``;
+  return markup`${(report.grouping === 'sheet' ? sheetTable : logTables)(report, format)}\n${sensorTable(report, format)}`;
 }
 
 /** The one self-contained page behind the preview, the HTML file, the PDF and print. */
 export function reportDocument(report: Report, pictures: readonly ChartPicture[], format: Formatter): string {
+  const isLeading = ({ chart }: ChartPicture): boolean => chart === pictures[0].chart;
   return markup`<!doctype html>
 <html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
@@ -50,11 +58,12 @@ export function reportDocument(report: Report, pictures: readonly ChartPicture[]
 <body><main aria-label="${t('reports.document.title')}">
 ${heading(report, format)}
 ${statsTable(report, format)}
+${labResultList(report, format)}
+${charts(pictures.filter(isLeading))}
 ${medicineList(report, format)}
 ${lowsTable(report, format)}
-${charts(pictures)}
-${logTables(report, format)}
-${sensorTable(report, format)}
+${charts(pictures.filter((picture) => !isLeading(picture)))}
+${log(report, format)}
 </main></body></html>
 `.source;
 }

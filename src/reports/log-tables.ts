@@ -95,5 +95,5 @@ export function logTables(report: Report, format: Formatter): Markup {
     });
   });
   if (tables.length === 0) return markup``;
-  return markup`<h2>${t(`reports.document.log.${grouping}`)}</h2>\n<div class="by-${grouping}">${tables}</div>`;
+  return markup`<h2>${t(`reports.document.log.${grouping === 'period' ? 'period' : 'date'}`)}</h2>\n<div class="by-${grouping}">${tables}</div>`;
 }

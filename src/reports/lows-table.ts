@@ -1,4 +1,4 @@
-import { lowEpisodes, type LowGroup } from '@/src/domain/charts/lows';
+import { depthOf, lowEpisodes, type LowGroup } from '@/src/domain/charts/lows';
 import { dayOfMoment, minuteOfDay, wallTimeOf } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
@@ -10,8 +10,10 @@ import { type Markup, markup } from './markup';
 import { type Report } from './report';
 import { longTable, type Row } from './table';
 
-/** Every low with its note. An unbroken run takes one row, so that a sensor's lows can be taken in at a glance. */
-export function lowsTable({ data: { lows }, profile }: Report, format: Formatter): Markup {
+const MOST_SENSOR_RUNS = 10;
+
+/** Every low with its note. A sensor's unbroken run takes one row, and of many such runs only the lowest are listed. */
+export function lowsTable({ data: { lows }, profile, timeline }: Report, format: Formatter): Markup {
   const heading = markup`<h2>${t('reports.document.lows.title')}</h2>`;
   if (lows.length === 0) return markup`${heading}<p>${t('reports.document.lows.none')}</p>`;
 
@@ -29,9 +31,20 @@ export function lowsTable({ data: { lows }, profile }: Report, format: Formatter
     return { html, freeText: notes };
   }
 
+  const sensed = new Set(timeline.flatMap((each) => (each.kind === 'sensor' ? each.readings : [])));
+  const episodes = lowEpisodes(lows);
+  const sensorRuns = episodes.filter(({ readings }) => readings.every((reading) => sensed.has(reading)));
+  const leftOut = new Set(
+    [...sensorRuns].sort((a, b) => depthOf(a.lowest) - depthOf(b.lowest)).slice(MOST_SENSOR_RUNS),
+  );
+  const cut = t('reports.document.lows.lowestRuns', {
+    listed: MOST_SENSOR_RUNS,
+    all: format.number(sensorRuns.length),
+  });
+
   return longTable({
     kind: 'lows',
-    title: markup`${heading} ${readingCountText(lows.length, format)}`,
+    title: markup`${heading} ${readingCountText(lows.length, format)}${leftOut.size > 0 ? ` · ${cut}` : ''}`,
     patient: profile.name,
     columns: {
       date: t('common.date'),
@@ -40,6 +53,6 @@ export function lowsTable({ data: { lows }, profile }: Report, format: Formatter
       glucose: t('reports.document.glucose'),
       note: t('reports.document.note'),
     },
-    rows: lowEpisodes(lows).map(row),
+    rows: episodes.filter((episode) => !leftOut.has(episode)).map(row),
   });
 }

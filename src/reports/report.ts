@@ -1,36 +1,56 @@
-import { type ChartData, chartDataOf } from '@/src/domain/charts/chart-data';
+import { type ChartData, chartDataOf, leadsWithTimeOfDay } from '@/src/domain/charts/chart-data';
 import { type ChartWindow, daysOfBucket } from '@/src/domain/charts/chart-range';
+import { endsOf } from '@/src/domain/charts/comparison';
+import type { A1c } from '@/src/domain/entries/a1c';
 import { type Logged, timelineOf, type TimelineRow } from '@/src/domain/logs/timeline';
 import type { DoseStatus } from '@/src/domain/medicines/doses';
 import type { PillById } from '@/src/domain/medicines/pill-labels';
-import { type DayRange, dayOfMoment } from '@/src/domain/time/wall-clock';
+import { type DayRange, dayOfMoment, type Moment } from '@/src/domain/time/wall-clock';
 import type { Pill, Profile } from '@/src/validators/records';
 import type { ReportOptions } from '@/src/validators/reports/report-form';
 
-/** Ten years of four readings a day. Laying out more pages than that would look like a hang. CSV has no limit. */
-export const MAX_DOCUMENT_READINGS = 15_000;
+/**
+ * Ten years of four readings a day, or a year of a sensor at a row a day. Laying out more would look like a hang.
+ * CSV has no limit.
+ */
+export const DOCUMENT_LIMITS = { rows: 15_000, readings: 110_000 };
 const MAX_DAYS_AS_POINTS = 93;
 
 /** What was logged in the range includes at least one reading. */
-export interface ReportSource extends Pick<ReportOptions, 'range' | 'grouping'>, Logged {
+export interface ReportSource extends Pick<ReportOptions, 'range' | 'grouping' | 'isSummaryOnly'>, Logged {
   profile: Profile;
   /** The pills that the person takes now. */
   medicines: readonly Pill[];
   /** The range's doses that have been due so far, in time order. */
   doses: readonly DoseStatus[];
   pillById: PillById;
+  /** The last two up to the end of the range, newest first. */
+  labResults: readonly (Moment & { a1c: A1c })[];
 }
 
 export interface Report extends ReportSource {
   data: ChartData;
   timeline: readonly TimelineRow[];
+  ends: ReturnType<typeof endsOf>;
 }
 
+export type ReportChart = 'glucose' | 'timeOfDay' | 'histogram' | 'weight';
+
 export interface ChartPicture {
-  /** The narrow glucose chart takes the place of the wide one on a phone's screen. */
-  chart: 'glucose' | 'narrowGlucose' | 'histogram' | 'weight';
+  chart: ReportChart;
+  /** A wide chart has a narrow twin, which takes its place on a phone's screen. */
+  size: 'wide' | 'narrow' | 'half';
   /** A data URI. */
   uri: string;
+}
+
+/** The charts that have something to show. The first is the one for the first page. */
+export function chartsOf({ data, isSummaryOnly }: Report): ReportChart[] {
+  const leading: ReportChart[] = leadsWithTimeOfDay(data) ? ['timeOfDay', 'glucose'] : ['glucose', 'timeOfDay'];
+  const hasSeries = data.series.length > 0;
+  const shows = { glucose: hasSeries, timeOfDay: true, histogram: hasSeries, weight: data.weight.length > 0 };
+  const charts = [...leading, 'histogram' as const, 'weight' as const].filter((chart) => shows[chart]);
+  return isSummaryOnly ? charts.slice(0, 1) : charts;
 }
 
 export const daysIn = ({ firstDay, lastDay }: DayRange): number => lastDay - firstDay + 1;
@@ -51,5 +71,6 @@ function chartWindowOf({ range, readings }: ReportSource): ChartWindow {
 export const reportOf = (source: ReportSource): Report => ({
   ...source,
   timeline: timelineOf(source),
-  data: chartDataOf(source.readings, chartWindowOf(source), source.profile),
+  ends: endsOf(source.readings, source.profile),
+  data: chartDataOf(source, chartWindowOf(source), source.profile),
 });

@@ -30,11 +30,16 @@ th, td { box-sizing: border-box; padding: 1px 5px; text-align: start; }
 .stats tbody th { font-weight: normal; }
 .stats tbody tr:first-child { border-bottom-color: ${outline}; }
 .stats tbody tr:first-child > * { font-weight: bold; }
+.stats td { white-space: nowrap; }
+.stats thead th { vertical-align: bottom; }
+.stats .end { font-weight: bold; }
+.facts { display: flex; flex-wrap: wrap; gap: 0 28px; }
+h1 small { margin-left: 12px; font-size: 1.1rem; font-weight: normal; }
 .medicines { margin: 0; padding-left: 1.4em; columns: 22em; overflow-wrap: anywhere; }
 .charts { margin-top: 10px; orphans: 1; widows: 1; }
 .charts img { width: 49%; margin: 4px 0.5% 0; vertical-align: top; }
-.charts .glucoseChart { width: 99%; }
-.narrowGlucoseChart { display: none; }
+.charts .wide { width: 99%; }
+.charts .narrow { display: none; }
 .list { table-layout: fixed; }
 .list tr { display: flex; flex-wrap: wrap; }
 .list td { overflow-wrap: anywhere; }
@@ -49,6 +54,14 @@ th, td { box-sizing: border-box; padding: 1px 5px; text-align: start; }
 .log .note { flex-basis: 100%; padding-left: calc(11em + 5px); font-style: italic; }
 .log th.note { position: absolute; clip-path: inset(50%); padding: 0; }
 .log .note:empty { display: none; }
+.whole { break-inside: avoid; }
+.figure { flex: 1 0 5em; text-align: right; }
+.sheet tr { flex-wrap: nowrap; }
+.sheet .date { flex: none; width: 9.6em; }
+.sheet .cell { flex: 0 1 7.5em; min-width: 0; border-left: 1px solid ${divider}; text-align: center; }
+.sheet .note { flex: 1 1 12em; min-width: 0; border-left: 1px solid ${divider}; }
+.sheet tbody td { padding-block: 3px; }
+.sheet tbody .total { border-top: 1px solid ${ink}; font-weight: bold; }
 .low, .high { font-weight: bold; }
 .low { color: ${low}; } .high { color: ${high}; }
 .low b { margin-left: 2px; padding: 0 3px; border: 1px solid; border-radius: 3px; }
@@ -62,19 +75,22 @@ th, td { box-sizing: border-box; padding: 1px 5px; text-align: start; }
 }
 @media screen and (max-width: 50em) {
   .stats, .stats tbody { display: block; }
-  .stats thead, .stats .notEnoughData, .list .columns, .list .again, .list td:empty { display: none; }
-  .stats .ready { display: grid; grid-template-columns: repeat(auto-fill, minmax(6.5em, 1fr)); row-gap: 6px; padding: 6px 0; }
+  .stats thead, .list .columns, .list .again, .list td:empty { display: none; }
+  .stats tbody tr { display: grid; grid-template-columns: repeat(auto-fill, minmax(6.5em, 1fr)); row-gap: 6px; padding: 6px 0; }
   .stats tbody th { grid-column: 1 / -1; font-weight: bold; }
   .stats td { text-align: start; }
-  .stats td::before { content: attr(data-title); display: block; color: ${muted}; font-size: 0.92em; font-weight: normal; }
+  .stats td::before, .list td[data-title]::before { content: attr(data-title); display: block; color: ${muted}; font-size: 0.92em; font-weight: normal; }
   .list tbody tr { padding: 2px 0; border-bottom: 1px solid ${divider}; }
   .by-date tr + .day, .by-date tbody + tbody .day { border-top: 0; }
   .list tbody td, .lows td.glucose { width: auto; }
   .list td.date { width: 100%; padding-top: 6px; font-weight: bold; }
+  .sheet tr { flex-wrap: wrap; }
+  .list td[data-title] { flex: 0 0 25%; border: 0; text-align: start; }
+  .sheet td.note { border: 0; }
   .list td.pills, .list td.note { flex-basis: 100%; padding-left: 5px; }
 }
 @media screen and (max-width: 36em) {
-  .charts img { display: block; width: 99%; }
-  .charts .glucoseChart { display: none; }
+  .charts img, .charts .narrow { display: block; width: 99%; }
+  .charts .wide { display: none; }
 }
 `;

@@ -7,12 +7,14 @@ export interface Row {
 }
 
 interface Table {
-  kind: 'lows' | 'log' | 'sensor';
+  kind: 'lows' | 'log' | 'sensor' | 'sheet';
   title: Markup;
   patient: string;
   /** Titles by the class of the column's cells. */
   columns: Record<string, string>;
   rows: readonly Row[];
+  /** It moves to the next page rather than be split. */
+  isKeptWhole?: boolean;
 }
 
 /** Well under the 58 lines of a Letter page, since a row's height is only guessed. */
@@ -41,9 +43,9 @@ function runsOf(rows: readonly Row[]): Markup[][] {
  * A list that may run over pages, each of which must name its patient. Chromium repeats the header for that.
  * WebKit does not, so there the styles print the name after each run of rows, which is shorter than a page.
  */
-export function longTable({ kind, title, patient, columns, rows }: Table): Markup {
+export function longTable({ kind, title, patient, columns, rows, isKeptWhole }: Table): Markup {
   const titles = Object.entries(columns).map(([name, label]) => markup`<th scope="col" class="${name}">${label}</th>`);
   const runs = runsOf(rows).map((run) => markup`<tbody data-patient="${patient}">\n${run}</tbody>`);
-  return markup`<table class="list ${kind}"><thead><tr class="title"><td colspan="${String(titles.length)}">${title} · <bdi>${patient}</bdi></td></tr>\
+  return markup`<table class="list ${kind}${isKeptWhole ? ' whole' : ''}"><thead><tr class="title"><td colspan="${String(titles.length)}">${title} · <bdi>${patient}</bdi></td></tr>\
 <tr class="columns">${titles}</tr></thead>${runs}</table>\n`;
 }

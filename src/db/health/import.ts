@@ -1,9 +1,12 @@
 import { v5 as derivedUuid } from 'uuid';
 
+import type { DayPages } from '@/src/db/engine/day-pages';
 import type { Store } from '@/src/db/store';
 import { asAutomatic } from '@/src/db/sync/stamps';
+import type { Edits } from '@/src/db/transaction';
+import { EMPTY_ENTRY } from '@/src/domain/entries/entry';
+import { addToGroup } from '@/src/domain/groups';
 import { type IncomingSample, periodOfTag, type SampleKind, validAmount } from '@/src/domain/health/samples';
-import { joinWeights, withJoinedWeight } from '@/src/domain/readings/join-weights';
 import { readingId } from '@/src/domain/readings/reading-id';
 import {
   dayOfMoment,
@@ -14,11 +17,12 @@ import {
   wallTimeOf,
   type Zone,
 } from '@/src/domain/time/wall-clock';
-import { EARLIEST_TAKEN_AT, type Reading, type Unstamped } from '@/src/validators/records';
+import type { Dated } from '@/src/validators/kind-rules';
+import { EARLIEST_TAKEN_AT, type LogEntry, type Reading, type Unstamped } from '@/src/validators/records';
 
 import { healthLink, healthLinkKey } from './link';
 
-export const NO_COUNTS = { imported: 0, known: 0, invalid: 0, weightsJoined: 0, weightsLeftOut: 0 };
+export const NO_COUNTS = { imported: 0, known: 0, invalid: 0, weights: 0 };
 export type ImportCounts = typeof NO_COUNTS;
 
 export interface SamplePage {
@@ -31,27 +35,35 @@ export interface SamplePage {
 
 type ValidSample = IncomingSample & Moment;
 interface Outcome extends Partial<ImportCounts> {
-  readings: Unstamped<Reading>[];
+  added: Edits;
 }
 
 const ID_NAMESPACE = '6f1d3c52-8b0e-4a77-9c41-2d5e7b90a3f8';
 const minuteAndValue = (takenAt: number, mgdl: number): string =>
   `${Math.floor(takenAt / MINUTE_MS)} ${Math.round(mgdl)}`;
 
-async function liveOnDaysOf(store: Store, profileId: string, samples: readonly ValidSample[]): Promise<Reading[]> {
-  const pages = await store.readings.load(profileId, [...new Set(samples.map(dayOfMoment))]);
+async function liveOnDaysOf<Held extends Dated>(
+  table: DayPages<Held>,
+  profileId: string,
+  samples: readonly ValidSample[],
+): Promise<Held[]> {
+  const pages = await table.load(profileId, [...new Set(samples.map(dayOfMoment))]);
   return pages.flatMap((page) => page.live);
 }
 
+/** An id names a day, and an earlier import in another zone may have put the same sample a day either way. */
+function idsOf(sample: ValidSample, profileId: string): string[] {
+  const uuid = derivedUuid(`${profileId}/${sample.id}`, ID_NAMESPACE);
+  return [0, -1, 1].map((shift) => readingId(dayOfMoment(sample) + shift, uuid));
+}
+
 async function newReadings(store: Store, profileId: string, samples: readonly ValidSample[]): Promise<Outcome> {
-  // An id names a day, and an earlier import in another zone may have put the same sample a day either way.
-  const possibleIds = samples.map((sample) => {
-    const uuid = derivedUuid(`${profileId}/${sample.id}`, ID_NAMESPACE);
-    return [0, -1, 1].map((shift) => readingId(dayOfMoment(sample) + shift, uuid));
-  });
+  const possibleIds = samples.map((sample) => idsOf(sample, profileId));
   const held = await store.readings.find(profileId, possibleIds.flat());
   const logged = new Set(
-    (await liveOnDaysOf(store, profileId, samples)).map((each) => minuteAndValue(each.takenAt, each.glucoseMgdl)),
+    (await liveOnDaysOf(store.readings, profileId, samples)).map((each) =>
+      minuteAndValue(each.takenAt, each.glucoseMgdl),
+    ),
   );
 
   const readings: Unstamped<Reading>[] = [];
@@ -77,14 +89,35 @@ async function newReadings(store: Store, profileId: string, samples: readonly Va
       deleted: false,
     });
   });
-  return { readings, imported: readings.length, known: samples.length - readings.length };
+  return { added: { readings }, imported: readings.length, known: samples.length - readings.length };
 }
 
-async function weighedReadings(store: Store, profileId: string, samples: readonly ValidSample[]): Promise<Outcome> {
-  const weights = samples.map((sample) => ({ wallTime: wallTimeOf(sample), weightKg: sample.amount }));
-  const { joined, known, leftOut } = joinWeights(weights, await liveOnDaysOf(store, profileId, samples));
-  const readings = [...joined].map(([reading, weightKg]) => withJoinedWeight(reading, weightKg));
-  return { readings, known, weightsJoined: joined.size, weightsLeftOut: leftOut };
+// Half the last digit shown in kg, so that a weight that came through another unit still matches.
+const SAME_WEIGHT_KG = 0.05;
+
+/** A weight that its day already has, typed from the scale or brought another way, is not a second one. */
+async function newWeights(store: Store, profileId: string, samples: readonly ValidSample[]): Promise<Outcome> {
+  const possibleIds = samples.map((sample) => idsOf(sample, profileId));
+  const held = await store.entries.find(profileId, possibleIds.flat());
+  const weights = new Map<number, number[]>();
+  for (const each of [
+    ...(await liveOnDaysOf(store.readings, profileId, samples)),
+    ...(await liveOnDaysOf(store.entries, profileId, samples)),
+  ]) {
+    if (each.weightKg !== null) addToGroup(weights, dayOfMoment(each), each.weightKg);
+  }
+
+  const entries: Unstamped<LogEntry>[] = [];
+  samples.forEach((sample, index) => {
+    const { takenAt, utcOffsetMinutes, amount: weightKg } = sample;
+    const isLogged = weights.get(dayOfMoment(sample))?.some((kg) => Math.abs(kg - weightKg) < SAME_WEIGHT_KG);
+    if (isLogged || possibleIds[index].some((id) => held.get(id)?.healthSampleId)) return;
+    addToGroup(weights, dayOfMoment(sample), weightKg);
+    const origin = { id: possibleIds[index][0], source: 'health', healthSampleId: sample.id } as const;
+    entries.push({ ...EMPTY_ENTRY, ...origin, profileId, takenAt, utcOffsetMinutes, weightKg });
+  });
+  const count = entries.length;
+  return { added: { entries }, imported: count, weights: count, known: samples.length - count };
 }
 
 /** Stores what is new and valid in one page of other apps' samples. */
@@ -99,8 +132,8 @@ export function storeSamplePage(store: Store, page: SamplePage, zone: Zone): Pro
       if (amount === null || !(sample.takenAt >= EARLIEST_TAKEN_AT) || isInFuture(sample.takenAt, now)) return [];
       return [{ ...sample, amount, utcOffsetMinutes: sample.utcOffsetMinutes ?? zone(sample.takenAt) }];
     });
-    const { readings, ...counts } = await (kind === 'glucose' ? newReadings : weighedReadings)(store, profileId, valid);
-    await transaction.save({ readings }, asAutomatic(now));
+    const { added, ...counts } = await (kind === 'glucose' ? newReadings : newWeights)(store, profileId, valid);
+    await transaction.save(added, asAutomatic(now));
     if (cursor) transaction.setDeviceValue(healthLinkKey, { ...link, cursors: { ...link.cursors, [kind]: cursor } });
     return { ...NO_COUNTS, ...counts, invalid: samples.length - valid.length };
   });

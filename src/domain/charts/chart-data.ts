@@ -1,11 +1,14 @@
+import type { Logged } from '@/src/domain/logs/timeline';
 import { bandOf, type Targets } from '@/src/domain/readings/bands';
-import { type Period, type Series, seriesOfPeriod } from '@/src/domain/readings/periods';
+import { type Period, SERIES, type Series, seriesOfPeriod } from '@/src/domain/readings/periods';
 import type { OffScale } from '@/src/domain/readings/units';
-import { DAY_MS, dayOf, wallTimeOf } from '@/src/domain/time/wall-clock';
+import { DAY_MS, dayOf, type Moment, wallTimeOf } from '@/src/domain/time/wall-clock';
 import type { Reading } from '@/src/validators/records';
 
 import { type Bucket, type ChartWindow, daysOfBucket } from './chart-range';
+import type { Compared } from './comparison';
 import { statsByPeriod, statsOf, type StatsResult } from './stats';
+import { type TimeOfDay, timeOfDayOf } from './time-of-day';
 
 export const MIN_POINTS_FOR_LINE = 2;
 
@@ -21,6 +24,12 @@ export interface ChartPoint {
   offScaleCounts: Record<OffScale, number>;
 }
 
+/** Moments to mark on the glucose chart, oldest first, and what the marks mean. */
+export interface ChartEvents {
+  marks: readonly { at: number; label: string }[];
+  legend: string;
+}
+
 export interface ChartData {
   window: ChartWindow;
   stats: StatsResult;
@@ -29,6 +38,14 @@ export interface ChartData {
   /** Every low reading, whatever its period, oldest first. */
   lows: Reading[];
   weight: ChartPoint[];
+  timeOfDay: TimeOfDay;
+  /** The readings at the two ends of the scale. */
+  extremes?: Record<'lowest' | 'highest', Reading>;
+  /** The glucose lines to name. */
+  series: readonly Series[];
+  /** The range before this one, if it has readings. */
+  before?: Compared;
+  events?: ChartEvents;
 }
 
 function bucketAround(wallTime: number, bucket: Bucket): { start: number; end: number } {
@@ -68,27 +85,51 @@ class Line {
   }
 }
 
-/** Every number on a page of charts. `readings` are the window's live ones in wall-clock order, as the store gives them. */
-export function chartDataOf(readings: readonly Reading[], window: ChartWindow, targets: Targets): ChartData {
+type Weighed = Moment & { weightKg: number | null };
+
+function weightLine({ readings, entries }: Pick<Logged, 'readings' | 'entries'>, bucket: Bucket): ChartPoint[] {
+  const line = new Line(bucket);
+  const weighed = [readings, entries].flatMap((records: readonly Weighed[]) => records.filter((each) => each.weightKg));
+  for (const each of weighed.sort((a, b) => wallTimeOf(a) - wallTimeOf(b))) line.add(wallTimeOf(each), each.weightKg!);
+  return line.points();
+}
+
+/** Every number on a page of charts, from what was logged in its window. */
+export function chartDataOf(
+  logged: Pick<Logged, 'readings' | 'entries'>,
+  window: ChartWindow,
+  targets: Targets,
+): ChartData {
+  const { readings } = logged;
   const line = (): Line => new Line(window.bucket);
-  const lines = { beforeMeal: line(), afterMeal: line(), bedtime: line(), weight: line() };
+  const lines = { beforeMeal: line(), afterMeal: line(), bedtime: line() };
   const lows: Reading[] = [];
+  let [lowest, highest] = [readings[0], readings[0]];
   for (const reading of readings) {
     const series = seriesOfPeriod[reading.period];
     if (series) lines[series].add(wallTimeOf(reading), reading.glucoseMgdl, reading.offScale);
-    if (reading.weightKg !== null) lines.weight.add(wallTimeOf(reading), reading.weightKg);
     if (bandOf(reading, targets) === 'low') lows.push(reading);
+    if (reading.glucoseMgdl < lowest.glucoseMgdl || reading.offScale === 'low') lowest = reading;
+    if (reading.glucoseMgdl > highest.glucoseMgdl || reading.offScale === 'high') highest = reading;
   }
+  const glucose = {
+    beforeMeal: lines.beforeMeal.points(),
+    afterMeal: lines.afterMeal.points(),
+    bedtime: lines.bedtime.points(),
+  };
   return {
     window,
     stats: statsOf(readings, targets),
     byPeriod: statsByPeriod(readings, targets),
-    glucose: {
-      beforeMeal: lines.beforeMeal.points(),
-      afterMeal: lines.afterMeal.points(),
-      bedtime: lines.bedtime.points(),
-    },
+    glucose,
     lows,
-    weight: lines.weight.points(),
+    weight: weightLine(logged, window.bucket),
+    timeOfDay: timeOfDayOf(readings, window.firstDay === window.lastDay, targets),
+    extremes: lowest && { lowest, highest },
+    series: SERIES.filter((name) => glucose[name].length > 0),
   };
 }
+
+/** The time-of-day chart leads when the line chart has no line to draw for the readings that there are. */
+export const leadsWithTimeOfDay = ({ glucose, byPeriod }: ChartData): boolean =>
+  byPeriod.other.status === 'ready' && SERIES.every((name) => glucose[name].length < MIN_POINTS_FOR_LINE);

@@ -8,9 +8,9 @@ export interface LowGroup {
 }
 
 /** A little over the quarter of an hour between the readings of the slowest sensors. */
-const LONGEST_PAUSE_IN_EPISODE_MS = 16 * MINUTE_MS;
+export const LONGEST_SENSOR_PAUSE_MS = 16 * MINUTE_MS;
 
-const depthOf = (low: Reading): number => (low.offScale === 'low' ? 0 : low.glucoseMgdl);
+export const depthOf = (low: Reading): number => (low.offScale === 'low' ? 0 : low.glucoseMgdl);
 
 function grouped(lows: readonly Reading[], belongs: (low: Reading, group: Reading[]) => boolean): LowGroup[] {
   const groups: LowGroup[] = [];
@@ -26,7 +26,7 @@ function grouped(lows: readonly Reading[], belongs: (low: Reading, group: Readin
 
 /** Unbroken runs, as a sensor records one spell of low glucose. */
 export const lowEpisodes = (lows: readonly Reading[]): LowGroup[] =>
-  grouped(lows, (low, run) => wallTimeOf(low) - wallTimeOf(run[run.length - 1]) <= LONGEST_PAUSE_IN_EPISODE_MS);
+  grouped(lows, (low, run) => wallTimeOf(low) - wallTimeOf(run[run.length - 1]) <= LONGEST_SENSOR_PAUSE_MS);
 
 /** Groups that each last less than `spanMs`, the time that a chart cannot draw apart. */
 export const lowsWithin = (lows: readonly Reading[], spanMs: number): LowGroup[] =>

@@ -1,4 +1,4 @@
-import { type Band, bandOf, type Targets } from '@/src/domain/readings/bands';
+import { type Band, bandOf, type Extreme, extremeOf, type Targets } from '@/src/domain/readings/bands';
 import { type Period, PERIODS } from '@/src/domain/readings/periods';
 import type { GlucoseValue, OffScale } from '@/src/domain/readings/units';
 import type { Reading } from '@/src/validators/records';
@@ -12,6 +12,7 @@ export interface Stats {
   lowest: GlucoseValue;
   highest: GlucoseValue;
   bandCounts: Record<Band, number>;
+  extremeCounts: Record<Extreme, number>;
   /** The HI and LO readings, which the mean and the spread count at the meter's limits. */
   offScaleCounts: Record<OffScale, number>;
   spread: { status: 'ready'; sdMgdl: number; cvPercent: number } | { status: 'notEnoughData' };
@@ -25,6 +26,7 @@ export function statsOf(readings: readonly Reading[], targets: Targets): StatsRe
 
   const bandCounts = { low: 0, inRange: 0, high: 0 };
   const offScaleCounts = { low: 0, high: 0 };
+  const extremeCounts = { veryLow: 0, veryHigh: 0 };
   let sum = 0;
   let minMgdl = Infinity;
   let maxMgdl = -Infinity;
@@ -35,6 +37,8 @@ export function statsOf(readings: readonly Reading[], targets: Targets): StatsRe
     if (glucoseMgdl > maxMgdl) maxMgdl = glucoseMgdl;
     if (offScale) offScaleCounts[offScale] += 1;
     bandCounts[bandOf(reading, targets)] += 1;
+    const extreme = extremeOf(glucoseMgdl, targets.glucoseUnit);
+    if (extreme) extremeCounts[extreme] += 1;
   }
   const meanMgdl = sum / count;
   // Where every reading is HI, so is the lowest.
@@ -47,6 +51,7 @@ export function statsOf(readings: readonly Reading[], targets: Targets): StatsRe
     lowest: { glucoseMgdl: minMgdl, offScale: offScaleAt('low', 'high') },
     highest: { glucoseMgdl: maxMgdl, offScale: offScaleAt('high', 'low') },
     bandCounts,
+    extremeCounts,
     offScaleCounts,
     spread: spreadOf(readings, meanMgdl),
   };

@@ -36,6 +36,20 @@ export function bandOf(reading: GlucoseValue & { period: Period }, targets: Targ
   return shown > shownValue(targetHighMgdl, scale) ? 'high' : 'inRange';
 }
 
+export type Extreme = 'veryLow' | 'veryHigh';
+
+/** What clinics count apart, whatever the target: under 54 and over 250 mg/dL, which show as 3.0 and 13.9 mmol/L. */
+export const EXTREME_LIMITS_MGDL: Record<Extreme, number> = { veryLow: 54, veryHigh: 250 };
+
+/** Compared as shown, like a band. */
+export function extremeOf(glucoseMgdl: number, unit: GlucoseUnit): Extreme | null {
+  const { veryLow, veryHigh } = EXTREME_LIMITS_MGDL;
+  if (glucoseMgdl >= veryLow && glucoseMgdl <= veryHigh) return null;
+  const scale = glucoseScales[unit];
+  const side = glucoseMgdl < veryLow ? 'veryLow' : 'veryHigh';
+  return shownValue(glucoseMgdl, scale) === shownValue(EXTREME_LIMITS_MGDL[side], scale) ? null : side;
+}
+
 /** What is in range under all of these at once, if anything is. */
 export function commonRange(ranges: readonly TargetRange[]): TargetRange | undefined {
   const targetLowMgdl = Math.max(...ranges.map((range) => range.targetLowMgdl));

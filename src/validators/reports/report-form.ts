@@ -3,23 +3,29 @@ import * as z from 'zod';
 import { dayFromText } from '@/src/domain/time/wall-clock';
 import { reject } from '@/src/validators/forms/problems';
 
-export const REPORT_GROUPINGS = ['date', 'period'] as const;
+export const REPORT_SPANS = [7, 14, 30, 90] as const;
+export const REPORT_GROUPINGS = ['date', 'period', 'sheet'] as const;
 export const REPORT_FORMATS = ['pdf', 'csv', 'html'] as const;
+
+/** What is remembered from one report to the next. Typed dates are not: weeks later they would be the wrong ones. */
+export const reportChoicesSchema = z.object({
+  days: z.literal(REPORT_SPANS).default(30),
+  grouping: z.enum(REPORT_GROUPINGS).default('date'),
+  fileFormat: z.enum(REPORT_FORMATS).default('pdf'),
+  includesCharts: z.boolean().default(true),
+  isSummaryOnly: z.boolean().default(false),
+});
 
 const day = z.iso.date('common.problem.date').transform(dayFromText);
 
-export const reportFormSchema = z
-  .object({
-    from: day,
-    to: day,
-    grouping: z.enum(REPORT_GROUPINGS),
-    fileFormat: z.enum(REPORT_FORMATS),
-    includesCharts: z.boolean(),
-  })
+export const reportFormSchema = reportChoicesSchema
+  .omit({ days: true })
+  .extend({ from: day, to: day })
   .transform(({ from, to, ...choices }, context) => {
     if (to < from) reject(context, { key: 'reports.endsBeforeStart' }, 'to');
     return { ...choices, range: { firstDay: from, lastDay: to } };
   });
 
-export type ReportFormValues = z.input<typeof reportFormSchema>;
+export type ReportChoices = z.output<typeof reportChoicesSchema>;
+export type ReportFormValues = Required<z.input<typeof reportFormSchema>>;
 export type ReportOptions = z.output<typeof reportFormSchema>;

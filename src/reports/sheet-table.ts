@@ -1,0 +1,82 @@
+import { addToGroup } from '@/src/domain/groups';
+import { bandOf } from '@/src/domain/readings/bands';
+import { glucoseScales } from '@/src/domain/readings/units';
+import { cellOf, SHEET_PERIODS } from '@/src/domain/sheet/cells';
+import { type SheetCell, sheetOf } from '@/src/domain/sheet/sheet';
+import { dayOf, minuteOfDay, wallTimeOf } from '@/src/domain/time/wall-clock';
+import { t } from '@/src/i18n';
+import { measureTexts } from '@/src/i18n/entries/entry-text';
+import type { Formatter } from '@/src/i18n/formatter';
+import { averageText, BAND_SIGNS, glucoseAmountText } from '@/src/i18n/glucose-text';
+import type { Profile } from '@/src/validators/records';
+
+import { NO_FIGURE } from './figures';
+import { type Markup, markup } from './markup';
+import type { Report } from './report';
+import { longTable, type Row } from './table';
+
+/** A month. */
+const MOST_ROWS_KEPT_WHOLE = 31;
+
+/** Each row's weights, lab results and notes, in the order of the day. */
+function remarksByDay({ timeline, profile }: Report, format: Formatter): Map<number, string[]> {
+  const remarks = new Map<number, string[]>();
+  for (const row of timeline) {
+    if (row.kind !== 'reading' && row.kind !== 'entry') continue;
+    const record = row.kind === 'reading' ? { a1c: null, ...row.reading } : row.entry;
+    const day = row.kind === 'reading' ? cellOf(row.reading).day : dayOf(row.wallTime);
+    const note = record.note && `${format.time(minuteOfDay(row.wallTime))} ${record.note}`;
+    for (const text of [...measureTexts(record, profile.weightSystem, format), note]) {
+      if (text) addToGroup(remarks, day, text);
+    }
+  }
+  return remarks;
+}
+
+function cellMarkup({ period, readings }: SheetCell, profile: Profile, format: Formatter): Markup {
+  const values = readings.map((reading) => {
+    const band = bandOf(reading, profile);
+    const hasTime = readings.length > 1 || period === 'other';
+    const time = hasTime ? markup` <small>${format.time(minuteOfDay(wallTimeOf(reading)))}</small>` : '';
+    const sign = band === 'inRange' ? '' : ` ${BAND_SIGNS[band]}`;
+    return markup`<div><span class="${band}">${glucoseAmountText(reading, profile.glucoseUnit, format)}${sign}</span>${time}</div>`;
+  });
+  return markup`<td class="cell" data-title="${t(`readings.period.${period}`)}">${values}</td>`;
+}
+
+/** A row for each day that has anything, and a column for each period that has readings. */
+export function sheetTable(report: Report, format: Formatter): Markup {
+  const { profile, timeline } = report;
+  const readings = timeline.flatMap((row) => (row.kind === 'reading' ? row.reading : []));
+  const remarks = remarksByDay(report, format);
+  const days = [...new Set([...readings.map((reading) => cellOf(reading).day), ...remarks.keys()])].sort(
+    (a, b) => a - b,
+  );
+  if (days.length === 0) return markup``;
+  const periods = SHEET_PERIODS.filter((period) => report.data.byPeriod[period].status === 'ready');
+  const sheet = sheetOf({ ...report, readings }, days, periods, profile);
+
+  const rows = sheet.rows.map(({ day, cells }): Row => {
+    const freeText = (remarks.get(day) ?? []).join('\n');
+    const html = markup`<tr><td class="date">${format.dateWithWeekday(day)}</td>\
+${cells.map((cell) => cellMarkup(cell, profile, format))}<td class="note" dir="auto">${freeText}</td></tr>\n`;
+    return { html, freeText };
+  });
+  const averages = sheet.columns.map(({ period, stats }) => {
+    const average = stats.status === 'ready' ? averageText(stats, profile.glucoseUnit, format) : NO_FIGURE;
+    return markup`<td class="cell" data-title="${t(`readings.period.${period}`)}">${average}</td>`;
+  });
+  const total = markup`<tr class="total"><td class="date">${t('charts.stats.average')}</td>${averages}<td class="note"></td></tr>\n`;
+  return longTable({
+    kind: 'sheet',
+    title: markup`<h2>${t('reports.document.log.sheet', { unit: glucoseScales[profile.glucoseUnit].symbol })}</h2> ${t('reports.document.sheetKey')}`,
+    patient: profile.name,
+    columns: {
+      date: t('common.date'),
+      ...Object.fromEntries(sheet.columns.map(({ period }) => [`cell ${period}`, t(`readings.period.${period}`)])),
+      note: t('reports.document.notes'),
+    },
+    rows: [...rows, { html: total, freeText: '' }],
+    isKeptWhole: rows.length <= MOST_ROWS_KEPT_WHOLE,
+  });
+}
