@@ -49,10 +49,8 @@ export const aReminder = (fields: Partial<Reminder> = {}): Reminder => ({
   title: 'Test glucose',
   time: '08:00',
   ...DAILY,
-  followUp: false,
   date: null,
   enabled: true,
-  pillId: null,
   ...fields,
 });
 

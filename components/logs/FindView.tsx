@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { Pending } from '@/components/ui/Pending';
-import { isOneDay, type Search, usePillsText, useSearch } from '@/hooks/logs/use-find';
+import { isOneDay, type Search, useSearch } from '@/hooks/logs/use-find';
 import { isFiltering, NO_FILTER } from '@/src/domain/logs/filter';
 import type { Profile } from '@/src/validators/records';
 
@@ -20,7 +20,6 @@ export function FindView({ profile, start }: { profile: Profile; start: Partial<
   // A typed letter is drawn before the search for it starts.
   const found = useSearch(profile, useDeferredValue(search));
   const results = found.status === 'ready' ? found.data : undefined;
-  const pillsTextOf = usePillsText();
   const isBeside = useHasSidePane();
   const change = (changed: Partial<Search>): void => setSearch((current) => ({ ...current, ...changed }));
 
@@ -53,7 +52,7 @@ export function FindView({ profile, start }: { profile: Profile; start: Partial<
         profile={profile}
         rows={results?.rows}
         loadMore={results?.loadMore}
-        pillsTextOf={pillsTextOf}
+        isSearch
         scrollKey={isBeside ? search : undefined}
         header={isBeside ? undefined : header}
         empty={empty}

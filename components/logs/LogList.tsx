@@ -1,5 +1,9 @@
+import { TakenRow } from '@/components/medicines/TakenRow';
+import { usePillsText } from '@/hooks/logs/use-find';
+import { insulinByDay } from '@/src/domain/medicines/amounts';
+import { insulinTotalText } from '@/src/i18n/medicines/dose-text';
 import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import type { FlatList } from 'react-native';
+import { type FlatList, View } from 'react-native';
 
 import { EntryRow } from '@/components/entries/EntryRow';
 import { List } from '@/components/ui/List';
@@ -7,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useReadingActions } from '@/hooks/readings/use-reading-actions';
 import { useToday } from '@/hooks/ui/use-clock';
 import { useFormat } from '@/hooks/ui/use-format';
-import type { TimelineRow } from '@/src/domain/logs/timeline';
+import { dosesOf, type TimelineRow } from '@/src/domain/logs/timeline';
 import { dayOf } from '@/src/domain/time/wall-clock';
 import { dayText } from '@/src/i18n/phrases';
 import type { Profile, Reading } from '@/src/validators/records';
@@ -21,8 +25,8 @@ interface Props {
   /** Newest first. */
   rows?: readonly TimelineRow[];
   loadMore?: () => void;
-  /** Given among search results. */
-  pillsTextOf?: (reading: Reading) => string;
+  /** The rows are search results, which may be only part of a day. */
+  isSearch?: boolean;
   /** The list returns to its top when this changes. */
   scrollKey?: unknown;
   header?: ReactElement;
@@ -50,12 +54,14 @@ function withDayHeadings(rows: readonly TimelineRow[] = []): Item[] {
   return items;
 }
 
-export function LogList({ profile, rows, loadMore, pillsTextOf, scrollKey, header, empty }: Props): ReactNode {
+export function LogList({ profile, rows, loadMore, isSearch = false, scrollKey, header, empty }: Props): ReactNode {
   const actions = useReadingActions(profile);
   const today = useToday();
   const format = useFormat();
   const [menuReading, setMenuReading] = useState<Reading | null>(null);
   const items = useMemo(() => withDayHeadings(rows), [rows]);
+  const pillsTextOf = usePillsText();
+  const totals = useMemo(() => insulinByDay(isSearch ? [] : (rows ?? []).flatMap(dosesOf)), [rows, isSearch]);
   const list = useRef<FlatList<Item>>(null);
   useEffect(() => {
     if (scrollKey !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -64,10 +70,18 @@ export function LogList({ profile, rows, loadMore, pillsTextOf, scrollKey, heade
   const renderItem = useCallback(
     ({ item }: { item: Item }): ReactElement => {
       if (typeof item === 'number') {
+        const total = totals.get(item);
         return (
-          <Text variant="label" tone="muted" heading={2} className="px-5 pb-2 pt-3">
-            {dayText(item, today, format)}
-          </Text>
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-5 pb-2 pt-3">
+            <Text variant="label" tone="muted" heading={2}>
+              {dayText(item, today, format)}
+            </Text>
+            {total && (
+              <Text variant="small" tone="muted">
+                {insulinTotalText(total, format)}
+              </Text>
+            )}
+          </View>
         );
       }
       switch (item.kind) {
@@ -76,18 +90,21 @@ export function LogList({ profile, rows, loadMore, pillsTextOf, scrollKey, heade
             <SwipeableReading
               reading={item.reading}
               profile={profile}
-              pillsText={pillsTextOf?.(item.reading)}
+              pillsText={pillsTextOf(item)}
+              showsWholeNote={isSearch}
               actions={actions}
               onMenu={setMenuReading}
             />
           );
+        case 'dose':
+          return <TakenRow doses={item.doses} />;
         case 'entry':
-          return <EntryRow entry={item.entry} profile={profile} showsWholeNote={pillsTextOf !== undefined} />;
+          return <EntryRow entry={item.entry} profile={profile} showsWholeNote={isSearch} />;
         case 'sensor':
           return <SensorRow readings={item.readings} profile={profile} />;
       }
     },
-    [today, format, profile, actions, pillsTextOf],
+    [today, format, profile, actions, pillsTextOf, isSearch, totals],
   );
 
   return (

@@ -1,3 +1,6 @@
+import { PillMergeOffer } from '@/components/medicines/PillMergeOffer';
+import { DeviceQuestion } from '@/components/profiles/DeviceChoice';
+import { OthersLows } from '@/components/profiles/OthersLows';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -20,6 +23,9 @@ export function LogsHeader({ profile, summary }: { profile: Profile; summary?: S
       <View className="gap-3 px-4 pt-3">
         <UpdateOffer />
         <LogbookNotices />
+        {isWhole && <DeviceQuestion />}
+        <PillMergeOffer />
+        <OthersLows activeId={profile.id} />
         {summary && isWhole ? <SummaryCard profile={profile} {...summary} /> : <DueDoses className={TINTED_CARD} />}
         {summary && <ErasureOffer />}
       </View>

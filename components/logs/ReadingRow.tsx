@@ -21,8 +21,9 @@ import { ReadingValue } from './ReadingValue';
 export interface ReadingRowProps {
   reading: Reading;
   profile: Profile;
-  /** Given among search results, which name the pills and show the whole note, since the match may be in either. */
-  pillsText?: string;
+  pillsText: string;
+  /** Among search results, where the match may be anywhere in it. */
+  showsWholeNote?: boolean;
   onMenu(reading: Reading): void;
   /** A mouse reports the end of a swipe as a press. */
   isSwiping: boolean;
@@ -41,14 +42,21 @@ function PillsTaken({ text }: { text: string }): ReactNode {
   );
 }
 
-export function ReadingRow({ reading, profile, pillsText, onMenu, isSwiping }: ReadingRowProps): ReactNode {
+export function ReadingRow({
+  reading,
+  profile,
+  pillsText,
+  showsWholeNote,
+  onMenu,
+  isSwiping,
+}: ReadingRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const period = t(`readings.period.${reading.period}`);
   const time = format.time(minuteOfDay(wallTimeOf(reading)));
   const weight = reading.weightKg === null ? '' : format.quantity(reading.weightKg, weightScales[profile.weightSystem]);
   const extras = [weight, reading.note].filter(Boolean).join(' · ');
-  const hasPills = reading.pillIds.length > 0;
+  const hasPills = reading.pillIds.length > 0 || pillsText !== '';
   const band = t(`readings.band.${bandOf(reading, profile)}`);
   const name = [glucoseText(reading, profile.glucoseUnit, format), band, period, time].join(', ');
   const edit = (): void => openReadingEditor({ profile, id: reading.id });
@@ -68,7 +76,7 @@ export function ReadingRow({ reading, profile, pillsText, onMenu, isSwiping }: R
           {hasPills && <PillsTaken text={pillsText || t('readings.pills')} />}
         </View>
         {extras !== '' && (
-          <Text variant="small" tone="muted" numberOfLines={pillsText === undefined ? 1 : undefined}>
+          <Text variant="small" tone="muted" numberOfLines={showsWholeNote ? undefined : 1}>
             {extras}
           </Text>
         )}

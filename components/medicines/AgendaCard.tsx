@@ -1,3 +1,4 @@
+import { dayOf } from '@/src/domain/time/wall-clock';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,7 @@ import { REMINDER_GLYPHS } from '@/components/reminders/ReminderRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { useDoseActions, useEntryTitle, useSnoozeTimeText } from '@/hooks/medicines/use-doses';
+import { useDoseActions, useDueHeading, useEntryTitle, useSnoozeTimeText } from '@/hooks/medicines/use-doses';
 import type { AgendaEntry } from '@/src/domain/medicines/agenda';
 import type { DueItem } from '@/src/validators/records';
 
@@ -33,10 +34,12 @@ function OtherReminder({ item }: { item: DueItem }): ReactNode {
   );
 }
 
-export function AgendaCard({ entry }: { entry: AgendaEntry }): ReactNode {
+/** An entry that is not of the `day` on the screen names its own. */
+export function AgendaCard({ entry, day }: { entry: AgendaEntry; day: number }): ReactNode {
   const { t } = useTranslation();
   const actions = useDoseActions();
-  const title = useEntryTitle()(entry);
+  const [time, heading] = [useEntryTitle()(entry), useDueHeading()(entry)];
+  const title = dayOf(entry.wallTime) === day ? time : heading;
   const open = entry.items.filter(({ answer }) => answer === null);
   return (
     <View testID="agenda-entry" className="px-4 pb-3">

@@ -1,29 +1,39 @@
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useAnswerTimeText, useDoseActions, useSnoozeTimeText, useWallNow } from '@/hooks/medicines/use-doses';
+import { openDose } from '@/hooks/medicines/use-dose-form';
+import { useAnswerTimeText, useDoseActions, useSnoozeTimeText } from '@/hooks/medicines/use-doses';
+import { useWallNow } from '@/hooks/ui/use-clock';
+import { useFormat } from '@/hooks/ui/use-format';
 import { useTextScale } from '@/hooks/ui/use-text-scale';
 import type { DoseStatus } from '@/src/domain/medicines/doses';
 import { dayOf } from '@/src/domain/time/wall-clock';
+import { takenText, whenText } from '@/src/i18n/medicines/dose-text';
 import { pillText } from '@/src/i18n/phrases';
 
-/** With less room than this, the button moves to a line of its own. */
-const LABEL_WIDTH = 192;
+/** With less room than this, the buttons move to a line of their own. */
+const LABEL_WIDTH = 160;
 
 function useStatusText(dose: DoseStatus): string {
   const { t } = useTranslation();
+  const format = useFormat();
   const answerTimeText = useAnswerTimeText();
   const snoozeTime = useSnoozeTimeText()(dose);
   const wallNow = useWallNow();
-  const { answer, answeredAt = 0, readingId, wallTime } = dose;
-  if (answer)
-    return t(`doses.status.${readingId ? 'ticked' : answer}`, { when: answerTimeText(answeredAt, dayOf(wallTime)) });
+  const { record, wallTime } = dose;
+  if (record?.dueWallTime === null) return t('doses.status.extra');
+  if (record?.takenWallTime) {
+    const when = whenText(record.takenWallTime, dayOf(wallTime), format);
+    return t(record.source === 'tick' ? 'doses.status.ticked' : 'doses.status.takenAt', { when });
+  }
+  if (record) return t(`doses.status.${record.answer}`, { when: answerTimeText(record.answeredAt, dayOf(wallTime)) });
   if (snoozeTime) return t('reminders.snoozedUntil', { time: snoozeTime });
   return t(wallTime > wallNow ? 'doses.status.later' : 'doses.status.notRecorded');
 }
@@ -45,45 +55,50 @@ interface Props {
   showsWhen?: boolean;
 }
 
-/** A line of the checklist: pressing it marks the dose taken, and the button beside it skips or undoes. */
+/** A line of the checklist: pressing it marks the dose taken, and the buttons beside it skip, undo or correct. */
 export function DoseRow({ dose, when, showsWhen }: Props): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const actions = useDoseActions();
   const status = useStatusText(dose);
   const textScale = useTextScale();
-  const { answer, readingId, profileId } = dose;
-  const name = `${pillText(dose)}, ${when}`;
+  const { answer, record } = dose;
+  const taken = answer === 'taken' ? record : undefined;
+  const label = record ? takenText(record, format) : pillText(dose);
+  const name = `${label}, ${when}`;
   const action = t(answer ? 'doses.undo' : 'reminders.button.skip');
-
-  // A tick belongs to its reading, so it is taken back there.
-  const undo = (): void =>
-    readingId
-      ? router.navigate({ pathname: '/reading', params: { id: readingId, profileId } })
-      : actions.setAnswer(dose, null);
   return (
     <View testID="dose" className="flex-row flex-wrap items-center justify-end">
       <Pressable
         role="checkbox"
         aria-checked={answer === 'taken'}
         aria-label={`${name}, ${status}`}
-        onPress={() => (answer === 'taken' ? undo() : actions.setAnswer(dose, 'taken'))}
-        className="min-h-14 shrink grow flex-row items-center gap-3 py-2 pl-4 pr-2 active:opacity-60"
+        onPress={() => (taken ? actions.clear(taken) : actions.setAnswer(dose, 'taken'))}
+        className="min-h-14 shrink grow flex-row items-center gap-3 py-2 pl-4 active:opacity-60"
         style={{ flexBasis: LABEL_WIDTH * textScale }}
       >
         <AnswerCircle answer={answer} />
         <View className="flex-1">
-          <Text variant="strong">{showsWhen ? when : pillText(dose)}</Text>
-          {showsWhen && <Text variant="small">{pillText(dose)}</Text>}
-          <Text variant="small" tone={answer === 'taken' ? 'inRange' : 'muted'}>
+          <Text variant="strong">{showsWhen ? when : label}</Text>
+          {showsWhen && <Text variant="small">{label}</Text>}
+          <Text variant="small" tone={taken ? 'inRange' : 'muted'}>
             {status}
           </Text>
         </View>
       </Pressable>
+      {taken && (
+        <IconButton
+          glyph={Pencil}
+          tone="secondary"
+          label={t('doses.actionOn', { action: t('doses.correct'), dose: name })}
+          onPress={() => openDose({ pillId: taken.pillId, record: taken })}
+        />
+      )}
       <Pressable
         role="button"
         aria-label={t('doses.actionOn', { action, dose: name })}
-        onPress={() => (answer ? undo() : actions.setAnswer(dose, 'skipped'))}
-        className="min-h-11 min-w-11 justify-center px-4 active:opacity-60"
+        onPress={() => (record ? actions.clear(record) : actions.setAnswer(dose, 'skipped'))}
+        className="min-h-11 min-w-11 justify-center pl-2 pr-4 active:opacity-60"
       >
         <Text variant="button" tone="secondary">
           {action}

@@ -7,14 +7,9 @@ import { Platform, Pressable, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import {
-  useDoseActions,
-  useEntryTitle,
-  useRecentDoses,
-  useSnoozeTimeText,
-  useWallNow,
-} from '@/hooks/medicines/use-doses';
-import { useFormat } from '@/hooks/ui/use-format';
+import { useDoseActions, useDueHeading, useRecentDoses, useSnoozeTimeText } from '@/hooks/medicines/use-doses';
+import { useActiveProfile } from '@/hooks/profiles/use-profiles';
+import { useWallNow } from '@/hooks/ui/use-clock';
 import { type AgendaEntry, agendaOf, awaitingAnswer } from '@/src/domain/medicines/agenda';
 import { countDoses } from '@/src/domain/medicines/doses';
 import { dayOf } from '@/src/domain/time/wall-clock';
@@ -24,15 +19,12 @@ import { doseCountText } from '@/src/i18n/schedule-text';
 /** More would push the readings off a small phone. */
 const MOST_SHOWN = 2;
 
-function DueEntry({ entry, today }: { entry: AgendaEntry; today: number }): ReactNode {
+function DueEntry({ entry }: { entry: AgendaEntry }): ReactNode {
   const { t } = useTranslation();
   const actions = useDoseActions();
-  const title = useEntryTitle()(entry);
+  const heading = useDueHeading()(entry);
   const { items } = entry;
   const snoozeTime = useSnoozeTimeText()(items[0]);
-  const day = dayOf(entry.wallTime);
-  const facts = { when: title, day: useFormat().dayAndMonth(day) };
-  const heading = t(day === today ? 'doses.dueAt' : day === today - 1 ? 'doses.dueYesterday' : 'doses.dueOn', facts);
   return (
     <View testID="due" role="group" aria-label={heading} className="gap-2 pt-3">
       <View>
@@ -63,6 +55,7 @@ function DueEntry({ entry, today }: { entry: AgendaEntry; today: number }): Reac
 export const DueDoses = memo(function DueDoses({ className }: { className: string }): ReactNode {
   const { t } = useTranslation();
   const recent = useRecentDoses();
+  const activeId = useActiveProfile().id;
   const wallNow = useWallNow();
   const today = dayOf(wallNow);
   const doses = recent.status === 'ready' ? recent.data : [];
@@ -70,7 +63,11 @@ export const DueDoses = memo(function DueDoses({ className }: { className: strin
   const waiting = agendaOf(awaitingAnswer(doses, wallNow));
   if (recent.status !== 'error' && counts.due + waiting.length === 0) return null;
 
-  const hidden = waiting.slice(0, -MOST_SHOWN).flatMap(({ items }) => items).length;
+  // The latest of the active person's, and then, while there is room, of the others'.
+  const own = waiting.filter(({ profileId }) => profileId === activeId).slice(-MOST_SHOWN);
+  const others = waiting.filter(({ profileId }) => profileId !== activeId);
+  const shown = [...own, ...others.slice(Math.max(0, others.length + own.length - MOST_SHOWN))];
+  const hidden = waiting.filter((entry) => !shown.includes(entry)).flatMap(({ items }) => items).length;
   const details = [
     recent.status === 'error' && recent.message,
     counts.due > 0 && doseCountText(counts),
@@ -79,8 +76,8 @@ export const DueDoses = memo(function DueDoses({ className }: { className: strin
   const summary = [t('doses.openToday'), details.join(', ')].filter(Boolean).join(': ');
   return (
     <View className={className}>
-      {waiting.slice(-MOST_SHOWN).map((entry) => (
-        <DueEntry key={entry.key} entry={entry} today={today} />
+      {shown.map((entry) => (
+        <DueEntry key={entry.key} entry={entry} />
       ))}
       <Pressable
         role="button"

@@ -8,20 +8,21 @@ import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Pending } from '@/components/ui/Pending';
 import { Text } from '@/components/ui/Text';
-import { useDueTimeText, usePillDoses, useWallNow } from '@/hooks/medicines/use-doses';
-import { useToday } from '@/hooks/ui/use-clock';
+import { useDueTimeText, usePillDoses } from '@/hooks/medicines/use-doses';
+import { useToday, useWallNow } from '@/hooks/ui/use-clock';
 import { useFormat } from '@/hooks/ui/use-format';
 import { countDoses, doseKey, dueBy } from '@/src/domain/medicines/doses';
 import { dayOf, firstDayOfMonth, monthOf } from '@/src/domain/time/wall-clock';
-import { pillText } from '@/src/i18n/phrases';
-import type { Pill, Profile } from '@/src/validators/records';
+import { medicineText } from '@/src/i18n/medicines/dose-text';
+import { type Medicine, stateAt } from '@/src/domain/medicines/medicine';
+import type { Profile } from '@/src/validators/records';
 
 import { DoseProgress } from './DoseProgress';
 import { DoseRow } from './DoseRow';
 import { Stepper } from './Stepper';
 
 /** One pill's doses, a month at a time, newest first. */
-export function PillHistory({ pill, profile }: { pill: Pill; profile: Profile }): ReactNode {
+export function PillHistory({ pill, profile }: { pill: Medicine; profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const timeText = useDueTimeText();
@@ -29,13 +30,14 @@ export function PillHistory({ pill, profile }: { pill: Pill; profile: Profile })
   const wallNow = useWallNow();
   const [month, setMonth] = useState(monthOf(today));
   const loaded = usePillDoses(pill, { firstDay: firstDayOfMonth(month), lastDay: firstDayOfMonth(month + 1) - 1 });
-  const doses = loaded.status === 'ready' ? dueBy(loaded.data, wallNow).reverse() : [];
+  const { due = [], extras = [] } = loaded.status === 'ready' ? loaded.data : {};
+  const doses = dueBy(due, wallNow);
   const when = (wallTime: number): string =>
     `${format.weekday(dayOf(wallTime))}, ${format.dayAndMonth(dayOf(wallTime))}, ${timeText(wallTime)}`;
   return (
     <List
-      data={doses}
-      keyExtractor={(dose) => doseKey(dose)}
+      data={[...doses, ...extras].sort((a, b) => b.wallTime - a.wallTime)}
+      keyExtractor={(dose) => (dose.record?.dueWallTime === null ? dose.record.id : doseKey(dose))}
       renderItem={({ item }) => (
         <View className="px-4 pb-2">
           <Card flush>
@@ -49,7 +51,7 @@ export function PillHistory({ pill, profile }: { pill: Pill; profile: Profile })
             <Text variant="label" tone="muted">
               {t('readings.editor.forProfile', { name: profile.name })}
             </Text>
-            <Text variant="title">{pillText(pill)}</Text>
+            <Text variant="title">{medicineText(stateAt(pill, Infinity))}</Text>
           </View>
           <Stepper
             title={format.monthAndYear(firstDayOfMonth(month))}

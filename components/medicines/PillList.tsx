@@ -8,58 +8,60 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
-import { usePills, useSilentTimes } from '@/hooks/medicines/use-pills';
+import { usePills } from '@/hooks/medicines/use-pills';
 import { useRecurrenceText } from '@/hooks/reminders/use-reminders';
-import { useToday } from '@/hooks/ui/use-clock';
+import { useWallNow } from '@/hooks/ui/use-clock';
 import { useFormat } from '@/hooks/ui/use-format';
 import { hasEnded } from '@/src/domain/reminders/recurrence';
-import { minuteFromText } from '@/src/domain/time/wall-clock';
-import { pillText } from '@/src/i18n/phrases';
-import type { Pill } from '@/src/validators/records';
+import { dayOf, minuteFromText } from '@/src/domain/time/wall-clock';
+import { medicineText } from '@/src/i18n/medicines/dose-text';
+import { type Medicine, stateAt } from '@/src/domain/medicines/medicine';
+
+import { TakeNow } from './TakeNow';
 
 export function PillList({ profileId }: { profileId: string }): ReactNode {
   const { t } = useTranslation();
   const pills = usePills(profileId);
   const format = useFormat();
-  const today = useToday();
-  const silentTimesOf = useSilentTimes();
+  const wallNow = useWallNow();
+  const today = dayOf(wallNow);
   const recurrenceText = useRecurrenceText();
   if (pills.length === 0)
     return <Notice glyph={PillGlyph} title={t('pills.empty.title')} body={t('pills.empty.body')} />;
 
-  function detailsOf(pill: Pill): string[] {
+  function detailsOf(pill: Medicine): string[] {
     if (!pill.active) return [t('pills.paused')];
     if (pill.times.length === 0) return [t('pills.noTimes')];
-    const silent = silentTimesOf(pill);
     const times = pill.times.map((text) => {
       const time = format.time(minuteFromText(text));
-      return silent.includes(text) ? t('pills.timeOff', { time }) : time;
+      return pill.silentTimes.includes(text) ? t('pills.timeOff', { time }) : time;
     });
     return [hasEnded(pill, today) ? t('pills.ended') : times.join(', '), recurrenceText(pill)];
   }
 
-  return (
-    <Card flush>
-      {pills.map((pill) => {
-        const params = { id: pill.id, profileId };
-        return (
-          <Row
-            key={pill.id}
-            glyph={PillGlyph}
-            title={pillText(pill)}
-            details={detailsOf(pill)}
-            onPress={() => router.navigate({ pathname: '/pills/edit', params })}
-            control={
-              <IconButton
-                glyph={CalendarCheck}
-                tone="secondary"
-                label={t('doses.history.open', { name: pillText(pill) })}
-                onPress={() => router.navigate({ pathname: '/pills/history', params })}
-              />
-            }
-          />
-        );
-      })}
-    </Card>
-  );
+  return pills.map((medicine) => {
+    const pill = stateAt(medicine, Infinity);
+    const params = { id: pill.id, profileId };
+    const coming = medicine.changes.findLast(({ from }) => dayOf(from + 1) > today);
+    const starts = coming ? [t('pills.startsOn', { date: format.dateWithWeekday(dayOf(coming.from + 1)) })] : [];
+    return (
+      <Card key={pill.id} flush>
+        <Row
+          glyph={PillGlyph}
+          title={medicineText(pill)}
+          details={[...detailsOf(pill), ...starts]}
+          onPress={() => router.navigate({ pathname: '/pills/edit', params })}
+          control={
+            <IconButton
+              glyph={CalendarCheck}
+              tone="secondary"
+              label={t('doses.history.open', { name: medicineText(pill) })}
+              onPress={() => router.navigate({ pathname: '/pills/history', params })}
+            />
+          }
+        />
+        {stateAt(medicine, wallNow + 1).active && <TakeNow medicine={medicine} />}
+      </Card>
+    );
+  });
 }

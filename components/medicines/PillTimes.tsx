@@ -1,3 +1,4 @@
+import { TextField } from '@/components/ui/TextField';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -8,36 +9,48 @@ import { Button } from '@/components/ui/Button';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { timeProblems } from '@/src/validators/medicines/pill-form';
-import { MAX_PILL_TIMES } from '@/src/validators/records';
+import { timeProblems, type TimeRow } from '@/src/validators/medicines/pill-form';
+import { MAX_LABEL_LENGTH, MAX_PILL_TIMES } from '@/src/validators/records';
 
 interface Props {
-  times: readonly string[];
-  /** Those whose reminder is switched off. */
-  silentTimes: readonly string[];
+  times: readonly TimeRow[];
+  /** Each time has an amount of its own. */
+  hasDoses: boolean;
   showsProblems: boolean;
-  onChange(times: string[]): void;
+  onChange(times: TimeRow[]): void;
 }
 
 const USUAL_TIMES = ['08:00', '20:00', '13:00', '22:00'];
 
-export function PillTimes({ times, silentTimes, showsProblems, onChange }: Props): ReactNode {
+export function PillTimes({ times, hasDoses, showsProblems, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const add = (): void => onChange([...times, USUAL_TIMES.find((time) => !times.includes(time)) ?? '12:00']);
+  const freeTime = USUAL_TIMES.find((time) => !times.some((row) => row.time === time)) ?? '12:00';
+  const add = (): void => onChange([...times, { time: freeTime, dose: '', isSilent: false }]);
+  const change = (index: number, fields: Partial<TimeRow>): void =>
+    onChange(times.map((row, at) => (at === index ? { ...row, ...fields } : row)));
   const errors = showsProblems ? timeProblems(times).map((key) => (key ? t(key) : undefined)) : [];
   return (
     <>
-      {times.map((time, index) => (
+      {times.map(({ time, dose, isSilent }, index) => (
         <View key={index} className="flex-row items-start gap-2">
-          <DateTimeField
-            mode="time"
-            className="flex-1"
-            label={t('pills.time', { number: index + 1 })}
-            value={time}
-            error={errors[index]}
-            hint={silentTimes.includes(time) ? t('pills.timeOffHint') : undefined}
-            onChange={(changed) => onChange(times.map((each, at) => (at === index ? changed : each)))}
-          />
+          <View className="flex-1 gap-2">
+            <DateTimeField
+              mode="time"
+              label={t('pills.time', { number: index + 1 })}
+              value={time}
+              error={errors[index]}
+              hint={isSilent ? t('pills.timeOffHint') : undefined}
+              onChange={(changed) => change(index, { time: changed })}
+            />
+            {hasDoses && (
+              <TextField
+                label={t('pills.doseOfTime', { number: index + 1 })}
+                maxLength={MAX_LABEL_LENGTH}
+                value={dose}
+                onChangeText={(text) => change(index, { dose: text })}
+              />
+            )}
+          </View>
           <View className="pt-6">
             <IconButton
               glyph={X}

@@ -1,38 +1,58 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TickFields } from '@/components/medicines/TickFields';
 import { MultiChoiceField } from '@/components/ui/Choices';
-import { useDueTimeText } from '@/hooks/medicines/use-doses';
-import { usePillChoices } from '@/hooks/medicines/use-pills';
+import { useCurrentPillId, useTickablePills } from '@/hooks/medicines/use-ticks';
+import { useWallNow } from '@/hooks/ui/use-clock';
+import type { Ticks } from '@/src/domain/medicines/due-choices';
+import { labelAt } from '@/src/domain/medicines/medicine';
 import { pillText } from '@/src/i18n/phrases';
+import { typedWallTime } from '@/src/validators/medicines/dose-form';
 import type { ReadingFormValues } from '@/src/validators/readings/reading-form';
 import type { Reading } from '@/src/validators/records';
 
 interface Props {
   profileId: string;
   reading?: Reading;
-  values: Pick<ReadingFormValues, 'date' | 'time' | 'pillIds'>;
-  onChange(pillIds: string[]): void;
+  values: Pick<ReadingFormValues, 'date' | 'time' | 'pillIds' | 'ticks'>;
+  onChange(pillIds: string[], ticks: Ticks): void;
 }
 
 export function PillPicker({ profileId, reading, values, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const timeText = useDueTimeText();
-  const { pillIds } = values;
-  const pills = usePillChoices(profileId, values, reading);
-  const doses = pills.flatMap(({ pillId, name, dueWallTime }) =>
-    pillIds.includes(pillId) && dueWallTime !== undefined
-      ? t('pills.doseAt', { name, time: timeText(dueWallTime) })
-      : [],
-  );
-  const countsAs = doses.length > 0 ? t('pills.countsAs', { doses: doses.join(', ') }) : undefined;
+  const wallNow = useWallNow();
+  const wallTime = typedWallTime(values) ?? wallNow;
+  const pills = useTickablePills(profileId, wallTime, reading);
+  const pillIds = values.pillIds.map(useCurrentPillId());
+  const { ticks = {} } = values;
+  const choose = (ids: string[]): void =>
+    onChange(
+      ids,
+      Object.fromEntries(ids.flatMap((id) => (ticks[id] || !pillIds.includes(id) ? [[id, ticks[id] ?? {}]] : []))),
+    );
   return (
-    <MultiChoiceField
-      label={t('readings.pillsTaken')}
-      hint={pills.length === 0 ? t('readings.editor.noPills') : countsAs}
-      options={pills.map((pill) => ({ value: pill.pillId, label: pillText(pill) }))}
-      values={pillIds}
-      onChange={onChange}
-    />
+    <>
+      <MultiChoiceField
+        label={t('readings.pillsTaken')}
+        hint={pills.length === 0 ? t('readings.editor.noPills') : undefined}
+        options={pills.map((pill) => ({ value: pill.id, label: pillText(labelAt(pill, wallTime)) }))}
+        values={pillIds}
+        onChange={choose}
+      />
+      {pills
+        .filter(({ id }) => pillIds.includes(id))
+        .map((pill) => (
+          <TickFields
+            key={pill.id}
+            medicine={pill}
+            wallTime={wallTime}
+            reading={reading}
+            tick={ticks[pill.id]}
+            onChange={(tick) => onChange(values.pillIds, { ...ticks, [pill.id]: tick })}
+            onUntick={() => choose(pillIds.filter((id) => id !== pill.id))}
+          />
+        ))}
+    </>
   );
 }

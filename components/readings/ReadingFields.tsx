@@ -52,7 +52,10 @@ export const ReadingFields = memoControl(function ReadingFields({
         profileId={profile.id}
         reading={reading}
         values={values}
-        onChange={(pillIds) => onChange('pillIds', pillIds)}
+        onChange={(pillIds, ticks) => {
+          onChange('pillIds', pillIds);
+          onChange('ticks', ticks);
+        }}
       />
       <TextField
         inputMode="decimal"

@@ -11,6 +11,7 @@ import { useToday } from '@/hooks/ui/use-clock';
 import { dayToText } from '@/src/domain/time/wall-clock';
 import {
   firstDateShown,
+  hasPassed,
   isInterval,
   type RecurrenceValues,
   type Repeat,
@@ -85,6 +86,9 @@ export function RecurrenceFields({ form, repeats }: Props): ReactNode {
             onChange={(isOn) => form.set('lastDate', isOn ? dayToText(today + USUAL_COURSE_DAYS - 1) : null)}
           />
           {dateField('lastDate', lastDate)}
+          {hasPassed(lastDate, today) && (errors.lastDate !== undefined || values.isOver) && (
+            <Toggle label={t('reminders.isOver')} isOn={values.isOver} onChange={(isOn) => form.set('isOver', isOn)} />
+          )}
         </>
       )}
     </>

@@ -19,7 +19,6 @@ export function ReminderEditor({ profile, reminder }: { profile: Profile; remind
   const form = useReminderForm(profile, reminder);
   const notifier = useNotifier();
   const { values, errors } = form;
-  const movesDose = reminder?.type === 'medicine' && values.repeat !== 'once' && values.time !== reminder.time;
   const deletion = reminder && {
     label: t('reminders.delete'),
     title: t('reminders.deleteTitle', { title: reminder.title }),
@@ -34,6 +33,7 @@ export function ReminderEditor({ profile, reminder }: { profile: Profile; remind
           label={t('reminders.type.label')}
           options={REMINDER_TYPES.map((value) => ({ value, label: t(`reminders.type.${value}`) }))}
           value={values.type}
+          hint={values.type === 'medicine' ? t('reminders.medicineHint') : undefined}
           onChange={(type) => form.set('type', type)}
         />
         <TextField
@@ -57,7 +57,6 @@ export function ReminderEditor({ profile, reminder }: { profile: Profile; remind
           label={t('common.time')}
           value={values.time}
           error={errors.time}
-          hint={movesDose ? t('pills.movedHint') : undefined}
           onChange={(time) => form.set('time', time)}
         />
         <RecurrenceFields form={form} repeats={[...REPEATS, 'once']} />

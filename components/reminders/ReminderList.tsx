@@ -1,3 +1,5 @@
+import { Toggle } from '@/components/ui/Toggle';
+import { useRetestSwitch } from '@/hooks/reminders/use-retest';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,14 +16,20 @@ import { ScheduleBanners } from './ScheduleBanners';
 export function ReminderList({ profileId }: { profileId: string }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const retestOffers = useRetestSwitch();
   return (
     <List
       data={useReminders(profileId)}
-      keyExtractor={({ reminder }) => reminder.id}
-      renderItem={({ item }) => <ReminderRow {...item} today={today} />}
+      keyExtractor={({ key }) => key}
+      renderItem={({ item: { key: _key, ...item } }) => <ReminderRow {...item} today={today} />}
       ListHeaderComponent={
         <View className="gap-2 px-4 py-3">
           <ScheduleBanners />
+        </View>
+      }
+      ListFooterComponent={
+        <View className="px-4 pb-4 pt-2">
+          <Toggle label={t('reminders.retest.switch')} hint={t('reminders.retest.switchHint')} {...retestOffers} />
         </View>
       }
       ListEmptyComponent={<Notice glyph={Bell} title={t('reminders.empty.title')} body={t('reminders.empty.body')} />}

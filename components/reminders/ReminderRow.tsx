@@ -19,26 +19,27 @@ import { dayText, pillText } from '@/src/i18n/phrases';
 export const REMINDER_GLYPHS = { medicine: Pill, doctor: Stethoscope, measure: Droplet, other: Bell };
 
 export function ReminderRow({
-  reminder,
-  pill,
+  alarm,
+  dose = '',
+  isOn: enabled,
+  isPaused: isPillPaused,
   nextWallTime,
   snoozeWallTime,
   today,
-}: ListedReminder & { today: number }): ReactNode {
+}: Omit<ListedReminder, 'key'> & { today: number }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const setEnabled = useReminderSwitch();
   const recurrenceText = useRecurrenceText();
-  const { id, profileId, pillId, enabled } = reminder;
-  const title = pill ? pillText(pill) : reminder.title;
-  const isPillPaused = pill?.active === false;
-  const time = format.time(minuteFromText(reminder.time));
+  const { id, profileId, type } = alarm;
+  const title = pillText({ name: alarm.title, dose });
+  const time = format.time(minuteFromText(alarm.time));
 
   function nextText(): string {
-    if (snoozeWallTime !== undefined && !isPillPaused)
+    if (snoozeWallTime !== undefined)
       return t('reminders.snoozedUntil', { time: format.time(minuteOfDay(snoozeWallTime)) });
-    if (nextWallTime === undefined) return t('reminders.passed');
     if (isPillPaused) return t('reminders.pillPaused');
+    if (nextWallTime === undefined) return t('reminders.passed');
     if (!enabled) return t('reminders.off');
     const next = { day: dayText(dayOf(nextWallTime), today, format), time: format.time(minuteOfDay(nextWallTime)) };
     return t(next.time === time ? 'reminders.next' : 'reminders.nextAfterClockChange', next);
@@ -46,15 +47,15 @@ export function ReminderRow({
 
   // A pill's reminders follow the pill, so they are edited there.
   const edit = (): void =>
-    router.navigate({ pathname: pillId ? '/pills/edit' : '/reminders/edit', params: { id: pillId ?? id, profileId } });
-  const canFire = (nextWallTime ?? snoozeWallTime) !== undefined && !isPillPaused;
+    router.navigate({ pathname: type === 'medicine' ? '/pills/edit' : '/reminders/edit', params: { id, profileId } });
+  const canFire = (nextWallTime ?? snoozeWallTime) !== undefined;
   return (
     <View testID="reminder" className="px-4 pb-2">
       <Card flush>
         <Row
-          glyph={REMINDER_GLYPHS[reminder.type]}
+          glyph={REMINDER_GLYPHS[type]}
           title={title}
-          details={[`${time} · ${recurrenceText(reminder)}`, nextText()]}
+          details={[`${time} · ${recurrenceText(alarm)}`, nextText()]}
           onPress={edit}
           control={
             canFire && (
@@ -62,7 +63,7 @@ export function ReminderRow({
                 bare
                 label={t('reminders.switch', { title, time })}
                 isOn={enabled}
-                onChange={(isOn) => setEnabled(reminder, isOn)}
+                onChange={(isOn) => setEnabled(alarm, isOn)}
               />
             )
           }

@@ -1,3 +1,4 @@
+import { DoseDialogHost } from '@/components/medicines/DoseDialog';
 import type { ReactNode } from 'react';
 
 import { useNotificationTaps, useReminderService } from '@/hooks/reminders/use-notifier';
@@ -11,5 +12,5 @@ export function ReminderService(): ReactNode {
 /** Mounted beside the logbook's screens, which it navigates. */
 export function ReminderLinks(): ReactNode {
   useNotificationTaps();
-  return null;
+  return <DoseDialogHost />;
 }

@@ -4,9 +4,8 @@ import { Linking, Platform, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { useWallNow } from '@/hooks/medicines/use-doses';
 import { useExactAlarms, useNotifier, useScheduleStatus } from '@/hooks/reminders/use-notifier';
-import { useToday } from '@/hooks/ui/use-clock';
+import { useToday, useWallNow } from '@/hooks/ui/use-clock';
 import { useFormat } from '@/hooks/ui/use-format';
 import { DAY_MS, dayOf, minuteOfDay } from '@/src/domain/time/wall-clock';
 import { dayText } from '@/src/i18n/phrases';
@@ -38,7 +37,7 @@ function useObstacle(): { message: string; action?: { label: string; run(): void
       action: { label: t('common.tryAgain'), run: () => void notifier.refill() },
     };
   }
-  if (exactAlarms?.wasVisited === false) {
+  if (exactAlarms?.isAllowed === false) {
     return {
       message: t('reminders.status.exact'),
       action: { label: t('reminders.status.allowExact'), run: exactAlarms.open },

@@ -17,17 +17,27 @@ interface Props<Values> {
   form: Form<Values>;
   /** Adds a delete button that asks first. */
   deletion?: { label: string; title: string; body: string; run(): Promise<void> };
+  /** Says what saving will do. */
+  aboveSave?: ReactNode;
   children: ReactNode;
 }
 
 /** A page that edits one thing: it goes back once saved, and asks before typed text is lost. */
-export function FormScreen<Values>({ title, form, deletion, children }: Props<Values>): ReactNode {
+export function FormScreen<Values>({ title, form, deletion, aboveSave, children }: Props<Values>): ReactNode {
   const { t } = useTranslation();
   const guard = useLeaveGuard(form.isDirty);
   const { showFailure } = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <Screen title={title} footer={<SaveBar form={form} onSaved={guard.leave} />}>
+    <Screen
+      title={title}
+      footer={
+        <>
+          {aboveSave}
+          <SaveBar form={form} onSaved={guard.leave} />
+        </>
+      }
+    >
       {children}
       {deletion && <Button kind="danger" glyph={Trash} label={deletion.label} onPress={() => setIsConfirming(true)} />}
       {deletion && isConfirming && (

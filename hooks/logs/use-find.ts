@@ -3,11 +3,11 @@ import { useCallback, useState } from 'react';
 
 import { useStore } from '@/hooks/storage/use-store';
 import { type Loaded, useStoreQuery } from '@/hooks/storage/use-store-query';
-import { type Found, isOneDay, pillsTextOf, type Search, searchTimeline } from '@/services/logs/search';
+import { type Found, isOneDay, type PillsRow, pillsTextOf, type Search, searchTimeline } from '@/services/logs/search';
 import { loggedDays, TIMELINE_KINDS } from '@/src/db/logs/logged';
 import type { Part } from '@/src/domain/logs/filter';
 import { dayOf, dayToText } from '@/src/domain/time/wall-clock';
-import type { Profile, Reading } from '@/src/validators/records';
+import type { Profile } from '@/src/validators/records';
 
 export { isOneDay, type Search };
 
@@ -58,7 +58,7 @@ export function useSearch(profile: Profile, search: Search): Loaded<Results> {
   return { status: 'ready', data: { ...data, isOutdated, loadMore } };
 }
 
-export function usePillsText(): (reading: Reading) => string {
+export function usePillsText(): (row: PillsRow) => string {
   const store = useStore();
-  return useCallback((reading) => pillsTextOf(store, reading), [store]);
+  return useCallback((row) => pillsTextOf(store, row), [store]);
 }

@@ -1,59 +1,85 @@
+import { t } from '@/src/i18n';
 import { useMemo } from 'react';
 
-import { useProfiles } from '@/hooks/profiles/use-profiles';
+import { useShownProfiles } from '@/hooks/profiles/use-shown-profiles';
 import { useStore, useStoreValue } from '@/hooks/storage/use-store';
 import { type Loaded, useStoreQuery } from '@/hooks/storage/use-store-query';
 import { useCurrentMinute, useToday } from '@/hooks/ui/use-clock';
 import { useFormat } from '@/hooks/ui/use-format';
-import { answerDue, answerInPlace, clearDue, snoozeDue } from '@/services/reminders/answers';
+import { answerDue, clearDose, snoozeDue } from '@/services/reminders/answers';
 import { deviceZone } from '@/services/time-zone';
 import { tapShield } from '@/services/ui/tap-shield';
-import { readDay, readDoses, readDosesOf } from '@/src/db/medicines/doses';
+import { type Day, readDay, readDoses, readStatuses, readTakenDoses } from '@/src/db/medicines/doses';
+import { allMedicines } from '@/src/db/medicines/medicines';
 import { snoozesKey } from '@/src/db/reminders/reminders';
 import { type AgendaEntry, DAYS_ASKED_FOR } from '@/src/domain/medicines/agenda';
-import type { DoseStatus } from '@/src/domain/medicines/doses';
+import { type DoseStatus, extrasAmong, type LoggedDose, type TakenDose } from '@/src/domain/medicines/doses';
+import { type Medicine, stateAt } from '@/src/domain/medicines/medicine';
+import { skipsDays } from '@/src/domain/medicines/timetable';
 import { firingWallTime } from '@/src/domain/reminders/firing-time';
 import { type DayRange, dayOf, minuteOfDay, wallTimeAt } from '@/src/domain/time/wall-clock';
-import type { Dose, DueItem, Pill, Recurrence } from '@/src/validators/records';
+import type { Dose, DueItem } from '@/src/validators/records';
 
-const KINDS = ['profiles', 'pills', 'reminders', 'doses', 'readings'] as const;
+export const DOSE_KINDS = ['profiles', 'pills', 'pillChanges', 'reminders', 'doses', 'readings'] as const;
+/** How far back "last taken" and a person's usual amount look. */
+export const RECENT_DAYS = 30;
 
-export const useWallNow = (): number => wallTimeAt(useCurrentMinute(), deviceZone);
-
-const skipsDays = ({ repeatDays, interval }: Recurrence): boolean => interval !== null || repeatDays.length < 7;
+const useShownIds = (): string[] => useShownProfiles().map(({ id }) => id);
 
 /** Everyone's doses of yesterday and today, and of the days before when a medicine is not taken daily. */
 export function useRecentDoses(): Loaded<DoseStatus[]> {
   const today = useToday();
-  const hasGaps = useStoreValue(
-    ({ pills, reminders }) =>
-      pills.live.some(skipsDays) || reminders.live.some((each) => each.type === 'medicine' && skipsDays(each)),
-  );
+  const hasGaps = useStoreValue(allMedicines).some((each) => !each.deleted && skipsDays(stateAt(each, Infinity)));
   const range = { firstDay: today - (hasGaps ? DAYS_ASKED_FOR : 1), lastDay: today };
   return useStoreQuery({
-    kinds: KINDS,
-    subject: ['recentDoses'],
+    kinds: DOSE_KINDS,
+    subject: ['recentDoses', useShownIds()],
     view: [range],
-    load: (store) => readDoses(store, range, deviceZone),
+    load: (store) => readDoses(store, range),
   });
 }
 
 /** Everyone's doses and reminders of one day. */
-export const useDay = (day: number): Loaded<DoseStatus[]> =>
-  useStoreQuery({ kinds: KINDS, subject: ['day', day], load: (store) => readDay(store, day, deviceZone) });
-
-export const usePillDoses = ({ id, profileId }: Pill, range: DayRange): Loaded<DoseStatus[]> =>
+export const useDay = (day: number): Loaded<Day> =>
   useStoreQuery({
-    kinds: KINDS,
-    subject: ['pillDoses', id, range],
-    load: async (store) =>
-      (await readDosesOf(store, profileId, range, deviceZone)).filter(({ sourceId }) => sourceId === id),
+    kinds: DOSE_KINDS,
+    subject: ['day', day, useShownIds()],
+    load: (store) => readDay(store, day, deviceZone),
   });
+
+export const usePillDoses = (medicine: Medicine, range: DayRange): Loaded<Day> =>
+  useStoreQuery({
+    kinds: DOSE_KINDS,
+    subject: ['pillDoses', medicine.id, range],
+    load: async (store) => ({
+      due: await readStatuses(
+        store,
+        allMedicines(store).filter(({ id }) => id === medicine.id),
+        range,
+      ),
+      extras: extrasAmong(await readTakenDoses(store, medicine.profileId, range)).filter(
+        ({ sourceId }) => sourceId === medicine.id,
+      ),
+    }),
+  });
+
+/** Oldest first. Undefined until they are read. */
+export function useRecentlyTaken(profileId: string): TakenDose[] | undefined {
+  const today = useToday();
+  const taken = useStoreQuery({
+    kinds: DOSE_KINDS,
+    subject: ['recentlyTaken', profileId],
+    view: [today],
+    load: (store) => readTakenDoses(store, profileId, { firstDay: today - RECENT_DAYS, lastDay: today + 1 }),
+  });
+  return taken.status === 'ready' ? taken.data : undefined;
+}
 
 interface DoseActions {
   answer(doses: readonly DoseStatus[], answer: Dose['answer']): void;
-  /** For a row of a checklist. Null makes the dose "not recorded" again. */
-  setAnswer(dose: DoseStatus, answer: DoseStatus['answer']): void;
+  /** For a row of a checklist. */
+  setAnswer(dose: DoseStatus, answer: Dose['answer']): void;
+  clear(dose: LoggedDose): void;
   snooze(due: readonly DueItem[]): void;
 }
 
@@ -65,7 +91,11 @@ export function useDoseActions(): DoseActions {
       setAnswer(dose, answer) {
         // The second tap of a double tap would take the answer back.
         tapShield.raise();
-        void (answer ? answerInPlace(store, dose, answer) : clearDue(store, dose));
+        void answerDue(store, [dose], answer, true);
+      },
+      clear(dose) {
+        tapShield.raise();
+        void clearDose(store, dose);
       },
       snooze: (due) => void snoozeDue(store, due),
     }),
@@ -101,11 +131,21 @@ export function useAnswerTimeText(): (instant: number, day: number) => string {
 }
 
 /** "8:00 PM", and whose when there are several people. */
-export function useEntryTitle(): (entry: AgendaEntry) => string {
-  const profiles = useProfiles();
+export function useEntryTitle(): (entry: Pick<AgendaEntry, 'wallTime' | 'profileId'>) => string {
+  const profiles = useShownProfiles();
   const timeText = useDueTimeText();
   return ({ wallTime, profileId }) => {
     const person = profiles.length > 1 ? profiles.find(({ id }) => id === profileId) : undefined;
     return person ? `${timeText(wallTime)} · ${person.name}` : timeText(wallTime);
+  };
+}
+
+/** "Due yesterday, 8:00 PM". */
+export function useDueHeading(): (entry: AgendaEntry) => string {
+  const [titleOf, format, today] = [useEntryTitle(), useFormat(), useToday()];
+  return (entry) => {
+    const day = dayOf(entry.wallTime);
+    const facts = { when: titleOf(entry), day: format.dayAndMonth(day) };
+    return t(day === today ? 'doses.dueAt' : day === today - 1 ? 'doses.dueYesterday' : 'doses.dueOn', facts);
   };
 }

@@ -1,43 +1,43 @@
 import { useMemo } from 'react';
 
+import { useShownProfiles } from '@/hooks/profiles/use-shown-profiles';
+import { useAction } from '@/hooks/storage/use-action';
 import { useStore, useStoreValue } from '@/hooks/storage/use-store';
-import { useCurrentMinute } from '@/hooks/ui/use-clock';
+import { useWallNow } from '@/hooks/ui/use-clock';
 import { deviceZone } from '@/services/time-zone';
-import { type PillChoice, pillChoices } from '@/src/domain/medicines/pill-choices';
-import { dayFromText, minuteFromText, wallTimeAt, wallTimeFrom } from '@/src/domain/time/wall-clock';
-import { isClockTime, type Pill, type Reading } from '@/src/validators/records';
-import { isUsableDate } from '@/src/validators/reminders/recurrence-form';
+import { allMedicines, medicineById } from '@/src/db/medicines/medicines';
+import { settleNamesakes } from '@/src/db/medicines/pills';
+import { type Medicine, stateAt } from '@/src/domain/medicines/medicine';
+import { mergedPair, pillNamesakes, type PillPair } from '@/src/domain/medicines/pill-merge';
 
-export function usePills(profileId: string): Pill[] {
-  const pills = useStoreValue((store) => store.pills.live);
-  return useMemo(
-    () => pills.filter((pill) => pill.profileId === profileId).sort((a, b) => a.name.localeCompare(b.name)),
-    [pills, profileId],
-  );
+/** One person's pills, by name. */
+export function usePills(profileId: string): Medicine[] {
+  const all = useStoreValue(allMedicines);
+  return useMemo(() => all.filter((each) => each.profileId === profileId && !each.deleted), [all, profileId]);
 }
 
-export const useStoredPill = (id: string | undefined): Pill | undefined =>
-  useStoreValue((store) => (id === undefined ? undefined : store.pills.get(id)));
+/** Deleted ones too. */
+export const useStoredPill = (id: string | undefined): Medicine | undefined =>
+  useStoreValue((store) => (id === undefined ? undefined : medicineById(store)(id)));
 
-/** A pill's times whose reminder is switched off. */
-export function useSilentTimes(): (pill: Pill) => string[] {
-  const reminders = useStoreValue((store) => store.reminders.live);
-  return ({ id }) => reminders.flatMap(({ pillId, enabled, time }) => (pillId === id && !enabled ? time : []));
+export interface PillMergeOffer extends PillPair {
+  /** The one pill that merging them leaves. */
+  result: Medicine;
+  settle(isSame: boolean): void;
 }
 
-/** What a reading at this date and time can tick. */
-export function usePillChoices(
-  profileId: string,
-  when: { date: string; time: string },
-  reading?: Reading,
-): PillChoice[] {
+export function usePillMergeOffer(): PillMergeOffer | null {
   const store = useStore();
-  const pills = usePills(profileId);
-  const now = useCurrentMinute();
-  const wallTime =
-    isUsableDate(when.date) && isClockTime(when.time)
-      ? wallTimeFrom(dayFromText(when.date), minuteFromText(when.time))
-      : wallTimeAt(now, deviceZone);
-  const draft = { wallTime, pillIds: reading?.pillIds ?? [], pillLabels: reading?.pillLabels };
-  return pillChoices(pills, draft, (id) => store.pills.get(id), deviceZone);
+  const [all, shown, wallNow] = [useStoreValue(allMedicines), useShownProfiles(), useWallNow()];
+  const pair = useMemo(
+    () => pillNamesakes(all.filter(({ profileId }) => shown.some(({ id }) => id === profileId))),
+    [all, shown],
+  );
+  const action = useAction((isSame: boolean) => settleNamesakes(store, pair!, isSame, deviceZone));
+  if (!pair) return null;
+  return {
+    ...pair,
+    result: stateAt(mergedPair(pair, wallNow).staying, Infinity),
+    settle: (isSame) => void action.run(isSame),
+  };
 }

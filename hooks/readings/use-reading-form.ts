@@ -12,8 +12,7 @@ import { format } from '@/services/locale';
 import { deviceZone } from '@/services/time-zone';
 import { activeProfile, updateProfile } from '@/src/db/profiles/profiles';
 import { bringBackIfDeleted } from '@/src/db/profiles/recovery';
-import { updateReading } from '@/src/db/readings/readings';
-import { type PillById, pillsTakenWith } from '@/src/domain/medicines/pill-labels';
+import { saveReading } from '@/src/db/readings/readings';
 import { type Band, bandOf } from '@/src/domain/readings/bands';
 import { entryTime, otherLikelyMinute } from '@/src/domain/readings/entry-time';
 import { type Habit, HABIT_READINGS, habitOf } from '@/src/domain/readings/habit';
@@ -40,7 +39,7 @@ import {
   type ReadingFormValues,
   typedReading,
 } from '@/src/validators/readings/reading-form';
-import type { Profile, Reading } from '@/src/validators/records';
+import type { Profile, Reading, Unstamped } from '@/src/validators/records';
 
 import { usePaperLog } from './use-paper-log';
 import { type TwinQuestion, useTwinQuestion } from './use-twin-question';
@@ -95,10 +94,9 @@ export function useReadingForm(current: Profile, existing?: Reading, firstCell?:
   const store = useStore();
   const toast = useToast();
   const retestOffer = useRetestOffer();
-  const [{ opened, reading, initial, pillsAtOpening }] = useState(() => ({
+  const [{ opened, reading, initial }] = useState(() => ({
     opened: current,
     reading: existing,
-    pillsAtOpening: store.pills.all,
     initial: existing ? draftOf(existing, current) : firstCell ? inCell(firstCell) : EMPTY,
   }));
   const [profile, setProfile] = useState(opened);
@@ -112,17 +110,9 @@ export function useReadingForm(current: Profile, existing?: Reading, firstCell?:
     reading && unit === opened.glucoseUnit ? { stored: reading.glucoseMgdl, text: initial.glucose } : undefined;
   const shownWeight = reading?.weightKg ? { stored: reading.weightKg, text: initial.weight } : undefined;
 
-  /** A pill that went with its profile meanwhile has lost its name in the store. */
-  const pillById: PillById = (id) =>
-    [...store.pills.live, ...pillsAtOpening].find((pill) => pill.id === id) ?? store.pills.get(id);
-
   async function save(fields: ReadingFields, changed: Partial<ReadingFields>): Promise<void> {
     await bringBackIfDeleted(store, current);
-    const pills = pillsTakenWith({ ...reading, ...fields }, pillById);
-    const labels = changed.pillIds && { pillLabels: pills.length > 0 ? pills : undefined };
-    const saved = reading
-      ? await updateReading(store, reading, { ...changed, ...labels, deleted: false })
-      : await add({ ...fields, ...labels });
+    const saved = await saveReading(store, reading ?? newReading(fields), reading && changed, form.values.ticks);
     // The reading is stored by now, so a failure to look ahead must not pass for a failed save.
     const next =
       submitted.current.thenContinue &&
@@ -139,15 +129,14 @@ export function useReadingForm(current: Profile, existing?: Reading, firstCell?:
     const name = activeProfile(store)?.id === profile.id ? undefined : profile.name;
     toast.show({
       message: savedText(saved, unit, format, dayOf(wallTimeNow()), name),
-      ...(!reading && retestOffer(fields, profile)),
+      ...retestOffer(saved, profile, reading),
     });
   }
 
-  async function add(fields: ReadingFields & Pick<Reading, 'pillLabels'>): Promise<ReadingFields> {
+  function newReading(fields: ReadingFields): Unstamped<Reading> {
     const id = readingId(dayOfMoment(fields), newId());
     const origin = { source: 'manual', healthSampleId: null, joinedWeightKg: null } as const;
-    await store.save({ readings: [{ ...fields, ...origin, id, profileId: profile.id, deleted: false }] });
-    return fields;
+    return { ...fields, ...origin, id, profileId: profile.id, deleted: false };
   }
 
   const form = useForm({

@@ -12,7 +12,7 @@ import type { Notifier } from '@/services/reminders/notifier';
 import type { ScheduleStatus } from '@/services/reminders/refill';
 import { startReminders } from '@/services/reminders/service';
 import { activeProfileKey } from '@/src/db/profiles/profiles';
-import { exactAlarmsVisitedKey } from '@/src/db/reminders/reminders';
+import { exactAlarmsAllowedKey } from '@/src/db/reminders/reminders';
 import { dayOf, dayToText } from '@/src/domain/time/wall-clock';
 
 export const useNotifier = (): Notifier => notifierFor(useStore());
@@ -44,15 +44,15 @@ export function useNotificationTaps(): void {
 }
 
 /** Null except on Android 12 and later. */
-export function useExactAlarms(): { wasVisited: boolean; open(): void } | null {
+export function useExactAlarms(): { isAllowed: boolean; open(): void } | null {
   const store = useStore();
   const { showFailure } = useToast();
-  const wasVisited = useStoreValue(({ device }) => device.get(exactAlarmsVisitedKey));
+  const isAllowed = useStoreValue(({ device }) => device.get(exactAlarmsAllowedKey));
   const openSettings = exactAlarmSettings;
   if (!openSettings) return null;
   const open = (): void =>
     void openSettings()
-      .then(() => store.setDeviceValue(exactAlarmsVisitedKey, true))
+      .then((answer) => store.setDeviceValue(exactAlarmsAllowedKey, answer))
       .catch(showFailure);
-  return { wasVisited, open };
+  return { isAllowed, open };
 }

@@ -1,3 +1,8 @@
+import { usePills } from '@/hooks/medicines/use-pills';
+import { addPill } from '@/src/db/medicines/pills';
+import { looksLikeInsulin } from '@/src/domain/medicines/amounts';
+import { PILL_DEFAULTS } from '@/src/domain/medicines/pill-history';
+import { pillNamed } from '@/src/validators/medicines/pill-form';
 import { useState } from 'react';
 import type * as z from 'zod';
 
@@ -8,8 +13,7 @@ import { newId } from '@/services/ids';
 import { deviceZone } from '@/services/time-zone';
 import { bringBackIfDeleted } from '@/src/db/profiles/recovery';
 import { replaceRetest } from '@/src/db/reminders/reminders';
-import { DAILY } from '@/src/domain/reminders/recurrence';
-import { isRetest } from '@/src/domain/reminders/retest';
+import { DAILY, recurrenceOf } from '@/src/domain/reminders/recurrence';
 import { dayToText } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import type { Profile, Reminder } from '@/src/validators/records';
@@ -18,15 +22,17 @@ import { reminderFormSchema, type ReminderFormValues } from '@/src/validators/re
 
 import { useNotifier } from './use-notifier';
 
-/** Edits `existing`, or adds a reminder. */
+/** Edits `existing`, or adds a reminder. One of the type Medicine is stored as a pill. */
 export function useReminderForm(profile: Profile, existing?: Reminder): Form<ReminderFormValues> {
   const store = useStore();
   const notifier = useNotifier();
   const today = useToday();
   const [reminder] = useState(existing);
-  const retest = reminder && isRetest(reminder) ? reminder : undefined;
+  const retest = reminder?.retest ? reminder : undefined;
   const [id] = useState(() => (reminder && !retest ? reminder.id : newId()));
-  const schema = reminderFormSchema(Date.now, deviceZone);
+  const [pillId] = useState(newId);
+  const schema = reminderFormSchema(Date.now, deviceZone, reminder);
+  const pills = usePills(profile.id);
   const form = useForm<ReminderFormValues, z.output<typeof schema>>({
     initial: {
       ...recurrenceValues(reminder ?? DAILY),
@@ -35,15 +41,23 @@ export function useReminderForm(profile: Profile, existing?: Reminder): Form<Rem
       time: reminder?.time ?? '08:00',
       date: reminder?.date ?? dayToText(today),
       enabled: reminder?.enabled ?? true,
-      followUp: reminder?.followUp ?? false,
+      followUp: false,
     },
     schema,
     stored: reminder,
     together: [[...RECURRENCE_FIELDS, 'date']],
-    async save(fields, changes) {
+    async save({ followUp, ...fields }, { followUp: _followUp, ...changes }) {
       await bringBackIfDeleted(store, profile);
-      const edited = { ...fields, id, profileId: profile.id, pillId: null, deleted: false };
-      await (retest ? replaceRetest(store, retest, edited) : notifier.schedule(edited, changes));
+      const owned = { id, profileId: profile.id, deleted: false };
+      const { type, title: name, time, date, enabled: active } = fields;
+      if (type === 'medicine') {
+        const days = date === null ? recurrenceOf(fields) : { firstDate: date, lastDate: date };
+        const pill = { ...PILL_DEFAULTS, ...owned, ...days, id: pillId, name, times: [time], active, followUp };
+        const marks = { isInsulin: looksLikeInsulin(pill), isSecondEntry: pillNamed(name, pills) !== undefined };
+        await addPill(store, { ...pill, ...marks }, deviceZone, reminder?.id);
+      } else if (retest) await replaceRetest(store, retest, { ...fields, ...owned, type });
+      else if (reminder) await notifier.schedule(reminder, changes as Partial<Reminder>);
+      else await notifier.schedule({ ...fields, ...owned, type });
       if (fields.enabled) void notifier.askPermission();
     },
   });
@@ -52,7 +66,7 @@ export function useReminderForm(profile: Profile, existing?: Reminder): Form<Rem
     set(field, value) {
       form.set(field, value);
       if (field !== 'type') return;
-      const type = value as Reminder['type'];
+      const type = value as ReminderFormValues['type'];
       if (form.values.title === t(`reminders.usualTitle.${form.values.type}`))
         form.set('title', t(`reminders.usualTitle.${type}`));
       if (type === 'doctor' && !reminder && form.values.repeat === 'daily') form.set('repeat', 'once');

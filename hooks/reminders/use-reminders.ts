@@ -1,8 +1,10 @@
+import { setTimeRinging } from '@/src/db/medicines/pills';
+import type { Alarm } from '@/src/domain/reminders/alarms';
 import { useMemo } from 'react';
 
 import { useRecentDoses } from '@/hooks/medicines/use-doses';
 import { usePills } from '@/hooks/medicines/use-pills';
-import { useStoreValue } from '@/hooks/storage/use-store';
+import { useStore, useStoreValue } from '@/hooks/storage/use-store';
 import { useCurrentMinute } from '@/hooks/ui/use-clock';
 import { useToast } from '@/hooks/ui/use-toast';
 import { firstWeekday, format } from '@/services/locale';
@@ -26,14 +28,17 @@ export function useReminders(profileId: string): ListedReminder[] {
   const now = useCurrentMinute();
   return useMemo(
     () =>
-      listReminders(pills, {
-        reminders: stored.filter((reminder) => reminder.profileId === profileId),
-        delivered: new Map(Object.entries(notifications).filter(([, at]) => at <= now)),
-        answered: answeredKeys(doses ?? []),
-        zone: deviceZone,
-        snoozes,
-        now,
-      }),
+      listReminders(
+        pills,
+        stored.filter((reminder) => reminder.profileId === profileId),
+        {
+          delivered: new Map(Object.entries(notifications).filter(([, at]) => at <= now)),
+          answered: answeredKeys(doses ?? []),
+          zone: deviceZone,
+          snoozes,
+          now,
+        },
+      ),
     [stored, notifications, snoozes, doses, pills, profileId, now],
   );
 }
@@ -41,10 +46,14 @@ export function useReminders(profileId: string): ListedReminder[] {
 export const useStoredReminder = (id: string | undefined): Reminder | undefined =>
   useStoreValue((store) => (id === undefined ? undefined : store.reminders.get(id)));
 
-export function useReminderSwitch(): (reminder: Reminder, enabled: boolean) => void {
+export function useReminderSwitch(): (alarm: Alarm, enabled: boolean) => void {
+  const store = useStore();
   const notifier = useNotifier();
   const { showFailure } = useToast();
-  return (reminder, enabled) => void notifier.schedule({ ...reminder, enabled }, { enabled }).catch(showFailure);
+  return ({ id, type, time }, enabled) => {
+    const reminder = type === 'medicine' ? undefined : store.reminders.get(id);
+    (reminder ? notifier.schedule(reminder, { enabled }) : setTimeRinging(store, id, time, enabled)).catch(showFailure);
+  };
 }
 
 /** The days of the week, named and ordered for the device's locale. */

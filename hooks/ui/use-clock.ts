@@ -11,3 +11,5 @@ export const useToday = (): number =>
 /** The instant at which the current minute began. */
 export const useCurrentMinute = (): number =>
   useSyncExternalStore(onEachMinute, () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS);
+
+export const useWallNow = (): number => wallTimeAt(useCurrentMinute(), deviceZone);

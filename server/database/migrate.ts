@@ -4,6 +4,7 @@ import { createFirstTables } from './migrations/1-first-tables';
 import { addFilesAndQuota } from './migrations/2-files-and-quota';
 import { blankDeletions } from './migrations/3-blank-deletions';
 import { addMoreMedicines } from './migrations/4-more-medicines';
+import { addMedicineRecords } from './migrations/5-medicine-records';
 import type { Engine, MigratingDb } from './migrations/support';
 import type { Db } from './tables';
 
@@ -17,6 +18,7 @@ export async function migrate(db: Db, engine: Engine, afterFirstTables?: AfterFi
     '0002': { up: (tx) => addFilesAndQuota(tx, engine) },
     '0003': { up: blankDeletions },
     '0004': { up: addMoreMedicines },
+    '0005': { up: addMedicineRecords },
   };
   const provider = { getMigrations: async () => migrations };
   const { error } = await new Migrator({ db: db.withoutPlugins(), provider }).migrateToLatest();

@@ -3,12 +3,12 @@ import { loggedDays, readLogged } from '@/src/db/logs/logged';
 import type { Store } from '@/src/db/store';
 import { isFiltering, type LogFilter, matcherOf } from '@/src/domain/logs/filter';
 import { timelineOf, type TimelineRow } from '@/src/domain/logs/timeline';
-import { pillsTakenWith } from '@/src/domain/medicines/pill-labels';
+import { medicineById } from '@/src/db/medicines/medicines';
 import { dayOf, type DayRange } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import { entryName } from '@/src/i18n/entries/entry-text';
-import { pillText } from '@/src/i18n/phrases';
-import type { Profile, Reading } from '@/src/validators/records';
+import { pillTextsOf } from '@/src/i18n/medicines/dose-text';
+import type { Profile } from '@/src/validators/records';
 
 export interface Search extends LogFilter, Partial<DayRange> {}
 
@@ -26,17 +26,18 @@ const FRAME_MS = 16;
 
 const nextTask = (): Promise<void> => new Promise((resume) => setTimeout(resume));
 
-export const pillsTextOf = (store: Store, reading: Reading): string =>
-  pillsTakenWith(reading, (id) => store.pills.get(id))
-    .map(pillText)
-    .join(', ');
+export type PillsRow = Extract<TimelineRow, { kind: 'reading' | 'dose' }>;
+
+export const pillsTextOf = (store: Store, row: PillsRow): string =>
+  pillTextsOf(row, medicineById(store), format).join(', ');
 
 /** The words by which a row can be found. */
 function textOf(row: TimelineRow, store: Store, profile: Profile): string {
   if (row.kind === 'sensor') return '';
   if (row.kind === 'entry') return `${entryName(row.entry, profile.weightSystem, format)} ${row.entry.note}`;
+  if (row.kind === 'dose') return pillsTextOf(store, row);
   const { note, pillIds, weightKg } = row.reading;
-  const withPills = pillIds.length === 0 ? note : `${note} ${pillsTextOf(store, row.reading)}`;
+  const withPills = pillIds.length === 0 && !row.doses ? note : `${note} ${pillsTextOf(store, row)}`;
   return weightKg === null ? withPills : `${withPills} ${t('charts.series.weight')}`;
 }
 

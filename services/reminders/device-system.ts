@@ -1,26 +1,17 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import * as z from 'zod';
 
 import { t } from '@/src/i18n';
-import { dueItemSchema } from '@/src/validators/records';
 
-import type { NotificationEvent, NotificationSystem, ShownNotification } from './system';
+import { contentOf, respond } from './responses';
+import type { NotificationSystem } from './system';
 
 const CHANNEL = 'reminders';
-const CATEGORIES = { reminder: ['snooze'], medicine: ['taken', 'skip', 'snooze'] } as const;
-const EVENT_OF_BUTTON: Record<string, NotificationEvent['kind']> = {
-  taken: 'taken',
-  skip: 'skipped',
-  snooze: 'snoozed',
-};
-
-const dataSchema = z.object({ due: z.array(dueItemSchema) });
-
-const contentOf = ({ request }: Notifications.Notification): ShownNotification => ({
-  id: request.identifier,
-  due: dataSchema.safeParse(request.content.data).data?.due ?? [],
-});
+const CATEGORIES = {
+  reminder: ['snooze'],
+  medicine: ['taken', 'skip', 'snooze'],
+  medicineWithAmount: ['taken', 'skip', 'snooze'],
+} as const;
 
 /** The permission says nothing of a channel. Below the default importance, Android makes no sound. */
 async function isChannelSilent(): Promise<boolean> {
@@ -43,7 +34,9 @@ export const deviceSystem: NotificationSystem = {
   async permission() {
     const { granted, canAskAgain, ios } = await Notifications.getPermissionsAsync();
     if (granted || ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL)
-      return (await isChannelSilent()) ? 'silenced' : 'granted';
+      return ios?.allowsSound === false || ios?.allowsAlert === false || (await isChannelSilent())
+        ? 'silenced'
+        : 'granted';
     return canAskAgain ? 'undetermined' : 'denied';
   },
 
@@ -59,11 +52,14 @@ export const deviceSystem: NotificationSystem = {
       importance: Notifications.AndroidImportance.HIGH,
     });
     for (const [category, buttons] of Object.entries(CATEGORIES)) {
-      // With the app closed, only an action that opens it reaches a listener.
+      // A closed app on iOS hears only a button that opens it. Android runs a task, which cannot ask for a number.
       const actions = buttons.map((identifier) => ({
         identifier,
         buttonTitle: t(`reminders.button.${identifier}`),
-        options: { opensAppToForeground: true },
+        options: {
+          opensAppToForeground:
+            Platform.OS !== 'android' || (category === 'medicineWithAmount' && identifier === 'taken'),
+        },
       }));
       await Notifications.setNotificationCategoryAsync(category, actions);
     }
@@ -71,8 +67,8 @@ export const deviceSystem: NotificationSystem = {
 
   pendingIds: async () => (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
 
-  async arm({ id, at, title, body, due }) {
-    const isMedicine = due[0].type === 'medicine';
+  async arm({ id, at, title, body, due, isUrgent }) {
+    const forMedicine = due.some(({ asksAmount }) => asksAmount) ? 'medicineWithAmount' : 'medicine';
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: {
@@ -80,11 +76,20 @@ export const deviceSystem: NotificationSystem = {
         body,
         sound: true,
         data: { due },
-        categoryIdentifier: isMedicine ? 'medicine' : 'reminder',
+        categoryIdentifier: due[0].type === 'medicine' ? forMedicine : 'reminder',
         // Any lower level is held back by a Focus or the notification summary.
-        interruptionLevel: isMedicine ? 'timeSensitive' : 'active',
+        interruptionLevel: isUrgent ? 'timeSensitive' : 'active',
       },
       trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
+    });
+  },
+
+  async armRepeating({ id, everyMs, title, body }) {
+    const type = Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL;
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, sound: true, interruptionLevel: 'timeSensitive' },
+      trigger: { type, seconds: Math.ceil(everyMs / 1000), repeats: true, channelId: CHANNEL },
     });
   },
 
@@ -93,30 +98,15 @@ export const deviceSystem: NotificationSystem = {
   dismiss: (id) => Notifications.dismissNotificationAsync(id),
 
   listen(listener) {
-    let lastPress = '';
-    async function respond({ actionIdentifier, notification }: Notifications.NotificationResponse): Promise<void> {
-      const event = { kind: EVENT_OF_BUTTON[actionIdentifier] ?? 'tapped', ...contentOf(notification) };
-      // The response that launched the app can come both ways.
-      if (lastPress === event.kind + event.id) return;
-      lastPress = event.kind + event.id;
-      if (!(await listener(event))) {
-        lastPress = '';
-        return;
-      }
-      Notifications.clearLastNotificationResponse();
-      // Android leaves a notification up after one of its buttons is pressed.
-      await Notifications.dismissNotificationAsync(event.id).catch(() => undefined);
-    }
-
     const subscriptions = [
-      Notifications.addNotificationResponseReceivedListener((response) => void respond(response)),
+      Notifications.addNotificationResponseReceivedListener((response) => void respond(response, listener)),
       Notifications.addNotificationReceivedListener(
         (notification) => void listener({ kind: 'arrived', ...contentOf(notification) }),
       ),
     ];
     // Asked after listening, so that no press falls between the two.
     const launchedBy = Notifications.getLastNotificationResponse();
-    if (launchedBy) void respond(launchedBy);
+    if (launchedBy) void respond(launchedBy, listener);
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 };

@@ -1,14 +1,9 @@
 import { Platform } from 'react-native';
 
 import { createSignal } from '@/services/signal';
-import { deviceZone } from '@/services/time-zone';
 import { currentToast } from '@/services/ui/toasts';
-import { underCurrentProfile } from '@/src/db/medicines/doses';
-import { firingReminders } from '@/src/db/reminders/reminders';
+import { underCurrentOwner } from '@/src/db/medicines/answers';
 import type { Store } from '@/src/db/store';
-import { readNotificationId } from '@/src/domain/reminders/notification-ids';
-import { lastWallTime } from '@/src/domain/reminders/occurrences';
-import { wallTimeAt } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import type { DueItem } from '@/src/validators/records';
 
@@ -16,18 +11,10 @@ import { answerDue, snoozeDue } from './answers';
 import { notifierFor } from './device-notifier';
 import { deviceSystem } from './device-system';
 import type { NotificationEvent } from './system';
-import { dueItemOf, dueText } from './wording';
+import { dueText } from './wording';
 
 /** What a tapped notification was for, until a screen has opened for it. */
 export const tappedItem = createSignal<DueItem | null>(null);
-
-/** A notification that 0.2.0 scheduled carries nothing but its reminder's id. */
-function dueOf(store: Store, { id, due }: NotificationEvent): DueItem[] {
-  if (due.length > 0) return due;
-  const reminder = firingReminders(store).find((each) => each.id === readNotificationId(id).ownerId);
-  if (!reminder) return [];
-  return [dueItemOf(store, { reminder, wallTime: lastWallTime(reminder, wallTimeAt(store.now(), deviceZone)) })];
-}
 
 /** A browser's notification has no buttons. Medicines have theirs on Logs, and need a toast only if nothing showed. */
 async function offerInPage(store: Store, id: string, due: DueItem[]): Promise<void> {
@@ -43,7 +30,7 @@ async function offerInPage(store: Store, id: string, due: DueItem[]): Promise<vo
 /** Resolves to false when an answer or a snooze could not be stored. */
 export async function handleNotificationEvent(store: Store, event: NotificationEvent): Promise<boolean> {
   const { kind, id } = event;
-  const due = dueOf(store, event).flatMap((item) => underCurrentProfile(store, item));
+  const due = event.due.flatMap((item) => underCurrentOwner(store, item));
   void notifierFor(store).refill();
   if (due.length === 0) return true;
   if (kind === 'taken' || kind === 'skipped') return answerDue(store, due, kind);

@@ -1,1 +1,1 @@
-export const exactAlarmSettings: (() => Promise<unknown>) | null = null;
+export const exactAlarmSettings: (() => Promise<boolean>) | null = null;

@@ -1,13 +1,14 @@
 import { createSignal } from '@/services/signal';
-import { type AnswerableDose, answerDoses, type DoseChange } from '@/src/db/medicines/doses';
-import { addSnoozes, deleteReminders, saveReminder } from '@/src/db/reminders/reminders';
+import { type AnswerableDose, answerDoses, type DoseWrite, stillOpen } from '@/src/db/medicines/answers';
+import { addSnoozes, deleteReminders, saveReminder, snoozedAlarm } from '@/src/db/reminders/reminders';
 import { sharingRuns } from '@/src/domain/one-at-a-time';
 import { SNOOZE_MS } from '@/src/domain/reminders/occurrences';
+import { wallTimeAt } from '@/src/domain/time/wall-clock';
 import type { Dose, DueItem, Reminder, Unstamped } from '@/src/validators/records';
 
 import { readAnswered, refill, type ScheduleStatus, type NotifierDependencies } from './refill';
 
-/** Keeps the device's notifications in step with the stored reminders. */
+/** Keeps the device's notifications in step with the stored pills and reminders. */
 export class Notifier {
   /** Null until the first refill ends. */
   readonly status = createSignal<ScheduleStatus | null>(null);
@@ -18,31 +19,33 @@ export class Notifier {
 
   /** Stores a new or changed reminder and schedules it. */
   async schedule(reminder: Unstamped<Reminder>, changes?: Partial<Reminder>): Promise<void> {
-    await saveReminder(this.dependencies.store, reminder, this.dependencies.zone, changes);
+    await saveReminder(this.dependencies.store, reminder, changes);
     await this.refill();
   }
 
   /** Deletes these reminders and their notifications. */
   async cancel(ids: readonly string[]): Promise<void> {
-    await deleteReminders(this.dependencies.store, ids, this.dependencies.zone);
+    await deleteReminders(this.dependencies.store, ids);
     await this.refill();
   }
 
-  async snooze(due: readonly DueItem[]): Promise<void> {
-    const { store } = this.dependencies;
+  /** Resolves to whether anything will ring again. */
+  async snooze(due: readonly DueItem[]): Promise<boolean> {
+    const { store, zone } = this.dependencies;
     const at = store.now() + SNOOZE_MS;
-    await addSnoozes(
-      store,
-      due.map(({ sourceId, wallTime }) => ({ sourceId, wallTime, at })),
-    );
+    const snoozes = (await stillOpen(store, due))
+      .filter(({ sourceId }) => snoozedAlarm(store, sourceId, wallTimeAt(store.now(), zone)))
+      .map(({ sourceId, wallTime }) => ({ sourceId, wallTime, at }));
+    await addSnoozes(store, snoozes);
     await this.refill();
+    return snoozes.length > 0;
   }
 
   /** Records the doses, and withdraws their notifications. */
-  async answer(due: readonly AnswerableDose[], answer: Dose['answer']): Promise<DoseChange[]> {
-    const changes = await answerDoses(this.dependencies.store, due, answer, this.dependencies.zone);
+  async answer(due: readonly AnswerableDose[], answer: Dose['answer']): Promise<DoseWrite[]> {
+    const writes = await answerDoses(this.dependencies.store, due, answer, this.dependencies.zone);
     void this.refill();
-    return changes;
+    return writes;
   }
 
   /** Never rejects: a failure shows in `status`. Calls made during a refill share one more run after it. */

@@ -1,12 +1,16 @@
 import { readDoses } from '@/src/db/medicines/doses';
-import { firingReminders, notificationIdsKey, snoozesKey } from '@/src/db/reminders/reminders';
+import { medicineById } from '@/src/db/medicines/medicines';
+import { firingAlarms, notificationIdsKey, recentSnoozes, snoozedAlarm } from '@/src/db/reminders/reminders';
 import type { Store } from '@/src/db/store';
-import { answeredKeys, doseKey } from '@/src/domain/medicines/doses';
+import { ANSWER_REACH_DAYS, answeredKeys, doseKey } from '@/src/domain/medicines/doses';
+import { labelAt } from '@/src/domain/medicines/medicine';
 import { MAX_PENDING, nextOccurrences, type Plan } from '@/src/domain/reminders/occurrences';
 import { DAY_MS, dayOf, MINUTE_MS, wallTimeAt, type Zone } from '@/src/domain/time/wall-clock';
 import type { Formatter } from '@/src/i18n/formatter';
+import type { DueItem } from '@/src/validators/records';
 
-import type { NotificationSystem, Permission } from './system';
+import { isRunOutId, runOutNotices } from './run-out';
+import type { NotificationSystem, Permission, ShownNotification } from './system';
 import { notificationFor } from './wording';
 
 export interface NotifierDependencies {
@@ -38,15 +42,47 @@ const succeeds = (call: Promise<unknown>): Promise<boolean> =>
 /** The doses that can have both an answer and a notification. Null when they cannot be read. */
 export function readAnswered({ store, zone }: NotifierDependencies): Promise<Set<string> | null> {
   const today = dayOf(wallTimeAt(store.now(), zone));
-  const snoozedDays = store.device.get(snoozesKey).map(({ wallTime }) => (wallTime === null ? today : dayOf(wallTime)));
-  const range = { firstDay: Math.min(today - 1, ...snoozedDays), lastDay: today + 1 };
-  return readDoses(store, range, zone).then(answeredKeys, () => null);
+  const around = { firstDay: today - 1, lastDay: today + ANSWER_REACH_DAYS };
+  const earlier = new Set(
+    recentSnoozes(store)
+      .map(({ wallTime }) => dayOf(wallTime))
+      .filter((day) => day < around.firstDay),
+  );
+  const ranges = [around, ...[...earlier].map((day) => ({ firstDay: day, lastDay: day }))];
+  return Promise.all(ranges.map((range) => readDoses(store, range))).then(
+    (lists) => answeredKeys(lists.flat()),
+    () => null,
+  );
 }
 
-async function dismissAnswered(system: NotificationSystem, answered: ReadonlySet<string>): Promise<void> {
-  for (const { id, due } of await system.shown()) {
-    if (due.length > 0 && due.every((item) => answered.has(doseKey(item)))) await system.dismiss(id);
-  }
+/** Takes down what no longer holds, and gives the ids of those that named an amount which has been changed since. */
+async function dismissOutdated(
+  { store, system }: NotifierDependencies,
+  answered: ReadonlySet<string> | null,
+): Promise<string[]> {
+  const isOpen = (item: DueItem): boolean => !answered?.has(doseKey(item));
+  const hasChanged = (item: DueItem): boolean => {
+    const medicine = item.type === 'medicine' && medicineById(store)(item.sourceId);
+    return medicine ? isOpen(item) && labelAt(medicine, item.wallTime).dose !== item.dose : false;
+  };
+  const isOutdated = ({ id, due }: ShownNotification): boolean =>
+    isRunOutId(id) || due.some(hasChanged) || (due.length > 0 && !due.some(isOpen));
+  const outdated = (await system.shown()).filter(isOutdated);
+  for (const { id } of outdated) await system.dismiss(id);
+  return outdated.filter(({ due }) => due.some(hasChanged)).map(({ id }) => id);
+}
+
+/** Resolves to whether each call succeeded. */
+async function setRunOut(
+  { store, system }: NotifierDependencies,
+  heldIds: readonly string[],
+  lastAt?: number,
+): Promise<boolean[]> {
+  const notices = lastAt !== undefined && system.armRepeating ? runOutNotices(lastAt, store.now()) : [];
+  const outcomes = [];
+  for (const id of notices.length > 0 ? [] : heldIds) outcomes.push(await succeeds(system.disarm(id)));
+  for (const notice of notices) outcomes.push(await succeeds(system.armRepeating!(notice)));
+  return outcomes;
 }
 
 function remember(store: Store, setFor: ReadonlyMap<string, number>): Promise<boolean> {
@@ -67,17 +103,21 @@ export async function refill(
 ): Promise<ScheduleStatus> {
   const { store, system, zone } = dependencies;
   const permission = await system.permission();
-  const pendingIds = await system.pendingIds();
+  // One that stays on the screen does no harm: its buttons leave an answered dose alone.
+  const toShowAgain = await dismissOutdated(dependencies, answered).catch(() => []);
+  const allPendingIds = await system.pendingIds();
+  const pendingIds = allPendingIds.filter((id) => !isRunOutId(id));
   const now = store.now();
   const known = store.device.get(notificationIdsKey);
-  const waiting = new Map(pendingIds.map((id) => [id, known[id] ?? now]));
+  const wallNow = wallTimeAt(now, zone);
+  const waiting = new Map([...pendingIds, ...toShowAgain].map((id) => [id, known[id] ?? now]));
   const delivered = new Map(
     Object.entries(known).filter(([id, at]) => !waiting.has(id) && at <= now && at > now - REMEMBER_MS),
   );
 
   const plan = nextOccurrences({
-    reminders: firingReminders(store),
-    snoozes: store.device.get(snoozesKey),
+    alarms: firingAlarms(store, wallNow),
+    snoozes: recentSnoozes(store).map((each) => ({ ...each, alarm: snoozedAlarm(store, each.sourceId, wallNow) })),
     // Unreadable answers must not silence the reminders.
     answered: answered ?? undefined,
     delivered,
@@ -92,7 +132,7 @@ export async function refill(
   const earliest = wanted.map(({ id, at }) => [id, Math.min(at, waiting.get(id) ?? at)] as const);
   const outcomes = [await remember(store, new Map([...delivered, ...waiting, ...earliest]))];
 
-  const held = new Map(waiting);
+  const held = new Map([...waiting].filter(([id]) => pendingIds.includes(id)));
   for (const id of pendingIds.filter((pendingId) => !wanted.some((occurrence) => occurrence.id === pendingId))) {
     const isGone = await succeeds(system.disarm(id));
     if (isGone) held.delete(id);
@@ -104,7 +144,7 @@ export async function refill(
   for (const [index, occurrence] of wanted.entries()) {
     const { id, at } = occurrence;
     const soonest = store.now() + MIN_LEAD_MS;
-    const setFor = id in known ? waiting.get(id) : undefined;
+    const setFor = id in known ? held.get(id) : undefined;
     const isFiringNow = setFor !== undefined && at <= soonest && setFor <= soonest && setFor > now - MINUTE_MS;
     if (isFiringNow || (!held.has(id) && held.size >= MAX_PENDING)) continue;
     const isLastCall = plan.hasMore && index >= wanted.length - LAST_CALLS;
@@ -114,8 +154,8 @@ export async function refill(
     outcomes.push(isArmed);
   }
   outcomes.push(await remember(store, new Map([...delivered, ...held])));
-  // One that stays on the screen does no harm: its buttons leave an answered dose alone.
-  if (answered?.size) await succeeds(dismissAnswered(system, answered));
+  const lastAt = plan.hasMore ? wanted.at(-1)?.at : undefined;
+  outcomes.push(...(await setRunOut(dependencies, allPendingIds.filter(isRunOutId), lastAt)));
 
   return {
     permission,

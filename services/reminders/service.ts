@@ -2,7 +2,8 @@ import { AppState } from 'react-native';
 
 import { onEachMinute } from '@/services/clock';
 import { deviceZone } from '@/services/time-zone';
-import { noteFirstRun } from '@/src/db/medicines/dose-log-start';
+import { allMedicines } from '@/src/db/medicines/medicines';
+import { shownProfilesKey } from '@/src/db/profiles/shown-profiles';
 import type { Store } from '@/src/db/store';
 import type { Records } from '@/src/validators/records';
 
@@ -14,11 +15,15 @@ import { handleNotificationEvent } from './events';
 export function startReminders(store: Store): () => void {
   const refill = (): void => void notifierFor(store).refill();
   let offset = deviceZone(Date.now());
+  let shown = store.device.get(shownProfilesKey);
 
-  function refillIfAffected({ profiles, pills, reminders, doses, readings }: Records): void {
-    // A reading's ticks answer doses, and an edited or deleted one no longer says whether it had any.
-    const mayHaveTicks = readings.length > 0 && store.pills.live.some(({ times }) => times.length > 0);
-    if (profiles.length + pills.length + reminders.length + doses.length > 0) refill();
+  function refillIfAffected({ profiles, pills, pillChanges, reminders, doses, readings }: Records): void {
+    const shownBefore = shown;
+    shown = store.device.get(shownProfilesKey);
+    // A tick goes with its reading, and a deleted one no longer says whether it had any.
+    const mayHaveTicks = readings.length > 0 && allMedicines(store).length > 0;
+    if (shown !== shownBefore || [profiles, pills, pillChanges, reminders, doses].some(({ length }) => length > 0))
+      refill();
     else if (mayHaveTicks) void notifierFor(store).refillIfAnswersChanged();
   }
 
@@ -38,8 +43,6 @@ export function startReminders(store: Store): () => void {
     deviceSystem.listen((event) => handleNotificationEvent(store, event)),
     onEachMinute(refillIfUnsettled),
   ];
-  // After a failure, the next launch notes it.
-  noteFirstRun(store).catch(() => undefined);
   refill();
   return () => stops.forEach((stop) => stop());
 }

@@ -1,6 +1,6 @@
 import type { DueItem } from '@/src/validators/records';
 
-/** `silenced`: allowed, but the user has switched the app's Android channel off or to silent. */
+/** `silenced`: allowed, but the user has switched off its sound or its alerts. */
 export type Permission = 'granted' | 'silenced' | 'undetermined' | 'denied';
 
 /** A notification carries what it names, so that an answer records what the person read. */
@@ -11,6 +11,15 @@ export interface ShownNotification {
 
 export interface PlannedNotification extends ShownNotification {
   at: number;
+  title: string;
+  body: string;
+  /** It should pass a Focus. */
+  isUrgent?: boolean;
+}
+
+export interface RepeatingNotice {
+  id: string;
+  everyMs: number;
   title: string;
   body: string;
 }
@@ -29,6 +38,8 @@ export interface NotificationSystem {
   pendingIds(): Promise<string[]>;
   /** Replaces a pending notification with the same id. */
   arm(notification: PlannedNotification): Promise<void>;
+  /** Only where notifications outlive the app. */
+  armRepeating?(notice: RepeatingNotice): Promise<void>;
   disarm(id: string): Promise<void>;
   /** Shown and not yet dismissed. */
   shown(): Promise<ShownNotification[]>;

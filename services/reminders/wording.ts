@@ -1,6 +1,8 @@
+import { medicineById } from '@/src/db/medicines/medicines';
+import { shownProfiles } from '@/src/db/profiles/shown-profiles';
 import type { Store } from '@/src/db/store';
-import { sourceIdOf } from '@/src/domain/reminders/notification-ids';
-import type { DueReminder, Occurrence } from '@/src/domain/reminders/occurrences';
+import { dueItemAt } from '@/src/domain/medicines/timetable';
+import type { DueAlarm, Occurrence } from '@/src/domain/reminders/occurrences';
 import { minuteOfDay } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
@@ -9,15 +11,24 @@ import type { DueItem } from '@/src/validators/records';
 
 import type { PlannedNotification } from './system';
 
-export function dueItemOf(store: Store, { reminder, wallTime }: DueReminder): DueItem {
-  const { profileId, type, title: name, pillId } = reminder;
-  const dose = (pillId !== null && store.pills.get(pillId)?.dose) || '';
-  return { sourceId: sourceIdOf(reminder), profileId, type, name, dose, wallTime };
+function dueItemOf(store: Store, { alarm, wallTime }: DueAlarm): DueItem {
+  const { id: sourceId, profileId, type, title, retest } = alarm;
+  const medicine = type === 'medicine' && medicineById(store)(sourceId);
+  if (medicine) return dueItemAt(medicine, wallTime);
+  return {
+    sourceId,
+    profileId,
+    type,
+    name: retest ? t(`reminders.retest.title.${retest.reason}`) : title,
+    dose: '',
+    wallTime,
+  };
 }
 
-/** Names the person, when there are several. */
+/** Names the person, when the device shows several. */
 export function forPerson(store: Store, profileId: string, subject: string): string {
-  const person = store.profiles.live.length > 1 ? store.profiles.get(profileId) : undefined;
+  const shown = shownProfiles(store);
+  const person = shown.length > 1 || shown[0]?.id !== profileId ? store.profiles.get(profileId) : undefined;
   return person ? t('reminders.forPerson', { name: person.name, subject }) : subject;
 }
 
@@ -29,17 +40,18 @@ export function dueText(store: Store, due: readonly DueItem[]): string {
 }
 
 export function notificationFor(
-  { id, kind, at, due: reminders }: Occurrence,
+  { id, kind, at, due: alarms }: Occurrence,
   isLastCall: boolean,
   { store, format }: { store: Store; format: Formatter },
 ): PlannedNotification {
-  const due = reminders.map((each) => dueItemOf(store, each)).sort((a, b) => a.name.localeCompare(b.name));
+  const due = alarms.map((each) => dueItemOf(store, each)).sort((a, b) => a.name.localeCompare(b.name));
   const subject = due.length === 1 ? due[0].name : t('reminders.medicines', { count: due.length });
   const wasDue = kind !== 'onTime' && t('reminders.wasDue', { time: format.time(minuteOfDay(due[0].wallTime)) });
   return {
     id,
     at,
     due,
+    isUrgent: alarms.some(({ alarm }) => alarm.type === 'medicine' || alarm.retest?.reason === 'low'),
     title: kind === 'followUp' ? t('reminders.followUpTitle', { subject }) : subject,
     body: [dueText(store, due), wasDue, isLastCall && t('reminders.lastCall')].filter(Boolean).join('\n'),
   };

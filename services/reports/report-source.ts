@@ -4,7 +4,8 @@ import { readLogged } from '@/src/db/logs/logged';
 import { readDosesOf } from '@/src/db/medicines/doses';
 import type { Store } from '@/src/db/store';
 import { dueBy } from '@/src/domain/medicines/doses';
-import type { PillById } from '@/src/domain/medicines/pill-labels';
+import { stateAt } from '@/src/domain/medicines/medicine';
+import { medicineById, medicinesOf } from '@/src/db/medicines/medicines';
 import { hasEnded } from '@/src/domain/reminders/recurrence';
 import { dayOf, wallTimeAt } from '@/src/domain/time/wall-clock';
 import type { ReportSource } from '@/src/reports/report';
@@ -17,13 +18,13 @@ const LAB_RESULTS_SHOWN = 2;
 export async function readReportSource(store: Store, profile: Profile, options: ReportOptions): Promise<ReportSource> {
   const { range, grouping, isSummaryOnly } = options;
   const logged = await readLogged(store, profile.id, range);
-  const pillById: PillById = (id) => store.pills.get(id);
+  const pillById = medicineById(store);
   const wallNow = wallTimeAt(store.now(), deviceZone);
   const soFar = { ...range, lastDay: Math.min(range.lastDay, dayOf(wallNow)) };
-  const doses = dueBy(await readDosesOf(store, profile.id, soFar, deviceZone), wallNow);
-  const medicines = store.pills.live
-    .filter((pill) => pill.profileId === profile.id && pill.active && !hasEnded(pill, dayOf(wallNow)))
-    .sort((a, b) => a.name.localeCompare(b.name));
+  const doses = dueBy(await readDosesOf(store, profile.id, soFar), wallNow);
+  const medicines = medicinesOf(store, profile.id)
+    .map((medicine) => stateAt(medicine, wallNow + 1))
+    .filter((pill) => !pill.deleted && pill.active && !hasEnded(pill, dayOf(wallNow)));
   const labResults = await lastLabResults(store, profile.id, range.lastDay, LAB_RESULTS_SHOWN);
   return { ...logged, profile, range, grouping, isSummaryOnly, labResults, medicines, doses, pillById };
 }

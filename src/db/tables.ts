@@ -15,6 +15,7 @@ type TableOfEachKind = { readonly [Kind in RecordKind]: Table<RecordOf<Kind>> };
 export class Tables implements TableOfEachKind {
   readonly profiles: SmallTable<RecordOf<'profiles'>>;
   readonly pills: SmallTable<RecordOf<'pills'>>;
+  readonly pillChanges: SmallTable<RecordOf<'pillChanges'>>;
   readonly reminders: SmallTable<RecordOf<'reminders'>>;
   readonly readings: DayTable<RecordOf<'readings'>>;
   readonly doses: DayTable<RecordOf<'doses'>>;
@@ -28,6 +29,7 @@ export class Tables implements TableOfEachKind {
     this.device = new DeviceValues(disk);
     this.profiles = this.smallTable('profiles');
     this.pills = this.smallTable('pills');
+    this.pillChanges = this.smallTable('pillChanges');
     this.reminders = this.smallTable('reminders');
     this.readings = this.dayTable('readings');
     this.doses = this.dayTable('doses');

@@ -1,4 +1,4 @@
-import { pillsTakenWith } from '@/src/domain/medicines/pill-labels';
+import { insulinTotalText, pillTextsOf, takenText } from '@/src/i18n/medicines/dose-text';
 import { bandOf } from '@/src/domain/readings/bands';
 import { weightScales } from '@/src/domain/readings/units';
 import { dayOf, minuteOfDay } from '@/src/domain/time/wall-clock';
@@ -6,7 +6,7 @@ import { t } from '@/src/i18n';
 import { a1cText } from '@/src/i18n/entries/entry-text';
 import type { Formatter } from '@/src/i18n/formatter';
 import { glucoseText } from '@/src/i18n/glucose-text';
-import { pillText, readingCountText } from '@/src/i18n/phrases';
+import { readingCountText } from '@/src/i18n/phrases';
 
 import { type Markup, markup } from './markup';
 import { type Report } from './report';
@@ -39,9 +39,13 @@ function cellReader({ profile, pillById }: Report, format: Formatter): (row: Log
           period: t(`readings.period.${reading.period}`),
           glucose: markup`<td class="glucose ${band}">${glucoseText(reading, profile.glucoseUnit, format)}${flags[band]}</td>`,
           weightKg: reading.weightKg,
-          pills: pillsTakenWith(reading, pillById).map(pillText).join('\n'),
+          pills: pillTextsOf(row, pillById, format).join('\n'),
           note: reading.note,
         };
+      }
+      case 'doseDay': {
+        const lines = row.doses.map((dose) => `${format.time(minuteOfDay(dose.wallTime))} ${takenText(dose, format)}`);
+        return { pills: lines.join('\n'), note: row.total ? insulinTotalText(row.total, format) : '' };
       }
       case 'entry': {
         const { a1c, weightKg, note } = row.entry;
@@ -64,8 +68,9 @@ function rowWriter(report: Report, format: Formatter): (row: LogRow, previous?: 
       previous && dayOf(previous.wallTime) === day
         ? markup`<tr><td class="date again">${date}</td>`
         : markup`<tr class="day"><td class="date">${date}</td>`;
+    const time = row.kind === 'doseDay' ? '' : format.time(minuteOfDay(row.wallTime));
     const periodCell = report.grouping === 'date' ? markup`<td class="period">${period}</td>` : '';
-    const html = markup`${start}<td class="time">${format.time(minuteOfDay(row.wallTime))}</td>${periodCell}\
+    const html = markup`${start}<td class="time">${time}</td>${periodCell}\
 ${glucose}<td class="weight">${weightKg ? format.quantity(weightKg, weightScale) : ''}</td>\
 <td class="pills" dir="auto">${pills}</td><td class="note" dir="auto">${note}</td></tr>\n`;
     return { html, freeText: `${pills}\n${note}` };

@@ -4,9 +4,10 @@ import { endsOf } from '@/src/domain/charts/comparison';
 import type { A1c } from '@/src/domain/entries/a1c';
 import { type Logged, timelineOf, type TimelineRow } from '@/src/domain/logs/timeline';
 import type { DoseStatus } from '@/src/domain/medicines/doses';
+import type { Medicine } from '@/src/domain/medicines/medicine';
 import type { PillById } from '@/src/domain/medicines/pill-labels';
 import { type DayRange, dayOfMoment, type Moment } from '@/src/domain/time/wall-clock';
-import type { Pill, Profile } from '@/src/validators/records';
+import type { Profile } from '@/src/validators/records';
 import type { ReportOptions } from '@/src/validators/reports/report-form';
 
 /**
@@ -20,7 +21,7 @@ const MAX_DAYS_AS_POINTS = 93;
 export interface ReportSource extends Pick<ReportOptions, 'range' | 'grouping' | 'isSummaryOnly'>, Logged {
   profile: Profile;
   /** The pills that the person takes now. */
-  medicines: readonly Pill[];
+  medicines: readonly Medicine[];
   /** The range's doses that have been due so far, in time order. */
   doses: readonly DoseStatus[];
   pillById: PillById;

@@ -5,10 +5,11 @@ import { dayOf, firstDayOfMonth, monthOf } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 
+import { type DoseDay, doseDays } from './dose-days';
 import { type Report } from './report';
 
 /** A sensor's days have a table of their own. */
-export type LogRow = Exclude<TimelineRow, { kind: 'sensor' }>;
+export type LogRow = Exclude<TimelineRow, { kind: 'sensor' | 'dose' }> | DoseDay;
 
 export interface Section {
   title: string;
@@ -40,6 +41,8 @@ function monthSections(rows: readonly LogRow[], format: Formatter): Section[] {
 
 /** One for each month, or each period, that has rows. */
 export function sectionsOf({ grouping, timeline }: Report, format: Formatter): Section[] {
-  const rows = timeline.filter((row) => row.kind !== 'sensor');
+  const rows = [...timeline.filter((row) => row.kind !== 'sensor' && row.kind !== 'dose'), ...doseDays(timeline)].sort(
+    (a, b) => a.wallTime - b.wallTime,
+  );
   return grouping === 'period' ? periodSections(rows) : monthSections(rows, format);
 }

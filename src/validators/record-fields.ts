@@ -4,6 +4,8 @@ import { storedLimits, weightScales } from '@/src/domain/readings/units';
 import { DAY_MS } from '@/src/domain/time/wall-clock';
 
 export const MAX_NOTE_LENGTH = 500;
+/** Stands where a deleted record's schema requires text. */
+export const NO_NAME = '-';
 /** A day's margin keeps the wall-clock day from going negative in any zone. */
 export const EARLIEST_TAKEN_AT = DAY_MS;
 const LATEST_INSTANT = Date.UTC(9999, 0, 1);

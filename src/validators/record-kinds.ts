@@ -1,15 +1,15 @@
-import { PILL_DEFAULTS } from '@/src/domain/medicines/pill-history';
 import { DEFAULT_TARGETS } from '@/src/domain/readings/bands';
 import { PERIODS, SERIES } from '@/src/domain/readings/periods';
 import { folded } from '@/src/domain/profiles/namesakes';
 import { glucoseScales, shownValue } from '@/src/domain/readings/units';
 import { DAILY } from '@/src/domain/reminders/recurrence';
-import { DAY_MS, dayOf, dayOfMoment, MINUTE_MS, wallTimeOf } from '@/src/domain/time/wall-clock';
+import { DAY_MS, dayOfMoment, MINUTE_MS, wallTimeOf } from '@/src/domain/time/wall-clock';
 
 import { entryKind } from './entries/entry-kind';
 import { AS_IS, type KindRules } from './kind-rules';
+import { doseKind, pillChangeKind, pillKind } from './medicines/kinds';
+import { NO_NAME } from './record-fields';
 import {
-  DOSE_ANSWERS,
   EARLIEST_TAKEN_AT,
   type Reading,
   READING_SOURCES,
@@ -18,8 +18,6 @@ import {
   recordSchemas,
 } from './records';
 
-/** Stands where a deleted record's schema requires text. */
-const NO_NAME = '-';
 const LOWEST_MGDL = 20;
 
 /** Release 0.2.0 kept a joined weight in the sample id, as "weight:72.5". */
@@ -49,16 +47,8 @@ export const recordKinds: { [Kind in RecordKind]: KindRules<RecordOf<Kind>> } = 
       quiet: ['createdAt', 'revivedAt', 'mergedInto'],
     },
   },
-  pills: {
-    schema: recordSchemas.pills,
-    sinceVersion: 1,
-    blank: ({ profileId }) => ({ ...PILL_DEFAULTS, profileId, name: NO_NAME, active: false }),
-    keptWhenDeleted: ['name', 'dose', 'formerLabels', 'formerSchedules'],
-    merging: {
-      together: [['repeatDays', 'interval', 'firstDate', 'lastDate']],
-      quiet: ['labelRef', 'formerLabels', 'formerSchedules'],
-    },
-  },
+  pills: pillKind,
+  pillChanges: pillChangeKind,
   reminders: {
     schema: recordSchemas.reminders,
     sinceVersion: 1,
@@ -71,13 +61,10 @@ export const recordKinds: { [Kind in RecordKind]: KindRules<RecordOf<Kind>> } = 
       repeatDays: [],
       date: null,
       enabled: false,
-      followUp: false,
-      pillId: null,
     }),
-    keptWhenDeleted: ['history'],
-    merging: { together: [['repeatDays', 'interval', 'firstDate', 'lastDate', 'date']], quiet: ['pillId', 'history'] },
+    merging: { together: [['repeatDays', 'interval', 'firstDate', 'lastDate', 'date']], quiet: ['retest'] },
     twins: {
-      keyOf: ({ type, title, time, pillId }) => (pillId ? null : `${type} ${time} ${folded(title)}`),
+      keyOf: ({ type, title, time }) => `${type} ${time} ${folded(title)}`,
       compared: ['title'],
     },
   },
@@ -105,7 +92,6 @@ export const recordKinds: { [Kind in RecordKind]: KindRules<RecordOf<Kind>> } = 
         ['takenAt', 'utcOffsetMinutes'],
         ['glucoseMgdl', 'offScale'],
         ['weightKg', 'joinedWeightKg'],
-        ['pillIds', 'pillLabels'],
       ],
       quiet: ['source', 'healthSampleId'],
     },
@@ -131,45 +117,12 @@ export const recordKinds: { [Kind in RecordKind]: KindRules<RecordOf<Kind>> } = 
         deletedVersion: AS_IS,
         offScale: AS_IS,
         joinedWeightKg: AS_IS,
-        pillLabels: AS_IS,
         automatic: AS_IS,
         edits: AS_IS,
       },
     },
   },
-  doses: {
-    schema: recordSchemas.doses,
-    sinceVersion: 2,
-    blank: ({ profileId, dueWallTime }) => ({
-      profileId,
-      sourceId: profileId,
-      name: NO_NAME,
-      dose: '',
-      dueWallTime: dayOf(dueWallTime) * DAY_MS,
-      answer: 'skipped',
-      answeredAt: 0,
-    }),
-    merging: {
-      together: [['answer', 'name', 'dose']],
-      quiet: ['sourceId', 'dueWallTime', 'answeredAt'],
-      rank: ({ answer }) => (answer === 'taken' ? 1 : 0),
-      hasDerivedIds: true,
-    },
-    paging: {
-      wallTimeOf: ({ dueWallTime }) => dueWallTime,
-      columns: {
-        sourceId: AS_IS,
-        name: AS_IS,
-        dose: AS_IS,
-        dueWallTime: AS_IS,
-        answer: DOSE_ANSWERS,
-        answeredAt: AS_IS,
-        deletedVersion: AS_IS,
-        automatic: AS_IS,
-        edits: AS_IS,
-      },
-    },
-  },
+  doses: doseKind,
   entries: entryKind,
 };
 

@@ -1,3 +1,4 @@
+import { DeviceChoice } from '@/components/profiles/DeviceChoice';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -18,6 +19,7 @@ export default function ProfilesRoute(): ReactNode {
       <Card flush>
         <ProfileChoices onEdit={(id) => router.navigate({ pathname: '/profiles/edit', params: { id } })} />
       </Card>
+      <DeviceChoice />
     </Screen>
   );
 }

@@ -1,5 +1,7 @@
 import { type Kysely, sql } from 'kysely';
 
+import { ROW_OVERHEAD_BYTES } from '../tables';
+
 export type Engine = 'sqlite' | 'postgres';
 
 /** A migration knows the tables of its own time, by their names in SQL. */
@@ -21,4 +23,12 @@ export async function addMedicines(db: MigratingDb, names: string): Promise<void
     .values(names.split(/,\s+/).map((name) => ({ key: name.toLowerCase(), name })))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+}
+
+/** Counts each account's records afresh, for the quota. */
+export async function countRecordBytes(db: MigratingDb): Promise<void> {
+  await sql`
+    update accounts set record_bytes = (
+      select coalesce(sum(octet_length(body) + ${sql.lit(ROW_OVERHEAD_BYTES)}), 0) from records where account_id = accounts.id
+    )`.execute(db);
 }

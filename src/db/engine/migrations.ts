@@ -6,7 +6,7 @@ const FORMAT_KEY = 'format';
 const SCHEMA_KEY = 'schema';
 
 /** Gives the writes that take stored data one version up. It must be safe to repeat on what it has written. */
-export type Migration = (disk: Disk) => Promise<Batch>;
+export type Migration = (disk: Disk, now: number) => Promise<Batch>;
 
 export interface Format {
   /** The first takes version 1 to 2, the next 2 to 3. */
@@ -18,7 +18,11 @@ export interface Format {
 }
 
 /** Each step is written together with its version number, so an interrupted upgrade resumes where it stopped. */
-export async function bringUpToDate(disk: Disk, { migrations, versionByKeys, schemaVersion }: Format): Promise<void> {
+export async function bringUpToDate(
+  disk: Disk,
+  { migrations, versionByKeys, schemaVersion }: Format,
+  now: number,
+): Promise<void> {
   const latest = migrations.length + 1;
   const schemaKey = { [SCHEMA_KEY]: String(schemaVersion) };
   if (disk.keys.foldersUnder('').length === 0) return disk.write({ [FORMAT_KEY]: String(latest), ...schemaKey });
@@ -32,7 +36,7 @@ export async function bringUpToDate(disk: Disk, { migrations, versionByKeys, sch
   const stored = isDamaged ? versionByKeys(disk) : Number(text);
   if (stored > latest) throw new StoreError('newerVersion', `version ${stored}`);
   for (let version = stored; version < latest; version += 1) {
-    await disk.write({ ...(await migrations[version - 1](disk)), [FORMAT_KEY]: String(version + 1) });
+    await disk.write({ ...(await migrations[version - 1](disk, now)), [FORMAT_KEY]: String(version + 1) });
   }
   if (storedSchema !== schemaVersion) await disk.write(schemaKey);
 }

@@ -11,6 +11,7 @@ import { filterRecords, recordsBy } from '@/src/validators/record-sets';
 import { type AnyRecord, idSchema, type Profile, type RecordKind, type Records } from '@/src/validators/records';
 
 import { recheckProfileAfterSync } from './recovery';
+import { shownProfiles } from './shown-profiles';
 
 export const activeProfileKey = deviceKey('activeProfileId', idSchema.nullable(), null);
 
@@ -20,7 +21,8 @@ export const oldestFirst = (profiles: readonly Profile[]): Profile[] =>
 /** The chosen profile, or the oldest when that one is gone. With none, the app shows onboarding. */
 export function activeProfile(store: Store): Profile | undefined {
   const chosenId = store.ownerAfterMerges(store.device.get(activeProfileKey) ?? '');
-  return store.profiles.live.find((profile) => profile.id === chosenId) ?? oldestFirst(store.profiles.live)[0];
+  const shown = shownProfiles(store);
+  return shown.find((profile) => profile.id === chosenId) ?? oldestFirst(shown)[0];
 }
 
 /** `profile` is as the person saw it. One that another device has deleted since comes back. */

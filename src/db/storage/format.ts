@@ -3,6 +3,7 @@ import type { Batch } from '@/src/db/engine/storage';
 import { SCHEMA_VERSION } from '@/src/validators/records';
 
 import { hasKeysOfVersion2, toVersion3 } from './version-3';
+import { toVersion5 } from './version-5';
 
 export const DATABASE_NAME = 'glucose-log';
 
@@ -13,6 +14,7 @@ export const DEVICE_FORMAT: Format = {
     toVersion3,
     // Version 4 adds the `schema` key, which earlier releases would not look at.
     async (): Promise<Batch> => ({}),
+    toVersion5,
   ],
   // The later steps are safe to repeat.
   versionByKeys: (disk) => (hasKeysOfVersion2(disk) ? 2 : 3),

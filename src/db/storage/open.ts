@@ -10,7 +10,7 @@ import { repairAfterDamage, repairHalfWrite } from './repair';
 /** Opens what any release has stored, after upgrading and repairing it. */
 export async function loadStore(storage: KeyValueStorage, now = (): number => Date.now()): Promise<Store> {
   const disk = await Disk.open(storage);
-  await bringUpToDate(disk, DEVICE_FORMAT);
+  await bringUpToDate(disk, DEVICE_FORMAT, now());
   const store = new Store(disk, now, repairAfterDamage);
   await Promise.all([store.device.open(), ...RECORD_KINDS.map((kind) => store.table(kind).open())]);
   if (disk.damagedJournal !== undefined) await repairHalfWrite(store, disk.damagedJournal);

@@ -1,5 +1,5 @@
 // Takes a store from version 2 to 3. What cannot be read is left as it is, for the store to set aside.
-import * as z from 'zod';
+import type * as z from 'zod';
 
 import { accountKey } from '@/src/db/account/account';
 import { copiesKey, copyEntry, copyFile, UNKNOWN_OWNER } from '@/src/db/backup/copies';
@@ -8,16 +8,15 @@ import type { Disk } from '@/src/db/engine/disk';
 import { RowCodec } from '@/src/db/engine/row-codec';
 import { entrySchemaOf } from '@/src/db/engine/small-table';
 import { type Batch, ERASED, erasing } from '@/src/db/engine/storage';
-import type { Entry } from '@/src/db/engine/table';
+import type { Entry, Stored } from '@/src/db/engine/table';
 import { parsedJson } from '@/src/domain/parsed-json';
 import { blanked, inCurrentForm, recordKinds } from '@/src/validators/record-kinds';
-import { recordSetSchema } from '@/src/validators/record-sets';
-import type { AnyRecord, Reading, RecordKind } from '@/src/validators/records';
+import { backupIn } from '@/src/validators/backup/backup';
+import { oldSchemas } from '@/src/validators/medicines/version-2';
+import { profileSchema, type Reading, type RecordKind } from '@/src/validators/records';
 
 /** Version 2 kept what was removed from the device alone as a deletion with this stamp. */
-const isForgotten = ({ record }: Entry<AnyRecord>): boolean => record.deleted && record.updatedAt === 0;
-
-const copiedSchema = recordSetSchema.extend({ version: z.int(), exportedAt: z.int() });
+const isForgotten = ({ record }: Entry<Stored>): boolean => record.deleted && record.updatedAt === 0;
 
 /** Version 2 paged only readings, so the keys of its indexes name no kind. */
 const oldIndexKeys = ({ keys }: Disk): string[] =>
@@ -70,8 +69,12 @@ async function rewrittenPages(disk: Disk, usedProfileIds: Set<string>): Promise<
   return batch;
 }
 
-async function smallEntries(disk: Disk, kind: RecordKind): Promise<[key: string, Entry<AnyRecord>][]> {
-  const schema = entrySchemaOf<AnyRecord>(recordKinds[kind].schema);
+async function smallEntries<Held>(
+  disk: Disk,
+  kind: RecordKind,
+  held: z.ZodType<Held>,
+): Promise<[key: string, Entry<Held>][]> {
+  const schema = entrySchemaOf(held);
   return [...(await disk.read(disk.keys.keysUnder(`${kind}/`)))].flatMap(([key, text]) => {
     const entry = schema.safeParse(parsedJson(text)).data;
     return entry ? [[key, entry]] : [];
@@ -81,24 +84,21 @@ async function smallEntries(disk: Disk, kind: RecordKind): Promise<[key: string,
 /** A deleted profile that another device had logged to comes back, while its name is still known. */
 async function rewrittenSmallRecords(disk: Disk, usedProfileIds: Set<string>): Promise<Batch> {
   const batch: Batch = {};
-  const liveProfileIds = new Set<string>();
-  for (const kind of ['profiles', 'pills', 'reminders'] as const) {
-    for (const [key, entry] of await smallEntries(disk, kind)) {
-      const { record, queued } = entry;
-      if (kind === 'profiles' && (!record.deleted || usedProfileIds.has(record.id))) liveProfileIds.add(record.id);
-      if (!record.deleted) continue;
-      if (kind === 'profiles' && liveProfileIds.has(record.id)) {
-        const updatedAt = record.updatedAt + 1;
-        batch[key] = JSON.stringify({
-          record: { ...record, deleted: false, updatedAt, revivedAt: updatedAt },
-          queued: true,
-        });
-      } else if (isForgotten(entry)) batch[key] = ERASED;
-      else {
-        const strip = 'profileId' in record && liveProfileIds.has(record.profileId) ? inCurrentForm : blanked;
-        batch[key] = JSON.stringify({ record: strip<RecordKind>(kind, record), queued });
-      }
-    }
+  for (const [key, entry] of await smallEntries(disk, 'profiles', profileSchema)) {
+    const { record, queued } = entry;
+    if (!record.deleted) continue;
+    const updatedAt = record.updatedAt + 1;
+    if (usedProfileIds.has(record.id))
+      batch[key] = JSON.stringify({
+        record: { ...record, deleted: false, updatedAt, revivedAt: updatedAt },
+        queued: true,
+      });
+    else batch[key] = isForgotten(entry) ? ERASED : JSON.stringify({ record: blanked('profiles', record), queued });
+  }
+  // The other deleted pills and reminders lose their content in version 5.
+  for (const kind of ['pills', 'reminders'] as const) {
+    for (const [key, entry] of await smallEntries<Stored>(disk, kind, oldSchemas[kind]))
+      if (isForgotten(entry)) batch[key] = ERASED;
   }
   return batch;
 }
@@ -106,13 +106,13 @@ async function rewrittenSmallRecords(disk: Disk, usedProfileIds: Set<string>): P
 /** The one replaced logbook becomes the first dated copy. After a change of account it is the previous account's. */
 async function datedCopy(disk: Disk, files: Batch): Promise<Batch> {
   const [oldFile, oldDate] = ['file/replaced-logbook', 'device/replacedAt'];
-  const backup = copiedSchema.safeParse(parsedJson(files[oldFile] ?? '')).data;
+  const backup = backupIn({ ...(parsedJson(files[oldFile] ?? '') as object) }, 1);
   if (!backup) return {};
   const account = accountKey.schema.safeParse(
     parsedJson((await disk.read([accountKey.key])).get(accountKey.key) ?? ''),
   ).data;
   const profileIds = backup.profiles.map(({ id }) => id);
-  const isStillHeld = (await smallEntries(disk, 'profiles')).some(
+  const isStillHeld = (await smallEntries(disk, 'profiles', profileSchema)).some(
     ([, entry]) => profileIds.includes(entry.record.id) && !isForgotten(entry),
   );
   const copy = copyEntry(backup.exportedAt, backup, account ? (isStillHeld ? account.accountId : UNKNOWN_OWNER) : null);

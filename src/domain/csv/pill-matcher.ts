@@ -1,12 +1,5 @@
 import { PILL_DEFAULTS } from '@/src/domain/medicines/pill-history';
-import { labelAt } from '@/src/domain/medicines/pill-labels';
-import {
-  MAX_LABEL_LENGTH,
-  MAX_PILLS_PER_READING,
-  type Pill,
-  type TakenPill,
-  type Unstamped,
-} from '@/src/validators/records';
+import { MAX_LABEL_LENGTH, MAX_PILLS_PER_READING, type Pill, type Unstamped } from '@/src/validators/records';
 
 import type { ImportedIds } from './imported-id';
 import { cutTo } from './words';
@@ -19,14 +12,6 @@ const fold = (name: string): string => name.normalize('NFC').toLowerCase();
 export interface PillMatch {
   ids: string[];
   isComplete: boolean;
-  /** Those that the row calls by their present name, and that have had another label. */
-  relabelled: Unstamped<Pill>[];
-}
-
-/** A row from before a pill got the name that it gives would otherwise show the pill's name of that time. */
-export function labelsToKeep({ relabelled }: PillMatch, takenAt: number): TakenPill[] | undefined {
-  const renamed = relabelled.filter((pill) => labelAt(pill, takenAt).name !== pill.name);
-  return renamed.length > 0 ? renamed.map(({ id, name, dose }) => ({ pillId: id, name, dose })) : undefined;
 }
 
 /** Turns names into the ids of a profile's pills, making an inactive pill for each name that is not in the list. */
@@ -48,14 +33,13 @@ export class PillMatcher {
   match(names: readonly string[]): PillMatch {
     let match = this.matches.get(names);
     if (match) return match;
-    match = { ids: [], relabelled: [], isComplete: names.length <= MAX_PILLS_PER_READING };
+    match = { ids: [], isComplete: names.length <= MAX_PILLS_PER_READING };
     for (const name of names.slice(0, MAX_PILLS_PER_READING)) {
       const namesakes = this.pillsCalled(cutTo(name, MAX_LABEL_LENGTH));
       // One medicine in two doses is two pills with one name, and a row that took both names it twice.
       const unused = namesakes.filter(({ id }) => !match?.ids.includes(id));
       const pill = unused.find((each) => each.name === name) ?? unused[0];
       if (pill) match.ids.push(pill.id);
-      if (pill?.formerLabels.length && fold(pill.name) === fold(name)) match.relabelled.push(pill);
       if (namesakes.length === 0) match.isComplete = false;
     }
     this.matches.set(names, match);

@@ -14,7 +14,7 @@ import type { Lines, Remark, SkipReason } from './findings';
 import { ImportedIds } from './imported-id';
 import { type AddedWeight, placeWeights } from './lone-weights';
 import { type Pace, ROWS_PER_STEP } from './pace';
-import { labelsToKeep, PillMatcher } from './pill-matcher';
+import { PillMatcher } from './pill-matcher';
 import type { ReadFile } from './read-file';
 
 /** The profile that a file goes into. */
@@ -145,7 +145,6 @@ export function plannedReadings(plan: Plan, days: readonly PlannedDay[], zone: Z
         source: 'csv',
         weightKg: row.weightKg ?? joinedKg ?? null,
         pillIds: pills?.ids ?? [],
-        pillLabels: pills && labelsToKeep(pills, takenAt),
         note: row.note,
         healthSampleId: null,
         offScale: row.offScale,

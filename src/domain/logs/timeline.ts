@@ -1,3 +1,5 @@
+import type { TakenDose } from '@/src/domain/medicines/doses';
+import { placedDoses } from '@/src/domain/medicines/placed-doses';
 import { splitSensorDays } from '@/src/domain/readings/sensor';
 import { wallTimeOf } from '@/src/domain/time/wall-clock';
 import type { LogEntry, Reading } from '@/src/validators/records';
@@ -6,10 +8,13 @@ import type { LogEntry, Reading } from '@/src/validators/records';
 export interface Logged {
   readings: readonly Reading[];
   entries: readonly LogEntry[];
+  taken: readonly TakenDose[];
 }
 
 type RowContent =
-  | { kind: 'reading'; reading: Reading }
+  | { kind: 'reading'; reading: Reading; doses?: readonly TakenDose[] }
+  /** What was taken at one minute, without a reading. */
+  | { kind: 'dose'; doses: readonly TakenDose[] }
   | { kind: 'entry'; entry: LogEntry }
   /** A sensor's day, at the time of its last reading. */
   | { kind: 'sensor'; readings: readonly Reading[] };
@@ -18,15 +23,21 @@ type RowContent =
 export type TimelineRow = RowContent & { key: string; wallTime: number };
 
 /** Oldest first. */
-export function timelineOf({ readings, entries }: Logged, sensors: 'folded' | 'unfolded' = 'folded'): TimelineRow[] {
+export function timelineOf(
+  { readings, entries, taken }: Logged,
+  sensors: 'folded' | 'unfolded' = 'folded',
+): TimelineRow[] {
   const { singles, sensorDays } =
     sensors === 'folded' ? splitSensorDays(readings) : { singles: readings, sensorDays: [] };
+  const { ofReading, byMinute } = placedDoses(taken, singles);
   const rows = singles.map((reading): TimelineRow => ({
     kind: 'reading',
     key: reading.id,
     wallTime: wallTimeOf(reading),
     reading,
+    doses: ofReading.get(reading.id),
   }));
+  for (const [wallTime, doses] of byMinute) rows.push({ kind: 'dose', key: `dose ${doses[0].id}`, wallTime, doses });
   for (const run of sensorDays) {
     rows.push({ kind: 'sensor', key: run[0].id, wallTime: wallTimeOf(run[run.length - 1]), readings: run });
   }
@@ -36,3 +47,6 @@ export function timelineOf({ readings, entries }: Logged, sensors: 'folded' | 'u
 
 export const readingCountOf = (row: TimelineRow): number =>
   row.kind === 'sensor' ? row.readings.length : Number(row.kind === 'reading');
+
+const NO_DOSES: readonly TakenDose[] = [];
+export const dosesOf = (row: TimelineRow): readonly TakenDose[] => ('doses' in row && row.doses) || NO_DOSES;

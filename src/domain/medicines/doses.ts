@@ -1,126 +1,147 @@
 import { v5 as uuidFromName } from 'uuid';
 
-import { addToGroup } from '@/src/domain/groups';
 import { readingId } from '@/src/domain/readings/reading-id';
-import { type DayRange, dayOf, HOUR_MS, MINUTE_MS, wallTimeOf, type Zone } from '@/src/domain/time/wall-clock';
-import type { Dose, DueItem, Pill, Reading, Unstamped } from '@/src/validators/records';
+import { DAY_MS, type DayRange, dayOf, MINUTE_MS } from '@/src/domain/time/wall-clock';
+import type { Dose, DueItem, Unstamped } from '@/src/validators/records';
 
-import { correctedLabel, type PillById, pillsTakenWith } from './pill-labels';
-import { pillTimetable } from './timetable';
+import { labelAt, type Medicine, stateAt } from './medicine';
+import { dueItemAt, duePeriods, dueTimes, skipsDays, spanOf } from './timetable';
 
 const ID_SPACE = '7b1d3c0e-52a4-4f6b-8d17-c94e0a6f3b25';
-const TICK_REACH_MS = 2 * HOUR_MS;
+/** A dose is taken within this many days of the time that it answers, which bounds the pages to read. */
+export const ANSWER_REACH_DAYS = 7;
 
-type DoseName = Pick<DueItem, 'sourceId' | 'wallTime'>;
+export const DOSE_DEFAULTS = {
+  dose: '',
+  amount: null,
+  dueWallTime: null,
+  answer: 'taken',
+  takenWallTime: null,
+  readingId: null,
+  period: null,
+  source: 'manual',
+} as const satisfies Partial<Dose>;
 
-export const doseKey = ({ sourceId, wallTime }: DoseName): string => `${sourceId}@${wallTime / MINUTE_MS}`;
+/** Where it stands in the logbook. */
+export const doseWallTime = (dose: Pick<Dose, 'takenWallTime' | 'dueWallTime'>): number =>
+  dose.takenWallTime ?? dose.dueWallTime ?? 0;
 
-/** The same on every device, so that two answers to one dose are one record. */
-export function doseId(dose: Pick<Dose, 'profileId' | 'sourceId' | 'dueWallTime'>): string {
-  const name = `${dose.profileId}/${dose.sourceId}/${dose.dueWallTime}`;
-  return readingId(dayOf(dose.dueWallTime), uuidFromName(name, ID_SPACE));
-}
+export const doseKey = ({ sourceId, wallTime }: Pick<DueItem, 'sourceId' | 'wallTime'>): string =>
+  `${sourceId}@${wallTime / MINUTE_MS}`;
+
+/** The same on every device, so that two devices which record one thing end with one record. */
+export const derivedDoseId = (wallTime: number, name: string): string =>
+  readingId(dayOf(wallTime), uuidFromName(name, ID_SPACE));
 
 export function doseRecord(due: DueItem, answer: Dose['answer'], answeredAt: number): Unstamped<Dose> {
-  const { profileId, sourceId, name, dose, wallTime: dueWallTime } = due;
-  const id = doseId({ profileId, sourceId, dueWallTime });
-  return { id, profileId, sourceId, name, dose, dueWallTime, answer, answeredAt, deleted: false };
+  const { profileId, sourceId: pillId, name, dose, wallTime: dueWallTime } = due;
+  const id = derivedDoseId(dueWallTime, `${profileId}/${pillId}/${dueWallTime}`);
+  return { ...DOSE_DEFAULTS, id, profileId, pillId, name, dose, dueWallTime, answer, answeredAt, deleted: false };
 }
 
+export function extraDose(id: string, medicine: Medicine, takenWallTime: number, answeredAt: number): Unstamped<Dose> {
+  const { name, dose } = labelAt(medicine, takenWallTime);
+  const { id: pillId, profileId } = medicine;
+  return { ...DOSE_DEFAULTS, id, profileId, pillId, name, dose, takenWallTime, answeredAt, deleted: false };
+}
+
+/** A record as screens read it. `pillId` names the pill that has it since any merge. */
+export interface LoggedDose extends Dose {
+  wallTime: number;
+  isInsulin: boolean;
+  /** Null for other medicines, and for insulin whose amount is not known. */
+  units: number | null;
+  /** Other records that answer the same due time. They count as this one. */
+  twins?: Dose[];
+}
+export type TakenDose = LoggedDose;
+
+/** Taken outranks a skip, and what a person entered outranks a tick or an import. */
+const outranking = (a: Dose, b: Dose): number =>
+  Number(b.answer === 'taken') - Number(a.answer === 'taken') ||
+  Number(b.source === 'manual') - Number(a.source === 'manual') ||
+  a.answeredAt - b.answeredAt ||
+  (a.id < b.id ? -1 : 1);
+
+/** One dose for each due time, in time order. */
+export function eachOnce(doses: readonly LoggedDose[]): LoggedDose[] {
+  const kept = new Map<string, LoggedDose>();
+  for (const dose of [...doses].sort(outranking)) {
+    const key = dose.dueWallTime === null ? dose.id : doseKey({ sourceId: dose.pillId, wallTime: dose.dueWallTime });
+    const first = kept.get(key);
+    kept.set(
+      key,
+      first ? { ...first, readingId: first.readingId ?? dose.readingId, twins: [...(first.twins ?? []), dose] } : dose,
+    );
+  }
+  return [...kept.values()].sort((a, b) => a.wallTime - b.wallTime || a.name.localeCompare(b.name));
+}
+
+/** A due time and what became of it. */
 export interface DoseStatus extends DueItem {
   /** Null is "not recorded". */
   answer: Dose['answer'] | null;
-  answeredAt?: number;
-  /** Set when the answer is a tick on this reading, and no record of its own. */
-  readingId?: string;
-  /** See `DayDose`. */
-  otherTimes?: number[];
+  record?: LoggedDose;
   /** Its medicine has since been paused or deleted. */
   isStopped?: boolean;
 }
 
-/** `readings` and `doses` are live, and reach a day beyond the range on each side. */
-export interface DoseSources {
-  /** Deleted ones too, and medicine reminders read as pills. */
-  pills: readonly Pill[];
-  doses: readonly Dose[];
-  readings: readonly Reading[];
-  pillById: PillById;
-  zone: Zone;
-}
-
-export const widened = ({ firstDay, lastDay }: DayRange): DayRange => ({
-  firstDay: firstDay - 1,
-  lastDay: lastDay + 1,
+export const widened = ({ firstDay, lastDay }: DayRange, days: number): DayRange => ({
+  firstDay: firstDay - days,
+  lastDay: lastDay + days,
 });
 
-/**
- * Which of one pill's doses a tick at `wallTime` stands for: the nearest that is within two hours, or earlier that
- * day. It never reaches further ahead, where it would silence a dose that has not been taken.
- */
-export function doseTickedAt<Due extends DoseName>(wallTime: number, doses: readonly Due[]): Due | undefined {
-  const distance = (due: Due): number => Math.abs(due.wallTime - wallTime);
-  const isEarlierThatDay = (due: Due): boolean => due.wallTime < wallTime && dayOf(due.wallTime) === dayOf(wallTime);
-  return doses
-    .filter((due) => distance(due) <= TICK_REACH_MS || isEarlierThatDay(due))
-    .sort((a, b) => distance(a) - distance(b) || a.wallTime - b.wallTime)[0];
-}
-
-function countTicks(statuses: Iterable<DoseStatus>, { readings, pillById }: DoseSources): void {
-  const bySourceAndDay = new Map<string, DoseStatus[]>();
-  for (const status of statuses) addToGroup(bySourceAndDay, `${status.sourceId}/${dayOf(status.wallTime)}`, status);
-  const ticked = readings.filter(({ pillIds }) => pillIds.length > 0).sort((a, b) => a.takenAt - b.takenAt);
-  for (const reading of ticked) {
-    const wallTime = wallTimeOf(reading);
-    for (const { pillId, name, dose } of pillsTakenWith(reading, pillById)) {
-      const near = [-1, 0, 1].flatMap((days) => bySourceAndDay.get(`${pillId}/${dayOf(wallTime) + days}`) ?? []);
-      const status = doseTickedAt(wallTime, near);
-      const wasSkippedSince = status?.answer === 'skipped' && (status.answeredAt ?? 0) > reading.takenAt;
-      if (!status || status.answer === 'taken' || wasSkippedSince) continue;
-      Object.assign(status, { name, dose, answer: 'taken', answeredAt: reading.takenAt, readingId: reading.id });
-    }
-  }
-}
+export const isWithin = ({ firstDay, lastDay }: DayRange, wallTime: number): boolean =>
+  dayOf(wallTime) >= firstDay && dayOf(wallTime) <= lastDay;
 
 export const inTimeOrder = (a: DueItem, b: DueItem): number =>
   a.wallTime - b.wallTime || a.profileId.localeCompare(b.profileId) || a.name.localeCompare(b.name);
 
-/** Every dose that was due or answered in the range, in time order. An answer outlasts its schedule and its pill. */
-export function doseStatuses(range: DayRange, sources: DoseSources): DoseStatus[] {
-  const { pills, doses, pillById, zone } = sources;
-  const statuses = new Map<string, DoseStatus>();
-  for (const dose of doses) {
-    const { sourceId, profileId, dueWallTime: wallTime, answer, answeredAt } = dose;
-    const label = correctedLabel(dose, answeredAt, pillById(sourceId));
-    const status: DoseStatus = { sourceId, profileId, type: 'medicine', wallTime, answer, answeredAt, ...label };
-    statuses.set(doseKey(status), status);
-  }
-  for (const pill of pills) {
-    for (const due of pillTimetable(pill, widened(range), zone)) {
-      const times = [due.wallTime, ...due.otherTimes];
-      const answered = times.map((wallTime) => statuses.get(doseKey({ ...due, wallTime }))).find(Boolean);
-      if (answered) answered.otherTimes = times.filter((time) => time !== answered.wallTime);
-      else statuses.set(doseKey(due), { ...due, answer: null, isStopped: pill.deleted || !pill.active });
-    }
-  }
-  countTicks(statuses.values(), sources);
-
-  const inRange = [...statuses.values()].filter(
-    ({ wallTime }) => dayOf(wallTime) >= range.firstDay && dayOf(wallTime) <= range.lastDay,
-  );
-  // A deleted pill with no answers may have been a mistake. One with some must not look as if none was missed.
-  const leftOut = new Set(pills.filter(({ deleted }) => deleted).map(({ id }) => id));
-  for (const { sourceId, answer } of inRange) if (answer) leftOut.delete(sourceId);
-  return inRange.filter(({ sourceId }) => !leftOut.has(sourceId)).sort(inTimeOrder);
+/** About half the way from one dose to the next. */
+function halfGap(medicine: Medicine, wallTime: number): number {
+  const schedule = stateAt(medicine, wallTime);
+  return ((skipsDays(schedule) ? 7 : 1) * DAY_MS) / 2 / Math.max(1, schedule.times.length);
 }
 
-/** What must not ring: doses that have an answer, and a moved dose at any time but the one that it is due at. */
+/**
+ * The answers by the due time that each counts for. One to a time that has since been moved, by a correction or on a
+ * device that had not synced, counts for the time that took its place: anything else would ask for the dose twice.
+ */
+function answersByTime(medicine: Medicine, answers: readonly LoggedDose[]): Map<number, LoggedDose> {
+  const periods = duePeriods(medicine);
+  const byTime = new Map(answers.map((dose) => [dose.dueWallTime as number, dose]));
+  for (const [time, dose] of [...byTime]) {
+    if (dueTimes(periods, { after: time - 1, until: time }).length > 0) continue;
+    const reach = halfGap(medicine, time);
+    const [nearest] = dueTimes(periods, { after: time - reach, until: time + reach - 1 }).sort(
+      (a, b) => Math.abs(a - time) - Math.abs(b - time),
+    );
+    if (nearest === undefined || byTime.has(nearest)) continue;
+    byTime.delete(time);
+    byTime.set(nearest, dose);
+  }
+  return byTime;
+}
+
+/** What was due or answered in the range. `doses` reach `ANSWER_REACH_DAYS` beyond it on each side. */
+export function doseStatuses(medicine: Medicine, range: DayRange, doses: readonly LoggedDose[]): DoseStatus[] {
+  const own = doses.filter(({ pillId, dueWallTime }) => pillId === medicine.id && dueWallTime !== null);
+  const answers = answersByTime(medicine, own);
+  const answered = [...answers.keys()].filter((time) => isWithin(range, time));
+  const isStopped = medicine.deleted || !stateAt(medicine, spanOf(range).until).active;
+  return [...new Set([...dueTimes(duePeriods(medicine), spanOf(range)), ...answered])]
+    .sort((a, b) => a - b)
+    .map((wallTime) => {
+      const [due, record] = [dueItemAt(medicine, wallTime), answers.get(wallTime)];
+      return record
+        ? { ...due, name: record.name, dose: record.dose, answer: record.answer, record }
+        : { ...due, answer: null, isStopped };
+    });
+}
+
+/** The `doseKey` of what must not ring. */
 export const answeredKeys = (statuses: readonly DoseStatus[]): Set<string> =>
-  new Set(
-    statuses.flatMap(({ sourceId, wallTime, answer, otherTimes = [] }) =>
-      (answer ? [wallTime, ...otherTimes] : otherTimes).map((time) => doseKey({ sourceId, wallTime: time })),
-    ),
-  );
+  new Set(statuses.filter(({ answer }) => answer !== null).map(doseKey));
 
 export interface DoseCounts {
   taken: number;
@@ -136,3 +157,12 @@ export function countDoses(statuses: readonly DoseStatus[]): DoseCounts {
   const countOf = (wanted: Dose['answer']): number => statuses.filter(({ answer }) => answer === wanted).length;
   return { taken: countOf('taken'), skipped: countOf('skipped'), due: statuses.length };
 }
+
+/** Those that answer no due time, as lines of a checklist. */
+export const extrasAmong = (doses: readonly TakenDose[]): DoseStatus[] =>
+  doses
+    .filter(({ dueWallTime }) => dueWallTime === null)
+    .map((record) => {
+      const { pillId: sourceId, profileId, name, dose, wallTime, answer } = record;
+      return { sourceId, profileId, type: 'medicine', name, dose, wallTime, answer, record };
+    });

@@ -1,56 +1,80 @@
 import { doseKey } from '@/src/domain/medicines/doses';
-import { effectiveReminders } from '@/src/domain/medicines/pill-schedule';
-import { minuteFromText, minuteOfDay, wallTimeAt } from '@/src/domain/time/wall-clock';
-import type { Pill, Reminder } from '@/src/validators/records';
+import { labelAt, type Medicine, scheduleOf, stateAt } from '@/src/domain/medicines/medicine';
+import { DAY_MS, minuteFromText, minuteOfDay, wallTimeAt, wallTimeFrom } from '@/src/domain/time/wall-clock';
+import type { Reminder } from '@/src/validators/records';
 
-import { notificationId, ownerIdOf, sourceIdOf } from './notification-ids';
+import { type Alarm, alarmsOf } from './alarms';
+import { notificationId, ownerIdOf } from './notification-ids';
 import type { PlanInput } from './occurrences';
 import { upcomingTimes } from './upcoming';
 
+/** A reminder, or one of a pill's times. */
 export interface ListedReminder {
-  reminder: Reminder;
-  pill?: Pill;
+  key: string;
+  alarm: Alarm;
+  /** Of a pill. */
+  dose?: string;
+  isOn: boolean;
+  isPaused?: boolean;
   /** What the clock will show when it next fires. Undefined once its last date has passed. */
   nextWallTime?: number;
   /** What the clock will show when its snooze ends. */
   snoozeWallTime?: number;
 }
 
-type Input = Required<Omit<PlanInput, 'waiting'>>;
+type Input = Required<Omit<PlanInput, 'waiting' | 'alarms'>>;
 
-function nextWallTimeOf(reminder: Reminder, { now, zone, delivered, answered }: Input): number | undefined {
-  for (const { wallTime, at } of upcomingTimes([reminder], now, zone)) {
-    const isAnswered = answered.has(doseKey({ sourceId: sourceIdOf(reminder), wallTime }));
-    if (!isAnswered && !delivered.has(notificationId(ownerIdOf(reminder), wallTime))) return wallTimeAt(at, zone);
+function nextWallTimeOf(alarms: readonly Alarm[], { now, zone, delivered, answered }: Input): number | undefined {
+  for (const { wallTime, at, alarms: due } of upcomingTimes(alarms, now, zone)) {
+    const isAnswered = answered.has(doseKey({ sourceId: due[0].id, wallTime }));
+    if (!isAnswered && !delivered.has(notificationId(ownerIdOf(due[0]), wallTime))) return wallTimeAt(at, zone);
   }
   return undefined;
 }
 
-/** A snooze shows on the reminder whose time it is or, once that time has been edited, on the pill's first. */
-function snoozeEnds(reminders: readonly Reminder[], { snoozes, answered, now, zone }: Input): Map<string, number> {
-  const ends = new Map<string, number>();
-  for (const { sourceId, wallTime, at } of snoozes) {
-    if (at <= now || (wallTime !== null && answered.has(doseKey({ sourceId, wallTime })))) continue;
-    const own = reminders.filter(({ id, pillId, enabled }) => enabled && (id === sourceId || pillId === sourceId));
-    const reminder = own.find(({ time }) => minuteFromText(time) === minuteOfDay(wallTime ?? NaN)) ?? own[0];
-    if (reminder) ends.set(reminder.id, wallTimeAt(at, zone));
-  }
-  return ends;
+function timesOf(medicine: Medicine, input: Input): ListedReminder[] {
+  const wallNow = wallTimeAt(input.now, input.zone);
+  const latest = stateAt(medicine, Infinity);
+  const { id, profileId, name: title, active } = latest;
+  const coming = alarmsOf({ ...medicine, silentTimes: [] }, wallNow);
+  // A time that a change will replace is listed for as long as it still rings.
+  return [...new Set([...latest.times, ...coming.map(({ time }) => time)])].flatMap((time) => {
+    const own = coming.filter((alarm) => alarm.time === time);
+    const nextWallTime = nextWallTimeOf(own, input);
+    const isCurrent = latest.times.includes(time);
+    if (!isCurrent && nextWallTime === undefined) return [];
+    const alarm: Alarm = isCurrent ? { ...scheduleOf(latest), id, profileId, title, type: 'medicine', time } : own[0];
+    const { dose } = labelAt(medicine, nextWallTime ?? wallTimeFrom(Math.ceil(wallNow / DAY_MS), minuteFromText(time)));
+    const isPaused = !active && nextWallTime === undefined;
+    return { key: `${id} ${time}`, alarm, dose, isOn: !medicine.silentTimes.includes(time), isPaused, nextWallTime };
+  });
 }
 
-/** One person's reminders by time of day, with those that have passed last. */
-export function listReminders(pills: readonly Pill[], input: Input): ListedReminder[] {
-  const reminders = effectiveReminders(pills, input.reminders);
-  const pillsById = new Map<string | null, Pill>(pills.map((pill) => [pill.id, pill]));
-  const snoozed = snoozeEnds(reminders, input);
-  const hasPassed = (item: ListedReminder): number => Number((item.nextWallTime ?? item.snoozeWallTime) === undefined);
-  const minuteOf = (item: ListedReminder): number => minuteFromText(item.reminder.time);
-  return reminders
-    .map((reminder) => ({
-      reminder,
-      pill: pillsById.get(reminder.pillId),
-      nextWallTime: nextWallTimeOf(reminder, input),
-      snoozeWallTime: snoozed.get(reminder.id),
-    }))
-    .sort((a, b) => hasPassed(a) - hasPassed(b) || minuteOf(a) - minuteOf(b));
+/** One person's, by time of day, with those that have passed last. */
+export function listReminders(
+  medicines: readonly Medicine[],
+  reminders: readonly Reminder[],
+  input: Input,
+): ListedReminder[] {
+  const { snoozes, answered, now, zone } = input;
+  const listed: ListedReminder[] = [
+    ...reminders.map((alarm) => ({
+      key: alarm.id,
+      alarm,
+      isOn: alarm.enabled,
+      nextWallTime: nextWallTimeOf([alarm], input),
+    })),
+    ...medicines.flatMap((medicine) => timesOf(medicine, input)),
+  ];
+  // A snooze shows on the time that it is for or, once that has been moved, on the pill's first.
+  for (const snooze of snoozes.filter((each) => each.at > now && !answered.has(doseKey(each)))) {
+    const own = listed.filter(({ alarm, isPaused }) => alarm.id === snooze.sourceId && !isPaused);
+    const row = own.find(({ alarm }) => minuteFromText(alarm.time) === minuteOfDay(snooze.wallTime)) ?? own[0];
+    if (row) row.snoozeWallTime = wallTimeAt(snooze.at, zone);
+  }
+  const hasPassed = (item: ListedReminder): number =>
+    Number(!item.isPaused && (item.nextWallTime ?? item.snoozeWallTime) === undefined);
+  return listed.sort(
+    (a, b) => hasPassed(a) - hasPassed(b) || minuteFromText(a.alarm.time) - minuteFromText(b.alarm.time),
+  );
 }

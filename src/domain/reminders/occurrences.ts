@@ -1,20 +1,18 @@
 import { addToGroup } from '@/src/domain/groups';
 import { doseKey } from '@/src/domain/medicines/doses';
 import {
-  DAY_MS,
   dayOf,
   HOUR_MS,
   MINUTE_MS,
   minuteFromText,
   minuteOfDay,
   wallTimeAt,
-  wallTimeFrom,
   type Zone,
 } from '@/src/domain/time/wall-clock';
-import type { Reminder } from '@/src/validators/records';
 
+import { type Alarm, holdsAt } from './alarms';
 import { firingInstant } from './firing-time';
-import { followUpId, notificationId, ownerIdOf, readNotificationId, snoozeId, sourceIdOf } from './notification-ids';
+import { followUpId, notificationId, ownerIdOf, readNotificationId, snoozeId } from './notification-ids';
 import { isDueOn } from './recurrence';
 import { upcomingTimes } from './upcoming';
 
@@ -25,8 +23,8 @@ const FOLLOW_UP_MS = 30 * MINUTE_MS;
 /** A notification that the system still holds this long after its time is no longer worth showing. */
 export const MAX_LATENESS_MS = 12 * HOUR_MS;
 
-export interface DueReminder {
-  reminder: Reminder;
+export interface DueAlarm {
+  alarm: Alarm;
   wallTime: number;
 }
 
@@ -37,14 +35,14 @@ export interface Occurrence {
   kind: 'onTime' | 'late' | 'snooze' | 'followUp';
   at: number;
   /** One reminder, or one person's unanswered medicines. */
-  due: DueReminder[];
+  due: DueAlarm[];
 }
 
 export interface Snooze {
   sourceId: string;
   at: number;
-  /** When the snoozed reminder was due. Null in a snooze that 0.2.0 stored. */
-  wallTime: number | null;
+  /** When the snoozed dose or reminder was due. */
+  wallTime: number;
 }
 
 /** Notification ids, with the instant that each was set for. */
@@ -52,10 +50,11 @@ type SetFor = ReadonlyMap<string, number>;
 
 export interface PlanInput {
   /** Only those that should fire. */
-  reminders: readonly Reminder[];
+  alarms: readonly Alarm[];
   now: number;
   zone: Zone;
-  snoozes?: readonly Snooze[];
+  /** Each with what it is for. A time that is switched off still rings when it was snoozed. */
+  snoozes?: readonly (Snooze & { alarm?: Alarm })[];
   /** The `doseKey` of each dose that needs no notification. */
   answered?: ReadonlySet<string>;
   /** Already shown, so not to be shown again when a flight west repeats the hour. */
@@ -69,63 +68,56 @@ type Input = Required<PlanInput>;
 const inFiringOrder = (a: Occurrence, b: Occurrence): number =>
   a.at - b.at || a.due[0].wallTime - b.due[0].wallTime || (a.id < b.id ? -1 : 1);
 
-const isOpen = ({ reminder, wallTime }: DueReminder, { answered }: Input): boolean =>
-  !answered.has(doseKey({ sourceId: sourceIdOf(reminder), wallTime }));
+const isOpen = ({ alarm, wallTime }: DueAlarm, { answered }: Input): boolean =>
+  !answered.has(doseKey({ sourceId: alarm.id, wallTime }));
 
 const isStillToShow = (id: string, at: number, { now, waiting }: Input): boolean =>
   at > now || (waiting.has(id) && at > now - MAX_LATENESS_MS);
 
-/** The reminders that these ids name, as their own, their pill's or their owner's. */
-function remindersNamed(ids: readonly string[], reminders: readonly Reminder[]): Map<string, Reminder[]> {
-  const named = new Map<string, Reminder[]>(ids.map((id) => [id, []]));
-  if (named.size === 0) return named;
-  for (const reminder of reminders) {
-    named.get(reminder.id)?.push(reminder);
-    if (reminder.pillId !== null) named.get(reminder.pillId)?.push(reminder);
-    if (reminder.type === 'medicine') named.get(reminder.profileId)?.push(reminder);
-  }
-  return named;
-}
-
-/** A notification keeps its past when its owner changes: a reminder became a medicine, or 0.2.0 scheduled it. */
-function underCurrentOwners(setFor: SetFor, named: Map<string, Reminder[]>): SetFor {
-  return new Map(
-    [...setFor].map(([id, at]) => {
-      const { ownerId, when } = readNotificationId(id);
-      const reminder = named.get(ownerId)?.[0];
-      return [reminder ? `${ownerIdOf(reminder)}@${when}` : id, at];
-    }),
-  );
-}
+/** Merged pills can both have been due at one time. */
+const eachOnce = (due: readonly DueAlarm[]): DueAlarm[] =>
+  due.length < 2 ? [...due] : [...new Map(due.map((each) => [`${each.alarm.id} ${each.wallTime}`, each])).values()];
 
 function upcoming(input: Input): Occurrence[] {
   const found: Occurrence[] = [];
-  for (const { wallTime, at, reminders } of upcomingTimes(input.reminders, input.now, input.zone)) {
+  const repeating = input.alarms.filter(({ retest }) => !retest);
+  for (const { wallTime, at, alarms } of upcomingTimes(repeating, input.now, input.zone)) {
     if (found.length > MAX_PENDING) break;
-    const byId = new Map<string, DueReminder[]>();
-    for (const reminder of reminders) {
-      const id = notificationId(ownerIdOf(reminder), wallTime);
-      const due = { reminder, wallTime };
+    const byId = new Map<string, DueAlarm[]>();
+    for (const alarm of alarms) {
+      const id = notificationId(ownerIdOf(alarm), wallTime);
+      const due = { alarm, wallTime };
       if (!input.delivered.has(id) && isOpen(due, input)) addToGroup(byId, id, due);
     }
-    for (const [id, due] of byId) found.push({ id, kind: 'onTime', at, due });
+    for (const [id, due] of byId) found.push({ id, kind: 'onTime', at, due: eachOnce(due) });
   }
   return found;
 }
 
+/** A retest follows its reading by so many minutes, whatever the clocks do meanwhile. */
+function retests(input: Input): Occurrence[] {
+  return input.alarms.flatMap((alarm): Occurrence[] => {
+    if (!alarm.retest) return [];
+    const { at } = alarm.retest;
+    const id = snoozeId(alarm.id, at);
+    return isStillToShow(id, at, input)
+      ? [{ id, kind: 'onTime', at, due: [{ alarm, wallTime: wallTimeAt(at, input.zone) }] }]
+      : [];
+  });
+}
+
 /** Those of the given first notifications that still stand for something. */
 function stillOpen(setFor: SetFor, input: Input): Occurrence[] {
-  const named = remindersNamed(
-    [...setFor.keys()].map((id) => readNotificationId(id).ownerId),
-    input.reminders,
-  );
+  if (setFor.size === 0) return [];
+  const byOwner = new Map<string, Alarm[]>([...setFor.keys()].map((id) => [readNotificationId(id).ownerId, []]));
+  for (const alarm of input.alarms) byOwner.get(ownerIdOf(alarm))?.push(alarm);
   return [...setFor].flatMap(([id, at]): Occurrence[] => {
     const { ownerId, wallTime } = readNotificationId(id);
-    const due = (named.get(ownerId) ?? [])
-      .filter(({ time }) => minuteFromText(time) === minuteOfDay(wallTime))
-      .map((reminder) => ({ reminder, wallTime }))
-      .filter((each) => isDueOn(each.reminder, dayOf(wallTime)) && isOpen(each, input));
-    return due.length > 0 ? [{ id, kind: 'late', at: Math.min(at, input.now), due }] : [];
+    const due = (byOwner.get(ownerId) ?? [])
+      .filter((alarm) => minuteFromText(alarm.time) === minuteOfDay(wallTime) && holdsAt(alarm, wallTime))
+      .map((alarm) => ({ alarm, wallTime }))
+      .filter((each) => isDueOn(each.alarm, dayOf(wallTime)) && isOpen(each, input));
+    return due.length > 0 ? [{ id, kind: 'late', at: Math.min(at, input.now), due: eachOnce(due) }] : [];
   });
 }
 
@@ -138,29 +130,25 @@ function late(input: Input): Occurrence[] {
   return stillOpen(new Map(passed), input);
 }
 
-function snoozed(input: Input, named: Map<string, Reminder[]>): Occurrence[] {
+function snoozed(input: Input): Occurrence[] {
   const byId = new Map<string, Occurrence>();
-  for (const { sourceId, at, wallTime } of input.snoozes) {
-    const reminder = named.get(sourceId)?.[0];
-    if (!reminder) continue;
-    const id = snoozeId(ownerIdOf(reminder), at);
-    const due = { reminder, wallTime: wallTime ?? lastWallTime(reminder, wallTimeAt(at, input.zone)) };
+  for (const { alarm, at, wallTime } of input.snoozes) {
+    if (!alarm) continue;
+    const id = snoozeId(ownerIdOf(alarm), at);
+    const due = { alarm, wallTime };
     if (isStillToShow(id, at, input) && isOpen(due, input))
-      byId.set(id, { id, kind: 'snooze', at, due: [...(byId.get(id)?.due ?? []), due] });
+      byId.set(id, { id, kind: 'snooze', at, due: eachOnce([...(byId.get(id)?.due ?? []), due]) });
   }
   return [...byId.values()];
-}
-
-/** When the clock last showed the reminder's time, at or before `wallTime`. */
-export function lastWallTime({ time }: Reminder, wallTime: number): number {
-  const sameDay = wallTimeFrom(dayOf(wallTime), minuteFromText(time));
-  return sameDay <= wallTime ? sameDay : sameDay - DAY_MS;
 }
 
 function followUpTo(first: Occurrence, rangAt: number, input: Input): Occurrence[] {
   const id = followUpId(first.id);
   const at = rangAt + FOLLOW_UP_MS;
-  const due = first.due.filter(({ reminder }) => reminder.followUp && reminder.type === 'medicine');
+  // A snooze that ends about then, or later, takes the follow-up's place.
+  const isSnoozed = ({ alarm, wallTime }: DueAlarm): boolean =>
+    input.snoozes.some((each) => each.alarm?.id === alarm.id && each.wallTime === wallTime && each.at > at - SNOOZE_MS);
+  const due = first.due.filter((each) => each.alarm.followUp && !isSnoozed(each));
   const isWanted = due.length > 0 && !input.delivered.has(id) && isStillToShow(id, at, input);
   return isWanted ? [{ id, kind: 'followUp', at, due }] : [];
 }
@@ -175,20 +163,13 @@ export interface Plan {
 
 export function nextOccurrences(given: PlanInput): Plan {
   const { snoozes = [], answered = new Set(), delivered = new Map(), waiting = new Map() } = given;
-  const owners = [...delivered.keys(), ...waiting.keys()].map((id) => readNotificationId(id).ownerId);
-  const named = remindersNamed([...owners, ...snoozes.map(({ sourceId }) => sourceId)], given.reminders);
-  const input: Input = {
-    ...given,
-    snoozes,
-    answered,
-    delivered: underCurrentOwners(delivered, named),
-    waiting: underCurrentOwners(waiting, named),
-  };
+  const input: Input = { ...given, snoozes, answered, delivered, waiting };
   const firsts = [...late(input), ...upcoming(input)];
-  const shown = stillOpen(input.delivered, input).filter(({ id }) => !firsts.some((first) => first.id === id));
+  const shown = stillOpen(delivered, input).filter(({ id }) => !firsts.some((first) => first.id === id));
   const all = [
     ...firsts,
-    ...snoozed(input, named),
+    ...retests(input),
+    ...snoozed(input),
     ...firsts.flatMap((first) => followUpTo(first, Math.max(first.at, input.now), input)),
     ...shown.flatMap((first) => followUpTo(first, first.at, input)),
   ].sort(inFiringOrder);

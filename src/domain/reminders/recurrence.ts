@@ -1,7 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 
-import { DAY_MS, dayFromText, dayOf, monthOf, weekdayOf } from '@/src/domain/time/wall-clock';
-import type { Recurrence } from '@/src/validators/records';
+import { DAY_MS, dayFromText, dayOf, dayToText, monthOf, weekdayOf } from '@/src/domain/time/wall-clock';
+import type { Recurrence } from '@/src/validators/reminders/recurrence';
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 export const DAILY: Recurrence = { repeatDays: EVERY_DAY, interval: null, firstDate: null, lastDate: null };
@@ -51,3 +51,10 @@ export function nextDueDay(rule: DayRule, fromDay: number): number {
 export const isDueOn = (rule: DayRule, day: number): boolean => nextDueDay(rule, day) === day;
 
 export const hasEnded = (rule: DayRule, today: number): boolean => nextDueDay(rule, today) === Infinity;
+
+/** A changed interval counts from the day on which it was last due, unless the first date was changed with it. */
+export function recounted(rule: Recurrence, before: Recurrence, lastDay?: number): Recurrence {
+  const hasChanged = rule.interval?.count !== before.interval?.count || rule.interval?.unit !== before.interval?.unit;
+  const isRecounted = rule.interval !== null && hasChanged && rule.firstDate === before.firstDate;
+  return isRecounted && lastDay !== undefined ? { ...rule, firstDate: dayToText(lastDay) } : rule;
+}

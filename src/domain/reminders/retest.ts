@@ -1,13 +1,15 @@
-import { derivedReminderId } from '@/src/domain/medicines/pill-schedule';
+import { v5 as uuidFromName } from 'uuid';
+
 import { seriesOfPeriod } from '@/src/domain/readings/periods';
 import { MINUTE_MS } from '@/src/domain/time/wall-clock';
-import type { Reading, Reminder } from '@/src/validators/records';
+import type { Reading } from '@/src/validators/records';
 
-import { isOneOff } from './recurrence';
+const ID_SPACE = '0f8f6a52-6d1c-4c8e-9a43-5b7f1c2d9e60';
 
 export const RETEST_MINUTES = [15, 60, 120] as const;
+export const RETEST_REASONS = ['low', 'meal'] as const;
 export type RetestMinutes = (typeof RETEST_MINUTES)[number];
-export type RetestReason = 'low' | 'meal';
+export type RetestReason = (typeof RETEST_REASONS)[number];
 
 export function retestReason(period: Reading['period'], isLow: boolean): RetestReason | null {
   if (isLow) return 'low';
@@ -22,8 +24,4 @@ export function retestChoices(reason: RetestReason, lastChoice: RetestMinutes, a
 
 /** One for each person and reason, so that each retest reuses the reminder instead of leaving a passed one listed. */
 export const retestId = (profileId: string, reason: RetestReason): string =>
-  derivedReminderId(profileId, `retest-after-${reason}`);
-
-export const isRetest = (reminder: Reminder): boolean =>
-  isOneOff(reminder) &&
-  (['low', 'meal'] as const).some((reason) => retestId(reminder.profileId, reason) === reminder.id);
+  uuidFromName(`${profileId}/retest-after-${reason}`, ID_SPACE);

@@ -162,6 +162,8 @@ export const account = {
       readings_other: '{{shown}} readings',
       pills_one: '{{shown}} pill',
       pills_other: '{{shown}} pills',
+      pillChanges_one: '{{shown}} change to a pill',
+      pillChanges_other: '{{shown}} changes to pills',
       reminders_one: '{{shown}} reminder',
       reminders_other: '{{shown}} reminders',
       doses_one: '{{shown}} dose',

@@ -1,3 +1,5 @@
+import { doseWallTime } from '@/src/domain/medicines/doses';
+import { amountText, changeText, dosageText } from '@/src/i18n/medicines/dose-text';
 import { a1cScales } from '@/src/domain/entries/a1c';
 import { SERIES, type Series } from '@/src/domain/readings/periods';
 import { glucoseScales, weightScales } from '@/src/domain/readings/units';
@@ -58,12 +60,21 @@ export const WORDING: { [Kind in RecordKind]: Wording<RecordOf<Kind>> } = {
     subject: ({ name }) => name,
     parts: {
       name: ['name', ({ name }) => name],
-      dose: ['dose', ({ dose }) => dose],
+      dose: ['dose', dosageText],
+      isInsulin: ['insulin', ({ isInsulin }) => onOrOff(isInsulin)],
+      silentTimes: [
+        'silent',
+        ({ silentTimes }, context) => silentTimes.map((time) => clockText(time, context)).join(', '),
+      ],
       times: ['time', ({ times }, context) => times.map((time) => clockText(time, context)).join(', ')],
       repeatDays: ['days', (pill, { format }) => recurrenceText(pill, format)],
       active: ['inUse', ({ active }) => onOrOff(active)],
       followUp: ['followUp', ({ followUp }) => onOrOff(followUp)],
     },
+  },
+  pillChanges: {
+    subject: ({ pillId }, { pillName }) => pillName(pillId),
+    parts: { change: ['change', ({ change }, { format }) => changeText(change, format)] },
   },
   reminders: {
     subject: ({ title }) => title,
@@ -73,7 +84,6 @@ export const WORDING: { [Kind in RecordKind]: Wording<RecordOf<Kind>> } = {
       time: ['time', ({ time }, context) => clockText(time, context)],
       repeatDays: ['days', (reminder, { format }) => recurrenceText(reminder, format)],
       enabled: ['reminder', ({ enabled }) => onOrOff(enabled)],
-      followUp: ['followUp', ({ followUp }) => onOrOff(followUp)],
     },
   },
   readings: {
@@ -97,9 +107,10 @@ export const WORDING: { [Kind in RecordKind]: Wording<RecordOf<Kind>> } = {
     },
   },
   doses: {
-    subject: ({ name, dueWallTime }, context) => `${name}, ${wallTimeText(dueWallTime, context)}`,
+    subject: (dose, context) => `${dose.name}, ${wallTimeText(doseWallTime(dose), context)}`,
     parts: {
       answer: ['dose', ({ answer, dose }) => `${t(`sync.conflict.${answer}`)} ${dose}`.trim()],
+      amount: ['amount', (dose, { format }) => amountText(dose, format)],
     },
   },
 };

@@ -1,3 +1,5 @@
+import { runtimeZone } from '@/src/domain/time/wall-clock';
+import { withUpgradedMedicines } from '@/src/validators/medicines/version-2';
 import * as z from 'zod';
 
 import { recordKinds } from '@/src/validators/record-kinds';
@@ -53,6 +55,13 @@ function holdsTogether(backup: Records): boolean {
   );
 }
 
+/** Undefined when a record is not valid. */
+export function backupIn(fields: Record<string, unknown>, version: number): BackupFile | undefined {
+  if (version >= recordKinds.pillChanges.sinceVersion) return backupSchema.safeParse(fields).data;
+  const upgraded = withUpgradedMedicines(fields, { zone: runtimeZone, firstRun: Date.now() });
+  return backupSchema.safeParse(upgraded && { ...upgraded, version: BACKUP_VERSION }).data;
+}
+
 /** Checks the whole file, and throws a BackupError that names what is wrong with it. */
 export function parseBackup(text: string): BackupFile {
   let value: unknown;
@@ -64,7 +73,7 @@ export function parseBackup(text: string): BackupFile {
   const header = headerSchema.safeParse(value).data;
   if (!header) throw new BackupError('notABackup');
   if (header.version > BACKUP_VERSION) throw new BackupError('newerVersion');
-  const backup = backupSchema.safeParse(value).data;
+  const backup = backupIn(value as Record<string, unknown>, header.version);
   const lacksAList = RECORD_KINDS.some(
     (kind) => !(kind in (value as object)) && header.version >= recordKinds[kind].sinceVersion,
   );

@@ -1,3 +1,4 @@
+import type { Ticks } from '@/src/domain/medicines/due-choices';
 import * as z from 'zod';
 
 import { type ChosenTime, type EntryTime, entryTime } from '@/src/domain/readings/entry-time';
@@ -41,6 +42,8 @@ interface Typed {
   glucose: string;
   weight: string;
   pillIds: string[];
+  /** They become dose records, and are no field of the reading. */
+  ticks?: Ticks;
   note: string;
 }
 export type ReadingDraft = Typed & ChosenTime;

@@ -18,6 +18,8 @@ export const recurrenceFields = {
   count: z.string(),
   firstDate: z.string().nullable(),
   lastDate: z.string().nullable(),
+  /** The person has confirmed a last date that has passed. */
+  isOver: z.boolean(),
 };
 
 export type RecurrenceValues = z.infer<z.ZodObject<typeof recurrenceFields>>;
@@ -35,6 +37,7 @@ export function recurrenceValues(rule: DayRule): RecurrenceValues {
     count: String(interval?.count ?? 2),
     firstDate,
     lastDate,
+    isOver: false,
   };
 }
 
@@ -42,8 +45,15 @@ export function recurrenceValues(rule: DayRule): RecurrenceValues {
 export const firstDateShown = ({ repeat, firstDate }: RecurrenceValues, today: number): string | null =>
   firstDate ?? (isInterval(repeat) ? dayToText(today) : null);
 
+export const hasPassed = (date: string | null, today: number): boolean => date !== null && dayFromText(date) < today;
+
 /** For a form's transform, where `repeat` is not "once". */
-export function typedRecurrence(values: RecurrenceValues, today: number, context: z.RefinementCtx): Recurrence {
+export function typedRecurrence(
+  values: RecurrenceValues,
+  today: number,
+  context: z.RefinementCtx,
+  stored?: Recurrence,
+): Recurrence {
   const { repeat, repeatDays, lastDate } = values;
   const firstDate = firstDateShown(values, today);
   const problems = context.issues.length;
@@ -63,5 +73,12 @@ export function typedRecurrence(values: RecurrenceValues, today: number, context
   }
   if (context.issues.length === problems && nextDueDay(rule, firstDate ? dayFromText(firstDate) : 0) === Infinity)
     reject(context, { key: 'reminders.problem.neverDue' }, 'lastDate');
+  if (
+    context.issues.length === problems &&
+    hasPassed(lastDate, today) &&
+    lastDate !== stored?.lastDate &&
+    !values.isOver
+  )
+    reject(context, { key: 'reminders.problem.lastDatePassed' }, 'lastDate');
   return rule;
 }

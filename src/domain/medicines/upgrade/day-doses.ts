@@ -1,16 +1,16 @@
-// Which doses a day has, when its schedule changed during it. A time that was moved is still the same dose.
+// Which doses release 0.3.0 counted on a day whose schedule changed. The upgrade writes the result down.
 
 import { isDueOn } from '@/src/domain/reminders/recurrence';
 import { DAY_MS, minuteFromText, wallTimeFrom } from '@/src/domain/time/wall-clock';
 
-import type { SchedulePeriod } from './pill-history';
+import type { SchedulePeriod } from './old-pills';
 
 /** For this long after a change, an answer to the old time, from a device that had not synced, counts for the new. */
 const OLD_TIME_REACH_MS = 7 * DAY_MS;
 
 export interface DayDose {
   wallTime: number;
-  /** Its times under the day's other schedules. They must not ring, and an answer to one is this dose's. */
+  /** Its times under the day's other schedules. An answer to one is this dose's. */
   otherTimes: number[];
 }
 
