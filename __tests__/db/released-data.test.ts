@@ -19,12 +19,14 @@ import { byKind } from '@/src/validators/record-sets';
 import { recordSchemas, SCHEMA_VERSION } from '@/src/validators/records';
 
 import { FailingStorage } from '../support/failing-storage';
+import { isMadeByUpgrade, keptByUpgrade } from '../support/released';
 
 const FOLDER = '__tests__/fixtures/released';
 const byId = (records) =>
   Object.fromEntries(
     Object.values(records)
       .flat()
+      .filter((record) => !isMadeByUpgrade(record))
       .map((record) => [record.id, record]),
   );
 
@@ -41,11 +43,14 @@ const asReleased = ({ id, updatedAt, deleted, name, dose, ...content }) =>
 const allAsReleased = (records) =>
   Object.fromEntries(Object.entries(byId(records)).map(([id, record]) => [id, asReleased(record)]));
 
+const aClock = () => Date.UTC(2027, 1, 1);
 const RELEASES = readdirSync(FOLDER);
 
 describe.each(RELEASES)('data of release %s', (release) => {
   const textOf = (name: string) => readFileSync(`${FOLDER}/${release}/${name}.json`, 'utf8');
-  const records = JSON.parse(textOf('records'));
+  const records = Object.fromEntries(
+    Object.entries(JSON.parse(textOf('records'))).map(([kind, list]) => [kind, keptByUpgrade(kind, list)]),
+  );
   const openStore = () => loadStore(new MemoryStorage(Object.entries(JSON.parse(textOf('store')))));
 
   test('the store opens whole, and finds each reading by its id', async () => {
@@ -70,7 +75,7 @@ describe.each(RELEASES)('data of release %s', (release) => {
     const [sound, damaged] = [{}, { format }].map(
       (change) => new MemoryStorage(Object.entries({ ...JSON.parse(textOf('store')), ...change })),
     );
-    for (const storage of [sound, damaged]) await loadStore(storage);
+    for (const storage of [sound, damaged]) await loadStore(storage, aClock);
     sound.values.delete(noticesKey.key);
     expect(Object.fromEntries(damaged.values)).toMatchObject(Object.fromEntries(sound.values));
   });
@@ -88,14 +93,14 @@ describe.each(RELEASES)('data of release %s', (release) => {
 test('a fault at any storage call of the upgrade loses nothing', async () => {
   const released = Object.entries(JSON.parse(readFileSync(`${FOLDER}/0.1.0/store.json`, 'utf8')));
   const upgraded = new MemoryStorage(released);
-  await loadStore(upgraded);
+  await loadStore(upgraded, aClock);
   const filled = (storage) => new Map([...storage.values].filter(([, text]) => text));
   for (let nth = 1; ; nth += 1) {
     const storage = new FailingStorage(released);
     storage.failCall(nth, Infinity);
-    await loadStore(storage).catch(() => undefined);
+    await loadStore(storage, aClock).catch(() => undefined);
     const again = new MemoryStorage(storage.values);
-    await loadStore(again);
+    await loadStore(again, aClock);
     expect(filled(again)).toEqual(upgraded.values);
     if (!storage.hasFailed) break;
   }

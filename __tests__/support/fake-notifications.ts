@@ -15,11 +15,16 @@ let hasHandler = false;
 export class FakePhone {
   now = () => Date.now();
   pending = new Map<string, Held>();
+  /** With a repeating trigger. They count towards the limit. */
+  repeating = new Map<string, Held & { everyMs: number }>();
   shown: Held[] = [];
+  noticesShownAt: number[] = [];
+  /** What Android runs for a button while the app is not in front. */
+  taskName?: string;
   mostPending = 0;
   calls = 0;
   isAppInFront = false;
-  permission = { granted: true, canAskAgain: true };
+  permission: { granted: boolean; canAskAgain: boolean; ios?: object } = { granted: true, canAskAgain: true };
   /** What the user will answer to the prompt. */
   willAllow = true;
   prompts = 0;
@@ -42,6 +47,12 @@ export class FakePhone {
 
   /** Shows whatever is due by `until`. */
   deliver(until = this.now()) {
+    for (const held of until < Infinity ? this.repeating.values() : []) {
+      for (; held.at <= until; held.at += held.everyMs) {
+        this.noticesShownAt.push(held.at);
+        this.presented.set(held.request.identifier, held);
+      }
+    }
     for (const held of [...this.pending.values()].filter(({ at }) => at <= until).sort((a, b) => a.at - b.at)) {
       this.pending.delete(held.request.identifier);
       if (this.isAppInFront && !hasHandler) continue;
@@ -52,8 +63,8 @@ export class FakePhone {
   }
 
   respond(identifier: string, actionIdentifier = 'expo.modules.notifications.actions.DEFAULT') {
-    const request = this.presented.get(identifier)?.request ?? { identifier, content: { data: {} } };
-    const response = { actionIdentifier, notification: { request } } as Notifications.NotificationResponse;
+    const { request, at: date } = this.presented.get(identifier);
+    const response = { actionIdentifier, notification: { request, date } } as Notifications.NotificationResponse;
     this.lastResponse = response;
     this.responseListeners.forEach((listener) => listener(response));
   }
@@ -80,11 +91,19 @@ function schedule(request: Held['request']) {
   // The library's own parser: a trigger of the wrong shape would fire at once on a real phone.
   parseTrigger ??= jest.requireActual('expo-notifications/build/scheduleNotificationAsync').parseTrigger;
   const trigger = parseTrigger(request.trigger);
+  const isFull = phone.pending.size + phone.repeating.size >= IOS_PENDING_LIMIT;
+  if (trigger?.type === 'timeInterval' && trigger.repeats) {
+    if (trigger.seconds < 60) throw new Error('time interval must be at least 60 if repeating');
+    const everyMs = trigger.seconds * 1000;
+    if (!isFull || phone.repeating.has(request.identifier))
+      phone.repeating.set(request.identifier, { request, everyMs, at: phone.now() + everyMs });
+    return request.identifier;
+  }
   if (trigger?.type !== 'date') throw new Error('Not a date trigger');
   if (trigger.timestamp <= phone.now()) {
     if (Platform.OS === 'ios') throw new Error('time interval must be greater than 0');
     phone.pending.delete(request.identifier);
-  } else if (phone.pending.has(request.identifier) || phone.pending.size < IOS_PENDING_LIMIT) {
+  } else if (phone.pending.has(request.identifier) || !isFull) {
     phone.pending.set(request.identifier, { request, at: trigger.timestamp });
   }
   phone.mostPending = Math.max(phone.mostPending, phone.pending.size);
@@ -107,11 +126,17 @@ export const fakeNotifications = () => ({
     phone.channels.has(id) ? { id, importance: phone.channels.get(id) } : null,
   ),
   setNotificationCategoryAsync: native('category', (id: string, actions: never) => phone.categories.set(id, actions)),
-  getAllScheduledNotificationsAsync: native('list', () => [...phone.pending.values()].map(({ request }) => request)),
+  getAllScheduledNotificationsAsync: native('list', () =>
+    [...phone.pending.values(), ...phone.repeating.values()].map(({ request }) => request),
+  ),
   scheduleNotificationAsync: native('schedule', schedule),
-  cancelScheduledNotificationAsync: native('cancel', (id: string) => void phone.pending.delete(id)),
+  cancelScheduledNotificationAsync: native(
+    'cancel',
+    (id: string) => void (phone.pending.delete(id) || phone.repeating.delete(id)),
+  ),
   getPresentedNotificationsAsync: native('presented', () => [...phone.presented.values()]),
   dismissNotificationAsync: native('dismiss', (id: string) => void phone.presented.delete(id)),
+  registerTaskAsync: async (name: string) => void (phone.taskName = name),
   setNotificationHandler: (handler: unknown) => void (hasHandler = handler !== null),
   getLastNotificationResponse() {
     const response = phone.lastResponse;

@@ -9,12 +9,13 @@ import { ownCopies, readCopy } from '@/src/db/backup/copies';
 import { previewImport, storeImport } from '@/src/db/csv/import';
 import { undoLastImport } from '@/src/db/csv/undo';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
-import { answerDoses, clearAnswer } from '@/src/db/medicines/doses';
+import { removeDose } from '@/src/db/medicines/answers';
 import { deleteProfile, updateProfile } from '@/src/db/profiles/profiles';
 import { updateReading } from '@/src/db/readings/readings';
 import { loadStore } from '@/src/db/storage/open';
 import type { Store } from '@/src/db/store';
 import { noticesKey } from '@/src/db/sync/notices';
+import { doseRecord } from '@/src/domain/medicines/doses';
 import { parseBackup } from '@/src/validators/backup/backup';
 
 import { inHand } from './device-secrets';
@@ -97,8 +98,12 @@ export class Device {
   }
 
   doses = () => this.shown('doses');
-  answer = async (dose, answer) => (await answerDoses(this.store, [asDue(dose)], answer, JOB.zone))[0].after;
-  clearAnswer = (dose) => clearAnswer(this.store, asDue(dose));
+  async answer(dose, answer) {
+    const record = doseRecord(asDue(dose), answer, this.store.now());
+    await this.store.save({ doses: [record] });
+    return record;
+  }
+  clearAnswer = (dose) => removeDose(this.store, dose);
 
   readings = () => this.shown('readings');
   notes = async () => (await this.readings()).map(({ note }) => note).sort();

@@ -1,14 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { aPill } from '@/__tests__/support/records';
-import { DAILY } from '@/src/domain/reminders/recurrence';
+import { newMedicine } from '@/src/domain/medicines/pill-edit';
 
 /** A Saturday. */
 export const START = Date.parse('2026-03-14T08:00:00Z');
 
-/** A pill that has been due since `until`, whatever the real date is when the test stores it. */
-export const aPillSince = (until: number, fields) =>
-  aPill({ formerSchedules: [{ ...DAILY, times: [], until }], ...fields });
+/** Records for pills that have been due since `wallTime`, whatever the real date is when the test stores them. */
+export const dueSince = (wallTime: number, pills) => ({
+  pills,
+  pillChanges: pills.flatMap((pill) => newMedicine(pill, wallTime).changes),
+});
 
 /** Sets the clock to START, and keeps each real Notification that the page makes. */
 export async function watchNotifications(page: Page) {
