@@ -22,7 +22,8 @@ const zones = [
   },
   { target: './server/database', from: './server', except: ['./database'] },
   { target: ['./app', './components'], from: ['./services', './src/db'], message: 'Screens go through a hook.' },
-  { target: './server', from: [...APP_LAYERS, 'src/db', 'src/i18n'].map(folder) },
+  { target: './server', from: [...APP_LAYERS, 'src/db'].map(folder) },
+  { target: './server', from: './src/i18n', except: ['./languages.ts'] },
   { target: [...APP_LAYERS, 'src'].map(folder), from: ['./server', './scripts', './bench', './__tests__', './e2e'] },
 ];
 

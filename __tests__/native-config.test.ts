@@ -6,8 +6,10 @@ import { join, resolve } from 'node:path';
 import plist from '@expo/plist';
 import { XML } from 'expo/config-plugins';
 
-import privacy from '@/src/i18n/en/privacy.json';
+import system from '@/src/i18n/en/system.json';
+import { LANGUAGE_TAGS, LANGUAGES } from '@/src/i18n/languages';
 
+const { privacy } = system;
 const copy = mkdtempSync(join(tmpdir(), 'glucose-log-prebuild-'));
 const read = (path: string) => readFileSync(join(copy, path), 'utf8');
 const readAndroid = (path: string): Promise<any> => XML.parseXMLAsync(read(`android/app/src/main/${path}`));
@@ -36,6 +38,8 @@ test('Info.plist explains exactly the access in use, shares files and allows bac
     NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
   });
   expect(info).toMatchObject({
+    ...system.permissions,
+    CFBundleLocalizations: [...LANGUAGE_TAGS].sort(),
     UIFileSharingEnabled: true,
     LSSupportsOpeningDocumentsInPlace: true,
     UIBackgroundModes: ['fetch', 'processing'],
@@ -120,4 +124,12 @@ test('the watch target is embedded in the phone app as its companion', () => {
     expect(project).toContain(line);
   }
   expect(project).toMatch(/INFOPLIST_KEY_WKCompanionAppBundleIdentifier = "?app\.glucoselog"?;/);
+});
+
+test.each(LANGUAGE_TAGS)('both phones get the text that they show by themselves in %s', async (language) => {
+  const { permissions, privacy: page } = (await LANGUAGES[language].load()).system;
+  const strings = read(`ios/GlucoseLog/Supporting/${language}.lproj/InfoPlist.strings`);
+  for (const [key, text] of Object.entries(permissions)) expect(strings).toMatch(new RegExp(`${key}"? = "${text}"`));
+  const android = read(`android/app/src/main/res/values-b+${language.replace('-', '+')}/strings.xml`);
+  expect(android).toContain(page.sections[0].body);
 });

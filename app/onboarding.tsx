@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BrowserWelcome } from '@/components/browser/BrowserWelcome';
+import { LanguageChoice } from '@/components/language/LanguageChoice';
 import { ReturningUser } from '@/components/onboarding/ReturningUser';
 import { ArrivedCopies } from '@/components/phone-copy/ArrivedCopies';
 import { ProfileFields } from '@/components/profiles/ProfileFields';
@@ -28,6 +29,7 @@ export default function OnboardingRoute(): ReactNode {
       <Text variant="figure" heading={2}>
         {t('profiles.onboarding.title')}
       </Text>
+      <LanguageChoice />
       <BrowserWelcome />
       {phoneCopy && <ArrivedCopies phoneCopy={phoneCopy} />}
       <Text tone="muted">{t('profiles.onboarding.intro')}</Text>

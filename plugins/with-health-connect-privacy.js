@@ -9,7 +9,7 @@ const {
   withStringsXml,
 } = require('expo/config-plugins');
 
-const privacy = require('../src/i18n/en/privacy.json');
+const { privacyText, systemTexts } = require('./languages');
 
 const ACTIVITY = '.PrivacyActivity';
 const ALIAS = 'ViewPermissionUsageActivity';
@@ -50,7 +50,7 @@ const withSource = (config) =>
 
 const withText = (config) =>
   withStringsXml(config, (mod) => {
-    const text = [privacy.title, ...privacy.sections.map(({ title, body }) => `${title}\n${body}`)].join('\n\n');
+    const text = privacyText(systemTexts.en);
     mod.modResults = AndroidConfig.Strings.setStringItem([{ $: { name: 'privacy_text' }, _: text }], mod.modResults);
     return mod;
   });

@@ -7,7 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="theme-color" content="#AE4429" />
-    <link rel="manifest" href="/manifest.json" />
+    <link rel="manifest" href="/manifest.en.json" />
     <link rel="apple-touch-icon" href="/icons/maskable.png" />
     <title>%WEB_TITLE%</title>
     <style id="expo-reset">

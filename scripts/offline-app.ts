@@ -7,7 +7,7 @@ import { build } from 'esbuild';
 
 import app from '@/app.json';
 import { palettes } from '@/constants/colors';
-import { device } from '@/src/i18n/en/device';
+import { type Catalogue, LANGUAGE_TAGS, LANGUAGES } from '@/src/i18n/languages';
 
 const WORKER_FILE = 'service-worker.js';
 const LARGEST_FILE_BYTES = 20_000_000;
@@ -19,8 +19,9 @@ const icon = (name: string, size: number, purpose = 'any'): object => ({
   purpose,
 });
 
-const WEB_MANIFEST = {
+const webManifest = (lang: string, { device }: Catalogue): object => ({
   id: '/',
+  lang,
   name: app.expo.name,
   short_name: app.expo.name,
   start_url: '/',
@@ -34,7 +35,7 @@ const WEB_MANIFEST = {
   ],
   // A second window could not open the logbook.
   launch_handler: { client_mode: 'navigate-existing' },
-};
+});
 
 /** A folder in brackets groups screens without being part of their addresses. */
 function pageSegmentsIn(folder: string): string[] {
@@ -45,7 +46,10 @@ function pageSegmentsIn(folder: string): string[] {
 }
 
 export async function makeOfflineApp(root: string): Promise<void> {
-  writeFileSync(join(root, 'manifest.json'), JSON.stringify(WEB_MANIFEST));
+  for (const language of LANGUAGE_TAGS) {
+    const manifest = webManifest(language, await LANGUAGES[language].load());
+    writeFileSync(join(root, `manifest.${language}.json`), JSON.stringify(manifest));
+  }
   const { manifestEntries, warnings } = await getManifest({
     globDirectory: root,
     globPatterns: ['**/*'],

@@ -2,6 +2,7 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHasLanguage } from '@/hooks/language/use-language';
 import { StoreContext, useStoreOpening } from '@/hooks/storage/use-store';
 
 import { BlockedScreen, FailureScreen } from './BlockedScreen';
@@ -10,6 +11,7 @@ import { BlockedScreen, FailureScreen } from './BlockedScreen';
 export function StoreGate({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const opening = useStoreOpening();
+  if (!useHasLanguage()) return null;
   switch (opening.status) {
     case 'opening':
       return null;

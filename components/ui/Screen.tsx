@@ -27,7 +27,7 @@ export interface ScreenProps {
 const MIN_END_WIDTH = 120;
 
 export function Screen({ title, kind = 'page', headerEnd, footer, holdsList, wide, children }: ScreenProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const insets = useSafeAreaInsets();
   const textScale = Math.min(useTextScale(), 2.5);
   const column = `w-full self-center ${wide ? 'max-w-wide' : 'max-w-form'}`;
@@ -52,7 +52,8 @@ export function Screen({ title, kind = 'page', headerEnd, footer, holdsList, wid
           )}
         </View>
       </View>
-      <KeyboardAvoidingView role="main" behavior="padding" style={{ ...sides, flex: 1 }}>
+      {/* Drawn afresh in a new language, with whatever it has worded and kept. */}
+      <KeyboardAvoidingView key={i18n.language} role="main" behavior="padding" style={{ ...sides, flex: 1 }}>
         {holdsList ? (
           <View className={`flex-1 ${column}`}>{children}</View>
         ) : (

@@ -1,6 +1,7 @@
 import { router, useGlobalSearchParams, usePathname, useSegments } from 'expo-router';
 import { useEffect } from 'react';
 
+import { useLanguage } from '@/hooks/language/use-language';
 import { useIsLocked } from '@/hooks/lock/use-lock';
 import { useSignal } from '@/hooks/storage/use-signal';
 import { offerQuickActions, pendingQuickAction } from '@/services/quick-actions';
@@ -8,11 +9,12 @@ import { offerQuickActions, pendingQuickAction } from '@/services/quick-actions'
 /** Follows each of the icon's quick actions once, as soon as the app is unlocked. */
 export function useQuickActions(): void {
   const action = useSignal(pendingQuickAction);
+  const language = useLanguage();
   const isLocked = useIsLocked();
   const { id } = useGlobalSearchParams();
   const isAdding = usePathname() === '/reading' && id === undefined;
   const isOnTab = useSegments().some((segment) => segment === '(tabs)');
-  useEffect(offerQuickActions, []);
+  useEffect(offerQuickActions, [language]);
   useEffect(() => {
     if (!action || isLocked) return;
     pendingQuickAction.set(null);

@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
+import { startLanguage } from '@/services/language';
 import { createSignal } from '@/services/signal';
 import { DATABASE_NAME } from '@/src/db/storage/format';
 import { loadStore } from '@/src/db/storage/open';
@@ -23,10 +24,12 @@ let opened: Promise<Store> | undefined;
 async function open(): Promise<Store> {
   try {
     storeStatus.set({ status: 'opening' });
+    const language = startLanguage();
     await (claimed ??= claimStorage((status) => storeStatus.set({ status })));
     const store = await loadStore(createAsyncStorage(DATABASE_NAME));
     store.subscribe(refreshQueries);
-    await readAhead(store, 'week');
+    // Whatever works with the store may need words, also without a screen.
+    await Promise.all([readAhead(store, 'week'), language]);
     storeStatus.set({ status: 'open', store });
     return store;
   } catch (error) {

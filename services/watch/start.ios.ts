@@ -6,6 +6,7 @@ import {
   watchEvents,
 } from 'react-native-watch-connectivity';
 
+import { appLanguage } from '@/services/language';
 import { format } from '@/services/locale';
 import type { Store } from '@/src/db/store';
 import { oneAtATime } from '@/src/domain/one-at-a-time';
@@ -49,5 +50,6 @@ export function startWatch(store: Store): void {
   watchEvents.addListener('reachability', republish);
   AppState.addEventListener('change', (state) => state === 'active' && republish());
   store.subscribe(publish);
+  appLanguage.subscribe(publish);
   publish();
 }

@@ -1,7 +1,15 @@
+import type { TFunction } from 'i18next';
+
 import { type Scale, shownText } from '@/src/domain/readings/units';
 import { DAY_MS, type DayRange, MINUTE_MS } from '@/src/domain/time/wall-clock';
 
+import { translatorOf } from '.';
+import type { Language } from './languages';
+
+/** Words, numbers and dates in one language. A report can have another than the app. */
 export interface Formatter {
+  language: Language;
+  t: TFunction;
   /** A stored value in a unit, without its symbol: "7.0". */
   amount(stored: number, scale: Scale): string;
   /** "7.0 mmol/L". */
@@ -24,7 +32,11 @@ export interface Formatter {
 }
 
 /** `uses24HourClock` is the phone's own switch, which overrides the locale's habit. */
-export function createFormatter(languageTag: string, uses24HourClock?: boolean | null): Formatter {
+export function createFormatter(
+  languageTag: string,
+  uses24HourClock?: boolean | null,
+  language: Language = 'en',
+): Formatter {
   // Digits and calendar are fixed so that a chart, a meter and a doctor's copy all show the same figures.
   // They replace the tag's own extensions, because Hermes on iOS ignores them as options.
   const locale = `${languageTag.replace(/-[a-z]-.*/i, '')}-u-ca-gregory-nu-latn`;
@@ -46,6 +58,8 @@ export function createFormatter(languageTag: string, uses24HourClock?: boolean |
   const amount = (stored: number, scale: Scale): string => shownText(stored, scale).replace('.', decimalMark);
   const date = wallClock(DAY_MS, { day: 'numeric', month: 'short', year: 'numeric' });
   return {
+    language,
+    t: translatorOf(language),
     amount,
     quantity: (stored, scale) => `${amount(stored, scale)} ${scale.symbol}`,
     number: (value) => numbers.format(value),

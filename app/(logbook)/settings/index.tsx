@@ -8,6 +8,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LanguageChoice } from '@/components/language/LanguageChoice';
 import { UnitSettings } from '@/components/profiles/UnitSettings';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -25,6 +26,7 @@ export default function SettingsRoute(): ReactNode {
   return (
     <Screen title={t('settings.title')}>
       <UnitSettings />
+      <LanguageChoice />
       {SECTIONS.map(({ title, links }) => (
         <Card key={title} title={t(title)} flush>
           {Object.entries(links).map(([link, glyph]) => (

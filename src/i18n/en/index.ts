@@ -14,6 +14,8 @@ import { reports } from './reports';
 import { settings } from './settings';
 import { sheet } from './sheet';
 import { sync } from './sync';
+// JSON, because the phones' builds read it too.
+import system from './system.json';
 
 export const en = {
   account,
@@ -32,4 +34,5 @@ export const en = {
   settings,
   sheet,
   sync,
+  system,
 } as const;

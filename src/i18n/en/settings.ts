@@ -1,6 +1,7 @@
 import { phoneCopy } from './phone-copy';
 
 export const settings = {
+  language: 'Language',
   title: 'Settings',
   units: 'Units and target for {{name}}',
   target: {

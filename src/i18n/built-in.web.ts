@@ -1,0 +1,2 @@
+/** A browser fetches only the language in use. */
+export const BUILT_IN = {};
