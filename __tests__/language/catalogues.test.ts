@@ -4,7 +4,7 @@ import { loadLanguage, translatorOf } from '@/src/i18n';
 import { en } from '@/src/i18n/en';
 import { LANGUAGE_TAGS, languageFor, LANGUAGES } from '@/src/i18n/languages';
 
-const PLURAL = /_(zero|one|two|few|many|other)$/;
+const PLURAL = /_(one|two|few|many|other)$/;
 
 const textsOf = (catalogue, prefix = ''): [string, string][] =>
   Object.entries(catalogue).flatMap(([key, value]) =>
