@@ -27,6 +27,23 @@ const zones = [
   { target: [...APP_LAYERS, 'src'].map(folder), from: ['./server', './scripts', './bench', './__tests__', './e2e'] },
 ];
 
+// Words that a person reads or hears come from the catalogue.
+const WORDS = '/\\p{L}{2}/u';
+const SPOKEN_NAMES = '/^(aria-label|title|subtitle|body|hint|placeholder|message|error|alt|\\w*[lL]abel)$/';
+const wordsIn = (parent) =>
+  ['', ' > ConditionalExpression', ' > LogicalExpression'].flatMap((between) => [
+    `${parent}${between} > Literal[value=${WORDS}]:not(.key)`,
+    `${parent}${between} > TemplateLiteral > TemplateElement[value.raw=${WORDS}]`,
+  ]);
+const untranslated = [
+  `JSXText[value=${WORDS}]`,
+  ...wordsIn(':matches(JSXElement, JSXFragment) > JSXExpressionContainer'),
+  ...wordsIn(`JSXAttribute[name.name=${SPOKEN_NAMES}]`),
+  ...wordsIn(`JSXAttribute[name.name=${SPOKEN_NAMES}] > JSXExpressionContainer`),
+  // A sentence or a capitalised word, as opposed to a key.
+  `Literal[value=/^\\p{Lu}\\p{Ll}+( |$)/u]:matches(Property[key.name=${SPOKEN_NAMES}] > .value, ReturnStatement > *, ArrowFunctionExpression > .body)`,
+].map((selector) => ({ selector, message: 'Put this text in the catalogue.' }));
+
 module.exports = defineConfig([
   expo,
   { ignores: ['dist', '.cache', '.expo', 'ios', 'android', 'test-results', 'expo-env.d.ts', 'nativewind-env.d.ts'] },
@@ -60,6 +77,10 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',
     },
+  },
+  {
+    files: ['{app,components,hooks,services}/**', 'src/{db,reports}/**', 'src/i18n/**/*-text.ts'],
+    rules: { 'no-restricted-syntax': ['error', ...untranslated] },
   },
   // A schema's type is inferred from it; writing it out would state each rule twice.
   { files: ['src/validators/**/*.ts'], rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' } },

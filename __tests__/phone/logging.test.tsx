@@ -40,7 +40,7 @@ test('a tap that opens the editor is covered for a moment', async () => {
 test('a renamed profile keeps the unit that was changed while its editor was open', async () => {
   const store = await openApp({ profiles: [PROFILE] }, `/profiles/edit?id=${PROFILE.id}`);
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Renamed');
-  await act(() => updateProfile(store, PROFILE.id, { glucoseUnit: 'mmol' }));
+  await act(() => updateProfile(store, store.profiles.get(PROFILE.id), { glucoseUnit: 'mmol' }));
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   await waitFor(() => expect(store.profiles.get(PROFILE.id)).toMatchObject({ name: 'Renamed', glucoseUnit: 'mmol' }));
 });

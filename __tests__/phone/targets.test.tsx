@@ -21,7 +21,7 @@ test('an open Target form leaves the ranges that another device changed, added o
   const store = await openApp({ profiles: [profile] }, `/settings/target?profileId=${profile.id}`);
   fireEvent.changeText(await screen.findByLabelText('Before meal, Upper limit (mg/dL)'), '95');
   const elsewhere = { ...upTo(170), mealTargets: { beforeMeal: upTo(100), afterMeal: upTo(140) } };
-  await act(() => updateProfile(store, profile.id, elsewhere));
+  await act(() => updateProfile(store, store.profiles.get(profile.id), elsewhere));
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   const saved = () => store.profiles.get(profile.id);

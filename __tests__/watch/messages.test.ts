@@ -57,7 +57,9 @@ test('entries that repeat, overlap and come in any order are stored once, and th
 
 test('the watch shows each reading against its own period’s target, and a HI as the word', async () => {
   const { store, shown } = await phone();
-  await updateProfile(store, WEARER.id, { mealTargets: { beforeMeal: { targetLowMgdl: 70, targetHighMgdl: 95 } } });
+  await updateProfile(store, store.profiles.get(WEARER.id), {
+    mealTargets: { beforeMeal: { targetLowMgdl: 70, targetHighMgdl: 95 } },
+  });
   const readings = [
     aReading('2026-03-02 07:00', { glucoseMgdl: 104 }),
     aReading('2026-03-02 09:00', { glucoseMgdl: 104, period: 'after_breakfast' }),
@@ -84,7 +86,7 @@ test('a late entry keeps the profile and the unit that the watch showed', async 
   const { store, send, live, shown } = await phone();
   await store.save({ profiles: [PROFILE] });
   await store.setDeviceValue(activeProfileKey, PROFILE.id);
-  await updateProfile(store, WEARER.id, { glucoseUnit: 'mgdl' });
+  await updateProfile(store, store.profiles.get(WEARER.id), { glucoseUnit: 'mgdl' });
   await send({ value: '25.0' });
   expect(await live()).toMatchObject([{ glucoseMgdl: 25 * 18.016 }]);
   expect(await shown()).toMatchObject({ profile: { id: PROFILE.id, lowestStep: 20, highestStep: 600 }, readings: [] });
