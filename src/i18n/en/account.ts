@@ -1,7 +1,7 @@
 import { links, passwordChange } from './account-access';
 import { safekeeping } from './safekeeping';
 
-const SERVER_FAULT = 'The server had a problem. Please try again later.';
+const SERVER_FAULT = 'The server had a problem. Try again later.';
 const NOT_OUR_SERVER = 'That address did not answer like a Glucose Log server. Check the address and your connection.';
 
 export const account = {
@@ -130,8 +130,7 @@ export const account = {
     },
     android: {
       title: 'Android backup',
-      about:
-        'Adds your latest backup to this phone’s own backup, if that is turned on. It comes back when you set up a new phone or reinstall the app.',
+      about: 'Goes along with this phone’s own backup, if that is on, to a new phone or a new install.',
       backUp: 'Add to Android backup',
       restore: 'Restore from Android backup',
       done: 'Backup saved. Android uploads it with its next backup.',

@@ -25,12 +25,12 @@ export const device = {
     biometricsOn: 'Fingerprint or face unlock is on',
     biometricsFailed: 'No fingerprint or face was recognised, so this stays off.',
     limits:
-      'A forgotten passcode cannot be recovered, so keep a backup or use sync. The lock hides the app’s screens. It does not hide reminders, the watch app, or files that you export.',
+      'A forgotten passcode cannot be recovered, so keep a backup or use sync. The lock does not hide reminders, the watch app or exported files.',
     forgot: 'Forgot your passcode?',
     forgotOnPhone:
-      'The passcode cannot be recovered. Removing the app and installing it again clears it, and erases the readings on this phone. You can then get back whatever you had synced or backed up.',
+      'Reinstalling the app clears the passcode, and erases the readings on this phone. Only what you synced or backed up comes back.',
     forgotInBrowser:
-      'The passcode cannot be recovered. Clearing this site’s data in the browser’s settings removes it, and erases the readings kept here. You can then get back whatever you had synced or backed up.',
+      'Clearing this site’s data in the browser removes the passcode, and erases the readings kept here. Only what you synced or backed up comes back.',
   },
   health: {
     name: { ios: 'Apple Health', android: 'Health Connect' },

@@ -1,7 +1,6 @@
 export const phoneCopy = {
   title: 'Moving to a new phone',
-  about:
-    'An up-to-date copy of the logbook goes along with this phone’s own backup, if that is on, and with a transfer to a new phone of the same kind.',
+  about: 'The logbook goes along with this phone’s own backup, or a transfer to a phone of the same kind.',
   failed: 'The copy could not be brought up to date. Free some space on this phone.',
   tooLarge: 'The logbook is over the 25 MB that Android backs up. Back up to your account or a file.',
   arrived: {

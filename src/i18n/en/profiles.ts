@@ -6,7 +6,7 @@ export const profiles = {
   switch: 'Switch profile',
   switchFrom: '{{name}}, switch profile',
   manage: 'Manage profiles',
-  intro: 'Each person has their own readings, pills, reminders and units. Tap a name to switch.',
+  intro: 'Each person has their own logbook. Tap a name to switch.',
   latest: '{{value}}, {{band}}, {{when}}',
   hadLow: '{{name}} had a low: {{value}}, {{when}}',
   device: {

@@ -15,9 +15,9 @@ export const safekeeping = {
   notice: {
     dismiss: 'Got it',
     damage:
-      'Part of the logbook stored on this device was damaged. It has been set aside, and the rest works as before. Sync brings back what your account has of it; otherwise restore a backup. Check your units, targets and reminders.',
+      'Part of the logbook stored on this device was damaged. Sync or a backup can bring it back. Check your units, targets and reminders.',
     profileBack:
-      'The profile {{name}} was deleted on one device but still in use on another, so it is back. What was added, changed or restored there is kept. The rest stays deleted.',
+      'The profile {{name}} was deleted on one device but still in use on another, so it is back with what was done there. The rest stays deleted.',
     keptFromDeletion_one: 'Kept {{shown}} entry that one device had deleted and another had changed.',
     keptFromDeletion_other: 'Kept {{shown}} entries that one device had deleted and another had changed.',
     mergedBack_one: 'Kept {{shown}} entry that your account had deleted and this device still had.',

@@ -12,7 +12,7 @@ export const settings = {
     limitHigh: 'Upper limit ({{unit}})',
     byMeal: {
       title: 'Targets by meal, optional',
-      intro: 'If your doctor gave you a range for one of these times, it takes the place of the range above.',
+      intro: 'A range here takes the place of the one above.',
       beforeMeal: 'Own range before meals',
       afterMeal: 'Own range after meals',
       bedtime: 'Own range at bedtime',
