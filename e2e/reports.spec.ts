@@ -57,7 +57,7 @@ test('acceptance 6: the preview of March by period has statistics, charts and ro
   const preview = page.getByTitle('Glucose report').contentFrame();
   await expect(preview.getByRole('heading', { level: 1 })).toHaveText('Glucose report: Sample');
   const overall = preview.getByRole('row', { name: /^All readings/ }).getByRole('cell');
-  await expect(overall).toHaveText(['5', '132', '60', '200', '–', '–', '20% (1)', '60% (3)', '20% (1)']);
+  await expect(overall).toHaveText(['5', '132', '147', '110', '60', '200', '–', '–', '20% (1)', '60% (3)', '20% (1)']);
 
   await expect(preview.getByRole('heading', { level: 3 })).toHaveText(['Before breakfast', 'After lunch', 'Bedtime']);
   const under = (name: string): Locator =>
@@ -83,7 +83,7 @@ test('acceptance 6: the preview of March by period has statistics, charts and ro
   await button(page, 'Close').click();
   await page.getByRole('switch', { name: 'Include charts' }).click();
   await button(page, 'Preview').click();
-  await expect(overall).toHaveCount(9);
+  await expect(overall).toHaveCount(11);
   await expect(preview.getByRole('img')).toHaveCount(0);
 });
 

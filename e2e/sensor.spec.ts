@@ -1,4 +1,5 @@
-import { aReading, PROFILE } from '@/__tests__/support/records';
+import { aDose } from '@/__tests__/support/basal';
+import { aPill, aReading, PROFILE } from '@/__tests__/support/records';
 import { sensorReadings } from '@/__tests__/support/sensor';
 
 import { button, expect, expectAccessible, openTab, openWith, radio, readingRows, test } from './support/app';
@@ -12,7 +13,11 @@ test('acceptance 28: 90 days of sensor data show their highs on Charts and make 
   // A low on most nights, which is more than the first page can list.
   for (let at = 30; at < readings.length; at += 400) readings[at].glucoseMgdl = 50 + (at % 17);
   readings.at(-250).glucoseMgdl = 590;
-  await openWith(page, { profiles: [PROFILE], readings }, '/charts');
+  const pill = aPill({ name: 'Humalog', dose: '', varies: true, isInsulin: true });
+  const doses = readings
+    .filter((_, step) => step % 72 === 36)
+    .map(({ takenAt }) => aDose(pill, takenAt, { amount: 6 }));
+  await openWith(page, { profiles: [PROFILE], readings, pills: [pill], doses }, '/charts');
 
   const chart = page.getByTestId('time-of-day');
   for (const [range, drawn] of [
@@ -43,10 +48,11 @@ test('acceptance 28: 90 days of sensor data show their highs on Charts and make 
   await expectAccessible(page);
 
   await openTab(page, 'Reports');
-  await radio(page, '90 days').click();
+  await radio(page, '90').click();
   await expect(page.getByText('25,920 readings in this range')).toBeVisible();
   expect((await printReport(page)).pageCount).toBeLessThanOrEqual(5);
   await expect(page.locator('.sensor tbody tr')).toHaveCount(90);
+  await expect(page.locator('.sensor tbody td').last()).toHaveText('24 u');
   await expect(page.locator('.lows tbody tr')).toHaveCount(10);
   await expect(page.getByRole('img').first()).toHaveAccessibleName(/time of day/);
 });

@@ -54,10 +54,10 @@ test('acceptance 26: a four-a-day week is typed with digits and "next" alone, an
   await expectAccessible(page);
 
   await backToTab(page, 'Reports');
-  await radio(page, '7 days').click();
+  await radio(page, '7').click();
   await radio(page, 'Sheet').click();
   await page.reload();
-  await expect(radio(page, '7 days')).toBeChecked();
+  await expect(radio(page, '7')).toBeChecked();
   await expect(page.getByLabel('From', { exact: true })).toHaveValue('2026-03-08');
   await button(page, 'Preview').click();
   const sheet = page.getByTitle('Glucose report').contentFrame().locator('.sheet');
@@ -77,7 +77,7 @@ test('a bedtime past midnight stays in its row, a blank is skipped, and a cell o
   const readings = [aReading('2026-03-10 03:00', { period: 'other', glucoseMgdl: 61 })];
   await openWith(page, { profiles: [profile], readings }, '/sheet');
   await button(page, 'Add reading: Bedtime, Sun, Mar 8, 2026').click();
-  await page.getByLabel('Time').fill('00:20');
+  await page.getByLabel('Time', { exact: true }).fill('00:20');
   await glucose(page).fill('140');
   await page.keyboard.press('Enter');
   await expect(page.getByTestId('paper-cell')).toHaveText(/^Before breakfastMon, Mar 9/);
@@ -88,7 +88,7 @@ test('a bedtime past midnight stays in its row, a blank is skipped, and a cell o
   await expect(cells(page).nth(1)).toHaveText('140');
   await expect(cells(page).nth(8)).toHaveText(/^61▼3:00.AM$/);
   await cells(page).nth(1).click();
-  await expect(page.getByLabel('Date')).toHaveValue('2026-03-09');
+  await expect(page.getByLabel('Date', { exact: true })).toHaveValue('2026-03-09');
   await button(page, 'Close').click();
 
   await button(page, 'Earlier').click();

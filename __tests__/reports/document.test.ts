@@ -12,6 +12,7 @@ import { reportOf, type ReportSource } from '@/src/reports/report';
 
 const format = createFormatter('en-GB', true);
 const range = (from: string, to: string) => ({ firstDay: dayFromText(from), lastDay: dayFromText(to) });
+const aMedicine = (fields) => ({ ...aPill(fields), changes: [], merged: [] });
 const report = (fields: Partial<ReportSource>) =>
   reportOf({
     profile: PROFILE,
@@ -21,11 +22,13 @@ const report = (fields: Partial<ReportSource>) =>
     entries: [],
     labResults: [],
     isSummaryOnly: false,
+    now: Date.UTC(2027, 0, 1),
+    taken: [],
     medicines: [],
     doses: [],
-    pillById: (name) => ({ name, dose: '', formerLabels: [] }),
+    pillById: (name) => aMedicine({ name, dose: '' }),
     ...fields,
-  });
+  }, format);
 const documentOf = (fields: Partial<ReportSource>) => reportDocument(report(fields), [], format);
 
 const CHARACTERS = { amp: '&', lt: '<', gt: '>', quot: '"', '#39': "'" };
@@ -116,7 +119,7 @@ test('whatever is typed as a name, pill or note comes out as that text and adds 
     documentOf({
       profile: { ...PROFILE, name: text, reference: text },
       readings: [aReading('2026-03-02 08:00', { glucoseMgdl: 50, note: text, pillIds: [text] })],
-      medicines: [aPill({ name: text })],
+      medicines: [aMedicine({ name: text })],
     });
   const PATIENT = / data-patient="([^"]*)"/g;
   const tagsOf = (html: string) => html.replace(PATIENT, '').match(/<[^>]*>/g);

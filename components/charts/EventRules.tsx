@@ -7,19 +7,18 @@ import type { ChartEvents } from '@/src/domain/charts/chart-data';
 import { FONT_FAMILY } from './Axes';
 import type { PlotFrame } from './plot-frame';
 
-/** An upright rule for each event. A label that would run into a later one is left out. */
+const LABEL_GAP = 3;
+
+/** An upright rule for each event. Of labels that would collide, the longer or else the later is kept. */
 export function EventRules({ events, frame }: { events: ChartEvents; frame: PlotFrame }): ReactNode {
   const palette = usePalette();
   const { padding, height, width, fontSize, xOf, widthOf } = frame;
   const top = padding.top - 3;
-  const labels: { x: number; label: string }[] = [];
-  let room = width;
-  for (const { at, label } of [...events.marks].reverse()) {
+  const labels: { x: number; half: number; label: string }[] = [];
+  for (const { at, label } of [...events.marks].sort((a, b) => b.label.length - a.label.length || b.at - a.at)) {
     const half = widthOf(label) / 2;
     const x = Math.max(half, Math.min(xOf(at), width - half));
-    if (x + half > room) continue;
-    labels.push({ x, label });
-    room = x - half - 3;
+    if (labels.every((other) => Math.abs(other.x - x) > other.half + half + LABEL_GAP)) labels.push({ x, half, label });
   }
   const rules = events.marks.map(({ at }) => `M${xOf(at)} ${top}V${height - padding.bottom}`);
   return (

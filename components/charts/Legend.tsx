@@ -6,26 +6,37 @@ import Svg, { Path } from 'react-native-svg';
 import { useFormat } from '@/hooks/ui/use-format';
 import { usePalette } from '@/hooks/ui/use-theme';
 import { MIN_POINTS_FOR_LINE } from '@/src/domain/charts/chart-data';
+import type { Series } from '@/src/domain/readings/periods';
 import { limitsText, rangeText } from '@/src/i18n/glucose-text';
 import { lowCountText } from '@/src/i18n/phrases';
 
 import { ChartText } from './ChartText';
 import type { Plotted } from './lines';
-import { LOOKS, type Mark, markerPath } from './marks';
+import { DOTTED, LOOKS, type Mark, markerPath } from './marks';
 
-/** A marker, the target's shading, a line, an upright rule, or an area of this opacity. */
-type SignName = Mark['name'] | 'band' | 'line' | 'rule' | { opacity: number };
+/** A marker, the target's shading, a line, an upright rule, a series' dotted limit, or an area of this opacity. */
+type SignName = Mark['name'] | 'high' | 'band' | 'line' | 'rule' | { dotted: Series } | { opacity: number };
+
+const PLAIN_SIGNS: Partial<Record<string, string>> = {
+  high: 'h-2 w-2 rounded-full bg-high',
+  band: 'h-3 w-4 border border-inRange bg-inRangeTint',
+  line: 'h-0.5 w-4 bg-ink',
+  rule: 'h-4 w-px bg-ink',
+};
 
 function Sign({ sign }: { sign: SignName }): ReactNode {
   const palette = usePalette();
-  if (typeof sign === 'object') return <View className="h-3 w-4 bg-secondary" style={sign} />;
-  if (sign === 'band') return <View className="h-3 w-4 border border-inRange bg-inRangeTint" />;
-  if (sign === 'line' || sign === 'rule')
-    return <View className={`bg-ink ${sign === 'line' ? 'h-0.5 w-4' : 'h-4 w-px'}`} />;
+  if (typeof sign === 'object' && 'opacity' in sign) return <View className="h-3 w-4 bg-secondary" style={sign} />;
+  if (typeof sign === 'string' && PLAIN_SIGNS[sign]) return <View className={PLAIN_SIGNS[sign]} />;
+  const { marker, tone } = LOOKS[typeof sign === 'object' ? sign.dotted : (sign as Mark['name'])];
   return (
     <View aria-hidden>
       <Svg width={14} height={14}>
-        <Path d={markerPath(LOOKS[sign].marker, 7, 7, 5)} fill={palette[LOOKS[sign].tone]} />
+        {typeof sign === 'object' ? (
+          <Path d="M0 7h14" stroke={palette[tone]} {...DOTTED} />
+        ) : (
+          <Path d={markerPath(marker, 7, 7, 5)} fill={palette[tone]} />
+        )}
       </Svg>
     </View>
   );

@@ -4,7 +4,7 @@ import { Path, Rect } from 'react-native-svg';
 import { usePalette } from '@/hooks/ui/use-theme';
 
 import type { Plotted } from './lines';
-import { LOOKS } from './marks';
+import { DOTTED, LOOKS } from './marks';
 import type { PlotFrame } from './plot-frame';
 
 interface Props extends Partial<Pick<Plotted, 'band' | 'lines'>> {
@@ -32,7 +32,7 @@ export function TargetShading({ band, lines = [], frame }: Props): ReactNode {
         const rules = (['targetLowMgdl', 'targetHighMgdl'] as const)
           .flatMap((limit) => (target && target[limit] !== band?.[limit] ? [target[limit]] : []))
           .map((limit) => `M${padding.left} ${yOf(limit)}h${innerWidth}`);
-        const stroke = { stroke: palette[LOOKS[name].tone], strokeWidth: 1.5, strokeDasharray: '2 3' };
+        const stroke = { stroke: palette[LOOKS[name].tone], ...DOTTED };
         return rules.length > 0 && <Path key={name} {...stroke} d={rules.join('')} />;
       })}
     </>

@@ -7,11 +7,11 @@ import { Card } from '@/components/ui/Card';
 import { useFormat } from '@/hooks/ui/use-format';
 import { usePalette } from '@/hooks/ui/use-theme';
 import type { DenseHour, Dot, Percentile, TimeOfDay } from '@/src/domain/charts/time-of-day';
-import { type Band, commonRange, targetOfPeriod } from '@/src/domain/readings/bands';
+import { type Band, commonRange, targetOfPeriod, targetOfSeries } from '@/src/domain/readings/bands';
 import { PERIODS } from '@/src/domain/readings/periods';
 import { glucoseScales } from '@/src/domain/readings/units';
 import { HOUR_MS, MINUTE_MS } from '@/src/domain/time/wall-clock';
-import { rangeText } from '@/src/i18n/glucose-text';
+import { limitsText, rangeText } from '@/src/i18n/glucose-text';
 
 import { Axes } from './Axes';
 import { extremesText, timeOfDayText } from './chart-text';
@@ -19,7 +19,7 @@ import { ChartText, ChartTitle } from './ChartText';
 import { LegendEntry, LegendRow } from './Legend';
 import type { CardOptions, ChartProps } from './lines';
 import { markerPath } from './marks';
-import { plotFrame, type PlotFrame, usePlotSize } from './plot-frame';
+import { plotFrame, type PlotFrame, storedValues, usePlotSize } from './plot-frame';
 import { TargetShading } from './TargetShading';
 
 const ONE_DAY = { firstDay: 0, lastDay: 0, bucket: 'reading' } as const;
@@ -97,7 +97,11 @@ export function TimeOfDayChart({ data, profile, ...options }: ChartProps & CardO
     targetOfPeriod(each, profile),
   );
   const band = commonRange(targets);
-  const values = [stats.lowest.glucoseMgdl, stats.highest.glucoseMgdl, ...(band ? Object.values(band) : [])];
+  // A range that is wider than the shading gets dotted limits, as on the line chart.
+  const lines = data.series
+    .map((name) => ({ name, points: [], target: targetOfSeries(name, profile) }))
+    .filter(({ target }) => !band || limitsText(target, unit, format) !== limitsText(band, unit, format));
+  const values = [stats.lowest.glucoseMgdl, stats.highest.glucoseMgdl, ...storedValues({ lines, lows: [], band })];
   const frame = plotFrame({ window: ONE_DAY, scale, values }, size, format);
   const isDense = timeOfDay.runs.length > 0;
   const { bandCounts } = stats;
@@ -108,7 +112,7 @@ export function TimeOfDayChart({ data, profile, ...options }: ChartProps & CardO
         <View accessible role="img" testID="time-of-day" aria-label={timeOfDayText(data, unit, format)}>
           <View aria-hidden>
             <Svg width={frame.width} height={frame.height}>
-              <TargetShading band={band} frame={frame} />
+              <TargetShading band={band} lines={lines} frame={frame} />
               <Axes frame={frame} />
               <Drawing {...timeOfDay} frame={frame} />
             </Svg>
@@ -124,6 +128,9 @@ export function TimeOfDayChart({ data, profile, ...options }: ChartProps & CardO
               <LegendEntry sign={{ opacity: BAND_OPACITY.outer }}>{t('charts.timeOfDay.outer')}</LegendEntry>
             </>
           )}
+          {timeOfDay.dots.some((dot) => dot.band === 'high') && (
+            <LegendEntry sign="high">{t('readings.band.high')}</LegendEntry>
+          )}
           {bandCounts.low > 0 && <LegendEntry sign="low">{t('readings.band.low')}</LegendEntry>}
           {band && (
             <LegendEntry sign="band">
@@ -132,6 +139,11 @@ export function TimeOfDayChart({ data, profile, ...options }: ChartProps & CardO
               })}
             </LegendEntry>
           )}
+          {lines.map(({ name, target }) => (
+            <LegendEntry key={name} sign={{ dotted: name }}>
+              {`${t(`charts.series.${name}`)} ${t('charts.ownTarget', { range: limitsText(target, unit, format) })}`}
+            </LegendEntry>
+          ))}
         </LegendRow>
         <ChartText variant="small" tone="muted">
           {isDense && `${t('charts.timeOfDay.dots')} `}

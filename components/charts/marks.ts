@@ -20,6 +20,9 @@ export const LOOKS: Record<Mark['name'], { tone: ColorToken; marker: Marker; das
   low: { tone: 'low', marker: 'triangle' },
 };
 
+/** How a limit outside the shading is drawn. */
+export const DOTTED = { strokeWidth: 1.5, strokeDasharray: '2 3' };
+
 /** Lows closer than this would hide each other, and a sensor's would fill the foot of the chart. */
 const PIXELS_PER_LOW_MARK = 4;
 

@@ -42,7 +42,7 @@ export function usePlotSize({ width, still }: CardOptions, height: number): Plot
 }
 
 /** All that a line chart's axis must hold. */
-export function storedValues({ lines, lows, band }: Plotted): number[] {
+export function storedValues({ lines, lows, band }: Pick<Plotted, 'lines' | 'lows' | 'band'>): number[] {
   const targets = [band, ...lines.map((line) => line.target)].filter((target) => target !== undefined);
   return [
     ...lines.flatMap(({ points }) => points.map((point) => point.value)),

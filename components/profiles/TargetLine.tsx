@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
+import { Overlay } from '@/components/ui/Overlay';
 import { SaveBar } from '@/components/ui/SaveBar';
+import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useTargetForm } from '@/hooks/profiles/use-target-form';
 import { useFormat } from '@/hooks/ui/use-format';
@@ -21,11 +22,21 @@ interface Props {
 function TargetDialog({ targets, onChange, onClose }: Props & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const form = useTargetForm(targets, async (_opened, changed) => onChange(changed));
+  const title = t('settings.target.title');
   return (
-    <Dialog title={t('settings.target.title')} onClose={onClose}>
-      <TargetFields form={form} />
-      <SaveBar form={form} onSaved={onClose} />
-    </Dialog>
+    <Overlay label={title} onClose={onClose}>
+      <Screen
+        kind="root"
+        title={title}
+        footer={
+          <SaveBar form={form} onSaved={onClose}>
+            <Button grow kind="secondary" label={t('common.cancel')} onPress={onClose} />
+          </SaveBar>
+        }
+      >
+        <TargetFields form={form} />
+      </Screen>
+    </Overlay>
   );
 }
 

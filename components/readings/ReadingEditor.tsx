@@ -17,7 +17,7 @@ import type { Cell } from '@/src/domain/sheet/cells';
 import type { Profile, Reading } from '@/src/validators/records';
 
 import { GlucoseField } from './GlucoseField';
-import { PaperLogBar } from './PaperLogBar';
+import { CurrentCell, LastSavedAndSkip } from './PaperLog';
 import { ReadingFields } from './ReadingFields';
 import { TwinDialog } from './TwinDialog';
 
@@ -39,6 +39,10 @@ function Editor({ profile, reading, cell }: { profile: Profile; reading?: Readin
     if (outcome === 'ended') guard.leave();
     if (outcome === 'continued') glucoseInput.current?.focus();
   }
+  function moveTo(to: Cell): void {
+    form.moveTo(to);
+    glucoseInput.current?.focus();
+  }
   const next = { label: t('readings.entry.saveAndNext'), run: () => void saveAndContinue() };
   const end = { label: t(hasContinued ? 'readings.entry.done' : 'common.save'), run: finish };
   const [main, other] = !canContinue ? [end] : isFillingSheet ? [next, end] : [end, next];
@@ -58,15 +62,7 @@ function Editor({ profile, reading, cell }: { profile: Profile; reading?: Readin
         </SaveBar>
       }
     >
-      {isFillingSheet && (
-        <PaperLogBar
-          form={form}
-          onMove={(to) => {
-            form.moveTo(to);
-            glucoseInput.current?.focus();
-          }}
-        />
-      )}
+      {isFillingSheet && <CurrentCell form={form} onMove={moveTo} />}
       <GlucoseField
         ref={glucoseInput}
         value={glucose}
@@ -78,6 +74,7 @@ function Editor({ profile, reading, cell }: { profile: Profile; reading?: Readin
         onSubmit={main.run}
         onSwitchUnit={form.switchUnit}
       />
+      {isFillingSheet && <LastSavedAndSkip form={form} onMove={moveTo} />}
       {isTextLarge && otherButton}
       <ReadingFields
         {...otherValues}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { ChoiceField, Segments } from '@/components/ui/Choices';
+import { ChoiceField } from '@/components/ui/Choices';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { Toggle } from '@/components/ui/Toggle';
@@ -14,9 +14,9 @@ export function ReportFields({ form: { values, errors, set, days, setDays } }: {
   const { t } = useTranslation();
   return (
     <Card>
-      <Segments
-        label={t('reports.span.label')}
-        options={REPORT_SPANS.map((count) => ({ value: count, label: t('reports.span.days', { count }) }))}
+      <ChoiceField
+        label={t('reports.span')}
+        options={REPORT_SPANS.map((count) => ({ value: count, label: String(count) }))}
         value={days}
         onChange={setDays}
       />

@@ -9,10 +9,12 @@ import { openReadingEditor } from '@/hooks/logs/open-editors';
 import { openDay, openPart } from '@/hooks/logs/use-find';
 import { useFormat } from '@/hooks/ui/use-format';
 import { statsOf } from '@/src/domain/charts/stats';
+import type { TakenDose } from '@/src/domain/medicines/doses';
 import { bandOf } from '@/src/domain/readings/bands';
 import type { SheetCell } from '@/src/domain/sheet/sheet';
 import { minuteOfDay, wallTimeOf } from '@/src/domain/time/wall-clock';
 import { averageText, BAND_SIGNS, glucoseAmountText } from '@/src/i18n/glucose-text';
+import { takenText } from '@/src/i18n/medicines/dose-text';
 import { lowCountText, readingCountText } from '@/src/i18n/phrases';
 import { entryText } from '@/src/i18n/reading-entry-text';
 import type { Profile, Reading } from '@/src/validators/records';
@@ -104,18 +106,33 @@ function Empty({ cell: { day, period }, profile }: Props): ReactNode {
   );
 }
 
+function Insulin({ dose }: { dose: TakenDose }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <View accessible role="group" aria-label={`${takenText(dose, format)}, ${format.time(minuteOfDay(dose.wallTime))}`}>
+      <Text variant="tab" tone="secondary" className="text-center">
+        {t('sheet.units', { shown: dose.units === null ? '?' : format.number(dose.units) })}
+      </Text>
+    </View>
+  );
+}
+
 export function SheetCellView({ cell, profile }: Props): ReactNode {
-  const { readings, period } = cell;
+  const { readings, insulin, period } = cell;
   const hasTime = readings.length > 1 || period === 'other';
   return (
     <View testID="sheet-cell" className="grow gap-0.5">
       {readings.length === 0 ? (
-        <Empty cell={cell} profile={profile} />
+        period !== 'other' && <Empty cell={cell} profile={profile} />
       ) : readings.length > MOST_SHOWN ? (
         <Crowd cell={cell} profile={profile} />
       ) : (
         readings.map((reading) => <Value key={reading.id} reading={reading} profile={profile} hasTime={hasTime} />)
       )}
+      {insulin.map((dose) => (
+        <Insulin key={dose.id} dose={dose} />
+      ))}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/ui/use-format';
 import { useTextScale } from '@/hooks/ui/use-text-scale';
 import type { Period } from '@/src/domain/readings/periods';
-import type { Sheet } from '@/src/domain/sheet/sheet';
+import { isEmpty, type Sheet } from '@/src/domain/sheet/sheet';
 import { averageText } from '@/src/i18n/glucose-text';
 import type { Profile } from '@/src/validators/records';
 
@@ -93,9 +93,11 @@ export function SheetGrid({ sheet, profile, width }: { sheet: Sheet; profile: Pr
               </>
             }
           >
-            {cells.map((cell) => (
-              <SheetCellView key={cell.period} cell={cell} profile={profile} />
-            ))}
+            {cells
+              .filter((cell) => fits || cell.period !== 'other' || !isEmpty(cell))
+              .map((cell) => (
+                <SheetCellView key={cell.period} cell={cell} profile={profile} />
+              ))}
           </Line>
         ))}
         <Line {...layout} name={<Text variant="tab">{t(fits ? 'sheet.averageShort' : 'charts.stats.average')}</Text>}>

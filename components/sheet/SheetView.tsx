@@ -35,8 +35,9 @@ export function SheetView({ profile }: { profile: Profile }): ReactNode {
 
   const { range, periods, rows } = page.data;
   const endOn = (day: number): void => setLastDay(day < today ? day : undefined);
+  const cells = rows.flatMap((row) => row.cells);
   const stats = statsOf(
-    rows.flatMap(({ cells }) => cells.flatMap(({ readings }) => readings)),
+    cells.flatMap(({ readings }) => readings),
     profile,
   );
   const note = stats.status === 'ready' && offScaleNote(stats.offScaleCounts, profile.glucoseUnit, format);
@@ -55,6 +56,7 @@ export function SheetView({ profile }: { profile: Profile }): ReactNode {
       </View>
       <Text variant="small" tone="muted">
         {t('sheet.key', { unit: glucoseScales[profile.glucoseUnit].symbol })}
+        {cells.some(({ insulin }) => insulin.length > 0) && ` ${t('sheet.insulinKey')}`}
         {note && ` * ${note}`}
       </Text>
       <View className="flex-row flex-wrap gap-2">

@@ -47,7 +47,7 @@ export async function startReport({ store, profile, options, drawCharts }: Reque
   const needsPrintDialog = fileFormat === 'pdf' && pdfNeedsPrinting;
 
   async function html(): Promise<string> {
-    const report = reportOf(source);
+    const report = reportOf(source, format);
     return reportDocument(report, includesCharts ? await drawCharts(report) : [], format);
   }
 

@@ -4,9 +4,7 @@ import { readLogged } from '@/src/db/logs/logged';
 import { readDosesOf } from '@/src/db/medicines/doses';
 import type { Store } from '@/src/db/store';
 import { dueBy } from '@/src/domain/medicines/doses';
-import { stateAt } from '@/src/domain/medicines/medicine';
 import { medicineById, medicinesOf } from '@/src/db/medicines/medicines';
-import { hasEnded } from '@/src/domain/reminders/recurrence';
 import { dayOf, wallTimeAt } from '@/src/domain/time/wall-clock';
 import type { ReportSource } from '@/src/reports/report';
 import type { Profile } from '@/src/validators/records';
@@ -22,9 +20,7 @@ export async function readReportSource(store: Store, profile: Profile, options: 
   const wallNow = wallTimeAt(store.now(), deviceZone);
   const soFar = { ...range, lastDay: Math.min(range.lastDay, dayOf(wallNow)) };
   const doses = dueBy(await readDosesOf(store, profile.id, soFar), wallNow);
-  const medicines = medicinesOf(store, profile.id)
-    .map((medicine) => stateAt(medicine, wallNow + 1))
-    .filter((pill) => !pill.deleted && pill.active && !hasEnded(pill, dayOf(wallNow)));
+  const medicines = medicinesOf(store, profile.id);
   const labResults = await lastLabResults(store, profile.id, range.lastDay, LAB_RESULTS_SHOWN);
-  return { ...logged, profile, range, grouping, isSummaryOnly, labResults, medicines, doses, pillById };
+  return { ...logged, profile, range, grouping, isSummaryOnly, now: wallNow, labResults, medicines, doses, pillById };
 }

@@ -39,14 +39,18 @@ function charts(pictures: readonly ChartPicture[]): Markup {
   return markup`<div class="charts">${images}</div>`;
 }
 
-function log(report: Report, format: Formatter): Markup {
+/** What follows the first page. A clinic that asks for the sheet reads it before the other charts. */
+function details(report: Report, moreCharts: Markup, format: Formatter): Markup {
   if (report.isSummaryOnly) return markup``;
-  return markup`${(report.grouping === 'sheet' ? sheetTable : logTables)(report, format)}\n${sensorTable(report, format)}`;
+  const parts =
+    report.grouping === 'sheet' ? [sheetTable(report, format), moreCharts] : [moreCharts, logTables(report, format)];
+  return markup`${parts}\n${sensorTable(report, format)}`;
 }
 
 /** The one self-contained page behind the preview, the HTML file, the PDF and print. */
 export function reportDocument(report: Report, pictures: readonly ChartPicture[], format: Formatter): string {
   const isLeading = ({ chart }: ChartPicture): boolean => chart === pictures[0].chart;
+  const moreCharts = charts(pictures.filter((picture) => !isLeading(picture)));
   return markup`<!doctype html>
 <html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
@@ -62,8 +66,7 @@ ${labResultList(report, format)}
 ${charts(pictures.filter(isLeading))}
 ${medicineList(report, format)}
 ${lowsTable(report, format)}
-${charts(pictures.filter((picture) => !isLeading(picture)))}
-${log(report, format)}
+${details(report, moreCharts, format)}
 </main></body></html>
 `.source;
 }

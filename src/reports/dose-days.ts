@@ -12,14 +12,14 @@ export interface DoseDay {
   total?: InsulinTotal | null;
 }
 
-/** A sensor's day has no rows in the log, and tablets taken as planned, which the list of medicines counts, give it none. */
+/** A sensor's day has its insulin in its own row, and the list of medicines counts its tablets taken as planned. */
 export function doseDays(timeline: readonly TimelineRow[]): DoseDay[] {
-  const totals = insulinByDay(timeline.flatMap(dosesOf));
   const sensorDays = new Set(timeline.filter(({ kind }) => kind === 'sensor').map(({ wallTime }) => dayOf(wallTime)));
+  const totals = insulinByDay(timeline.flatMap(dosesOf).filter(({ wallTime }) => !sensorDays.has(dayOf(wallTime))));
   const byDay = new Map<number, TakenDose[]>([...totals.keys()].map((day) => [day, []]));
   for (const dose of timeline.filter(({ kind }) => kind === 'dose').flatMap(dosesOf)) {
-    const isAsPlanned = !dose.isInsulin && dose.dueWallTime !== null && dose.amount === null;
-    if (!isAsPlanned || !sensorDays.has(dayOf(dose.wallTime))) addToGroup(byDay, dayOf(dose.wallTime), dose);
+    const isCounted = dose.isInsulin || (dose.dueWallTime !== null && dose.amount === null);
+    if (!isCounted || !sensorDays.has(dayOf(dose.wallTime))) addToGroup(byDay, dayOf(dose.wallTime), dose);
   }
   return [...byDay]
     .map(([day, doses]): DoseDay => ({

@@ -1,12 +1,13 @@
-import { addToGroup } from '@/src/domain/groups';
-import { countDoses, type DoseStatus } from '@/src/domain/medicines/doses';
-import { dayOf, minuteFromText } from '@/src/domain/time/wall-clock';
+import { amountOf } from '@/src/domain/medicines/amounts';
+import { countDoses, type DoseStatus, type TakenDose } from '@/src/domain/medicines/doses';
+import { type Medicine, stateAt } from '@/src/domain/medicines/medicine';
+import { hasEnded } from '@/src/domain/reminders/recurrence';
+import { dayOf } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
-import { pillText } from '@/src/i18n/phrases';
-import { recurrenceText } from '@/src/i18n/schedule-text';
-import type { Pill, PillLabel } from '@/src/validators/records';
+import { amountText, medicineText, scheduleText } from '@/src/i18n/medicines/dose-text';
 
+import { doseHistoryText } from './dose-changes';
 import { type Markup, markup } from './markup';
 import type { Report } from './report';
 
@@ -23,29 +24,57 @@ function countsText(doses: readonly DoseStatus[], format: Formatter): string {
     .join(', ');
 }
 
-const scheduleTexts = (pill: Pill, format: Formatter): string[] =>
-  pill.times.length === 0
-    ? []
-    : [pill.times.map((time) => format.time(minuteFromText(time))).join(', '), recurrenceText(pill, format)];
+/** "4 to 12 units", where amounts were given dose by dose. */
+function amountsText(taken: readonly TakenDose[], format: Formatter): string | undefined {
+  if (taken.every(({ amount }) => amount === null)) return undefined;
+  const sorted = taken.filter((dose) => amountOf(dose) !== null).sort((a, b) => amountOf(a)! - amountOf(b)!);
+  const [least, most] = [sorted[0], sorted[sorted.length - 1]];
+  const max = amountText(most, format);
+  const span =
+    amountOf(least) === amountOf(most)
+      ? max
+      : t('reports.document.medicines.span', { min: format.number(amountOf(least)!), max });
+  return t('reports.document.medicines.amounts', { span });
+}
 
-const item = (label: PillLabel, details: readonly string[]): Markup =>
-  markup`<li><b dir="auto">${pillText(label)}</b>${details.map((detail) => ` · ${detail}`).join('')}</li>`;
+/** Undefined for a medicine that is not in use and had no dose in the range. */
+function lineOf(
+  medicine: Medicine,
+  report: Report,
+  format: Formatter,
+): { isCurrent: boolean; html: Markup } | undefined {
+  const state = stateAt(medicine, report.now + 1);
+  const isCurrent = !state.deleted && state.active && !hasEnded(state, dayOf(report.now));
+  const due = report.doses.filter(({ sourceId }) => sourceId === medicine.id);
+  const taken = report.taken.filter(({ pillId }) => pillId === medicine.id);
+  const days = [...due, ...taken].map(({ wallTime }) => dayOf(wallTime)).sort((a, b) => a - b);
+  if (!isCurrent && days.length === 0) return undefined;
 
-/** Doses are counted under the name and dose that they had, so a change of dose gives two lines. */
-export function medicineList({ medicines, doses }: Report, format: Formatter): Markup {
-  const keyOf = (id: string, label: PillLabel): string => `${id} ${pillText(label)}`;
-  const groups = new Map<string, DoseStatus[]>();
-  for (const dose of doses) addToGroup(groups, keyOf(dose.sourceId, dose), dose);
+  const history = doseHistoryText(medicine, report.range, report.now, format);
+  const extras = taken.filter(({ dueWallTime }) => dueWallTime === null).length;
+  const details = [
+    history,
+    amountsText(taken, format),
+    isCurrent
+      ? state.times.length > 0 && scheduleText(state, format)
+      : format.dayRange({ firstDay: days[0], lastDay: days[days.length - 1] }),
+    due.length > 0 && countsText(due, format),
+    extras > 0 &&
+      t(`reports.document.medicines.${due.length > 0 ? 'extras' : 'taken'}`, {
+        count: extras,
+        shown: format.number(extras),
+      }),
+  ].flatMap((detail) => (detail ? ` · ${detail}` : []));
+  const name = history ? state.name : medicineText(state);
+  return { isCurrent, html: markup`<li><b dir="auto">${name}</b>${details.join('')}</li>` };
+}
 
-  const current = medicines.map((pill) => {
-    const own = groups.get(keyOf(pill.id, pill));
-    groups.delete(keyOf(pill.id, pill));
-    return item(pill, [...scheduleTexts(pill, format), ...(own ? [countsText(own, format)] : [])]);
-  });
-  const others = [...groups.values()].map((own) => {
-    const days = { firstDay: dayOf(own[0].wallTime), lastDay: dayOf(own[own.length - 1].wallTime) };
-    return item(own[0], [format.dayRange(days), countsText(own, format)]);
-  });
+/** One line for each medicine, however often its dose changed. */
+export function medicineList(report: Report, format: Formatter): Markup {
+  const lines = report.medicines.flatMap((medicine) => lineOf(medicine, report, format) ?? []);
+  const [current, others] = [true, false].map((wanted) =>
+    lines.filter(({ isCurrent }) => isCurrent === wanted).map(({ html }) => html),
+  );
   const list = (items: Markup[]): Markup => markup`<ul class="medicines">${items}</ul>`;
   return markup`<h2>${t('reports.document.medicines.title')}</h2>\
 ${current.length > 0 ? list(current) : markup`<p>${t('reports.document.medicines.none')}</p>`}\

@@ -7,8 +7,11 @@ import type { DoseStatus } from '@/src/domain/medicines/doses';
 import type { Medicine } from '@/src/domain/medicines/medicine';
 import type { PillById } from '@/src/domain/medicines/pill-labels';
 import { type DayRange, dayOfMoment, type Moment } from '@/src/domain/time/wall-clock';
+import type { Formatter } from '@/src/i18n/formatter';
 import type { Profile } from '@/src/validators/records';
 import type { ReportOptions } from '@/src/validators/reports/report-form';
+
+import { doseChangeEvents } from './dose-changes';
 
 /**
  * Ten years of four readings a day, or a year of a sensor at a row a day. Laying out more would look like a hang.
@@ -20,7 +23,9 @@ const MAX_DAYS_AS_POINTS = 93;
 /** What was logged in the range includes at least one reading. */
 export interface ReportSource extends Pick<ReportOptions, 'range' | 'grouping' | 'isSummaryOnly'>, Logged {
   profile: Profile;
-  /** The pills that the person takes now. */
+  /** A wall time. */
+  now: number;
+  /** All of the person's, deleted ones too. */
   medicines: readonly Medicine[];
   /** The range's doses that have been due so far, in time order. */
   doses: readonly DoseStatus[];
@@ -69,9 +74,17 @@ function chartWindowOf({ range, readings }: ReportSource): ChartWindow {
   };
 }
 
-export const reportOf = (source: ReportSource): Report => ({
-  ...source,
-  timeline: timelineOf(source),
-  ends: endsOf(source.readings, source.profile),
-  data: chartDataOf(source, chartWindowOf(source), source.profile),
-});
+export function reportOf(source: ReportSource, format: Formatter): Report {
+  const { profile, range, medicines } = source;
+  const window = chartWindowOf(source);
+  const charted = {
+    firstDay: Math.max(range.firstDay, window.firstDay),
+    lastDay: Math.min(range.lastDay, window.lastDay),
+  };
+  return {
+    ...source,
+    timeline: timelineOf(source),
+    ends: endsOf(source.readings, profile),
+    data: { ...chartDataOf(source, window, profile), events: doseChangeEvents(medicines, charted, format) },
+  };
+}

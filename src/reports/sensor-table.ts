@@ -1,4 +1,5 @@
 import { statsOf } from '@/src/domain/charts/stats';
+import { insulinByDay } from '@/src/domain/medicines/amounts';
 import { BANDS } from '@/src/domain/readings/bands';
 import { glucoseScales } from '@/src/domain/readings/units';
 import { dayOf } from '@/src/domain/time/wall-clock';
@@ -13,8 +14,9 @@ import { longTable, type Row } from './table';
 const FIGURES = ['count', 'average', 'min', 'max', ...BANDS] as const;
 
 /** A row for each of a sensor's days, whose readings would fill hundreds of pages. */
-export function sensorTable({ timeline, profile }: Report, format: Formatter): Markup {
+export function sensorTable({ timeline, profile, taken }: Report, format: Formatter): Markup {
   const figures = figuresOf(profile.glucoseUnit, format);
+  const insulin = insulinByDay(taken);
   const rows = timeline.flatMap((row): Row | [] => {
     const stats = row.kind === 'sensor' && statsOf(row.readings, profile);
     if (!stats || stats.status !== 'ready') return [];
@@ -22,6 +24,12 @@ export function sensorTable({ timeline, profile }: Report, format: Formatter): M
       const isLow = (name === 'low' || name === 'min') && stats.bandCounts.low > 0;
       return markup`<td class="figure${isLow ? ' low' : ''}" data-title="${figures[name].title}">${figures[name].text(stats)}</td>`;
     });
+    if (insulin.size > 0) {
+      const total = insulin.get(dayOf(row.wallTime));
+      const units =
+        total && t(total.isPartial ? 'sheet.unitsAtLeast' : 'sheet.units', { shown: format.number(total.units) });
+      cells.push(markup`<td class="figure" data-title="${t('reports.document.insulin')}">${units ?? ''}</td>`);
+    }
     const date = format.dateWithWeekday(dayOf(row.wallTime));
     return { html: markup`<tr><td class="date">${date}</td>${cells}</tr>\n`, freeText: '' };
   });
@@ -33,6 +41,7 @@ export function sensorTable({ timeline, profile }: Report, format: Formatter): M
     columns: {
       date: t('common.date'),
       ...Object.fromEntries(FIGURES.map((name) => [`figure of-${name}`, figures[name].title])),
+      ...(insulin.size > 0 && { 'figure of-insulin': t('reports.document.insulin') }),
     },
     rows,
   });

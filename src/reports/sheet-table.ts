@@ -33,15 +33,21 @@ function remarksByDay({ timeline, profile }: Report, format: Formatter): Map<num
   return remarks;
 }
 
-function cellMarkup({ period, readings }: SheetCell, profile: Profile, format: Formatter): Markup {
+function cellMarkup({ period, readings, insulin }: SheetCell, profile: Profile, format: Formatter): Markup {
+  const timeAt = (wallTime: number): Markup =>
+    markup` <small class="when">${format.time(minuteOfDay(wallTime))}</small>`;
   const values = readings.map((reading) => {
     const band = bandOf(reading, profile);
     const hasTime = readings.length > 1 || period === 'other';
-    const time = hasTime ? markup` <small>${format.time(minuteOfDay(wallTimeOf(reading)))}</small>` : '';
+    const time = hasTime ? timeAt(wallTimeOf(reading)) : '';
     const sign = band === 'inRange' ? '' : ` ${BAND_SIGNS[band]}`;
     return markup`<div><span class="${band}">${glucoseAmountText(reading, profile.glucoseUnit, format)}${sign}</span>${time}</div>`;
   });
-  return markup`<td class="cell" data-title="${t(`readings.period.${period}`)}">${values}</td>`;
+  const doses = insulin.map(({ name, units, wallTime }) => {
+    const amount = units === null ? '' : t('sheet.units', { shown: format.number(units) });
+    return markup`<div><small><bdi>${name}</bdi> <b>${amount}</b></small>${period === 'other' ? timeAt(wallTime) : ''}</div>`;
+  });
+  return markup`<td class="cell" data-title="${t(`readings.period.${period}`)}">${values}${doses}</td>`;
 }
 
 /** A row for each day that has anything, and a column for each period that has readings. */
@@ -49,18 +55,16 @@ export function sheetTable(report: Report, format: Formatter): Markup {
   const { profile, timeline } = report;
   const readings = timeline.flatMap((row) => (row.kind === 'reading' ? row.reading : []));
   const remarks = remarksByDay(report, format);
-  const days = [...new Set([...readings.map((reading) => cellOf(reading).day), ...remarks.keys()])].sort(
-    (a, b) => a - b,
-  );
-  if (days.length === 0) return markup``;
   const periods = SHEET_PERIODS.filter((period) => report.data.byPeriod[period].status === 'ready');
-  const sheet = sheetOf({ ...report, readings }, days, periods, profile);
+  const sheet = sheetOf({ readings, taken: report.taken }, [...remarks.keys()], periods, profile, 'added');
+  if (sheet.rows.length === 0) return markup``;
 
   const rows = sheet.rows.map(({ day, cells }): Row => {
     const freeText = (remarks.get(day) ?? []).join('\n');
     const html = markup`<tr><td class="date">${format.dateWithWeekday(day)}</td>\
 ${cells.map((cell) => cellMarkup(cell, profile, format))}<td class="note" dir="auto">${freeText}</td></tr>\n`;
-    return { html, freeText };
+    const tallest = Math.max(...cells.map(({ readings: own, insulin }) => own.length + insulin.length));
+    return { html, freeText, extraLines: Math.max(0, tallest - 1) };
   });
   const averages = sheet.columns.map(({ period, stats }) => {
     const average = stats.status === 'ready' ? averageText(stats, profile.glucoseUnit, format) : NO_FIGURE;

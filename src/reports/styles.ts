@@ -30,12 +30,12 @@ th, td { box-sizing: border-box; padding: 1px 5px; text-align: start; }
 .stats tbody th { font-weight: normal; }
 .stats tbody tr:first-child { border-bottom-color: ${outline}; }
 .stats tbody tr:first-child > * { font-weight: bold; }
-.stats td { white-space: nowrap; }
+.stats tbody th, .sheet .when { white-space: nowrap; }
 .stats thead th { vertical-align: bottom; }
 .stats .end { font-weight: bold; }
 .facts { display: flex; flex-wrap: wrap; gap: 0 28px; }
 h1 small { margin-left: 12px; font-size: 1.1rem; font-weight: normal; }
-.medicines { margin: 0; padding-left: 1.4em; columns: 22em; overflow-wrap: anywhere; }
+.medicines { margin: 0; padding-left: 1.4em; overflow-wrap: anywhere; }
 .charts { margin-top: 10px; orphans: 1; widows: 1; }
 .charts img { width: 49%; margin: 4px 0.5% 0; vertical-align: top; }
 .charts .wide { width: 99%; }
@@ -57,7 +57,7 @@ h1 small { margin-left: 12px; font-size: 1.1rem; font-weight: normal; }
 .whole { break-inside: avoid; }
 .figure { flex: 1 0 5em; text-align: right; }
 .sheet tr { flex-wrap: nowrap; }
-.sheet .date { flex: none; width: 9.6em; }
+.sheet .date { flex: none; }
 .sheet .cell { flex: 0 1 7.5em; min-width: 0; border-left: 1px solid ${divider}; text-align: center; }
 .sheet .note { flex: 1 1 12em; min-width: 0; border-left: 1px solid ${divider}; }
 .sheet tbody td { padding-block: 3px; }

@@ -4,6 +4,8 @@ export interface Row {
   html: Markup;
   /** Its notes and pills, which can make it taller than a line. */
   freeText: string;
+  /** What its other cells add to that. */
+  extraLines?: number;
 }
 
 interface Table {
@@ -21,8 +23,8 @@ interface Table {
 const LINES_PER_RUN = 30;
 const CHARACTERS_PER_LINE = 50;
 
-const likelyLines = ({ freeText }: Row): number =>
-  freeText.split('\n').reduce((lines, line) => lines + Math.ceil(line.length / CHARACTERS_PER_LINE), 1);
+const likelyLines = ({ freeText, extraLines = 0 }: Row): number =>
+  freeText.split('\n').reduce((lines, line) => lines + Math.ceil(line.length / CHARACTERS_PER_LINE), 1 + extraLines);
 
 function runsOf(rows: readonly Row[]): Markup[][] {
   const runs: Markup[][] = [];

@@ -24,7 +24,7 @@ export interface ChartPoint {
   offScaleCounts: Record<OffScale, number>;
 }
 
-/** Moments to mark on the glucose chart, oldest first, and what the marks mean. */
+/** Moments to mark on the glucose chart, and what the marks mean. */
 export interface ChartEvents {
   marks: readonly { at: number; label: string }[];
   legend: string;

@@ -19,10 +19,12 @@ interface Props {
 }
 
 /** Keeps the cell in view above the keyboard, and steps its day without a picker. */
-function CurrentCell({ cell, form, onMove }: Props & { cell: Cell }): ReactNode {
+export function CurrentCell({ form, onMove }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
+  const { cell } = form;
+  if (!cell) return null;
   const stepBy = (days: number) => (): void => onMove({ ...cell, day: cell.day + days });
   const when = { date: format.dateWithWeekday(cell.day), time: format.time(minuteFromText(form.values.time)) };
   return (
@@ -47,33 +49,30 @@ function CurrentCell({ cell, form, onMove }: Props & { cell: Cell }): ReactNode 
   );
 }
 
-/** Tops the editor while it fills in the sheet. */
-export function PaperLogBar({ form, onMove }: Props): ReactNode {
+/** What was just saved, and the way past a blank on the paper. */
+export function LastSavedAndSkip({ form, onMove }: Props): ReactNode {
   const { t } = useTranslation();
-  const { lastSaved, cell, nextCell } = form;
+  const { lastSaved, nextCell } = form;
   useEffect(() => {
     if (lastSaved !== null) AccessibilityInfo.announceForAccessibility(lastSaved);
   }, [lastSaved]);
   return (
-    <View className="-mb-2">
-      {cell && <CurrentCell cell={cell} form={form} onMove={onMove} />}
-      <View className="min-h-11 flex-row items-center gap-2">
-        <Text variant="small" tone="inRange" role="status" className="flex-1">
-          {lastSaved}
-        </Text>
-        {nextCell !== null && (
-          // Not a Button, which would swallow the second tap of skipping two cells.
-          <Pressable
-            role="button"
-            onPress={() => nextCell && onMove(nextCell)}
-            className="min-h-11 justify-center px-3 active:opacity-60"
-          >
-            <Text variant="button" tone="secondary">
-              {t('readings.entry.skip')}
-            </Text>
-          </Pressable>
-        )}
-      </View>
+    <View className="-my-3 min-h-11 flex-row items-center gap-2">
+      <Text variant="small" tone="inRange" role="status" className="flex-1">
+        {lastSaved}
+      </Text>
+      {nextCell !== null && (
+        // Not a Button, which would swallow the second tap of skipping two cells.
+        <Pressable
+          role="button"
+          onPress={() => nextCell && onMove(nextCell)}
+          className="min-h-11 justify-center px-3 active:opacity-60"
+        >
+          <Text variant="button" tone="secondary">
+            {t('readings.entry.skip')}
+          </Text>
+        </Pressable>
+      )}
     </View>
   );
 }
