@@ -1,5 +1,8 @@
+import { madeUpProfile } from '@/scripts/made-up-readings';
 import { updateReading } from '@/src/db/readings/readings';
 import { readConflicts, takeOtherValue } from '@/src/db/sync/conflicts';
+import { readOutbox } from '@/src/db/sync/outbox';
+import { queued } from '@/src/db/sync/stamps';
 import { DAY_MS } from '@/src/domain/time/wall-clock';
 import { MAX_EDITS } from '@/src/validators/record-fields';
 
@@ -11,6 +14,7 @@ jest.mock('@/services/secrets', () => require('../support/device-secrets'));
 
 const server = serverForTests();
 const PROFILE_BACK = { about: 'profileBack', profileId: PROFILE.id };
+const SECOND = madeUpProfile({ name: 'Mum' }, 2);
 const ROWS = ['row 1', 'row 2', 'row 3'];
 
 async function twoDevices(...notes: string[]) {
@@ -257,4 +261,86 @@ test('a day far larger than one stored value syncs, deleted rows included', asyn
   await a.store.save({ readings: crowd });
   for (const device of [a, b]) await device.sync(1000);
   expect(await (await b.restart()).readings()).toHaveLength(3000);
+});
+
+test('of three values for one field, taking the second leaves the third to be seen, and then no notice', async () => {
+  const { a, b, account } = await twoDevices('first');
+  const c = await Device.with();
+  await c.signIn(account);
+  await c.sync();
+  for (const [device, note] of [
+    [a, 'A'],
+    [b, 'B'],
+    [c, 'C'],
+  ] as const) {
+    await device.edit('first', { note });
+  }
+  await syncInTurn(a, b, c, a, b);
+  const shownOn = async ({ store }) => (await readConflicts(store)).map(({ kept, other }) => [kept.note, other.note]);
+  for (const device of [a, b]) await takeOtherValue(device.store, (await readConflicts(device.store))[0]);
+  await syncInTurn(a, b, c, a);
+  for (const device of [a, b, c]) expect(await shownOn(device)).toEqual([['A', 'B']]);
+  await takeOtherValue(c.store, (await readConflicts(c.store))[0]);
+  await syncInTurn(c, a, b);
+  for (const device of [a, b, c]) expect([await device.notes(), device.notices()]).toEqual([['B'], []]);
+});
+
+test('what is deleted elsewhere while a first sync is cut off stays deleted', async () => {
+  const { a, account } = await twoDevices('first', 'second');
+  const c = await Device.with(SECOND);
+  await c.log('never sent', SECOND.id);
+  await c.signIn(account);
+  let pages = 0;
+  c.losesReply = () => (pages += 1) > 1;
+  await expect(c.sync(1)).rejects.toThrow();
+  c.losesReply = undefined;
+  expect(await c.notes()).toContain('first');
+  await a.delete('first');
+  await syncInTurn(a, c, a);
+  for (const device of [a, c]) expect([await device.notes(), device.notices()]).toEqual([['never sent', 'second'], []]);
+});
+
+describe('changes that release 0.3.0 left, which have a stamp and no edits', () => {
+  async function withOldChanges(onA, onB?) {
+    const { a, b } = await twoDevices('first');
+    const reading = await a.find('first');
+    const leave = ({ store }: Device, fields, after: number) => {
+      const taken = fields.deleted && { deletedVersion: reading.updatedAt };
+      const record = { ...reading, ...fields, ...taken, updatedAt: reading.updatedAt + after };
+      return store.write((transaction) => transaction.put({ readings: [record] }, queued));
+    };
+    await leave(a, onA, 1);
+    if (onB) await leave(b, onB, 2);
+    return { a, b, leave };
+  }
+
+  test('an unsent edit that finds a later one is shown on both devices', async () => {
+    const { a, b } = await withOldChanges({ note: 'A' }, { note: 'B' });
+    await syncInTurn(b, a, b);
+    for (const { store } of [a, b]) {
+      expect(await readConflicts(store)).toMatchObject([{ kept: { note: 'B' }, other: { note: 'A' } }]);
+    }
+  });
+
+  test('an unsent deletion that finds a later edit is told of', async () => {
+    const { a, b } = await withOldChanges({ deleted: true }, { note: 'B' });
+    await syncInTurn(b, a);
+    expect([await a.notes(), a.notices()]).toEqual([['B'], [{ about: 'keptFromDeletion', count: 1 }]]);
+  });
+
+  test('a deletion that was sent and then undone bothers nobody', async () => {
+    const { a, b, leave } = await withOldChanges({ deleted: true });
+    await syncInTurn(a, b);
+    await leave(a, {}, 3);
+    await syncInTurn(a, b);
+    for (const device of [a, b]) expect([await device.notes(), device.notices()]).toEqual([['first'], []]);
+  });
+
+  test('an edit that the old server let a deletion overwrite is kept by the device that made it', async () => {
+    const { a, b } = await withOldChanges({ note: 'A' }, { deleted: true });
+    const sent = (await readOutbox(a.store)).records;
+    await a.store.write((transaction) => transaction.setQueued(sent, false));
+    await syncInTurn(b, a, b);
+    expect([await a.notes(), await b.notes()]).toEqual([['A'], ['A']]);
+  });
 });

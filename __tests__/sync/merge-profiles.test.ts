@@ -1,7 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import { madeUpProfile } from '@/scripts/made-up-readings';
 import { withSession } from '@/services/account/session';
 import { mergeProfiles } from '@/src/db/profiles/merge';
 import { oldestFirst } from '@/src/db/profiles/profiles';
+import { readConflicts } from '@/src/db/sync/conflicts';
+import { storeWatchEntry } from '@/src/db/watch/entries';
+import { WATCH_VERSION } from '@/src/validators/watch/watch';
 
 import { Device, syncInTurn } from '../support/people';
 import { aReading, aReminder, PROFILE } from '../support/records';
@@ -86,7 +91,11 @@ test.each(['A', 'B'])('what a device did before it heard of the merge follows it
   await b.updateProfile({ glucoseUnit: 'mmol' }, SECOND.id);
   await (first === 'A' ? syncInTurn(a, b, a) : syncInTurn(b, a, b));
   for (const device of [a, b]) {
-    expect([namesOn(device), await device.notes(), device.notices()]).toEqual([[PROFILE.name], ['corrected', 'late'], []]);
+    expect([namesOn(device), await device.notes(), device.notices()]).toEqual([
+      [PROFILE.name],
+      ['corrected', 'late'],
+      [],
+    ]);
   }
 });
 
@@ -132,4 +141,107 @@ test('restoring a backup from before the merge parts them again on every device'
     expect(namesOn(device)).toEqual([SECOND.name, PROFILE.name]);
     expect(await device.readings()).toMatchObject([{ note: 'hers', profileId: SECOND.id }]);
   }
+});
+
+describe.each(['A', 'B'])('with a reading that both profiles have, and %s syncing first', (first) => {
+  async function mergedOnA(onB) {
+    const { a, b } = await bothSignedIn(async (one, other) => {
+      await one.log('his');
+      await other.log('hers', SECOND.id);
+    });
+    await merge(a);
+    await onB(b);
+    await (first === 'A' ? syncInTurn(a, b, a, b) : syncInTurn(b, a, b, a));
+    expect(await b.readings()).toEqual(await a.readings());
+    return a;
+  }
+
+  test('deleting the older profile elsewhere does not take the copy that the newer one had', async () => {
+    const a = await mergedOnA((b) => b.deleteProfile());
+    expect([namesOn(a), await a.notes()]).toEqual([[PROFILE.name], ['his\nhers']]);
+  });
+
+  test('a note changed elsewhere does not silently replace the joined notes', async () => {
+    const a = await mergedOnA((b) => b.edit('his', { note: 'changed' }));
+    expect(await readConflicts(a.store)).toMatchObject([{ kept: { note: 'changed' }, other: { note: 'his\nhers' } }]);
+  });
+
+  test('a weight added elsewhere joins it, and the notes are not joined twice', async () => {
+    const a = await mergedOnA((b) => b.edit('hers', { weightKg: 70 }));
+    expect(await a.readings()).toMatchObject([{ note: 'his\nhers', weightKg: 70 }]);
+  });
+});
+
+test('merging in a chain on two devices leaves one profile with everything', async () => {
+  const third = madeUpProfile({ name: 'Mother', createdAt: SECOND.createdAt + 1 }, 3);
+  const { a, b } = await bothSignedIn(async (first, second) => {
+    await second.store.save({ profiles: [third] });
+    await first.log('same');
+    for (const { id } of [SECOND, third]) await second.log('same', id);
+    await second.log('only third', third.id, '2026-03-02 08:00');
+  });
+  await merge(a);
+  await mergeProfiles(b.store, { older: SECOND, newer: third });
+  await syncInTurn(a, b, a, b);
+  for (const device of [a, b]) {
+    expect([namesOn(device), await device.notes(), device.notices()]).toEqual([
+      [PROFILE.name],
+      ['only third', 'same'],
+      [],
+    ]);
+  }
+});
+
+test('keeping a profile that was deleted while signed out also keeps the one merged into it', async () => {
+  const { a, account } = await bothSignedIn((_first, second) => second.log('hers', SECOND.id));
+  await a.signOut();
+  await merge(a);
+  await a.deleteProfile();
+  await a.signIn(account, 'keep');
+  await a.sync();
+  expect([namesOn(a), await a.notes(), a.notices()]).toEqual([[SECOND.name, PROFILE.name], ['hers'], []]);
+});
+
+test('a backup from before the merge, added to the account, doubles nothing', async () => {
+  const { a, account } = await bothSignedIn(async (first, second) => {
+    await first.log('his');
+    await second.log('hers', SECOND.id);
+  });
+  const c = await Device.with();
+  await c.restore(await a.backUp());
+  await merge(a);
+  await a.sync();
+  await c.signIn(account);
+  await syncInTurn(c, a);
+  for (const device of [a, c]) expect([namesOn(device), await device.notes()]).toEqual([[PROFILE.name], ['his\nhers']]);
+});
+
+test('a reading deleted after the merge stays deleted when another device merges the same two', async () => {
+  const { a, b } = await bothSignedIn(async (first, second) => {
+    await first.log('same');
+    await second.log('same', SECOND.id);
+  });
+  await merge(a);
+  await a.delete('same');
+  await merge(b);
+  await syncInTurn(a, b, a);
+  for (const device of [a, b]) expect([await device.notes(), device.notices()]).toEqual([[], []]);
+});
+
+test('an entry that the watch repeats after the merge changes nothing', async () => {
+  const { a } = await bothSignedIn(() => undefined);
+  const moment = { takenAt: Date.UTC(2026, 2, 1), utcOffsetMinutes: 0 };
+  const entry = {
+    version: WATCH_VERSION,
+    id: randomUUID(),
+    profileId: SECOND.id,
+    ...moment,
+    period: 'bedtime',
+    value: '110',
+    unit: 'mgdl',
+  };
+  await storeWatchEntry(a.store, entry);
+  await merge(a);
+  await a.edit('', { note: 'corrected' });
+  expect([await storeWatchEntry(a.store, entry), await a.notes()]).toEqual(['stored', ['corrected']]);
 });

@@ -12,7 +12,6 @@ import {
   openSession,
   signOut,
   signOutAndRemove,
-  takeUpSession,
 } from '@/services/account/session';
 import { beginSignIn, finishSignIn, type SignInAnswer } from '@/services/account/sign-in';
 import { defaultServer } from '@/services/api/default-server';
@@ -50,7 +49,7 @@ export function useSignInForm(isNew: boolean): { form: Form<SignInValues>; waiti
       const session = await openSession(values, isNew);
       const question = await beginSignIn(store, session);
       if (question) setAsked({ session, question });
-      else await takeUpSession(store, session);
+      else await finishSignIn(store, session, 'keep');
     },
   });
   if (!asked) return { form, waiting: null };

@@ -1,7 +1,7 @@
 import { Api } from '@/services/api/client';
 import { ApiError, failedWith } from '@/services/api/request';
 import { secrets } from '@/services/secrets';
-import { type Account, accountKey, type Identity } from '@/src/db/account/account';
+import { type Account, accountKey } from '@/src/db/account/account';
 import { linkAccount, removeLogbook, type SignInChoice, unlinkAccount } from '@/src/db/account/ownership';
 import type { Store } from '@/src/db/store';
 import type { SignInValues } from '@/src/validators/account/account-form';
@@ -9,9 +9,7 @@ import type { SignInValues } from '@/src/validators/account/account-form';
 const TOKEN = 'sessionToken';
 
 /** A session that the server has opened, and that this device has not yet taken up. */
-export interface NewSession extends Identity {
-  token: string;
-}
+export type NewSession = Omit<Account, 'session'> & { token: string };
 
 export const isSignedIn = (store: Store): boolean => store.device.get(accountKey)?.session === 'active';
 
@@ -21,7 +19,7 @@ export async function openSession({ server, ...credentials }: SignInValues, isNe
 }
 
 /** `choice` answers the `signInQuestion`, where there is one. */
-export async function takeUpSession(store: Store, session: NewSession, choice: SignInChoice = 'keep'): Promise<void> {
+export async function takeUpSession(store: Store, session: NewSession, choice: SignInChoice): Promise<void> {
   const { token, ...account } = session;
   await secrets.set(TOKEN, token);
   await linkAccount(store, { ...account, session: 'active' }, choice);

@@ -18,8 +18,8 @@ async function exchangePage(store: Store, api: SyncApi, readPage: () => Promise<
   return store.write(async (transaction) => {
     // A restore, a repair or another account has started over meanwhile, and this reply belongs to what came before.
     if (store.device.get(syncProgressKey) !== progress) return true;
-    await transaction.setQueued(sent.records, false);
     await takeIn(store, transaction, changes);
+    await transaction.setQueued(sent.records, false);
     await transaction.tidyOutbox();
     const isCaughtUp = !hasMore && !sent.isFull && sent.isWhole;
     if (lastSyncAt !== progress.lastSyncAt || (isCaughtUp && progress.catchingUp)) {

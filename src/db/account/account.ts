@@ -12,7 +12,6 @@ const accountSchema = z.object({
   session: z.enum(['active', 'expired', 'ended']),
 });
 export type Account = z.infer<typeof accountSchema>;
-export type Identity = Omit<Account, 'session'>;
 
 /** The account that this device's records belong to. It outlasts signing out, so that a different one is noticed. */
 export const accountKey = deviceKey('account', accountSchema.nullable(), null);

@@ -30,8 +30,12 @@ const isKnownTo = (store: Store, accountId: string | undefined): boolean =>
   store.device.get(accountKey)?.accountId === accountId &&
   store.device.get(syncProgressKey).catchingUp !== 'alone';
 
-const deletionsByHand = (records: Records): Records =>
-  filterRecords(records, (record) => record.deleted && wasEdited(record));
+/** Those that a person made. A profile is deleted by nobody else, though it may go with the one it was merged into. */
+const unsentDeletions = async (store: Store): Promise<Records> =>
+  filterRecords(
+    (await readOutbox(store)).records,
+    (record, kind) => record.deleted && (kind === 'profiles' || wasEdited(record)),
+  );
 
 /** How many changes, deletions included, only this device has. */
 export async function countUnsent(store: Store): Promise<number> {
@@ -43,7 +47,7 @@ export async function countUnsent(store: Store): Promise<number> {
 /** What must be asked before this account takes up the logbook. */
 export async function signInQuestion(store: Store, accountId: string): Promise<SignInQuestion | null> {
   if (isKnownTo(store, accountId)) {
-    const deletions = deletionsByHand((await readOutbox(store)).records);
+    const deletions = await unsentDeletions(store);
     if (countRecords(deletions) === 0) return null;
     return { about: 'deletions', counts: byKind((kind) => deletions[kind].length) };
   }
@@ -80,7 +84,7 @@ export function linkAccount(store: Store, account: Account, choice: SignInChoice
       await removeLogbook(store, transaction);
     } else if (choice === 'keep') {
       const deletions = isKnown
-        ? deletionsByHand((await readOutbox(store)).records)
+        ? await unsentDeletions(store)
         : await allRecords(store, ({ record }) => record.deleted);
       // A deletion that names no edit takes nothing, so the account's version comes back.
       await transaction.put(deletions, (record) => queued(asVersion(record, record.updatedAt, [])));

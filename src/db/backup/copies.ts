@@ -92,9 +92,6 @@ export async function listCopiesAgain(store: Store, transaction: Transaction): P
     const backup = !listed.some((copy) => copy.id === id) && (await readCopy(store, { id }).catch(() => null));
     if (backup) found.push(copyEntry(id, backup, UNKNOWN_OWNER));
   }
-  if (found.length > 0)
-    transaction.setDeviceValue(
-      copiesKey,
-      [...listed, ...found].sort((a, b) => b.id - a.id),
-    );
+  const newestFirst = [...listed, ...found].sort((a, b) => b.id - a.id);
+  if (found.length > 0) transaction.setDeviceValue(copiesKey, newestFirst);
 }

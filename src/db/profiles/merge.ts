@@ -2,7 +2,7 @@ import { allRecords, isLive } from '@/src/db/all-records';
 import { StoreError } from '@/src/db/engine/errors';
 import { healthLinkKey } from '@/src/db/health/link';
 import type { Store } from '@/src/db/store';
-import { asAutomatic } from '@/src/db/sync/stamps';
+import { asAutomatic, queued } from '@/src/db/sync/stamps';
 import type { Transaction } from '@/src/db/transaction';
 import type { ProfilePair } from '@/src/domain/profiles/namesakes';
 import { withoutTwins } from '@/src/domain/profiles/twins';
@@ -26,7 +26,11 @@ export async function moveToSurvivingProfile(
     const records = [...withoutTwins(kind, live, staying[kind], store.profiles.get(profileId)), ...stillShown];
     return records.map((record) => ({ ...record, profileId }));
   });
-  await transaction.put(moved, asAutomatic(store.now()));
+  // A record that took in its twin is already a new version.
+  const asMoved = asAutomatic(store.now());
+  await transaction.put(moved, (record, held, kind) =>
+    held && record.updatedAt > held.record.updatedAt ? queued(record) : asMoved(record, held, kind),
+  );
   const link = store.device.get(healthLinkKey);
   if (link?.profileId === fromId) transaction.setDeviceValue(healthLinkKey, { ...link, profileId });
 }

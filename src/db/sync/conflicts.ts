@@ -3,7 +3,7 @@ import { withOutvotedValue } from '@/src/domain/sync/conflicts';
 import type { AnyRecord, Profile } from '@/src/validators/records';
 
 import { saveChange } from './change';
-import { type ConflictNotice, noticesKey, removeNotice } from './notices';
+import { type ConflictNotice, noticesKey } from './notices';
 
 /** A record that two devices changed in the same field: as it stands, and as the other change would have it. */
 export interface Conflict {
@@ -26,11 +26,8 @@ export async function readConflicts(store: Store): Promise<Conflict[]> {
   return conflicts;
 }
 
-export function takeOtherValue(store: Store, { notice, kept, other }: Conflict): Promise<void> {
+export async function takeOtherValue(store: Store, { notice, kept, other }: Conflict): Promise<void> {
   // A field that the other value lacks is to be cleared.
   const cleared = Object.fromEntries(Object.keys(kept).map((field) => [field, undefined]));
-  return store.write(async (transaction) => {
-    await saveChange(store, transaction, notice.kind, kept, { ...cleared, ...other });
-    removeNotice(transaction, notice);
-  });
+  await store.write((transaction) => saveChange(store, transaction, notice.kind, kept, { ...cleared, ...other }));
 }

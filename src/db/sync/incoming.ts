@@ -2,13 +2,17 @@ import { syncProgressKey } from '@/src/db/account/account';
 import { isStandIn, recheckProfileAfterSync } from '@/src/db/profiles/recovery';
 import type { Store } from '@/src/db/store';
 import type { Transaction } from '@/src/db/transaction';
+import { asUnseenEdit } from '@/src/domain/sync/edits';
 import { mergedVersions, outlasting } from '@/src/domain/sync/merge';
 import { isLiveRecord, ownerOf, RECORD_KINDS } from '@/src/validators/record-sets';
 import type { Records } from '@/src/validators/records';
 
 import { addNotice, tellOfOutvoted } from './notices';
 
-/** What the account sends was made from all that this device has sent, so only unsent changes are merged with it. */
+/**
+ * What the account sends was made from all that this device sent earlier, so only queued records are merged with it.
+ * That is not so of a version without `edits`, which the server of an earlier release chose by its stamp alone.
+ */
 export async function takeIn(
   store: Store,
   transaction: Transaction,
@@ -17,7 +21,7 @@ export async function takeIn(
 ): Promise<void> {
   const { catchingUp } = store.device.get(syncProgressKey);
   const isCopy = from === 'copy';
-  // A logbook that joins an account is not subject to what the account deleted earlier.
+  // What a logbook brings to an account is not subject to what the account deleted. What it has fetched since is.
   const isJoining = catchingUp === 'merge' || catchingUp === 'alone';
   let keptCount = 0;
   await transaction.put(changes, (incoming, held, kind) => {
@@ -27,10 +31,19 @@ export async function takeIn(
       return { record: incoming, queued: isCopy };
     }
     let record = incoming;
-    if (isJoining && incoming.deleted && !held.record.deleted) {
+    if (isJoining && held.queued && incoming.deleted && !held.record.deleted) {
       record = outlasting(held.record, incoming, false);
       if (record !== held.record) keptCount += 1;
-    } else if (held.queued || isCopy) record = mergedVersions(kind, incoming, held.record);
+    } else if (held.queued || isCopy || !incoming.edits) {
+      // While catching up, everything is queued, whether or not it was changed here.
+      const losesByStamp =
+        held.queued &&
+        !catchingUp &&
+        !incoming.edits &&
+        !incoming.deleted &&
+        incoming.updatedAt > held.record.updatedAt;
+      record = mergedVersions(kind, incoming, losesByStamp ? asUnseenEdit(held.record) : held.record);
+    }
     tellOfOutvoted(transaction, kind, record, held.record);
     return { record, queued: isCopy || record !== incoming };
   });

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { deviceKey } from '@/src/db/engine/device-values';
 import type { Store } from '@/src/db/store';
 import type { Transaction } from '@/src/db/transaction';
-import { outvotedIn } from '@/src/domain/sync/conflicts';
+import { type Outvoted, outvotedIn } from '@/src/domain/sync/conflicts';
 import { isSame } from '@/src/domain/sync/content';
 import { DELETED } from '@/src/domain/sync/edits';
 import { ownerOf, RECORD_KINDS } from '@/src/validators/record-sets';
@@ -44,7 +44,7 @@ export function addNotice(transaction: Transaction, notice: Notice): void {
   transaction.setDeviceValue(noticesKey, [...showing.filter((each) => each !== twin), added]);
 }
 
-export function removeNotice(transaction: Transaction, notice: Notice): void {
+function removeNotice(transaction: Transaction, notice: Notice): void {
   const others = transaction.deviceValue(noticesKey).filter((each) => !isSameNotice(each, notice));
   transaction.setDeviceValue(noticesKey, others);
 }
@@ -52,18 +52,18 @@ export function removeNotice(transaction: Transaction, notice: Notice): void {
 export const dismissNotice = (store: Store, notice: Notice): Promise<void> =>
   store.write((transaction) => removeNotice(transaction, notice));
 
-/** Tells of each value or deletion that has lost in `record`, and had not in the version that this device held. */
+const lacking = (list: Outvoted[], other: Outvoted[]): Outvoted[] =>
+  list.filter((one) => !other.some((each) => isSame(each, one)));
+
+/** Tells of each value or deletion that has lost since the version that this device held, and no more of those settled. */
 export function tellOfOutvoted(transaction: Transaction, kind: RecordKind, record: AnyRecord, held?: AnyRecord): void {
   if (!record.edits) return;
-  const known = held ? outvotedIn(held) : [];
-  const profileId = ownerOf(record);
-  for (const outvoted of outvotedIn(record).filter((each) => !known.some((old) => isSame(old, each)))) {
-    if (outvoted.part !== DELETED)
-      addNotice(transaction, { about: 'conflict', kind, id: record.id, profileId, ...outvoted });
-    else
-      addNotice(
-        transaction,
-        kind === 'profiles' ? { about: 'profileBack', profileId } : { about: 'keptFromDeletion', count: 1 },
-      );
+  const [now, before] = [outvotedIn(record), held ? outvotedIn(held) : []];
+  const conflict = { about: 'conflict', kind, id: record.id, profileId: ownerOf(record) } as const;
+  for (const settled of lacking(before, now)) removeNotice(transaction, { ...conflict, ...settled });
+  for (const lost of lacking(now, before)) {
+    if (lost.part !== DELETED) addNotice(transaction, { ...conflict, ...lost });
+    else if (kind === 'profiles') addNotice(transaction, { about: 'profileBack', profileId: record.id });
+    else addNotice(transaction, { about: 'keptFromDeletion', count: 1 });
   }
 }

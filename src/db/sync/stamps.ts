@@ -21,4 +21,4 @@ export const asEdit =
 export const asAutomatic =
   (now: number): ResolveAny =>
   (record, held, kind) =>
-    queued(nextVersion(kind, record, held?.record, now, true));
+    queued(nextVersion(kind, record, held?.record, now, { automatic: true }));

@@ -11,10 +11,11 @@ export async function storeWatchEntry(store: Store, message: unknown): Promise<E
   const entry = watchEntrySchema.safeParse(message).data;
   const typed = entry && parseTyped(entry.value, glucoseScales[entry.unit]);
   if (!entry || typed?.status !== 'valid') return 'invalid';
-  const { profileId, takenAt, utcOffsetMinutes, period } = entry;
+  const { takenAt, utcOffsetMinutes, period } = entry;
   const id = readingId(dayOfMoment(entry), entry.id);
 
   return store.write(async (transaction) => {
+    const profileId = store.ownerAfterMerges(entry.profileId);
     if (store.profiles.get(profileId)?.deleted !== false) return 'noProfile';
     if ((await store.readings.find(profileId, [id])).has(id)) return 'stored';
     if (isInFuture(takenAt, store.now())) return 'future';

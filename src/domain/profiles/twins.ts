@@ -1,10 +1,14 @@
 import { isSame } from '@/src/domain/sync/content';
-import { wasEdited } from '@/src/domain/sync/edits';
+import { nextVersion, wasEdited } from '@/src/domain/sync/edits';
 import { partsOf } from '@/src/domain/sync/parts';
 import { blanked, recordKinds } from '@/src/validators/record-kinds';
+import { ownerOf } from '@/src/validators/record-sets';
 import type { AnyRecord, Profile, RecordKind } from '@/src/validators/records';
 
-/** `kept` with what only its twin says. Null when one record cannot hold both. */
+const joinedNotes = (own: string, other: string): string =>
+  `\n${own}\n`.includes(`\n${other}\n`) ? own : `${own}\n${other}`;
+
+/** The next version of `kept`, with what only its twin says. Null when one record cannot hold both. */
 function combined(kind: RecordKind, kept: AnyRecord, twin: AnyRecord): AnyRecord | null {
   const { schema, twins } = recordKinds[kind];
   const compared: readonly string[] = twins?.compared ?? [];
@@ -14,10 +18,14 @@ function combined(kind: RecordKind, kept: AnyRecord, twin: AnyRecord): AnyRecord
     const [own, other, none] = [kept, twin, blank].map(part.valueIn);
     if (part.isQuiet || compared.includes(part.name) || isSame(other, own) || isSame(other, none)) continue;
     if (isSame(own, none)) both = part.setIn(both, other);
-    else if (part.name === 'note') both = part.setIn(both, { note: `${own.note}\n${other.note}` });
+    else if (part.name === 'note') both = part.setIn(both, { note: joinedNotes(`${own.note}`, `${other.note}`) });
     else return null;
   }
-  return schema.safeParse(both).success ? both : null;
+  if (!schema.safeParse(both).success) return null;
+  // It stands for the twin from now on, so it counts as moved by a person: what a device that knows nothing of the merge
+  // does to `kept` must not take the twin with it. Every device that merges these two versions makes the same edit.
+  const id = `twin-${twin.updatedAt}-${kept.updatedAt}`;
+  return nextVersion(kind, both, { ...kept, profileId: ownerOf(twin) }, twin.updatedAt, { id });
 }
 
 /** What becomes of one profile's live records of a kind when they join another's: what both have is kept once. */

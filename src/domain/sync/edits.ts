@@ -1,7 +1,7 @@
 // A record lists the edits that it was made from. An edit missing from another version's list is one that the
 // other device had not seen, whatever the clocks say.
-import { recordKinds } from '@/src/validators/record-kinds';
 import { type Edit, MAX_EDITS } from '@/src/validators/record-fields';
+import { recordKinds } from '@/src/validators/record-kinds';
 import type { AnyRecord, RecordKind } from '@/src/validators/records';
 
 import { isSame } from './content';
@@ -70,17 +70,27 @@ export function asVersion(record: AnyRecord, updatedAt: number, edits?: readonly
   return edits ? { ...content, updatedAt, edits: newestEdits(edits) } : { ...content, updatedAt };
 }
 
-/** `record` as the version after `held`, which it is newer than even when the clock is behind. Null for no change. */
+/** A person's unsent change from an earlier release, as an edit that no other device can have seen. */
+export function asUnseenEdit(record: AnyRecord): AnyRecord {
+  if (record.edits || !wasEdited(record)) return record;
+  const at = record.updatedAt;
+  return asVersion(record, at, record.deleted ? editsOf(record) : [{ id: `unsent-${at}`, at, parts: [] }]);
+}
+
+/**
+ * `record` as the version after `held`, which it is newer than even when the clock is behind. Null for no change.
+ * Devices that give the same `id` and time have made one and the same edit.
+ */
 export function nextVersion(
   kind: RecordKind,
   record: AnyRecord,
   held: AnyRecord | undefined,
   now: number,
-  automatic?: true,
+  { automatic, id }: Partial<Edit> = {},
 ): AnyRecord | null {
   const at = held ? Math.max(now, held.updatedAt + 1) : now;
   const editOf = (parts: string[]): Edit[] => [
-    { id: Math.random().toString(36).slice(2, 10), at, parts, ...(automatic && { automatic }) },
+    { id: id ?? Math.random().toString(36).slice(2, 10), at, parts, ...(automatic && { automatic }) },
   ];
   const before = held ? editsOf(held) : [];
   if (record.deleted) {
@@ -94,14 +104,19 @@ export function nextVersion(
   // The edit that brings a record back gives all of it, so it goes first.
   if (held.deleted) return asVersion(record, at, [...editOf([]), ...before.map(replacedEdit)]);
 
-  const changed = partsOf(kind).flatMap((part) => (isSame(part.valueIn(record), part.valueIn(held)) ? [] : part.name));
+  const changed = partsOf(kind).filter((part) => !isSame(part.valueIn(record), part.valueIn(held)));
   if (changed.length === 0) return null;
-  const isKept = (part: string): boolean => !changed.includes(part);
+  const names = changed.map(({ name }) => name);
+  // A new value settles all that had lost. Taking one of those settles only that one: the rest may not have been seen.
+  const isSettled = ([name, lost]: [string, unknown]): boolean => {
+    const value = changed.find((part) => part.name === name)?.valueIn(record);
+    return !!value && (isSame(lost, value) || !before.some(({ outvoted }) => isSame(outvoted?.[name], value)));
+  };
   const kept = before.map((edit) =>
     withOutvoted(
-      { ...edit, parts: edit.parts.filter(isKept) },
-      Object.entries(edit.outvoted ?? {}).filter(([part]) => isKept(part)),
+      { ...edit, parts: edit.parts.filter((part) => !names.includes(part)) },
+      Object.entries(edit.outvoted ?? {}).filter((lost) => !isSettled(lost)),
     ),
   );
-  return asVersion(record, at, [...kept, ...editOf(changed)]);
+  return asVersion(record, at, [...kept, ...editOf(names)]);
 }

@@ -1,6 +1,6 @@
 // The one rule by which the server and every device make one version of a record out of two.
-import { recordKinds } from '@/src/validators/record-kinds';
 import type { Edit } from '@/src/validators/record-fields';
+import { recordKinds } from '@/src/validators/record-kinds';
 import type { AnyRecord, RecordKind } from '@/src/validators/records';
 
 import { contentOf, isSame } from './content';
@@ -81,6 +81,8 @@ export function outlasting(live: AnyRecord, deletion: AnyRecord, isTold: boolean
 
 /** A deletion takes only what its device knew of, though a person's also takes what imports did meanwhile. */
 function mergedWithDeletion(kind: RecordKind, live: AnyRecord, deletion: AnyRecord): AnyRecord {
+  // In earlier releases a record came back, by Undo or a restore, with nothing but a later stamp.
+  if (!live.edits && !live.automatic && !deletion.edits && live.updatedAt > deletion.updatedAt) return live;
   const deletions = deletionsIn(deletion).filter((edit) => !hasSeen(editsOf(live), edit));
   const isByPerson = deletions.some(({ automatic }) => !automatic);
   const isSpared = ({ edit }: Candidate): boolean =>
