@@ -12,9 +12,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
   // The same icons as plain SVG elements, which a browser draws in a third of the components.
   const icon = platform === 'web' && /^lucide-react-native\/icons\/(.+)/.exec(name)?.[1];
   if (icon) return { type: 'sourceFile', filePath: join(WEB_ICONS, `${icon}.mjs`) };
-  // On phones, jschardet would resolve to its Node build, which needs node:zlib.
-  const conditions = name === 'jschardet' ? { ...context, unstable_conditionNames: ['browser'] } : context;
-  return context.resolveRequest(conditions, name, platform);
+  return context.resolveRequest(context, name, platform);
 };
 
 // In a browser, a module of these is run when it is first used, and many never are. Metro asks only `path in blockList`.

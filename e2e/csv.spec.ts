@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 
 import { madeUpProfile, madeUpReadings } from '@/scripts/made-up-readings';
-import { readingsToCsv } from '@/src/domain/csv/export';
+import { readingsToCsv } from '@/src/domain/csv/export/readings';
 import { dayOfMoment, dayToText } from '@/src/domain/time/wall-clock';
 
 import {
@@ -28,7 +28,7 @@ async function chooseFile(page: Page, content: string | Buffer) {
 async function exportFile(page: Page) {
   await openMore(page, 'Settings', 'Export CSV');
   const download = page.waitForEvent('download');
-  await button(page, 'Export file').click();
+  await button(page, 'Export readings').click();
   return readFileSync(await (await download).path());
 }
 

@@ -48,7 +48,7 @@ test('acceptance 15: a HI survives restart, sync, backup and CSV export', async 
 
   await openMore(restored, 'Settings', 'Export CSV');
   expect(
-    String(await download(restored, 'Export file'))
+    String(await download(restored, 'Export readings'))
       .split('\n')[1]
       .split(',')[3],
   ).toBe('HI');

@@ -5,29 +5,25 @@ import { parseArgs } from 'node:util';
 
 import * as z from 'zod';
 
-import { previewImport, storeImport, textsOfFile } from '@/services/csv/importer';
+import { openPicked, previewImport, storeImport } from '@/services/csv/importer';
 import { problemText } from '@/services/csv/problem-text';
-import type { ReadyPreview } from '@/src/db/csv/import';
+import type { Choices, Preview } from '@/src/db/csv/import';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { loadStore } from '@/src/db/storage/open';
 import type { Store } from '@/src/db/store';
-import { CLOCK_KINDS, EVERYONE } from '@/src/domain/csv/answers';
-import { DATE_ORDERS } from '@/src/domain/csv/dates';
-import type { CsvText } from '@/src/domain/csv/decode';
-import { UnusableFileError } from '@/src/domain/csv/file-limits';
-import { FILE_UNITS } from '@/src/domain/csv/file-units';
-import { countOf, SKIP_REASONS } from '@/src/domain/csv/findings';
-import { plannedReadings } from '@/src/domain/csv/plan';
-import type { Question } from '@/src/domain/csv/read-file';
-import { isLeftOut } from '@/src/domain/csv/roles';
-import { runtimeZone } from '@/src/domain/time/wall-clock';
+import { countOf, LEFT_OUT_REASONS, SKIP_REASONS } from '@/src/domain/csv/apply/found';
+import { type Held, wallTimeOfHeld } from '@/src/domain/csv/compare/held';
+import { UnusableFileError } from '@/src/domain/csv/file/limits';
+import { CLOCKS, DATE_ORDERS, EVERYONE, FILE_UNITS } from '@/src/domain/csv/recipe';
+import { a1cIn } from '@/src/domain/entries/a1c';
+import { dayOf, dayToText, minuteOfDay, minuteToText, runtimeZone } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
-import { dateAndTimeOf } from '@/src/validators/readings/moment-form';
+import type { Dose, LogEntry, Reading } from '@/src/validators/records';
 
 import { madeUpProfile } from './made-up-readings';
 
 const USAGE = `Usage: npm run -s csv:preview -- FILE [--after EARLIER] [--date-order dmy|mdy|ymd] [--unit mgdl|mmol|gl]
-  [--year N] [--clock 12|24|evening|pm] [--person NAME | --one-person]`;
+  [--year N] [--clock 12|24|evening|pm] [--person NAME | --one-person] [--encoding LABEL]`;
 const argumentsSchema = z.object({
   positionals: z.tuple([z.string()]),
   values: z.object({
@@ -35,9 +31,10 @@ const argumentsSchema = z.object({
     'date-order': z.enum(DATE_ORDERS).optional(),
     unit: z.enum(FILE_UNITS).optional(),
     year: z.coerce.number().int().min(1971).max(9999).optional(),
-    clock: z.enum(CLOCK_KINDS).optional(),
+    clock: z.enum(CLOCKS).optional(),
     person: z.string().trim().optional(),
     'one-person': z.boolean().optional(),
+    encoding: z.string().optional(),
   }),
 });
 
@@ -45,67 +42,117 @@ const job = { zone: runtimeZone, pace: (): void => undefined };
 const [language] = Intl.DateTimeFormat().resolvedOptions().locale.split('-');
 const profile = madeUpProfile();
 
-async function textsAt(given: string): Promise<CsvText[]> {
+async function previewAt(store: Store, given: string, choices: Choices): Promise<Preview> {
   // npm runs scripts in the project's root, wherever the command was typed.
   const path = resolve(process.env.INIT_CWD ?? '.', given);
-  return textsOfFile({ name: given, size: (await stat(path)).size, bytes: () => readFile(path) }, language, job.pace);
+  const file = await openPicked(
+    { name: given, size: (await stat(path)).size, bytes: () => readFile(path) },
+    language,
+    job.pace,
+  );
+  const preview = await previewImport(store, profile, file, choices, job);
+  const earliest = preview.plan.range && Number(dayToText(preview.plan.range.firstDay).slice(0, 4));
+  // A recipe has the year of the first row, and the command takes that of the earliest.
+  if (!choices.year || !earliest || preview.yearless === null) return preview;
+  return previewImport(store, profile, file, { ...choices, year: 2 * choices.year - earliest }, job);
 }
 
-function readyOutput(store: Store, { plan, file }: ReadyPreview): object {
+function when(record: Held): object {
+  const wallTime = wallTimeOfHeld(record);
+  return { date: dayToText(dayOf(wallTime)), time: minuteToText(minuteOfDay(wallTime)) };
+}
+
+function readyOutput(store: Store, { plan, recipe, hints }: Preview): object {
   const pillNames = new Map([...store.pills.live, ...plan.pills.added].map(({ id, name }) => [id, name]));
-  const leftOut = file.tables.flatMap(({ columns }) =>
-    columns.flatMap((column, at) =>
-      isLeftOut(column) ? column.name || t('csv.columns.unnamed', { number: at + 1 }) : [],
+  const readingsOutput = (readings: Held[]): object[] =>
+    (readings as Reading[]).map((reading) => {
+      const { period, glucoseMgdl, offScale, weightKg, pillIds, note } = reading;
+      return {
+        ...when(reading),
+        period,
+        glucoseMgdl,
+        offScale,
+        weightKg,
+        pills: pillIds.map((id) => pillNames.get(id)),
+        note,
+      };
+    });
+  const dosesOutput = (doses: Held[]): object[] =>
+    (doses as Dose[]).flatMap((dose) =>
+      dose.amount === null
+        ? []
+        : { ...when(dose), period: dose.period ?? 'other', name: dose.name, amount: dose.amount },
+    );
+  const entriesOutput = (entries: Held[]): object[] =>
+    (entries as LogEntry[]).flatMap((entry) =>
+      Object.entries({
+        weight: entry.weightKg,
+        a1c: entry.a1c && a1cIn(entry.a1c, 'percent').value,
+        note: entry.note,
+      }).flatMap(([type, value]) => (value ? { ...when(entry), type, value } : [])),
+    );
+  const changed = (kind: string): Held[] =>
+    plan.changes.flatMap((change) => (change.kind === kind ? change.after : []));
+  const leftOut = recipe.headers.flatMap(({ names, columns }, header) =>
+    columns.flatMap(({ role }, at) =>
+      role === 'unused' && hints[header][at].cells.length > 0
+        ? names[at] || t('csv.column.unnamed', { number: at + 1 })
+        : [],
     ),
   );
   return {
     status: 'ready',
-    readings: plannedReadings(plan, plan.days, job.zone).map((reading) => ({
-      ...dateAndTimeOf(reading),
-      period: reading.period,
-      glucoseMgdl: reading.glucoseMgdl,
-      offScale: reading.offScale,
-      weightKg: reading.weightKg,
-      pills: reading.pillIds.map((id) => pillNames.get(id)),
-      note: reading.note,
-    })),
-    skipped: Object.fromEntries(SKIP_REASONS.map((reason) => [reason, plan.skipped[reason].length])),
-    ignored: countOf({ ...file.passedOver, heading: [] }),
+    readings: readingsOutput(plan.added.readings),
+    changed: readingsOutput(changed('readings')),
+    doses: dosesOutput(plan.added.doses),
+    changedDoses: dosesOutput(changed('doses')),
+    entries: entriesOutput(plan.added.entries),
+    changedEntries: entriesOutput(changed('entries')),
+    skipped: Object.fromEntries(SKIP_REASONS.map((reason) => [reason, plan.notes[reason].length])),
+    ignored: countOf(plan.notes, LEFT_OUT_REASONS),
     leftOut: [...new Set(leftOut)],
   };
 }
 
-const questionOutput = ({ status, about, person }: Question): object => ({
-  status,
-  about,
-  people: about === 'person' ? person?.names : undefined,
-});
+function questionOutput({ unsure: [about], people, unsureColumns, recipe }: Preview): object {
+  const columns = unsureColumns.map(({ header, column }) => recipe.headers[header].names[column]);
+  return { status: 'question', about, ...(about === 'person' && { people }), ...(about === 'columns' && { columns }) };
+}
 
 async function run(): Promise<object> {
   const text = { type: 'string' } as const;
-  const options = { after: text, 'date-order': text, unit: text, year: text, clock: text, person: text };
+  const options = {
+    after: text,
+    'date-order': text,
+    unit: text,
+    year: text,
+    clock: text,
+    person: text,
+    encoding: text,
+  };
   const given = parseArgs({ allowPositionals: true, options: { ...options, 'one-person': { type: 'boolean' } } });
   const checked = argumentsSchema.safeParse(given);
   if (!checked.success) throw new Error(USAGE);
   const { positionals, values } = checked.data;
-  const { unit, year, clock } = values;
+  const { unit, year, clock, encoding } = values;
   const choices = {
     dateOrder: values['date-order'],
     unit,
     year,
     clock,
+    encoding,
     person: values['one-person'] ? EVERYONE : values.person,
   };
 
   const store = await loadStore(new MemoryStorage());
   await store.save({ profiles: [profile] });
   if (values.after !== undefined) {
-    const earlier = await previewImport(store, profile, await textsAt(values.after), choices, job);
-    if (earlier.status === 'question') return questionOutput(earlier);
+    const earlier = await previewAt(store, values.after, choices);
+    if (earlier.unsure.length > 0) return questionOutput(earlier);
     await storeImport(store, earlier, values.after, job);
   }
-  const preview = await previewImport(store, profile, await textsAt(positionals[0]), choices, job);
-  return preview.status === 'ready' ? readyOutput(store, preview) : questionOutput(preview);
+  const preview = await previewAt(store, positionals[0], choices);
+  return preview.unsure.length > 0 ? questionOutput(preview) : readyOutput(store, preview);
 }
 
 run()

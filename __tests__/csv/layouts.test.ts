@@ -26,6 +26,19 @@ Libre,S1,5/2/26 0:15,0,88,,,,,
 Libre,S1,5/2/26 1:00,3,,,,,,2.2`,
     ['2026-05-02 00:15 other 88', '2026-05-21 12:00 other 150'],
   ],
+  'LibreView with doses': [
+    `Device,Device Timestamp,Record Type,Scan Glucose mmol/L,Non-numeric Rapid-Acting Insulin,Rapid-Acting Insulin (units),Long-Acting Insulin Value (units),Notes,Meal Insulin (units),Correction Insulin (units)
+L,21-05-2026 07:00,1,6.1,,,,,,
+L,21-05-2026 07:05,4,,,3,,,2,1
+L,21-05-2026 12:05,4,,1,,,,,
+L,21-05-2026 22:00,4,,,,18,,,
+L,21-05-2026 22:10,6,,,,,late meal,,`,
+    ['2026-05-21 07:00 other 6.1'],
+  ],
+  'CareLink with doses': [
+    'Index;Date;Time;BG Reading (mg/dL);Basal Rate (U/h);Bolus Type;Bolus Volume Selected (U);Bolus Volume Delivered (U);Prime Volume Delivered (U);BWZ Estimate (U)\n1;2026/05/02;09:00:10;144;;;;;;\n2;2026/05/02;09:01:00;;0,8;;;;0,3;4,1\n3;2026/05/02;09:02:00;;;Normal;4,0;3,5;;',
+    ['2026-05-02 09:00 other 144'],
+  ],
   'LibreView in German': [
     'Glukose-Werte,Erstellt am,30-05-2026 09:00 UTC\nGerät,Seriennummer,Gerätezeitstempel,Aufzeichnungstyp,Glukosewert-Verlauf mmol/L,Glukose-Scan mmol/L,Notizen,Glukose-Teststreifen mmol/L,Keton mmol/L\nL,S,21-05-2026 07:00,0,"5,1",,,,\nL,S,21-05-2026 07:09,2,,,,"5,6",',
     ['2026-05-21 07:00 other 5.1', '2026-05-21 07:09 other 5.6'],
@@ -142,9 +155,24 @@ a3,meter,1778742600000,2026-05-14T09:10:00.000+0200,NA,NA,mbg,NA,NA,NA,120,31`,
   'a French log in g/L': ['Date;Heure;Glycémie (g/L)\n22/05/2026;8h05;1,12', ['2026-05-22 08:05 other 112']],
 };
 
-test.each(Object.entries(LAYOUTS))('%s', async (_, [file, readings]) => {
-  const { lines, skipped, store } = await imported(file);
+const DOSES_AND_ENTRIES = {
+  mySugr: ['2026-05-07 21:42 before_breakfast Insulin 4', '2026-05-07 08:00 52', '2026-05-07 21:42 48'],
+  'LibreView with doses': [
+    '2026-05-21 07:05 Rapid-Acting Insulin 3',
+    '2026-05-21 22:00 Long-Acting Insulin 18',
+    '2026-05-21 22:10 late meal',
+  ],
+  'CareLink with doses': ['2026-05-02 09:02 Bolus Volume Delivered 3.5'],
+  'OneTouch Reveal': ['2026-08-02 21:00 Insulin 30'],
+  'Glucose Buddy': ['2026-05-22 22:00 bedtime Lantus 12', '2026-05-22 23:00 6.5'],
+  'LibreView in Spanish': ['2026-05-21 07:21 Insulina de acción rápida 6'],
+  'a paper grid': ['2026-05-02 18:00 before_dinner Insulin 8'],
+};
+
+test.each(Object.entries(LAYOUTS))('%s', async (name, [file, readings]) => {
+  const { lines, doses, entries, skipped, store } = await imported(file);
   expect(lines).toEqual(readings);
+  expect([...doses, ...entries]).toEqual(DOSES_AND_ENTRIES[name] ?? []);
   expect({ ...skipped, duplicate: undefined }).toEqual({});
-  expect(await importInto(store, file)).toMatchObject({ imported: 0 });
+  expect(await importInto(store, file)).toMatchObject({ imported: 0, changed: 0 });
 });

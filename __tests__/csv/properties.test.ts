@@ -3,7 +3,8 @@ import * as fc from 'fast-check';
 import { storeImport } from '@/services/csv/importer';
 import { loadStore } from '@/src/db/storage/open';
 import type { Store } from '@/src/db/store';
-import { UnusableFileError } from '@/src/domain/csv/file-limits';
+import { isBlank, isYesOrNo } from '@/src/domain/csv/cells/amounts';
+import { UnusableFileError } from '@/src/domain/csv/file/limits';
 import { PERIODS } from '@/src/domain/readings/periods';
 import { GLUCOSE_UNITS, OFF_SCALE, WEIGHT_SYSTEMS } from '@/src/domain/readings/units';
 import { readingSchema } from '@/src/validators/records';
@@ -32,11 +33,14 @@ const row = fc.record({
 });
 const logbook = fc.record({
   rows: fc.uniqueArray(row, { minLength: 1, maxLength: 25, selector: ({ minute, period }) => `${minute} ${period}` }),
-  names: fc.uniqueArray(text(8).filter(Boolean), {
-    minLength: 2,
-    maxLength: 2,
-    selector: (name) => name.toLowerCase(),
-  }),
+  names: fc.uniqueArray(
+    text(8).filter((name) => !isBlank(name) && !isYesOrNo(name)),
+    {
+      minLength: 2,
+      maxLength: 2,
+      selector: (name) => name.toLowerCase(),
+    },
+  ),
 });
 
 async function storeOf({ rows, names }: typeof logbook extends fc.Arbitrary<infer Value> ? Value : never) {
@@ -93,7 +97,7 @@ test('an export in any units adds nothing to its own logbook, and everything to 
 test('overlapping files give the same set in either order', () =>
   fc.assert(
     fc.asyncProperty(logbook, fc.nat(25), fc.nat(25), async (given, from, overlap) => {
-      const parts = [given.rows.slice(0, from + overlap), given.rows.slice(from)];
+      const parts = [given.rows.slice(0, from + overlap), given.rows.slice(from)].filter((rows) => rows.length > 0);
       const files = await Promise.all(parts.map(async (rows) => exportOf(await storeOf({ ...given, rows }))));
       for (const order of [files, [...files].reverse()]) {
         const store = await newStore();
@@ -121,10 +125,10 @@ test('mangled bytes are refused, asked about or stored as valid readings', () =>
       const result = await preview(store, Uint8Array.from(bytes)).catch((error) =>
         expect(error).toBeInstanceOf(UnusableFileError),
       );
-      if (result?.status !== 'ready') return;
+      if (!result || result.unsure.length > 0) return;
       await storeImport(store, result, 'a.csv', JOB);
       const readings = await store.readings.live(PROFILE.id);
-      expect(readings).toHaveLength(result.plan.count);
+      expect(readings).toHaveLength(result.counts.readings);
       for (const reading of readings) expect(readingSchema.parse(reading).takenAt).toBeLessThan(NOW + 300_001);
     }),
     { ...SEEDED, numRuns: 400 },

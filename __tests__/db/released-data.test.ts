@@ -6,7 +6,6 @@ import * as z from 'zod';
 import { allRecords } from '@/src/db/all-records';
 import { ownCopies, readCopy } from '@/src/db/backup/copies';
 import { replaceHere } from '@/src/db/backup/replace-logbook';
-import { undoLastImport } from '@/src/db/csv/undo';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { healthLink } from '@/src/db/health/link';
 import { activeProfile } from '@/src/db/profiles/profiles';
@@ -18,6 +17,7 @@ import { parseBackup } from '@/src/validators/backup/backup';
 import { byKind } from '@/src/validators/record-sets';
 import { recordSchemas, SCHEMA_VERSION } from '@/src/validators/records';
 
+import { undoLatest } from '../support/csv';
 import { FailingStorage } from '../support/failing-storage';
 import { isMadeByUpgrade, keptByUpgrade } from '../support/released';
 
@@ -68,7 +68,7 @@ describe.each(RELEASES)('data of release %s', (release) => {
     expect(activeProfile(store).id).toBe(second.id);
     expect(healthLink(store)).toMatchObject({ profileId: first.id, reads: true });
     expect([store.device.get(snoozesKey), Object.keys(store.device.get(notificationIdsKey))].flat()).toHaveLength(2);
-    expect(await undoLastImport(store, first.id, async () => undefined)).toEqual({ imported: 2, weights: 0, kept: 0 });
+    expect(await undoLatest(store, first.id)).toEqual({ removed: 2, restored: 0, kept: 0 });
   });
 
   test.each(['x', '0', ''])('with "%s" for its version, the store opens just the same', async (format) => {

@@ -6,8 +6,6 @@ import { restore } from '@/services/backup/restore';
 import { exchangeChanges } from '@/services/sync/exchange';
 import { currentBackup } from '@/src/db/backup/backups';
 import { ownCopies, readCopy } from '@/src/db/backup/copies';
-import { previewImport, storeImport } from '@/src/db/csv/import';
-import { undoLastImport } from '@/src/db/csv/undo';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { removeDose } from '@/src/db/medicines/answers';
 import { deleteProfile, updateProfile } from '@/src/db/profiles/profiles';
@@ -18,11 +16,11 @@ import { noticesKey } from '@/src/db/sync/notices';
 import { doseRecord } from '@/src/domain/medicines/doses';
 import { parseBackup } from '@/src/validators/backup/backup';
 
+import { importInto, undoLatest } from './csv';
 import { inHand } from './device-secrets';
 import { aReading, PROFILE } from './records';
 
 const realFetch = globalThis.fetch;
-const JOB = { zone: () => 0, pace: () => undefined };
 let time = Date.UTC(2026, 5, 1);
 /** Every call is a few seconds later than the last. */
 const clock = () => (time += 3000);
@@ -117,15 +115,10 @@ export class Device {
   async import(notes: string[], profile = PROFILE, year = 2025) {
     const rows = notes.map((note, index) => `${year}-02-${10 + index},08:00,bedtime,100,mg/dL,${note}`);
     const text = ['date,time,period,glucose,unit,note', ...rows].join('\n');
-    return storeImport(
-      this.store,
-      await previewImport(this.store, profile, [{ name: 'file.csv', text }], {}, JOB),
-      'file.csv',
-      JOB,
-    );
+    return importInto(this.store, text, { profile });
   }
 
-  undoImport = (profileId = PROFILE.id) => undoLastImport(this.store, profileId, JOB.pace);
+  undoImport = (profileId = PROFILE.id) => undoLatest(this.store, profileId);
   backUp = async () => parseBackup(JSON.stringify(await currentBackup(this.store)));
   restore = (backup) => restore(this.store, backup);
   copies = () => Promise.all(ownCopies(this.store).map((copy) => readCopy(this.store, copy)));

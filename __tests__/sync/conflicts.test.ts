@@ -202,8 +202,8 @@ test('Undo keeps readings that were edited or first imported elsewhere, and coun
   await a.sync();
   await b.import([...ROWS, 'row 4']);
   await b.sync();
-  expect(await b.undoImport()).toEqual({ imported: 1, weights: 0, kept: 3 });
-  expect(await a.undoImport()).toEqual({ imported: 2, weights: 0, kept: 1 });
+  expect(await b.undoImport()).toEqual({ removed: 1, restored: 0, kept: 0 });
+  expect(await a.undoImport()).toEqual({ removed: 2, restored: 0, kept: 1 });
   expect(await a.notes()).toEqual(['corrected']);
 });
 

@@ -36,8 +36,8 @@ test('whichever stored value is damaged, it is kept, the rest works, and sync br
   const folders = new Set(keys.map((key) => key.split('/')[0]));
   expect([...folders].sort()).toEqual([
     'device',
-    'file',
     'format',
+    'imports',
     'moved',
     'pills',
     'profiles',

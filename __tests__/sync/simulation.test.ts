@@ -3,7 +3,6 @@ import { ApiError } from '@/services/api/request';
 import { exchangeChanges } from '@/services/sync/exchange';
 import { backupText } from '@/src/db/backup/backups';
 import { replaceEverywhere } from '@/src/db/backup/replace-logbook';
-import { previewImport, storeImport } from '@/src/db/csv/import';
 import { MemoryStorage } from '@/src/db/engine/memory-storage';
 import { deleteProfile, updateProfile } from '@/src/db/profiles/profiles';
 import { updateReading } from '@/src/db/readings/readings';
@@ -13,6 +12,7 @@ import { readingId } from '@/src/domain/readings/reading-id';
 import { DAY_MS, dayOf } from '@/src/domain/time/wall-clock';
 import { parseBackup } from '@/src/validators/backup/backup';
 
+import { importInto } from '../support/csv';
 import { heldBy, liveIn, queuedIn, withoutStamps } from '../support/devices';
 import { aPill, aReading, aReminder, PROFILE } from '../support/records';
 import { anAccount, serverForTests } from '../support/server';
@@ -27,15 +27,7 @@ const FILE = ['01', '02', '03'].map((day) => `2025-02-${day},08:00,bedtime,100,m
 
 async function importFile(store: Store) {
   if (store.profiles.get(PROFILE.id)?.deleted !== false) return;
-  const job = { zone: () => 0, pace: async () => undefined };
-  const preview = await previewImport(
-    store,
-    PROFILE,
-    [{ name: '', text: ['date,time,period,glucose,unit', ...FILE].join('\n') }],
-    {},
-    job,
-  );
-  await storeImport(store, preview, 'file.csv', job);
+  await importInto(store, ['date,time,period,glucose,unit', ...FILE].join('\n'));
 }
 
 async function simulation(seed: number) {

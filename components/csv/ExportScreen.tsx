@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useCsvExport } from '@/hooks/csv/use-csv-export';
 import { useFormat } from '@/hooks/ui/use-format';
+import { IMPORTED_KINDS } from '@/src/domain/csv/compare/held';
 import { glucoseScales, weightScales } from '@/src/domain/readings/units';
 import type { Profile } from '@/src/validators/records';
 
@@ -26,7 +27,23 @@ export function ExportScreen({ profile }: { profile: Profile }): ReactNode {
   return (
     <Screen
       title={t('csv.export.title')}
-      footer={held && <Button glyph={FileUp} label={t('csv.export.action')} busy={isBusy} onPress={send} />}
+      footer={
+        held && (
+          <>
+            {held.counts.doses + held.counts.entries > 0 && (
+              <Button
+                kind="secondary"
+                label={t('csv.export.others')}
+                disabled={isBusy}
+                onPress={() => send('others')}
+              />
+            )}
+            {held.counts.readings > 0 && (
+              <Button glyph={FileUp} label={t('csv.export.readings')} busy={isBusy} onPress={() => send('readings')} />
+            )}
+          </>
+        )
+      }
     >
       {contents.status !== 'ready' ? (
         <Pending state={contents} />
@@ -34,7 +51,9 @@ export function ExportScreen({ profile }: { profile: Profile }): ReactNode {
         <>
           <Text tone="muted">{t('csv.export.intro', { name })}</Text>
           <Card title={t('csv.export.contents')}>
-            <Fact name={t('csv.export.readings')} value={format.number(held.count)} />
+            {IMPORTED_KINDS.filter((kind) => held.counts[kind] > 0).map((kind) => (
+              <Fact key={kind} name={t(`csv.kind.${kind}`)} value={format.number(held.counts[kind])} />
+            ))}
             <Fact name={t('csv.preview.dates')} value={format.dayRange(held.range)} />
             <Fact name={t('csv.export.units')} value={units.join(', ')} />
           </Card>

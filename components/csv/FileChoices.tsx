@@ -1,107 +1,141 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { ChoiceField } from '@/components/ui/Choices';
+import { Card } from '@/components/ui/Card';
+import { type Option, Segments } from '@/components/ui/Choices';
+import { Text } from '@/components/ui/Text';
+import { Toggle } from '@/components/ui/Toggle';
+import type { ReviewProps } from '@/hooks/csv/use-csv-import';
 import { useFormat } from '@/hooks/ui/use-format';
-import { EVERYONE, placeIn } from '@/src/domain/csv/answers';
-import type { DateOrderFinding } from '@/src/domain/csv/date-order';
-import { FILE_UNITS, fileScales } from '@/src/domain/csv/file-units';
-import type { PersonFinding } from '@/src/domain/csv/people';
-import type { Choices, FileFindings } from '@/src/domain/csv/read-file';
-import type { YearFinding } from '@/src/domain/csv/years';
+import type { Topic } from '@/src/domain/csv/propose/propose';
+import { CLOCKS, EVERYONE, FILE_UNITS, fileScales, type Recipe } from '@/src/domain/csv/recipe';
 
-interface Props<Finding> {
-  finding: Finding;
-  onChoose(choices: Choices): void;
-}
+import { tableName } from './import-text';
+import { Paged } from './Paged';
 
-const UNITS = FILE_UNITS.map((value) => ({ value, label: fileScales[value].symbol }));
-const OFFERED_YEARS = 16;
-const OFFERED_PEOPLE = 100;
+const YEARS_OFFERED = 12;
 
-function PersonChoice({ finding: { names, chosen }, onChoose }: Props<PersonFinding>): ReactNode {
-  const { t } = useTranslation();
-  function labelOf(name: string): string {
-    const place = placeIn(name);
-    if (!place) return name || t('csv.person.unnamed');
-    const { file, line, column } = place;
-    const lines = column ? t('csv.person.fromCell', { line, column }) : t('csv.person.fromLine', { line });
-    return file ? t('csv.preview.inFile', { file, lines }) : lines;
-  }
-  const options = [
-    ...names.slice(0, OFFERED_PEOPLE).map((value) => ({ value, label: labelOf(value) })),
-    { value: EVERYONE, label: t('csv.person.everyone') },
-  ];
-  return (
-    <ChoiceField
-      label={t('csv.person.label')}
-      options={options}
-      value={chosen}
-      onChange={(person) => onChoose({ person })}
-    />
-  );
-}
-
-/** Each order is shown as the day it gives, which is easier to recognise than a pattern. */
-function DateOrderChoice({ finding: { order, doubt }, onChoose }: Props<DateOrderFinding>): ReactNode {
+/** What holds for the whole file. A question that is open is marked, and has nothing chosen. */
+export function FileChoices({ preview, onChoose }: ReviewProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  if (!doubt) return null;
-  const { example, orders } = doubt;
-  const dayText = example.hasYear ? format.date : format.dayAndMonth;
-  const options = orders.map((value) => ({
-    value,
-    label: [t(`csv.order.${value}`), ...(example[value] > 0 ? [dayText(example[value])] : [])].join(': '),
-  }));
-  const label = t('csv.question.dateExample', { example: example.text });
-  return (
-    <ChoiceField label={label} options={options} value={order} onChange={(dateOrder) => onChoose({ dateOrder })} />
-  );
-}
+  const { recipe, unsure, file, people, dates, yearless, clock, unit, applied, choices } = preview;
 
-function YearChoice({ finding: { year, latestYear }, onChoose }: Props<YearFinding>): ReactNode {
-  const { t } = useTranslation();
-  const options = Array.from({ length: OFFERED_YEARS }, (_, ago) => ({
-    value: latestYear - ago,
-    label: String(latestYear - ago),
-  }));
-  return (
-    <ChoiceField
-      label={t('csv.year')}
-      options={options}
-      value={year}
-      onChange={(chosen) => onChoose({ year: chosen })}
-    />
-  );
-}
+  function choice<Name extends Exclude<Topic, 'columns'>>(
+    topic: Name,
+    label: string,
+    options: Option<Recipe[Name]>[],
+    hint?: string | null,
+  ): ReactNode {
+    const isOpen = unsure.includes(topic);
+    return (
+      <View key={topic} className={`gap-2 px-4 py-3 ${isOpen ? 'bg-highTint' : ''}`}>
+        {isOpen && (
+          <Text variant="label" tone="high">
+            {t('csv.recipe.check')}
+          </Text>
+        )}
+        <Text variant="strong">{label}</Text>
+        {hint && <Text variant="small">{hint}</Text>}
+        <Segments
+          label={label}
+          options={options}
+          value={isOpen ? null : recipe[topic]}
+          onChange={(value) => onChoose({ [topic]: value })}
+        />
+      </View>
+    );
+  }
 
-/** A field for each thing that the file leaves open, answered or not, in the order in which they are asked. */
-export function FileChoices({
-  finding: { person, dates, year, clock, unit },
-  onChoose,
-}: Props<FileFindings>): ReactNode {
-  const { t } = useTranslation();
+  const readings = applied.found.filter(({ kind }) => kind === 'readings');
+  const mayUseClock =
+    readings.some(({ hasTime }) => hasTime) &&
+    (recipe.periodsByClock || readings.every(({ period }) => period === 'other'));
+  const thisYear = Math.max(recipe.year, new Date().getFullYear());
+  const shown = [
+    file.spellings.length > 0 &&
+      choice(
+        'encoding',
+        t('csv.recipe.encoding'),
+        file.spellings.map(({ encoding, words }) => ({ value: encoding, label: words })),
+      ),
+    people.length > 1 &&
+      choice('person', t('csv.recipe.person'), [
+        ...people.map((value) => ({ value, label: value })),
+        { value: EVERYONE, label: t('csv.recipe.everyone') },
+      ]),
+    dates &&
+      (unsure.includes('dateOrder') || choices.dateOrder || dates.example.dmy + dates.example.mdy > 0) &&
+      choice(
+        'dateOrder',
+        t('csv.recipe.dateOrder', { example: dates.example.text }),
+        dates.orders.map((value) => ({
+          value,
+          label: t(`csv.recipe.orders.${value}`, {
+            date:
+              dates.example[value] > 0 ? format[yearless === null ? 'date' : 'dayAndMonth'](dates.example[value]) : '–',
+          }),
+        })),
+      ),
+    yearless !== null &&
+      choice(
+        'year',
+        t('csv.recipe.year', { example: yearless }),
+        Array.from({ length: YEARS_OFFERED }, (_, back) => ({
+          value: thisYear - back,
+          label: String(thisYear - back),
+        })),
+      ),
+    clock.example !== null &&
+      choice(
+        'clock',
+        t('csv.recipe.clock', { example: clock.example }),
+        CLOCKS.map((value) => ({ value, label: t(`csv.recipe.clocks.${value}`) })),
+      ),
+    unit.examples.length > 0 &&
+      choice(
+        'unit',
+        t('csv.recipe.unit', { examples: unit.examples.map(format.number).join(' · ') }),
+        FILE_UNITS.map((value) => ({ value, label: fileScales[value].symbol })),
+        unit.wrongUnit && t('csv.recipe.wrongUnit', { unit: fileScales[unit.wrongUnit].symbol }),
+      ),
+    mayUseClock && (
+      <View key="byClock" className="px-4 py-2">
+        <Toggle
+          label={t('csv.recipe.byClock')}
+          hint={t('csv.recipe.byClockHint')}
+          isOn={recipe.periodsByClock}
+          onChange={(periodsByClock) => onChoose({ periodsByClock })}
+        />
+      </View>
+    ),
+  ].filter(Boolean);
+  const { tables, tablesOff } = recipe;
   return (
     <>
-      {person && <PersonChoice finding={person} onChoose={onChoose} />}
-      {dates && <DateOrderChoice finding={dates} onChoose={onChoose} />}
-      {year && <YearChoice finding={year} onChoose={onChoose} />}
-      {clock && (
-        <ChoiceField
-          label={t('csv.clock.label')}
-          hint={clock.kinds.includes('12') ? t('csv.clock.hint') : undefined}
-          options={clock.kinds.map((value) => ({ value, label: t(`csv.clock.${value}`) }))}
-          value={clock.kind}
-          onChange={(kind) => onChoose({ clock: kind })}
-        />
+      {shown.length > 0 && (
+        <Card flush title={t('csv.recipe.title')}>
+          {shown}
+        </Card>
       )}
-      {unit?.doubt && (
-        <ChoiceField
-          label={t('csv.preview.unit')}
-          options={UNITS}
-          value={unit.doubt.unit}
-          onChange={(chosen) => onChoose({ unit: chosen })}
-        />
+      {(tables.length > 1 || tablesOff.includes(tables[0].key)) && (
+        <Card title={t('csv.recipe.tables')}>
+          <Paged items={tables} first={6}>
+            {(table) => (
+              <Toggle
+                key={table.key}
+                label={tableName(preview, table)}
+                isOn={!tablesOff.includes(table.key)}
+                onChange={(isOn) =>
+                  onChoose({
+                    tablesOff: isOn ? tablesOff.filter((key) => key !== table.key) : [...tablesOff, table.key],
+                  })
+                }
+              />
+            )}
+          </Paged>
+        </Card>
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useAction } from '@/hooks/storage/use-action';
 import { useStore, useStoreValue } from '@/hooks/storage/use-store';
@@ -10,31 +10,28 @@ import { problemText } from '@/services/csv/problem-text';
 import { pickFile } from '@/services/files/pick-file';
 import { language } from '@/services/locale';
 import { deviceZone } from '@/services/time-zone';
-import type { ReadyPreview } from '@/src/db/csv/import';
-import {
-  addedBy,
-  addsAnything,
-  type ImportSummary,
-  lastImportKey,
-  undoLastImport,
-  undoRecordOf,
-} from '@/src/db/csv/undo';
-import type { CsvText } from '@/src/domain/csv/decode';
-import { MAX_FILE_BYTES, UnusableFileError } from '@/src/domain/csv/file-limits';
+import type { Choices, ImportSummary, Preview } from '@/src/db/csv/import';
+import { type ListedImport, listImports, totalOf } from '@/src/db/csv/imports';
+import { MAX_FILE_BYTES, UnusableFileError } from '@/src/domain/csv/file/limits';
+import type { OpenedFile } from '@/src/domain/csv/file/open';
 import { stageOf } from '@/src/domain/csv/pace';
-import type { Choices, Question } from '@/src/domain/csv/read-file';
+import { withAnswers } from '@/src/domain/csv/recipe';
 import { t } from '@/src/i18n';
-import { addedText, failureText } from '@/src/i18n/phrases';
+import { failureText } from '@/src/i18n/phrases';
 import type { Profile } from '@/src/validators/records';
 
-export { addedBy, addsAnything };
-export type { ImportSummary, ReadyPreview };
+export type { ImportSummary, ListedImport, Preview };
 
-export interface Review {
+export interface ReviewProps {
+  preview: Preview;
+  profile: Profile;
+  onChoose(choices: Choices): void;
+}
+
+interface Review {
   name: 'review';
-  file: { name: string; texts: CsvText[] };
-  choices: Choices;
-  preview: Question | ReadyPreview;
+  fileName: string;
+  preview: Preview;
 }
 
 export type ImportStep = { name: 'start' } | Review | { name: 'done'; summary: ImportSummary };
@@ -48,13 +45,12 @@ export interface CsvImport {
   step: ImportStep;
   work: Work | null;
   failure: string | null;
-  /** The import that Undo would remove. */
-  last: ImportSummary | null;
+  imports: ListedImport[];
   chooseFile(): void;
   choose(choices: Choices): void;
   confirm(): void;
   cancel(): void;
-  undo(): void;
+  undo(importId: string): void;
 }
 
 type Job = (pacer: Pacer) => Promise<ImportStep>;
@@ -68,8 +64,8 @@ export function useCsvImport(profile: Profile): CsvImport {
   const [step, setStep] = useState<ImportStep>(START);
   const [work, setWork] = useState<Work | null>(null);
   const running = useRef<Pacer | null>(null);
-  const lastKey = useMemo(() => lastImportKey(profile.id), [profile.id]);
-  const last = useStoreValue(({ device }) => device.get(lastKey));
+  // Draws the list again when it changes, here or by sync.
+  useStoreValue(({ imports }) => imports.version);
 
   // Leaving the screen cancels.
   useEffect(() => () => running.current?.cancel(), []);
@@ -95,10 +91,13 @@ export function useCsvImport(profile: Profile): CsvImport {
   }
   const run = (task: Work['task'], job: Job): Promise<boolean> => action.run(() => paced(task, job));
 
-  async function review(file: Review['file'], choices: Choices, pace: Pacer['pace']): Promise<Review> {
+  async function review(fileName: string, file: OpenedFile, choices: Choices, pace: Pacer['pace']): Promise<Review> {
     const { previewImport } = await loadImporter();
-    const preview = await previewImport(store, profile, file.texts, choices, { zone: deviceZone, pace });
-    return { name: 'review', file, choices, preview };
+    return {
+      name: 'review',
+      fileName,
+      preview: await previewImport(store, profile, file, choices, { zone: deviceZone, pace }),
+    };
   }
 
   async function chooseFile(): Promise<void> {
@@ -106,8 +105,8 @@ export function useCsvImport(profile: Profile): CsvImport {
     if (!picked) return;
     setStep(START);
     await run('reading', async ({ pace }) => {
-      const texts = await (await loadImporter()).textsOfFile(picked, language, stageOf(pace, 0, 0.1));
-      return review({ name: picked.name, texts }, {}, stageOf(pace, 0.1, 1));
+      const file = await (await loadImporter()).openPicked(picked, language, stageOf(pace, 0, 0.5));
+      return review(picked.name, file, {}, stageOf(pace, 0.5, 1));
     });
   }
 
@@ -115,34 +114,37 @@ export function useCsvImport(profile: Profile): CsvImport {
     step,
     work,
     failure: action.failure,
-    last,
+    imports: listImports(store, profile.id),
     chooseFile: () => void chooseFile().catch(showFailure),
     choose(changed) {
       if (step.name !== 'review') return;
-      const choices = { ...step.choices, ...changed, columns: { ...step.choices.columns, ...changed.columns } };
-      void run('reading', ({ pace }) => review(step.file, choices, pace));
+      const { file, choices } = step.preview;
+      void run('reading', ({ pace }) => review(step.fileName, file, withAnswers(choices, changed), pace));
     },
     confirm() {
-      if (step.name !== 'review' || step.preview.status !== 'ready') return;
-      const { preview, file } = step;
+      if (step.name !== 'review' || step.preview.unsure.length > 0) return;
       void run('storing', async ({ pace, isCancelled }) => {
-        // An unreadable record could undo nothing, and must not stop this import.
-        const earlier = await undoRecordOf(store, profile.id).catch(() => undefined);
-        const summary = await (await loadImporter()).storeImport(store, preview, file.name, { zone: deviceZone, pace });
-        if (!isCancelled() || !addsAnything(summary)) return { name: 'done', summary };
+        const { storeImport, undoImport } = await loadImporter();
+        const summary = await storeImport(store, step.preview, step.fileName, { zone: deviceZone, pace });
+        if (!isCancelled() || totalOf(summary.counts) === 0 || summary.hasReplaced) return { name: 'done', summary };
         // The last write cannot be stopped, so a Cancel that came during it takes the import back.
-        const undoing = createPacer((done) => setWork({ task: 'undoing', done }));
-        await undoLastImport(store, profile.id, undoing.pace, earlier);
+        await undoImport(store, profile.id, summary.id, createPacer((done) => setWork({ task: 'undoing', done })).pace);
         throw new Cancelled();
       });
     },
     cancel: () => running.current?.cancel(),
-    undo: () =>
+    undo: (importId) =>
       void run('undoing', async ({ pace }) => {
-        const removed = await undoLastImport(store, profile.id, pace);
-        const counts = { readings: addedText(removed, format), kept: format.number(removed.kept) };
-        const stays = removed.kept > 0;
-        show({ message: t(stays ? 'csv.last.undoneAndKept' : 'csv.last.undone', counts), stays });
+        const { removed, restored, kept } = await (await loadImporter()).undoImport(store, profile.id, importId, pace);
+        const counts = {
+          removed: format.number(removed),
+          restored: format.number(restored),
+          kept: format.number(kept),
+        };
+        show({
+          message: t(`csv.earlier.${kept > 0 ? 'kept' : restored > 0 ? 'restored' : 'undone'}`, counts),
+          stays: kept > 0,
+        });
         return START;
       }),
   };

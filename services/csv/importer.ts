@@ -1,15 +1,15 @@
-// Loaded on first use: the parser, the vocabulary and the character tables are heavy.
-import './text-decoder';
-
+// Loaded on first use: the parsers, the vocabulary and the character tables are heavy.
 import type { PickedFile } from '@/services/files/types';
-import { type CsvText, textsOf } from '@/src/domain/csv/decode';
-import { MAX_FILE_BYTES, UnusableFileError } from '@/src/domain/csv/file-limits';
+import { MAX_FILE_BYTES, UnusableFileError } from '@/src/domain/csv/file/limits';
+import { type OpenedFile, openFile } from '@/src/domain/csv/file/open';
 import type { Pace } from '@/src/domain/csv/pace';
 
 export { previewImport, storeImport } from '@/src/db/csv/import';
-export { readingsToCsv } from '@/src/domain/csv/export';
+export { undoImport } from '@/src/db/csv/undo';
+export { dosesAndEntriesToCsv } from '@/src/domain/csv/export/doses-and-entries';
+export { readingsToCsv } from '@/src/domain/csv/export/readings';
 
-export async function textsOfFile(file: PickedFile, language: string, pace: Pace): Promise<CsvText[]> {
+export async function openPicked(file: PickedFile, language: string, pace: Pace): Promise<OpenedFile> {
   if (file.size > MAX_FILE_BYTES) throw new UnusableFileError('tooLarge');
-  return textsOf(await file.bytes(), language, pace);
+  return openFile(await file.bytes(), language, pace);
 }

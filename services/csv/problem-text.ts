@@ -5,7 +5,7 @@ import {
   MAX_LINES,
   MAX_ROWS,
   type UnusableFileError,
-} from '@/src/domain/csv/file-limits';
+} from '@/src/domain/csv/file/limits';
 import { t } from '@/src/i18n';
 
 const grouped = (count: number): string => count.toLocaleString('en-US');

@@ -20,6 +20,7 @@ export class Tables implements TableOfEachKind {
   readonly readings: DayTable<RecordOf<'readings'>>;
   readonly doses: DayTable<RecordOf<'doses'>>;
   readonly entries: DayTable<RecordOf<'entries'>>;
+  readonly imports: SmallTable<RecordOf<'imports'>>;
   readonly device: DeviceValues;
 
   constructor(
@@ -34,6 +35,7 @@ export class Tables implements TableOfEachKind {
     this.readings = this.dayTable('readings');
     this.doses = this.dayTable('doses');
     this.entries = this.dayTable('entries');
+    this.imports = this.smallTable('imports');
   }
 
   /** For code that serves every kind. */

@@ -16,14 +16,6 @@ export const readingCountText = (count: number, format: Formatter): string =>
 export const lowCountText = (count: number, format: Formatter): string =>
   t('charts.lowCount', { count, shown: format.number(count) });
 
-/** What an import adds: "3 readings", "2 weights" or both. */
-export function addedText(added: { imported: number; weights: number }, format: Formatter): string {
-  const readings = readingCountText(added.imported, format);
-  if (added.weights === 0) return readings;
-  const weights = t('csv.added.weights', { count: added.weights, shown: format.number(added.weights) });
-  return added.imported === 0 ? weights : t('csv.added.both', { readings, weights });
-}
-
 /** "Today", "Yesterday", "Tomorrow" or the date. */
 export function dayText(day: number, today: number, format: Formatter): string {
   if (day === today) return t('common.today');

@@ -1,3 +1,4 @@
+import { rowKeyOf } from '@/src/domain/csv/compare/ids';
 import { DEFAULT_TARGETS } from '@/src/domain/readings/bands';
 import { PERIODS, SERIES } from '@/src/domain/readings/periods';
 import { folded } from '@/src/domain/profiles/namesakes';
@@ -5,6 +6,7 @@ import { glucoseScales, shownValue } from '@/src/domain/readings/units';
 import { DAILY } from '@/src/domain/reminders/recurrence';
 import { DAY_MS, dayOfMoment, MINUTE_MS, wallTimeOf } from '@/src/domain/time/wall-clock';
 
+import { importKind } from './csv/import-kind';
 import { entryKind } from './entries/entry-kind';
 import { AS_IS, type KindRules } from './kind-rules';
 import { doseKind, pillChangeKind, pillKind } from './medicines/kinds';
@@ -93,14 +95,13 @@ export const recordKinds: { [Kind in RecordKind]: KindRules<RecordOf<Kind>> } = 
         ['glucoseMgdl', 'offScale'],
         ['weightKg', 'joinedWeightKg'],
       ],
-      quiet: ['source', 'healthSampleId'],
+      quiet: ['source', 'healthSampleId', 'imported'],
     },
     twins: {
       keyOf: (reading, { glucoseUnit }) =>
         `${Math.floor(wallTimeOf(reading) / MINUTE_MS)} ${reading.period} ${reading.offScale ?? shownValue(reading.glucoseMgdl, glucoseScales[glucoseUnit])}`,
       compared: ['takenAt', 'glucoseMgdl'],
-      // An imported reading's id spells out its row, with the profile's digits in the middle.
-      rowOf: ({ id, source }) => (source === 'csv' ? id.slice(0, 13) + id.slice(32) : null),
+      rowOf: rowKeyOf,
     },
     paging: {
       wallTimeOf,
@@ -118,12 +119,14 @@ export const recordKinds: { [Kind in RecordKind]: KindRules<RecordOf<Kind>> } = 
         offScale: AS_IS,
         joinedWeightKg: AS_IS,
         automatic: AS_IS,
+        imported: AS_IS,
         edits: AS_IS,
       },
     },
   },
   doses: doseKind,
   entries: entryKind,
+  imports: importKind,
 };
 
 /** The record as deleted, with none of its content. */

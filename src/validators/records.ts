@@ -4,6 +4,7 @@ import { PERIODS, SERIES } from '@/src/domain/readings/periods';
 import { GLUCOSE_UNITS, glucoseScales, storedLimits, WEIGHT_SYSTEMS } from '@/src/domain/readings/units';
 import { RETEST_REASONS } from '@/src/domain/reminders/retest';
 
+import { importedFields, importSchema } from './csv/import';
 import { entrySchema } from './entries/entry';
 import { doseSchema, label, pillChangeSchema, pillLabelSchema, pillSchema } from './medicines/records';
 import { idSchema, instantSchema, momentFields, note, originFields, synced, weightKg, within } from './record-fields';
@@ -57,6 +58,7 @@ export const readingSchema = z.object({
   pillIds: z.array(idSchema).max(MAX_PILLS_PER_READING),
   note,
   ...originFields,
+  ...importedFields,
 });
 
 /** The ids of a reminder's notifications belong to one device, so they are not part of the record. */
@@ -97,6 +99,7 @@ export const recordSchemas = {
   readings: readingSchema,
   doses: doseSchema,
   entries: entrySchema,
+  imports: importSchema,
 };
 
 export type Profile = z.infer<typeof profileSchema>;

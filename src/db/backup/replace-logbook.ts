@@ -1,6 +1,6 @@
 import { startSyncOver } from '@/src/db/account/account';
 import { allRecords } from '@/src/db/all-records';
-import { forgetImport } from '@/src/db/csv/undo';
+import { forgetOlderImport } from '@/src/db/csv/imports';
 import { healthLinkKey } from '@/src/db/health/link';
 import { blankedWithProfiles } from '@/src/db/profiles/profiles';
 import { profilesToRecheckKey } from '@/src/db/profiles/recovery';
@@ -27,7 +27,7 @@ function rewindHealthImport(store: Store, transaction: Transaction): void {
 /** Leaves no record on this device, nor anything noted about one, and tells no other device. `held` is all it has. */
 export async function eraseLogbook(store: Store, transaction: Transaction, held: Records): Promise<void> {
   await transaction.erase(held);
-  for (const { id } of store.profiles.all) forgetImport(transaction, id);
+  for (const { id } of store.profiles.all) forgetOlderImport(transaction, id);
   transaction.setDeviceValue(noticesKey, []);
   transaction.setDeviceValue(profilesToRecheckKey, {});
   rewindHealthImport(store, transaction);

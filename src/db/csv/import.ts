@@ -1,26 +1,47 @@
+import * as z from 'zod';
+
 import { StoreError } from '@/src/db/engine/errors';
 import type { Store } from '@/src/db/store';
 import { asAutomatic } from '@/src/db/sync/stamps';
-import type { CsvText } from '@/src/domain/csv/decode';
-import type { HeldReading } from '@/src/domain/csv/duplicates';
-import { countOf } from '@/src/domain/csv/findings';
-import { ImportedIds } from '@/src/domain/csv/imported-id';
-import { type Pace, stageOf } from '@/src/domain/csv/pace';
-import { inSteps, type Logbook, type Plan, planImport, plannedReadings } from '@/src/domain/csv/plan';
-import { type Choices, type Question, readFile, type ReadFile } from '@/src/domain/csv/read-file';
-import { withJoinedWeight } from '@/src/domain/readings/join-weights';
-import { homeDayOf } from '@/src/domain/readings/reading-id';
-import { dayOf, minuteOfDay, wallTimeAt, wallTimeOf, type Zone } from '@/src/domain/time/wall-clock';
-import type { Profile, Reading } from '@/src/validators/records';
+import { applyRecipe } from '@/src/domain/csv/apply/apply';
+import { type Applied, countOf, SKIP_REASONS } from '@/src/domain/csv/apply/found';
+import { cutTo } from '@/src/domain/csv/cells/words';
+import { IMPORTED_KINDS } from '@/src/domain/csv/compare/held';
+import { type Plan, planImport } from '@/src/domain/csv/compare/plan';
+import { type OpenedFile, readAs } from '@/src/domain/csv/file/open';
+import { type Pace, ROWS_PER_STEP, stageOf } from '@/src/domain/csv/pace';
+import { type Proposal, proposeRecipe, type Remembered } from '@/src/domain/csv/propose/propose';
+import { type Answers, answersSchema, OLDER_IMPORTS } from '@/src/domain/csv/recipe';
+import { parsedJson } from '@/src/domain/parsed-json';
+import { wasEdited } from '@/src/domain/sync/edits';
+import { dayOf, wallTimeAt, type Zone } from '@/src/domain/time/wall-clock';
+import { t } from '@/src/i18n';
+import { type Import, MAX_FILE_NAME_LENGTH, MAX_IMPORTED_PILLS, MAX_RECIPE_LENGTH } from '@/src/validators/csv/import';
+import type { Profile } from '@/src/validators/records';
 
-import { addedBy, addsAnything, type ImportSummary, rememberImport } from './undo';
+import { importsOf, totalOf } from './imports';
+import { logbookOf } from './logbook';
+import { undoPills, undoRecords } from './undo';
 
-export interface ReadyPreview {
-  status: 'ready';
-  file: ReadFile;
+export interface Choices extends Answers {
+  /** A corrected value is added beside the old one. */
+  keepsBoth?: boolean;
+  /** The imports whose place this file takes. */
+  replaces?: readonly string[];
+}
+
+export interface Preview extends Proposal {
+  profileId: string;
+  file: OpenedFile;
+  choices: Choices;
+  applied: Applied;
   plan: Plan;
+  counts: Import['counts'];
+  skipped: number;
+  /** An earlier import, which may be of this sheet, has other records on the days that this one adds to. */
+  mayDouble: boolean;
   /** The state of the store that the plan was made for. */
-  basis: { readingsVersion: number; pills: unknown };
+  basis: string;
 }
 
 export interface ImportJob {
@@ -28,91 +49,130 @@ export interface ImportJob {
   pace: Pace;
 }
 
-const heldReading = (reading: Reading): HeldReading => ({
-  id: reading.id,
-  minute: minuteOfDay(wallTimeOf(reading)),
-  utcOffsetMinutes: reading.utcOffsetMinutes,
-  period: reading.period,
-  glucoseMgdl: reading.glucoseMgdl,
-  weightKg: reading.weightKg,
-  joinedWeightKg: reading.joinedWeightKg,
-});
+export type ImportSummary = Pick<Import, 'id' | 'fileName' | 'counts' | 'hasReplaced'> & { skipped: number };
 
-async function logbookOf(store: Store, profileId: string): Promise<Logbook> {
-  const ids = new ImportedIds(profileId);
-  const movedIds = (await store.readings.moved.ids()).filter((id) => ids.read(id));
-  const movedFrom = new Map<number, Reading[]>();
-  for (const [id, reading] of await store.readings.find(profileId, movedIds)) {
-    if (!reading.deleted) movedFrom.set(homeDayOf(id), [...(movedFrom.get(homeDayOf(id)) ?? []), reading]);
-  }
-  return {
-    profileId,
-    livePills: store.pills.live.filter((pill) => pill.profileId === profileId),
-    heldOn: async (days) =>
-      (await store.readings.load(profileId, days)).map(({ live }, at) => ({
-        present: live.map(heldReading),
-        movedAway: movedFrom.get(days[at]),
-      })),
+const rememberedSchema = z.object({ opening: z.array(z.string()), answers: answersSchema });
+const memoryOf = (store: Store, profileId: string): Remembered[] =>
+  importsOf(store, profileId).flatMap(({ headers, recipe }) => {
+    const remembered = rememberedSchema.safeParse(parsedJson(recipe)).data;
+    return remembered ? { ...remembered, headers } : [];
+  });
+
+const basisOf = (store: Store): string =>
+  [...IMPORTED_KINDS, 'pills' as const, 'imports' as const].map((kind) => store[kind].version).join();
+
+type Compared = 'plan' | 'counts' | 'skipped' | 'mayDouble' | 'basis';
+
+async function compared(store: Store, read: Omit<Preview, Compared>, job: ImportJob): Promise<Preview> {
+  const { keepsBoth = false, replaces = [] } = read.choices;
+  const basis = basisOf(store);
+  const plan = await planImport(read.applied, read.recipe, await logbookOf(store, read.profileId, replaces), {
+    ...job,
+    keepsBoth,
+  });
+  const { readings, doses, entries } = plan.added;
+  const counts = {
+    readings: readings.length,
+    doses: doses.length,
+    entries: entries.length,
+    changed: plan.changes.length,
   };
+  const alike = importsOf(store, read.profileId).filter(({ headers }) =>
+    headers.some((key) => read.remembered.headers.includes(key)),
+  );
+  const mayDouble =
+    totalOf(counts) > 0 &&
+    [OLDER_IMPORTS, ...alike.map(({ id }) => id)].some(
+      (id) => !replaces.includes(id) && plan.leftovers.get(id)?.length,
+    );
+  return { ...read, plan, counts, skipped: countOf(plan.notes, SKIP_REASONS), mayDouble, basis };
 }
 
-async function previewOf(store: Store, profileId: string, file: ReadFile, pace: Pace): Promise<ReadyPreview> {
-  const basis = { readingsVersion: store.readings.version, pills: store.pills.live };
-  return { status: 'ready', file, basis, plan: await planImport(file, await logbookOf(store, profileId), pace) };
-}
-
-/** What importing a file would do, or what must be asked first. Stores nothing. Throws an `UnusableFileError`. */
+/** What importing a file would do, with what is unsure about it. Stores nothing. Throws an `UnusableFileError`. */
 export async function previewImport(
   store: Store,
   profile: Profile,
-  texts: readonly CsvText[],
+  opened: OpenedFile,
   choices: Choices,
   { zone, pace }: ImportJob,
-): Promise<Question | ReadyPreview> {
-  const options = { weightSystem: profile.weightSystem, now: store.now(), zone, pace: stageOf(pace, 0, 0.7) };
-  const file = await readFile(texts, choices, options);
-  return file.status === 'question' ? file : previewOf(store, profile.id, file, stageOf(pace, 0.7, 1));
-}
-
-async function withWeights(store: Store, { profileId, addedWeights }: Plan): Promise<Reading[]> {
-  const held = await store.readings.find(
-    profileId,
-    addedWeights.map(({ id }) => id),
-  );
-  return addedWeights.flatMap(({ id, weightKg }) => {
-    const reading = held.get(id);
-    return reading ? withJoinedWeight(reading, weightKg) : [];
+): Promise<Preview> {
+  const { keepsBoth: _keepsBoth, replaces: _replaces, ...answers } = choices;
+  const memory = memoryOf(store, profile.id);
+  const likelyEncoding =
+    opened.spellings.length > 0 &&
+    (memory.find((each) => each.answers.encoding)?.answers.encoding ?? opened.spellings[0].encoding);
+  const file = await readAs(opened, answers.encoding ?? (likelyEncoding || opened.encoding), stageOf(pace, 0, 0.1));
+  const now = store.now();
+  const proposal = proposeRecipe(file, answers, {
+    now,
+    memory,
+    weightSystem: profile.weightSystem,
+    insulinName: t('csv.insulin'),
   });
+  const applied = await applyRecipe(file.sheets, proposal.recipe, { zone, now, pace: stageOf(pace, 0.1, 0.6) });
+  return compared(
+    store,
+    { ...proposal, profileId: profile.id, file, choices, applied },
+    { zone, pace: stageOf(pace, 0.6, 1) },
+  );
 }
 
 /** Stores all of a preview or, when the write fails or the pace throws, none of it. */
 export function storeImport(
   store: Store,
-  preview: ReadyPreview,
-  fileName: string,
+  shown: Preview,
+  name: string,
   { zone, pace }: ImportJob,
 ): Promise<ImportSummary> {
-  const { profileId } = preview.plan;
+  const { profileId, remembered, choices } = shown;
   return store.write(async (transaction) => {
     if (store.profiles.get(profileId)?.deleted !== false) throw new StoreError('profileGone', profileId);
-    // Sync may have brought some of these readings while the preview was showing.
-    const isCurrent =
-      preview.basis.readingsVersion === store.readings.version && preview.basis.pills === store.pills.live;
-    const { plan } = isCurrent ? preview : await previewOf(store, profileId, preview.file, stageOf(pace, 0, 0));
-
-    const day = dayOf(wallTimeAt(store.now(), zone));
-    const summary = { fileName, day, ...addedBy(plan), skipped: countOf(plan.skipped) };
-    if (!addsAnything(summary)) return summary;
+    // Sync may have brought some of these records while the preview was showing.
+    const { plan, counts, skipped } =
+      shown.basis === basisOf(store) ? shown : await compared(store, shown, { zone, pace: stageOf(pace, 0, 0) });
+    const { replaces = [] } = choices;
+    const summary = {
+      id: plan.importId,
+      fileName: cutTo(name, MAX_FILE_NAME_LENGTH),
+      counts,
+      hasReplaced: replaces.length > 0,
+    };
+    if (!plan.range || (totalOf(counts) === 0 && Object.keys(choices).length === 0)) return { ...summary, skipped };
 
     const stamp = asAutomatic(store.now());
-    await transaction.save({ pills: plan.pills.added, readings: await withWeights(store, plan) }, stamp);
-    const steps = inSteps(plan.days, ({ fresh }) => fresh.length);
-    for (const [step, days] of steps.entries()) {
-      await transaction.save({ readings: plannedReadings(plan, days, zone) }, stamp);
-      transaction.prepare();
-      await pace((step + 1) / (steps.length + 1));
+    await undoRecords(store, transaction, profileId, replaces, stageOf(pace, 0, 0));
+    await undoPills(store, transaction, profileId, replaces, plan.pills.used);
+    const older = replaces.includes(OLDER_IMPORTS) ? (plan.leftovers.get(OLDER_IMPORTS) ?? []) : [];
+    const pills = totalOf(counts) > 0 ? plan.pills.added : [];
+    const recipe = JSON.stringify({ opening: remembered.opening, answers: remembered.answers });
+    const record = {
+      ...summary,
+      ...plan.range,
+      profileId,
+      deleted: false,
+      day: dayOf(wallTimeAt(store.now(), zone)),
+      importedAt: Math.max(store.now(), (importsOf(store, profileId)[0]?.importedAt ?? 0) + 1),
+      headers: [...remembered.headers],
+      pillIds: [...plan.pills.used]
+        .filter((id) => !store.pills.get(id) || store.pills.get(id)?.deleted || !wasEdited(store.pills.get(id)!))
+        .slice(0, MAX_IMPORTED_PILLS),
+      recipe: recipe.length <= MAX_RECIPE_LENGTH ? recipe : '',
+    };
+    await transaction.save({ imports: [record], pills }, stamp);
+
+    let done = 0;
+    for (const kind of IMPORTED_KINDS) {
+      const changed = plan.changes.flatMap((change) => (change.kind === kind ? change.after : []));
+      const records = [
+        ...(kind === 'readings' ? older.map((each) => ({ ...each, deleted: true })) : []),
+        ...changed,
+      ].concat(plan.added[kind]);
+      for (let start = 0; start < records.length; start += ROWS_PER_STEP) {
+        await transaction.save({ [kind]: records.slice(start, start + ROWS_PER_STEP) }, stamp);
+        transaction.prepare();
+        await pace(Math.min(1, (done += ROWS_PER_STEP) / (totalOf(counts) + 2 * ROWS_PER_STEP)));
+      }
     }
-    rememberImport(transaction, profileId, summary, plan.addedWeights);
-    return summary;
+    return { ...summary, skipped };
   });
 }

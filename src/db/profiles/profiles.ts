@@ -1,6 +1,6 @@
 import { accountKey } from '@/src/db/account/account';
 import { allRecords } from '@/src/db/all-records';
-import { forgetImport } from '@/src/db/csv/undo';
+import { forgetOlderImport } from '@/src/db/csv/imports';
 import { deviceKey } from '@/src/db/engine/device-values';
 import type { Store } from '@/src/db/store';
 import { saveChange } from '@/src/db/sync/change';
@@ -46,7 +46,7 @@ export function deleteProfile(store: Store, id: string): Promise<void> {
       if (!profile.deleted && isSignedIn) recheckProfileAfterSync(transaction, profile.id, profile);
       const stamp = (profile.id === id ? asEdit : asAutomatic)(store.now());
       await transaction.save(blankedWithProfiles(await allRecords(store, undefined, profile.id)), stamp);
-      forgetImport(transaction, profile.id);
+      forgetOlderImport(transaction, profile.id);
     }
   });
 }

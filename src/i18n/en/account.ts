@@ -169,6 +169,8 @@ export const account = {
       doses_other: '{{shown}} doses',
       entries_one: '{{shown}} other entry',
       entries_other: '{{shown}} other entries',
+      imports_one: '{{shown}} import',
+      imports_other: '{{shown}} imports',
     },
     here: 'It replaces every profile and record on this device.',
     everywhere: 'Sync is on, so it replaces every profile and record in your account and on all your devices.',

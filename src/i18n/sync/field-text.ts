@@ -106,6 +106,7 @@ export const WORDING: { [Kind in RecordKind]: Wording<RecordOf<Kind>> } = {
       note: ['note', ({ note }) => note],
     },
   },
+  imports: { subject: ({ fileName }) => fileName, parts: {} },
   doses: {
     subject: (dose, context) => `${dose.name}, ${wallTimeText(doseWallTime(dose), context)}`,
     parts: {

@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 
+import { rowKeyOf } from '@/src/domain/csv/compare/ids';
 import { DAY_MS, dayOfMoment, MINUTE_MS, wallTimeOf } from '@/src/domain/time/wall-clock';
 import { AS_IS, type KindRules } from '@/src/validators/kind-rules';
 import { EARLIEST_TAKEN_AT, READING_SOURCES } from '@/src/validators/record-fields';
@@ -20,8 +21,12 @@ export const entryKind: KindRules<z.infer<typeof entrySchema>> = {
     source: entry.source,
     healthSampleId: entry.healthSampleId,
   }),
-  merging: { together: [['takenAt', 'utcOffsetMinutes']], quiet: ['source', 'healthSampleId'] },
-  twins: { keyOf: (entry) => String(Math.floor(wallTimeOf(entry) / MINUTE_MS)), compared: ['takenAt'] },
+  merging: { together: [['takenAt', 'utcOffsetMinutes']], quiet: ['source', 'healthSampleId', 'imported'] },
+  twins: {
+    keyOf: (entry) => String(Math.floor(wallTimeOf(entry) / MINUTE_MS)),
+    compared: ['takenAt'],
+    rowOf: rowKeyOf,
+  },
   paging: {
     wallTimeOf,
     columns: {
@@ -34,6 +39,7 @@ export const entryKind: KindRules<z.infer<typeof entrySchema>> = {
       a1c: AS_IS,
       deletedVersion: AS_IS,
       automatic: AS_IS,
+      imported: AS_IS,
       edits: AS_IS,
     },
   },

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { a1cScales } from '@/src/domain/entries/a1c';
+import { importedFields } from '@/src/validators/csv/import';
 import { idSchema, momentFields, note, originFields, synced, weightKg, within } from '@/src/validators/record-fields';
 
 const a1cSchema = z.discriminatedUnion('unit', [
@@ -17,4 +18,5 @@ export const entrySchema = z.object({
   a1c: a1cSchema.nullable().default(null),
   note: note.default(''),
   ...originFields,
+  ...importedFields,
 });

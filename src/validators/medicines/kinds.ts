@@ -1,3 +1,4 @@
+import { rowKeyOf } from '@/src/domain/csv/compare/ids';
 import { DOSE_DEFAULTS, doseWallTime } from '@/src/domain/medicines/doses';
 import { PILL_DEFAULTS } from '@/src/domain/medicines/pill-history';
 import { DAY_MS, dayOf } from '@/src/domain/time/wall-clock';
@@ -48,12 +49,14 @@ export const doseKind: KindRules<Dose> = {
   }),
   merging: {
     together: [['answer', 'name', 'dose']],
-    quiet: ['pillId', 'dueWallTime', 'answeredAt', 'takenWallTime', 'readingId', 'period', 'source'],
+    quiet: ['pillId', 'dueWallTime', 'answeredAt', 'takenWallTime', 'readingId', 'period', 'source', 'imported'],
     // Taken outranks a skip, what is known outranks what is not, and an answer of its own outlasts a reading's tick.
     rank: ({ answer, takenWallTime, amount, readingId, source }) =>
       Number(answer === 'taken' || source === 'manual' || (takenWallTime ?? amount ?? readingId ?? null) !== null),
     hasDerivedIds: true,
   },
+  // Only a file can have put one dose into two profiles.
+  twins: { keyOf: (dose) => (dose.imported ? rowKeyOf(dose) : null), compared: [] },
   paging: {
     wallTimeOf: doseWallTime,
     columns: {
@@ -71,6 +74,7 @@ export const doseKind: KindRules<Dose> = {
       source: DOSE_SOURCES,
       automatic: AS_IS,
       period: AS_IS,
+      imported: AS_IS,
     },
   },
 };

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { PERIODS } from '@/src/domain/readings/periods';
+import { importedFields } from '@/src/validators/csv/import';
 import { idSchema, instantSchema, synced } from '@/src/validators/record-fields';
 import { clockTimeSchema, recurrenceSchema } from '@/src/validators/reminders/recurrence';
 
@@ -87,6 +88,7 @@ export const doseSchema = z.object({
   period: z.enum(PERIODS).nullable().default(null),
   /** A `tick` was made in the reading editor, and counts for as long as that reading names the pill. */
   source: z.enum(DOSE_SOURCES).default('manual'),
+  ...importedFields,
 });
 
 export type Pill = z.infer<typeof pillSchema>;

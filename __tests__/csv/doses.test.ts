@@ -1,0 +1,93 @@
+import { readTakenDoses } from '@/src/db/medicines/doses';
+import { EMPTY_ENTRY } from '@/src/domain/entries/entry';
+import { DOSE_DEFAULTS } from '@/src/domain/medicines/doses';
+
+import { imported, importInto, newStore, otherExportOf, preview } from '../support/csv';
+import { aPill, aReading, PROFILE } from '../support/records';
+
+const READINGS = ['2026-05-14 07:00 before_breakfast 6.1', '2026-05-14 22:00 bedtime 9.4'];
+const DOSES = ['2026-05-14 07:00 before_breakfast Insulin 2', '2026-05-14 22:00 bedtime Insulin 18'];
+
+test.each([
+  ['right of each reading', 'Date,Fasting,Insulin,Bedtime,Insulin\n2026-05-14,6.1,2,9.4,18'],
+  ['left of each reading', 'Date,Units,Fasting,Units,Bedtime\n2026-05-14,2,6.1,18,9.4'],
+  ['under names of their own', 'Date,Fasting,Bedtime,Insulin at bedtime,Breakfast dose (u)\n2026-05-14,6.1,9.4,18,2'],
+  ['in the readings’ cells', 'Date,Fasting,Bedtime\n2026-05-14,6.1 (2u),9.4 / 18 units'],
+  ['in a row of their own', 'Date,,Fasting,Bedtime\n2026-05-14,Glucose,6.1,9.4\n,Insulin,2,18'],
+  ['as a sum', 'Date,Period,Glucose,Insulin\n2026-05-14,Fasting,6.1,1+1\n2026-05-14,Bedtime,9.4,18u'],
+])('doses %s need no question, and count as insulin', async (_, file) => {
+  const { store, lines, doses } = await imported(file);
+  expect({ lines, doses }).toEqual({ lines: READINGS, doses: DOSES });
+  expect((await readTakenDoses(store, PROFILE.id)).map(({ units }) => units)).toEqual([2, 18]);
+  expect(await importInto(store, file)).toMatchObject({ imported: 0, changed: 0, skipped: 4 });
+});
+
+test.each([
+  ['repeated', 'Date,Fasting,Bedtime,,Fasting,Bedtime\n2026-05-14,6.1,9.4,,2,18'],
+  ['doseOrReading', 'Date,Fasting,Bedtime,Breakfast,At bedtime\n2026-05-14,6.1,9.4,2,18'],
+  ['belongs', 'Date,Fasting,Insulin,Bedtime,Insulin,Night\n2026-05-14,6.1,2,9.4,18,'],
+])('doses are marked as %s, and proposed as doses', async (doubt, file) => {
+  expect((await preview(await newStore(), file)).unsureColumns).toMatchObject([{ doubt }, { doubt }]);
+  expect(await imported(file, { confirms: true })).toMatchObject({ lines: READINGS, doses: DOSES });
+});
+
+test('a cell may name its insulins, and what is no dose is listed', async () => {
+  const cells = ['Lantus 18u', '4 Humalog + 2 Humalog + 16 IU Lantus', '4/18', '-3'];
+  const { doses, skipped } = await imported(
+    ['Date,Insulin', ...cells.map((cell, at) => `2026-05-1${at},${cell}`)].join('\n'),
+  );
+  expect(doses).toEqual(['2026-05-10 15:00 Lantus 18', '2026-05-11 15:00 Humalog 6', '2026-05-11 15:00 Lantus 16']);
+  expect(skipped).toEqual({ unreadable: [4, 5] });
+});
+
+test('a tablet with a number is a dose in its own unit, and no insulin', async () => {
+  const { store } = await imported('Date,Time,Glucose,Metformin (mg)\n2026-05-14,08:00,101,500');
+  expect(await readTakenDoses(store, PROFILE.id)).toMatchObject([
+    { name: 'Metformin', dose: '500 mg', isInsulin: false },
+  ]);
+});
+
+test('the second export file reads back whole, and adds nothing to its own logbook', async () => {
+  const store = await newStore();
+  const [insulin, tablet] = [aPill({ name: 'Pen', isInsulin: true }), aPill({ name: '=Metformin' })];
+  const at = (time: string) => Date.parse(`2026-05-14T${time}Z`);
+  const dated = (time: string) => {
+    const { id, profileId, takenAt, utcOffsetMinutes } = aReading(`2026-05-14 ${time}`);
+    return { id, profileId, takenAt, utcOffsetMinutes };
+  };
+  const dose = ({ id: pillId, name }, time: string, fields) => ({
+    ...{ ...DOSE_DEFAULTS, id: dated(time).id, profileId: PROFILE.id, deleted: false },
+    ...{ pillId, name, answeredAt: at(time), takenWallTime: at(time), ...fields },
+  });
+  await store.save({
+    pills: [insulin, tablet],
+    doses: [
+      dose(insulin, '07:05', { amount: 4.5, period: 'before_breakfast' }),
+      dose(tablet, '08:10', { dose: '500 mg', dueWallTime: at('08:00') }),
+      dose(tablet, '20:00', { dose: '500 mg', dueWallTime: at('20:00'), takenWallTime: null, answer: 'skipped' }),
+    ],
+    entries: [
+      { ...EMPTY_ENTRY, ...dated('09:00'), weightKg: 80.5, a1c: { value: 53, unit: 'mmolMol' }, note: 'clinic,\n=1+1' },
+      { ...EMPTY_ENTRY, ...dated('10:00'), a1c: { value: 7.1, unit: 'percent' } },
+      { ...EMPTY_ENTRY, ...dated('11:00'), note: '-' },
+    ],
+  });
+  const file = await otherExportOf(store);
+  expect(file.split('\r\n')).toEqual([
+    '\ufeffdate,time,period,medicine,amount,unit,dose,taken,due,weight,weight_unit,a1c,a1c_unit,note',
+    '2026-05-14,07:05,before_breakfast,Pen,4.5,units,,yes,,,,,,',
+    "2026-05-14,08:10,,'=Metformin,,,500 mg,yes,2026-05-14 08:00,,,,,",
+    '2026-05-14,09:00,,,,,,,,80.5,kg,53,mmol/mol,"clinic,\n\'=1+1"',
+    '2026-05-14,10:00,,,,,,,,,,7.1,%,',
+    "2026-05-14,11:00,,,,,,,,,,,,'-",
+    "2026-05-14,20:00,,'=Metformin,,,500 mg,no,2026-05-14 20:00,,,,,",
+    '',
+  ]);
+  expect(await otherExportOf((await imported(file)).store)).toBe(file);
+  for (const weightSystem of ['si', 'us'] as const)
+    expect(await importInto(store, await otherExportOf(store, { ...PROFILE, weightSystem }))).toMatchObject({
+      imported: 0,
+      changed: 0,
+      skipped: 6,
+    });
+});
