@@ -82,6 +82,28 @@ module.exports = defineConfig([
     files: ['{app,components,hooks,services}/**', 'src/{db,reports}/**', 'src/i18n/**/*-text.ts'],
     rules: { 'no-restricted-syntax': ['error', ...untranslated] },
   },
+  {
+    files: [
+      'src/reports/**',
+      'components/charts/**',
+      'src/i18n/{glucose,schedule}-text.ts',
+      'src/i18n/{entries,medicines}/**',
+    ],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(@/src/i18n|\\.\\.?)$',
+              importNames: ['t'],
+              message: 'A report has its own language: use format.t.',
+            },
+          ],
+        },
+      ],
+    },
+  },
   // A schema's type is inferred from it; writing it out would state each rule twice.
   { files: ['src/validators/**/*.ts'], rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' } },
   { files: ['tailwind.config.ts', '__tests__/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },

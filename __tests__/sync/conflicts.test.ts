@@ -174,7 +174,7 @@ test('readings of a deleted profile that no device remembers get a stand-in, whi
   b.losesReply = () => true;
   await expect(b.sync()).rejects.toThrow();
   await a.sync();
-  expect([a.store.profiles.live[0].name, await a.notes()]).toEqual(['Recovered profile', ['new']]);
+  expect([a.store.profiles.live[0].name, await a.notes()]).toEqual(['?', ['new']]);
   b.losesReply = undefined;
   await syncInTurn(b, a);
   for (const device of [a, b]) expect(device.store.profiles.live).toMatchObject([{ name: PROFILE.name }]);

@@ -76,7 +76,7 @@ test('without an account, the readings of a damaged profile stay in sight', asyn
   const device = await Device.with(PROFILE);
   await device.log('first');
   await damage(device, `profiles/${PROFILE.id}`);
-  expect([device.store.profiles.live[0].name, await device.notes()]).toEqual(['Recovered profile', ['first']]);
+  expect([device.store.profiles.live[0].name, await device.notes()]).toEqual(['?', ['first']]);
 });
 
 test('one damaged row does not take the rest of its day', async () => {

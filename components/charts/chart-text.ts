@@ -3,7 +3,6 @@ import type { ChartWindow } from '@/src/domain/charts/chart-range';
 import { type LowGroup, lowsWithin } from '@/src/domain/charts/lows';
 import { glucoseScales, type GlucoseUnit } from '@/src/domain/readings/units';
 import { dayOf, minuteOfDay, wallTimeOf } from '@/src/domain/time/wall-clock';
-import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import { glucoseText, offScaleNote } from '@/src/i18n/glucose-text';
 import { lowCountText, readingCountText } from '@/src/i18n/phrases';
@@ -21,11 +20,11 @@ const momentText = (at: number, format: Formatter): string =>
   `${format.dayAndMonth(dayOf(at))}, ${format.time(minuteOfDay(at))}`;
 
 function lowText({ readings, lowest }: LowGroup, { glucoseUnit }: Plotted, format: Formatter): string {
-  return t('charts.lowMark', {
+  return format.t('charts.lowMark', {
     count: readings.length,
     shown: format.number(readings.length),
     when: momentText(wallTimeOf(lowest), format),
-    period: t(`readings.period.${lowest.period}`),
+    period: format.t(`readings.period.${lowest.period}`),
     value: glucoseText(lowest, glucoseUnit, format),
   });
 }
@@ -45,9 +44,9 @@ export function markText(mark: Mark, plotted: Plotted, format: Formatter): strin
     day: () => format.dateWithWeekday(dayOf(mark.at)),
     month: () => format.monthAndYear(dayOf(mark.at)),
   }[plotted.window.bucket]();
-  const text = t('charts.point', {
+  const text = format.t('charts.point', {
     when,
-    series: t(`charts.series.${mark.name}`),
+    series: format.t(`charts.series.${mark.name}`),
     value: valueText(mark, plotted, format),
     readings: readingCountText(mark.count, format),
   });
@@ -58,16 +57,16 @@ export function markText(mark: Mark, plotted: Plotted, format: Formatter): strin
 /** What a screen reader says in place of the picture. */
 export function plotText(plotted: Plotted, format: Formatter): string {
   const sentences = plotted.lines.map(({ name, points }) => {
-    const series = t(`charts.series.${name}`);
-    if (points.length < MIN_POINTS_FOR_LINE) return t('charts.lineSummaryShort', { series });
+    const series = format.t(`charts.series.${name}`);
+    if (points.length < MIN_POINTS_FOR_LINE) return format.t('charts.lineSummaryShort', { series });
     const byValue = [...points].sort((a, b) => a.value - b.value);
     const [min, max, last] = [byValue[0], byValue[points.length - 1], points[points.length - 1]].map((point) =>
       valueText(point, plotted, format),
     );
-    return t('charts.lineSummary', { series, points: points.length, min, max, last });
+    return format.t('charts.lineSummary', { series, points: points.length, min, max, last });
   });
   const lows = lowsWithin(plotted.lows, Infinity).map(({ readings, lowest }) =>
-    t('charts.lowsSummary', {
+    format.t('charts.lowsSummary', {
       lows: lowCountText(readings.length, format),
       lowest: glucoseText(lowest, plotted.glucoseUnit, format),
     }),
@@ -81,7 +80,7 @@ export function extremesText({ extremes }: ChartData, unit: GlucoseUnit, format:
   const sides = extremes.highest === extremes.lowest ? (['highest'] as const) : (['highest', 'lowest'] as const);
   return sides
     .map((side) =>
-      t(`charts.timeOfDay.${side}`, {
+      format.t(`charts.timeOfDay.${side}`, {
         value: glucoseText(extremes[side], unit, format),
         when: momentText(wallTimeOf(extremes[side]), format),
       }),
@@ -97,10 +96,10 @@ export function timeOfDayText(data: ChartData, unit: GlucoseUnit, format: Format
     .flat()
     .filter(({ hour }) => hour % HOURS_BETWEEN_SPOKEN === 0)
     .map(({ hour, percentiles }) =>
-      t('charts.timeOfDay.medianAt', {
+      format.t('charts.timeOfDay.medianAt', {
         time: format.time(hour * 60),
         value: format.quantity(percentiles[50], glucoseScales[unit]),
       }),
     );
-  return [t('charts.timeOfDay.spoken'), extremesText(data, unit, format), ...medians].join(' ');
+  return [format.t('charts.timeOfDay.spoken'), extremesText(data, unit, format), ...medians].join(' ');
 }

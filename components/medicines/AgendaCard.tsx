@@ -11,6 +11,8 @@ import { Row } from '@/components/ui/Row';
 import { useDoseActions, useDueHeading, useEntryTitle, useSnoozeTimeText } from '@/hooks/medicines/use-doses';
 import type { AgendaEntry } from '@/src/domain/medicines/agenda';
 import type { DueItem } from '@/src/validators/records';
+import { useRetestOf } from '@/hooks/reminders/use-retest';
+import { reminderTitle } from '@/src/i18n/reminders/title-text';
 
 import { DoseRow } from './DoseRow';
 
@@ -18,10 +20,11 @@ function OtherReminder({ item }: { item: DueItem }): ReactNode {
   const { t } = useTranslation();
   const snoozeTime = useSnoozeTimeText()(item);
   const { type, name, sourceId: id, profileId } = item;
+  const retest = useRetestOf(id);
   return (
     <Row
       glyph={REMINDER_GLYPHS[type]}
-      title={name}
+      title={reminderTitle({ title: name, retest })}
       details={[snoozeTime ? t('reminders.snoozedUntil', { time: snoozeTime }) : t(`reminders.subject.${type}`)]}
       onPress={() =>
         router.navigate(

@@ -4,17 +4,19 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/ui/use-format';
 import type { DoseCounts } from '@/src/domain/medicines/doses';
 import { doseCountText } from '@/src/i18n/schedule-text';
 
 export function DoseProgress({ counts }: { counts: DoseCounts }): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const { taken, skipped, due } = counts;
   if (due === 0) return null;
   return (
     <Card>
       <View className="gap-2">
-        <Text variant="strong">{doseCountText(counts)}</Text>
+        <Text variant="strong">{doseCountText(counts, format)}</Text>
         <View
           role="progressbar"
           aria-label={t('doses.progressLabel')}

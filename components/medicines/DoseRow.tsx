@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import Minus from 'lucide-react-native/icons/minus';
+import X from 'lucide-react-native/icons/x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,7 +43,7 @@ function AnswerCircle({ answer }: Pick<DoseStatus, 'answer'>): ReactNode {
   return (
     <View className={`h-8 w-8 items-center justify-center rounded-full border-2 ${colors}`}>
       {answer === 'taken' && <Icon glyph={Check} tone="card" size={18} />}
-      {answer === 'skipped' && <Icon glyph={Minus} tone="muted" size={18} />}
+      {answer === 'skipped' && <Icon glyph={X} tone="muted" size={18} />}
     </View>
   );
 }

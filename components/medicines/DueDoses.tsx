@@ -1,3 +1,5 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
@@ -10,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useDoseActions, useDueHeading, useRecentDoses, useSnoozeTimeText } from '@/hooks/medicines/use-doses';
 import { useActiveProfile } from '@/hooks/profiles/use-profiles';
 import { useWallNow } from '@/hooks/ui/use-clock';
+import { useFormat } from '@/hooks/ui/use-format';
 import { type AgendaEntry, agendaOf, awaitingAnswer } from '@/src/domain/medicines/agenda';
 import { countDoses } from '@/src/domain/medicines/doses';
 import { dayOf } from '@/src/domain/time/wall-clock';
@@ -38,10 +41,16 @@ function DueEntry({ entry }: { entry: AgendaEntry }): ReactNode {
         <Button
           grow
           kind="secondary"
+          glyph={Check}
           label={t('reminders.button.taken')}
           onPress={() => actions.answer(items, 'taken')}
         />
-        <Button kind="quiet" label={t('reminders.button.skip')} onPress={() => actions.answer(items, 'skipped')} />
+        <Button
+          kind="quiet"
+          glyph={X}
+          label={t('reminders.button.skip')}
+          onPress={() => actions.answer(items, 'skipped')}
+        />
         {/* A phone has Snooze on the notification. */}
         {Platform.OS === 'web' && !snoozeTime && (
           <Button kind="quiet" label={t('doses.snooze')} onPress={() => actions.snooze(items)} />
@@ -54,6 +63,7 @@ function DueEntry({ entry }: { entry: AgendaEntry }): ReactNode {
 /** For Logs' summary card: everyone's doses that wait for an answer, and the way to Today. */
 export const DueDoses = memo(function DueDoses({ className }: { className: string }): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const recent = useRecentDoses();
   const activeId = useActiveProfile().id;
   const wallNow = useWallNow();
@@ -70,7 +80,7 @@ export const DueDoses = memo(function DueDoses({ className }: { className: strin
   const hidden = waiting.filter((entry) => !shown.includes(entry)).flatMap(({ items }) => items).length;
   const details = [
     recent.status === 'error' && recent.message,
-    counts.due > 0 && doseCountText(counts),
+    counts.due > 0 && doseCountText(counts, format),
     hidden > 0 && t('doses.moreDue', { count: hidden }),
   ].filter(Boolean);
   const summary = [t('doses.openToday'), details.join(', ')].filter(Boolean).join(': ');

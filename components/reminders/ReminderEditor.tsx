@@ -11,6 +11,7 @@ import { useNotifier } from '@/hooks/reminders/use-notifier';
 import { useReminderForm } from '@/hooks/reminders/use-reminder-form';
 import { type Profile, type Reminder, REMINDER_TYPES } from '@/src/validators/records';
 import { REPEATS } from '@/src/validators/reminders/recurrence-form';
+import { reminderTitle } from '@/src/i18n/reminders/title-text';
 
 import { RecurrenceFields } from './RecurrenceFields';
 
@@ -21,7 +22,7 @@ export function ReminderEditor({ profile, reminder }: { profile: Profile; remind
   const { values, errors } = form;
   const deletion = reminder && {
     label: t('reminders.delete'),
-    title: t('reminders.deleteTitle', { title: reminder.title }),
+    title: t('reminders.deleteTitle', { title: reminderTitle(reminder) }),
     body: t('reminders.deleteBody'),
     run: () => notifier.cancel([reminder.id]),
   };

@@ -15,6 +15,7 @@ import { useFormat } from '@/hooks/ui/use-format';
 import type { ListedReminder } from '@/src/domain/reminders/listing';
 import { dayOf, minuteFromText, minuteOfDay } from '@/src/domain/time/wall-clock';
 import { dayText, pillText } from '@/src/i18n/phrases';
+import { reminderTitle } from '@/src/i18n/reminders/title-text';
 
 export const REMINDER_GLYPHS = { medicine: Pill, doctor: Stethoscope, measure: Droplet, other: Bell };
 
@@ -32,7 +33,7 @@ export function ReminderRow({
   const setEnabled = useReminderSwitch();
   const recurrenceText = useRecurrenceText();
   const { id, profileId, type } = alarm;
-  const title = pillText({ name: alarm.title, dose });
+  const title = pillText({ name: reminderTitle(alarm), dose });
   const time = format.time(minuteFromText(alarm.time));
 
   function nextText(): string {

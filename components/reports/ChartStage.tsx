@@ -6,6 +6,7 @@ import { OutOfSight } from '@/components/charts/OutOfSight';
 import { PeriodHistogram } from '@/components/charts/PeriodHistogram';
 import { TimeOfDayChart } from '@/components/charts/TimeOfDayChart';
 import { GlucoseChart, WeightChart } from '@/components/charts/TrendCharts';
+import { InLanguage } from '@/components/language/InLanguage';
 import type { ChartOrder } from '@/hooks/reports/use-report-actions';
 import { type Pictured, useReportPictures } from '@/hooks/reports/use-report-pictures';
 import { chartsOf, type Report } from '@/src/reports/report';
@@ -28,22 +29,24 @@ export function ChartStage({ order }: { order: ChartOrder }): ReactNode {
   const { data, profile } = order.report;
   return (
     <OutOfSight scheme="light" width={WIDTHS.wide} onDrawn={takePictures}>
-      <IsTextFixed value>
-        {picturesOf(order.report).map((picture, index) => {
-          const [Chart, width] = [CHARTS[picture.chart], WIDTHS[picture.size]];
-          return (
-            <View
-              key={index}
-              ref={frame(index, picture)}
-              collapsable={false}
-              className="bg-card"
-              style={{ width, ...ENLARGED }}
-            >
-              <Chart still data={data} profile={profile} width={width} />
-            </View>
-          );
-        })}
-      </IsTextFixed>
+      <InLanguage format={order.format}>
+        <IsTextFixed value>
+          {picturesOf(order.report).map((picture, index) => {
+            const [Chart, width] = [CHARTS[picture.chart], WIDTHS[picture.size]];
+            return (
+              <View
+                key={index}
+                ref={frame(index, picture)}
+                collapsable={false}
+                className="bg-card"
+                style={{ width, ...ENLARGED }}
+              >
+                <Chart still data={data} profile={profile} width={width} />
+              </View>
+            );
+          })}
+        </IsTextFixed>
+      </InLanguage>
     </OutOfSight>
   );
 }

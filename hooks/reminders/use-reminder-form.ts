@@ -19,6 +19,7 @@ import { t } from '@/src/i18n';
 import type { Profile, Reminder } from '@/src/validators/records';
 import { RECURRENCE_FIELDS, recurrenceValues } from '@/src/validators/reminders/recurrence-form';
 import { reminderFormSchema, type ReminderFormValues } from '@/src/validators/reminders/reminder-form';
+import { reminderTitle } from '@/src/i18n/reminders/title-text';
 
 import { useNotifier } from './use-notifier';
 
@@ -37,7 +38,7 @@ export function useReminderForm(profile: Profile, existing?: Reminder): Form<Rem
     initial: {
       ...recurrenceValues(reminder ?? DAILY),
       type: reminder?.type ?? 'measure',
-      title: reminder?.title ?? t('reminders.usualTitle.measure'),
+      title: reminder ? reminderTitle(reminder) : t('reminders.usualTitle.measure'),
       time: reminder?.time ?? '08:00',
       date: reminder?.date ?? dayToText(today),
       enabled: reminder?.enabled ?? true,

@@ -9,7 +9,7 @@ import { bandOf } from '@/src/domain/readings/bands';
 import { retestChoices, retestReason, type RetestReason } from '@/src/domain/reminders/retest';
 import { minuteOfDay } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
-import type { Profile, Reading } from '@/src/validators/records';
+import type { Profile, Reading, Reminder } from '@/src/validators/records';
 
 import { useNotifier } from './use-notifier';
 
@@ -56,3 +56,6 @@ export function useRetestSwitch(): { isOn: boolean; onChange(isOn: boolean): voi
   const isOn = useStoreValue(({ device }) => device.get(retestOffersKey));
   return { isOn, onChange: (wanted) => void store.setDeviceValue(retestOffersKey, wanted).catch(showFailure) };
 }
+
+export const useRetestOf = (reminderId: string): Reminder['retest'] =>
+  useStoreValue((store) => store.reminders.get(reminderId)?.retest);

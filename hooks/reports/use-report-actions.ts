@@ -5,6 +5,7 @@ import { useStore } from '@/hooks/storage/use-store';
 import type { OutgoingFile } from '@/services/files/types';
 import { pdfNeedsPrinting, type ReportJob, startReport } from '@/services/reports/report-job';
 import { t } from '@/src/i18n';
+import type { Formatter } from '@/src/i18n/formatter';
 import { failureText } from '@/src/i18n/phrases';
 import type { ChartPicture, Report } from '@/src/reports/report';
 import type { Profile } from '@/src/validators/records';
@@ -17,6 +18,7 @@ export type ReportAction = 'preview' | 'email' | 'print' | 'share';
 export interface ChartOrder {
   id: number;
   report: Report;
+  format: Formatter;
   deliver(pictures: Promise<ChartPicture[]>): void;
 }
 
@@ -44,10 +46,10 @@ export function useReportActions(profile: Profile, { options, count }: ReportFor
   const orderCount = useRef(0);
   const choices = JSON.stringify([profile.id, options, count]);
 
-  async function drawCharts(report: Report): Promise<ChartPicture[]> {
+  async function drawCharts(report: Report, format: Formatter): Promise<ChartPicture[]> {
     const id = (orderCount.current += 1);
     try {
-      return await new Promise((deliver) => setChartOrders((orders) => [...orders, { id, report, deliver }]));
+      return await new Promise((deliver) => setChartOrders((orders) => [...orders, { id, report, format, deliver }]));
     } catch (cause) {
       throw new ChartsError('The charts could not be captured', { cause });
     } finally {

@@ -1,5 +1,9 @@
+import { createContext, use } from 'react';
+
 import { format } from '@/services/locale';
 import type { Formatter } from '@/src/i18n/formatter';
 
-/** Numbers, dates and times in the device's locale. */
-export const useFormat = (): Formatter => format;
+export const FormatContext = createContext(format);
+
+/** Numbers, dates and times in the app's language, or in a report's. */
+export const useFormat = (): Formatter => use(FormatContext);

@@ -11,7 +11,7 @@ import {
   wallTimeAt,
   type Zone,
 } from '@/src/domain/time/wall-clock';
-import { t } from '@/src/i18n';
+import { NO_NAME } from '@/src/validators/record-fields';
 
 export interface Retest {
   profileId: string;
@@ -37,7 +37,7 @@ export async function setRetest(store: Store, retest: Retest, zone: Zone): Promi
     };
     const what = {
       type: 'measure' as const,
-      title: t(`reminders.retest.title.${reason}`),
+      title: NO_NAME,
       retest: { reason, readingId, at },
     };
     await transaction.save({

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 
 import { onEachMinute } from '@/services/clock';
+import { appLanguage } from '@/services/language';
 import { deviceZone } from '@/services/time-zone';
 import { allMedicines } from '@/src/db/medicines/medicines';
 import { shownProfilesKey } from '@/src/db/profiles/shown-profiles';
@@ -40,6 +41,7 @@ export function startReminders(store: Store): () => void {
   const stops = [
     () => foreground.remove(),
     store.subscribe(refillIfAffected),
+    appLanguage.subscribe(refill),
     deviceSystem.listen((event) => handleNotificationEvent(store, event)),
     onEachMinute(refillIfUnsettled),
   ];

@@ -7,19 +7,20 @@ import { minuteOfDay } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import { pillText } from '@/src/i18n/phrases';
+import { reminderTitle } from '@/src/i18n/reminders/title-text';
 import type { DueItem } from '@/src/validators/records';
 
 import type { PlannedNotification } from './system';
 
 function dueItemOf(store: Store, { alarm, wallTime }: DueAlarm): DueItem {
-  const { id: sourceId, profileId, type, title, retest } = alarm;
+  const { id: sourceId, profileId, type } = alarm;
   const medicine = type === 'medicine' && medicineById(store)(sourceId);
   if (medicine) return dueItemAt(medicine, wallTime);
   return {
     sourceId,
     profileId,
     type,
-    name: retest ? t(`reminders.retest.title.${retest.reason}`) : title,
+    name: reminderTitle(alarm),
     dose: '',
     wallTime,
   };

@@ -1,11 +1,12 @@
 import { loadImporter } from '@/services/csv/load-importer';
 import { sendFile } from '@/services/files/send-file';
 import type { OutgoingFile } from '@/services/files/types';
-import { format } from '@/services/locale';
+import { format as appFormat, formatterFor } from '@/services/locale';
 import type { Store } from '@/src/db/store';
 import { groupByPeriod } from '@/src/domain/charts/stats';
 import { CSV_MIME_TYPE } from '@/src/domain/csv/mime-type';
-import { t } from '@/src/i18n';
+import { loadLanguage, t } from '@/src/i18n';
+import type { Formatter } from '@/src/i18n/formatter';
 import { reportDocument, reportTitle } from '@/src/reports/document';
 import { reportFileName } from '@/src/reports/file-names';
 import { type ChartPicture, type Report, reportOf } from '@/src/reports/report';
@@ -36,11 +37,14 @@ interface Request {
   store: Store;
   profile: Profile;
   options: ReportOptions;
-  drawCharts(report: Report): Promise<ChartPicture[]>;
+  drawCharts(report: Report, format: Formatter): Promise<ChartPicture[]>;
 }
 
 export async function startReport({ store, profile, options, drawCharts }: Request): Promise<ReportJob> {
   const { range, grouping, fileFormat, includesCharts } = options;
+  const language = options.language ?? appFormat.language;
+  await loadLanguage(language);
+  const format = formatterFor(language);
   const source = await readReportSource(store, profile, options);
   const { readings, pillById } = source;
   const title = reportTitle(source, format);
@@ -48,7 +52,7 @@ export async function startReport({ store, profile, options, drawCharts }: Reque
 
   async function html(): Promise<string> {
     const report = reportOf(source, format);
-    return reportDocument(report, includesCharts ? await drawCharts(report) : [], format);
+    return reportDocument(report, includesCharts ? await drawCharts(report, format) : [], format);
   }
 
   const fileOf = (extension: keyof typeof MIME_TYPES, content: OutgoingFile['content']): OutgoingFile => ({
@@ -86,7 +90,7 @@ export async function startReport({ store, profile, options, drawCharts }: Reque
     async email() {
       if (needsPrintDialog) return printThenSay('saveAsPdfToAttach');
       const attachment = await file();
-      if (await outlets.compose({ subject: title, body: t('reports.mailBody'), attachment })) return null;
+      if (await outlets.compose({ subject: title, body: format.t('reports.mailBody'), attachment })) return null;
       const outcome = await sendFile(attachment, 'share');
       if (outcome === 'downloaded') return t('reports.outcome.downloadedToAttach', { file: attachment.name });
       return outcome === 'offered' ? t('reports.outcome.sharedInstead') : null;

@@ -9,7 +9,6 @@ import {
 import { SERIES } from '@/src/domain/readings/periods';
 import { glucoseScales, type GlucoseUnit, type GlucoseValue, OFF_SCALE } from '@/src/domain/readings/units';
 
-import { t } from '.';
 import type { Formatter } from './formatter';
 
 /** "7.0", or "HI". */
@@ -36,14 +35,14 @@ export function offScaleNote(
   const parts = (['high', 'low'] as const)
     .filter((side) => counts[side] > 0)
     .map((side) =>
-      t('charts.offScale.part', {
+      format.t('charts.offScale.part', {
         shown: format.number(counts[side]),
         word: OFF_SCALE[side].word,
         limit: format.quantity(OFF_SCALE[side].glucoseMgdl, glucoseScales[unit]),
       }),
     );
   if (parts.length === 0) return undefined;
-  return t(parts.length === 1 ? 'charts.offScale.single' : 'charts.offScale.both', {
+  return format.t(parts.length === 1 ? 'charts.offScale.single' : 'charts.offScale.both', {
     first: parts[0],
     second: parts[1],
   });
@@ -66,7 +65,7 @@ export function targetTexts(targets: Targets, format: Formatter): string[] {
   const general = rangeText(targets, targets.glucoseUnit, format);
   const byMeal = SERIES.filter((series) => targets.mealTargets?.[series]).map(
     (series) =>
-      `${t(`charts.series.${series}`)} ${rangeText(targetOfSeries(series, targets), targets.glucoseUnit, format)}`,
+      `${format.t(`charts.series.${series}`)} ${rangeText(targetOfSeries(series, targets), targets.glucoseUnit, format)}`,
   );
-  return byMeal.length === 0 ? [general] : [...byMeal, t('charts.targetOtherwise', { range: general })];
+  return byMeal.length === 0 ? [general] : [...byMeal, format.t('charts.targetOtherwise', { range: general })];
 }

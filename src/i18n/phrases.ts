@@ -1,9 +1,9 @@
 import { StoreError } from '@/src/db/engine/errors';
-import { DAY_MS, minuteOfDay, minuteToText, wallTimeOf } from '@/src/domain/time/wall-clock';
+import { DAY_MS, dayOf, minuteOfDay, minuteToText, wallTimeOf } from '@/src/domain/time/wall-clock';
 import type { Pill, Profile, Reading } from '@/src/validators/records';
 
 import { t } from '.';
-import type { Formatter } from './formatter';
+import { createFormatter, type Formatter } from './formatter';
 import { glucoseText } from './glucose-text';
 
 /** What to tell a person about anything that was thrown. */
@@ -11,16 +11,16 @@ export const failureText = (error: unknown): string =>
   t(`common.failure.${error instanceof StoreError ? error.failure : 'unknown'}`);
 
 export const readingCountText = (count: number, format: Formatter): string =>
-  t('readings.count', { count, shown: format.number(count) });
+  format.t('readings.count', { count, shown: format.number(count) });
 
 export const lowCountText = (count: number, format: Formatter): string =>
-  t('charts.lowCount', { count, shown: format.number(count) });
+  format.t('charts.lowCount', { count, shown: format.number(count) });
 
 /** "Today", "Yesterday", "Tomorrow" or the date. */
 export function dayText(day: number, today: number, format: Formatter): string {
-  if (day === today) return t('common.today');
-  if (day === today - 1) return t('common.yesterday');
-  return day === today + 1 ? t('common.tomorrow') : format.dateWithWeekday(day);
+  if (day === today) return format.t('common.today');
+  if (day === today - 1) return format.t('common.yesterday');
+  return day === today + 1 ? format.t('common.tomorrow') : format.dateWithWeekday(day);
 }
 
 /** The time is 24-hour and the month a word, so that a reader in another locale cannot mistake either. */
@@ -32,14 +32,18 @@ export function shareText(
   isNamed = false,
 ): string {
   const wallTime = wallTimeOf(reading);
-  const [, dayOfMonth, month, year] = new Date(wallTime).toUTCString().split(' ');
-  const date = `${Number(dayOfMonth)} ${month}`;
-  const isThisYear = Number(year) === new Date(today * DAY_MS).getUTCFullYear();
-  return t(isNamed ? 'readings.shareTextFor' : 'readings.shareText', {
+  const year = new Date(wallTime).getUTCFullYear();
+  const isThisYear = year === new Date(today * DAY_MS).getUTCFullYear();
+  return format.t(isNamed ? 'readings.shareTextFor' : 'readings.shareText', {
     name: profile.name,
     value: glucoseText(reading, profile.glucoseUnit, format),
-    period: t(`readings.period.${reading.period}`).toLowerCase(),
-    when: `${minuteToText(minuteOfDay(wallTime))} ${isThisYear ? date : `${date} ${year}`}`,
+    period: format.t(`readings.period.${reading.period}`).toLowerCase(),
+    when: format.t(isThisYear ? 'readings.shareWhen' : 'readings.shareWhenInYear', {
+      time: minuteToText(minuteOfDay(wallTime)),
+      day: new Date(wallTime).getUTCDate(),
+      month: createFormatter(format.language).month(dayOf(wallTime)),
+      year,
+    }),
   });
 }
 

@@ -2,7 +2,6 @@ import type { GlucoseUnit } from '@/src/domain/readings/units';
 import { dayOfMoment, minuteOfDay, wallTimeOf } from '@/src/domain/time/wall-clock';
 import type { ReadingFields } from '@/src/validators/readings/reading-form';
 
-import { t } from '.';
 import type { Formatter } from './formatter';
 import { glucoseText } from './glucose-text';
 
@@ -10,9 +9,9 @@ type Entry = Pick<ReadingFields, 'glucoseMgdl' | 'offScale' | 'period' | 'takenA
 
 /** "112 mg/dL, before breakfast, Sat, 14 Mar 2026, 7:00 AM". */
 export const entryText = (entry: Entry, unit: GlucoseUnit, format: Formatter): string =>
-  t('readings.entry.whole', {
+  format.t('readings.entry.whole', {
     value: glucoseText(entry, unit, format),
-    period: t(`readings.period.${entry.period}`).toLowerCase(),
+    period: format.t(`readings.period.${entry.period}`).toLowerCase(),
     date: format.dateWithWeekday(dayOfMoment(entry)),
     time: format.time(minuteOfDay(wallTimeOf(entry))),
   });
@@ -22,6 +21,8 @@ export function savedText(entry: Entry, unit: GlucoseUnit, format: Formatter, to
   const glucose = glucoseText(entry, unit, format);
   const day = dayOfMoment(entry);
   const value =
-    day === today ? glucose : t('readings.entry.onDate', { value: glucose, date: format.dateWithWeekday(day) });
-  return name === undefined ? t('readings.saved', { value }) : t('readings.entry.savedFor', { value, name });
+    day === today ? glucose : format.t('readings.entry.onDate', { value: glucose, date: format.dateWithWeekday(day) });
+  return name === undefined
+    ? format.t('readings.saved', { value })
+    : format.t('readings.entry.savedFor', { value, name });
 }

@@ -1,6 +1,5 @@
 import { glucoseScales } from '@/src/domain/readings/units';
 import { dayOfMoment } from '@/src/domain/time/wall-clock';
-import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import { targetTexts } from '@/src/i18n/glucose-text';
 
@@ -16,25 +15,25 @@ import { statsTable } from './stats-table';
 import { STYLES } from './styles';
 
 export const reportTitle = ({ profile, range }: ReportSource, format: Formatter): string =>
-  [t('reports.document.title'), profile.name, format.dayRange(range)].join(', ');
+  [format.t('reports.document.title'), profile.name, format.dayRange(range)].join(', ');
 
 function heading({ profile, range, readings }: Report, format: Formatter): Markup {
   const days = { logged: format.number(new Set(readings.map(dayOfMoment)).size), all: format.number(daysIn(range)) };
   const facts = [
-    [t('reports.document.range'), format.dayRange(range)],
-    [t('reports.document.unit'), glucoseScales[profile.glucoseUnit].symbol],
-    [t('reports.document.days'), t('reports.document.daysOf', days)],
-    [t('reports.document.target'), targetTexts(profile, format).join(' · ')],
+    [format.t('reports.document.range'), format.dayRange(range)],
+    [format.t('reports.document.unit'), glucoseScales[profile.glucoseUnit].symbol],
+    [format.t('reports.document.days'), format.t('reports.document.daysOf', days)],
+    [format.t('reports.document.target'), targetTexts(profile, format).join(' · ')],
   ];
-  return markup`<h1>${t('reports.document.title')}: <bdi>${profile.name}</bdi>${profile.reference ? markup` <small><bdi>${profile.reference}</bdi></small>` : ''}</h1>
+  return markup`<h1>${format.t('reports.document.title')}: <bdi>${profile.name}</bdi>${profile.reference ? markup` <small><bdi>${profile.reference}</bdi></small>` : ''}</h1>
 <dl>${facts.map(([name, value]) => markup`<div><dt>${name}</dt><dd>${value}</dd></div>`)}</dl>`;
 }
 
-function charts(pictures: readonly ChartPicture[]): Markup {
+function charts(pictures: readonly ChartPicture[], format: Formatter): Markup {
   if (pictures.length === 0) return markup``;
   const images = pictures.map(
     ({ chart, size, uri }) =>
-      markup`<img class="${size}" src="${uri}" alt="${t(`reports.document.picture.${chart}`)}">`,
+      markup`<img class="${size}" src="${uri}" alt="${format.t(`reports.document.picture.${chart}`)}">`,
   );
   return markup`<div class="charts">${images}</div>`;
 }
@@ -50,20 +49,23 @@ function details(report: Report, moreCharts: Markup, format: Formatter): Markup 
 /** The one self-contained page behind the preview, the HTML file, the PDF and print. */
 export function reportDocument(report: Report, pictures: readonly ChartPicture[], format: Formatter): string {
   const isLeading = ({ chart }: ChartPicture): boolean => chart === pictures[0].chart;
-  const moreCharts = charts(pictures.filter((picture) => !isLeading(picture)));
+  const moreCharts = charts(
+    pictures.filter((picture) => !isLeading(picture)),
+    format,
+  );
   return markup`<!doctype html>
-<html lang="en"><head><meta charset="utf-8">
+<html lang="${format.language}"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="color-scheme" content="only light">
 <meta name="format-detection" content="telephone=no, date=no">
 <title>${reportTitle(report, format)}</title>
 <style>${STYLES}</style></head>
-<body><main aria-label="${t('reports.document.title')}">
+<body><main aria-label="${format.t('reports.document.title')}">
 ${heading(report, format)}
 ${statsTable(report, format)}
 ${labResultList(report, format)}
-${charts(pictures.filter(isLeading))}
+${charts(pictures.filter(isLeading), format)}
 ${medicineList(report, format)}
 ${lowsTable(report, format)}
 ${details(report, moreCharts, format)}

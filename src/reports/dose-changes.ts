@@ -2,7 +2,6 @@ import type { ChartEvents } from '@/src/domain/charts/chart-data';
 import { amountOf, unitOf } from '@/src/domain/medicines/amounts';
 import { doseChangesIn, type Medicine, stateAt } from '@/src/domain/medicines/medicine';
 import { dayOf, type DayRange, wallTimeFrom } from '@/src/domain/time/wall-clock';
-import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import { dosageText, medicineText } from '@/src/i18n/medicines/dose-text';
 import type { Dosage } from '@/src/validators/records';
@@ -40,12 +39,16 @@ export function doseHistoryText(
   ];
   const numbers = numbersOf([...inRange, last.after]);
   if (!numbers || inRange.length === 1) {
-    return t('reports.document.medicines.changed', { first: dosageText(first), last: dosageText(last.after), date });
+    return format.t('reports.document.medicines.changed', {
+      first: dosageText(first, format),
+      last: dosageText(last.after, format),
+      date,
+    });
   }
   const taken = numbers.amounts.slice(0, -1);
   const [min, max, latest] = [Math.min(...taken), Math.max(...taken), numbers.amounts.at(-1)!].map(format.number);
-  const span = t('reports.document.medicines.span', { min, max: `${max} ${numbers.unit}`.trim() });
-  return t('reports.document.medicines.ranged', { span, last: latest, date });
+  const span = format.t('reports.document.medicines.span', { min, max: `${max} ${numbers.unit}`.trim() });
+  return format.t('reports.document.medicines.ranged', { span, last: latest, date });
 }
 
 /** Marks for the chart. The medicine that changed most is labelled with numbers alone, so that many fit. */
@@ -67,7 +70,7 @@ export function doseChangeEvents(
     })),
   );
   const legend = numbers
-    ? t('reports.document.medicines.changeOf', { medicine: `${changed[0].name} ${numbers.unit}`.trim() })
-    : t('reports.document.medicines.change');
+    ? format.t('reports.document.medicines.changeOf', { medicine: `${changed[0].name} ${numbers.unit}`.trim() })
+    : format.t('reports.document.medicines.change');
   return { marks, legend };
 }

@@ -1,7 +1,6 @@
 import type { Stats } from '@/src/domain/charts/stats';
 import type { Band } from '@/src/domain/readings/bands';
 import { glucoseScales, type GlucoseUnit } from '@/src/domain/readings/units';
-import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import { averageText, glucoseAmountText } from '@/src/i18n/glucose-text';
 
@@ -22,20 +21,20 @@ export const shareOf = (part: number, whole: number, format: Formatter): string 
 export function figuresOf(unit: GlucoseUnit, format: Formatter): Record<FigureName, Figure> {
   const amount = (mgdl: number): string => format.amount(mgdl, glucoseScales[unit]);
   const share = (band: Band): Figure => ({
-    title: t(`readings.band.${band}`),
+    title: format.t(`readings.band.${band}`),
     text: ({ bandCounts, count }) => shareOf(bandCounts[band], count, format),
   });
   return {
-    count: { title: t('charts.stats.count'), text: ({ count }) => format.number(count) },
-    average: { title: t('charts.stats.average'), text: (stats) => averageText(stats, unit, format) },
-    min: { title: t('charts.stats.min'), text: ({ lowest }) => glucoseAmountText(lowest, unit, format) },
-    max: { title: t('charts.stats.max'), text: ({ highest }) => glucoseAmountText(highest, unit, format) },
+    count: { title: format.t('charts.stats.count'), text: ({ count }) => format.number(count) },
+    average: { title: format.t('charts.stats.average'), text: (stats) => averageText(stats, unit, format) },
+    min: { title: format.t('charts.stats.min'), text: ({ lowest }) => glucoseAmountText(lowest, unit, format) },
+    max: { title: format.t('charts.stats.max'), text: ({ highest }) => glucoseAmountText(highest, unit, format) },
     sd: {
-      title: t('reports.document.sd'),
+      title: format.t('reports.document.sd'),
       text: ({ spread }) => (spread.status === 'ready' ? amount(spread.sdMgdl) : NO_FIGURE),
     },
     cv: {
-      title: t('reports.document.cv'),
+      title: format.t('reports.document.cv'),
       text: ({ spread }) => (spread.status === 'ready' ? format.percent(spread.cvPercent, 100) : NO_FIGURE),
     },
     low: share('low'),

@@ -1,5 +1,4 @@
 import { dayOfMoment } from '@/src/domain/time/wall-clock';
-import { t } from '@/src/i18n';
 import { a1cInBothText } from '@/src/i18n/entries/entry-text';
 import type { Formatter } from '@/src/i18n/formatter';
 
@@ -11,5 +10,5 @@ export function labResultList({ labResults }: Report, format: Formatter): Markup
   const results = labResults.map(
     (result) => markup`<span><b>${a1cInBothText(result.a1c, format)}</b> · ${format.date(dayOfMoment(result))}</span> `,
   );
-  return markup`<h2>${t('reports.document.labResults')}</h2><p class="facts">${results}</p>`;
+  return markup`<h2>${format.t('reports.document.labResults')}</h2><p class="facts">${results}</p>`;
 }

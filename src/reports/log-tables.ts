@@ -2,7 +2,6 @@ import { insulinTotalText, pillTextsOf, takenText } from '@/src/i18n/medicines/d
 import { bandOf } from '@/src/domain/readings/bands';
 import { weightScales } from '@/src/domain/readings/units';
 import { dayOf, minuteOfDay } from '@/src/domain/time/wall-clock';
-import { t } from '@/src/i18n';
 import { a1cText } from '@/src/i18n/entries/entry-text';
 import type { Formatter } from '@/src/i18n/formatter';
 import { glucoseText } from '@/src/i18n/glucose-text';
@@ -26,9 +25,9 @@ const NO_GLUCOSE = markup`<td class="glucose"></td>`;
 
 function cellReader({ profile, pillById }: Report, format: Formatter): (row: LogRow) => Cells {
   const flags = {
-    low: markup` <b>▼ ${t('readings.band.low')}</b>`,
+    low: markup` <b>▼ ${format.t('readings.band.low')}</b>`,
     inRange: '',
-    high: markup` <b>▲ ${t('readings.band.high')}</b>`,
+    high: markup` <b>▲ ${format.t('readings.band.high')}</b>`,
   };
   return (row) => {
     switch (row.kind) {
@@ -36,7 +35,7 @@ function cellReader({ profile, pillById }: Report, format: Formatter): (row: Log
         const { reading } = row;
         const band = bandOf(reading, profile);
         return {
-          period: t(`readings.period.${reading.period}`),
+          period: format.t(`readings.period.${reading.period}`),
           glucose: markup`<td class="glucose ${band}">${glucoseText(reading, profile.glucoseUnit, format)}${flags[band]}</td>`,
           weightKg: reading.weightKg,
           pills: pillTextsOf(row, pillById, format).join('\n'),
@@ -50,7 +49,7 @@ function cellReader({ profile, pillById }: Report, format: Formatter): (row: Log
       case 'entry': {
         const { a1c, weightKg, note } = row.entry;
         const result =
-          a1c && markup`<td class="glucose"><b>${t('entries.a1c', { value: a1cText(a1c, format) })}</b></td>`;
+          a1c && markup`<td class="glucose"><b>${format.t('entries.a1c', { value: a1cText(a1c, format) })}</b></td>`;
         return { glucose: result ?? undefined, weightKg, note };
       }
     }
@@ -80,13 +79,13 @@ ${glucose}<td class="weight">${weightKg ? format.quantity(weightKg, weightScale)
 export function logTables(report: Report, format: Formatter): Markup {
   const { profile, grouping } = report;
   const columns = {
-    date: t('common.date'),
-    time: t('common.time'),
-    ...(grouping === 'date' && { period: t('reports.document.period') }),
-    glucose: t('reports.document.glucose'),
-    weight: t('reports.document.weight'),
-    pills: t('reports.document.pills'),
-    note: t('reports.document.note'),
+    date: format.t('common.date'),
+    time: format.t('common.time'),
+    ...(grouping === 'date' && { period: format.t('reports.document.period') }),
+    glucose: format.t('reports.document.glucose'),
+    weight: format.t('reports.document.weight'),
+    pills: format.t('reports.document.pills'),
+    note: format.t('reports.document.note'),
   };
   const write = rowWriter(report, format);
   const tables = sectionsOf(report, format).map(({ title, rows }) => {
@@ -100,5 +99,5 @@ export function logTables(report: Report, format: Formatter): Markup {
     });
   });
   if (tables.length === 0) return markup``;
-  return markup`<h2>${t(`reports.document.log.${grouping === 'period' ? 'period' : 'date'}`)}</h2>\n<div class="by-${grouping}">${tables}</div>`;
+  return markup`<h2>${format.t(`reports.document.log.${grouping === 'period' ? 'period' : 'date'}`)}</h2>\n<div class="by-${grouping}">${tables}</div>`;
 }

@@ -1,6 +1,5 @@
 import { depthOf, lowEpisodes, type LowGroup } from '@/src/domain/charts/lows';
 import { dayOfMoment, minuteOfDay, wallTimeOf } from '@/src/domain/time/wall-clock';
-import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import { glucoseText } from '@/src/i18n/glucose-text';
 import { readingCountText } from '@/src/i18n/phrases';
@@ -14,19 +13,19 @@ const MOST_SENSOR_RUNS = 10;
 
 /** Every low with its note. A sensor's unbroken run takes one row, and of many such runs only the lowest are listed. */
 export function lowsTable({ data: { lows }, profile, timeline }: Report, format: Formatter): Markup {
-  const heading = markup`<h2>${t('reports.document.lows.title')}</h2>`;
-  if (lows.length === 0) return markup`${heading}<p>${t('reports.document.lows.none')}</p>`;
+  const heading = markup`<h2>${format.t('reports.document.lows.title')}</h2>`;
+  if (lows.length === 0) return markup`${heading}<p>${format.t('reports.document.lows.none')}</p>`;
 
   const timeOf = (reading: Reading): string => format.time(minuteOfDay(wallTimeOf(reading)));
   function row({ readings, lowest }: LowGroup): Row {
     const [first, last] = [readings[0], readings[readings.length - 1]];
     const run =
       readings.length > 1
-        ? markup`<small>${t('reports.document.lows.run', { shown: format.number(readings.length), until: timeOf(last) })}</small> `
+        ? markup`<small>${format.t('reports.document.lows.run', { shown: format.number(readings.length), until: timeOf(last) })}</small> `
         : '';
     const notes = [...new Set(readings.map(({ note }) => note))].filter(Boolean).join('\n');
     const html = markup`<tr><td class="date">${format.dateWithWeekday(dayOfMoment(first))}</td><td class="time">${timeOf(first)}</td>\
-<td class="period">${t(`readings.period.${first.period}`)}</td>\
+<td class="period">${format.t(`readings.period.${first.period}`)}</td>\
 <td class="glucose low">${glucoseText(lowest, profile.glucoseUnit, format)}</td><td class="note">${run}${notes && markup`<bdi>${notes}</bdi>`}</td></tr>\n`;
     return { html, freeText: notes };
   }
@@ -37,7 +36,7 @@ export function lowsTable({ data: { lows }, profile, timeline }: Report, format:
   const leftOut = new Set(
     [...sensorRuns].sort((a, b) => depthOf(a.lowest) - depthOf(b.lowest)).slice(MOST_SENSOR_RUNS),
   );
-  const cut = t('reports.document.lows.lowestRuns', {
+  const cut = format.t('reports.document.lows.lowestRuns', {
     listed: MOST_SENSOR_RUNS,
     all: format.number(sensorRuns.length),
   });
@@ -47,11 +46,11 @@ export function lowsTable({ data: { lows }, profile, timeline }: Report, format:
     title: markup`${heading} ${readingCountText(lows.length, format)}${leftOut.size > 0 ? ` · ${cut}` : ''}`,
     patient: profile.name,
     columns: {
-      date: t('common.date'),
-      time: t('common.time'),
-      period: t('reports.document.period'),
-      glucose: t('reports.document.glucose'),
-      note: t('reports.document.note'),
+      date: format.t('common.date'),
+      time: format.t('common.time'),
+      period: format.t('reports.document.period'),
+      glucose: format.t('reports.document.glucose'),
+      note: format.t('reports.document.note'),
     },
     rows: episodes.filter((episode) => !leftOut.has(episode)).map(row),
   });

@@ -3,7 +3,6 @@ import { countDoses, type DoseStatus, type TakenDose } from '@/src/domain/medici
 import { type Medicine, stateAt } from '@/src/domain/medicines/medicine';
 import { hasEnded } from '@/src/domain/reminders/recurrence';
 import { dayOf } from '@/src/domain/time/wall-clock';
-import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import { amountText, medicineText, scheduleText } from '@/src/i18n/medicines/dose-text';
 
@@ -16,9 +15,9 @@ function countsText(doses: readonly DoseStatus[], format: Formatter): string {
   const { taken, skipped, due } = countDoses(doses);
   const notRecorded = due - taken - skipped;
   return [
-    t('doses.report.taken', { count: due, taken: format.number(taken), due: format.number(due) }),
-    skipped > 0 && t('doses.report.skipped', { shown: format.number(skipped) }),
-    notRecorded > 0 && t('doses.report.notRecorded', { shown: format.number(notRecorded) }),
+    format.t('doses.report.taken', { count: due, taken: format.number(taken), due: format.number(due) }),
+    skipped > 0 && format.t('doses.report.skipped', { shown: format.number(skipped) }),
+    notRecorded > 0 && format.t('doses.report.notRecorded', { shown: format.number(notRecorded) }),
   ]
     .filter(Boolean)
     .join(', ');
@@ -33,8 +32,8 @@ function amountsText(taken: readonly TakenDose[], format: Formatter): string | u
   const span =
     amountOf(least) === amountOf(most)
       ? max
-      : t('reports.document.medicines.span', { min: format.number(amountOf(least)!), max });
-  return t('reports.document.medicines.amounts', { span });
+      : format.t('reports.document.medicines.span', { min: format.number(amountOf(least)!), max });
+  return format.t('reports.document.medicines.amounts', { span });
 }
 
 /** Undefined for a medicine that is not in use and had no dose in the range. */
@@ -60,7 +59,7 @@ function lineOf(
       : format.dayRange({ firstDay: days[0], lastDay: days[days.length - 1] }),
     due.length > 0 && countsText(due, format),
     extras > 0 &&
-      t(`reports.document.medicines.${due.length > 0 ? 'extras' : 'taken'}`, {
+      format.t(`reports.document.medicines.${due.length > 0 ? 'extras' : 'taken'}`, {
         count: extras,
         shown: format.number(extras),
       }),
@@ -76,7 +75,7 @@ export function medicineList(report: Report, format: Formatter): Markup {
     lines.filter(({ isCurrent }) => isCurrent === wanted).map(({ html }) => html),
   );
   const list = (items: Markup[]): Markup => markup`<ul class="medicines">${items}</ul>`;
-  return markup`<h2>${t('reports.document.medicines.title')}</h2>\
-${current.length > 0 ? list(current) : markup`<p>${t('reports.document.medicines.none')}</p>`}\
-${others.length > 0 ? markup`<h2>${t('doses.report.others')}</h2>${list(others)}` : ''}`;
+  return markup`<h2>${format.t('reports.document.medicines.title')}</h2>\
+${current.length > 0 ? list(current) : markup`<p>${format.t('reports.document.medicines.none')}</p>`}\
+${others.length > 0 ? markup`<h2>${format.t('doses.report.others')}</h2>${list(others)}` : ''}`;
 }

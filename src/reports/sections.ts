@@ -2,7 +2,6 @@ import { addToGroup } from '@/src/domain/groups';
 import type { TimelineRow } from '@/src/domain/logs/timeline';
 import { PERIODS } from '@/src/domain/readings/periods';
 import { dayOf, firstDayOfMonth, monthOf } from '@/src/domain/time/wall-clock';
-import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 
 import { type DoseDay, doseDays } from './dose-days';
@@ -16,11 +15,11 @@ export interface Section {
   rows: LogRow[];
 }
 
-function periodSections(rows: readonly LogRow[]): Section[] {
+function periodSections(rows: readonly LogRow[], format: Formatter): Section[] {
   const groups = new Map<string | null, LogRow[]>();
   for (const row of rows) addToGroup(groups, row.kind === 'reading' ? row.reading.period : null, row);
   return [...PERIODS, null].flatMap((period) => {
-    const title = period ? t(`readings.period.${period}`) : t('reports.document.withoutReading');
+    const title = period ? format.t(`readings.period.${period}`) : format.t('reports.document.withoutReading');
     return groups.has(period) ? { title, rows: groups.get(period)! } : [];
   });
 }
@@ -44,5 +43,5 @@ export function sectionsOf({ grouping, timeline }: Report, format: Formatter): S
   const rows = [...timeline.filter((row) => row.kind !== 'sensor' && row.kind !== 'dose'), ...doseDays(timeline)].sort(
     (a, b) => a.wallTime - b.wallTime,
   );
-  return grouping === 'period' ? periodSections(rows) : monthSections(rows, format);
+  return grouping === 'period' ? periodSections(rows, format) : monthSections(rows, format);
 }

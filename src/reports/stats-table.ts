@@ -3,7 +3,6 @@ import { MIN_READINGS_FOR_SPREAD, type Stats, type StatsResult } from '@/src/dom
 import { BANDS } from '@/src/domain/readings/bands';
 import { type Period, PERIODS } from '@/src/domain/readings/periods';
 import { glucoseScales } from '@/src/domain/readings/units';
-import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import { extremeLimitText, offScaleNote } from '@/src/i18n/glucose-text';
 
@@ -24,7 +23,7 @@ function columnsOf({ profile, ends }: Report, format: Formatter): Column[] {
   const atEnds = ENDS.flatMap((end): Column | [] => {
     if (!ends) return [];
     return {
-      title: t(`reports.document.ends.${end}`, { days: DAYS_AT_EACH_END }),
+      title: format.t(`reports.document.ends.${end}`, { days: DAYS_AT_EACH_END }),
       isEnd: true,
       text(_stats, period) {
         const stats: StatsResult = period ? ends[end].byPeriod[period] : { status: 'ready', ...ends[end].stats };
@@ -39,12 +38,12 @@ function columnsOf({ profile, ends }: Report, format: Formatter): Column[] {
 /** The shares that the table's averages for the first and last days leave unsaid. */
 function endText(end: (typeof ENDS)[number], { range, stats }: Compared, format: Formatter): Markup {
   const { count, bandCounts } = stats;
-  const shares = t('reports.document.ends.shares', {
+  const shares = format.t('reports.document.ends.shares', {
     dates: `${format.dayAndMonth(range.firstDay)} – ${format.dayAndMonth(range.lastDay)}`,
     inRange: format.percent(bandCounts.inRange, count),
     low: shareOf(bandCounts.low, count, format),
   });
-  return markup`<span><b>${t(`reports.document.ends.${end}`, { days: DAYS_AT_EACH_END })}</b> ${shares}</span> `;
+  return markup`<span><b>${format.t(`reports.document.ends.${end}`, { days: DAYS_AT_EACH_END })}</b> ${shares}</span> `;
 }
 
 export function statsTable(report: Report, format: Formatter): Markup {
@@ -66,20 +65,20 @@ export function statsTable(report: Report, format: Formatter): Markup {
   // Readings that name no period, as a sensor's, would only repeat the first row.
   const periods = data.series.length > 0 ? PERIODS : [];
   const extremes = (['veryLow', 'veryHigh'] as const).map((side) => {
-    const name = t(`charts.stats.${side}`, { limit: extremeLimitText(side, unit, format) });
+    const name = format.t(`charts.stats.${side}`, { limit: extremeLimitText(side, unit, format) });
     return markup`<span><b>${name}</b> ${shareOf(stats.extremeCounts[side], stats.count, format)}</span> `;
   });
   const footnote = offScaleNote(stats.offScaleCounts, unit, format);
-  const titles = [t('reports.document.period'), ...columns.map(({ title }) => title)];
+  const titles = [format.t('reports.document.period'), ...columns.map(({ title }) => title)];
   const notes = [
     footnote && `* ${footnote}`,
-    ends && t('reports.document.ends.note', { days: DAYS_AT_EACH_END }),
-    t('reports.document.statsNote', { needed: MIN_READINGS_FOR_SPREAD }),
+    ends && format.t('reports.document.ends.note', { days: DAYS_AT_EACH_END }),
+    format.t('reports.document.statsNote', { needed: MIN_READINGS_FOR_SPREAD }),
   ];
-  return markup`<h2>${t('charts.stats.title', { unit: glucoseScales[unit].symbol })}</h2>
+  return markup`<h2>${format.t('charts.stats.title', { unit: glucoseScales[unit].symbol })}</h2>
 <table class="stats">
 <thead><tr>${titles.map((name) => markup`<th scope="col">${name}</th>`)}</tr></thead>
-<tbody>${row(t('reports.document.all'), stats)}${periods.map((period) => row(t(`readings.period.${period}`), byPeriod[period], period))}</tbody>
+<tbody>${row(format.t('reports.document.all'), stats)}${periods.map((period) => row(format.t(`readings.period.${period}`), byPeriod[period], period))}</tbody>
 </table>
 ${ends ? markup`<p class="facts">${ENDS.map((end) => endText(end, ends[end], format))}</p>` : ''}
 <p class="facts">${extremes}</p>

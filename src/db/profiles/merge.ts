@@ -42,7 +42,7 @@ export function mergeProfiles(store: Store, { older, newer }: ProfilePair, name 
     if (!survivor || !merged) throw new StoreError('profileGone', newer.id);
     await transaction.save({
       profiles: [
-        { ...survivor, name },
+        { ...survivor, name, reference: survivor.reference || merged.reference },
         { ...merged, mergedInto: survivor.id },
       ],
     });

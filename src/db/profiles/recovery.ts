@@ -17,13 +17,15 @@ import { moveToSurvivingProfile } from './merge';
 /** The profiles to look at when the next whole sync ends, each as it was before its deletion where that is known. */
 export const profilesToRecheckKey = deviceKey('profilesInDoubt', z.record(idSchema, profileSchema.nullable()), {});
 
-const STAND_IN_NAME = 'Recovered profile';
-export const isStandIn = (profile: Profile): boolean => profile.name === STAND_IN_NAME && profile.createdAt === 0;
+/** It is stored and synced, so it is in no language. Release 0.3.0 wrote the second. */
+const STAND_IN_NAMES = ['?', 'Recovered profile'];
+export const isStandIn = (profile: Profile): boolean =>
+  STAND_IN_NAMES.includes(profile.name) && profile.createdAt === 0;
 
 /** For a profile whose name is no longer known. The real one outranks it wherever it turns up. */
 const standInFor = (id: string, deletion: Profile | undefined): Profile => ({
   id,
-  name: STAND_IN_NAME,
+  name: STAND_IN_NAMES[0],
   glucoseUnit: deletion?.glucoseUnit ?? 'mgdl',
   weightSystem: deletion?.weightSystem ?? 'si',
   ...DEFAULT_TARGETS,

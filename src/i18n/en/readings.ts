@@ -23,6 +23,8 @@ export const readings = {
   undoAll: 'Undo all {{shown}}',
   copied: 'Copied: {{text}}',
   shareText: 'Glucose {{value}}, {{period}}, {{when}}',
+  shareWhen: '{{time}} {{day}} {{month}}',
+  shareWhenInYear: '{{time}} {{day}} {{month}} {{year}}',
   shareTextFor: '{{name}}: Glucose {{value}}, {{period}}, {{when}}',
   sensor: {
     average: 'Sensor average {{value}}',

@@ -6,6 +6,7 @@ export const reports = {
   grouping: { label: 'Group readings', date: 'By date', period: 'By period', sheet: 'Sheet' },
   format: { label: 'Format', pdf: 'PDF', csv: 'CSV', html: 'HTML' },
   csvHint: 'The file holds the readings alone, for a spreadsheet. Preview and Print show the full report.',
+  language: 'Report language',
   summaryOnly: 'Summary only',
   includeCharts: 'Include charts',
   inRange: '{{readings}} in this range',

@@ -1,7 +1,6 @@
 import { labelAt } from '@/src/domain/medicines/medicine';
 import type { EditResult, PillEdit } from '@/src/domain/medicines/pill-edit';
 import { dayOf } from '@/src/domain/time/wall-clock';
-import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 
 import { gapText, whenText } from './dose-text';
@@ -13,18 +12,18 @@ export function effectText(
   format: Formatter,
 ): string {
   const when = (wallTime: number): string => whenText(wallTime, dayOf(wallNow), format, true);
-  if (next === Infinity) return edit.schedule || (edit.active === false && last) ? t('pills.effect.none') : '';
+  if (next === Infinity) return edit.schedule || (edit.active === false && last) ? format.t('pills.effect.none') : '';
   const { dose, asksAmount } = labelAt(medicine, next);
   const sentences = [
     last
-      ? t('pills.effect.lastAndNext', {
+      ? format.t('pills.effect.lastAndNext', {
           last: when(last.takenAt),
           next: when(next),
           gap: gapText(next - last.takenAt, format),
         })
-      : t('pills.effect.next', { next: when(next) }),
-    next <= wallNow && t('pills.effect.dueNow'),
-    edit.dosage && dose && !asksAmount && t('pills.effect.dose', { dose }),
+      : format.t('pills.effect.next', { next: when(next) }),
+    next <= wallNow && format.t('pills.effect.dueNow'),
+    edit.dosage && dose && !asksAmount && format.t('pills.effect.dose', { dose }),
   ];
   return sentences.filter(Boolean).join(' ');
 }

@@ -8,6 +8,7 @@ import { t } from '@/src/i18n';
 import type { sync } from '@/src/i18n/en/sync';
 import type { Formatter } from '@/src/i18n/formatter';
 import { glucoseText, rangeText } from '@/src/i18n/glucose-text';
+import { reminderTitle } from '@/src/i18n/reminders/title-text';
 import { recurrenceText } from '@/src/i18n/schedule-text';
 import type { AnyRecord, Profile, RecordKind, RecordOf } from '@/src/validators/records';
 
@@ -60,7 +61,7 @@ export const WORDING: { [Kind in RecordKind]: Wording<RecordOf<Kind>> } = {
     subject: ({ name }) => name,
     parts: {
       name: ['name', ({ name }) => name],
-      dose: ['dose', dosageText],
+      dose: ['dose', (pill, { format }) => dosageText(pill, format)],
       isInsulin: ['insulin', ({ isInsulin }) => onOrOff(isInsulin)],
       silentTimes: [
         'silent',
@@ -77,7 +78,7 @@ export const WORDING: { [Kind in RecordKind]: Wording<RecordOf<Kind>> } = {
     parts: { change: ['change', ({ change }, { format }) => changeText(change, format)] },
   },
   reminders: {
-    subject: ({ title }) => title,
+    subject: (reminder) => reminderTitle(reminder),
     parts: {
       type: ['type', ({ type }) => t(`reminders.type.${type}`)],
       title: ['title', ({ title }) => title],

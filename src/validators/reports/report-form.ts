@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { dayFromText } from '@/src/domain/time/wall-clock';
+import { LANGUAGE_TAGS } from '@/src/i18n/languages';
 import { reject } from '@/src/validators/forms/problems';
 
 export const REPORT_SPANS = [7, 14, 30, 90] as const;
@@ -14,6 +15,8 @@ export const reportChoicesSchema = z.object({
   fileFormat: z.enum(REPORT_FORMATS).default('pdf'),
   includesCharts: z.boolean().default(true),
   isSummaryOnly: z.boolean().default(false),
+  /** The doctor's may differ from the app's, which null stands for. */
+  language: z.enum(LANGUAGE_TAGS).nullable().default(null),
 });
 
 const day = z.iso.date('common.problem.date').transform(dayFromText);
