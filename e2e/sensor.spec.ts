@@ -2,7 +2,7 @@ import { aDose } from '@/__tests__/support/basal';
 import { aPill, aReading, PROFILE } from '@/__tests__/support/records';
 import { sensorReadings } from '@/__tests__/support/sensor';
 
-import { button, expect, expectAccessible, openTab, openWith, radio, readingRows, test } from './support/app';
+import { expect, expectAccessible, openTab, openWith, radio, readingRows, test } from './support/app';
 import { printReport } from './support/print';
 
 test('acceptance 28: 90 days of sensor data show their highs on Charts and make a PDF of five pages or fewer', async ({
@@ -52,7 +52,7 @@ test('acceptance 28: 90 days of sensor data show their highs on Charts and make 
   await expect(page.getByText('25,920 readings in this range')).toBeVisible();
   expect((await printReport(page)).pageCount).toBeLessThanOrEqual(5);
   await expect(page.locator('.sensor tbody tr')).toHaveCount(90);
-  await expect(page.locator('.sensor tbody td').last()).toHaveText('24 u');
+  await expect(page.locator('.sensor tbody td').last()).toHaveText('24 units');
   await expect(page.locator('.lows tbody tr')).toHaveCount(10);
   await expect(page.getByRole('img').first()).toHaveAccessibleName(/time of day/);
 });

@@ -63,7 +63,7 @@ test('amounts that vary are summed up, a deleted medicine keeps its line, and th
     'Lantus · taken: 20 units · 2 Dec 2026 · 1 dose',
   ]);
   expect(textsOf(sheetTable(report, format), /<td class="cell"[^>]*>(.*?)<\/td>/g)).toEqual([
-    ...['100Humalog 4 u', '100Lantus 20 u', 'Humalog 12 u 15:00'],
+    ...['100Humalog 4 units', '100Lantus 20 units', 'Humalog 12 units 15:00'],
     ...['100', '100', '–'],
   ]);
 });

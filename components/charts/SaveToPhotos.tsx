@@ -12,8 +12,8 @@ import { useScheme } from '@/hooks/ui/use-theme';
 import { reportFileName } from '@/src/reports/file-names';
 
 import { ChartCards } from './ChartCards';
-import { OutOfSight } from './OutOfSight';
 import type { ChartProps } from './lines';
+import { OutOfSight } from './OutOfSight';
 
 const MARGIN = 16;
 

@@ -1,18 +1,18 @@
-import { TakenRow } from '@/components/medicines/TakenRow';
-import { usePillsText } from '@/hooks/logs/use-find';
-import { insulinByDay } from '@/src/domain/medicines/amounts';
-import { insulinTotalText } from '@/src/i18n/medicines/dose-text';
 import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { type FlatList, View } from 'react-native';
 
 import { EntryRow } from '@/components/entries/EntryRow';
+import { TakenRow } from '@/components/medicines/TakenRow';
 import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
+import { usePillsText } from '@/hooks/logs/use-find';
 import { useReadingActions } from '@/hooks/readings/use-reading-actions';
 import { useToday } from '@/hooks/ui/use-clock';
 import { useFormat } from '@/hooks/ui/use-format';
 import { dosesOf, type TimelineRow } from '@/src/domain/logs/timeline';
+import { insulinByDay } from '@/src/domain/medicines/amounts';
 import { dayOf } from '@/src/domain/time/wall-clock';
+import { insulinTotalText } from '@/src/i18n/medicines/dose-text';
 import { dayText } from '@/src/i18n/phrases';
 import type { Profile, Reading } from '@/src/validators/records';
 

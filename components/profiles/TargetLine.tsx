@@ -26,7 +26,7 @@ function TargetDialog({ targets, onChange, onClose }: Props & { onClose(): void 
   return (
     <Overlay label={title} onClose={onClose}>
       <Screen
-        kind="root"
+        kind="modal"
         title={title}
         footer={
           <SaveBar form={form} onSaved={onClose}>

@@ -43,10 +43,13 @@ function Editor({ profile, reading, cell }: { profile: Profile; reading?: Readin
     form.moveTo(to);
     glucoseInput.current?.focus();
   }
-  const next = { label: t('readings.entry.saveAndNext'), run: () => void saveAndContinue() };
-  const end = { label: t(hasContinued ? 'readings.entry.done' : 'common.save'), run: finish };
-  const [main, other] = !canContinue ? [end] : isFillingSheet ? [next, end] : [end, next];
-  const otherButton = other && <Button grow kind="secondary" label={other.label} onPress={other.run} />;
+  const labels = {
+    next: t('readings.entry.saveAndNext'),
+    end: t(hasContinued ? 'readings.entry.done' : 'common.save'),
+  };
+  const [main, other] = canContinue && isFillingSheet ? (['next', 'end'] as const) : (['end', 'next'] as const);
+  const run = (action: keyof typeof labels): void => (action === 'next' ? void saveAndContinue() : finish());
+  const otherButton = canContinue && <Button grow kind="secondary" label={labels[other]} onPress={() => run(other)} />;
 
   const { glucose, ...otherValues } = form.values;
   return (
@@ -56,7 +59,7 @@ function Editor({ profile, reading, cell }: { profile: Profile; reading?: Readin
       onClose={goBack}
       scrollsToTopOn={form.lastSaved}
       footer={
-        <SaveBar form={form} label={main.label} onPress={main.run}>
+        <SaveBar form={form} label={labels[main]} onPress={() => run(main)}>
           {/* With large text, a second button would leave no room for the value above the keyboard. */}
           {!isTextLarge && otherButton}
         </SaveBar>
@@ -71,7 +74,7 @@ function Editor({ profile, reading, cell }: { profile: Profile; reading?: Readin
         error={form.errors.glucose}
         autoFocus={!reading}
         onChange={(text) => form.set('glucose', text)}
-        onSubmit={main.run}
+        onSubmit={() => run(main)}
         onSwitchUnit={form.switchUnit}
       />
       {isFillingSheet && <LastSavedAndSkip form={form} onMove={moveTo} />}

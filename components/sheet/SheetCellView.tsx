@@ -14,7 +14,7 @@ import { bandOf } from '@/src/domain/readings/bands';
 import type { SheetCell } from '@/src/domain/sheet/sheet';
 import { minuteOfDay, wallTimeOf } from '@/src/domain/time/wall-clock';
 import { averageText, BAND_SIGNS, glucoseAmountText } from '@/src/i18n/glucose-text';
-import { takenText } from '@/src/i18n/medicines/dose-text';
+import { takenText, unitsText } from '@/src/i18n/medicines/dose-text';
 import { lowCountText, readingCountText } from '@/src/i18n/phrases';
 import { entryText } from '@/src/i18n/reading-entry-text';
 import type { Profile, Reading } from '@/src/validators/records';
@@ -107,12 +107,11 @@ function Empty({ cell: { day, period }, profile }: Props): ReactNode {
 }
 
 function Insulin({ dose }: { dose: TakenDose }): ReactNode {
-  const { t } = useTranslation();
   const format = useFormat();
   return (
     <View accessible role="group" aria-label={`${takenText(dose, format)}, ${format.time(minuteOfDay(dose.wallTime))}`}>
-      <Text variant="tab" tone="secondary" className="text-center">
-        {t('sheet.units', { shown: dose.units === null ? '?' : format.number(dose.units) })}
+      <Text variant="tiny" tone="secondary" className="text-center">
+        {dose.units === null ? dose.name : unitsText(dose.units, format)}
       </Text>
     </View>
   );

@@ -56,7 +56,6 @@ export function SheetView({ profile }: { profile: Profile }): ReactNode {
       </View>
       <Text variant="small" tone="muted">
         {t('sheet.key', { unit: glucoseScales[profile.glucoseUnit].symbol })}
-        {cells.some(({ insulin }) => insulin.length > 0) && ` ${t('sheet.insulinKey')}`}
         {note && ` * ${note}`}
       </Text>
       <View className="flex-row flex-wrap gap-2">

@@ -13,8 +13,8 @@ import { Text } from './Text';
 
 export interface ScreenProps {
   title: string;
-  /** A tab sits above the tab bar; a page has a back button; a root has neither. */
-  kind?: 'tab' | 'page' | 'root';
+  /** A tab sits above the tab bar; a page has a back button; a root has neither, nor has a modal, which fills an Overlay. */
+  kind?: 'tab' | 'page' | 'root' | 'modal';
   headerEnd?: ReactNode;
   /** Stays in view under the content, and above the keyboard. */
   footer?: ReactNode;
@@ -30,11 +30,16 @@ export function Screen({ title, kind = 'page', headerEnd, footer, holdsList, wid
   const { t, i18n } = useTranslation();
   const insets = useSafeAreaInsets();
   const textScale = Math.min(useTextScale(), 2.5);
+  const isLandmark = kind !== 'modal';
   const column = `w-full self-center ${wide ? 'max-w-wide' : 'max-w-form'}`;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <View className="flex-1 bg-page" style={{ paddingBottom: kind === 'tab' ? 0 : insets.bottom }}>
-      <View role="banner" className="bg-primary" style={{ ...sides, paddingTop: insets.top }}>
+      <View
+        role={isLandmark ? 'banner' : undefined}
+        className="bg-primary"
+        style={{ ...sides, paddingTop: insets.top }}
+      >
         <View
           className={`min-h-14 flex-row flex-wrap content-center items-center gap-x-2 py-1 pr-3 ${kind === 'page' ? 'pl-1' : 'pl-4'} ${column}`}
         >
@@ -53,7 +58,12 @@ export function Screen({ title, kind = 'page', headerEnd, footer, holdsList, wid
         </View>
       </View>
       {/* Drawn afresh in a new language, with whatever it has worded and kept. */}
-      <KeyboardAvoidingView key={i18n.language} role="main" behavior="padding" style={{ ...sides, flex: 1 }}>
+      <KeyboardAvoidingView
+        key={i18n.language}
+        role={isLandmark ? 'main' : undefined}
+        behavior="padding"
+        style={{ ...sides, flex: 1 }}
+      >
         {holdsList ? (
           <View className={`flex-1 ${column}`}>{children}</View>
         ) : (

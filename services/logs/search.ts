@@ -1,9 +1,9 @@
 import { format } from '@/services/locale';
 import { loggedDays, readLogged } from '@/src/db/logs/logged';
+import { medicineById } from '@/src/db/medicines/medicines';
 import type { Store } from '@/src/db/store';
 import { isFiltering, type LogFilter, matcherOf } from '@/src/domain/logs/filter';
 import { timelineOf, type TimelineRow } from '@/src/domain/logs/timeline';
-import { medicineById } from '@/src/db/medicines/medicines';
 import { dayOf, type DayRange } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import { entryName } from '@/src/i18n/entries/entry-text';

@@ -1,10 +1,10 @@
-import { insulinTotalText, pillTextsOf, takenText } from '@/src/i18n/medicines/dose-text';
 import { bandOf } from '@/src/domain/readings/bands';
 import { weightScales } from '@/src/domain/readings/units';
 import { dayOf, minuteOfDay } from '@/src/domain/time/wall-clock';
 import { a1cText } from '@/src/i18n/entries/entry-text';
 import type { Formatter } from '@/src/i18n/formatter';
 import { glucoseText } from '@/src/i18n/glucose-text';
+import { insulinTotalText, pillTextsOf, takenText } from '@/src/i18n/medicines/dose-text';
 import { readingCountText } from '@/src/i18n/phrases';
 
 import { type Markup, markup } from './markup';

@@ -5,6 +5,7 @@ import { glucoseScales } from '@/src/domain/readings/units';
 import { dayOf } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
+import { unitsText } from '@/src/i18n/medicines/dose-text';
 
 import { figuresOf } from './figures';
 import { type Markup, markup } from './markup';
@@ -26,8 +27,7 @@ export function sensorTable({ timeline, profile, taken }: Report, format: Format
     });
     if (insulin.size > 0) {
       const total = insulin.get(dayOf(row.wallTime));
-      const units =
-        total && t(total.isPartial ? 'sheet.unitsAtLeast' : 'sheet.units', { shown: format.number(total.units) });
+      const units = total && `${total.isPartial ? '≥ ' : ''}${unitsText(total.units, format)}`;
       cells.push(markup`<td class="figure" data-title="${t('reports.document.insulin')}">${units ?? ''}</td>`);
     }
     const date = format.dateWithWeekday(dayOf(row.wallTime));

@@ -8,6 +8,7 @@ import { t } from '@/src/i18n';
 import { measureTexts } from '@/src/i18n/entries/entry-text';
 import type { Formatter } from '@/src/i18n/formatter';
 import { averageText, BAND_SIGNS, glucoseAmountText } from '@/src/i18n/glucose-text';
+import { unitsText } from '@/src/i18n/medicines/dose-text';
 import type { Profile } from '@/src/validators/records';
 
 import { NO_FIGURE } from './figures';
@@ -44,7 +45,7 @@ function cellMarkup({ period, readings, insulin }: SheetCell, profile: Profile, 
     return markup`<div><span class="${band}">${glucoseAmountText(reading, profile.glucoseUnit, format)}${sign}</span>${time}</div>`;
   });
   const doses = insulin.map(({ name, units, wallTime }) => {
-    const amount = units === null ? '' : t('sheet.units', { shown: format.number(units) });
+    const amount = units === null ? '' : unitsText(units, format);
     return markup`<div><small><bdi>${name}</bdi> <b>${amount}</b></small>${period === 'other' ? timeAt(wallTime) : ''}</div>`;
   });
   return markup`<td class="cell" data-title="${t(`readings.period.${period}`)}">${values}${doses}</td>`;

@@ -30,7 +30,8 @@ th, td { box-sizing: border-box; padding: 1px 5px; text-align: start; }
 .stats tbody th { font-weight: normal; }
 .stats tbody tr:first-child { border-bottom-color: ${outline}; }
 .stats tbody tr:first-child > * { font-weight: bold; }
-.stats tbody th, .sheet .when { white-space: nowrap; }
+.stats th, .stats td { padding-inline: 3px; }
+.stats td, .sheet .when { white-space: nowrap; }
 .stats thead th { vertical-align: bottom; }
 .stats .end { font-weight: bold; }
 .facts { display: flex; flex-wrap: wrap; gap: 0 28px; }
@@ -58,7 +59,7 @@ h1 small { margin-left: 12px; font-size: 1.1rem; font-weight: normal; }
 .figure { flex: 1 0 5em; text-align: right; }
 .sheet tr { flex-wrap: nowrap; }
 .sheet .date { flex: none; }
-.sheet .cell { flex: 0 1 7.5em; min-width: 0; border-left: 1px solid ${divider}; text-align: center; }
+.sheet .cell { flex: 0 1 9.5em; min-width: 0; border-left: 1px solid ${divider}; text-align: center; }
 .sheet .note { flex: 1 1 12em; min-width: 0; border-left: 1px solid ${divider}; }
 .sheet tbody td { padding-block: 3px; }
 .sheet tbody .total { border-top: 1px solid ${ink}; font-weight: bold; }

@@ -1,7 +1,7 @@
 export const entries = {
   add: 'Other',
   addSpoken: 'Other: add a weight, A1c or note',
-  addTitle: 'Weight, A1c or note',
+  addTitle: 'New entry',
   editTitle: 'Edit entry',
   weight: 'Weight {{value}}',
   a1c: 'A1c {{value}}',

@@ -5,9 +5,6 @@ export const sheet = {
   add: 'Add reading: {{period}}, {{date}}',
   crowd: '{{average}}, the average of {{readings}}: {{period}}, {{date}}',
   averageOf: 'avg. of {{shown}}',
-  units: '{{shown}} u',
-  unitsAtLeast: '≥ {{shown}} u',
-  insulinKey: 'Small numbers are units of insulin.',
   averageShort: 'Avg.',
   average: '{{period}}, average {{average}}',
   columns: {

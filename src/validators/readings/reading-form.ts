@@ -1,6 +1,6 @@
-import type { Ticks } from '@/src/domain/medicines/due-choices';
 import * as z from 'zod';
 
+import type { Ticks } from '@/src/domain/medicines/due-choices';
 import { type ChosenTime, type EntryTime, entryTime } from '@/src/domain/readings/entry-time';
 import type { Habit } from '@/src/domain/readings/habit';
 import { PERIODS } from '@/src/domain/readings/periods';
