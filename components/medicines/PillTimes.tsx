@@ -1,14 +1,15 @@
-import { TextField } from '@/components/ui/TextField';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { OpenPageNote } from '@/components/browser/OpenPageNote';
 import { Button } from '@/components/ui/Button';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
 import { timeProblems, type TimeRow } from '@/src/validators/medicines/pill-form';
 import { MAX_LABEL_LENGTH, MAX_PILL_TIMES } from '@/src/validators/records';
 
@@ -60,6 +61,7 @@ export function PillTimes({ times, hasDoses, showsProblems, onChange }: Props): 
           </View>
         </View>
       ))}
+      {times.length > 0 && <OpenPageNote />}
       {times.length === 0 && (
         <Text variant="small" tone="muted">
           {t('pills.timesHint')}

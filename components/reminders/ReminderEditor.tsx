@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OpenPageNote } from '@/components/browser/OpenPageNote';
 import { Card } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/Choices';
 import { DateTimeField } from '@/components/ui/DateTimeField';
@@ -60,6 +61,7 @@ export function ReminderEditor({ profile, reminder }: { profile: Profile; remind
           error={errors.time}
           onChange={(time) => form.set('time', time)}
         />
+        <OpenPageNote />
         <RecurrenceFields form={form} repeats={[...REPEATS, 'once']} />
         {values.repeat === 'once' && (
           <DateTimeField

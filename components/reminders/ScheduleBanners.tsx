@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform, View } from 'react-native';
 
+import { OpenPageNote } from '@/components/browser/OpenPageNote';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useExactAlarms, useNotifier, useScheduleStatus } from '@/hooks/reminders/use-notifier';
@@ -69,6 +70,7 @@ export function ScheduleBanners(): ReactNode {
   const wallNow = useWallNow();
   if (obstacle) return <Banner kind="warning" {...obstacle} />;
   if (!status?.isNeeded) return null;
+  if (IS_BROWSER) return <OpenPageNote />;
 
   const { through, hasMore } = status;
   if (hasMore && through === undefined) return <Banner kind="warning" message={t('reminders.status.crowded')} />;
@@ -80,10 +82,7 @@ export function ScheduleBanners(): ReactNode {
     : t('reminders.status.all');
   return (
     <>
-      <Banner
-        kind={through && through < wallNow + DAY_MS ? 'warning' : 'info'}
-        message={IS_BROWSER ? `${t('reminders.status.browser')} ${reach}` : reach}
-      />
+      <Banner kind={through && through < wallNow + DAY_MS ? 'warning' : 'info'} message={reach} />
       {exactAlarms && <Button kind="quiet" label={t('reminders.status.checkExact')} onPress={exactAlarms.open} />}
     </>
   );

@@ -16,7 +16,7 @@ import { notifierFor } from './device-notifier';
 import { forPerson } from './wording';
 
 /** Doses that were marked taken and wait for their number. A screen asks for each in turn. */
-export const awaitingAmount = createSignal<readonly DueItem[]>([]);
+export const awaitingAmount = createSignal<readonly AnswerableDose[]>([]);
 
 /** Resolves to whether it was stored. */
 async function report(work: () => Promise<Toast | null>): Promise<boolean> {

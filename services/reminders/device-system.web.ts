@@ -2,16 +2,11 @@ import { closeNotification, showNotification, shownNotifications } from '@/servi
 import { takePresses } from '@/services/browser/presses';
 import { t } from '@/src/i18n';
 
-import type { NotificationEvent, NotificationSystem, PlannedNotification, ShownNotification } from './system';
+import { BUTTONS, dueIn, eventKindOf } from './buttons';
+import type { NotificationEvent, NotificationSystem, PlannedNotification } from './system';
 
 // A long timer does not count the time a computer sleeps, so the clock is looked at this often.
 const LONGEST_WAIT_MS = 15_000;
-
-const EVENT_OF_BUTTON: Record<string, NotificationEvent['kind']> = {
-  taken: 'taken',
-  skip: 'skipped',
-  snooze: 'snoozed',
-};
 
 const pending = new Map<string, PlannedNotification>();
 const listeners = new Set<(event: NotificationEvent) => unknown>();
@@ -21,12 +16,13 @@ const emit = (event: NotificationEvent): void => listeners.forEach((listener) =>
 
 async function show({ id, title, body, due }: PlannedNotification): Promise<void> {
   pending.delete(id);
-  const buttons = (due[0].type === 'medicine' ? (['taken', 'skip', 'snooze'] as const) : (['snooze'] as const)).map(
-    (action) => ({ action, title: t(`reminders.button.${action}`) }),
-  );
+  const buttons = (due[0].type === 'medicine' ? BUTTONS : (['snooze'] as const)).map((action) => ({
+    action,
+    title: t(`reminders.button.${action}`),
+  }));
   const onPress = (): void => emit({ kind: 'tapped', id, due });
   // Where the browser refuses, the page still shows the reminder itself.
-  await showNotification({ id, title, body, data: due, buttons }, onPress).catch(() => undefined);
+  await showNotification({ id, title, body, data: { due }, buttons }, onPress).catch(() => undefined);
   emit({ kind: 'arrived', id, due });
 }
 
@@ -51,12 +47,12 @@ export const deviceSystem: NotificationSystem = {
     showDueAndWait();
   },
   disarm: async (id) => void pending.delete(id),
-  shown: async () => (await shownNotifications()).map(({ tag, data }) => ({ id: tag, due: data })),
+  shown: async () => (await shownNotifications()).map(({ tag, data }) => ({ id: tag, due: dueIn(data) })),
   dismiss: closeNotification,
   listen(listener) {
     listeners.add(listener);
-    const stopTaking = takePresses(({ id, button, data }) =>
-      listener({ kind: EVENT_OF_BUTTON[button] ?? 'tapped', id, due: data as ShownNotification['due'] }),
+    const stopTaking = takePresses(({ id, button, data, at }) =>
+      listener({ kind: eventKindOf(button), id, due: dueIn(data), pressedAt: at }),
     );
     return () => {
       listeners.delete(listener);

@@ -16,7 +16,7 @@ import { dueText } from './wording';
 /** What a tapped notification was for, until a screen has opened for it. */
 export const tappedItem = createSignal<DueItem | null>(null);
 
-/** A browser's notification has no buttons. Medicines have theirs on Logs, and need a toast only if nothing showed. */
+/** A browser may show no buttons. Medicines have theirs on Logs, and need a toast only if nothing showed. */
 async function offerInPage(store: Store, id: string, due: DueItem[]): Promise<void> {
   const isMedicine = due[0].type === 'medicine';
   if (isMedicine && (await deviceSystem.shown()).some((shown) => shown.id === id)) return;
@@ -29,8 +29,8 @@ async function offerInPage(store: Store, id: string, due: DueItem[]): Promise<vo
 
 /** Resolves to false when an answer or a snooze could not be stored. */
 export async function handleNotificationEvent(store: Store, event: NotificationEvent): Promise<boolean> {
-  const { kind, id } = event;
-  const due = event.due.flatMap((item) => underCurrentOwner(store, item));
+  const { kind, id, pressedAt } = event;
+  const due = event.due.flatMap((item) => underCurrentOwner(store, { ...item, pressedAt }));
   void notifierFor(store).refill();
   if (due.length === 0) return true;
   if (kind === 'taken' || kind === 'skipped') return answerDue(store, due, kind);

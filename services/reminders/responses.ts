@@ -1,24 +1,16 @@
 // How a press on a phone's notification reaches the app: through a listener, and on Android also through a task.
 
 import * as Notifications from 'expo-notifications';
-import * as z from 'zod';
 
 import { parsedJson } from '@/src/domain/parsed-json';
-import { dueItemSchema } from '@/src/validators/records';
 
+import { dueIn, eventKindOf } from './buttons';
 import type { NotificationEvent, ShownNotification } from './system';
-
-const EVENT_OF_BUTTON: Record<string, NotificationEvent['kind']> = {
-  taken: 'taken',
-  skip: 'skipped',
-  snooze: 'snoozed',
-};
-const dataSchema = z.object({ due: z.array(dueItemSchema) });
 
 /** A task is given the native payload, whose data is still text. */
 export function contentOf({ request: { identifier, content } }: Notifications.Notification): ShownNotification {
   const data = content.data ?? parsedJson((content as { dataString?: string }).dataString ?? '');
-  return { id: identifier, due: dataSchema.safeParse(data).data?.due ?? [] };
+  return { id: identifier, due: dueIn(data) };
 }
 
 let lastPress: { key: string; done: Promise<void> } | undefined;
@@ -28,7 +20,7 @@ export function respond(
   { actionIdentifier, notification }: Notifications.NotificationResponse,
   listener: (event: NotificationEvent) => Promise<boolean>,
 ): Promise<void> {
-  const event = { kind: EVENT_OF_BUTTON[actionIdentifier] ?? 'tapped', ...contentOf(notification) };
+  const event = { kind: eventKindOf(actionIdentifier), ...contentOf(notification) };
   const key = `${event.kind} ${event.id} ${notification.date}`;
   async function deal(): Promise<void> {
     if (!(await listener(event).catch(() => false))) {

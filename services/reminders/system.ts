@@ -26,6 +26,8 @@ export interface RepeatingNotice {
 
 export interface NotificationEvent extends ShownNotification {
   kind: 'arrived' | 'tapped' | 'snoozed' | 'taken' | 'skipped';
+  /** For a press that may have waited, as on a watch that was away from its phone. */
+  pressedAt?: number;
 }
 
 /** What the phone or the browser offers. The rules live in `refill`; an implementation only translates. */

@@ -1,10 +1,10 @@
 import { leavePress } from '../presses';
 
-/** Of several tabs, only the one that holds the storage lock shows the logbook. */
+/** The tab that was last in front, if one has the logbook open and so holds the storage lock. */
 async function logbookWindow(clients: Clients): Promise<WindowClient | undefined> {
   const { held = [] } = await navigator.locks.query();
   const windows = await clients.matchAll({ type: 'window', includeUncontrolled: true });
-  return windows.find(({ id }) => held.some(({ clientId }) => clientId === id));
+  return held.length > 0 ? windows.find(({ frameType }) => frameType === 'top-level') : undefined;
 }
 
 /** The page alone writes to the logbook, so a press is left for it, and it is opened if it has been closed. */

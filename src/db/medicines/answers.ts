@@ -1,9 +1,9 @@
-import { saveChange } from '@/src/db/sync/change';
-import type { Medicine } from '@/src/domain/medicines/medicine';
-import { readingId } from '@/src/domain/readings/reading-id';
 import type { Store } from '@/src/db/store';
+import { saveChange } from '@/src/db/sync/change';
 import type { Edits, Transaction } from '@/src/db/transaction';
 import { doseKey, doseRecord, type DoseStatus, extraDose, type LoggedDose } from '@/src/domain/medicines/doses';
+import type { Medicine } from '@/src/domain/medicines/medicine';
+import { readingId } from '@/src/domain/readings/reading-id';
 import { MAX_LATENESS_MS } from '@/src/domain/reminders/occurrences';
 import { dayOf, MINUTE_MS, wallTimeAt, type Zone } from '@/src/domain/time/wall-clock';
 import type { Dose, DueItem, Reading, Unstamped } from '@/src/validators/records';
@@ -63,8 +63,8 @@ async function takeBack(store: Store, transaction: Transaction, dose: LoggedDose
 export const removeDose = (store: Store, dose: LoggedDose): Promise<DoseWrite[]> =>
   store.write((transaction) => takeBack(store, transaction, dose));
 
-/** `answer` is the one that the person was looking at, if any. */
-export type AnswerableDose = DueItem & { answer?: DoseStatus['answer'] };
+/** `answer` is the one that the person was looking at, if any. `pressedAt` is for an answer that arrives late. */
+export type AnswerableDose = DueItem & { answer?: DoseStatus['answer']; pressedAt?: number };
 
 export const wallMinuteAt = (instant: number, zone: Zone): number =>
   Math.floor(wallTimeAt(instant, zone) / MINUTE_MS) * MINUTE_MS;
@@ -88,14 +88,12 @@ export function answerDoses(
   zone: Zone,
 ): Promise<DoseWrite[]> {
   return store.write(async (transaction) => {
-    const wallNow = wallMinuteAt(store.now(), zone);
-    // Filling in an earlier day says nothing of the time.
-    const isNow = ({ wallTime }: DueItem): boolean =>
-      dayOf(wallTime) >= dayOf(wallNow) || wallNow - wallTime <= MAX_LATENESS_MS;
-    const doses = (await stillOpen(store, due)).map((item) => ({
-      ...doseRecord(item, answer, store.now()),
-      takenWallTime: answer === 'taken' && isNow(item) ? wallNow : null,
-    }));
+    const doses = (await stillOpen(store, due)).map((item) => {
+      const wallNow = wallMinuteAt(Math.min(item.pressedAt ?? Infinity, store.now()), zone);
+      // Filling in an earlier day says nothing of the time.
+      const isNow = dayOf(item.wallTime) >= dayOf(wallNow) || wallNow - item.wallTime <= MAX_LATENESS_MS;
+      return { ...doseRecord(item, answer, store.now()), takenWallTime: answer === 'taken' && isNow ? wallNow : null };
+    });
     return write(store, transaction, doses);
   });
 }

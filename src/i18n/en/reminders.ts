@@ -90,7 +90,6 @@ export const reminders = {
       'Notifications are blocked, so reminders cannot reach you. Allow them in the site settings beside the browser’s address bar.',
     openSettings: 'Open Settings',
     failed: 'Some reminders could not be scheduled and may not reach you.',
-    browser: 'In a browser, reminders fire only while this page stays open.',
     exact: 'Android can delay reminders by an hour or more unless “Alarms & reminders” is allowed for Glucose Log.',
     allowExact: 'Allow exact alarms',
     checkExact: 'Check exact alarms',
