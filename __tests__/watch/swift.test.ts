@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
 
+import { BUTTONS } from '@/services/reminders/buttons';
 import { WATCH_VERSION } from '@/src/validators/watch/watch';
 
 registerDynamicLanguage({ swift });
@@ -49,10 +50,16 @@ function expectToDecode(value, type: string) {
   for (const field of fields) expectToDecode(value[field.name], field.type);
 }
 
-test.each(['Entry', 'Receipt', 'Snapshot'])('the example %s fits its Swift type', (type) => {
+test.each(['Entry', 'Press', 'Receipt', 'Snapshot'])('the example %s fits its Swift type', (type) => {
   expectToDecode(JSON.parse(read(`examples/${type.toLowerCase()}.json`)), type);
 });
 
 test('both sides speak the same version', () => {
   expect(read('Messages.swift')).toContain(`let messageVersion = ${WATCH_VERSION}\n`);
+});
+
+test('the watch passes on every button that a notification has', () => {
+  const labels = /labels = \[(.+)\]/.exec(read('NotificationButtons.swift'))![1];
+  expect([...labels.matchAll(/"(\w+)":/g)].map(([, button]) => button)).toEqual(BUTTONS);
+  expect(read('WatchApp.swift')).toContain('@WKApplicationDelegateAdaptor(NotificationButtons.self)');
 });

@@ -11,6 +11,7 @@ import { format } from '@/services/locale';
 import type { Store } from '@/src/db/store';
 import { oneAtATime } from '@/src/domain/one-at-a-time';
 
+import { storeWatchPress } from './press';
 import { receiveFromWatch } from './receipt';
 import { watchSnapshot } from './snapshot';
 
@@ -40,7 +41,7 @@ export function startWatch(store: Store): void {
   }
 
   async function receive(payload: Record<string, unknown> | null): Promise<void> {
-    const receipt = await receiveFromWatch(store, payload?.json);
+    const receipt = await receiveFromWatch(store, payload?.json, storeWatchPress);
     if (receipt) transferUserInfo({ json: JSON.stringify(receipt) });
   }
 

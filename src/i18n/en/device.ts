@@ -71,6 +71,7 @@ export const device = {
     refused: {
       invalid: 'The phone could not accept this value.',
       future: 'Its time is ahead of the phone’s clock.',
+      needsAmount: 'Open Glucose Log on the phone to enter the amount.',
       noProfile: 'Its profile is no longer on the phone.',
     },
   },

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { PERIODS } from '@/src/domain/readings/periods';
 import { GLUCOSE_UNITS } from '@/src/domain/readings/units';
-import { idSchema, readingSchema } from '@/src/validators/records';
+import { idSchema, instantSchema, readingSchema } from '@/src/validators/records';
 
 export const WATCH_VERSION = 1;
 
@@ -18,3 +18,12 @@ export const watchEntrySchema = watchEnvelopeSchema.extend({
   takenAt: readingSchema.shape.takenAt,
   utcOffsetMinutes: readingSchema.shape.utcOffsetMinutes,
 });
+
+/** A button pressed on the watch, on one of the phone's notifications. `data` is that notification's own, as JSON. */
+export const watchPressSchema = watchEnvelopeSchema.extend({
+  notificationId: z.string(),
+  button: z.string(),
+  data: z.string(),
+  pressedAt: instantSchema,
+});
+export type WatchPress = z.infer<typeof watchPressSchema>;
