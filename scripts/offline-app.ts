@@ -45,7 +45,7 @@ function pageSegmentsIn(folder: string): string[] {
   });
 }
 
-export async function makeOfflineApp(root: string): Promise<void> {
+async function makeOfflineApp(root: string): Promise<void> {
   for (const language of LANGUAGE_TAGS) {
     const manifest = webManifest(language, await LANGUAGES[language].load());
     writeFileSync(join(root, `manifest.${language}.json`), JSON.stringify(manifest));
@@ -70,4 +70,4 @@ export async function makeOfflineApp(root: string): Promise<void> {
   });
 }
 
-if (require.main === module) void makeOfflineApp(process.argv[2]);
+void makeOfflineApp(process.argv[2]);

@@ -1,3 +1,4 @@
+import { execFile } from 'node:child_process';
 import {
   appendFileSync,
   cpSync,
@@ -10,10 +11,10 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 
 import type { Page } from '@playwright/test';
 
-import { makeOfflineApp } from '@/scripts/offline-app';
 import { WEB_ROOT } from '@/scripts/web-build';
 import { buildServer } from '@/server/app';
 import { openDatabase } from '@/server/database';
@@ -54,7 +55,7 @@ async function openSite() {
         appendFileSync(file, `\n;window.build = ${build};`);
         renameSync(file, renamed(file));
       }
-      await makeOfflineApp(root);
+      await promisify(execFile)(process.execPath, ['--import', 'tsx', 'scripts/offline-app.ts', root]);
     },
     async remove() {
       await site.stop();
