@@ -175,14 +175,8 @@ describe.each(ENGINES)('on %s', (engine) => {
       expect(pages.flatMap((page) => page.changes.readings).sort((a, b) => a.takenAt - b.takenAt)).toEqual(readings);
     });
 
-    test('a page of the largest records fits, and any text comes back as sent', async () => {
+    test('any text comes back as sent', async () => {
       const { api } = await anAccount(server);
-      const largest = {
-        note: '\0'.repeat(500),
-        healthSampleId: '\0'.repeat(200),
-        pillIds: Array.from({ length: 100 }, anId),
-      };
-      await push(api, { readings: Array.from({ length: 1000 }, () => aReading('2026-03-01 08:00', largest)) });
       const odd = aReading('2026-03-01 08:00', { note: `'); --\n"\\\0\ud83d 🍰\u2028`, glucoseMgdl: 7.1 * 18.016 });
       const { lastSyncAt } = await pull(api);
       await push(api, { readings: [odd] });

@@ -1,11 +1,13 @@
 import {
   createContext,
   type FocusEventHandler,
+  type KeyboardEvent,
   type ReactNode,
   use,
   useCallback,
   useEffect,
   useEffectEvent,
+  useRef,
   useState,
 } from 'react';
 import { FlatList, type FlatListProps, InteractionManager } from 'react-native';
@@ -57,11 +59,35 @@ function Cell({ cellKey, index, onFocusCapture, children }: CellProps): ReactNod
 }
 
 /**
+ * The browser's own Home and End glide to where the end was, and stop short when rows are measured or loaded on the way.
+ * These jump, and End stays with the end as it moves, until the person does anything else.
+ */
+function useHomeAndEnd(): object {
+  const heldAtEnd = useRef<HTMLElement>(null);
+  const letGo = (): void => void (heldAtEnd.current = null);
+  function toEnd(): void {
+    if (heldAtEnd.current) heldAtEnd.current.scrollTop = heldAtEnd.current.scrollHeight;
+  }
+  function onKeyDown(event: KeyboardEvent<HTMLElement>): void {
+    const { key, currentTarget: list } = event;
+    letGo();
+    if ((key !== 'Home' && key !== 'End') || (event.target as Element).closest('input, textarea, dialog')) return;
+    event.preventDefault();
+    list.focus({ preventScroll: true });
+    if (key === 'Home') list.scrollTop = 0;
+    else heldAtEnd.current = list;
+    toEnd();
+  }
+  return { onKeyDown, onContentSizeChange: toEnd, onWheel: letGo, onPointerDown: letGo, onBlur: letGo };
+}
+
+/**
  * A browser does not tell FlatList when a row has only moved. Its own positions then have gaps, and when the edge of
  * its window falls in one it draws every row there is.
  */
 export function List<Item>({ ListHeaderComponent: header, onEndReached, ...props }: ListProps<Item>): ReactNode {
   const [positions] = useState(() => new RowPositions());
+  const homeAndEnd = useHomeAndEnd();
   return (
     <Owner value={{ positions, lastIndex: props.data.length - 1, onEndReached }}>
       <FlatList
@@ -70,6 +96,7 @@ export function List<Item>({ ListHeaderComponent: header, onEndReached, ...props
         ListHeaderComponent={<Cell cellKey={HEADER_KEY}>{header}</Cell>}
         CellRendererComponent={Cell as FlatListProps<Item>['CellRendererComponent']}
         getItemLayout={(_data, index) => positions.of(props.data, props.keyExtractor, index)}
+        {...homeAndEnd}
         {...props}
       />
     </Owner>
