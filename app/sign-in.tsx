@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { SignInForm } from '@/components/account/SignInForm';
+import { SignInForm } from '@/components/shell/LaterScreens';
 import { FirstSync } from '@/components/sync/FirstSync';
 import { useIsSignedIn } from '@/hooks/account/use-account';
 

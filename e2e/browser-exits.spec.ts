@@ -52,7 +52,8 @@ test('a reload asks only while there is a draft', async ({ page }) => {
   await page.evaluate(() => location.reload());
   await expect.poll(() => questions).toEqual(['beforeunload']);
   await button(page, 'Save').click();
-  await expect(readingRows(page)).toHaveText([/^123/]);
+  await expect(page).toHaveURL('/');
   await page.reload();
+  await expect(readingRows(page)).toHaveText([/^123/]);
   expect(questions).toHaveLength(1);
 });

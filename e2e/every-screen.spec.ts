@@ -17,7 +17,9 @@ for (const path of ['/onboarding', '/nowhere', ...SCREEN_PATHS]) {
 
     const clipped = await page.evaluate(() =>
       [...document.querySelectorAll('[dir=auto], input')]
-        .filter((node) => node.checkVisibility() && (!document.querySelector('dialog') || node.closest('dialog')))
+        .filter(
+          (node) => node.checkVisibility() && (!document.querySelector('[aria-modal]') || node.closest('[aria-modal]')),
+        )
         .filter((node) => node.getBoundingClientRect().right > innerWidth + 1 || node.getBoundingClientRect().left < -1)
         .map((node) => node.textContent),
     );

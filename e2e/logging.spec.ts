@@ -118,6 +118,29 @@ test('a short swipe springs back, a tap closes a swiped row, and neither opens t
   await expect(textbox(page, /^Glucose/)).toHaveValue('112');
 });
 
+test.describe('with a finger', () => {
+  test.use({ hasTouch: true });
+  test('a sideways swipe uncovers the actions, and an upward one scrolls', async ({ page, context }) => {
+    await openWith(page, { profiles: [PROFILE], readings: madeUpReadings({ profileId: PROFILE.id, count: 30 }) });
+    const session = await context.newCDPSession(page);
+    async function drag(x: number, right: number, down: number) {
+      const y = (await readingRows(page).first().boundingBox()).y + 30;
+      for (let step = 0; step <= 10; step += 1) {
+        const touchPoints = [{ x: x + (right * step) / 10, y: y + (down * step) / 10 }];
+        await session.send('Input.dispatchTouchEvent', { type: step ? 'touchMove' : 'touchStart', touchPoints });
+      }
+      await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+      return y;
+    }
+    await drag(260, -180, 0);
+    await expect(button(page, 'Delete')).toBeInViewport({ ratio: 1 });
+    const y = await drag(100, 0, -100);
+    await expect(button(page, 'Delete')).toHaveCount(0);
+    await expect.poll(async () => (await readingRows(page).first().boundingBox()).y).toBeLessThan(y - 60);
+    await expect(page).toHaveURL('/');
+  });
+});
+
 test('scrolling reaches the oldest reading, with rows in reading order for the keyboard', async ({ page }) => {
   const readings = madeUpReadings({ profileId: PROFILE.id, count: 300 });
   readings[0].note = 'The oldest';
@@ -160,7 +183,7 @@ test('a list fills the screen after each jump, in a browser that reports no idle
   }
 });
 
-test('the End and Home keys go on working when the focused row is no longer drawn', async ({ page }) => {
+test('one press of End or Home reaches the oldest or the newest reading', async ({ page }) => {
   const readings = madeUpReadings({ profileId: PROFILE.id, count: 700 });
   readings[0].note = 'The oldest';
   readings.at(-1).note = 'The newest';
@@ -169,11 +192,10 @@ test('the End and Home keys go on working when the focused row is no longer draw
   for (const [key, note] of [
     ['End', 'The oldest'],
     ['Home', 'The newest'],
+    ['End', 'The oldest'],
   ]) {
-    await expect(async () => {
-      await page.keyboard.press(key);
-      await expect(page.getByText(note)).toBeInViewport({ timeout: 500 });
-    }).toPass({ intervals: [50], timeout: 30_000 });
+    await page.keyboard.press(key);
+    await expect(page.getByText(note)).toBeInViewport();
   }
 });
 

@@ -9,7 +9,10 @@ import { currentToast } from '@/services/ui/toasts';
 
 import { anId, aReading, PROFILE, storeWithProfile } from '../support/records';
 
-jest.mock('expo-router', () => ({ useNavigation: () => ({ isFocused: () => true, addListener: () => () => {} }) }));
+jest.mock('expo-router', () => ({
+  useNavigation: () => ({ isFocused: () => true, addListener: () => () => {} }),
+  useNavigationContainerRef: () => null,
+}));
 
 beforeAll(() => onlineManager.setOnline(false));
 beforeEach(() => storeQueries.clear());

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { EntryEditor } from '@/components/entries/EntryEditor';
 import { StoredRecord } from '@/components/logs/StoredRecord';
+import { EntryEditor } from '@/components/shell/LazySheets';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { useEditorParams } from '@/hooks/forms/use-editor-params';
 

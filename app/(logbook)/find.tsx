@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FindView } from '@/components/logs/FindView';
+import { FindView } from '@/components/shell/LaterScreens';
 import { WhoseLogbook } from '@/components/logs/WhoseLogbook';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Screen } from '@/components/ui/Screen';

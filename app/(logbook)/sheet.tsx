@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WhoseLogbook } from '@/components/logs/WhoseLogbook';
-import { SheetView } from '@/components/sheet/SheetView';
+import { SheetView } from '@/components/shell/LaterScreens';
 import { Screen } from '@/components/ui/Screen';
 import { useActiveProfile } from '@/hooks/profiles/use-profiles';
 

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayAgenda } from '@/components/medicines/DayAgenda';
+import { DayAgenda } from '@/components/shell/LaterScreens';
 import { Screen } from '@/components/ui/Screen';
 import { dayFromText } from '@/src/domain/time/wall-clock';
 import { isUsableDate } from '@/src/validators/reminders/recurrence-form';

@@ -17,7 +17,6 @@ interface Props {
   unit: GlucoseUnit;
   band: Band | null;
   error?: string;
-  autoFocus: boolean;
   onChange(value: string): void;
   onSubmit(): void;
   /** Given when the refused number looks like the other unit's. */
@@ -31,7 +30,6 @@ export const GlucoseField = memoControl(function GlucoseField({
   unit,
   band,
   error,
-  autoFocus,
   onChange,
   onSubmit,
   onSwitchUnit,
@@ -44,7 +42,6 @@ export const GlucoseField = memoControl(function GlucoseField({
       <TextField
         ref={ref}
         large
-        autoFocus={autoFocus}
         inputMode="decimal"
         autoComplete="off"
         selectTextOnFocus={WORDS.includes(value)}

@@ -1,42 +1,49 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { StoredRecord } from '@/components/logs/StoredRecord';
 import { Button } from '@/components/ui/Button';
-import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { SaveBar } from '@/components/ui/SaveBar';
-import { Sheet } from '@/components/ui/Sheet';
-import { goBack, useLeaveGuard } from '@/hooks/forms/use-leave-guard';
-import type { ReadingRequest } from '@/hooks/logs/open-editors';
+import { SheetPage } from '@/components/ui/SheetPage';
+import { useIsLocked } from '@/hooks/lock/use-lock';
+import { editorControls, type EditorForm } from '@/hooks/readings/use-editor-forms';
 import { useReadingActions } from '@/hooks/readings/use-reading-actions';
 import { useReadingForm } from '@/hooks/readings/use-reading-form';
 import { useIsTextLarge } from '@/hooks/ui/use-large-text';
-import type { Cell } from '@/src/domain/sheet/cells';
-import type { Profile, Reading } from '@/src/validators/records';
 
 import { GlucoseField } from './GlucoseField';
 import { CurrentCell, LastSavedAndSkip } from './PaperLog';
 import { ReadingFields } from './ReadingFields';
 import { TwinDialog } from './TwinDialog';
 
-function Editor({ profile, reading, cell }: { profile: Profile; reading?: Reading; cell?: Cell }): ReactNode {
+export interface ReadingEditorProps extends Omit<EditorForm, 'key' | 'isDone'> {
+  formKey: string;
+}
+
+/** The form of one opening. It may be drawn ahead, but is never used twice, so nothing of an earlier one can stay. */
+export function ReadingEditor({ formKey, stage, profile, reading, cell }: ReadingEditorProps): ReactNode {
   const { t } = useTranslation();
-  const form = useReadingForm(profile, reading, cell);
-  const guard = useLeaveGuard(form.isDirty);
+  const form = useReadingForm(profile, reading, cell, stage !== 'ahead');
+  useLayoutEffect(() => editorControls.setDirty(formKey, form.isDirty), [formKey, form.isDirty]);
+  const leave = (): void => editorControls.end(formKey);
   const { remove } = useReadingActions(profile);
   const glucoseInput = useRef<TextInput>(null);
+  const isLocked = useIsLocked();
+  const takesFocus = stage === 'shown' && !isLocked && !reading;
+  useEffect(() => {
+    if (takesFocus) glucoseInput.current?.focus();
+  }, [takesFocus]);
   const isTextLarge = useIsTextLarge();
   const hasContinued = form.lastSaved !== null;
   const isFillingSheet = cell !== undefined || hasContinued;
   const canContinue = form.cell !== undefined && form.nextCell !== null;
 
-  const save = (): void => void form.submit().then((isSaved) => isSaved && guard.leave());
-  const finish = (): void => (hasContinued && !form.isDirty ? guard.leave() : save());
+  const save = (): void => void form.submit().then((isSaved) => isSaved && leave());
+  const finish = (): void => (hasContinued && !form.isDirty ? leave() : save());
   async function saveAndContinue(): Promise<void> {
     const outcome = await form.submitAndContinue();
-    if (outcome === 'ended') guard.leave();
+    if (outcome === 'ended') leave();
     if (outcome === 'continued') glucoseInput.current?.focus();
   }
   function moveTo(to: Cell): void {
@@ -53,10 +60,11 @@ function Editor({ profile, reading, cell }: { profile: Profile; reading?: Readin
 
   const { glucose, ...otherValues } = form.values;
   return (
-    <Sheet
+    <SheetPage
+      isShown={stage === 'shown'}
       title={t(reading ? 'readings.editor.editTitle' : 'readings.editor.addTitle')}
       subtitle={t('readings.editor.forProfile', { name: profile.name })}
-      onClose={goBack}
+      onClose={() => editorControls.close(formKey)}
       scrollsToTopOn={form.lastSaved}
       footer={
         <SaveBar form={form} label={labels[main]} onPress={() => run(main)}>
@@ -72,7 +80,6 @@ function Editor({ profile, reading, cell }: { profile: Profile; reading?: Readin
         unit={form.profile.glucoseUnit}
         band={form.band}
         error={form.errors.glucose}
-        autoFocus={!reading}
         onChange={(text) => form.set('glucose', text)}
         onSubmit={() => run(main)}
         onSwitchUnit={form.switchUnit}
@@ -93,22 +100,12 @@ function Editor({ profile, reading, cell }: { profile: Profile; reading?: Readin
           glyph={Trash}
           label={t('common.delete')}
           onPress={() => {
-            guard.leave();
+            leave();
             remove(reading);
           }}
         />
       )}
-      {form.twinQuestion && <TwinDialog {...form.twinQuestion} unit={form.profile.glucoseUnit} />}
-      <DiscardDialog guard={guard} />
-    </Sheet>
-  );
-}
-
-export function ReadingEditor({ profile, id, cell }: ReadingRequest): ReactNode {
-  if (!id) return <Editor key={JSON.stringify([profile.id, cell])} profile={profile} cell={cell} />;
-  return (
-    <StoredRecord key={id} kind="readings" profileId={profile.id} id={id}>
-      {(reading) => <Editor profile={profile} reading={reading} />}
-    </StoredRecord>
+      {stage === 'shown' && form.twinQuestion && <TwinDialog {...form.twinQuestion} unit={form.profile.glucoseUnit} />}
+    </SheetPage>
   );
 }

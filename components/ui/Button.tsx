@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { ActivityIndicator } from 'react-native';
 
 import { useHaptics } from '@/hooks/ui/use-haptics';
 import { useTapShield } from '@/hooks/ui/use-tap-shield';
@@ -8,6 +7,7 @@ import { usePalette } from '@/hooks/ui/use-theme';
 
 import { type Glyph, Icon } from './Icon';
 import { memoControl } from './memo-control';
+import { PressSpring } from './PressSpring';
 import { Text } from './Text';
 
 const KINDS = {
@@ -16,8 +16,6 @@ const KINDS = {
   danger: { box: 'border-low bg-transparent', tone: 'low' },
   quiet: { box: 'border-transparent bg-transparent', tone: 'secondary' },
 } as const;
-
-const SPRING = { duration: 220, dampingRatio: 0.6 };
 
 interface Props {
   label: string;
@@ -45,34 +43,29 @@ export const Button = memoControl(function Button({
   const haptics = useHaptics();
   const shield = useTapShield();
   const palette = usePalette();
-  const scale = useSharedValue(1);
-  const pressed = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const { box, tone } = KINDS[kind];
   return (
-    <Animated.View style={[pressed, { maxWidth: '100%', flexGrow: grow ? 1 : 0 }]}>
-      <Pressable
-        role="button"
-        aria-label={spokenLabel}
-        aria-busy={busy}
-        disabled={disabled || busy}
-        onPressIn={() => scale.set(withSpring(0.97, SPRING))}
-        onPressOut={() => scale.set(withSpring(1, SPRING))}
-        onPress={() => {
-          haptics.press();
-          shield.raise();
-          onPress();
-        }}
-        className={`min-h-12 flex-row items-center justify-center gap-2 rounded-2xl border-2 px-4 py-2 ${box} ${disabled ? 'opacity-40' : ''}`}
-      >
-        {busy ? (
-          <ActivityIndicator aria-hidden color={palette[tone]} />
-        ) : (
-          glyph && <Icon glyph={glyph} tone={tone} size={20} />
-        )}
-        <Text variant="button" tone={tone} className="shrink text-center">
-          {label}
-        </Text>
-      </Pressable>
-    </Animated.View>
+    <PressSpring
+      grow={grow}
+      role="button"
+      aria-label={spokenLabel}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => {
+        haptics.press();
+        shield.raise();
+        onPress();
+      }}
+      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-2xl border-2 px-4 py-2 ${box} ${disabled ? 'opacity-40' : ''}`}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={palette[tone]} />
+      ) : (
+        glyph && <Icon glyph={glyph} tone={tone} size={20} />
+      )}
+      <Text variant="button" tone={tone} className="shrink text-center">
+        {label}
+      </Text>
+    </PressSpring>
   );
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Form } from '@/hooks/forms/use-form';
+import { useIsSlow } from '@/hooks/ui/use-is-slow';
 
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -21,6 +22,7 @@ interface Props<Values> {
 /** The Save button with whatever stopped it. The field at fault may be scrolled out of view, so the bar says so too. */
 export function SaveBar<Values>({ form, label, onSaved, onPress, children }: Props<Values>): ReactNode {
   const { t } = useTranslation();
+  const isSlow = useIsSlow(form.isSaving);
   return (
     <>
       {form.failure !== null && <Banner kind="error" message={form.failure} />}
@@ -34,7 +36,7 @@ export function SaveBar<Values>({ form, label, onSaved, onPress, children }: Pro
         <Button
           grow
           label={label ?? t('common.save')}
-          busy={form.isSaving}
+          busy={isSlow}
           onPress={onPress ?? (() => void form.submit().then((isSaved) => isSaved && onSaved?.()))}
         />
       </View>

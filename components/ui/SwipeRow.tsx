@@ -4,7 +4,7 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 
 let openRow: SwipeableMethods | null = null;
 
-interface Props {
+export interface SwipeRowProps {
   actionsWidth: number;
   renderActions(close: () => void): ReactNode;
   /** `isOpen` holds from the start of a swipe until the row is back. */
@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** Slides left to uncover its actions, and closes whichever row was open before. */
-export function SwipeRow({ actionsWidth, renderActions, children }: Props): ReactNode {
+export function SwipeRow({ actionsWidth, renderActions, children }: SwipeRowProps): ReactNode {
   const row = useRef<SwipeableMethods>(null);
   const [isOpen, setIsOpen] = useState(false);
   const onStart = useCallback(() => {

@@ -83,6 +83,8 @@ export async function addReading(page: Page, value: string, period?: string) {
   if (period) await radio(page, period).click();
   await button(page, 'Save').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
+  // The browser's history steps back a moment later, which would call off a reload.
+  await expect(page).not.toHaveURL(/\/reading/);
 }
 
 /** Goes from a tab through More: `openMore(page, 'Settings', 'Import CSV')`. */

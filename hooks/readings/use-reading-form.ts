@@ -90,7 +90,7 @@ function draftOf(reading: Reading, { glucoseUnit, weightSystem }: Profile): Read
 const inCell = ({ day, period }: Cell): ReadingDraft => ({ ...EMPTY, sheetDay: day, period });
 
 /** Edits `existing`, or adds a reading, for a cell of the sheet if one is given. */
-export function useReadingForm(current: Profile, existing?: Reading, firstCell?: Cell): ReadingForm {
+export function useReadingForm(current: Profile, existing?: Reading, firstCell?: Cell, isOpen = true): ReadingForm {
   const store = useStore();
   const toast = useToast();
   const retestOffer = useRetestOffer();
@@ -100,7 +100,7 @@ export function useReadingForm(current: Profile, existing?: Reading, firstCell?:
     initial: existing ? draftOf(existing, current) : firstCell ? inCell(firstCell) : EMPTY,
   }));
   const [profile, setProfile] = useState(opened);
-  const habit = useHabit(profile.id, !reading);
+  const habit = useHabit(profile.id, isOpen && !reading);
   const minute = useCurrentMinute();
   const twins = useTwinQuestion(profile);
   const [lastSaved, setLastSaved] = useState<string | null>(null);

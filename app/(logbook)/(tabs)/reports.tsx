@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
-import { ReportsView } from '@/components/reports/ReportsView';
+import { ReportsView } from '@/components/shell/LaterScreens';
 import { FetchingNotice } from '@/components/sync/FetchingNotice';
 import { Screen } from '@/components/ui/Screen';
 import { useActiveProfile } from '@/hooks/profiles/use-profiles';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { PillEditor } from '@/components/medicines/PillEditor';
+import { PillEditor } from '@/components/shell/LaterScreens';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { useEditorParams } from '@/hooks/forms/use-editor-params';
 import { useStoredPill } from '@/hooks/medicines/use-pills';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PillHistory } from '@/components/medicines/PillHistory';
+import { PillHistory } from '@/components/shell/LaterScreens';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Screen } from '@/components/ui/Screen';
 import { useEditorParams } from '@/hooks/forms/use-editor-params';

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PillList } from '@/components/medicines/PillList';
+import { PillList } from '@/components/shell/LaterScreens';
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
 import { ReminderWarning } from '@/components/reminders/ScheduleBanners';
 import { Button } from '@/components/ui/Button';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ProfileEditor } from '@/components/profiles/ProfileEditor';
+import { ProfileEditor } from '@/components/shell/LaterScreens';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { useKeptForDraft } from '@/hooks/forms/use-drafts';
 import { useEditorParams } from '@/hooks/forms/use-editor-params';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ReminderEditor } from '@/components/reminders/ReminderEditor';
+import { ReminderEditor } from '@/components/shell/LaterScreens';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { useEditorParams } from '@/hooks/forms/use-editor-params';
 import { useStoredReminder } from '@/hooks/reminders/use-reminders';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
-import { ReminderList } from '@/components/reminders/ReminderList';
+import { ReminderList } from '@/components/shell/LaterScreens';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useActiveProfile } from '@/hooks/profiles/use-profiles';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ExportScreen } from '@/components/csv/ExportScreen';
+import { ExportScreen } from '@/components/shell/LaterScreens';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { useEditorParams } from '@/hooks/forms/use-editor-params';
 

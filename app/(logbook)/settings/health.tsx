@@ -2,7 +2,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HealthSettings } from '@/components/health/HealthSettings';
+import { HealthSettings } from '@/components/shell/LaterScreens';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useHealthStore } from '@/hooks/health/use-health';

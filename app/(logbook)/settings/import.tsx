@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ImportScreen } from '@/components/csv/ImportScreen';
+import { ImportScreen } from '@/components/shell/LaterScreens';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { useEditorParams } from '@/hooks/forms/use-editor-params';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SignedOutNotice } from '@/components/account/SignedOutNotice';
-import { LinkList } from '@/components/reports/LinkList';
+import { LinkList } from '@/components/shell/LaterScreens';
 import { Screen } from '@/components/ui/Screen';
 import { useIsSignedIn } from '@/hooks/account/use-account';
 

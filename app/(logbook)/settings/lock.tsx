@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LockSettings } from '@/components/lock/LockSettings';
+import { LockSettings } from '@/components/shell/LaterScreens';
 import { Screen } from '@/components/ui/Screen';
 
 export default function LockRoute(): ReactNode {

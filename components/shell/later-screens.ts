@@ -1,0 +1,21 @@
+// One module for all, because Expo moves whatever two lazy modules share back into the launch.
+export { PasswordScreen } from '@/components/account/PasswordScreen';
+export { SignInForm } from '@/components/account/SignInForm';
+export { BackupScreen } from '@/components/backup/BackupScreen';
+export { ExportScreen } from '@/components/csv/ExportScreen';
+export { ImportScreen } from '@/components/csv/ImportScreen';
+export { HealthSettings } from '@/components/health/HealthSettings';
+export { LockSettings } from '@/components/lock/LockSettings';
+export { FindView } from '@/components/logs/FindView';
+export { DayAgenda } from '@/components/medicines/DayAgenda';
+export { PillEditor } from '@/components/medicines/PillEditor';
+export { PillHistory } from '@/components/medicines/PillHistory';
+export { PillList } from '@/components/medicines/PillList';
+export { ProfileEditor } from '@/components/profiles/ProfileEditor';
+export { TargetEditor } from '@/components/profiles/TargetEditor';
+export { ReminderEditor } from '@/components/reminders/ReminderEditor';
+export { ReminderList } from '@/components/reminders/ReminderList';
+export { LinkList } from '@/components/reports/LinkList';
+export { ReportsView } from '@/components/reports/ReportsView';
+export { SheetView } from '@/components/sheet/SheetView';
+export { SyncScreen } from '@/components/sync/SyncScreen';

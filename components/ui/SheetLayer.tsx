@@ -1,0 +1,28 @@
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import type { ModalLayerProps } from './ModalLayer';
+
+export interface SheetLayerProps extends ModalLayerProps {
+  isShown: boolean;
+  /** It is out of sight already, but holds touches and the focus until its route has gone. */
+  isLeaving?: boolean;
+}
+
+/** Hidden, it keeps its size, so that the sheet stays measured. Back goes to the sheet's route, not here. */
+export function SheetLayer({ isShown, isLeaving, children }: SheetLayerProps): ReactNode {
+  useEffect(() => (isShown ? Keyboard.dismiss : undefined), [isShown]);
+  return (
+    <View
+      testID="sheet-layer"
+      collapsable={false}
+      aria-hidden={!isShown}
+      aria-modal={isShown}
+      pointerEvents={isShown ? 'auto' : 'none'}
+      className="absolute inset-0"
+      style={{ opacity: isShown && !isLeaving ? 1 : 0 }}
+    >
+      {children}
+    </View>
+  );
+}
