@@ -69,10 +69,11 @@ export function eachOnce(doses: readonly LoggedDose[]): LoggedDose[] {
   for (const dose of [...doses].sort(outranking)) {
     const key = dose.dueWallTime === null ? dose.id : doseKey({ sourceId: dose.pillId, wallTime: dose.dueWallTime });
     const first = kept.get(key);
-    kept.set(
-      key,
-      first ? { ...first, readingId: first.readingId ?? dose.readingId, twins: [...(first.twins ?? []), dose] } : dose,
-    );
+    if (!first) kept.set(key, dose);
+    else {
+      const isAlike = first.name === dose.name && first.dose === dose.dose;
+      kept.set(key, { ...first, readingId: first.readingId ?? (isAlike ? dose.readingId : null), twins: [...(first.twins ?? []), dose] });
+    }
   }
   return [...kept.values()].sort((a, b) => a.wallTime - b.wallTime || a.name.localeCompare(b.name));
 }
@@ -117,6 +118,7 @@ function answersByTime(medicine: Medicine, answers: readonly LoggedDose[]): Map<
       (a, b) => Math.abs(a - time) - Math.abs(b - time),
     );
     if (nearest === undefined || byTime.has(nearest)) continue;
+    if (dose.answer === 'skipped' && dayOf(nearest) !== dayOf(time)) continue;
     byTime.delete(time);
     byTime.set(nearest, dose);
   }
