@@ -1,4 +1,4 @@
-/** A release's records of one kind, less what the upgrade of medicines moves. medicines-upgrade.test.ts follows that. */
+/** A release's records of one kind, less what the upgrade of medicines moves. medicines/upgrade.test.ts follows that. */
 export const keptByUpgrade = (kind: string, records) =>
   records
     .filter(({ pillId, deleted }) => kind !== 'reminders' || deleted || !pillId)

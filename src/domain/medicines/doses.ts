@@ -72,7 +72,11 @@ export function eachOnce(doses: readonly LoggedDose[]): LoggedDose[] {
     if (!first) kept.set(key, dose);
     else {
       const isAlike = first.name === dose.name && first.dose === dose.dose;
-      kept.set(key, { ...first, readingId: first.readingId ?? (isAlike ? dose.readingId : null), twins: [...(first.twins ?? []), dose] });
+      kept.set(key, {
+        ...first,
+        readingId: first.readingId ?? (isAlike ? dose.readingId : null),
+        twins: [...(first.twins ?? []), dose],
+      });
     }
   }
   return [...kept.values()].sort((a, b) => a.wallTime - b.wallTime || a.name.localeCompare(b.name));
@@ -112,7 +116,7 @@ function answersByTime(medicine: Medicine, answers: readonly LoggedDose[]): Map<
   const periods = duePeriods(medicine);
   const byTime = new Map(answers.map((dose) => [dose.dueWallTime as number, dose]));
   for (const [time, dose] of [...byTime]) {
-    if (dueTimes(periods, { after: time - 1, until: time }).length > 0) continue;
+    if (dose.isOffSchedule || dueTimes(periods, { after: time - 1, until: time }).length > 0) continue;
     const reach = halfGap(medicine, time);
     const [nearest] = dueTimes(periods, { after: time - reach, until: time + reach - 1 }).sort(
       (a, b) => Math.abs(a - time) - Math.abs(b - time),

@@ -49,7 +49,17 @@ export const doseKind: KindRules<Dose> = {
   }),
   merging: {
     together: [['answer', 'name', 'dose']],
-    quiet: ['pillId', 'dueWallTime', 'answeredAt', 'takenWallTime', 'readingId', 'period', 'source', 'imported'],
+    quiet: [
+      'pillId',
+      'dueWallTime',
+      'isOffSchedule',
+      'answeredAt',
+      'takenWallTime',
+      'readingId',
+      'period',
+      'source',
+      'imported',
+    ],
     // Taken outranks a skip, what is known outranks what is not, and an answer of its own outlasts a reading's tick.
     rank: ({ answer, takenWallTime, amount, readingId, source }) =>
       Number(answer === 'taken' || source === 'manual' || (takenWallTime ?? amount ?? readingId ?? null) !== null),
@@ -75,6 +85,7 @@ export const doseKind: KindRules<Dose> = {
       automatic: AS_IS,
       period: AS_IS,
       imported: AS_IS,
+      isOffSchedule: AS_IS,
     },
   },
 };

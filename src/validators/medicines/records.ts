@@ -80,6 +80,8 @@ export const doseSchema = z.object({
   amount: z.number().positive().max(MAX_AMOUNT).nullable().default(null),
   /** The due time that it answers. Null for an extra dose. */
   dueWallTime: instantSchema.nullable(),
+  /** Release 0.3.0 listed it beside the doses that were due, so it counts for none of them. */
+  isOffSchedule: z.literal(true).optional(),
   answer: z.enum(DOSE_ANSWERS),
   answeredAt: instantSchema,
   /** Null for a skip, and for a dose that was filled in later without its time. */

@@ -50,12 +50,17 @@ function scheduleChanges(pill: OldPill, periods: readonly SchedulePeriod[]): Nam
     const { after, startedAt } = period;
     if (pill.deleted && isCurrent(period)) return changes.push(['end', after, { of: 'end' }]);
     const day = dayOf(after);
-    const times = dosesOn(day, periods).map(({ wallTime }) => minuteToText(minuteOfDay(wallTime)));
+    const due = dosesOn(day, periods).map(({ wallTime }) => wallTime);
+    const times = due.map((wallTime) => minuteToText(minuteOfDay(wallTime)));
     const thatDay = { of: 'schedule' as const, ...DAILY, times: times.sort().slice(0, MAX_PILL_TIMES), firstDue: null };
     changes.push([`day/${startedAt}`, eveOf(day, 2 * index + 1), thatDay]);
     changes.push([`schedule/${startedAt}`, eveOf(day + 1, 2 * index), scheduleIn(period)]);
-    if (isActive(period) !== isActive(periods[index]))
-      changes.push([`pause/${startedAt}`, after, { of: 'pause', active: isActive(period) }]);
+    if (isActive(period) === isActive(periods[index])) return;
+    // A dose that was moved to a time within the pause was due at once.
+    const from = isActive(period)
+      ? Math.min(after, ...due.filter((time) => time > periods[index].after + 1).map((time) => time - 1))
+      : after;
+    changes.push([`pause/${startedAt}`, from, { of: 'pause', active: isActive(period) }]);
   });
   return changes;
 }

@@ -12,7 +12,7 @@ const TICK_REACH_MS = 2 * HOUR_MS;
 /** A dose as release 0.3.0 listed it. */
 interface Listed {
   shownAt: number;
-  dueAt: number;
+  answers: Pick<Dose, 'dueWallTime' | 'isOffSchedule'>;
   answer?: OldRecord<'doses'>;
 }
 
@@ -27,9 +27,16 @@ function listedOn(day: number, periods: readonly SchedulePeriod[], answers: read
   const due = dosesOn(day, periods).map(({ wallTime, otherTimes }) => {
     const [answer] = [wallTime, ...otherTimes].flatMap((time) => answers.filter((each) => each.dueWallTime === time));
     unused.delete(answer);
-    return { shownAt: answer?.dueWallTime ?? wallTime, dueAt: wallTime, answer };
+    return { shownAt: answer?.dueWallTime ?? wallTime, answers: { dueWallTime: wallTime }, answer };
   });
-  return [...due, ...[...unused].map((answer) => ({ shownAt: answer.dueWallTime, dueAt: answer.dueWallTime, answer }))];
+  return [
+    ...due,
+    ...[...unused].map((answer) => ({
+      shownAt: answer.dueWallTime,
+      answers: { dueWallTime: answer.dueWallTime, isOffSchedule: true as const },
+      answer,
+    })),
+  ];
 }
 
 /** The nearest within two hours, or earlier that day. */
@@ -58,7 +65,7 @@ export function dosesFrom(
   const answered = answers.map((answer) => ({
     ...asDose(answer),
     ...correctedLabel(answer, answer.answeredAt, pill),
-    dueWallTime: on(dayOf(answer.dueWallTime)).find((each) => each.answer === answer)!.dueAt,
+    ...on(dayOf(answer.dueWallTime)).find((each) => each.answer === answer)!.answers,
   }));
   const ticks = readings.flatMap((reading): Dose[] => {
     const { id: readingId, profileId, updatedAt, takenAt } = reading;
@@ -71,7 +78,7 @@ export function dosesFrom(
     const own = reading.pillLabels?.find(({ pillId }) => pillId === pill.id);
     const label = own ? correctedLabel(own, takenAt, pill) : oldLabelAt(pill, takenAt);
     const id = derivedDoseId(takenWallTime, `${readingId}/${pill.id}`);
-    const when = { dueWallTime: due?.dueAt ?? null, takenWallTime, answeredAt: takenAt };
+    const when = { ...due?.answers, takenWallTime, answeredAt: takenAt };
     return [
       {
         ...DOSE_DEFAULTS,
