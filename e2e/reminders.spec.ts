@@ -113,6 +113,36 @@ test('the retest offer starts with 15 minutes after a low, and otherwise with th
   await expect(offered).toHaveText(['Remind me in 1 hour', '15 minutes', '2 hours']);
 });
 
+test('a retest follows a corrected value, and its offer can be turned off', async ({ page }) => {
+  await watchNotifications(page);
+  await openWith(page, { profiles: [PROFILE] });
+  async function correct(from: string, to: string) {
+    await button(page, new RegExp(`^${from} mg/dL`)).click();
+    await textbox(page, /^Glucose/).fill(to);
+    await button(page, 'Save').click();
+  }
+  await addReading(page, '160', 'After breakfast');
+  await correct('160', '60');
+  await button(page, 'Remind me in 15 minutes').click();
+  await correct('60', '106');
+  await openMore(page, 'Reminders');
+  await expect(page.getByText('No reminders yet')).toBeVisible();
+  await page.getByRole('switch', { name: 'Offer a retest' }).click();
+  await backToTab(page, 'Logs');
+  await addReading(page, '55', 'After lunch');
+  await expect(page.getByRole('status').filter({ hasText: '55 mg/dL' })).not.toContainText('Remind me');
+});
+
+test('a reminder of the type Medicine is a pill', async ({ page }) => {
+  await openWith(page, { profiles: [PROFILE] }, '/reminders/edit');
+  await radio(page, 'Medicine').click();
+  await textbox(page, 'Title').fill('Eye drops');
+  await button(page, 'Save').click();
+  await backToTab(page, 'Logs');
+  await openMore(page, 'Pills');
+  await expect(button(page, /^Eye drops, 8:00.AM, Every day/)).toBeVisible();
+});
+
 test('a retest that was edited into a daily reminder outlasts the next retest', async ({ page }) => {
   await watchNotifications(page);
   await openWith(page, { profiles: [PROFILE] });

@@ -1,5 +1,6 @@
 import { registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import { isSignedIn } from '@/services/account/session';
 import { turnOn } from '@/services/health/access';
@@ -8,8 +9,8 @@ import { CopyKeeper } from '@/services/phone-copy/keeper';
 import '@/services/reminders/background-refill';
 import { openStore } from '@/services/storage/open-store';
 import { syncQuietly } from '@/services/sync/runner';
-import { answerDoses } from '@/src/db/medicines/doses';
-import { savePill } from '@/src/db/reminders/reminders';
+import { answerDoses } from '@/src/db/medicines/answers';
+import { addPill } from '@/src/db/medicines/pills';
 import { runtimeZone } from '@/src/domain/time/wall-clock';
 
 import { newStore } from '../support/devices';
@@ -29,13 +30,14 @@ jest.mock('expo-task-manager', () => ({
 jest.mock('@/services/account/session', () => ({ isSignedIn: jest.fn() }));
 jest.mock('@/services/sync/runner', () => ({ syncQuietly: jest.fn() }));
 
-const [[name, runTask]] = defineTask.mock.calls;
+const [[name, runTask], [answerTask, runAnswerTask]] = defineTask.mock.calls;
+const registeredForButtons = phone.taskName;
 
 beforeAll(async () => {
   jest.useFakeTimers({ now: new Date(2026, 2, 1, 6), doNotFake: ['nextTick', 'queueMicrotask'] });
   const store = await openStore();
   await store.save({ profiles: [PROFILE] });
-  await savePill(store, { pill: aPill({ times: ['08:00'] }) }, runtimeZone);
+  await addPill(store, aPill({ times: ['08:00'] }), runtimeZone);
 });
 beforeEach(() => phone.reset());
 
@@ -54,6 +56,38 @@ test('the task syncs only when signed in, and withdraws a dose that was answered
   await runTask();
   expect([phone.pending.has(id), phone.pending.size]).toEqual([false, 60]);
 });
+
+test.each([
+  ['taken', ['taken'], 0],
+  ['skip', ['skipped'], 0],
+  ['snooze', [], 1],
+])(
+  'on Android, %s works with the app closed, once however it is reported, and refills',
+  async (button, answers, snoozes) => {
+    expect(registeredForButtons).toBe(Platform.OS === 'android' ? answerTask : undefined);
+    isSignedIn.mockReturnValue(false);
+    await runTask();
+    const { at, request } = [...phone.pending.values()].find(
+      ({ request: { identifier } }) => !identifier.includes('snooze'),
+    );
+    jest.setSystemTime(at);
+    phone.deliver();
+    // As NotificationSerializer.java gives it to a task.
+    const { data, ...content } = request.content;
+    const notification = {
+      date: at,
+      request: { ...request, content: { ...content, dataString: JSON.stringify(data) } },
+    };
+    await Promise.all([1, 2].map(() => runAnswerTask({ data: { actionIdentifier: button, notification } })));
+
+    const doses = await (await openStore()).doses.live(PROFILE.id);
+    expect(doses.filter(({ dueWallTime }) => dueWallTime === data.due[0].wallTime).map(({ answer }) => answer)).toEqual(
+      answers,
+    );
+    expect([...phone.pending.keys()].filter((id) => id.includes('snooze'))).toHaveLength(snoozes);
+    expect([phone.pending.size, phone.presented.size]).toEqual([60, 0]);
+  },
+);
 
 test('a reading that the task syncs is in the health store and the copy for a new phone before it ends', async () => {
   await turnOn(await openStore(), await openHealthStore(), PROFILE.id, 'write');

@@ -14,7 +14,9 @@ test('a reminder that is due while the app is still starting is shown', async ()
   expect(phone.shown).toHaveLength(1);
 });
 
-test('a press that comes just after the app has asked for the last one is heard', () => {
+test('a press that comes just after the app has asked for the last one is heard', async () => {
+  await deviceSystem.arm({ id: 'dose', at: Date.now() + 60_000, title: 'Metformin', body: '', due });
+  phone.deliver(Infinity);
   const listener = jest.fn(async () => true);
   phone.afterLastResponseRead = () => phone.respond('dose', 'taken');
   deviceSystem.listen(listener)();

@@ -7,7 +7,7 @@ import { madeUpProfile } from '@/scripts/made-up-readings';
 import { deviceSystem } from '@/services/reminders/device-system';
 import { openStore } from '@/services/storage/open-store';
 import { currentToast } from '@/services/ui/toasts';
-import { HOUR_MS } from '@/src/domain/time/wall-clock';
+import { HOUR_MS, runtimeZone, wallTimeAt } from '@/src/domain/time/wall-clock';
 
 import { phone } from '../support/fake-notifications';
 import { openApp } from '../support/phone-app';
@@ -19,6 +19,15 @@ const returnToApp = () =>
   act(async () =>
     AppState.addEventListener.mock.calls.forEach(([name, listener]) => name === 'change' && listener('active')),
   );
+
+/** Shows a notification, and presses it or one of its buttons while the app is closed. */
+async function pressOn({ id: sourceId, profileId, type, title: name, dose = '', varies = false }, button?: string) {
+  const wallTime = Math.floor(wallTimeAt(Date.now(), runtimeZone) / HOUR_MS) * HOUR_MS;
+  const due = [{ sourceId, profileId, name, dose, wallTime, type, ...(varies && { asksAmount: true }) }];
+  await deviceSystem.arm({ id: sourceId, at: Date.now() + HOUR_MS, title: name, body: '', due });
+  phone.deliver(Infinity);
+  phone.respond(sourceId, button);
+}
 
 jest.spyOn(Platform, 'Version', 'get').mockReturnValue(Platform.OS === 'android' ? 34 : '18.0');
 beforeEach(() => {
@@ -42,6 +51,10 @@ test('permission is asked at the first reminder; a refusal shows the banner, whi
   await waitFor(() => expect(phone.pending.size).toBe(60));
   if (Platform.OS === 'android') {
     await press('Allow exact alarms');
+    await act(async () => undefined);
+    // That was a refusal, so the warning stays.
+    startActivityAsync.mockResolvedValueOnce({ resultCode: -1 });
+    await press('Allow exact alarms');
     expect(startActivityAsync).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM', expect.anything());
   }
   expect(await screen.findByText(/^Scheduled through/)).toBeTruthy();
@@ -55,7 +68,7 @@ test('a failure to schedule shows on Logs', async () => {
 
 test('a measure reminder that launches the app opens the editor for its person', async () => {
   const reminder = aReminder({ profileId: RELATIVE.id });
-  phone.respond(`${reminder.id}@1`);
+  await pressOn(reminder);
   await openApp({ profiles: [RELATIVE], reminders: [reminder] });
   expect(await screen.findByText('For Ana')).toBeTruthy();
   expect(phone.lastResponse).toBeNull();
@@ -69,17 +82,22 @@ test('a switched-off Android channel shows the banner on Pills', async () => {
   expect(screen.queryAllByText(/switched off or set to silent/).length > 0).toBe(Platform.OS === 'android');
 });
 
-/** Shows the notification of a dose, and presses one of its buttons while the app is closed. */
-async function pressWhileClosed(button: string) {
-  const { id: sourceId, profileId, name, dose } = aPill();
-  const wallTime = Math.floor(Date.now() / HOUR_MS) * HOUR_MS;
-  const due = [{ sourceId, profileId, name, dose, wallTime, type: 'medicine' }];
-  await deviceSystem.arm({ id: 'dose', at: Date.now() + HOUR_MS, title: name, body: '', due });
-  phone.deliver(Infinity);
-  phone.respond('dose', button);
+async function pressWhileClosed(button: string, fields = {}) {
+  const pill = aPill(fields);
   const store = await openStore();
-  return async () => (await store.doses.live(profileId)).filter((each) => each.sourceId === sourceId);
+  await store.save({ pills: [pill] });
+  await pressOn({ ...pill, type: 'medicine', title: pill.name }, button);
+  return async () => (await store.doses.live(pill.profileId)).filter(({ pillId }) => pillId === pill.id);
 }
+
+test('Taken on an amount that varies asks for the number', async () => {
+  const stored = await pressWhileClosed('taken', { name: 'Humalog', dose: '', varies: true, isInsulin: true });
+  await openApp({});
+  fireEvent.changeText(await screen.findByLabelText('Amount, units'), '6,5');
+  expect(await stored()).toEqual([]);
+  await press('Save');
+  await waitFor(async () => expect(await stored()).toMatchObject([{ answer: 'taken', amount: 6.5 }]));
+});
 
 test('Skip that launches the app records the dose, with Undo', async () => {
   const stored = await pressWhileClosed('skip');
@@ -104,7 +122,7 @@ test('Taken that cannot be stored is shown, keeps its notification, and can be t
 
 test('the Snooze button that launches the app sets a snooze', async () => {
   const reminder = aReminder();
-  phone.respond(`${reminder.id}@1`, 'snooze');
+  await pressOn(reminder, 'snooze');
   await openApp({ reminders: [reminder] });
   await screen.findByText('Snoozed for 10 minutes');
   expect([...phone.pending.keys()].filter((id) => id.startsWith(`${reminder.id}@snooze`))).toHaveLength(1);

@@ -33,12 +33,18 @@ export function bruteForce({ items, snoozes, answers, rangAt, zone, now }, heldI
     for (const time of item.times) byQuarter[Date.parse(`1970-01-01T${time}Z`) / QUARTER].push(item);
   const dueAt = (wall: number) =>
     byQuarter[(wall % DAY) / QUARTER].filter(
-      (item) => isOpen(item, wall) && isDueOnDate(item, isoOf(wall).slice(0, 10)),
+      (item) => isOpen(item, wall) && wall > item.from && isDueOnDate(item, isoOf(wall).slice(0, 10)),
     );
   const expected = [];
 
   function followUp(id: string, firstAt: number, wall: number, due) {
-    const again = { id: `${id}-again`, at: firstAt + 30 * MINUTE, wall, due: due.filter((item) => item.followUp) };
+    const isSnoozed = (item) => snoozes.get(`${item.id} ${wall}`)?.at > firstAt + 20 * MINUTE;
+    const again = {
+      id: `${id}-again`,
+      at: firstAt + 30 * MINUTE,
+      wall,
+      due: due.filter((item) => item.followUp && !isSnoozed(item)),
+    };
     if (again.due.length > 0 && again.at > now && !rangAt.has(again.id)) expected.push(again);
   }
   function ring(owner: string, wall: number, at: number) {
