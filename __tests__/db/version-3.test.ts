@@ -66,7 +66,10 @@ describe('the replaced logbook', () => {
     ['with one', { 'device/account': JSON.stringify(anAccount()) }],
   ])('becomes a dated copy, %s', async (_name, account) => {
     const { store } = await upgraded({ ...keptAs(textOf('backup')), ...account });
+    // An old pill is due from when its file is read.
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
     expect(await readCopy(store, ownCopies(store)[0])).toEqual(parseBackup(textOf('backup')));
+    clock.mockRestore();
   });
 
   test('of an earlier account is hidden from this one, until its profiles are back', async () => {

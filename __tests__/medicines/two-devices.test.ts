@@ -39,6 +39,17 @@ test('A moves a time and takes the dose while B changes the amount: both hold, a
   expect(await onBoth(noticesOn)).toEqual([]);
 });
 
+test('a dose changed on a device whose clock is fast is the same wherever it is read', async () => {
+  const { a, b, onBoth } = await pairTaking({ times: ['08:00'] });
+  await b.on('01 07:00').answer('01 08:00');
+  await b.on('01 09:00').edit({ dose: '12 units' });
+  a.on('01 07:30');
+  expect(await onBoth(async (each) => (await each.statuses()).slice(0, 2).map(({ dose }) => dose))).toEqual([
+    '10 units',
+    '12 units',
+  ]);
+});
+
 test('an answer to the old time, from a device that had not synced, counts for the new one', async () => {
   const { a, b, onBoth } = await pairTaking({ times: ['20:00'] });
   await a.on('01 12:00').edit({ times: ['22:00'] });

@@ -4,6 +4,7 @@ import { forgetOlderImport } from '@/src/db/csv/imports';
 import { healthLinkKey } from '@/src/db/health/link';
 import { blankedWithProfiles } from '@/src/db/profiles/profiles';
 import { profilesToRecheckKey } from '@/src/db/profiles/recovery';
+import { shownProfilesKey } from '@/src/db/profiles/shown-profiles';
 import type { Store } from '@/src/db/store';
 import { noticesKey } from '@/src/db/sync/notices';
 import { asEdit, queued } from '@/src/db/sync/stamps';
@@ -30,6 +31,7 @@ export async function eraseLogbook(store: Store, transaction: Transaction, held:
   for (const { id } of store.profiles.all) forgetOlderImport(transaction, id);
   transaction.setDeviceValue(noticesKey, []);
   transaction.setDeviceValue(profilesToRecheckKey, {});
+  transaction.setDeviceValue(shownProfilesKey, null);
   rewindHealthImport(store, transaction);
 }
 

@@ -5,7 +5,7 @@ import { allMedicines, medicineById } from '@/src/db/medicines/medicines';
 import { shownProfiles } from '@/src/db/profiles/shown-profiles';
 import type { Store } from '@/src/db/store';
 import { saveChange } from '@/src/db/sync/change';
-import { stateAt } from '@/src/domain/medicines/medicine';
+import { isActiveAt, stateAt } from '@/src/domain/medicines/medicine';
 import { type Alarm, alarmsOf } from '@/src/domain/reminders/alarms';
 import { MAX_LATENESS_MS, type Snooze } from '@/src/domain/reminders/occurrences';
 import { RETEST_MINUTES } from '@/src/domain/reminders/retest';
@@ -28,12 +28,13 @@ export const retestOffersKey = deviceKey('retestOffers', z.boolean(), true);
 /** What should ring on this device. */
 export function firingAlarms(store: Store, wallNow: number): Alarm[] {
   const profileIds = new Set(shownProfiles(store).map(({ id }) => id));
-  const medicines = allMedicines(store).filter((each) => !each.deleted && profileIds.has(each.profileId));
-  return [
-    ...store.reminders.live.filter(({ enabled, profileId }) => enabled && profileIds.has(profileId)),
+  const alarms: Alarm[] = store.reminders.live.filter(({ enabled, profileId }) => enabled && profileIds.has(profileId));
+  for (const medicine of allMedicines(store)) {
+    if (medicine.deleted || !profileIds.has(medicine.profileId)) continue;
     // A time that has gone by may still ring late, or once more, unless its pill has been paused.
-    ...medicines.flatMap((each) => alarmsOf(each, stateAt(each, wallNow + 1).active ? wallNow - DAY_MS : wallNow)),
-  ];
+    alarms.push(...alarmsOf(medicine, isActiveAt(medicine, wallNow + 1) ? wallNow - DAY_MS : wallNow));
+  }
+  return alarms;
 }
 
 /** What a snooze would ring for. Nothing, once that is paused, switched off or deleted, or is not shown here. */

@@ -61,6 +61,9 @@ export function stateAt(medicine: Medicine, wallTime: number): Medicine {
   return state;
 }
 
+export const isActiveAt = (medicine: Medicine, wallTime: number): boolean =>
+  changesOf(medicine, 'pause').findLast(({ from }) => from < wallTime)?.change.active ?? medicine.active;
+
 export function doseAtMinute({ dose, doseByTime }: Dosage, minute: number): string {
   const distance = ({ time }: { time: string }): number => {
     const apart = Math.abs(minuteFromText(time) - minute);

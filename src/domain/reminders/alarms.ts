@@ -13,17 +13,36 @@ export interface Alarm extends DayRule, Partial<Span>, Pick<Reminder, 'profileId
   followUp?: boolean;
 }
 
-/** One for each time that rings, in the stretches that end after the wall time `since`. */
-export const alarmsOf = (medicine: Medicine, since: number): Alarm[] => {
+/** A medicine is the same object until it changes, and every refill asks for all of them. */
+const known = new WeakMap<Medicine, (Alarm & Span)[]>();
+
+function everyAlarmOf(medicine: Medicine): (Alarm & Span)[] {
   const { id, profileId, name: title, followUp, silentTimes } = medicine;
-  return duePeriods(medicine)
-    .filter(({ until }) => until > since)
-    .flatMap(({ times, ...period }) =>
-      times
-        .filter((time) => !silentTimes.includes(time))
-        .map((time) => ({ ...period, id, profileId, type: 'medicine' as const, title, time, followUp })),
-    );
-};
+  return duePeriods(medicine).flatMap(({ times, repeatDays, interval, firstDate, lastDate, after, until }) =>
+    times
+      .filter((time) => !silentTimes.includes(time))
+      .map((time) => ({
+        id,
+        profileId,
+        type: 'medicine' as const,
+        title,
+        time,
+        followUp,
+        repeatDays,
+        interval,
+        firstDate,
+        lastDate,
+        after,
+        until,
+      })),
+  );
+}
+
+/** One for each time that rings, in the stretches that end after the wall time `since`. */
+export function alarmsOf(medicine: Medicine, since: number): Alarm[] {
+  if (!known.has(medicine)) known.set(medicine, everyAlarmOf(medicine));
+  return known.get(medicine)!.filter(({ until }) => until > since);
+}
 
 export const holdsAt = ({ after = -Infinity, until = Infinity }: Alarm, wallTime: number): boolean =>
   wallTime > after && wallTime <= until;
