@@ -49,7 +49,7 @@ test('acceptance 23: a varying insulin amount and an as-needed dose show everywh
   await backToTab(page, 'Logs');
   await reach(page, START + HOUR_MS);
   await button(page, 'Taken').click();
-  await textbox(page, 'Amount, units').fill('6.5');
+  await textbox(page, 'Amount (units)').fill('6.5');
   await expectAccessible(page);
   await inDialog(page, 'Humalog', 'Save').click();
   await button(page, 'Dismiss').click();
@@ -58,10 +58,10 @@ test('acceptance 23: a varying insulin amount and an as-needed dose show everywh
   await button(page, 'Add reading').click();
   await textbox(page, /^Glucose/).fill('210');
   await checkbox(page, 'Humalog').click();
-  await textbox(page, 'Amount, units').fill('40');
+  await textbox(page, 'Amount (units)').fill('40');
   await inDialog(page, 'Humalog', 'Save').click();
   await expect(page.getByText('40 units is far from the usual amount. Is it right?')).toBeVisible();
-  await textbox(page, 'Amount, units').fill('4');
+  await textbox(page, 'Amount (units)').fill('4');
   await inDialog(page, 'Humalog', 'Save').click();
   await expect(button(page, 'Humalog 4 units: change')).toBeVisible();
   await button(page, 'Save').click();
@@ -188,7 +188,7 @@ test('a dose is added to a past day, and its amount and time are corrected', asy
   await button(page, 'Save').click();
   await button(page, 'Dismiss').click();
   await button(page, /^Correct: Paracetamol 2 tablets, 2:10.PM/).click();
-  await textbox(page, 'Amount, tablets').fill('1.5');
+  await textbox(page, 'Amount (tablets)').fill('1.5');
   await page.getByLabel('Date', { exact: true }).fill('2026-03-14');
   await button(page, 'Save').click();
   await expect(page.getByText('This time is still to come.')).toBeVisible();

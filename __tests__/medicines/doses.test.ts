@@ -1,3 +1,4 @@
+import { dueChoices } from '@/src/domain/medicines/due-choices';
 import { addDose, changeDose, removeDose, undoDoseWrites } from '@/src/db/medicines/answers';
 import { readTakenDoses } from '@/src/db/medicines/doses';
 import { saveReading, updateReading } from '@/src/db/readings/readings';
@@ -147,3 +148,19 @@ test.each([
   ['-2', undefined],
   ['1e3', undefined],
 ])('"%s" as an amount is %s', (text, amount) => expect(amountField(true).safeParse(text).data).toBe(amount));
+
+test('a dose taken early, before a pause, does not count for one that was missed', async () => {
+  const patient = await Patient.taking({ times: ['14:00', '16:00'] });
+  await patient.on('01 15:00').answer('01 16:00');
+  await patient.edit({ active: false });
+  expect(await patient.history()).toEqual(['01 14:00 -', '01 16:00 taken']);
+});
+
+test('Take now is likely a dose that is waiting or near, and never one that is half a day away', async () => {
+  const patient = await Patient.taking(TWICE);
+  const likelyAt = async (when: string) =>
+    dueChoices(patient.medicine, at(when), await patient.statuses(), false).likely?.wallTime;
+  expect(await likelyAt('01 09:00')).toBe(at('01 08:00'));
+  await patient.on('01 08:00').answer('01 08:00');
+  expect([await likelyAt('01 09:00'), await likelyAt('01 18:00')]).toEqual([undefined, at('01 20:00')]);
+});

@@ -93,7 +93,7 @@ async function pressWhileClosed(button: string, fields = {}) {
 test('Taken on an amount that varies asks for the number', async () => {
   const stored = await pressWhileClosed('taken', { name: 'Humalog', dose: '', varies: true, isInsulin: true });
   await openApp({});
-  fireEvent.changeText(await screen.findByLabelText('Amount, units'), '6,5');
+  fireEvent.changeText(await screen.findByLabelText('Amount (units)'), '6,5');
   expect(await stored()).toEqual([]);
   await press('Save');
   await waitFor(async () => expect(await stored()).toMatchObject([{ answer: 'taken', amount: 6.5 }]));

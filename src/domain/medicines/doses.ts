@@ -113,10 +113,14 @@ function halfGap(medicine: Medicine, wallTime: number): number {
  * device that had not synced, counts for the time that took its place: anything else would ask for the dose twice.
  */
 function answersByTime(medicine: Medicine, answers: readonly LoggedDose[]): Map<number, LoggedDose> {
+  if (answers.length === 0) return new Map();
   const periods = duePeriods(medicine);
+  // A dose that was taken just before a pause has not been moved.
+  const changes = medicine.changes.filter(({ change }) => change.of !== 'pause');
+  const unpaused = duePeriods({ ...medicine, changes, active: true, deleted: false });
   const byTime = new Map(answers.map((dose) => [dose.dueWallTime as number, dose]));
   for (const [time, dose] of [...byTime]) {
-    if (dose.isOffSchedule || dueTimes(periods, { after: time - 1, until: time }).length > 0) continue;
+    if (dose.isOffSchedule || dueTimes(unpaused, { after: time - 1, until: time }).length > 0) continue;
     const reach = halfGap(medicine, time);
     const [nearest] = dueTimes(periods, { after: time - reach, until: time + reach - 1 }).sort(
       (a, b) => Math.abs(a - time) - Math.abs(b - time),

@@ -26,7 +26,7 @@ export interface DueChoices {
 
 /**
  * The due times that a dose taken at `wallTime` may answer, given the medicine's own statuses in time order.
- * Only a reading's tick can be a dose that is already marked taken.
+ * Only a reading's tick can be a dose that is already marked taken, or is likely to be one much later that day.
  */
 export function dueChoices(
   medicine: Medicine,
@@ -36,7 +36,8 @@ export function dueChoices(
 ): DueChoices {
   const reach = skipsDays(stateAt(medicine, wallTime)) ? WEEKLY_REACH : DAILY_REACH;
   const isInReach = ({ wallTime: due }: DoseStatus): boolean =>
-    dayOf(due) === dayOf(wallTime) || (due >= wallTime - reach.back && due <= wallTime + reach.ahead);
+    (dayOf(due) === dayOf(wallTime) && (isTick || due <= wallTime)) ||
+    (due >= wallTime - reach.back && due <= wallTime + reach.ahead);
   const distance = (status: DoseStatus): number => Math.abs((status.record?.wallTime ?? status.wallTime) - wallTime);
   const isFree = ({ answer, record }: DoseStatus): boolean =>
     answer !== 'taken' || (isTick && record?.readingId === null);
