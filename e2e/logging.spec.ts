@@ -40,6 +40,7 @@ test('the usual reading is Add, digits, Save, and a double tap saves once', asyn
   await expect(page.getByRole('dialog').getByText('High')).toBeVisible();
   await button(page, 'Save').evaluate((save: HTMLElement) => [save.click(), save.click()]);
   await expect(readingRows(page)).toHaveCount(1);
+  await expect(page).toHaveURL('/');
   await page.reload();
   await expect(readingRows(page)).toHaveText([/181 mg\/dL.*High.*After lunch · 2:00.PM/]);
 });

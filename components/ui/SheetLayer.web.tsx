@@ -54,7 +54,7 @@ export function SheetLayer({ label, isShown, isLeaving, onClose, children }: She
       tabIndex={-1}
       style={{ opacity: isLeaving ? 0 : 1 }}
       {...(isShown && { role: 'dialog', 'aria-modal': true, 'aria-label': label })}
-      className={`fixed inset-0 flex h-full w-full flex-col overflow-clip bg-transparent outline-none ${isShown ? '' : 'invisible'}`}
+      className={`fixed inset-0 flex h-full w-full flex-col overflow-clip bg-transparent p-0 outline-none ${isShown ? '' : 'invisible'}`}
     >
       {isShown && <span data-edge tabIndex={0} onFocus={() => focusEnd(-1)} />}
       {children}
