@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-import { doseRecord } from '@/src/domain/medicines/doses';
 import { aPill, aReading, PROFILE } from '@/__tests__/support/records';
+import { doseRecord } from '@/src/domain/medicines/doses';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/src/domain/time/wall-clock';
 
 import { createAccount, signInFromOnboarding, test } from './support/account';

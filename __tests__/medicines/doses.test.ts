@@ -1,9 +1,9 @@
-import { dueChoices } from '@/src/domain/medicines/due-choices';
 import { addDose, changeDose, removeDose, undoDoseWrites } from '@/src/db/medicines/answers';
 import { readTakenDoses } from '@/src/db/medicines/doses';
 import { saveReading, updateReading } from '@/src/db/readings/readings';
 import { awaitingAnswer } from '@/src/domain/medicines/agenda';
 import { insulinTotal, isUnusualAmount, looksLikeInsulin, unitsOf } from '@/src/domain/medicines/amounts';
+import { dueChoices } from '@/src/domain/medicines/due-choices';
 import { amountField } from '@/src/validators/medicines/dose-form';
 
 import { at, Patient } from '../support/medicines';

@@ -1,11 +1,11 @@
 import { AndroidImportance } from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { setRetest } from '@/services/reminders/retest';
-import * as pills from '@/src/db/medicines/pills';
-import { readDoses } from '@/src/db/medicines/doses';
 import { madeUpProfile } from '@/scripts/made-up-readings';
 import { deviceSystem } from '@/services/reminders/device-system';
+import { setRetest } from '@/services/reminders/retest';
+import { readDoses } from '@/src/db/medicines/doses';
+import * as pills from '@/src/db/medicines/pills';
 import { deleteProfile } from '@/src/db/profiles/profiles';
 import { showProfiles } from '@/src/db/profiles/shown-profiles';
 import { saveReading } from '@/src/db/readings/readings';

@@ -1,12 +1,12 @@
-import { PillMergeOffer } from '@/components/medicines/PillMergeOffer';
-import { DeviceQuestion } from '@/components/profiles/DeviceChoice';
-import { OthersLows } from '@/components/profiles/OthersLows';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ErasureOffer } from '@/components/browser/ErasureOffer';
 import { UpdateOffer } from '@/components/browser/UpdateOffer';
 import { DueDoses } from '@/components/medicines/DueDoses';
+import { PillMergeOffer } from '@/components/medicines/PillMergeOffer';
+import { DeviceQuestion } from '@/components/profiles/DeviceChoice';
+import { OthersLows } from '@/components/profiles/OthersLows';
 import { ReminderWarning } from '@/components/reminders/ScheduleBanners';
 import { LogbookNotices } from '@/components/sync/LogbookNotices';
 import { useIsStillFetching } from '@/hooks/sync/use-sync';

@@ -1,4 +1,3 @@
-import { dayOf } from '@/src/domain/time/wall-clock';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +8,11 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useDoseActions, useDueHeading, useEntryTitle, useSnoozeTimeText } from '@/hooks/medicines/use-doses';
-import type { AgendaEntry } from '@/src/domain/medicines/agenda';
-import type { DueItem } from '@/src/validators/records';
 import { useRetestOf } from '@/hooks/reminders/use-retest';
+import type { AgendaEntry } from '@/src/domain/medicines/agenda';
+import { dayOf } from '@/src/domain/time/wall-clock';
 import { reminderTitle } from '@/src/i18n/reminders/title-text';
+import type { DueItem } from '@/src/validators/records';
 
 import { DoseRow } from './DoseRow';
 

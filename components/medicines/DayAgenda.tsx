@@ -1,4 +1,3 @@
-import { dayOf } from '@/src/domain/time/wall-clock';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { type ReactNode, useState } from 'react';
@@ -14,6 +13,7 @@ import { useToday, useWallNow } from '@/hooks/ui/use-clock';
 import { useFormat } from '@/hooks/ui/use-format';
 import { agendaOf, awaitingAnswer } from '@/src/domain/medicines/agenda';
 import { countDoses } from '@/src/domain/medicines/doses';
+import { dayOf } from '@/src/domain/time/wall-clock';
 import { dayText } from '@/src/i18n/phrases';
 
 import { AgendaCard } from './AgendaCard';

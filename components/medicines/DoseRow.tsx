@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
 import Pencil from 'lucide-react-native/icons/pencil';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';

@@ -1,5 +1,3 @@
-import { type Medicine, stateAt } from '@/src/domain/medicines/medicine';
-import { medicineText } from '@/src/i18n/medicines/dose-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +6,8 @@ import { Card } from '@/components/ui/Card';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Toggle } from '@/components/ui/Toggle';
 import { usePillForm } from '@/hooks/medicines/use-pill-form';
+import { type Medicine, stateAt } from '@/src/domain/medicines/medicine';
+import { medicineText } from '@/src/i18n/medicines/dose-text';
 import type { Profile } from '@/src/validators/records';
 import { REPEATS } from '@/src/validators/reminders/recurrence-form';
 

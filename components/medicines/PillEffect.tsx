@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/Text';
 import type { PillEffect, PillForm } from '@/hooks/medicines/use-pill-form';
 import { useToday, useWallNow } from '@/hooks/ui/use-clock';
 import { useFormat } from '@/hooks/ui/use-format';
-import { effectText } from '@/src/i18n/medicines/effect-text';
 import { whenText } from '@/src/i18n/medicines/dose-text';
+import { effectText } from '@/src/i18n/medicines/effect-text';
 import { STARTS } from '@/src/validators/medicines/pill-form';
 
 /** Stands above Save, so that it is in sight whatever has been scrolled to. */

@@ -12,9 +12,9 @@ import { useDueTimeText, usePillDoses } from '@/hooks/medicines/use-doses';
 import { useToday, useWallNow } from '@/hooks/ui/use-clock';
 import { useFormat } from '@/hooks/ui/use-format';
 import { countDoses, doseKey, dueBy } from '@/src/domain/medicines/doses';
+import { type Medicine, stateAt } from '@/src/domain/medicines/medicine';
 import { dayOf, firstDayOfMonth, monthOf } from '@/src/domain/time/wall-clock';
 import { medicineText } from '@/src/i18n/medicines/dose-text';
-import { type Medicine, stateAt } from '@/src/domain/medicines/medicine';
 import type { Profile } from '@/src/validators/records';
 
 import { DoseProgress } from './DoseProgress';

@@ -12,10 +12,10 @@ import { usePills } from '@/hooks/medicines/use-pills';
 import { useRecurrenceText } from '@/hooks/reminders/use-reminders';
 import { useWallNow } from '@/hooks/ui/use-clock';
 import { useFormat } from '@/hooks/ui/use-format';
+import { type Medicine, stateAt } from '@/src/domain/medicines/medicine';
 import { hasEnded } from '@/src/domain/reminders/recurrence';
 import { dayOf, minuteFromText } from '@/src/domain/time/wall-clock';
 import { medicineText } from '@/src/i18n/medicines/dose-text';
-import { type Medicine, stateAt } from '@/src/domain/medicines/medicine';
 
 import { TakeNow } from './TakeNow';
 

@@ -1,11 +1,3 @@
-import { useLatestReadings, useShownProfiles } from '@/hooks/profiles/use-shown-profiles';
-import { useToday } from '@/hooks/ui/use-clock';
-import { useFormat } from '@/hooks/ui/use-format';
-import { bandOf } from '@/src/domain/readings/bands';
-import { wallTimeOf } from '@/src/domain/time/wall-clock';
-import { glucoseText } from '@/src/i18n/glucose-text';
-import { whenText } from '@/src/i18n/medicines/dose-text';
-import type { Profile } from '@/src/validators/records';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -16,7 +8,15 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { useActiveProfile, useProfileActions, useProfiles } from '@/hooks/profiles/use-profiles';
+import { useLatestReadings, useShownProfiles } from '@/hooks/profiles/use-shown-profiles';
+import { useToday } from '@/hooks/ui/use-clock';
+import { useFormat } from '@/hooks/ui/use-format';
+import { bandOf } from '@/src/domain/readings/bands';
 import { glucoseScales, weightScales } from '@/src/domain/readings/units';
+import { wallTimeOf } from '@/src/domain/time/wall-clock';
+import { glucoseText } from '@/src/i18n/glucose-text';
+import { whenText } from '@/src/i18n/medicines/dose-text';
+import type { Profile } from '@/src/validators/records';
 
 interface Props {
   onChosen?(): void;

@@ -10,9 +10,9 @@ import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
 import { useNotifier } from '@/hooks/reminders/use-notifier';
 import { useReminderForm } from '@/hooks/reminders/use-reminder-form';
+import { reminderTitle } from '@/src/i18n/reminders/title-text';
 import { type Profile, type Reminder, REMINDER_TYPES } from '@/src/validators/records';
 import { REPEATS } from '@/src/validators/reminders/recurrence-form';
-import { reminderTitle } from '@/src/i18n/reminders/title-text';
 
 import { RecurrenceFields } from './RecurrenceFields';
 

@@ -1,5 +1,3 @@
-import { Toggle } from '@/components/ui/Toggle';
-import { useRetestSwitch } from '@/hooks/reminders/use-retest';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +5,9 @@ import { View } from 'react-native';
 
 import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
+import { Toggle } from '@/components/ui/Toggle';
 import { useReminders } from '@/hooks/reminders/use-reminders';
+import { useRetestSwitch } from '@/hooks/reminders/use-retest';
 import { useToday } from '@/hooks/ui/use-clock';
 
 import { ReminderRow } from './ReminderRow';

@@ -1,6 +1,6 @@
-import { DoseDialogHost } from '@/components/medicines/DoseDialog';
 import type { ReactNode } from 'react';
 
+import { DoseDialogHost } from '@/components/medicines/DoseDialog';
 import { useNotificationTaps, useReminderService } from '@/hooks/reminders/use-notifier';
 
 /** Mounted outside the lock: reminders are refilled, answered and snoozed whether or not the app is unlocked. */

@@ -1,4 +1,3 @@
-import { t } from '@/src/i18n';
 import { useMemo } from 'react';
 
 import { useShownProfiles } from '@/hooks/profiles/use-shown-profiles';
@@ -18,6 +17,7 @@ import { type Medicine, stateAt } from '@/src/domain/medicines/medicine';
 import { skipsDays } from '@/src/domain/medicines/timetable';
 import { firingWallTime } from '@/src/domain/reminders/firing-time';
 import { type DayRange, dayOf, minuteOfDay, wallTimeAt } from '@/src/domain/time/wall-clock';
+import { t } from '@/src/i18n';
 import type { Dose, DueItem } from '@/src/validators/records';
 
 export const DOSE_KINDS = ['profiles', 'pills', 'pillChanges', 'reminders', 'doses', 'readings'] as const;

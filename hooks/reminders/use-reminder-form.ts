@@ -1,25 +1,25 @@
-import { usePills } from '@/hooks/medicines/use-pills';
-import { addPill } from '@/src/db/medicines/pills';
-import { looksLikeInsulin } from '@/src/domain/medicines/amounts';
-import { PILL_DEFAULTS } from '@/src/domain/medicines/pill-history';
-import { pillNamed } from '@/src/validators/medicines/pill-form';
 import { useState } from 'react';
 import type * as z from 'zod';
 
 import { type Form, useForm } from '@/hooks/forms/use-form';
+import { usePills } from '@/hooks/medicines/use-pills';
 import { useStore } from '@/hooks/storage/use-store';
 import { useToday } from '@/hooks/ui/use-clock';
 import { newId } from '@/services/ids';
 import { deviceZone } from '@/services/time-zone';
+import { addPill } from '@/src/db/medicines/pills';
 import { bringBackIfDeleted } from '@/src/db/profiles/recovery';
 import { replaceRetest } from '@/src/db/reminders/reminders';
+import { looksLikeInsulin } from '@/src/domain/medicines/amounts';
+import { PILL_DEFAULTS } from '@/src/domain/medicines/pill-history';
 import { DAILY, recurrenceOf } from '@/src/domain/reminders/recurrence';
 import { dayToText } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
+import { reminderTitle } from '@/src/i18n/reminders/title-text';
+import { pillNamed } from '@/src/validators/medicines/pill-form';
 import type { Profile, Reminder } from '@/src/validators/records';
 import { RECURRENCE_FIELDS, recurrenceValues } from '@/src/validators/reminders/recurrence-form';
 import { reminderFormSchema, type ReminderFormValues } from '@/src/validators/reminders/reminder-form';
-import { reminderTitle } from '@/src/i18n/reminders/title-text';
 
 import { useNotifier } from './use-notifier';
 

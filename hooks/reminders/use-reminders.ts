@@ -1,5 +1,3 @@
-import { setTimeRinging } from '@/src/db/medicines/pills';
-import type { Alarm } from '@/src/domain/reminders/alarms';
 import { useMemo } from 'react';
 
 import { useRecentDoses } from '@/hooks/medicines/use-doses';
@@ -9,8 +7,10 @@ import { useCurrentMinute } from '@/hooks/ui/use-clock';
 import { useToast } from '@/hooks/ui/use-toast';
 import { firstWeekday, format } from '@/services/locale';
 import { deviceZone } from '@/services/time-zone';
+import { setTimeRinging } from '@/src/db/medicines/pills';
 import { notificationIdsKey, snoozesKey } from '@/src/db/reminders/reminders';
 import { answeredKeys } from '@/src/domain/medicines/doses';
+import type { Alarm } from '@/src/domain/reminders/alarms';
 import { listReminders, type ListedReminder } from '@/src/domain/reminders/listing';
 import type { DayRule } from '@/src/domain/reminders/recurrence';
 import { recurrenceText, weekdaysFrom, weekdayText } from '@/src/i18n/schedule-text';

@@ -1,7 +1,7 @@
 import { rowKeyOf } from '@/src/domain/csv/compare/ids';
+import { folded } from '@/src/domain/profiles/namesakes';
 import { DEFAULT_TARGETS } from '@/src/domain/readings/bands';
 import { PERIODS, SERIES } from '@/src/domain/readings/periods';
-import { folded } from '@/src/domain/profiles/namesakes';
 import { glucoseScales, shownValue } from '@/src/domain/readings/units';
 import { DAILY } from '@/src/domain/reminders/recurrence';
 import { DAY_MS, dayOfMoment, MINUTE_MS, wallTimeOf } from '@/src/domain/time/wall-clock';

@@ -1,9 +1,9 @@
-import { DeviceChoice } from '@/components/profiles/DeviceChoice';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeviceChoice } from '@/components/profiles/DeviceChoice';
 import { ProfileChoices } from '@/components/profiles/ProfileChoices';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';

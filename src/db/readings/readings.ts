@@ -1,7 +1,7 @@
 import { saveTicks } from '@/src/db/medicines/ticks';
-import type { Ticks } from '@/src/domain/medicines/due-choices';
 import type { Store } from '@/src/db/store';
 import { saveChange } from '@/src/db/sync/change';
+import type { Ticks } from '@/src/domain/medicines/due-choices';
 import type { Reading, Unstamped } from '@/src/validators/records';
 
 /** `reading` is as the person saw it. One that has been deleted since comes back. */

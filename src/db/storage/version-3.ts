@@ -10,9 +10,9 @@ import { entrySchemaOf } from '@/src/db/engine/small-table';
 import { type Batch, ERASED, erasing } from '@/src/db/engine/storage';
 import type { Entry, Stored } from '@/src/db/engine/table';
 import { parsedJson } from '@/src/domain/parsed-json';
-import { blanked, inCurrentForm, recordKinds } from '@/src/validators/record-kinds';
 import { backupIn } from '@/src/validators/backup/backup';
 import { oldSchemas } from '@/src/validators/medicines/version-2';
+import { blanked, inCurrentForm, recordKinds } from '@/src/validators/record-kinds';
 import { profileSchema, type Reading, type RecordKind } from '@/src/validators/records';
 
 /** Version 2 kept what was removed from the device alone as a deletion with this stamp. */

@@ -1,6 +1,6 @@
+import { type Amounted, type InsulinTotal, unitOf } from '@/src/domain/medicines/amounts';
 import type { TakenDose } from '@/src/domain/medicines/doses';
 import { type PillById, pillsTakenWith } from '@/src/domain/medicines/pill-labels';
-import { type Amounted, type InsulinTotal, unitOf } from '@/src/domain/medicines/amounts';
 import { dayOf, HOUR_MS, minuteFromText, minuteOfDay } from '@/src/domain/time/wall-clock';
 import type { Formatter } from '@/src/i18n/formatter';
 import { pillText } from '@/src/i18n/phrases';

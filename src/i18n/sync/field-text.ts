@@ -1,6 +1,5 @@
-import { doseWallTime } from '@/src/domain/medicines/doses';
-import { amountText, changeText, dosageText } from '@/src/i18n/medicines/dose-text';
 import { a1cScales } from '@/src/domain/entries/a1c';
+import { doseWallTime } from '@/src/domain/medicines/doses';
 import { SERIES, type Series } from '@/src/domain/readings/periods';
 import { glucoseScales, weightScales } from '@/src/domain/readings/units';
 import { dayOf, minuteFromText, minuteOfDay, type Moment, wallTimeOf } from '@/src/domain/time/wall-clock';
@@ -8,6 +7,7 @@ import { t } from '@/src/i18n';
 import type { sync } from '@/src/i18n/en/sync';
 import type { Formatter } from '@/src/i18n/formatter';
 import { glucoseText, rangeText } from '@/src/i18n/glucose-text';
+import { amountText, changeText, dosageText } from '@/src/i18n/medicines/dose-text';
 import { reminderTitle } from '@/src/i18n/reminders/title-text';
 import { recurrenceText } from '@/src/i18n/schedule-text';
 import type { AnyRecord, Profile, RecordKind, RecordOf } from '@/src/validators/records';

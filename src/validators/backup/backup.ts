@@ -1,7 +1,7 @@
-import { runtimeZone } from '@/src/domain/time/wall-clock';
-import { withUpgradedMedicines } from '@/src/validators/medicines/version-2';
 import * as z from 'zod';
 
+import { runtimeZone } from '@/src/domain/time/wall-clock';
+import { withUpgradedMedicines } from '@/src/validators/medicines/version-2';
 import { recordKinds } from '@/src/validators/record-kinds';
 import { RECORD_KINDS, recordSetSchema } from '@/src/validators/record-sets';
 import { instantSchema, type Profile, type Records, SCHEMA_VERSION } from '@/src/validators/records';

@@ -1,6 +1,6 @@
-import { lastDueTime } from '@/src/domain/medicines/timetable';
 import * as z from 'zod';
 
+import { lastDueTime } from '@/src/domain/medicines/timetable';
 import { firingInstant } from '@/src/domain/reminders/firing-time';
 import { DAILY, recounted } from '@/src/domain/reminders/recurrence';
 import { dayFromText, dayOf, minuteFromText, wallTimeAt, wallTimeFrom, type Zone } from '@/src/domain/time/wall-clock';
