@@ -46,6 +46,6 @@ test('a pill ticked in a draft keeps its name when the profile is deleted meanwh
   await act(() => deleteProfile(store, MUM.id));
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   await waitFor(async () =>
-    expect(await store.readings.live(MUM.id)).toMatchObject([{ pillLabels: [{ name: 'Metformin' }] }]),
+    expect(await store.doses.live(MUM.id)).toMatchObject([{ name: 'Metformin', source: 'tick' }]),
   );
 });

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MomentFields } from '@/components/readings/MomentFields';
 import { Button } from '@/components/ui/Button';
-import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Dialog } from '@/components/ui/Dialog';
-import { FieldRow } from '@/components/ui/FieldRow';
 import { Text } from '@/components/ui/Text';
 import { useIsLocked } from '@/hooks/lock/use-lock';
 import { type DoseDraft, useDoseDraft, useDoseForm } from '@/hooks/medicines/use-dose-form';
@@ -51,18 +50,7 @@ function DoseDialog({
         asked={form.question.asked}
         onSaved={onClose}
       >
-        <FieldRow>
-          {(['date', 'time'] as const).map((mode) => (
-            <DateTimeField
-              key={mode}
-              mode={mode}
-              label={t(`common.${mode}`)}
-              value={values[mode]}
-              error={errors[mode]}
-              onChange={(value) => form.set(mode, value)}
-            />
-          ))}
-        </FieldRow>
+        <MomentFields values={values} errors={errors} onChange={form.set} />
         <DueChoice
           label={t('doses.countsAs')}
           options={options}

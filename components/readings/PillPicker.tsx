@@ -26,11 +26,16 @@ export function PillPicker({ profileId, reading, values, onChange }: Props): Rea
   const pills = useTickablePills(profileId, wallTime, reading);
   const pillIds = values.pillIds.map(useCurrentPillId());
   const { ticks = {} } = values;
-  const choose = (ids: string[]): void =>
-    onChange(
-      ids,
-      Object.fromEntries(ids.flatMap((id) => (ticks[id] || !pillIds.includes(id) ? [[id, ticks[id] ?? {}]] : []))),
-    );
+
+  function choose(ids: string[]): void {
+    const next = Object.fromEntries(Object.entries(ticks).filter(([id]) => ids.includes(id)));
+    for (const pill of pills.filter(({ id }) => ids.includes(id) && !pillIds.includes(id))) {
+      const { name, dose } = labelAt(pill, wallTime);
+      next[pill.id] = { shown: { name, dose } };
+    }
+    onChange(ids, next);
+  }
+
   return (
     <>
       <MultiChoiceField

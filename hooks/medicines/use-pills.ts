@@ -28,7 +28,9 @@ export interface PillMergeOffer extends PillPair {
 
 export function usePillMergeOffer(): PillMergeOffer | null {
   const store = useStore();
-  const [all, shown, wallNow] = [useStoreValue(allMedicines), useShownProfiles(), useWallNow()];
+  const all = useStoreValue(allMedicines);
+  const shown = useShownProfiles();
+  const wallNow = useWallNow();
   const pair = useMemo(
     () => pillNamesakes(all.filter(({ profileId }) => shown.some(({ id }) => id === profileId))),
     [all, shown],

@@ -12,6 +12,7 @@ import {
 import { type DueChoices, dueChoices, type Tick, type Ticks } from '@/src/domain/medicines/due-choices';
 import { type Medicine } from '@/src/domain/medicines/medicine';
 import { type DayRange, dayOf, MINUTE_MS, wallTimeOf } from '@/src/domain/time/wall-clock';
+import { NO_NAME } from '@/src/validators/record-fields';
 import type { Dose, Reading, Unstamped } from '@/src/validators/records';
 
 import { storedDose, storedReading } from './answers';
@@ -85,7 +86,14 @@ async function dosesForTick(
   if (taken) return [...left, { ...taken, ...link }];
   const id = derivedDoseId(takenWallTime, `${reading.id}/${medicine.id}`);
   const added = due ? doseRecord(due, 'taken', store.now()) : extraDose(id, medicine, takenWallTime, store.now());
-  const ticked = { ...added, amount: held?.amount ?? null, ...link, takenWallTime, source: 'tick' as const };
+  const ticked = {
+    ...added,
+    ...(medicine.name === NO_NAME && tick.shown),
+    amount: held?.amount ?? null,
+    ...link,
+    takenWallTime,
+    source: 'tick' as const,
+  };
   return [...left.filter((each) => each.id !== ticked.id), ticked];
 }
 

@@ -1,4 +1,5 @@
 import { DAY_MS, dayOf, HOUR_MS } from '@/src/domain/time/wall-clock';
+import type { PillLabel } from '@/src/validators/records';
 
 import { DAYS_ASKED_FOR } from './agenda';
 import type { DoseStatus } from './doses';
@@ -14,6 +15,8 @@ const WEEKLY_REACH = { back: DAYS_ASKED_FOR * DAY_MS, ahead: 3 * DAY_MS };
 export interface Tick {
   dueWallTime?: number | null;
   amount?: number;
+  /** For a pill that has lost its name since, with its profile. */
+  shown?: PillLabel;
 }
 export type Ticks = Readonly<Record<string, Tick>>;
 
