@@ -1,0 +1,195 @@
+import { links, passwordChange } from './account-access';
+import { safekeeping } from './safekeeping';
+
+const SERVER_FAULT = 'O servidor teve um problema. Tente de novo mais tarde.';
+const NOT_OUR_SERVER = 'Esse endereço não respondeu como um servidor do Glucose Log. Confira o endereço e sua conexão.';
+
+export const account = {
+  title: 'Conta',
+  email: 'E-mail',
+  password: 'Senha',
+  showPassword: 'Mostrar senha',
+  hidePassword: 'Ocultar senha',
+  server: 'Endereço do servidor',
+  signOut: 'Sair',
+  drugSuggestions: 'Nomes sugeridos',
+  passwordChange,
+  links,
+  safekeeping,
+  signIn: {
+    title: 'Entrar',
+    intro: 'Uma conta mantém seu diário igual em todos os seus aparelhos. O app funciona por completo sem ela.',
+    existing: { choice: 'Já tenho conta', submit: 'Entrar' },
+    new: { choice: 'Nova conta', submit: 'Criar conta' },
+    passwordHint: 'Pelo menos {{min}} caracteres. Guarde-a bem: só quem administra o servidor pode redefini-la.',
+    serverHint: 'Onde fica o seu servidor do Glucose Log, como diario.example.org.',
+    fetching: 'Baixando seu diário',
+    fetchingBody: 'Seus perfis e medições estão a caminho.',
+    done: 'Você entrou na conta',
+    doneEmpty: 'Você entrou. Esta conta ainda não tem nenhum perfil.',
+  },
+  adoption: {
+    title: 'Adicionar este diário à conta?',
+    body: 'Este aparelho contém {{counts}}. Adicionar esses dados à conta {{email}} não exclui nada dela.',
+    owner: 'O diário pertence a outra conta, {{email}}.',
+    add: 'Adicionar a esta conta',
+    replaceHint: 'Ou use-o para substituir o diário da conta, em todos os seus aparelhos.',
+    replace: 'Substituir o da conta',
+  },
+  removal: {
+    open: 'Remover deste aparelho',
+    title: 'Remover o diário deste aparelho?',
+    owned:
+      'Nada é excluído da conta {{email}}. Ao entrar de novo, o diário volta, a menos que essa conta tenha sido excluída.',
+    unowned:
+      'Este diário não está em nenhuma conta. Sem um backup, ele será perdido, junto com as cópias dos diários substituídos.',
+    unsent_one: '{{shown}} alteração não chegou à conta e seria perdida.',
+    unsent_other: '{{shown}} alterações não chegaram à conta e seriam perdidas.',
+    signIn: 'Entrar e sincronizar',
+    confirm: 'Remover',
+    discard: 'Descartar e remover',
+  },
+  problem: {
+    email: 'Digite um e-mail, como nome@example.org.',
+    noPassword: 'Digite uma senha.',
+    shortPassword: 'Use pelo menos {{min}} caracteres.',
+    server: 'Digite o endereço do servidor, como diario.example.org.',
+    plainHttp: 'Use um endereço https://. Com http://, outras pessoas poderiam ler sua senha e suas medições.',
+  },
+  deletion: {
+    open: 'Excluir conta',
+    title: 'Excluir sua conta?',
+    body: 'Isso apaga do servidor, para sempre, seus registros sincronizados, o backup e os links de relatórios. O diário de cada aparelho é mantido.',
+    confirm: 'Excluir para sempre',
+    done: 'Conta excluída',
+  },
+  sync: {
+    title: 'Sincronização',
+    status: 'Situação',
+    off: 'Sincronização desativada',
+    idle: 'Em dia',
+    syncing: 'Sincronizando…',
+    slow: 'Aguardando o servidor',
+    error: 'Não sincronizado',
+    lastAt: 'Última sincronização: {{when}}',
+    keptHere: 'Suas alterações ficam guardadas neste aparelho até o servidor recebê-las.',
+    now: 'Sincronizar agora',
+  },
+  failure: {
+    unreachable: 'Não foi possível acessar o servidor. Confira sua conexão.',
+    notOurServer: NOT_OUR_SERVER,
+    notFound: NOT_OUR_SERVER,
+    serverFault: SERVER_FAULT,
+    appOutdated:
+      'O servidor é mais novo que este app. Atualize o app para sincronizar. Suas alterações aguardam neste aparelho.',
+    serverOutdated:
+      'O servidor é mais antigo que este app. Peça a quem o administra para atualizá-lo. Suas alterações aguardam neste aparelho.',
+    unknownMark: SERVER_FAULT,
+    badRequest: 'O servidor não aceitou o pedido. Talvez o app ou o servidor precise de atualização.',
+    signedOut:
+      'Sua sessão foi encerrada. Seu diário está seguro neste aparelho; entre de novo para mantê-lo sincronizado.',
+    wrongCredentials: 'E-mail ou senha incorretos.',
+    wrongPassword: 'Essa senha está incorreta.',
+    signUpClosed: 'Este servidor não aceita novas contas.',
+    emailTaken: 'Este e-mail já tem uma conta. Escolha “Já tenho conta”.',
+    tooManyAttempts: 'Muitas tentativas. Aguarde 15 minutos e tente de novo.',
+    tooManyLinks:
+      'Esta conta tem links de relatórios demais. Desative um em Configurações, Sincronização, Links de relatórios.',
+    profileDeleted: 'Este perfil foi excluído em outro aparelho, por isso não pode ter um link.',
+    accountFull:
+      'O espaço da sua conta está cheio, por isso os novos dados ficam neste aparelho. Desative links de relatórios ou peça mais espaço a quem administra o servidor.',
+    diskFull:
+      'O disco do servidor está cheio, por isso não foi possível guardar os dados. Avise quem administra o servidor.',
+    tooLarge: 'Isso é mais do que o servidor aceita de uma vez.',
+    noBackup: 'Esta conta ainda não tem backup.',
+    newerBackup: 'O servidor precisa ser atualizado para guardar backups desta versão do app.',
+  },
+  link: {
+    create: 'Gerar link',
+    title: 'Seu link está pronto',
+    body: 'Quem tiver este link pode baixar o relatório por {{days}} dias.',
+    share: 'Compartilhar link',
+    copied: 'Link copiado',
+  },
+  backup: {
+    title: 'Backup e restauração',
+    intro: 'Um backup contém todos os perfis, com tudo o que foi registrado em cada um.',
+    account: {
+      title: 'Sua conta',
+      about: 'O servidor guarda seu backup mais recente, separado do que ele sincroniza.',
+      backUp: 'Fazer backup na conta',
+      restore: 'Restaurar da conta',
+      done: 'Backup salvo na sua conta',
+    },
+    file: {
+      title: 'Arquivo ou nuvem',
+      about: 'Guarde um arquivo onde quiser, como na nuvem. Quem tiver o arquivo pode lê-lo.',
+      backUp: 'Fazer backup em arquivo',
+      restore: 'Restaurar de um arquivo',
+      done: 'Arquivo de backup baixado',
+    },
+    icloud: {
+      title: 'iCloud',
+      about: 'Guarda seu backup mais recente no iCloud, para qualquer aparelho com a mesma Conta Apple.',
+      backUp: 'Fazer backup no iCloud',
+      restore: 'Restaurar do iCloud',
+      done: 'Backup salvo. O iCloud o enviará assim que puder.',
+    },
+    android: {
+      title: 'Backup do Android',
+      about:
+        'Vai junto com o backup do próprio celular, se estiver ativado, para um celular novo ou uma nova instalação.',
+      backUp: 'Incluir no backup do Android',
+      restore: 'Restaurar backup do Android',
+      done: 'Backup salvo. O Android o enviará no próximo backup do celular.',
+    },
+    failure: {
+      notABackup:
+        'Este não é um backup do Glucose Log, por isso nada foi alterado. Para um arquivo CSV, use Importar CSV.',
+      cutOff: 'Este backup está incompleto, talvez por um download interrompido. Nada foi alterado.',
+      damaged: 'Este backup contém registros inválidos. Nada foi alterado.',
+      newerVersion: 'Este backup foi feito por uma versão mais nova do app. Atualize o app para restaurá-lo.',
+      tooLarge: 'Um backup pode ter no máximo 150 MB, cerca de 400.000 medições. Nada foi alterado.',
+      overQuota:
+        'Este diário passa dos 25 MB que o backup do Android guarda. Faça o backup na sua conta ou em um arquivo.',
+      notFound: 'Nenhum backup foi encontrado nesse local.',
+      cloudOff: 'O iCloud Drive está desativado. Ative-o no app Ajustes e tente de novo.',
+      cloudPending: 'O backup ainda está sendo baixado do iCloud. Tente de novo em instantes.',
+      stillFetching: 'Parte do seu diário ainda não chegou a este aparelho. Espere sincronizar e depois faça o backup.',
+      cloudUnseen:
+        'O iCloud ainda não mostra nenhum backup. Em um celular novo, ele pode demorar a aparecer. Tente de novo mais tarde.',
+      notCaughtUp:
+        'Nada foi restaurado, porque não foi possível sincronizar o diário antes. Tente de novo com internet, ou saia da conta para restaurar só neste aparelho.',
+    },
+  },
+  restore: {
+    title: 'Substituir seu diário?',
+    holds: 'Este backup ({{when}}) contém {{counts}}.',
+    count: {
+      profiles_one: '{{shown}} perfil',
+      profiles_other: '{{shown}} perfis',
+      readings_one: '{{shown}} medição',
+      readings_other: '{{shown}} medições',
+      pills_one: '{{shown}} medicamento',
+      pills_other: '{{shown}} medicamentos',
+      pillChanges_one: '{{shown}} alteração de medicamento',
+      pillChanges_other: '{{shown}} alterações de medicamentos',
+      reminders_one: '{{shown}} lembrete',
+      reminders_other: '{{shown}} lembretes',
+      doses_one: '{{shown}} dose',
+      doses_other: '{{shown}} doses',
+      entries_one: '{{shown}} registro de outro tipo',
+      entries_other: '{{shown}} registros de outro tipo',
+      imports_one: '{{shown}} importação',
+      imports_other: '{{shown}} importações',
+    },
+    here: 'Ele substitui todos os perfis e registros deste aparelho.',
+    everywhere:
+      'A sincronização está ativada, por isso ele substitui todos os perfis e registros na sua conta e em todos os seus aparelhos.',
+    copyKept: 'Uma cópia do que for substituído fica guardada neste aparelho.',
+    confirm: 'Substituir',
+    firstTitle: 'Restaurar este backup?',
+    firstConfirm: 'Restaurar',
+    done: 'Backup restaurado',
+  },
+};

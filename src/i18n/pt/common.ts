@@ -1,0 +1,62 @@
+export const common = {
+  appName: 'Glucose Log',
+  tabs: { label: 'Seções', logs: 'Diário', charts: 'Gráficos', reports: 'Relatórios', more: 'Mais' },
+  save: 'Salvar',
+  cancel: 'Cancelar',
+  close: 'Fechar',
+  back: 'Voltar',
+  delete: 'Excluir',
+  undo: 'Desfazer',
+  share: 'Compartilhar',
+  dismiss: 'Dispensar',
+  tryAgain: 'Tentar de novo',
+  loading: 'Carregando',
+  checkFields: 'Ainda não foi salvo. Confira o campo marcado em vermelho.',
+  today: 'Hoje',
+  yesterday: 'Ontem',
+  tomorrow: 'Amanhã',
+  date: 'Data',
+  time: 'Hora',
+  notFound: {
+    title: 'Nada por aqui',
+    body: 'Esta página não existe, ou o que ela mostrava foi excluído.',
+    home: 'Ir para o Diário',
+  },
+  discard: {
+    title: 'Descartar suas alterações?',
+    body: 'O que você digitou não foi salvo.',
+    confirm: 'Descartar',
+    keep: 'Continuar editando',
+  },
+  problem: {
+    date: 'Escolha uma data.',
+    time: 'Escolha um horário.',
+    tooLong: 'Use no máximo {{max}} caracteres.',
+    notANumber: 'Digite um número de {{min}} a {{max}} {{unit}}.',
+    range: 'Digite um valor de {{min}} a {{max}} {{unit}}.',
+    wholeNumber: 'Digite um número inteiro de {{min}} a {{max}} {{unit}}.',
+    oneDecimal: 'Use no máximo uma casa decimal.',
+    otherUnit:
+      'Digite um valor de {{min}} a {{max}} {{unit}}. Este parece estar em {{otherUnit}}; você pode trocar a unidade em Configurações.',
+  },
+  failure: {
+    title: 'Algo deu errado',
+    unknown: 'Não deu certo. Tente de novo.',
+    writeFailed: 'Não foi possível salvar. O aparelho pode estar sem espaço: libere um pouco e tente de novo.',
+    readFailed: 'Não foi possível ler seu diário. Nada foi alterado. Tente de novo.',
+    invalidRecord: 'Há um valor que o diário não consegue guardar, por isso nada foi salvo.',
+    profileGone: 'Este perfil foi excluído, por isso nada foi salvo.',
+    damaged:
+      'O diário guardado neste aparelho está danificado demais para abrir. Ele foi mantido exatamente como está.',
+    newerVersion:
+      'Este diário foi salvo por uma versão mais nova do app. Atualize o app para abri-lo. Nada foi alterado.',
+  },
+  otherTab: {
+    title: 'Aberto em outra aba',
+    body: 'Para proteger suas medições, o diário funciona em uma aba por vez. Feche a outra aba e ele abrirá aqui.',
+  },
+  insecurePage: {
+    title: 'É preciso um endereço seguro',
+    body: 'O navegador só guarda o diário com segurança em https:// ou localhost. Abra o app em um endereço desse tipo.',
+  },
+};
