@@ -2,6 +2,7 @@ import { SCREEN_PATHS } from '@/__tests__/support/screens';
 import { demoRecords } from '@/scripts/demo-records';
 
 import { expect, expectAccessible, openWith, test } from './support/app';
+import { clippedText } from './support/language';
 
 for (const path of ['/onboarding', '/nowhere', ...SCREEN_PATHS]) {
   test(`${path} passes axe, and nothing leaves a 360 px screen at 200% text`, async ({ page }) => {
@@ -15,14 +16,6 @@ for (const path of ['/onboarding', '/nowhere', ...SCREEN_PATHS]) {
     if (process.env.SHOTS)
       await page.screenshot({ path: `${process.env.SHOTS}/${path.split('?')[0].replaceAll('/', '_')}.png` });
 
-    const clipped = await page.evaluate(() =>
-      [...document.querySelectorAll('[dir=auto], input')]
-        .filter(
-          (node) => node.checkVisibility() && (!document.querySelector('[aria-modal]') || node.closest('[aria-modal]')),
-        )
-        .filter((node) => node.getBoundingClientRect().right > innerWidth + 1 || node.getBoundingClientRect().left < -1)
-        .map((node) => node.textContent),
-    );
-    expect(clipped).toEqual([]);
+    expect(await clippedText(page)).toEqual([]);
   });
 }

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { run } from './run';
 
-const CHECK_COUNT = 21;
+const CHECK_COUNT = 32;
 const asked = process.argv.slice(2);
 const numbers = asked.length > 0 ? asked : Array.from({ length: CHECK_COUNT }, (_, index) => String(index + 1));
 

@@ -5,6 +5,7 @@ import { readingId } from '@/src/domain/readings/reading-id';
 import { DAY_MS, dayOfMoment, momentAt, runtimeZone } from '@/src/domain/time/wall-clock';
 import type { Pill } from '@/src/validators/records';
 
+import { demoInsulin } from './demo-insulin';
 import { madeUpId, madeUpProfile, madeUpReadings, seededRandom } from './made-up-readings';
 
 /** A year of invented readings for two invented people. */
@@ -20,9 +21,11 @@ export function demoRecords(now = Date.now()): Edits {
     updatedAt: now,
     deleted: false,
   };
+  const insulin = demoInsulin(sample.id, now);
   return {
+    ...insulin,
     profiles: [sample, relative],
-    pills: [pill],
+    pills: [pill, ...insulin.pills],
     readings: [
       ...madeUpReadings({ profileId: sample.id, count: 365 * 5, perDay: 5, pillIds: [pill.id], now }),
       ...madeUpReadings({ profileId: relative.id, count: 365 * 2, perDay: 2, seed: 2, now }),

@@ -4,6 +4,7 @@ import { withWebApp } from '@/bench/browser';
 import { demoRecords } from './demo-records';
 
 const SETTLE_MS = 800;
+const PAPER = { width: 720, height: 960 };
 
 void withWebApp(async (openWith) => {
   const page = await openWith(demoRecords());
@@ -17,9 +18,18 @@ void withWebApp(async (openWith) => {
   await page.getByRole('button', { name: 'Add reading' }).click();
   await page.getByRole('textbox', { name: /^Glucose/ }).fill('112');
   await take('editor');
+  await page.goto('/sheet');
+  await take('sheet');
+  await page.emulateMedia({ colorScheme: 'dark' });
   await page.goto('/charts');
   await take('charts');
-  await page.emulateMedia({ colorScheme: 'dark' });
+
   await page.goto('/reports');
-  await take('reports');
+  await page.getByRole('button', { name: 'Preview' }).click();
+  const report = await page.locator('iframe').getAttribute('srcdoc');
+  await page.goto('about:blank');
+  await page.setContent(report ?? '');
+  await page.setViewportSize(PAPER);
+  await page.emulateMedia({ media: 'print' });
+  await take('report');
 });

@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 
+import { unitsOf } from '@/src/domain/medicines/amounts';
 import { loadLanguage, translatorOf } from '@/src/i18n';
 import { en } from '@/src/i18n/en';
 import { LANGUAGE_TAGS, languageFor, LANGUAGES } from '@/src/i18n/languages';
@@ -73,3 +74,9 @@ test.each([
   [['de-DE'], 'en'],
   [[], 'en'],
 ])('a device that prefers %j gets %s', (tags, language) => expect(languageFor(tags)).toBe(language));
+
+test.each(LANGUAGE_TAGS)('a dose typed in %s counts as units of insulin', async (language) => {
+  await loadLanguage(language);
+  const dose = translatorOf(language)('doses.units', { count: 10, shown: '10' });
+  expect(unitsOf({ dose, amount: null })).toBe(10);
+});

@@ -164,7 +164,7 @@ test('twelve doses at three times stay scheduled for 20 days, each notification 
   expect(
     phone.categories.get(content.categoryIdentifier).map(({ buttonTitle, options }) => [buttonTitle, options]),
   ).toEqual(
-    ['Taken', 'Skip', 'Snooze 10 min'].map((title) => [title, { opensAppToForeground: Platform.OS === 'ios' }]),
+    ['✓ Taken', '✕ Skip', 'Snooze 10 min'].map((title) => [title, { opensAppToForeground: Platform.OS === 'ios' }]),
   );
 });
 

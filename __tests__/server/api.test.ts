@@ -200,13 +200,9 @@ describe.each(ENGINES)('on %s', (engine) => {
         400,
         expect.stringContaining('changes.readings.0.glucoseMgdl'),
       ]);
-      for (const body of [
-        '{"lastSyncAt":',
-        'null',
-        `{"schemaVersion":${SCHEMA_VERSION}}`,
-        `[${'{},'.repeat(3_000_000)}0]`,
-      ])
+      for (const body of ['{"lastSyncAt":', 'null', `{"schemaVersion":${SCHEMA_VERSION}}`])
         expect((await send('POST', '/sync', token, body)).status).toBe(400);
+      expect((await send('POST', '/sync', token, `[${'{},'.repeat(3_000_000)}0]`)).status).toBe(413);
       expect((await send('POST', '/auth/login', token, `"${'x'.repeat(20_000)}"`)).status).toBe(413);
       await refused(pull(api, '2026-03-01T00:00:00Z'), 'unknownMark');
       expect((await pull(api)).changes).toEqual(NO_RECORDS);

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { t } from '@/src/i18n';
 
+import { buttonTitle } from './buttons';
 import { contentOf, respond } from './responses';
 import type { NotificationSystem } from './system';
 
@@ -55,7 +56,7 @@ export const deviceSystem: NotificationSystem = {
       // A closed app on iOS hears only a button that opens it. Android runs a task, which cannot ask for a number.
       const actions = buttons.map((identifier) => ({
         identifier,
-        buttonTitle: t(`reminders.button.${identifier}`),
+        buttonTitle: buttonTitle(identifier),
         options: {
           opensAppToForeground:
             Platform.OS !== 'android' || (category === 'medicineWithAmount' && identifier === 'taken'),

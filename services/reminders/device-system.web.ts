@@ -1,8 +1,7 @@
 import { closeNotification, showNotification, shownNotifications } from '@/services/browser/notifications';
 import { takePresses } from '@/services/browser/presses';
-import { t } from '@/src/i18n';
 
-import { BUTTONS, dueIn, eventKindOf } from './buttons';
+import { buttonTitle, BUTTONS, dueIn, eventKindOf } from './buttons';
 import type { NotificationEvent, NotificationSystem, PlannedNotification } from './system';
 
 // A long timer does not count the time a computer sleeps, so the clock is looked at this often.
@@ -18,7 +17,7 @@ async function show({ id, title, body, due }: PlannedNotification): Promise<void
   pending.delete(id);
   const buttons = (due[0].type === 'medicine' ? BUTTONS : (['snooze'] as const)).map((action) => ({
     action,
-    title: t(`reminders.button.${action}`),
+    title: buttonTitle(action),
   }));
   const onPress = (): void => emit({ kind: 'tapped', id, due });
   // Where the browser refuses, the page still shows the reminder itself.

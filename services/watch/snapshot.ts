@@ -12,6 +12,17 @@ import { WATCH_VERSION } from '@/src/validators/watch/watch';
 const READING_COUNT = 5;
 const USUAL_MGDL = 100;
 
+const WORDS = {
+  add: 'readings.add',
+  empty: 'readings.empty.title',
+  period: 'readings.editor.period',
+  save: 'common.save',
+  dismiss: 'common.dismiss',
+  begin: 'device.watch.begin',
+  waiting: 'device.watch.waiting',
+  notSaved: 'device.watch.notSaved',
+} as const;
+
 /** All that the watch shows, already rounded and worded, so that no rule is written a second time in Swift. */
 export interface Snapshot {
   version: number;
@@ -29,11 +40,11 @@ export interface Snapshot {
   readings: { id: string; value: string; band: Band; bandLabel: string; period: string; time: string }[];
   periods: { id: Period; label: string }[];
   likelyPeriods: { fromMinute: number; period: Period }[];
+  words: Record<keyof typeof WORDS, string>;
 }
 
 const SHARED = {
   version: WATCH_VERSION,
-  periods: PERIODS.map((id) => ({ id, label: t(`readings.period.${id}`) })),
   likelyPeriods: Array.from({ length: MINUTES_IN_DAY }, (_, minute) => minute)
     .filter((minute) => minute === 0 || likelyPeriod(minute) !== likelyPeriod(minute - 1))
     .map((fromMinute) => ({ fromMinute, period: likelyPeriod(fromMinute) })),
@@ -41,13 +52,18 @@ const SHARED = {
 
 export async function watchSnapshot(store: Store, format: Formatter): Promise<Snapshot> {
   const profile = activeProfile(store);
-  if (!profile) return { ...SHARED, profile: null, readings: [] };
+  const shared = {
+    ...SHARED,
+    periods: PERIODS.map((id) => ({ id, label: t(`readings.period.${id}`) })),
+    words: Object.fromEntries(Object.entries(WORDS).map(([name, key]) => [name, t(key)])) as Snapshot['words'],
+  };
+  if (!profile) return { ...shared, profile: null, readings: [] };
   const latest = (await store.readings.latest(profile.id, READING_COUNT)).records.slice(0, READING_COUNT);
   const scale = glucoseScales[profile.glucoseUnit];
   const step = (value: number): number =>
     Math.round(Math.min(scale.max, Math.max(scale.min, value)) * 10 ** scale.decimals);
   return {
-    ...SHARED,
+    ...shared,
     profile: {
       id: profile.id,
       name: profile.name,

@@ -20,6 +20,9 @@ interface Offered {
 /** Each has a folder beside this file, named by its language tag. */
 export const LANGUAGES = {
   en: { name: 'English', load: async () => (await import('./en')).en },
+  es: { name: 'Español', load: async () => (await import('./es')).es },
+  pt: { name: 'Português', load: async () => (await import('./pt')).pt },
+  'zh-Hans': { name: '简体中文', load: async () => (await import('./zh-Hans')).zhHans },
 } satisfies Record<string, Offered>;
 
 export type Language = keyof typeof LANGUAGES;

@@ -3,7 +3,6 @@ import { insulinByDay } from '@/src/domain/medicines/amounts';
 import { BANDS } from '@/src/domain/readings/bands';
 import { glucoseScales } from '@/src/domain/readings/units';
 import { dayOf } from '@/src/domain/time/wall-clock';
-import { t } from '@/src/i18n';
 import type { Formatter } from '@/src/i18n/formatter';
 import { unitsText } from '@/src/i18n/medicines/dose-text';
 
@@ -28,7 +27,7 @@ export function sensorTable({ timeline, profile, taken }: Report, format: Format
     if (insulin.size > 0) {
       const total = insulin.get(dayOf(row.wallTime));
       const units = total && `${total.isPartial ? '≥ ' : ''}${unitsText(total.units, format)}`;
-      cells.push(markup`<td class="figure" data-title="${t('reports.document.insulin')}">${units ?? ''}</td>`);
+      cells.push(markup`<td class="figure" data-title="${format.t('reports.document.insulin')}">${units ?? ''}</td>`);
     }
     const date = format.dateWithWeekday(dayOf(row.wallTime));
     return { html: markup`<tr><td class="date">${date}</td>${cells}</tr>\n`, freeText: '' };
@@ -36,12 +35,12 @@ export function sensorTable({ timeline, profile, taken }: Report, format: Format
   if (rows.length === 0) return markup``;
   return longTable({
     kind: 'sensor',
-    title: markup`<h2>${t('reports.document.sensorDays', { unit: glucoseScales[profile.glucoseUnit].symbol })}</h2>`,
+    title: markup`<h2>${format.t('reports.document.sensorDays', { unit: glucoseScales[profile.glucoseUnit].symbol })}</h2>`,
     patient: profile.name,
     columns: {
-      date: t('common.date'),
+      date: format.t('common.date'),
       ...Object.fromEntries(FIGURES.map((name) => [`figure of-${name}`, figures[name].title])),
-      ...(insulin.size > 0 && { 'figure of-insulin': t('reports.document.insulin') }),
+      ...(insulin.size > 0 && { 'figure of-insulin': format.t('reports.document.insulin') }),
     },
     rows,
   });

@@ -4,7 +4,6 @@ import { glucoseScales } from '@/src/domain/readings/units';
 import { cellOf, SHEET_PERIODS } from '@/src/domain/sheet/cells';
 import { type SheetCell, sheetOf } from '@/src/domain/sheet/sheet';
 import { dayOf, minuteOfDay, wallTimeOf } from '@/src/domain/time/wall-clock';
-import { t } from '@/src/i18n';
 import { measureTexts } from '@/src/i18n/entries/entry-text';
 import type { Formatter } from '@/src/i18n/formatter';
 import { averageText, BAND_SIGNS, glucoseAmountText } from '@/src/i18n/glucose-text';
@@ -48,7 +47,7 @@ function cellMarkup({ period, readings, insulin }: SheetCell, profile: Profile, 
     const amount = units === null ? '' : unitsText(units, format);
     return markup`<div><small><bdi>${name}</bdi> <b>${amount}</b></small>${period === 'other' ? timeAt(wallTime) : ''}</div>`;
   });
-  return markup`<td class="cell" data-title="${t(`readings.period.${period}`)}">${values}${doses}</td>`;
+  return markup`<td class="cell" data-title="${format.t(`readings.period.${period}`)}">${values}${doses}</td>`;
 }
 
 /** A row for each day that has anything, and a column for each period that has readings. */
@@ -69,17 +68,19 @@ ${cells.map((cell) => cellMarkup(cell, profile, format))}<td class="note" dir="a
   });
   const averages = sheet.columns.map(({ period, stats }) => {
     const average = stats.status === 'ready' ? averageText(stats, profile.glucoseUnit, format) : NO_FIGURE;
-    return markup`<td class="cell" data-title="${t(`readings.period.${period}`)}">${average}</td>`;
+    return markup`<td class="cell" data-title="${format.t(`readings.period.${period}`)}">${average}</td>`;
   });
-  const total = markup`<tr class="total"><td class="date">${t('charts.stats.average')}</td>${averages}<td class="note"></td></tr>\n`;
+  const total = markup`<tr class="total"><td class="date">${format.t('charts.stats.average')}</td>${averages}<td class="note"></td></tr>\n`;
   return longTable({
     kind: 'sheet',
-    title: markup`<h2>${t('reports.document.log.sheet', { unit: glucoseScales[profile.glucoseUnit].symbol })}</h2> ${t('reports.document.sheetKey')}`,
+    title: markup`<h2>${format.t('reports.document.log.sheet', { unit: glucoseScales[profile.glucoseUnit].symbol })}</h2> ${format.t('reports.document.sheetKey')}`,
     patient: profile.name,
     columns: {
-      date: t('common.date'),
-      ...Object.fromEntries(sheet.columns.map(({ period }) => [`cell ${period}`, t(`readings.period.${period}`)])),
-      note: t('reports.document.notes'),
+      date: format.t('common.date'),
+      ...Object.fromEntries(
+        sheet.columns.map(({ period }) => [`cell ${period}`, format.t(`readings.period.${period}`)]),
+      ),
+      note: format.t('reports.document.notes'),
     },
     rows: [...rows, { html: total, freeText: '' }],
     isKeptWhole: rows.length <= MOST_ROWS_KEPT_WHOLE,

@@ -8,9 +8,9 @@ export type Amounted = Pick<Dose, 'dose' | 'amount'>;
 
 /** One number, then words without digits. "1,000 mg" and "50/1000 mg" are left as words. */
 const NUMBER_AND_UNIT = /^(\d+(?:[.,]\d{1,2})?|0[.,]\d+)\s*([^\d\s.,/][^\d]*)?$/;
-const INSULIN_UNIT = /^(u|iu|ie|ui|units?)?\.?$/i;
+const INSULIN_UNIT = /^(u|iu|ie|ui|units?|unidad(?:e|es)?|单位|个单位)?\.?$/i;
 const INSULIN_NAME =
-  /insulin|lantus|basaglar|abasaglar|semglee|toujeo|levemir|tresiba|humalog|admelog|lyumjev|novolog|novorapid|novomix|fiasp|apidra|humulin|novolin|actrapid|glargine|detemir|degludec|lispro|glulisine|\baspart\b|\bnph\b/i;
+  /insulin|胰岛素|lantus|basaglar|abasaglar|semglee|toujeo|levemir|tresiba|humalog|admelog|lyumjev|novolog|novorapid|novomix|fiasp|apidra|humulin|novolin|actrapid|glargine|detemir|degludec|lispro|glulisine|\baspart\b|\bnph\b/i;
 /** More than this is far likelier a vitamin than insulin, and is asked about when nothing is known of the person. */
 const MOST_USUAL_UNITS = 60;
 
@@ -33,7 +33,8 @@ export const unitsOf = (dose: Amounted): number | null =>
 /** Only the first position of a switch that the person sees. */
 export const looksLikeInsulin = ({ name, dose }: PillLabel): boolean =>
   INSULIN_NAME.test(name) ||
-  (/^(u|units?)$/i.test(unitOf(dose) ?? '') && (amountOf({ dose, amount: null }) ?? 0) <= MOST_USUAL_UNITS);
+  (/^(u|units?|unidad(?:e|es)?|单位)$/i.test(unitOf(dose) ?? '') &&
+    (amountOf({ dose, amount: null }) ?? 0) <= MOST_USUAL_UNITS);
 
 export interface InsulinTotal {
   units: number;

@@ -92,6 +92,7 @@ function mergedWithDeletion(kind: RecordKind, live: AnyRecord, deletion: AnyReco
 }
 
 function mergedDeletions(newer: AnyRecord, older: AnyRecord): AnyRecord {
+  if (!newer.edits && !older.edits) return newer;
   const standing = [...deletionsIn(newer), ...deletionsIn(older)];
   const edits = seenByEither(editsOf(newer), editsOf(older)).map((edit) =>
     hasSeen(standing, edit) ? { ...edit, parts: [DELETED] } : edit,

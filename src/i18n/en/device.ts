@@ -68,6 +68,9 @@ export const device = {
   },
   quickActions: { add: 'Add reading', charts: 'Charts' },
   watch: {
+    begin: 'Open Glucose Log on your iPhone to begin.',
+    waiting: 'Waiting for your iPhone',
+    notSaved: 'Not saved',
     refused: {
       invalid: 'The phone could not accept this value.',
       future: 'Its time is ahead of the phone’s clock.',

@@ -70,9 +70,13 @@ export const device = {
   },
   quickActions: { add: 'Agregar medición', charts: 'Gráficos' },
   watch: {
+    begin: 'Abra Glucose Log en su iPhone para empezar.',
+    waiting: 'Esperando al iPhone',
+    notSaved: 'No se guardó',
     refused: {
       invalid: 'El teléfono no pudo aceptar este valor.',
       future: 'Su hora es posterior a la del teléfono.',
+      needsAmount: 'Abra Glucose Log en el teléfono para indicar la cantidad.',
       noProfile: 'Ese perfil ya no está en el teléfono.',
     },
   },

@@ -1,7 +1,7 @@
 export const entries = {
   add: 'Otro',
   addSpoken: 'Otro: agregar peso, HbA1c o nota',
-  addTitle: 'Peso, HbA1c o nota',
+  addTitle: 'Nueva anotación',
   editTitle: 'Editar anotación',
   weight: 'Peso {{value}}',
   a1c: 'HbA1c {{value}}',

@@ -26,6 +26,8 @@ export const readings = {
   undoAll: 'Deshacer todo ({{shown}})',
   copied: 'Se copió: {{text}}',
   shareText: 'Glucosa {{value}}, {{period}}, {{when}}',
+  shareWhen: '{{time}} {{day}} {{month}}',
+  shareWhenInYear: '{{time}} {{day}} {{month}} {{year}}',
   shareTextFor: '{{name}}: glucosa {{value}}, {{period}}, {{when}}',
   sensor: {
     average: 'Promedio del sensor {{value}}',

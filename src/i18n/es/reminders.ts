@@ -103,7 +103,6 @@ export const reminders = {
       'Las notificaciones están bloqueadas, así que no recibirá los recordatorios. Permítalas en la configuración del sitio, junto a la barra de direcciones del navegador.',
     openSettings: 'Abrir Configuración',
     failed: 'Algunos recordatorios no se pudieron programar y puede que no los reciba.',
-    browser: 'En un navegador, los recordatorios solo suenan mientras esta página sigue abierta.',
     exact:
       'Android puede retrasar los recordatorios una hora o más si Glucose Log no tiene el permiso “Alarmas y recordatorios”.',
     allowExact: 'Permitir alarmas exactas',

@@ -7,6 +7,7 @@ export const reports = {
   format: { label: 'Formato', pdf: 'PDF', csv: 'CSV', html: 'HTML' },
   csvHint:
     'El archivo contiene solo las mediciones, para una hoja de cálculo. Vista previa e Imprimir muestran el informe completo.',
+  language: 'Idioma del informe',
   summaryOnly: 'Solo el resumen',
   includeCharts: 'Incluir gráficos',
   inRange: '{{readings}} en este periodo',

@@ -5,9 +5,6 @@ export const sheet = {
   add: 'Agregar medición: {{period}}, {{date}}',
   crowd: '{{average}}, promedio de {{readings}}: {{period}}, {{date}}',
   averageOf: 'prom. de {{shown}}',
-  units: '{{shown}} U',
-  unitsAtLeast: '≥ {{shown}} U',
-  insulinKey: 'Los números en letra pequeña son unidades de insulina.',
   averageShort: 'Prom.',
   average: '{{period}}, promedio {{average}}',
   columns: {

@@ -71,9 +71,13 @@ export const device = {
   },
   quickActions: { add: 'Nova medição', charts: 'Gráficos' },
   watch: {
+    begin: 'Abra o Glucose Log no iPhone para começar.',
+    waiting: 'Aguardando o iPhone',
+    notSaved: 'Não foi salva',
     refused: {
       invalid: 'O celular não pôde aceitar este valor.',
       future: 'O horário da medição está à frente do horário do celular.',
+      needsAmount: 'Abra o Glucose Log no celular para informar a quantidade.',
       noProfile: 'O perfil desta medição não está mais no celular.',
     },
   },

@@ -26,6 +26,8 @@ export const readings = {
   undoAll: 'Desfazer tudo ({{shown}})',
   copied: 'Copiado: {{text}}',
   shareText: 'Glicemia {{value}}, {{period}}, {{when}}',
+  shareWhen: '{{time}} {{day}} {{month}}',
+  shareWhenInYear: '{{time}} {{day}} {{month}} {{year}}',
   shareTextFor: '{{name}}: Glicemia {{value}}, {{period}}, {{when}}',
   sensor: {
     average: 'Média do sensor {{value}}',

@@ -96,7 +96,6 @@ export const reminders = {
       'As notificações estão bloqueadas, por isso você não receberá os lembretes. Permita-as nas configurações do site, ao lado da barra de endereço do navegador.',
     openSettings: 'Abrir configurações',
     failed: 'Alguns lembretes não puderam ser agendados e talvez não cheguem até você.',
-    browser: 'No navegador, os lembretes só tocam enquanto esta página fica aberta.',
     exact:
       'O Android pode atrasar os lembretes em uma hora ou mais se o Glucose Log não tiver a permissão “Alarmes e lembretes”.',
     allowExact: 'Permitir alarmes exatos',

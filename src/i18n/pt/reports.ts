@@ -6,6 +6,7 @@ export const reports = {
   grouping: { label: 'Agrupar medições', date: 'Data', period: 'Momento', sheet: 'Tabela' },
   format: { label: 'Formato', pdf: 'PDF', csv: 'CSV', html: 'HTML' },
   csvHint: 'O arquivo contém só as medições, para uma planilha. Visualizar e Imprimir mostram o relatório completo.',
+  language: 'Idioma do relatório',
   summaryOnly: 'Só o resumo',
   includeCharts: 'Incluir gráficos',
   inRange: '{{readings}} neste período',

@@ -5,9 +5,6 @@ export const sheet = {
   add: 'Nova medição: {{period}}, {{date}}',
   crowd: '{{average}}, média de {{readings}}: {{period}}, {{date}}',
   averageOf: 'méd. de {{shown}}',
-  units: '{{shown}} UI',
-  unitsAtLeast: '≥ {{shown}} UI',
-  insulinKey: 'Os números pequenos são unidades de insulina.',
   averageShort: 'Méd.',
   average: '{{period}}, média {{average}}',
   columns: {

@@ -59,9 +59,13 @@ export const device = {
   },
   quickActions: { add: '记血糖', charts: '图表' },
   watch: {
+    begin: '请先在 iPhone 上打开 Glucose Log。',
+    waiting: '正在等待 iPhone',
+    notSaved: '未保存',
     refused: {
       invalid: '手机无法接受此数值。',
       future: '此记录的时间晚于手机的当前时间。',
+      needsAmount: '请在手机上打开 Glucose Log 输入用量。',
       noProfile: '手机上已没有此记录所属的档案。',
     },
   },

@@ -1,7 +1,7 @@
 export const entries = {
   add: '其他',
   addSpoken: '其他：添加体重、糖化血红蛋白或备注',
-  addTitle: '体重、糖化血红蛋白或备注',
+  addTitle: '新记录',
   editTitle: '编辑记录',
   weight: '体重 {{value}}',
   a1c: '糖化血红蛋白 {{value}}',

@@ -22,6 +22,8 @@ export const readings = {
   undoAll: '撤销全部 {{shown}} 条',
   copied: '已复制：{{text}}',
   shareText: '血糖 {{value}}，{{period}}，{{when}}',
+  shareWhen: '{{month}}{{day}}日 {{time}}',
+  shareWhenInYear: '{{year}}年{{month}}{{day}}日 {{time}}',
   shareTextFor: '{{name}}：血糖 {{value}}，{{period}}，{{when}}',
   sensor: {
     average: '动态血糖仪平均值 {{value}}',

@@ -86,7 +86,6 @@ export const reminders = {
     deniedInBrowser: '通知已被屏蔽，您将收不到提醒。请在浏览器地址栏旁的网站设置中允许通知。',
     openSettings: '打开系统设置',
     failed: '部分提醒未能安排，您可能收不到。',
-    browser: '在浏览器中，只有此页面一直开着才会提醒。',
     exact: '如果未授予 Glucose Log“闹钟和提醒”权限，Android 可能会将提醒推迟一小时甚至更久。',
     allowExact: '允许“闹钟和提醒”',
     checkExact: '检查“闹钟和提醒”',

@@ -6,6 +6,7 @@ export const reports = {
   grouping: { label: '分组方式', date: '按日期', period: '按时段', sheet: '血糖表' },
   format: { label: '格式', pdf: 'PDF', csv: 'CSV', html: 'HTML' },
   csvHint: '此文件只含血糖记录，供电子表格使用。“预览”和“打印”会显示完整报告。',
+  language: '报告语言',
   summaryOnly: '仅摘要',
   includeCharts: '包含图表',
   inRange: '这段时间有 {{readings}}',

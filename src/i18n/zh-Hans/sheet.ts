@@ -5,9 +5,6 @@ export const sheet = {
   add: '记血糖：{{period}}，{{date}}',
   crowd: '{{average}}，为 {{readings}}的平均值：{{period}}，{{date}}',
   averageOf: '{{shown}} 次平均',
-  units: '{{shown}} 单位',
-  unitsAtLeast: '≥ {{shown}} 单位',
-  insulinKey: '小字数字是胰岛素的单位数。',
   averageShort: '平均',
   average: '{{period}}，平均值 {{average}}',
   columns: {
