@@ -52,14 +52,14 @@ const press = (context: BrowserContext, action: string) =>
   }, action);
 
 test('a medicine rings through the service worker, and Taken there is stored', async ({ page, context }) => {
-  await ring(page, PILL, ['Taken', 'Skip']);
+  await ring(page, PILL, ['✓ Taken', '✕ Skip']);
   expect(await press(context, 'taken')).toBe('focus');
   await expect(button(page, /1 of 1 taken/)).toBeVisible();
   await expect.poll(() => shown(context)).toEqual([]);
 });
 
 test('Skip after the page was closed opens the app, and is stored once', async ({ page, context }) => {
-  await ring(page, PILL, ['Taken', 'Skip']);
+  await ring(page, PILL, ['✓ Taken', '✕ Skip']);
   await page.goto('about:blank');
   expect(await press(context, 'skip')).toBe('open /');
   await page.goto('/');
@@ -70,7 +70,7 @@ test('Skip after the page was closed opens the app, and is stored once', async (
 });
 
 test('a dose that is answered in the page takes its notification away', async ({ page, context }) => {
-  await ring(page, PILL, ['Taken', 'Skip']);
+  await ring(page, PILL, ['✓ Taken', '✕ Skip']);
   await button(page, /^Taken/).click();
   await expect.poll(() => shown(context)).toEqual([]);
 });
