@@ -14,5 +14,4 @@ export const PILL_DEFAULTS: Omit<Pill, 'id' | 'profileId' | 'name' | 'deleted' |
   isInsulin: false,
   silentTimes: [],
   isSecondEntry: false,
-  mergedInto: null,
 };

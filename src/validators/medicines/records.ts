@@ -48,7 +48,7 @@ export const pillSchema = z.object({
   /** A person said that it is not the same as another pill of its name. */
   isSecondEntry: z.boolean().default(false),
   /** The pill that has its doses and its past, and any that turn up later. */
-  mergedInto: idSchema.nullable().default(null),
+  mergedInto: idSchema.optional(),
 });
 
 export const pillChangeSchema = z.object({
