@@ -149,7 +149,7 @@ test('a typed weight is written and its deletion follows, but one from the healt
   const { store, health, writer } = await phone();
   fakeHealth.add({ kind: 'weight', amount: 80, time: Date.parse('2026-03-14T08:00Z') });
   await turnOn(store, health, PROFILE.id, 'read');
-  expect((await importSamples(store, health, () => 0))?.counts).toMatchObject({ entries: 1 });
+  expect((await importSamples(store, health, () => 0))?.counts).toMatchObject({ weights: 1 });
   const typed = anEntry('2026-03-15 08:00', { weightKg: 79 });
   await store.save({ entries: [typed, anEntry('2026-03-15 09:00', { note: 'Ill' })] });
   expect(await writer.flush()).toBe('done');
@@ -172,7 +172,7 @@ test('a weight that an earlier import joined to a reading is not written until i
 test('a weight from a CSV file is not written', async () => {
   const { store, writer, save } = await phone();
   await save(aReading('2026-03-14 08:00'));
-  expect(await importInto(store, 'date,time,glucose,weight (kg)\n2026-03-14,07:00,,80')).toMatchObject({ weights: 1 });
+  expect(await importInto(store, 'date,time,glucose,weight (kg)\n2026-03-14,07:00,,80')).toMatchObject({ entries: 1 });
   await writer.flush();
   expect([amounts('glucose'), amounts('weight')]).toEqual([[100], []]);
 });

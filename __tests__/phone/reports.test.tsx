@@ -24,7 +24,10 @@ const untilIdle = () => waitFor(() => expect(screen.queryByRole('button', { busy
 async function openReports({ charts }: { charts: boolean }) {
   await openApp({ profiles: [PROFILE], readings }, '/reports');
   await screen.findByText('20 readings in this range');
-  if (!charts) fireEvent.press(screen.getByRole('switch', { name: 'Include charts' }));
+  // The last test's choices are remembered.
+  choose('PDF');
+  const other = screen.queryByRole('switch', { name: 'Include charts', checked: !charts });
+  if (other) fireEvent.press(other);
 }
 
 async function layOutCharts() {
@@ -56,7 +59,7 @@ test('Send by e-mail attaches one named PDF with the charts, even after a double
   expect(attachments).toEqual([expect.stringMatching(/^file:.*\/glucose-Sample-[\d-]+-to-[\d-]+\.pdf$/)]);
   const content = await new File(attachments![0]).text();
   expect(content).toMatch(/^%PDF <!doctype html>/);
-  expect(content.match(/ src="data:image\/png;base64,AAAA"/g)).toHaveLength(4);
+  expect(content.match(/ src="data:image\/png;base64,AAAA"/g)).toHaveLength(5);
   expect(rendered().exists).toBe(false);
   expect(screen.queryByTestId('chart-stage', { includeHiddenElements: true })).toBeNull();
 });

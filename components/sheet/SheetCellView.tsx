@@ -26,7 +26,7 @@ interface Props {
 
 /** More would make the row as tall as the screen. */
 const MOST_SHOWN = 3;
-const TARGET = 'min-h-11 grow items-center justify-center rounded-lg active:opacity-60';
+const TARGET = 'min-h-11 grow items-center justify-center rounded-md active:opacity-60';
 const TINTS = { low: 'bg-lowTint', inRange: 'bg-inRangeTint', high: 'bg-highTint' };
 
 function Value({ reading, profile, hasTime }: { reading: Reading; profile: Profile; hasTime: boolean }): ReactNode {
