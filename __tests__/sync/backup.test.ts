@@ -5,6 +5,7 @@ import { replaceEverywhere, replaceHere } from '@/src/db/backup/replace-logbook'
 import { deleteProfile } from '@/src/db/profiles/profiles';
 import { loadStore } from '@/src/db/storage/open';
 import { BACKUP_VERSION, parseBackup } from '@/src/validators/backup/backup';
+import { NO_RECORDS } from '@/src/validators/record-sets';
 
 import { heldBy, liveIn, newStore, withoutStamps } from '../support/devices';
 import { FailingStorage } from '../support/failing-storage';
@@ -15,8 +16,9 @@ const server = serverForTests();
 const OTHER = madeUpProfile({ name: 'Other' }, 2);
 const READING = aReading('2026-03-01 08:00');
 const FILE = {
-  version: 1,
+  version: BACKUP_VERSION,
   exportedAt: 5,
+  ...NO_RECORDS,
   profiles: [PROFILE],
   pills: [aPill()],
   reminders: [aReminder()],
@@ -106,7 +108,7 @@ describe.each([replaceHere, replaceEverywhere])('%p', (replace) => {
         () => false,
       );
       if (isDone) continue;
-      expect(storage.values).toEqual(stored);
+      expect([storage.hasFailed, storage.values]).toEqual([true, stored]);
       failures += 1;
     }
     expect(failures).toBeGreaterThan(1);
