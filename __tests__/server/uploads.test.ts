@@ -50,18 +50,21 @@ describe.each(ENGINES)('on %s', (engine) => {
       expect(await filesOf(accountId)).toHaveLength(1);
     });
 
-    test('a file of version 1 is taken, also when indented or in another order', async () => {
-      const { api } = await anAccount(server);
-      const text = readFileSync('__tests__/fixtures/released/0.2.0/backup.json', 'utf8');
-      const file = JSON.parse(text);
-      for (const form of [text, JSON.stringify(Object.fromEntries(Object.entries(file).reverse()), null, 2)]) {
-        await api.putBackup(form);
-        expect(await api.backupSummary()).toMatchObject({
-          exportedAt: file.exportedAt,
-          counts: { readings: file.readings.length },
-        });
-      }
-    });
+    test.each(['0.2.0', '0.3.0'])(
+      'a file of release %s is taken, also when indented or in another order',
+      async (release) => {
+        const { api } = await anAccount(server);
+        const text = readFileSync(`__tests__/fixtures/released/${release}/backup.json`, 'utf8');
+        const file = JSON.parse(text);
+        for (const form of [text, JSON.stringify(Object.fromEntries(Object.entries(file).reverse()), null, 2)]) {
+          await api.putBackup(form);
+          expect(await api.backupSummary()).toMatchObject({
+            exportedAt: file.exportedAt,
+            counts: { readings: file.readings.length },
+          });
+        }
+      },
+    );
 
     test.each([
       ['is cut off', backupOf().slice(0, -5)],

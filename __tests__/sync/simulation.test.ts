@@ -11,6 +11,7 @@ import type { Store } from '@/src/db/store';
 import { readingId } from '@/src/domain/readings/reading-id';
 import { DAY_MS, dayOf } from '@/src/domain/time/wall-clock';
 import { parseBackup } from '@/src/validators/backup/backup';
+import { RECORD_KINDS } from '@/src/validators/record-sets';
 
 import { importInto } from '../support/csv';
 import { heldBy, liveIn, queuedIn, withoutStamps } from '../support/devices';
@@ -147,7 +148,7 @@ test.each(SEEDS)('three devices end equal, with every record that was made, seed
   const [slowest] = [...devices].sort((a, b) => a.clock() - b.clock());
   await restore(slowest.store, backup);
   await settle();
-  const restored = ['profiles', 'pills', 'reminders', 'readings'].flatMap((kind) =>
+  const restored = RECORD_KINDS.flatMap((kind) =>
     backup[kind].filter((record) => !record.deleted).map((record) => [`${kind}/${record.id}`, record]),
   );
   for (const { store } of devices) {

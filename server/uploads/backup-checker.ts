@@ -2,8 +2,9 @@ import { JSONParser, type ParsedElementInfo } from '@streamparser/json';
 
 import type { BackupSummary } from '@/src/validators/api';
 import { BACKUP_VERSION, BackupError, hasOrderedTargets, parseBackup } from '@/src/validators/backup/backup';
+import { type OldRecord, oldSchemas, withoutPillLabels } from '@/src/validators/medicines/version-2';
 import { byKind, isLiveRecord, parseRecord, RECORD_KINDS } from '@/src/validators/record-sets';
-import type { RecordKind } from '@/src/validators/records';
+import type { Reading, RecordKind } from '@/src/validators/records';
 
 import { HttpError } from '../errors';
 
@@ -13,6 +14,18 @@ const SLICE_BYTES = 65_536;
 
 const invalid = (problem: string): HttpError => new HttpError('badRequest', `Backup: ${problem}`);
 const newerVersion = (): HttpError => new HttpError('newerBackup', 'Backup: newerVersion');
+
+const isCurrent = (file: unknown): boolean => (file as { version?: unknown }).version === BACKUP_VERSION;
+
+/** What versions 1 and 2 held of medicines. */
+function asOldRecord(
+  kind: RecordKind,
+  value: unknown,
+): OldRecord<'pills' | 'reminders' | 'doses'> | Reading | undefined {
+  if (kind === 'pills' || kind === 'reminders' || kind === 'doses') return oldSchemas[kind].safeParse(value).data;
+  const isOldReading = kind === 'readings' && oldSchemas.readings.safeParse(value).success;
+  return isOldReading ? parseRecord(kind, withoutPillLabels(value as Record<string, unknown>)).data : undefined;
+}
 
 interface RecordList {
   /** The parser's array, which is emptied as it fills. */
@@ -27,6 +40,8 @@ export class BackupChecker {
   private readonly lists = new Map<RecordKind, RecordList>();
   private readonly ownerIds = new Set<string>();
   private bytesSinceRecord = 0;
+  /** Why a record is not of today's version. The file may name its version last. */
+  private oldRecordFault?: string;
   /** The file without its records, once it has ended. */
   private outline?: Record<string, unknown>;
 
@@ -50,6 +65,7 @@ export class BackupChecker {
   end(): BackupSummary {
     const { outline, lists } = this;
     if (!outline) throw invalid('it is cut off');
+    if (this.oldRecordFault && isCurrent(outline)) throw invalid(this.oldRecordFault);
     const exportedAt = exportDateOf(outline);
     for (const [kind, { source }] of lists) if (outline[kind] !== source) throw invalid(`${kind} is there twice`);
     for (const id of this.ownerIds) if (!lists.get('profiles')?.ids.has(id)) throw invalid(`profile ${id} is missing`);
@@ -68,9 +84,11 @@ export class BackupChecker {
     const list = this.lists.get(kind) ?? { source: parent, ids: new Set(), liveCount: 0 };
     this.lists.set(kind, list);
     if (list.source !== parent) throw invalid(`${kind} is there twice`);
-    const { data: record, error } = parseRecord(kind, value);
-    if (!record)
-      throw invalid(`${[kind, list.ids.size, ...error.issues[0].path].join('.')}: ${error.issues[0].message}`);
+    const { data, error } = parseRecord(kind, value);
+    if (error)
+      this.oldRecordFault ??= `${[kind, list.ids.size, ...error.issues[0].path].join('.')}: ${error.issues[0].message}`;
+    const record = data ?? (isCurrent(file) ? undefined : asOldRecord(kind, value));
+    if (!record) throw invalid(`${this.oldRecordFault}`);
     if ('targetLowMgdl' in record && !hasOrderedTargets(record)) throw invalid(`${record.id} has a target upside down`);
     if (list.ids.has(record.id)) throw invalid(`${record.id} is there twice`);
     list.ids.add(record.id);

@@ -22,7 +22,7 @@ export function editsOf({ edits, updatedAt, deleted, automatic, deletedVersion }
   const at = updatedAt;
   if (deleted) {
     const deletion = { id: `deleted-${at}`, at, parts: [DELETED], ...isAutomatic(at) };
-    return [{ id: FIRST, at: deletedVersion ?? at, parts: [] }, deletion];
+    return [{ id: FIRST, at: deletedVersion ?? Math.max(0, at - 1), parts: [] }, deletion];
   }
   if (automatic) return [{ id: `automatic-${at}`, at, parts: [], automatic }];
   return [{ id: FIRST, at, parts: [], ...isAutomatic(deletedVersion === undefined ? at : 0) }];
