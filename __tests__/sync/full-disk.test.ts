@@ -110,8 +110,9 @@ test('an upgrade that runs out of room is refused, and goes through once there i
   const released = Object.entries(JSON.parse(readFileSync('__tests__/fixtures/released/0.1.0/store.json', 'utf8')));
   // Each is renamed, which takes the upgrade past one storage call.
   for (let block = 0; block < 600; block += 1) released.push([`outbox/${PROFILE.id}/${block}`, '1']);
+  const now = () => Date.UTC(2027, 0, 1);
   const roomy = new SmallStorage(released);
-  await loadStore(roomy);
+  await loadStore(roomy, now);
 
   for (const share of SHARES) {
     const storage = new SmallStorage(released);
@@ -119,7 +120,7 @@ test('an upgrade that runs out of room is refused, and goes through once there i
     await expect(loadStore(storage)).rejects.toMatchObject({ failure: 'writeFailed' });
     expect(Object.fromEntries(storage.values)).toEqual({ ...Object.fromEntries(released), format: '2' });
     storage.capacity = Infinity;
-    await loadStore(storage);
+    await loadStore(storage, now);
     expect(Object.fromEntries(storage.values)).toEqual(Object.fromEntries(roomy.values));
   }
 });
