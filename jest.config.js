@@ -34,6 +34,7 @@ const phone = (platform) => ({
     'react-native-gesture-handler/jestSetup',
     ...readdirSync(STAND_INS).map((file) => `<rootDir>/${STAND_INS}/${file}`),
   ],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/fail-on-act-warning.ts'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/__tests__/support/phone-styles.ts',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
