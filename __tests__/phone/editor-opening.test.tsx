@@ -66,7 +66,7 @@ test('an editor opened over a draft has a form of its own, and the draft is ther
   expect(screen.queryByLabelText(/^Glucose/)).toBeNull();
   await act(async () => router.back());
   await press('Close');
-  expect(await glucose()).toHaveDisplayValue('113');
+  await waitFor(() => expect(screen.getByLabelText(/^Glucose/)).toHaveDisplayValue('113'));
 });
 
 test('closed before its route has followed, it leaves no route behind', async () => {

@@ -11,7 +11,7 @@ import { secrets } from '@/services/secrets';
 
 import { setAppState } from '../support/app-state';
 import { phone } from '../support/fake-notifications';
-import { openApp } from '../support/phone-app';
+import { openApp, press } from '../support/phone-app';
 import { anId, aReading, aReminder, PROFILE } from '../support/records';
 
 jest.mock('expo-quick-actions', () => ({
@@ -21,7 +21,6 @@ jest.mock('expo-quick-actions', () => ({
 }));
 
 const RECORDS = { profiles: [PROFILE], readings: [aReading('2026-03-14 08:05', { glucoseMgdl: 143 })] };
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 const pressAction = (id: string) => act(async () => jest.mocked(addListener).mock.lastCall![0]({ id, title: id }));
 const glucoseField = () => screen.findByLabelText('Glucose (mg/dL)');
 
@@ -74,11 +73,12 @@ test('the launch action is not replayed, and a warm one waits for the unlock', a
 });
 
 test('a tapped measure reminder waits for the unlock', async () => {
-  const reminder = aReminder();
-  await openApp({ ...RECORDS, reminders: [reminder] });
+  await openApp({ ...RECORDS, reminders: [aReminder()] });
   await screen.findByRole('button', { name: /^143/ });
   await leaveFor(90);
-  await act(async () => phone.respond(`${reminder.id}@1`));
+  const [{ request, at }] = [...phone.pending.values()].sort((a, b) => a.at - b.at);
+  await act(async () => phone.deliver(at));
+  await act(async () => phone.respond(request.identifier));
   expect(screen).toHavePathname('/');
   await enter('2468');
   expect(await glucoseField()).toBeTruthy();

@@ -10,11 +10,10 @@ import { currentToast } from '@/services/ui/toasts';
 import { HOUR_MS, runtimeZone, wallTimeAt } from '@/src/domain/time/wall-clock';
 
 import { phone } from '../support/fake-notifications';
-import { openApp } from '../support/phone-app';
+import { openApp, press } from '../support/phone-app';
 import { aPill, aReminder, PROFILE } from '../support/records';
 
 const RELATIVE = madeUpProfile({ name: 'Ana' }, 2);
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 const returnToApp = () =>
   act(async () =>
     AppState.addEventListener.mock.calls.forEach(([name, listener]) => name === 'change' && listener('active')),

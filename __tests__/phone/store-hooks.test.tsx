@@ -14,6 +14,8 @@ jest.mock('expo-router', () => ({
   useNavigationContainerRef: () => null,
 }));
 
+// A mutation's timer would outlive the file and keep Jest's worker from exiting.
+jest.useFakeTimers();
 beforeAll(() => onlineManager.setOnline(false));
 beforeEach(() => storeQueries.clear());
 

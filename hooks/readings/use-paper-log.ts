@@ -30,7 +30,7 @@ export function usePaperLog(profile: Profile, habit: Habit, cell: Cell | undefin
   }
 
   const next = useStoreQuery({
-    kinds: ['readings'],
+    kinds: cell ? ['readings'] : [],
     subject: ['next cell', profile.id, cell, habit.length],
     load: async () => cell && findNext(cell),
   });

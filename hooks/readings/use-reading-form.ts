@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import * as z from 'zod';
 
 import { type Form, useForm } from '@/hooks/forms/use-form';
@@ -89,7 +89,7 @@ function draftOf(reading: Reading, { glucoseUnit, weightSystem }: Profile): Read
 
 const inCell = ({ day, period }: Cell): ReadingDraft => ({ ...EMPTY, sheetDay: day, period });
 
-/** Edits `existing`, or adds a reading, for a cell of the sheet if one is given. */
+/** Edits `existing`, or adds a reading, for a cell of the sheet if one is given. The habit is read once it `isOpen`. */
 export function useReadingForm(current: Profile, existing?: Reading, firstCell?: Cell, isOpen = true): ReadingForm {
   const store = useStore();
   const toast = useToast();
@@ -139,6 +139,22 @@ export function useReadingForm(current: Profile, existing?: Reading, firstCell?:
     return { ...fields, ...origin, id, profileId: profile.id, deleted: false };
   }
 
+  // Built only to check the values: it is too large to build at every key press.
+  const schema = z.lazy(() =>
+    readingFormSchema({
+      profile,
+      moment: reading,
+      habit,
+      shownGlucose,
+      shownWeight,
+      now: Date.now,
+      zone: deviceZone,
+    }),
+  );
+  // Its first run is by far its slowest, so a form that is drawn ahead gets that over with.
+  const rehearse = useEffectEvent(() => isOpen || schema.safeParse({ ...EMPTY, glucose: '20' }));
+  useEffect(() => void rehearse(), []);
+
   const form = useForm({
     initial,
     stored: reading,
@@ -146,18 +162,7 @@ export function useReadingForm(current: Profile, existing?: Reading, firstCell?:
       ['glucoseMgdl', 'offScale'],
       ['takenAt', 'utcOffsetMinutes'],
     ],
-    // Built only to check the values: it is too large to build at every key press.
-    schema: z.lazy(() =>
-      readingFormSchema({
-        profile,
-        moment: reading,
-        habit,
-        shownGlucose,
-        shownWeight,
-        now: Date.now,
-        zone: deviceZone,
-      }),
-    ),
+    schema,
     confirm: reading ? undefined : twins.confirm,
     save,
   });
