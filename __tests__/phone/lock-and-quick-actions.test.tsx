@@ -8,11 +8,12 @@ import { Platform } from 'react-native';
 import { Lock } from '@/services/lock/lock';
 import { deviceSystem } from '@/services/reminders/device-system';
 import { secrets } from '@/services/secrets';
+import { HOUR_MS, runtimeZone, wallTimeAt } from '@/src/domain/time/wall-clock';
 
 import { setAppState } from '../support/app-state';
 import { phone } from '../support/fake-notifications';
 import { openApp, press } from '../support/phone-app';
-import { anId, aReading, aReminder, PROFILE } from '../support/records';
+import { aPill, aReading, aReminder, PROFILE } from '../support/records';
 
 jest.mock('expo-quick-actions', () => ({
   initial: { id: 'add', title: 'Add reading' },
@@ -85,16 +86,17 @@ test('a tapped measure reminder waits for the unlock', async () => {
 });
 
 test('Taken is stored while the app is locked, and is told only after the unlock', async () => {
-  const store = await openApp(RECORDS);
+  const pill = aPill({ name: 'Zinc', dose: '' });
+  const store = await openApp({ ...RECORDS, pills: [pill] });
   await screen.findByRole('button', { name: /^143/ });
   await leaveFor(90);
   const due = {
-    sourceId: anId(),
+    sourceId: pill.id,
     profileId: PROFILE.id,
     type: 'medicine',
     name: 'Zinc',
     dose: '',
-    wallTime: Date.now(),
+    wallTime: Math.floor(wallTimeAt(Date.now(), runtimeZone) / HOUR_MS) * HOUR_MS,
   };
   await deviceSystem.arm({ id: 'dose', at: Date.now() + 5000, title: '', body: '', due: [due] });
   await act(async () => phone.deliver(Date.now() + 5000));

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PasswordField } from './PasswordField';
-import { SignedOutNotice } from './SignedOutNotice';
 import { Card } from '@/components/ui/Card';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useIsSignedIn } from '@/hooks/account/use-account';
 import { usePasswordForm } from '@/hooks/account/use-password-form';
+
+import { PasswordField } from './PasswordField';
+import { SignedOutNotice } from './SignedOutNotice';
 
 export function PasswordScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackupCard } from './BackupCard';
-import { CopiesCard } from './CopiesCard';
-import { OverwriteDialog } from './OverwriteDialog';
-import { RestoreDialog } from './RestoreDialog';
 import { PhoneCopyCards } from '@/components/phone-copy/PhoneCopyCards';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useBackups } from '@/hooks/backup/use-backup';
+
+import { BackupCard } from './BackupCard';
+import { CopiesCard } from './CopiesCard';
+import { OverwriteDialog } from './OverwriteDialog';
+import { RestoreDialog } from './RestoreDialog';
 
 export function BackupScreen(): ReactNode {
   const { t } = useTranslation();

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { AccountCard } from '@/components/account/AccountCard';
 import { SignedOutNotice } from '@/components/account/SignedOutNotice';
 import { SignOutButton } from '@/components/account/SignOutButton';
-import { SyncStatusCard } from './SyncStatusCard';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/account/use-account';
+
+import { SyncStatusCard } from './SyncStatusCard';
 
 export function SyncScreen(): ReactNode {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ export interface SheetLayerProps extends ModalLayerProps {
   isLeaving?: boolean;
 }
 
-/** Hidden, it keeps its size, so that the sheet stays measured. Back goes to the sheet's route, not here. */
+/** Hidden, it keeps its size and stays measured. Its route takes Back, and hides the screen beneath from a reader. */
 export function SheetLayer({ isShown, isLeaving, children }: SheetLayerProps): ReactNode {
   useEffect(() => (isShown ? Keyboard.dismiss : undefined), [isShown]);
   return (
@@ -17,7 +17,6 @@ export function SheetLayer({ isShown, isLeaving, children }: SheetLayerProps): R
       testID="sheet-layer"
       collapsable={false}
       aria-hidden={!isShown}
-      aria-modal={isShown}
       pointerEvents={isShown ? 'auto' : 'none'}
       className="absolute inset-0"
       style={{ opacity: isShown && !isLeaving ? 1 : 0 }}

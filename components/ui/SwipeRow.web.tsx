@@ -8,6 +8,14 @@ const SETTLING = 'transform 180ms ease-out';
 
 let closeOpenRow: (() => void) | undefined;
 
+function becomeOpenRow(close: () => void): void {
+  closeOpenRow?.();
+  closeOpenRow = close;
+}
+
+const Actions = ({ render, close }: { render: SwipeRowProps['renderActions']; close(): void }): ReactNode =>
+  render(close);
+
 /** On the browser's own pointer events, which keeps Reanimated and the gesture library out of its launch. */
 export function SwipeRow({ actionsWidth, renderActions, children }: SwipeRowProps): ReactNode {
   const slider = useRef<HTMLDivElement>(null);
@@ -38,8 +46,7 @@ export function SwipeRow({ actionsWidth, renderActions, children }: SwipeRowProp
       if (Math.abs(clientX - start.x) < Math.max(SLOP, Math.abs(clientY - start.y))) return;
       start.isSwipe = true;
       currentTarget.setPointerCapture(pointerId);
-      if (!restsOpen.current) closeOpenRow?.();
-      closeOpenRow = close;
+      if (!restsOpen.current) becomeOpenRow(close);
       setIsOpen(true);
     }
     slideTo(distanceAt(clientX, start.x), 'none');
@@ -77,7 +84,7 @@ export function SwipeRow({ actionsWidth, renderActions, children }: SwipeRowProp
             style={{ width: actionsWidth }}
             onPointerDown={(event) => event.stopPropagation()}
           >
-            {renderActions(close)}
+            <Actions render={renderActions} close={close} />
           </div>
         )}
       </div>

@@ -3,9 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PillList } from '@/components/shell/LaterScreens';
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
 import { ReminderWarning } from '@/components/reminders/ScheduleBanners';
+import { PillList } from '@/components/shell/LaterScreens';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useActiveProfile } from '@/hooks/profiles/use-profiles';
