@@ -11,6 +11,7 @@ import { editorControls, type EditorForm } from '@/hooks/readings/use-editor-for
 import { useReadingActions } from '@/hooks/readings/use-reading-actions';
 import { useReadingForm } from '@/hooks/readings/use-reading-form';
 import { useIsTextLarge } from '@/hooks/ui/use-large-text';
+import type { Cell } from '@/src/domain/sheet/cells';
 
 import { GlucoseField } from './GlucoseField';
 import { CurrentCell, LastSavedAndSkip } from './PaperLog';
