@@ -169,7 +169,7 @@ for (const prefix of ['profiles/', 'pills/', 'readings/']) {
     await addReading(page, '143');
     await openBackups(page);
     expect(JSON.parse(await downloadBackup(page)).readings).toHaveLength(prefix === 'readings/' ? 1 : 2);
-    await chooseFile(page, JSON.stringify({ version: 1, exportedAt: 5, reminders: [], ...LOGBOOK }));
+    await chooseFile(page, JSON.stringify({ version: 1, exportedAt: 5, reminders: [], ...LOGBOOK, pills: [] }));
     await replaceAndCount(page, 1);
   });
 }

@@ -14,7 +14,7 @@ import {
 import { openDatabase } from '@/server/database';
 import { openSqlite } from '@/server/database/sqlite';
 import { Api } from '@/services/api/client';
-import { NO_RECORDS, RECORD_KINDS } from '@/src/validators/record-sets';
+import { byKind, NO_RECORDS, RECORD_KINDS } from '@/src/validators/record-sets';
 
 import { isMadeByUpgrade, keptByUpgrade } from '../support/released';
 import { ENGINES, newDatabaseUrl } from '../support/server';
@@ -62,8 +62,8 @@ async function expectWhole(origin, accounts) {
     expect((await pull(api, cursors[0])).changes.readings).toHaveLength(pages[1].readings.length);
     expect(await api.getBackup()).toBe(backup);
     const file = JSON.parse(backup);
-    const counts = { profiles: file.profiles.length, readings: file.readings.filter(({ deleted }) => !deleted).length };
-    expect(await api.backupSummary()).toMatchObject({ exportedAt: file.exportedAt, counts });
+    const counts = byKind((kind) => file[kind]?.filter(({ deleted }) => !deleted).length ?? 0);
+    expect(await api.backupSummary()).toEqual({ exportedAt: file.exportedAt, counts });
     expect(await (await fetch(origin + report.path)).text()).toBe(report.content);
     expect(await api.listLinks()).toMatchObject([{ name: report.name, profileId: report.profileId ?? null }]);
   }
