@@ -13,7 +13,7 @@ export const links = {
   intro:
     'Cualquier persona que tenga uno de estos enlaces puede descargar el informe, hasta que el enlace caduque o usted lo anule.',
   until: 'Creado: {{made}}. Válido hasta: {{when}}',
-  madeElsewhere: 'Su dirección está en el dispositivo donde se creó.',
+  madeElsewhere: 'La dirección del enlace está en el dispositivo donde se creó.',
   none: 'No hay enlaces a informes',
   noneBody: 'Cree uno en Informes, con “Crear enlace”. Aparecerá aquí mientras funcione.',
   openReports: 'Abrir Informes',

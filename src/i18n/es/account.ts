@@ -111,7 +111,7 @@ export const account = {
     copied: 'Enlace copiado',
   },
   backup: {
-    title: 'Copia de seguridad',
+    title: 'Copia de seguridad y restauración',
     intro: 'Una copia de seguridad contiene todos los perfiles, con todo lo registrado en cada uno.',
     account: {
       title: 'Su cuenta',

@@ -10,7 +10,7 @@ export const browser = {
     body: 'Un navegador puede borrarlas si queda poco espacio, o si pasa una semana sin abrir esta página.',
     install: 'Instalar la app',
     signIn: 'Iniciar sesión y sincronizar',
-    backUp: 'Guardar una copia',
+    backUp: 'Guardar copia de seguridad',
     decline: 'Este mes no',
     close: 'Cerrar',
   },
@@ -22,7 +22,7 @@ export const browser = {
     restore:
       '3. Abra la nueva app y elija “Restaurar de un archivo”. A partir de entonces, registre allí sus mediciones.',
     arrived:
-      '¿Llevaba un diario en su navegador? Esta app no puede verlo. En el navegador, vaya a Más, Ajustes, Copia de seguridad y elija “Guardar en un archivo”. Luego restaure ese archivo aquí abajo, o inicie sesión si usa la sincronización.',
+      '¿Llevaba un diario en su navegador? Esta app no puede verlo. En el navegador, vaya a Más, Ajustes, “Copia de seguridad y restauración”, y elija “Guardar en un archivo”. Luego restaure ese archivo aquí abajo, o inicie sesión si usa la sincronización.',
   },
   pdf: {
     title: 'El navegador crea el PDF al imprimir',

@@ -61,11 +61,11 @@ export const csv = {
     replace: 'Reemplazar {{file}}, {{date}}',
     replaceOlder: 'Reemplazar lo que importó una versión anterior',
     leftovers_one:
-      'Tiene {{shown}} registro de estos días que no está en este archivo. Al reemplazarla, se eliminará ese registro.',
+      'Esa importación tiene {{shown}} registro de estos días que no está en este archivo. Al reemplazarla, se eliminará ese registro.',
     leftovers_other:
-      'Tiene {{shown}} registros de estos días que no están en este archivo. Al reemplazarla, se eliminarán esos registros.',
+      'Esa importación tiene {{shown}} registros de estos días que no están en este archivo. Al reemplazarla, se eliminarán esos registros.',
     mayDouble:
-      'Una importación anterior interpretó estos días de otra forma. Si era de esta misma hoja, reemplácela para que nada se duplique.',
+      'Una importación anterior interpretó estos días de otra forma. Si era de esta misma hoja, reemplace esa importación para que nada se duplique.',
   },
   preview: {
     counts: 'Nuevos: {{fresh}}, por omitir: {{skipped}}',

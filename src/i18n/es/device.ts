@@ -75,7 +75,7 @@ export const device = {
     notSaved: 'No se guardó',
     refused: {
       invalid: 'El teléfono no pudo aceptar este valor.',
-      future: 'Su hora es posterior a la del teléfono.',
+      future: 'La hora de la medición es posterior a la del teléfono.',
       needsAmount: 'Abra Glucose Log en el teléfono para indicar la cantidad.',
       noProfile: 'Ese perfil ya no está en el teléfono.',
     },

@@ -3,7 +3,7 @@ export const readingEntry = {
   done: 'Listo',
   skip: 'Omitir',
   useTime: '¿Hora de medición: {{time}}?',
-  switchUnit: 'Cambiar la unidad ({{unit}})',
+  switchUnit: 'Cambiar la unidad a {{unit}}',
   dayBefore: 'Día anterior',
   dayAfter: 'Día siguiente',
   when: '{{date}}, {{time}}',

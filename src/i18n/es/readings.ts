@@ -46,7 +46,7 @@ export const readings = {
     title: 'Buscar medición',
     text: 'Buscar en notas y medicamentos',
     only: 'Mostrar solo',
-    periods_zero: 'Todo momento',
+    periods_zero: 'Cualquier momento',
     periods_one: '{{count}} momento',
     periods_other: '{{count}} momentos',
     done: 'Listo',

@@ -29,7 +29,7 @@ export const settings = {
     import: 'Importar CSV',
     export: 'Exportar CSV',
     sync: 'Sincronización',
-    backup: 'Copia de seguridad',
+    backup: 'Copia de seguridad y restauración',
     privacy: 'Privacidad',
   },
   phoneCopy,

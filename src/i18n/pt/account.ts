@@ -11,7 +11,7 @@ export const account = {
   showPassword: 'Mostrar senha',
   hidePassword: 'Ocultar senha',
   server: 'Endereço do servidor',
-  signOut: 'Sair',
+  signOut: 'Sair da conta',
   drugSuggestions: 'Nomes sugeridos',
   passwordChange,
   links,

@@ -6,7 +6,7 @@ export const doses = {
   progressWithSkips: 'Tomadas: {{taken}} de {{due}}, puladas: {{skipped}}',
   progressLabel: 'Doses',
   openToday: 'Doses de hoje',
-  moreDue: 'mais {{count}} a tomar',
+  moreDue: 'mais {{count}} sem registro',
   dueAt: 'Prevista para {{when}}',
   dueOn: 'Prevista para {{day}}, {{when}}',
   dueYesterday: 'Prevista para ontem, {{when}}',

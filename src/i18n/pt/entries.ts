@@ -1,7 +1,7 @@
 export const entries = {
   add: 'Outro',
   addSpoken: 'Outro: adicionar peso, HbA1c ou nota',
-  addTitle: 'Nova anotação',
+  addTitle: 'Novo registro',
   editTitle: 'Editar registro',
   weight: 'Peso {{value}}',
   a1c: 'HbA1c {{value}}',

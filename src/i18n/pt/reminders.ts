@@ -76,7 +76,7 @@ export const reminders = {
   notSnoozed: 'Nada para adiar: o lembrete já foi respondido ou desativado.',
   ranOut: { title: 'Seus lembretes pararam', body: 'Abra o Glucose Log para reativá-los.' },
   retest: {
-    switch: 'Oferecer nova medição',
+    switch: 'Oferecer repetir a medição',
     switchHint: 'Depois de uma glicemia baixa ou de uma medição antes da refeição.',
     offer: 'Lembrar em {{wait}}',
     wait: { '15': '15 minutos', '60': '1 hora', '120': '2 horas' },

@@ -54,7 +54,7 @@ export const reports = {
     ends: {
       first: 'Primeiros {{days}} dias',
       last: 'Últimos {{days}} dias',
-      shares: '{{dates}}: {{inRange}} no alvo, {{low}} abaixo do alvo',
+      shares: '{{dates}}: {{inRange}} no alvo, {{low}} baixas',
       note: 'As colunas dos primeiros e dos últimos {{days}} dias são médias.',
     },
     withoutReading: 'Sem medição',

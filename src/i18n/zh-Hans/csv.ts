@@ -65,7 +65,7 @@ export const csv = {
     changes: '上次导入后有变化的记录',
     change: '{{before}} → {{after}}',
     keepBoth: '两个值都保留',
-    skipped: '已跳过',
+    skipped: '将跳过',
     leftOut: '不导入的行',
     remarks: '请留意',
     line: '第 {{line}} 行',

@@ -3,7 +3,7 @@ export const readingEntry = {
   done: '完成',
   skip: '跳过',
   useTime: '是 {{time}} 测的吗？',
-  switchUnit: '切换单位（{{unit}}）',
+  switchUnit: '切换单位为 {{unit}}',
   dayBefore: '前一天',
   dayAfter: '后一天',
   when: '{{date}} {{time}}',

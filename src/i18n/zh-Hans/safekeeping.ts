@@ -8,7 +8,7 @@ export const safekeeping = {
   signOut: {
     title: '退出登录？',
     body: '同步将停止。如果这是借用或共用的设备，请同时移除记录本，您的账号中仍会保留它。',
-    keep: '退出并保留记录本',
+    keep: '退出，记录本留在此设备',
     signedInAs: '当前账号：{{email}}',
   },
   notice: {

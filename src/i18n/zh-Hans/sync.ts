@@ -30,7 +30,7 @@ export const sync = {
     insulin: '胰岛素',
     silent: '不提醒',
     time: '时间',
-    days: '日期',
+    days: '重复',
     inUse: '使用中',
     followUp: '再次提醒',
     type: '类型',
