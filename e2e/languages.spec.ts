@@ -17,7 +17,7 @@ test.describe('on an es-MX device', () => {
   test('acceptance 32: the whole way to a report shows no English, and the report can be in English', async ({
     page,
   }) => {
-    const expectNoEnglish = async (where = page) => expect(englishIn(await shownText(where), es)).toEqual([]);
+    const expectNoEnglish = async (where = page) => expect(englishIn(await shownText(where), 'es', es)).toEqual([]);
     const notifications = await watchNotifications(page);
     const scripts: string[] = [];
     page.on('request', (request) => scripts.push(request.url()));
@@ -28,7 +28,7 @@ test.describe('on an es-MX device', () => {
     const fetched = await Promise.all(
       scripts.filter((url) => url.endsWith('.js')).map(async (url) => (await page.request.get(url)).text()),
     );
-    const hasFetched = ({ profiles }) => fetched.join().includes(`"${profiles.onboarding.start.split(/[^\w ]/)[0]}`);
+    const hasFetched = ({ profiles }) => fetched.join().includes(`start:'${profiles.onboarding.start}'`);
     expect([es, en].map(hasFetched)).toEqual([true, false]);
     await button(page, es.profiles.onboarding.start).click();
 
@@ -70,7 +70,7 @@ test.describe('on an es-MX device', () => {
 
     async function previewed() {
       await button(page, es.reports.action.preview).click();
-      const report = await (await page.locator('iframe').elementHandle()).contentFrame();
+      const report = await (await page.locator('iframe[srcdoc]').elementHandle()).contentFrame();
       await expect(report.getByRole('heading', { level: 1 })).toBeVisible();
       const result = [await shownText(report), await report.getByRole('img').first().getAttribute('src')];
       await page.keyboard.press('Escape');
@@ -78,7 +78,7 @@ test.describe('on an es-MX device', () => {
     }
     await page.goto('/reports');
     const [spanish, spanishChart] = await previewed();
-    expect([englishIn(spanish, es), spanish]).toEqual([
+    expect([englishIn(spanish, 'es', es), spanish]).toEqual([
       [],
       expect.stringContaining(es.readings.period.before_breakfast),
     ]);
@@ -139,7 +139,7 @@ for (const language of LANGUAGE_TAGS.filter((tag) => tag !== 'en')) {
           await page.screenshot({
             path: `${process.env.SHOTS}/${language}${path.split('?')[0].replaceAll('/', '_')}.png`,
           });
-        const english = englishIn(await shownText(page), catalogue, `${typed} ${notes}`);
+        const english = englishIn(await shownText(page), language, catalogue, `${typed} ${notes}`);
         expect.soft([path, english, await clippedText(page)]).toEqual([path, [], []]);
       }
     });

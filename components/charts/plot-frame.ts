@@ -31,6 +31,8 @@ export interface PlotFrame extends PlotSize {
 }
 
 const CHARACTER_WIDTH = 0.6;
+/** Chinese characters are as wide as they are high. */
+const FULL_WIDTH = /[\u3000-\u9fff]/g;
 const AXIS_FONT_SIZE = 12;
 const MAX_AXIS_SCALE = 1.6;
 /** A card's padding and border, on both sides. */
@@ -65,7 +67,8 @@ export function plotFrame(framed: Framed, size: PlotSize, format: Formatter): Pl
   const [start, end] = wallTimeSpan(window);
   const [bottom, top] = [values[0], values[values.length - 1]];
 
-  const widthOf = (text: string): number => text.length * fontSize * CHARACTER_WIDTH;
+  const widthOf = (text: string): number =>
+    fontSize * (text.length * CHARACTER_WIDTH + (text.match(FULL_WIDTH)?.length ?? 0) * (1 - CHARACTER_WIDTH));
   const left = Math.max(...values.map((value) => widthOf(format.number(value)))) + 8;
   const padding = { left, right: 10, top: events ? fontSize + 8 : fontSize / 2 + 2, bottom: fontSize + 14 };
   const innerWidth = width - padding.left - padding.right;
@@ -73,7 +76,8 @@ export function plotFrame(framed: Framed, size: PlotSize, format: Formatter): Pl
   const xOf = (at: number): number => left + (at - start) / msPerPixel;
   const yOfShown = (shown: number): number =>
     padding.top + ((top - shown) / (top - bottom)) * (height - padding.top - padding.bottom);
-  const times = timeTicks(window, Math.floor(innerWidth / (widthOf(tickText(end - 1, window, format)) + 10)));
+  const tickWidth = Math.max(...[start, end - 1].map((at) => widthOf(tickText(at, window, format))));
+  const times = timeTicks(window, Math.floor(innerWidth / (tickWidth + 10)));
 
   return {
     ...size,

@@ -28,10 +28,10 @@ const Tab = memo(function Tab({ route, name, glyph, isCurrent, navigation }: Tab
       role="tab"
       aria-selected={isCurrent}
       onPress={() => navigation.navigate(route)}
-      className={`min-h-14 grow items-center justify-center border-t-2 py-1 active:opacity-60 ${isCurrent ? 'border-primary' : 'border-transparent'}`}
+      className={`min-h-14 min-w-14 shrink grow items-center justify-center border-t-2 py-1 active:opacity-60 ${isCurrent ? 'border-primary' : 'border-transparent'}`}
     >
       <Icon glyph={glyph} tone={tone} />
-      <Text variant="tab" tone={tone} numberOfLines={1} maxFontSizeMultiplier={2}>
+      <Text variant="tab" tone={tone} numberOfLines={1} maxFontSizeMultiplier={2} className="max-w-full px-0.5">
         {t(`common.tabs.${name}`)}
       </Text>
     </Pressable>

@@ -36,7 +36,7 @@ interface Props extends TextProps {
 
 /** A label is in capitals, but a unit in brackets must stay as it is: "MG/DL" is not a unit. */
 function withUnitsInOwnCase(label: string): ReactNode {
-  return label.split(/(\(.*?\))/).map((part, index) =>
+  return label.split(/([(（].*?[)）])/).map((part, index) =>
     index % 2 === 0 ? (
       part
     ) : (

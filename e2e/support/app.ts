@@ -1,3 +1,5 @@
+import { createRequire } from 'node:module';
+
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
 
@@ -5,8 +7,12 @@ import { fillDatabaseScript, storedValuesOf } from '@/scripts/browser-database';
 import { WEB_ROOT } from '@/scripts/web-build';
 import { buildServer } from '@/server/app';
 import type { Edits } from '@/src/db/transaction';
+import { LANGUAGE_TAGS } from '@/src/i18n/languages';
 
 export { expect };
+
+// Playwright compiles only what is required, and the server imports a catalogue when it needs one.
+for (const language of LANGUAGE_TAGS) createRequire(__filename)(`../../src/i18n/${language}`);
 
 export const test = base.extend<
   { uncaughtErrors: string[]; isStorageKept: boolean; storageAnswer: void },

@@ -10,8 +10,12 @@ const wordsIn = (text: string): string[] =>
 const textOf = (catalogue): string =>
   typeof catalogue === 'string' ? catalogue : Object.values(catalogue).map(textOf).join(' ');
 
-const CALENDAR = 'january february march april june july august september october november december jan apr aug dec';
-const WEEK = 'monday tuesday wednesday thursday friday saturday sunday mon tue wed thu fri sat sun';
+const TWELVE_MONTHS_AND_A_WEEK = Array.from({ length: 19 }, (_, at) => Date.UTC(2026, Math.min(at, 11), 2 + at));
+const calendarOf = (language: string): string =>
+  (['long', 'short'] as const)
+    .map((length) => new Intl.DateTimeFormat(language, { month: length, weekday: length }))
+    .flatMap(({ format }) => TWELVE_MONTHS_AND_A_WEEK.map(format))
+    .join(' ');
 
 /** What a person can read or hear. */
 export const shownText = (page: Page | Frame) =>
@@ -26,9 +30,9 @@ export const shownText = (page: Page | Frame) =>
   });
 
 /** The English words, and any bare keys, in a text that should be in the catalogue's language. */
-export function englishIn(text: string, catalogue, typed = ''): string[] {
-  const own = new Set(wordsIn(`${textOf(catalogue)} ${typed} English`));
-  const english = new Set(wordsIn(`${textOf(en)} ${CALENDAR} ${WEEK}`));
+export function englishIn(text: string, language: string, catalogue, typed = ''): string[] {
+  const own = new Set(wordsIn(`${textOf(catalogue)} ${calendarOf(language)} ${typed} English`));
+  const english = new Set(wordsIn(`${textOf(en)} ${calendarOf('en')}`));
   const keys = text.match(new RegExp(`\\b(${Object.keys(en).join('|')})\\.\\w[\\w.]+`, 'g')) ?? [];
   return [...new Set([...wordsIn(text).filter((word) => english.has(word) && !own.has(word)), ...keys])];
 }
