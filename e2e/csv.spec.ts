@@ -238,6 +238,7 @@ test('acceptance 30: a workbook with insulin beside the readings fills the right
   await expect(page.getByRole('radiogroup', { name: 'Belongs to' }).getByRole('radio', { name: 'Bedtime Glucose' })).toBeChecked();
   await button(page, 'Done').click();
   await expect(page.getByText('5 readings, 6 doses')).toBeVisible();
+  await expect(page.getByTestId('previewed')).toHaveText([/^6\.1/, /^Insulin 2/, /^8\.3/, /^Insulin 3/, /^9\.4/, /^Jab 18/]);
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(360);
   await button(page, 'Import').click();
   await expect(page.getByText('11 imported, 0 skipped')).toBeVisible();

@@ -102,11 +102,11 @@ function readyOutput(store: Store, { plan, recipe, hints }: Preview): object {
   );
   return {
     status: 'ready',
-    readings: readingsOutput(plan.added.readings),
+    readings: readingsOutput(plan.added.readings.map(plan.recordOf)),
     changed: readingsOutput(changed('readings')),
-    doses: dosesOutput(plan.added.doses),
+    doses: dosesOutput(plan.added.doses.map(plan.recordOf)),
     changedDoses: dosesOutput(changed('doses')),
-    entries: entriesOutput(plan.added.entries),
+    entries: entriesOutput(plan.added.entries.map(plan.recordOf)),
     changedEntries: entriesOutput(changed('entries')),
     skipped: Object.fromEntries(SKIP_REASONS.map((reason) => [reason, plan.notes[reason].length])),
     ignored: countOf(plan.notes, LEFT_OUT_REASONS),

@@ -40,6 +40,18 @@ test('a cell may name its insulins, and what is no dose is listed', async () => 
   expect(skipped).toEqual({ unreadable: [4, 5] });
 });
 
+test('two insulins beside each reading keep their names, and a dose takes that of the medicine before it', async () => {
+  const { doses } = await imported('Data;Jejum;NPH;Regular;Antes do jantar;NPH;Regular\n2026-05-14;110;12;4;140;8;6');
+  expect(doses.map((dose) => dose.slice(11))).toEqual([
+    '07:00 before_breakfast NPH 12',
+    '07:00 before_breakfast Regular 4',
+    '18:00 before_dinner NPH 8',
+    '18:00 before_dinner Regular 6',
+  ]);
+  const named = await imported('Date,Time,Medication,Dose\n2026-05-14,07:00,Metformin,500 mg\n2026-05-14,22:00,Lantus,18');
+  expect(named.doses).toEqual(['2026-05-14 07:00 Metformin 500', '2026-05-14 22:00 Lantus 18']);
+});
+
 test('a tablet with a number is a dose in its own unit, and no insulin', async () => {
   const { store } = await imported('Date,Time,Glucose,Metformin (mg)\n2026-05-14,08:00,101,500');
   expect(await readTakenDoses(store, PROFILE.id)).toMatchObject([

@@ -359,6 +359,7 @@ test.each(Object.entries(QUESTIONS))('asks about %s', async (_, [about, file, an
 test.each([
   'Date,Fasting,Sugar before insulin\n2026-05-14,101,140',
   'Date,Fasting,Before dinner,Bedtime\n2026-05-14,101,140,12',
+  'Date,Glucose,Meal\n2026-05-14,101,60',
   'Date,Glucose,Usiku\n2026-05-14,5.5,4\n2026-05-15,5.6,4',
 ])('asks about the numbers in %j', async (file) => {
   expect(await preview(await newStore(), file)).toMatchObject({

@@ -117,6 +117,12 @@ test('of two equal rows, the second gives the first its note, weight and pills',
   expect(skipped).toEqual({ duplicate: [3] });
 });
 
+test('a weight’s unit is found under any name and in any width, and one that is not known is never taken for kg', async () => {
+  const { entries, skipped } = await imported('Date,Weight,Einh.\n2026-05-01,180,ｌｂ\n2026-05-02,80,kg');
+  expect([entries, skipped]).toEqual([['2026-05-01 15:00 81.6', '2026-05-02 15:00 80'], {}]);
+  expect((await imported('Date,Weight,Weight unit\n2026-05-01,12.5,st')).skipped).toEqual({ unreadable: [2] });
+});
+
 test('a lone year among others is remarked on', async () => {
   const rows = ['2026-05-01', '2006-05-02', '2026-05-03', '2026-05-04'].map((date) => `${date},08:00,100`);
   expect((await imported(['Date,Time,Glucose', ...rows].join('\n'))).remarks).toEqual({ oddDate: [3] });

@@ -17,7 +17,7 @@ import { wasEdited } from '@/src/domain/sync/edits';
 import { dayOf, wallTimeAt, type Zone } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import { type Import, MAX_FILE_NAME_LENGTH, MAX_IMPORTED_PILLS, MAX_RECIPE_LENGTH } from '@/src/validators/csv/import';
-import type { Profile } from '@/src/validators/records';
+import type { Profile, Reading } from '@/src/validators/records';
 
 import { importsOf, totalOf } from './imports';
 import { logbookOf } from './logbook';
@@ -158,17 +158,15 @@ export function storeImport(
         .slice(0, MAX_IMPORTED_PILLS),
       recipe: recipe.length <= MAX_RECIPE_LENGTH ? recipe : '',
     };
-    await transaction.save({ imports: [record], pills }, stamp);
+    await transaction.save({ imports: [record], pills, readings: older.map((each) => ({ ...(each as Reading), deleted: true })) }, stamp);
 
     let done = 0;
     for (const kind of IMPORTED_KINDS) {
       const changed = plan.changes.flatMap((change) => (change.kind === kind ? change.after : []));
-      const records = [
-        ...(kind === 'readings' ? older.map((each) => ({ ...each, deleted: true })) : []),
-        ...changed,
-      ].concat(plan.added[kind]);
-      for (let start = 0; start < records.length; start += ROWS_PER_STEP) {
-        await transaction.save({ [kind]: records.slice(start, start + ROWS_PER_STEP) }, stamp);
+      await transaction.save({ [kind]: changed }, stamp);
+      const added = plan.added[kind];
+      for (let start = 0; start < added.length; start += ROWS_PER_STEP) {
+        await transaction.save({ [kind]: added.slice(start, start + ROWS_PER_STEP).map(plan.recordOf) }, stamp);
         transaction.prepare();
         await pace(Math.min(1, (done += ROWS_PER_STEP) / (totalOf(counts) + 2 * ROWS_PER_STEP)));
       }

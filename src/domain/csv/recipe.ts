@@ -58,6 +58,8 @@ const columnSchema = z
     a1cUnit: z.enum(A1C_UNITS),
     /** What its doses, or its ticks, are of. */
     medicine: z.string(),
+    /** The column of pills that names them instead, as in "Medication, Dose". */
+    namedBy: z.int().min(0),
     doseUnit: z.string(),
     /** Its row has reached the evening, so its small hours are the next date's. */
     isLate: z.boolean(),

@@ -23,7 +23,7 @@ export interface Timed extends Place {
 }
 
 interface Stored extends Timed {
-  /** Of the record that it becomes or repeats. Set when it is compared with the logbook. */
+  /** Of the record that it becomes or repeats. Empty until that is known. */
   id: string;
 }
 

@@ -31,6 +31,10 @@ export const kindOfRow = (type: string, unit: string): ReturnType<typeof readKin
   return byUnit && (byUnit !== 'glucose' || byType === 'unknown') && byType !== 'other' ? byUnit : byType;
 };
 
+const timeOf = ({ table, row, day, minute, utcOffsetMinutes, period, isPeriodStated, hasTime }: Timed, column: number): Timed => ({
+  table, row, column, day, minute, utcOffsetMinutes, period, isPeriodStated, hasTime,
+});
+
 export class Values {
   private readonly times: Times;
   private readonly glucose: number[];
@@ -183,13 +187,13 @@ export class Values {
     const column = this.columns[at];
     const cell = cells[at];
     const reading = this.readingFor(column);
-    const when = (): Timed | null => (reading ? { ...reading, column: at } : this.times.of(row, at, column.of ?? at));
+    const when = (): Timed | null => (reading ? timeOf(reading, at) : this.times.of(row, at, column.of ?? at));
     const medicine = unguardFormulas(this.cellOf(cells, 'medicine'));
 
     if (role === 'pills' && !(isYesOrNo(cell) && !column.medicine)) {
       const names = !isYesOrNo(cell) ? this.namesOf(cell) : isYes(cell) ? [column.medicine ?? ''] : NO_PILLS;
       if (reading) return void (reading.pills = reading.pills.length > 0 ? [...reading.pills, ...names] : names);
-      const timed = names.length > 0 && when();
+      const timed = names.length > 0 && !(this.columns[at + 1]?.namedBy === at && cells[at + 1]) && when();
       if (timed) for (const name of names) this.addDose(row, timed, undefined, name, null, '');
     } else if (role === 'medicine') {
       // Only a file that words its doses has one without a number.
@@ -202,7 +206,8 @@ export class Values {
       for (const { amount, unit, name } of this.dosesOf(cell)) {
         if (!(amount <= MAX_AMOUNT)) this.note(Number.isNaN(amount) ? 'unreadable' : 'outOfRange', row, at);
         const timed = amount <= MAX_AMOUNT && when();
-        const called = name || medicine || column.medicine || this.job.recipe.insulinName;
+        const unnamed = unit && !isInsulinUnit(unit) ? this.names[at] : this.job.recipe.insulinName;
+        const called = name || medicine || cells[column.namedBy ?? -1] || column.medicine || unnamed;
         if (timed) this.addDose(row, timed, reading, called, amount, unit || columnUnit);
       }
     } else if (role === 'weight' || role === 'a1c') {
@@ -212,7 +217,8 @@ export class Values {
       const scale =
         role === 'a1c' ? a1cScales[a1cUnit] : weightScales[weightSystemIn(unitText) ?? column.weightSystem ?? 'si'];
       if (value === 0) return;
-      if (Number.isNaN(value) || (words && quantityOf(words) !== role)) return this.note('unreadable', row, at);
+      const ownUnit = words || this.cellOf(cells, `${role}Unit`);
+      if (Number.isNaN(value) || (!isBlank(ownUnit) && quantityOf(ownUnit) !== role)) return this.note('unreadable', row, at);
       if (!isWithinScale(value, scale)) return this.note('outOfRange', row, at);
       const holder =
         role === 'weight' && reading?.weightKg === null

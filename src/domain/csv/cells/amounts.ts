@@ -67,7 +67,7 @@ function annotatedAmount(text: string): Amount {
   const dose = doseText && isInsulinUnit(doseUnit) ? readNumber(digits).value : undefined;
   rest = (dose === undefined ? rest : rest.replace(DOSE_BESIDE, '')).trim().replace(/ ?[-,/+]$/, '');
   const [, words, signs] = REMARK_AFTER.exec(rest) ?? [];
-  const amount = plainAmount(rest.replace(REMARK_AFTER, ''));
+  const amount = plainAmount(rest.replace(REMARK_AFTER, '') || (dose ? '0' : ''));
   return { ...amount, clock, dose, remark: words ?? signs ?? amount.remark };
 }
 

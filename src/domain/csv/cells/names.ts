@@ -1,6 +1,6 @@
 // What the name of a column, or the type of a row, says.
 import type { FileUnit, Slot } from '../recipe';
-import { isSide, readWording, slotFrom } from './slots';
+import { isSide, readTag, readWording, slotFrom } from './slots';
 import { type Quantity, quantityOf, splitUnit, WEIGHT_UNIT } from './units';
 import * as words from './vocabulary';
 import { looseClock, readClock } from './when';
@@ -72,11 +72,12 @@ export function readName(written: string): Name {
   const otherUnit = [/[([](.*)[)\]]/.exec(rest)?.[1], unknown.at(-1)].find((each) => each && quantityOf(each));
   const isControlTest = meanings.includes('control') && !meanings.includes('glucose');
   const saysGlucose = unit !== undefined || meanings.includes('glucose');
-  const isValue = clock !== null || meanings.some((meaning) => meaning !== 'filler');
+  const slot = slotFrom(meanings);
+  // "Meal", "Snack" and "Other" may as well hold carbs.
+  const isValue = clock !== null || (slot ?? 'other') !== 'other' || meanings.includes('value');
   let quantity: Name['quantity'] = saysGlucose ? 'glucose' : isValue ? 'value' : undefined;
   if (unknown.length > 0) quantity = quantityNamed(rest, saysGlucose, otherUnit);
   if (isControlTest || isOtherName(name) || name === '#') quantity = 'other';
-  const slot = slotFrom(meanings);
   return {
     role,
     rank: named?.rank ?? NAMES.size,
@@ -98,7 +99,7 @@ export function readKind(cell: string): Quantity | 'note' | 'tag' | 'unknown' {
   const { role, quantity, isControlTest } = readName(cell);
   if (role === 'weight' || role === 'note') return role;
   if (role === 'pills') return 'dose';
-  return quantity === 'value' || isControlTest || cell === '' ? 'tag' : (quantity ?? 'unknown');
+  return quantity === 'value' || (!quantity && readTag(cell).isKnown) || isControlTest || cell === '' ? 'tag' : (quantity ?? 'unknown');
 }
 
 /** The name of a column of doses without its unit and its part of the day: "Lantus at bedtime (u)" gives "Lantus". */

@@ -7,12 +7,13 @@ import { oneOf } from './words';
 
 const GLUCOSE_UNITS: [FileUnit, RegExp][] = [
   ['mmol', /mmol(?![ /]*mol)(?:<[\d.]+>)?(?:[ /_]*l(?![a-z]))?|ммоль(?:\/л)?|毫摩尔?(?:[/每]升)?/i],
-  ['mgdl', /mg[ /_.-]*(?:per )?d[ _]?l|mg ?%|_mg$|мг\/дл|毫克[/每]分升/i],
+  ['mgdl', /mg[ /_.-]*(?:per )?d[ _]?l|mg ?%|(?<=bg|glucose)[_ ]mg$|мг\/дл|毫克[/每]分升/i],
   ['gl', /\bg\/l\b/i],
 ];
 
 /** The glucose unit named anywhere in the text, and the text without it. */
-export function splitUnit(text: string): { unit: FileUnit | undefined; rest: string } {
+export function splitUnit(written: string): { unit: FileUnit | undefined; rest: string } {
+  const text = written.normalize('NFKC');
   const found = GLUCOSE_UNITS.find(([, pattern]) => pattern.test(text));
   return found ? { unit: found[0], rest: text.replace(found[1], ' ') } : { unit: undefined, rest: text };
 }
@@ -20,7 +21,7 @@ export function splitUnit(text: string): { unit: FileUnit | undefined; rest: str
 export const WEIGHT_UNIT = /(?:^|[^a-z])(?:(kgs?|kilo(?:gram)?s?|кг|公斤|千克)|lbs?|pounds?|libras?)[\s.)\]）]*$/i;
 
 export function weightSystemIn(text: string): WeightSystem | undefined {
-  const match = WEIGHT_UNIT.exec(text);
+  const match = WEIGHT_UNIT.exec(text.normalize('NFKC'));
   return match ? (match[1] ? 'si' : 'us') : undefined;
 }
 

@@ -17,6 +17,7 @@ export const COLUMN_NAMES = {
     время, ώρα, 時刻, 時間, 时间, 시간, time text, reading time, measurement time, test time, time of reading, time taken,
     time of day, hour, stunde, clock, horário, hora de la medición, hora da medição, 测量时间, 记录时间, 检测时间`,
   minute: 'minute, minutes, minuto, minuut, minut',
+  testNumber: 'test, test no, test nr, test number, reading no, reading number, prueba, toma, teste, 次数',
   meridiem: 'am pm',
   unit: `unit, units, glucose unit, glucose units, preferred glucose unit, bg unit, bg units, unit of measure,
     unit of measurement, measurement unit, uom, einheit, enhed, enhet, eenheid, unité, unidad, unidade, jednostka,
@@ -126,7 +127,7 @@ export const NOT_GLUCOSE_WORDS = `target, ziel, doel, cible, objetivo, bwz, wiza
 export const NOT_GLUCOSE_NAMES = 'no, nr, row, week, age, sys, dia, bp, bmi, be, ke, kh, ch gr, scale, média';
 
 export const INSULIN_WORDS = `insul, инсулин, ινσουλ, 胰岛素, インスリン, 인슐린, bolus, bolo, basal, correction, korrektur,
-  corrección, correção, rapid, lenta, nph, lantus, levemir, tresiba, toujeo, basaglar, glargin, detemir, degludec,
+  corrección, correção, rapid, lenta, nph, regular, lantus, levemir, tresiba, toujeo, basaglar, glargin, detemir, degludec,
   humalog, humulin, novolin, novorapid, novolog, novomix, fiasp, apidra, lispro, aspart, lyumjev, actrapid, 诺和, 来得时,
   优泌, 甘精, 门冬`;
 export const DOSE_WORDS = 'dose, dosis, dosage, dawka, доза, 剂量, 用量';

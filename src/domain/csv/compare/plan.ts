@@ -30,7 +30,9 @@ export interface Logbook {
 export interface Plan {
   importId: string;
   /** Oldest first. */
-  added: Record<Kind, Held[]>;
+  added: Record<Kind, Found[]>;
+  /** Records are made only as they are stored, and readings before their doses. */
+  recordOf(item: Found): Held;
   changes: { kind: Kind; before: Held; after: Held }[];
   /** Rows that give another value than before, whether they replace it or stand beside it. */
   correctionCount: number;
@@ -44,6 +46,8 @@ export interface Plan {
 /** More different records than this in one minute have lost their dates or times. It also bounds the comparing. */
 const MAX_IN_MINUTE = 500;
 const byMinute = (a: { minute: number }, b: { minute: number }): number => a.minute - b.minute;
+const isOutOfOrder = ({ minute }: { minute: number }, at: number, all: readonly { minute: number }[]): boolean =>
+  at > 0 && minute < all[at - 1].minute;
 const offsetOf = (record: Held): number | undefined => ('takenAt' in record ? record.utcOffsetMinutes : undefined);
 
 /** What a stored record says, or what its row said. */
@@ -62,7 +66,7 @@ function claimsOn(day: number, present: readonly Held[], movedAway: readonly Hel
     if (!movedAway.includes(record))
       claims.push({ minute: minuteOfDay(wallTimeOfHeld(record)), values: record, record, row: undefined });
   }
-  return claims.sort(byMinute);
+  return claims.some(isOutOfOrder) ? claims.sort(byMinute) : claims;
 }
 
 /** Like the ids of its records, so that one file imported on two devices is one import. */
@@ -93,6 +97,11 @@ export async function planImport(
   const plan: Plan = {
     importId,
     added: { readings: [], doses: [], entries: [] },
+    recordOf(item) {
+      const row = rowFor(item);
+      item.id ||= ids.of(item.day, row);
+      return makeRecord(item, row);
+    },
     changes: [],
     correctionCount: 0,
     leftovers: new Map(),
@@ -103,9 +112,12 @@ export async function planImport(
   const headersOf = new Map(logbook.imports.map(({ id, headers }) => [id, headers]));
   const byDay: Record<Kind, Map<number, Found[]>> = { readings: new Map(), doses: new Map(), entries: new Map() };
   const older: Held[] = [];
+  /** The records of the day in hand that a row has claimed. */
+  const matched = new Set<Held>();
   const range = { firstDay: Infinity, lastDay: -Infinity };
 
   function enter(item: Found): void {
+    item.id = '';
     if (!byDay[item.kind].get(item.day)?.push(item)) byDay[item.kind].set(item.day, [item]);
     if (item.day < range.firstDay) range.firstDay = item.day;
     if (item.day > range.lastDay) range.lastDay = item.day;
@@ -122,6 +134,7 @@ export async function planImport(
 
   /** The rows of one minute, each once. A repeat gives the first whatever more it holds. */
   function withoutRepeats(items: Found[], repeats: [repeat: Found, first: Found][]): Found[] {
+    if (items.length === 1) return items;
     const kept: Found[] = [];
     for (const item of items) {
       const first = kept.find((other) => isSame(item, item, other) && !isOtherPass(item, other.utcOffsetMinutes));
@@ -142,27 +155,20 @@ export async function planImport(
     return kept;
   }
 
-  function add(item: Found, row: ImportedRow, isTaken?: (id: string) => boolean): void {
-    item.id = ids.of(item.day, row);
-    while (isTaken?.(item.id)) item.id = ids.after(item.id);
-    plan.added[item.kind].push(makeRecord(item, row));
+  const rowFor = (item: Found): ImportedRow => rowOf(item, importId, recipe.tables[item.table].header, pills);
+
+  /** Finds its pills, and a place for the rest of its note. False for a dose that can have no pill. */
+  function isStorable(item: Found): boolean {
+    const lacksPill =
+      item.kind === 'doses'
+        ? pills.called(item.name, item.isInsulin).length === 0
+        : item.kind === 'readings' && item.pills.length > 0 && item.pills.some((name) => pills.called(name).length === 0);
+    if (lacksPill) notes.manyPills.push(item);
+    if (item.kind === 'readings' && item.note) enterRestOfNote(item);
+    return !lacksPill || item.kind !== 'doses';
   }
 
-  function rowFor(item: Found): ImportedRow | undefined {
-    if (item.kind === 'doses' && pills.called(item.name, item.isInsulin).length === 0)
-      return void notes.manyPills.push(item);
-    const row = rowOf(item, importId, recipe.tables[item.table].header, pills);
-    if (
-      item.kind === 'readings' &&
-      item.pills.length > (row.pillIds?.length ?? 0) &&
-      item.pills.some((name) => pills.called(name).length === 0)
-    )
-      notes.manyPills.push(item);
-    if (item.kind === 'readings' && row.note) enterRestOfNote(item);
-    return row;
-  }
-
-  function planMinute(items: readonly Found[], claims: readonly Claim[], matched: Set<Held>): void {
+  function planMinute(items: readonly Found[], claims: readonly Claim[]): void {
     const unmatched: [Found, ImportedRow][] = [];
     const change = (item: Found, { record, row: was }: Claim, row: ImportedRow, keepsValue: boolean): void => {
       const after =
@@ -173,8 +179,8 @@ export async function planImport(
       item.id = record.id;
     };
     for (const item of items) {
+      if (!isStorable(item)) continue;
       const row = rowFor(item);
-      if (!row) continue;
       const values = item.kind === 'doses' ? { ...row, pillId: pills.called(item.name)[0].id } : row;
       const twin = claims.find(
         (claim) => isSame(item, values, claim.values) && !isOtherPass(item, offsetOf(claim.record)),
@@ -197,25 +203,25 @@ export async function planImport(
       if (was && !keepsBoth) change(item, was, row, false);
       else {
         if (was) matched.add(was.record);
-        add(item, row, (id) => fresh.includes(id) || claims.some(({ record }) => record.id === id));
+        item.id = ids.of(item.day, row);
+        while (fresh.includes(item.id) || claims.some(({ record }) => record.id === item.id)) item.id = ids.after(item.id);
+        plan.added[item.kind].push(item);
         fresh.push(item.id);
       }
     }
   }
 
   function planDay(items: Found[], claims: readonly Claim[]): void {
-    const matched = new Set<Held>();
     const repeats: [Found, Found][] = [];
-    items.sort(byMinute);
+    if (matched.size > 0) matched.clear();
+    if (items.some(isOutOfOrder)) items.sort(byMinute);
     for (let start = 0, end = 0, from = 0, to = 0; start < items.length; start = end) {
       const { minute } = items[start];
       while (end < items.length && items[end].minute === minute) end += 1;
       for (from = to; from < claims.length && claims[from].minute < minute;) from += 1;
       for (to = from; to < claims.length && claims[to].minute === minute;) to += 1;
-      const row = end - start === 1 && from === to ? rowFor(items[start]) : null;
-      if (row) add(items[start], row);
-      else if (row === null)
-        planMinute(withoutRepeats(items.slice(start, end), repeats), claims.slice(from, to), matched);
+      if (end - start > 1 || from < to) planMinute(withoutRepeats(items.slice(start, end), repeats), claims.slice(from, to));
+      else if (isStorable(items[start])) plan.added[items[start].kind].push(items[start]);
     }
     for (const [repeat, first] of repeats) repeat.id = first.id;
     for (const { record, row } of claims) {

@@ -59,7 +59,7 @@ export function guessAmounts(
   const hasName = (pattern: RegExp): boolean => columns.some(({ written }) => pattern.test(squash(written)));
   const open = columns.flatMap((_, at) => (given[at] ? [] : at));
   const isNamed = (at: number): boolean =>
-    !columns[at].name.role && ['glucose', 'value'].includes(columns[at].name.quantity ?? '');
+    columns[at].name.role !== 'weight' && ['glucose', 'value'].includes(columns[at].name.quantity ?? '');
   const named = open.filter((at) => isNamed(at) && columns[at].cells.length > 0);
   const typical = medianOf(
     named.filter((at) => !looksLikeDoses(columns[at]) || named.length === 1).flatMap((at) => numbersIn(columns[at])),
@@ -96,7 +96,9 @@ export function guessAmounts(
         return { role: !cells.some(mentionsInsulin) ? 'unused' : hasAmounts ? 'medicine' : 'pills' };
       }
       const doseUnit = quantityOf(name.otherUnit ?? '') === 'dose' ? name.otherUnit : undefined;
-      return { ...dose, medicine: quantity ? medicineIn(written) : undefined, doseUnit };
+      const medicine = quantity && medicineIn(written);
+      const namedBy = !medicine && !doseUnit && !slot && given[at - 1]?.role === 'pills' ? at - 1 : undefined;
+      return { ...dose, medicine, doseUnit, namedBy };
     }
     if (!isNamed(at)) {
       if (!unknown.includes(at)) return { role: 'unused' };

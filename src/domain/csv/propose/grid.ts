@@ -98,18 +98,20 @@ function settleBlock(guesses: Guess[], sample: Sample, glucose: number[], others
     const ofMeal = (host: number): boolean =>
       !slot?.startsWith('after') && !!mealOf(slot) && guesses[host].slot === `before_${mealOf(slot)}`;
     if (isSide(slot) || (!slot && minute === undefined)) {
-      const key =
-        guess.role === 'dose' && others.filter((other) => guesses[other].role === 'dose').length < glucose.length
-          ? sample.columns[at].written
-          : guess.role;
-      groups.set(key, [...(groups.get(key) ?? []), at]);
+      groups.set(guess.role, [...(groups.get(guess.role) ?? []), at]);
     } else {
       guess.of = glucose.find(isAlike) ?? glucose.find(ofMeal);
       guess.slot = guess.of !== undefined ? undefined : isMeal(slot) ? `before_${slot}` : slot;
       if (guess.role === 'time' && guess.of === undefined && times.length > 1) guess.role = 'unused';
     }
   }
-  if (isGrid) for (const members of groups.values()) attach(guesses, sample, glucose, members, whenOf);
+  for (const members of isGrid ? groups.values() : []) {
+    // Two insulins may stand beside one reading, and each name then keeps to a side of its own.
+    const alternates = neighbours(members, glucose, -1) ?? neighbours(members, glucose, 1);
+    const nameOf = (at: number): string => (alternates ? '' : sample.columns[at].written);
+    for (const name of new Set(members.map(nameOf)))
+      attach(guesses, sample, glucose, members.filter((at) => nameOf(at) === name), whenOf);
+  }
   const rowTimes = times.filter((at) => guesses[at].role === 'time' && guesses[at].of === undefined);
   const rankOf = (at: number): number =>
     sample.columns[at].cells.length > 0 ? sample.columns[at].name.rank : Infinity;
@@ -132,7 +134,7 @@ export function markLateColumns(columns: Guess[]): void {
     if (column.role === 'date' || column.role === 'day') [hasStarted, hasReachedEvening] = [false, false];
     if (column.role !== 'glucose' && !(column.role === 'dose' && column.of === undefined)) continue;
     const minute = minuteOf(column);
-    hasReachedEvening ||= minute >= EVENING;
+    if (minute >= SMALL_HOURS && (column.slot ?? column.minute) !== undefined) hasReachedEvening = minute >= EVENING;
     column.isLate ??= (hasStarted && hasReachedEvening && (minute >= EVENING || minute < SMALL_HOURS)) || undefined;
     hasStarted = true;
   }

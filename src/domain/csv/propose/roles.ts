@@ -3,7 +3,7 @@ import { isYes, isYesOrNo, readAmounts, readNumber } from '../cells/amounts';
 import { readDate, readMonthTitle } from '../cells/dates';
 import { medicineIn, mentionsInsulin, mentionsMedicine, readKind } from '../cells/names';
 import { LONE_LETTER, mealOf, readTag } from '../cells/slots';
-import { quantityOf } from '../cells/units';
+import { splitUnit, weightSystemIn } from '../cells/units';
 import { looseClock, type WhenReader } from '../cells/when';
 import { type Column, positionsOf, type Role } from '../recipe';
 import { type Sample, type SampledColumn, shareOf } from './samples';
@@ -32,7 +32,7 @@ function whenRole({ name, cells }: SampledColumn, whenOf: WhenReader): Guess | u
     mostly((cell) => isUpTo(31)(cell.replace(/^\D+ |[^\d.]+$/g, '')) && !whenOf(cell).date && !readTag(cell).isKnown)
   )
     return { role: 'day' };
-  if (role === 'time' && cells.includes('1') && cells.every(isUpTo(8))) return { role: 'testNumber' };
+  if ((role === 'time' || role === 'testNumber') && cells.includes('1') && cells.every(isUpTo(8))) return { role: 'testNumber' };
   if (
     isDayName
       ? shareOf(cells, (cell) => whenOf(cell).date ?? readDate(cell)) >= 0.2
@@ -92,12 +92,8 @@ function textRole(column: SampledColumn, hasTime: boolean): Guess | undefined {
     ) >= MOST
   )
     return undefined;
-  if (
-    role === 'unit' ||
-    shareOf(cells, (cell) => !/\d\d/.test(cell.slice(0, 3)) && !/^\d/.test(cell) && quantityOf(cell) === 'glucose') >=
-      MOST
-  )
-    return { role: 'unit' };
+  if (cells.every((cell) => !/\d/.test(cell) && weightSystemIn(cell))) return { role: 'weightUnit' };
+  if (role === 'unit' || shareOf(cells, (cell) => !/^\d/.test(cell) && cell.length < 30 && splitUnit(cell).unit) >= MOST) return { role: 'unit' };
   const isKind = (cell: string): boolean =>
     !/^\d/.test(cell) && ['glucose', 'dose', 'weight', 'a1c'].includes(readKind(cell));
   if (

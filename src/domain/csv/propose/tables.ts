@@ -20,7 +20,7 @@ const MAX_TITLE_LENGTH = 60;
 const filledIn = (cells: Cells): string[] => cells.filter(Boolean);
 const isWhen = ({ role }: Name): boolean => role === 'date' || role === 'day' || role === 'time';
 const isValue = ({ role, quantity }: Name): boolean =>
-  role === 'weight' || (quantity !== undefined && quantity !== 'other');
+  role === 'weight' || role === 'note' || (quantity !== undefined && quantity !== 'other');
 const isForRow = ({ role, quantity }: Name): boolean => !!role && role !== 'time' && role !== 'unit' && !quantity;
 
 class HeaderFinder {
