@@ -185,7 +185,9 @@ new strips from here;;;;;
   ]);
 });
 
-test('acceptance 29: a corrected sheet replaces its typo with no question asked twice, and Undo brings it back', async ({ page }) => {
+test('acceptance 29: a corrected sheet replaces its typo with no question asked twice, and Undo brings it back', async ({
+  page,
+}) => {
   const sheetWith = (value: string) => `Date,Breakfast,Bedtime\n02/03/2026,${value},7.4\n03/03/2026,6.2,7.1`;
   const expectLogs = async (...values: string[]) => {
     await page.goto('/');
@@ -204,7 +206,9 @@ test('acceptance 29: a corrected sheet replaces its typo with no question asked 
   await chooseFile(page, sheetWith('6.1'), 'corrected.csv');
   await expect(page.getByText('0 new, 1 changed, 3 to skip')).toBeVisible();
   await expect(page.getByText(/Check/)).toHaveCount(0);
-  await expect(page.getByTestId('changed')).toHaveText([/^16\.1 mmol\/L → 6\.1 mmol\/L.*Mar 2, 2026.*Before breakfast/]);
+  await expect(page.getByTestId('changed')).toHaveText([
+    /^16\.1 mmol\/L → 6\.1 mmol\/L.*Mar 2, 2026.*Before breakfast/,
+  ]);
   await expectAccessible(page);
   for (const counts of ['1 new, 3 to skip', '0 new, 1 changed, 3 to skip']) {
     await page.getByRole('switch', { name: 'Keep both values' }).click();
@@ -220,10 +224,15 @@ test('acceptance 29: a corrected sheet replaces its typo with no question asked 
   await expectLogs('7.1', '6.2', '7.4', '16.1');
 });
 
-test('acceptance 30: a workbook with insulin beside the readings fills the right cells of the sheet after one role is changed, at 360 px', async ({ page }) => {
+test('acceptance 30: a workbook with insulin beside the readings fills the right cells of the sheet after one role is changed, at 360 px', async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 360, height: 740 });
   await page.clock.setFixedTime('2026-03-14T21:00Z');
-  const profile = madeUpProfile({ glucoseUnit: 'mmol', sheetPeriods: ['before_breakfast', 'before_dinner', 'bedtime'] });
+  const profile = madeUpProfile({
+    glucoseUnit: 'mmol',
+    sheetPeriods: ['before_breakfast', 'before_dinner', 'bedtime'],
+  });
   await openWith(page, { profiles: [profile] }, '/settings/import');
   const rows = [
     ['Date', 'Before breakfast', null, 'Before dinner', null, 'Bedtime', null],
@@ -231,14 +240,27 @@ test('acceptance 30: a workbook with insulin beside the readings fills the right
     [new Date('2026-03-08'), 6.1, 2, 8.3, 3, { time: 22 * 60 }, 9.4, 18],
     [new Date('2026-03-09'), 6.2, 4, null, 6, { time: 20 }, 9.5, 20],
   ];
-  await chooseFile(page, workbookOf({ March: rows }, { merged: { March: ['A1:A2', 'B1:C1', 'D1:E1', 'F1:H1'] } }), 'diary.xlsx');
+  await chooseFile(
+    page,
+    workbookOf({ March: rows }, { merged: { March: ['A1:A2', 'B1:C1', 'D1:E1', 'F1:H1'] } }),
+    'diary.xlsx',
+  );
   await expectAccessible(page);
   await button(page, /Jab:.*Check/).click();
   await radio(page, 'Insulin').click();
-  await expect(page.getByRole('radiogroup', { name: 'Belongs to' }).getByRole('radio', { name: 'Bedtime Glucose' })).toBeChecked();
+  await expect(
+    page.getByRole('radiogroup', { name: 'Belongs to' }).getByRole('radio', { name: 'Bedtime Glucose' }),
+  ).toBeChecked();
   await button(page, 'Done').click();
   await expect(page.getByText('5 readings, 6 doses')).toBeVisible();
-  await expect(page.getByTestId('previewed')).toHaveText([/^6\.1/, /^Insulin 2/, /^8\.3/, /^Insulin 3/, /^9\.4/, /^Jab 18/]);
+  await expect(page.getByTestId('previewed')).toHaveText([
+    /^6\.1/,
+    /^Insulin 2/,
+    /^8\.3/,
+    /^Insulin 3/,
+    /^9\.4/,
+    /^Jab 18/,
+  ]);
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(360);
   await button(page, 'Import').click();
   await expect(page.getByText('11 imported, 0 skipped')).toBeVisible();
@@ -268,7 +290,10 @@ test('the encoding, the person, the year, the clock and the unit are confirmed o
 
 test('every bad cell can be seen with its column, and a file can replace an earlier import', async ({ page }) => {
   await openWith(page, { profiles: [madeUpProfile()] }, '/settings/import');
-  const rows = Array.from({ length: 31 }, (_, at) => `2026-01-${String(at + 1).padStart(2, '0')},101,${at > 0 ? '1oo' : 140}`);
+  const rows = Array.from(
+    { length: 31 },
+    (_, at) => `2026-01-${String(at + 1).padStart(2, '0')},101,${at > 0 ? '1oo' : 140}`,
+  );
   await chooseFile(page, ['Date,Fasting,Bedtime', ...rows].join('\n'));
   await button(page, /^Value unreadable/).click();
   await button(page, 'Show more').click();
@@ -283,7 +308,9 @@ test('every bad cell can be seen with its column, and a file can replace an earl
   await expect(readingRows(page)).toHaveText([/^99/]);
 });
 
-test('a workbook of 50,000 rows shows moving progress, can be cancelled, and can be read to its end', async ({ page }) => {
+test('a workbook of 50,000 rows shows moving progress, can be cancelled, and can be read to its end', async ({
+  page,
+}) => {
   await openWith(page, { profiles: [madeUpProfile()] }, '/settings/import');
   const [workbook, cancelled] = [longWorkbook(50_000), cancelOnProgress(page)];
   await chooseFile(page, workbook, 'long.xlsx');

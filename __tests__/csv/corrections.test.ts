@@ -91,6 +91,13 @@ test.each([
   expect(await importInto(store, file)).toMatchObject({ imported: 1, changed: 0 });
 });
 
+test('a pill that was deleted is not brought back by rows that are skipped', async () => {
+  const { store } = await imported(sheet('101,4,,,'));
+  await store.save({ pills: store.pills.live.map((pill) => ({ ...pill, deleted: true })) });
+  expect(await importInto(store, sheet('101,4,,,', '99,,,,'))).toMatchObject({ imported: 1, skipped: 2 });
+  expect(store.pills.live).toEqual([]);
+});
+
 test('a typed reading is never changed', async () => {
   const store = await newStore();
   await store.save({ readings: [aReading('2026-05-14 07:00', { glucoseMgdl: 101 })] });

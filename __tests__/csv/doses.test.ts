@@ -48,7 +48,9 @@ test('two insulins beside each reading keep their names, and a dose takes that o
     '18:00 before_dinner NPH 8',
     '18:00 before_dinner Regular 6',
   ]);
-  const named = await imported('Date,Time,Medication,Dose\n2026-05-14,07:00,Metformin,500 mg\n2026-05-14,22:00,Lantus,18');
+  const named = await imported(
+    'Date,Time,Medication,Dose\n2026-05-14,07:00,Metformin,500 mg\n2026-05-14,22:00,Lantus,18',
+  );
   expect(named.doses).toEqual(['2026-05-14 07:00 Metformin 500', '2026-05-14 22:00 Lantus 18']);
 });
 

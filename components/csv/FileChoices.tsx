@@ -15,6 +15,7 @@ import { tableName } from './import-text';
 import { Paged } from './Paged';
 
 const YEARS_OFFERED = 12;
+const SAMPLED = 2000;
 
 /** What holds for the whole file. A question that is open is marked, and has nothing chosen. */
 export function FileChoices({ preview, onChoose }: ReviewProps): ReactNode {
@@ -48,7 +49,7 @@ export function FileChoices({ preview, onChoose }: ReviewProps): ReactNode {
     );
   }
 
-  const readings = applied.found.filter(({ kind }) => kind === 'readings');
+  const readings = applied.found.slice(0, SAMPLED).filter(({ kind }) => kind === 'readings');
   const mayUseClock =
     readings.some(({ hasTime }) => hasTime) &&
     (recipe.periodsByClock || readings.every(({ period }) => period === 'other'));

@@ -17,6 +17,7 @@ import { countsText, valuesText } from './import-text';
 import { Paged } from './Paged';
 
 const FIRST_ITEMS = 8;
+const MOST_IN_DAY = 2000;
 
 function Item({
   what,
@@ -80,17 +81,15 @@ export function FirstDay({ preview: { applied }, profile }: ReviewProps): ReactN
   const format = useFormat();
   const [first] = applied.found;
   if (!first) return null;
-  const day = applied.found.reduce(
-    (earliest, each) =>
-      each.row === first.row && each.table === first.table ? Math.min(earliest, each.day) : earliest,
-    first.day,
-  );
-  const items = applied.found.filter(
-    (each) => each.day === day || (each.row === first.row && each.table === first.table),
-  );
+  // With the rest of its row, which may run past midnight.
+  const items = applied.found
+    .slice(0, MOST_IN_DAY)
+    .filter((each) => each.day === first.day || (each.row === first.row && each.table === first.table))
+    .sort((a, b) => a.day - b.day || a.minute - b.minute);
+  const [{ day }] = items;
   return (
     <Card title={t('csv.preview.firstDay', { date: format.date(day) })}>
-      <Paged items={items.sort((a, b) => a.day - b.day || a.minute - b.minute)} first={FIRST_ITEMS}>
+      <Paged items={items} first={FIRST_ITEMS}>
         {(item, at) => (
           <Item
             key={at}

@@ -143,7 +143,6 @@ export function storeImport(
     await undoRecords(store, transaction, profileId, replaces, stageOf(pace, 0, 0));
     await undoPills(store, transaction, profileId, replaces, plan.pills.used);
     const older = replaces.includes(OLDER_IMPORTS) ? (plan.leftovers.get(OLDER_IMPORTS) ?? []) : [];
-    const pills = totalOf(counts) > 0 ? plan.pills.added : [];
     const recipe = JSON.stringify({ opening: remembered.opening, answers: remembered.answers });
     const record = {
       ...summary,
@@ -158,7 +157,14 @@ export function storeImport(
         .slice(0, MAX_IMPORTED_PILLS),
       recipe: recipe.length <= MAX_RECIPE_LENGTH ? recipe : '',
     };
-    await transaction.save({ imports: [record], pills, readings: older.map((each) => ({ ...(each as Reading), deleted: true })) }, stamp);
+    await transaction.save(
+      {
+        imports: [record],
+        pills: plan.pills.added,
+        readings: older.map((each) => ({ ...(each as Reading), deleted: true })),
+      },
+      stamp,
+    );
 
     let done = 0;
     for (const kind of IMPORTED_KINDS) {

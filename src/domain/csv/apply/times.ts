@@ -14,6 +14,7 @@ import {
 import { isBlank } from '../cells/amounts';
 import { isPeriod, isSide, periodOf, readTag, slotOfCell, usualMinute } from '../cells/slots';
 import { type Clock, looseClock, readClock, type WhenReader } from '../cells/when';
+import { remembering } from '../cells/words';
 import { type Column, positionsOf, type Recipe, type Slot } from '../recipe';
 import type { Notes, Timed } from './found';
 
@@ -64,6 +65,7 @@ export class Times {
   /** The glucose columns of different parts of the day that have only the row's time. */
   private readonly sharing: number[];
   private readonly today: number;
+  private readonly clockOf = remembering((text) => this.job.whenOf(text).clock ?? looseClock(text));
   private last = { day: NaN, minute: 0, isPastMidnight: false };
 
   constructor(
@@ -149,7 +151,7 @@ export class Times {
   }
 
   private clockIn(text: string, cells: readonly string[]): Clock | null {
-    if (this.minutes < 0 && this.meridiem < 0) return this.job.whenOf(text).clock ?? looseClock(text);
+    if (this.minutes < 0 && this.meridiem < 0) return this.clockOf(text);
     const minutes = this.minutes < 0 ? '' : `:${(cells[this.minutes] ?? '').padStart(2, '0')}`;
     return readClock(`${text}${minutes} ${cells[this.meridiem] ?? ''}`.trim()) ?? this.job.whenOf(text).clock;
   }

@@ -31,8 +31,19 @@ export const kindOfRow = (type: string, unit: string): ReturnType<typeof readKin
   return byUnit && (byUnit !== 'glucose' || byType === 'unknown') && byType !== 'other' ? byUnit : byType;
 };
 
-const timeOf = ({ table, row, day, minute, utcOffsetMinutes, period, isPeriodStated, hasTime }: Timed, column: number): Timed => ({
-  table, row, column, day, minute, utcOffsetMinutes, period, isPeriodStated, hasTime,
+const timeOf = (
+  { table, row, day, minute, utcOffsetMinutes, period, isPeriodStated, hasTime }: Timed,
+  column: number,
+): Timed => ({
+  table,
+  row,
+  column,
+  day,
+  minute,
+  utcOffsetMinutes,
+  period,
+  isPeriodStated,
+  hasTime,
 });
 
 export class Values {
@@ -218,7 +229,8 @@ export class Values {
         role === 'a1c' ? a1cScales[a1cUnit] : weightScales[weightSystemIn(unitText) ?? column.weightSystem ?? 'si'];
       if (value === 0) return;
       const ownUnit = words || this.cellOf(cells, `${role}Unit`);
-      if (Number.isNaN(value) || (!isBlank(ownUnit) && quantityOf(ownUnit) !== role)) return this.note('unreadable', row, at);
+      if (Number.isNaN(value) || (!isBlank(ownUnit) && quantityOf(ownUnit) !== role))
+        return this.note('unreadable', row, at);
       if (!isWithinScale(value, scale)) return this.note('outOfRange', row, at);
       const holder =
         role === 'weight' && reading?.weightKg === null

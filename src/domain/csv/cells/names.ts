@@ -99,7 +99,9 @@ export function readKind(cell: string): Quantity | 'note' | 'tag' | 'unknown' {
   const { role, quantity, isControlTest } = readName(cell);
   if (role === 'weight' || role === 'note') return role;
   if (role === 'pills') return 'dose';
-  return quantity === 'value' || (!quantity && readTag(cell).isKnown) || isControlTest || cell === '' ? 'tag' : (quantity ?? 'unknown');
+  return quantity === 'value' || (!quantity && readTag(cell).isKnown) || isControlTest || cell === ''
+    ? 'tag'
+    : (quantity ?? 'unknown');
 }
 
 /** The name of a column of doses without its unit and its part of the day: "Lantus at bedtime (u)" gives "Lantus". */

@@ -2,10 +2,10 @@
 import { wasEdited } from '@/src/domain/sync/edits';
 import { type Imported, type ImportedRow, MAX_EARLIER_ROWS } from '@/src/validators/csv/import';
 
-import type { Found } from '../apply/found';
 import type { Held } from './held';
 import { importedRowOf } from './ids';
 import { FIELD_GROUPS, isBlankIn, isSameIn, valuesIn } from './same';
+import type { Found } from '../apply/found';
 
 /**
  * The record with what its row says now, or null when nothing changes. A blank cell clears nothing, and only a file

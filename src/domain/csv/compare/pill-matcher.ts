@@ -2,8 +2,8 @@ import { PILL_DEFAULTS } from '@/src/domain/medicines/pill-history';
 import { MAX_IMPORTED_PILLS } from '@/src/validators/csv/import';
 import { MAX_LABEL_LENGTH, MAX_PILLS_PER_READING, type Pill, type Unstamped } from '@/src/validators/records';
 
-import { cutTo } from '../cells/words';
 import type { ImportedIds } from './ids';
+import { cutTo } from '../cells/words';
 
 export const fold = (name: string): string => name.normalize('NFC').toLowerCase();
 

@@ -162,7 +162,9 @@ export async function planImport(
     const lacksPill =
       item.kind === 'doses'
         ? pills.called(item.name, item.isInsulin).length === 0
-        : item.kind === 'readings' && item.pills.length > 0 && item.pills.some((name) => pills.called(name).length === 0);
+        : item.kind === 'readings' &&
+          item.pills.length > 0 &&
+          item.pills.some((name) => pills.called(name).length === 0);
     if (lacksPill) notes.manyPills.push(item);
     if (item.kind === 'readings' && item.note) enterRestOfNote(item);
     return !lacksPill || item.kind !== 'doses';
@@ -204,7 +206,8 @@ export async function planImport(
       else {
         if (was) matched.add(was.record);
         item.id = ids.of(item.day, row);
-        while (fresh.includes(item.id) || claims.some(({ record }) => record.id === item.id)) item.id = ids.after(item.id);
+        while (fresh.includes(item.id) || claims.some(({ record }) => record.id === item.id))
+          item.id = ids.after(item.id);
         plan.added[item.kind].push(item);
         fresh.push(item.id);
       }
@@ -220,7 +223,8 @@ export async function planImport(
       while (end < items.length && items[end].minute === minute) end += 1;
       for (from = to; from < claims.length && claims[from].minute < minute;) from += 1;
       for (to = from; to < claims.length && claims[to].minute === minute;) to += 1;
-      if (end - start > 1 || from < to) planMinute(withoutRepeats(items.slice(start, end), repeats), claims.slice(from, to));
+      if (end - start > 1 || from < to)
+        planMinute(withoutRepeats(items.slice(start, end), repeats), claims.slice(from, to));
       else if (isStorable(items[start])) plan.added[items[start].kind].push(items[start]);
     }
     for (const [repeat, first] of repeats) repeat.id = first.id;
@@ -253,6 +257,13 @@ export async function planImport(
       await pace(Math.min(1, done / found.length));
     }
   }
+  const pillsIn = (item: Found): string[] =>
+    item.kind === 'doses' ? [pills.called(item.name)[0].id] : item.kind === 'readings' ? pills.idsOf(item.pills) : [];
+  const changedPills = plan.changes.flatMap(({ after }) =>
+    'pillIds' in after ? after.pillIds : 'pillId' in after ? after.pillId : [],
+  );
+  const naming = plan.added.readings.filter((item) => item.kind === 'readings' && item.pills.length > 0);
+  pills.keepOnly(naming.concat(plan.added.doses).flatMap(pillsIn).concat(changedPills));
   const untouched = new Set(untouchedOlder(older));
   plan.leftovers.set(OLDER_IMPORTS, plan.leftovers.get(OLDER_IMPORTS)?.filter((record) => untouched.has(record)) ?? []);
   return { ...plan, range };

@@ -5,10 +5,10 @@ import { DAY_MS, MINUTE_MS, momentAtWallTime, wallTimeFrom, type Zone } from '@/
 import type { ImportedRow } from '@/src/validators/csv/import';
 import { MAX_LABEL_LENGTH, MAX_NOTE_LENGTH } from '@/src/validators/records';
 
-import type { Found, FoundEntry } from '../apply/found';
-import { cutTo } from '../cells/words';
 import type { Held } from './held';
 import type { PillMatcher } from './pill-matcher';
+import type { Found, FoundEntry } from '../apply/found';
+import { cutTo } from '../cells/words';
 
 const NO_PILLS: string[] = [];
 

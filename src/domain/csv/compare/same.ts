@@ -4,9 +4,9 @@ import { amountOf } from '@/src/domain/medicines/amounts';
 import { glucoseScales, shownValue } from '@/src/domain/readings/units';
 import type { ImportedRow } from '@/src/validators/csv/import';
 
-import type { Found } from '../apply/found';
 import { hundredths } from './ids';
 import { fold } from './pill-matcher';
+import type { Found } from '../apply/found';
 
 export type ValueField = Exclude<keyof ImportedRow, 'importId' | 'header' | 'minute' | 'period' | 'name'>;
 

@@ -110,7 +110,13 @@ function settleBlock(guesses: Guess[], sample: Sample, glucose: number[], others
     const alternates = neighbours(members, glucose, -1) ?? neighbours(members, glucose, 1);
     const nameOf = (at: number): string => (alternates ? '' : sample.columns[at].written);
     for (const name of new Set(members.map(nameOf)))
-      attach(guesses, sample, glucose, members.filter((at) => nameOf(at) === name), whenOf);
+      attach(
+        guesses,
+        sample,
+        glucose,
+        members.filter((at) => nameOf(at) === name),
+        whenOf,
+      );
   }
   const rowTimes = times.filter((at) => guesses[at].role === 'time' && guesses[at].of === undefined);
   const rankOf = (at: number): number =>

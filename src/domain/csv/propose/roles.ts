@@ -32,7 +32,8 @@ function whenRole({ name, cells }: SampledColumn, whenOf: WhenReader): Guess | u
     mostly((cell) => isUpTo(31)(cell.replace(/^\D+ |[^\d.]+$/g, '')) && !whenOf(cell).date && !readTag(cell).isKnown)
   )
     return { role: 'day' };
-  if ((role === 'time' || role === 'testNumber') && cells.includes('1') && cells.every(isUpTo(8))) return { role: 'testNumber' };
+  if ((role === 'time' || role === 'testNumber') && cells.includes('1') && cells.every(isUpTo(8)))
+    return { role: 'testNumber' };
   if (
     isDayName
       ? shareOf(cells, (cell) => whenOf(cell).date ?? readDate(cell)) >= 0.2
@@ -93,7 +94,11 @@ function textRole(column: SampledColumn, hasTime: boolean): Guess | undefined {
   )
     return undefined;
   if (cells.every((cell) => !/\d/.test(cell) && weightSystemIn(cell))) return { role: 'weightUnit' };
-  if (role === 'unit' || shareOf(cells, (cell) => !/^\d/.test(cell) && cell.length < 30 && splitUnit(cell).unit) >= MOST) return { role: 'unit' };
+  if (
+    role === 'unit' ||
+    shareOf(cells, (cell) => !/^\d/.test(cell) && cell.length < 30 && splitUnit(cell).unit) >= MOST
+  )
+    return { role: 'unit' };
   const isKind = (cell: string): boolean =>
     !/^\d/.test(cell) && ['glucose', 'dose', 'weight', 'a1c'].includes(readKind(cell));
   if (

@@ -21,7 +21,7 @@ export interface SampledColumn {
   cells: string[];
 }
 
-const SPREAD_ROWS = 400;
+const SPREAD_ROWS = 200;
 const ROWS_FOR_EACH_COLUMN = 12;
 
 /** Rows from all over the tables, and with them the first that fill each column, however seldom it is used. */
@@ -58,7 +58,8 @@ export function sampleOf(names: readonly string[], tables: readonly Table[], she
 }
 
 export function shareOf<Item>(items: readonly Item[], test: (item: Item) => unknown): number {
-  return items.length === 0 ? 0 : items.filter(test).length / items.length;
+  const known = new Map([...new Set(items)].map((item) => [item, test(item)]));
+  return items.filter((item) => known.get(item)).length / (items.length || 1);
 }
 
 export const medianOf = (values: readonly number[]): number => [...values].sort((a, b) => a - b)[values.length >> 1];

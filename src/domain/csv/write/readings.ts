@@ -3,8 +3,8 @@ import { glucoseScales, OFF_SCALE, shownText, weightScales } from '@/src/domain/
 import { dayOfMoment, dayToText, minuteOfDay, minuteToText, wallTimeOf } from '@/src/domain/time/wall-clock';
 import type { Profile, Reading } from '@/src/validators/records';
 
-import { guardFormulas, joinNames } from '../cells/own-text';
 import { csvText } from './text';
+import { guardFormulas, joinNames } from '../cells/own-text';
 
 const HEADER = ['date', 'time', 'period', 'glucose', 'unit', 'weight', 'weight_unit', 'pills', 'note'];
 
