@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { madeUpProfile, madeUpReadings } from '@/scripts/made-up-readings';
 import { longWorkbook, workbookOf } from '@/scripts/made-up-workbook';
-import { readingsToCsv } from '@/src/domain/csv/export/readings';
+import { readingsToCsv } from '@/src/domain/csv/write/readings';
 
 import {
   backToTab,

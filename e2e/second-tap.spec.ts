@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { madeUpProfile, madeUpReadings } from '@/scripts/made-up-readings';
-import { readingsToCsv } from '@/src/domain/csv/export/readings';
+import { readingsToCsv } from '@/src/domain/csv/write/readings';
 
 import {
   addReading,

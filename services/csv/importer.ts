@@ -6,8 +6,8 @@ import type { Pace } from '@/src/domain/csv/pace';
 
 export { previewImport, storeImport } from '@/src/db/csv/import';
 export { undoImport } from '@/src/db/csv/undo';
-export { dosesAndEntriesToCsv } from '@/src/domain/csv/export/doses-and-entries';
-export { readingsToCsv } from '@/src/domain/csv/export/readings';
+export { dosesAndEntriesToCsv } from '@/src/domain/csv/write/doses-and-entries';
+export { readingsToCsv } from '@/src/domain/csv/write/readings';
 
 export async function openPicked(file: PickedFile, language: string, pace: Pace): Promise<OpenedFile> {
   if (file.size > MAX_FILE_BYTES) throw new UnusableFileError('tooLarge');
