@@ -9,8 +9,8 @@ export const fold = (name: string): string => name.normalize('NFC').toLowerCase(
 
 /** Turns names into a profile's pills, making an inactive pill for each name that is not in the list. */
 export class PillMatcher {
-  readonly added: Unstamped<Pill>[] = [];
-  readonly used = new Set<string>();
+  added: Unstamped<Pill>[] = [];
+  used = new Set<string>();
   private readonly byName = new Map<string, Unstamped<Pill>[]>();
   private readonly matches = new Map<readonly string[], string[]>();
 
@@ -23,6 +23,12 @@ export class PillMatcher {
     for (const pill of [...pills].sort((a, b) => Number(b.active) - Number(a.active) || (a.id < b.id ? -1 : 1))) {
       if (!pill.mergedInto) this.byName.set(fold(pill.name), [...(this.byName.get(fold(pill.name)) ?? []), pill]);
     }
+  }
+
+  /** A pill that only duplicates name is not added: a person may have deleted it. */
+  keepOnly(ids: readonly string[]): void {
+    this.used = new Set(ids);
+    this.added = this.added.filter(({ id }) => this.used.has(id));
   }
 
   nameOf(id: string): string {
@@ -67,7 +73,6 @@ export class PillMatcher {
       if (!renamed) this.added.push(pills[0]);
       this.byName.set(fold(name), pills);
     }
-    for (const { id } of pills ?? []) this.used.add(id);
     return pills ?? [];
   }
 }
