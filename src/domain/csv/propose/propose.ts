@@ -2,13 +2,9 @@
 import type { WeightSystem } from '@/src/domain/readings/units';
 import { DAY_MS } from '@/src/domain/time/wall-clock';
 
-import { readDate, readMonthTitle, type WrittenDate } from '../cells/dates';
-import { medicineIn } from '../cells/names';
-import { createWhenReader, type WhenReader } from '../cells/when';
 import { digestOf } from '../cells/words';
 import type { OpenedFile } from '../file/open';
 import { type Answers, type Column, type DateOrder, EVERYONE, type Header, positionsOf, type Recipe } from '../recipe';
-import { OTHER_FILE_COLUMNS } from '../write/doses-and-entries';
 import { guessAmounts } from './amounts';
 import { type ClockFinding, findClock } from './clock';
 import { type DateOrderFinding, findDateOrder } from './date-order';
@@ -17,6 +13,10 @@ import { type ColumnDoubt, type Guess, guessRoles } from './roles';
 import { type Sample, sampleOf, shareOf } from './samples';
 import { findTables } from './tables';
 import { findUnit, type UnitFinding } from './unit';
+import { readDate, readMonthTitle, type WrittenDate } from '../cells/dates';
+import { medicineIn } from '../cells/names';
+import { createWhenReader, type WhenReader } from '../cells/when';
+import { OTHER_FILE_COLUMNS } from '../write/doses-and-entries';
 
 /** In the order in which one answer may change the next question. */
 export const TOPICS = ['encoding', 'columns', 'person', 'dateOrder', 'year', 'clock', 'unit'] as const;
