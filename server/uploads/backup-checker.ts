@@ -8,8 +8,8 @@ import type { Reading, RecordKind } from '@/src/validators/records';
 
 import { HttpError } from '../errors';
 
-/** Twenty times the largest record. It bounds what is held of a file that is not a backup. */
-const MAX_BYTES_BETWEEN_RECORDS = 200_000;
+/** Three times the largest record. It bounds what is held of a file that is not a backup. */
+const MAX_BYTES_BETWEEN_RECORDS = 1_000_000;
 const SLICE_BYTES = 65_536;
 
 const invalid = (problem: string): HttpError => new HttpError('badRequest', `Backup: ${problem}`);
