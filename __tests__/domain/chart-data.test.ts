@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { timeTicks, valueTicks, wallTimeSpan } from '@/src/domain/charts/chart-axes';
-import { chartDataOf } from '@/src/domain/charts/chart-data';
+import { chartDataOf, glucoseChartsOf } from '@/src/domain/charts/chart-data';
 import { CHART_RANGES, chartWindow, stepsBackTo } from '@/src/domain/charts/chart-range';
 import { lowsWithin } from '@/src/domain/charts/lows';
 import { statsOf } from '@/src/domain/charts/stats';
@@ -10,6 +10,7 @@ import { DAY_MS, dayFromText, dayToText, HOUR_MS } from '@/src/domain/time/wall-
 import { createFormatter } from '@/src/i18n/formatter';
 
 import { aReading, PROFILE, storeWithProfile } from '../support/records';
+import { sensorReadings } from '../support/sensor';
 import { zoneNamed } from '../support/zones';
 
 const ZONES = ['America/New_York', 'Europe/London', 'Australia/Lord_Howe', 'Pacific/Kiritimati'].map((name) => ({
@@ -232,4 +233,20 @@ test('axes enclose the data and fit their room', () => {
     ),
     { seed: 7 },
   );
+});
+
+describe('the glucose charts', () => {
+  const fasting = ['12', '13', '14'].map((day) => aReading(`2026-03-${day} 07:00`));
+  const late = (period) => aReading('2026-03-14 23:58', { period });
+  const sensor = [...sensorReadings('2026-03-14', 3, 200), ...fasting].sort((a, b) => a.takenAt - b.takenAt);
+  test.each([
+    ['a sensor with a finger prick each day', sensor, 'week', ['timeOfDay', 'glucose']],
+    ['fasting values and one at another time', [...fasting, late('other')], 'week', ['glucose', 'timeOfDay']],
+    ['two periods', [...fasting, late('before_dinner')], 'week', ['glucose', 'timeOfDay']],
+    ['fasting values that share a point', fasting, 'year', ['glucose', 'timeOfDay']],
+    ['fasting values that each have a point', fasting, 'week', ['glucose']],
+  ])('of %s', (_, readings, range, charts) => {
+    const window = chartWindow(range, dayFromText('2026-03-14'), 0);
+    expect(glucoseChartsOf(chartDataOf({ readings, entries: [] }, window, PROFILE))).toEqual(charts);
+  });
 });

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { leadsWithTimeOfDay } from '@/src/domain/charts/chart-data';
+import { glucoseChartsOf } from '@/src/domain/charts/chart-data';
 
 import { BelowFold } from './BelowFold';
 import type { CardOptions, ChartProps } from './lines';
@@ -11,15 +11,17 @@ import { SpreadCard } from './SpreadCard';
 import { TimeOfDayChart } from './TimeOfDayChart';
 import { GlucoseChart, WeightChart } from './TrendCharts';
 
+const CHARTS = { glucose: GlucoseChart, timeOfDay: TimeOfDayChart };
+
 export const ChartCards = memo(function ChartCards(props: ChartProps & CardOptions): ReactNode {
   const { data, profile, still } = props;
-  const [First, Second] = leadsWithTimeOfDay(data) ? [TimeOfDayChart, GlucoseChart] : [GlucoseChart, TimeOfDayChart];
+  const [First, Second] = glucoseChartsOf(data).map((name) => CHARTS[name]);
   return (
     <>
       <MainFigures data={data} profile={profile} />
       <First {...props} />
       <BelowFold isNeededNow={still}>
-        <Second {...props} />
+        {Second && <Second {...props} />}
         <View className="gap-4 md:flex-row">
           {data.stats.status === 'ready' && (
             <View className="md:flex-1">
@@ -30,7 +32,7 @@ export const ChartCards = memo(function ChartCards(props: ChartProps & CardOptio
             <PeriodHistogram data={data} profile={profile} />
           </View>
         </View>
-        <WeightChart {...props} />
+        {data.showsWeight && <WeightChart {...props} />}
       </BelowFold>
     </>
   );

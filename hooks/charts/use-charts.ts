@@ -22,6 +22,7 @@ export interface ChartPage extends ChartData {
 
 const MAX_DAYS_BETWEEN_ZONES = 2;
 const DAYS_PER_READ_AHEAD = 15;
+const RECENT_ENTRIES = 10;
 
 /** A reading taken further east can be dated after today here; the newest window stretches to hold it. */
 async function newestDay(store: Store, profileId: string, today: number): Promise<number> {
@@ -60,11 +61,12 @@ export function useCharts(profile: Profile, range: ChartRange, day: ChartDay): L
       const window = chartWindow(range, newest, stepsBack);
       const next = stepsBack === 1 ? 'newest' : chartWindow(range, newest, stepsBack - 1).lastDay;
       const windowBefore = chartWindow(range, newest, stepsBack + 1);
-      const [readings, entries, readingsBefore, { records: lately }] = await Promise.all([
+      const [readings, entries, readingsBefore, { records: lately }, { records: lateEntries }] = await Promise.all([
         store.readings.live(profile.id, window),
         store.entries.live(profile.id, window),
         store.readings.live(profile.id, windowBefore),
         store.readings.latest(profile.id, HABIT_READINGS),
+        store.entries.latest(profile.id, RECENT_ENTRIES),
       ]);
       const data = chartDataOf({ readings, entries }, window, profile);
       const inUse = new Set([...data.series, ...lately.map(({ period }) => seriesOfPeriod[period])]);
@@ -73,6 +75,7 @@ export function useCharts(profile: Profile, range: ChartRange, day: ChartDay): L
         ...data,
         // Before the first reading, the names show what the chart will hold.
         series: lately.length === 0 ? SERIES : SERIES.filter((name) => inUse.has(name)),
+        showsWeight: data.showsWeight || [...lately, ...lateEntries].some(({ weightKg }) => weightKg !== null),
         before: comparedOf(readingsBefore, windowBefore, profile),
         earlier: hasEarlier ? window.firstDay - 1 : undefined,
         later: stepsBack > 0 ? next : undefined,

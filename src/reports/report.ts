@@ -1,4 +1,4 @@
-import { type ChartData, chartDataOf, leadsWithTimeOfDay } from '@/src/domain/charts/chart-data';
+import { type ChartData, chartDataOf, type GlucoseChartName, glucoseChartsOf } from '@/src/domain/charts/chart-data';
 import { type ChartWindow, daysOfBucket } from '@/src/domain/charts/chart-range';
 import { endsOf } from '@/src/domain/charts/comparison';
 import type { A1c } from '@/src/domain/entries/a1c';
@@ -30,6 +30,8 @@ export interface ReportSource extends Pick<ReportOptions, 'range' | 'grouping' |
   /** The range's doses that have been due so far, in time order. */
   doses: readonly DoseStatus[];
   pillById: PillById;
+  /** For the sheet, whose last row may end after midnight. */
+  dayAfter?: Logged;
   /** The last two up to the end of the range, newest first. */
   labResults: readonly (Moment & { a1c: A1c })[];
 }
@@ -40,7 +42,7 @@ export interface Report extends ReportSource {
   ends: ReturnType<typeof endsOf>;
 }
 
-export type ReportChart = 'glucose' | 'timeOfDay' | 'histogram' | 'weight';
+export type ReportChart = GlucoseChartName | 'histogram' | 'weight';
 
 export interface ChartPicture {
   chart: ReportChart;
@@ -52,10 +54,9 @@ export interface ChartPicture {
 
 /** The charts that have something to show. The first is the one for the first page. */
 export function chartsOf({ data, isSummaryOnly }: Report): ReportChart[] {
-  const leading: ReportChart[] = leadsWithTimeOfDay(data) ? ['timeOfDay', 'glucose'] : ['glucose', 'timeOfDay'];
   const hasSeries = data.series.length > 0;
-  const shows = { glucose: hasSeries, timeOfDay: true, histogram: hasSeries, weight: data.weight.length > 0 };
-  const charts = [...leading, 'histogram' as const, 'weight' as const].filter((chart) => shows[chart]);
+  const shows = { glucose: hasSeries, timeOfDay: true, histogram: hasSeries, weight: data.showsWeight };
+  const charts = [...glucoseChartsOf(data), 'histogram' as const, 'weight' as const].filter((chart) => shows[chart]);
   return isSummaryOnly ? charts.slice(0, 1) : charts;
 }
 

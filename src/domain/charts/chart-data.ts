@@ -43,6 +43,8 @@ export interface ChartData {
   extremes?: Record<'lowest' | 'highest', Reading>;
   /** The glucose lines to name. */
   series: readonly Series[];
+  /** Whether there is a weight chart. */
+  showsWeight: boolean;
   /** The range before this one, if it has readings. */
   before?: Compared;
   events?: ChartEvents;
@@ -117,19 +119,34 @@ export function chartDataOf(
     afterMeal: lines.afterMeal.points(),
     bedtime: lines.bedtime.points(),
   };
+  const weight = weightLine(logged, window.bucket);
   return {
     window,
     stats: statsOf(readings, targets),
     byPeriod: statsByPeriod(readings, targets),
     glucose,
     lows,
-    weight: weightLine(logged, window.bucket),
+    weight,
+    showsWeight: weight.length > 0,
     timeOfDay: timeOfDayOf(readings, window.firstDay === window.lastDay, targets),
     extremes: lowest && { lowest, highest },
     series: SERIES.filter((name) => glucose[name].length > 0),
   };
 }
 
-/** The time-of-day chart leads when the line chart has no line to draw for the readings that there are. */
-export const leadsWithTimeOfDay = ({ glucose, byPeriod }: ChartData): boolean =>
-  byPeriod.other.status === 'ready' && SERIES.every((name) => glucose[name].length < MIN_POINTS_FOR_LINE);
+export type GlucoseChartName = 'glucose' | 'timeOfDay';
+
+/**
+ * The chart that shows more of the readings comes first. The lines leave out "Other", which is all of a sensor's.
+ * For one period whose readings are each a point already, the time of day adds nothing.
+ */
+export function glucoseChartsOf({ glucose, stats, byPeriod }: ChartData): GlucoseChartName[] {
+  if (stats.status !== 'ready') return ['glucose'];
+  const lines = SERIES.map((name) => glucose[name].length);
+  if (byPeriod.other.status === 'ready') {
+    const leads = byPeriod.other.count > stats.count / 2 || lines.every((points) => points < MIN_POINTS_FOR_LINE);
+    return leads ? ['timeOfDay', 'glucose'] : ['glucose', 'timeOfDay'];
+  }
+  const isOnePeriod = Object.values(byPeriod).filter(({ status }) => status === 'ready').length === 1;
+  return isOnePeriod && lines.includes(stats.count) ? ['glucose'] : ['glucose', 'timeOfDay'];
+}
