@@ -67,3 +67,21 @@ test('amounts that vary are summed up, a deleted medicine keeps its line, and th
     ...['100', '100', '–'],
   ]);
 });
+
+test('the sheet’s last row has a bedtime past midnight with its insulin, and nothing of the next day', async () => {
+  const pill = aPill({ name: 'Lantus', dose: '', varies: true, isInsulin: true });
+  const readings = [
+    aReading('2026-12-10 07:00'),
+    aReading('2026-12-11 00:20', { period: 'bedtime', glucoseMgdl: 140 }),
+    aReading('2026-12-11 07:00', { glucoseMgdl: 95 }),
+  ];
+  const doses = ['12-11 00:20', '12-11 12:00'].map((when) => aDose(pill, at(when), { amount: 8 }));
+  doses[0].readingId = readings[1].id;
+  const report = await reportOn({ readings, pills: [pill], doses }, '2026-12-10', '2026-12-10');
+  expect(textsOf(sheetTable(report, format), /<td class="cell".*?>(.*?)<\/td>/g)).toEqual([
+    '100',
+    '140Lantus 8 units',
+    '100',
+    '140',
+  ]);
+});

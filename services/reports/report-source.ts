@@ -16,11 +16,14 @@ const LAB_RESULTS_SHOWN = 2;
 export async function readReportSource(store: Store, profile: Profile, options: ReportOptions): Promise<ReportSource> {
   const { range, grouping, isSummaryOnly } = options;
   const logged = await readLogged(store, profile.id, range);
+  const next = { firstDay: range.lastDay + 1, lastDay: range.lastDay + 1 };
+  const dayAfter = grouping === 'sheet' ? await readLogged(store, profile.id, next) : undefined;
   const pillById = medicineById(store);
   const wallNow = wallTimeAt(store.now(), deviceZone);
   const soFar = { ...range, lastDay: Math.min(range.lastDay, dayOf(wallNow)) };
   const doses = dueBy(await readDosesOf(store, profile.id, soFar), wallNow);
   const medicines = medicinesOf(store, profile.id);
   const labResults = await lastLabResults(store, profile.id, range.lastDay, LAB_RESULTS_SHOWN);
-  return { ...logged, profile, range, grouping, isSummaryOnly, now: wallNow, labResults, medicines, doses, pillById };
+  const chosen = { profile, range, grouping, isSummaryOnly };
+  return { ...logged, ...chosen, dayAfter, now: wallNow, labResults, medicines, doses, pillById };
 }

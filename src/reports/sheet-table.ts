@@ -1,4 +1,5 @@
 import { addToGroup } from '@/src/domain/groups';
+import { timelineOf, type TimelineRow } from '@/src/domain/logs/timeline';
 import { bandOf } from '@/src/domain/readings/bands';
 import { glucoseScales } from '@/src/domain/readings/units';
 import { cellOf, SHEET_PERIODS } from '@/src/domain/sheet/cells';
@@ -19,7 +20,7 @@ import { longTable, type Row } from './table';
 const MOST_ROWS_KEPT_WHOLE = 31;
 
 /** Each row's weights, lab results and notes, in the order of the day. */
-function remarksByDay({ timeline, profile }: Report, format: Formatter): Map<number, string[]> {
+function remarksByDay(timeline: readonly TimelineRow[], profile: Profile, format: Formatter): Map<number, string[]> {
   const remarks = new Map<number, string[]>();
   for (const row of timeline) {
     if (row.kind !== 'reading' && row.kind !== 'entry') continue;
@@ -52,11 +53,14 @@ function cellMarkup({ period, readings, insulin }: SheetCell, profile: Profile, 
 
 /** A row for each day that has anything, and a column for each period that has readings. */
 export function sheetTable(report: Report, format: Formatter): Markup {
-  const { profile, timeline } = report;
+  const { profile, range, dayAfter } = report;
+  const lastNight = dayAfter?.readings.filter((reading) => cellOf(reading).day <= range.lastDay) ?? [];
+  const timeline = [...report.timeline, ...timelineOf({ readings: lastNight, entries: [], taken: [] })];
   const readings = timeline.flatMap((row) => (row.kind === 'reading' ? row.reading : []));
-  const remarks = remarksByDay(report, format);
-  const periods = SHEET_PERIODS.filter((period) => report.data.byPeriod[period].status === 'ready');
-  const sheet = sheetOf({ readings, taken: report.taken }, [...remarks.keys()], periods, profile, 'added');
+  const remarks = remarksByDay(timeline, profile, format);
+  const periods = SHEET_PERIODS.filter((period) => readings.some((reading) => reading.period === period));
+  const taken = [...report.taken, ...(dayAfter?.taken ?? [])];
+  const sheet = sheetOf({ readings, taken }, [...remarks.keys()], periods, profile, range.lastDay);
   if (sheet.rows.length === 0) return markup``;
 
   const rows = sheet.rows.map(({ day, cells }): Row => {

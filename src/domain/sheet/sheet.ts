@@ -55,7 +55,7 @@ function placedInsulin({ readings, taken }: OnSheet, periods: readonly Period[])
 }
 
 /**
- * A row for each of `days`. Other days that have something are left out, or added.
+ * A row for each of `days`. Other days that have something get one up to `addedUntil`.
  * What has no column among `periods` goes in a last one, "Other", which is there only then.
  */
 export function sheetOf(
@@ -63,13 +63,13 @@ export function sheetOf(
   days: readonly number[],
   periods: readonly Period[],
   targets: Targets,
-  others: 'leftOut' | 'added' = 'leftOut',
+  addedUntil = -Infinity,
 ): Sheet {
   const all = [...periods, 'other' as const];
   const emptyRow = (day: number): SheetCell[] => all.map((period) => ({ day, period, readings: [], insulin: [] }));
   const byDay = new Map(days.map((day) => [day, emptyRow(day)]));
   function find({ day, period }: Cell): SheetCell | undefined {
-    if (others === 'added' && !byDay.has(day)) byDay.set(day, emptyRow(day));
+    if (day <= addedUntil && !byDay.has(day)) byDay.set(day, emptyRow(day));
     // A period without a column is at -1, which is the last.
     return byDay.get(day)?.at(periods.indexOf(period));
   }
