@@ -121,6 +121,14 @@ test('a draft survives the lock and both quick actions', async () => {
   expect(await glucoseField()).toHaveDisplayValue('177');
 });
 
+test('Add reading does not go on with an editor that was left open for a past day', async () => {
+  await openApp(RECORDS, '/reading?date=2026-03-10&period=bedtime');
+  await screen.findByTestId('paper-cell');
+  await pressAction('add');
+  await glucoseField();
+  expect(screen.queryByTestId('paper-cell')).toBeNull();
+});
+
 test('a system prompt covers the app without locking it, however long it stays', async () => {
   await openApp(RECORDS);
   await screen.findByRole('button', { name: /^143/ });

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { useLanguage } from '@/hooks/language/use-language';
 import { useIsLocked } from '@/hooks/lock/use-lock';
+import { useActiveProfile } from '@/hooks/profiles/use-profiles';
 import { useSignal } from '@/hooks/storage/use-signal';
 import { offerQuickActions, pendingQuickAction } from '@/services/quick-actions';
 
@@ -11,8 +12,10 @@ export function useQuickActions(): void {
   const action = useSignal(pendingQuickAction);
   const language = useLanguage();
   const isLocked = useIsLocked();
-  const { id } = useGlobalSearchParams();
-  const isAdding = usePathname() === '/reading' && id === undefined;
+  const activeId = useActiveProfile().id;
+  const { id, date, profileId = activeId } = useGlobalSearchParams();
+  // An editor that was left open for a past cell of the sheet, or for someone else, must not take today's value.
+  const isAdding = usePathname() === '/reading' && id === undefined && date === undefined && profileId === activeId;
   const isOnTab = useSegments().some((segment) => segment === '(tabs)');
   useEffect(offerQuickActions, [language]);
   useEffect(() => {
