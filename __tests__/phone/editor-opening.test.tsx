@@ -37,6 +37,7 @@ test('a tap shows the form that was drawn ahead, which until then takes no touch
 
   await press('Add reading');
   expect(screen.getByLabelText(/^Glucose/) === drawn).toBe(true);
+  expect(screen.queryByText(/^Pills taken/i)).toBeNull();
   await waitFor(() => expect(screen).toHavePathname('/reading'));
   await press('Close');
   await waitFor(() => expect(screen).toHavePathname('/'));

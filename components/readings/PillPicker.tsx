@@ -36,11 +36,11 @@ export function PillPicker({ profileId, reading, values, onChange }: Props): Rea
     onChange(ids, next);
   }
 
+  if (pills.length === 0) return null;
   return (
     <>
       <MultiChoiceField
         label={t('readings.pillsTaken')}
-        hint={pills.length === 0 ? t('readings.editor.noPills') : undefined}
         options={pills.map((pill) => ({ value: pill.id, label: pillText(labelAt(pill, wallTime)) }))}
         values={pillIds}
         onChange={choose}

@@ -71,7 +71,6 @@ export const readings = {
     weight: 'Weight ({{unit}}), optional',
     note: 'Note, optional',
     noteLength: '{{length}} of {{max}}',
-    noPills: 'Pills that you add under More appear here.',
   },
   entry: readingEntry,
   problem: {

@@ -74,7 +74,6 @@ export const readings = {
     weight: 'Peso ({{unit}}), opcional',
     note: 'Nota, opcional',
     noteLength: '{{length}} de {{max}}',
-    noPills: 'Aquí aparecen los medicamentos que agregue en la sección Más.',
   },
   entry: readingEntry,
   problem: {

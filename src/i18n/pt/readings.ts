@@ -74,7 +74,6 @@ export const readings = {
     weight: 'Peso ({{unit}}), opcional',
     note: 'Nota, opcional',
     noteLength: '{{length}} de {{max}}',
-    noPills: 'Os medicamentos que você adicionar na aba Mais aparecem aqui.',
   },
   entry: readingEntry,
   problem: {

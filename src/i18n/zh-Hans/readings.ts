@@ -68,7 +68,6 @@ export const readings = {
     weight: '体重（{{unit}}，选填）',
     note: '备注（选填）',
     noteLength: '{{length}}/{{max}}',
-    noPills: '在“更多”中添加的药物会显示在这里。',
   },
   entry: readingEntry,
   problem: {
