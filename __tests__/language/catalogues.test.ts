@@ -80,3 +80,8 @@ test.each(LANGUAGE_TAGS)('a dose typed in %s counts as units of insulin', async 
   const dose = translatorOf(language)('doses.units', { count: 10, shown: '10' });
   expect(unitsOf({ dose, amount: null })).toBe(10);
 });
+
+test('no Spanish full stop follows a time, which may itself end in “p.m.”', async () => {
+  const texts = textsOf(await LANGUAGES.es.load());
+  expect(texts.filter(([, text]) => /{{(time|when|next|reading)}}\./.test(text))).toEqual([]);
+});

@@ -37,7 +37,7 @@ export const pills = {
   },
   effect: {
     lastAndNext: 'Última dosis: {{last}}. Próxima: {{next}}, {{gap}} después.',
-    next: 'Próxima dosis: {{next}}.',
+    next: 'Próxima dosis ({{next}}).',
     dueNow: 'Está prevista para ahora.',
     dose: 'La dosis es de {{dose}}.',
     none: 'No habrá más dosis previstas.',

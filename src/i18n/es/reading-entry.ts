@@ -13,7 +13,7 @@ export const readingEntry = {
   offScale: 'Glucómetro: {{word}}',
   twin: {
     title: 'Ya está en el diario',
-    body: 'Ya se registró esta medición: {{reading}}. ¿Se trata de otra distinta?',
+    body: 'Ya se registró esta medición ({{reading}}). ¿Se trata de otra distinta?',
     confirm: 'Guardar ambas',
     cancel: 'No guardar',
   },

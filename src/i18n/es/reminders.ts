@@ -74,7 +74,7 @@ export const reminders = {
     past: 'Esta hora ya pasó. Elija una hora o una fecha posterior.',
   },
   forPerson: '{{name}}: {{subject}}',
-  wasDue: 'Hora prevista: {{time}}.',
+  wasDue: 'Ya pasó su hora ({{time}}).',
   lastCall: 'Abra Glucose Log ahora para seguir recibiendo sus recordatorios.',
   medicines: '{{count}} medicamentos',
   followUpTitle: 'Aún sin registrar: {{subject}}',
@@ -92,7 +92,7 @@ export const reminders = {
   },
   status: {
     all: 'Todos los recordatorios están programados.',
-    through: 'Programados hasta: {{day}}, {{time}}. Abra la app antes y se agregarán más.',
+    through: 'Programados hasta: {{day}} ({{time}}). Abra la app antes y se agregarán más.',
     crowded: 'Hay más de 60 recordatorios para el mismo minuto, y solo pueden sonar 60.',
     silenced:
       'Los recordatorios están desactivados o en silencio en los ajustes de notificaciones del teléfono, así que no sonarán.',
