@@ -1,7 +1,7 @@
 import { deletePill, setTimeRinging } from '@/src/db/medicines/pills';
 import { doseChangesIn, labelAt, stateAt } from '@/src/domain/medicines/medicine';
 
-import { at, Patient, UTC } from '../support/medicines';
+import { at, editAsInForm, Patient, UTC } from '../support/medicines';
 
 const MONDAYS = { times: ['09:00'], repeatDays: [1] };
 
@@ -159,4 +159,20 @@ test('a last date that has passed is saved only once confirmed, and nothing afte
   await patient.edit({ lastDate: '2026-03-02', isOver: true });
   expect(await patient.history()).toEqual(['01 08:00 -', '02 08:00 -']);
   expect(stateAt(patient.medicine, Infinity).lastDate).toBe('2026-03-02');
+});
+
+test.each([
+  [null, 'Next today 22:00, 24 hours later. It is 12 units.', ['10 units', '12 units']],
+  [at('01 22:00'), 'It is due now. It is 12 units.', ['12 units', '12 units']],
+])('a morning’s new amount is for last night’s unrecorded dose only when chosen', async (firstDue, text, doses) => {
+  const patient = await Patient.taking({ times: ['22:00'] });
+  const effect = await editAsInForm(patient.on('02 07:00').store, patient.pillId, { dose: '12 units', firstDue });
+  expect([effect.text.endsWith(text), effect.options]).toEqual([true, [at('01 22:00'), at('02 22:00')]]);
+  expect((await patient.statuses()).slice(0, 2).map(({ dose }) => dose)).toEqual(doses);
+});
+
+test('a waiting dose that the new schedule does not have keeps its amount', async () => {
+  const patient = await Patient.taking({ times: ['08:00', '20:00'] });
+  await patient.on('01 08:05').edit({ times: ['20:00'], dose: '20 units' });
+  expect((await patient.statuses()).slice(0, 2).map(({ dose }) => dose)).toEqual(['10 units', '20 units']);
 });

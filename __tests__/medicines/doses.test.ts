@@ -164,3 +164,27 @@ test('Take now is likely a dose that is waiting or near, and never one that is h
   await patient.on('01 08:00').answer('01 08:00');
   expect([await likelyAt('01 09:00'), await likelyAt('01 18:00')]).toEqual([undefined, at('01 20:00')]);
 });
+
+test.each([
+  ['02 00:15', '01 23:50'],
+  ['01 23:50', '02 00:15'],
+])('a tick whose reading moves from the %s to the %s answers the same dose', async (before, after) => {
+  const patient = await Patient.taking({ times: ['22:00'] });
+  const reading = await patient.on(before).tick();
+  await saveReading(patient.on('02 01:00').store, reading, { takenAt: at(after) });
+  expect([await patient.history(), await patient.taken(), await patient.rings(1)]).toEqual([
+    ['01 22:00 taken'],
+    [`${after} Lantus 10 units`],
+    ['02 22:00'],
+  ]);
+});
+
+test.each(['02 00:30', '02 07:00'])(
+  'a tick on the %s, after last night’s dose, leaves tonight’s ringing',
+  async (when) => {
+    const patient = await Patient.taking({ times: ['22:00'] });
+    await patient.on('01 22:00').answer('01 22:00');
+    await patient.on(when).tick();
+    expect(await patient.rings(1)).toEqual(['02 22:00']);
+  },
+);

@@ -1,6 +1,7 @@
 import { exchangeChanges } from '@/services/sync/exchange';
 import { allMedicines } from '@/src/db/medicines/medicines';
 import { settleNamesakes } from '@/src/db/medicines/pills';
+import { readConflicts, takeOtherValue } from '@/src/db/sync/conflicts';
 import { noticesKey } from '@/src/db/sync/notices';
 import { labelAt } from '@/src/domain/medicines/medicine';
 import { pillNamesakes } from '@/src/domain/medicines/pill-merge';
@@ -107,4 +108,31 @@ test('two of one name that are kept apart are not asked about on any device', as
     undefined,
     2,
   ]);
+});
+
+test('taking the other device’s dose also takes its start', async () => {
+  const { a, b, sync, onBoth } = await pairTaking({ times: ['08:00'] });
+  await a.on('01 06:00').edit({ dose: '8 units' });
+  await b.on('01 07:00').edit({ dose: '12 units', start: 'date', startDate: '2026-03-20' });
+  await sync();
+  await takeOtherValue(a.store, (await readConflicts(a.store))[0]);
+  expect(await onBoth((each) => [noticesOn(each), labelAt(each.medicine, at('02 08:00')).dose])).toEqual([
+    [],
+    '8 units',
+  ]);
+});
+
+test('the same change on both devices, an hour apart, is no conflict', async () => {
+  const { a, b, onBoth } = await pairTaking({ times: ['08:00'] });
+  await a.on('01 06:00').edit({ dose: '8 units' });
+  await b.on('01 07:00').edit({ dose: '8 units' });
+  expect(await onBoth(noticesOn)).toEqual([]);
+});
+
+test('doses that were waiting when two pills were merged keep their own amounts', async () => {
+  const { a, onBoth } = await pairTaking({ times: ['08:00'] });
+  await a.add({ times: ['20:00'], dose: '14 units' });
+  await settleNamesakes(a.on('01 20:05').store, pillNamesakes(allMedicines(a.store)), true, UTC);
+  const amounts = await onBoth(async (each) => (await each.statuses()).slice(0, 4).map(({ dose }) => dose));
+  expect(amounts).toEqual(['10 units', '14 units', '10 units', '14 units']);
 });

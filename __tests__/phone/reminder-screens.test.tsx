@@ -4,14 +4,18 @@ import { AndroidImportance } from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
 
 import { madeUpProfile } from '@/scripts/made-up-readings';
+import { answerDue } from '@/services/reminders/answers';
 import { deviceSystem } from '@/services/reminders/device-system';
 import { openStore } from '@/services/storage/open-store';
 import { currentToast } from '@/services/ui/toasts';
-import { HOUR_MS, runtimeZone, wallTimeAt } from '@/src/domain/time/wall-clock';
+import { medicineById } from '@/src/db/medicines/medicines';
+import { addPill } from '@/src/db/medicines/pills';
+import { dueItemAt } from '@/src/domain/medicines/timetable';
+import { HOUR_MS, MINUTE_MS, runtimeZone, wallTimeAt } from '@/src/domain/time/wall-clock';
 
 import { phone } from '../support/fake-notifications';
 import { openApp, press } from '../support/phone-app';
-import { aPill, aReminder, PROFILE } from '../support/records';
+import { aPill, aReading, aReminder, PROFILE } from '../support/records';
 
 const RELATIVE = madeUpProfile({ name: 'Ana' }, 2);
 const returnToApp = () =>
@@ -70,6 +74,8 @@ test('a measure reminder that launches the app opens the editor for its person',
   await pressOn(reminder);
   await openApp({ profiles: [RELATIVE], reminders: [reminder] });
   expect(await screen.findByText('For Ana')).toBeTruthy();
+  // Ana takes no medicine.
+  expect(screen.queryByText('Pills taken')).toBeNull();
   expect(phone.lastResponse).toBeNull();
 });
 
@@ -125,4 +131,35 @@ test('the Snooze button that launches the app sets a snooze', async () => {
   await openApp({ reminders: [reminder] });
   await screen.findByText('Snoozed for 10 minutes');
   expect([...phone.pending.keys()].filter((id) => id.startsWith(`${reminder.id}@snooze`))).toHaveLength(1);
+});
+
+test('an amount that is given long after Taken was pressed keeps the time of the press', async () => {
+  const pill = aPill({ name: 'Fiasp', dose: '', varies: true, isInsulin: true });
+  const pressedAt = Date.parse('2026-03-01T08:10Z');
+  const wallTime = wallTimeAt(pressedAt, runtimeZone);
+  await openApp({ pills: [pill] });
+  const store = await openStore();
+  const due = { ...dueItemAt(medicineById(store)(pill.id), wallTime - 10 * MINUTE_MS), pressedAt };
+  await act(() => answerDue(store, [due], 'taken'));
+  fireEvent.changeText(await screen.findByLabelText('Amount (units)'), '4');
+  await press('Save');
+  await waitFor(async () =>
+    expect(await store.doses.live(PROFILE.id)).toContainEqual(
+      expect.objectContaining({ amount: 4, takenWallTime: wallTime }),
+    ),
+  );
+});
+
+test('a tick names its amount when the dose that it answers has another than its chip', async () => {
+  const doseByTime = [
+    { time: '08:00', dose: '1 mg' },
+    { time: '20:00', dose: '2 mg' },
+  ];
+  const pill = aPill({ name: 'Glimepiride', dose: '', doseByTime, times: ['08:00', '20:00'], firstDate: '2026-01-01' });
+  const reading = aReading('2026-01-02 15:00');
+  await addPill(await openStore(), pill, runtimeZone);
+  await openApp({ readings: [reading] }, `/reading?id=${reading.id}&profileId=${PROFILE.id}`);
+  fireEvent.press(await screen.findByText('Glimepiride 2 mg'));
+  fireEvent.press(await screen.findByText(/^0?8:00(.AM)? dose$/));
+  expect(await screen.findByText('Glimepiride 1 mg: change')).toBeTruthy();
 });

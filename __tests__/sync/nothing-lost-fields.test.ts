@@ -23,6 +23,7 @@ const server = serverForTests();
 const SEEDS = Array.from({ length: Number(process.env.SIMULATION_SEEDS ?? 30) }, (_, index) => index + 1);
 const STEPS = 90;
 const typedParts = (kind) => partsOf(kind).filter(({ isQuiet }) => !isQuiet);
+const textOf = (part, value) => contentOf(part.shownOf(value));
 const KINDS = RECORD_KINDS.filter((kind) => typedParts(kind).length > 0);
 const SAMPLES = Object.fromEntries(KINDS.map((kind) => [kind, fc.sample(recordsOf(kind), { seed: 7, numRuns: 60 })]));
 const typedSoFar = new Set();
@@ -58,27 +59,26 @@ async function simulate(seed: number) {
       ({ notice }) => notice.id === subject.id && notice.part === part.name,
     );
     const records = [await liveOn(device, subject), ...conflicts.map(({ other }) => other)].filter(Boolean);
-    return records.map((record) => contentOf(part.valueIn(record)));
+    return records.map((record) => textOf(part, part.valueIn(record)));
   }
   function release(subject, part, values) {
     owed = owed.filter((each) => !(each.id === subject.id && each.part === part && values.includes(each.value)));
   }
   const save = ({ store }: Device, kind, opened, fields) =>
     store.write((transaction) => saveChange(store, transaction, kind, opened, fields));
-  const trySync = (device: Device) =>
-    device.sync().catch((error) => expect(error.failure).toBe('unreachable'));
+  const trySync = (device: Device) => device.sync().catch((error) => expect(error.failure).toBe('unreachable'));
 
   async function edit(device: Device, whileFormIsOpen = async () => undefined) {
     const subject = oneOf(subjects);
     const [opened, part] = [await liveOn(device, subject), oneOf(typedParts(subject.kind))];
     if (!opened) return;
     const [seen, value] = [await shownOn(device, subject, part), part.valueIn(oneOf(SAMPLES[subject.kind]))];
-    if (contentOf(value) === seen[0]) return;
+    if (textOf(part, value) === seen[0]) return;
     await whileFormIsOpen();
     const cleared = Object.fromEntries(Object.keys(opened).map((field) => [field, undefined]));
     await save(device, subject.kind, opened, { ...cleared, ...part.setIn(opened, value) });
     release(subject, part, seen);
-    owed.push({ ...subject, part, value: contentOf(value), device });
+    owed.push({ ...subject, part, value: textOf(part, value), device });
     typedSoFar.add(`${subject.kind}.${part.name}`);
   }
 
@@ -96,7 +96,7 @@ async function simulate(seed: number) {
       const part = partsOf(notice.kind).find(({ name }) => name === notice.part);
       release(notice, part, await shownOn(device, notice, part));
       await takeOtherValue(device.store, conflict);
-      owed.push({ kind: notice.kind, id: notice.id, part, value: contentOf(part.valueIn(other)), device });
+      owed.push({ kind: notice.kind, id: notice.id, part, value: textOf(part, part.valueIn(other)), device });
     },
     async (device) => {
       const subject = oneOf(subjects);

@@ -78,6 +78,7 @@ export function TickFields({ medicine, wallTime, reading, tick, onChange, onUnti
     amount: tick?.amount ?? taken?.amount ?? null,
     isInsulin: medicine.isInsulin,
   };
+  const differsFromChip = dose.amount !== null || dose.dose !== labelAt(medicine, wallTime).dose;
   const needsAmount = tick !== undefined && label.asksAmount === true && dose.amount === null;
   return (
     <>
@@ -89,7 +90,7 @@ export function TickFields({ medicine, wallTime, reading, tick, onChange, onUnti
         ownId={held?.id}
         onChange={(dueWallTime) => onChange({ ...tick, dueWallTime })}
       />
-      {(medicine.isInsulin || label.asksAmount || dose.amount !== null) && (
+      {(medicine.isInsulin || label.asksAmount || differsFromChip) && (
         <Button
           kind="quiet"
           label={t('doses.changeAmount', { dose: takenText(dose, format) })}

@@ -10,7 +10,7 @@ import { newId } from '@/services/ids';
 import { awaitingAmount, undoToast } from '@/services/reminders/answers';
 import { createSignal } from '@/services/signal';
 import { deviceZone } from '@/services/time-zone';
-import { addDose, changeDose, type NewDose, wallMinuteAt } from '@/src/db/medicines/answers';
+import { addDose, type AnswerableDose, changeDose, type NewDose, wallMinuteAt } from '@/src/db/medicines/answers';
 import { readDosesNear } from '@/src/db/medicines/pills';
 import type { Store } from '@/src/db/store';
 import { amountOf } from '@/src/domain/medicines/amounts';
@@ -21,7 +21,7 @@ import { MAX_LATENESS_MS } from '@/src/domain/reminders/occurrences';
 import { dayOf, dayToText, minuteOfDay, minuteToText, wallTimeFrom } from '@/src/domain/time/wall-clock';
 import { t } from '@/src/i18n';
 import { doseFormSchema, type DoseFormValues, typedWallTime } from '@/src/validators/medicines/dose-form';
-import type { DueItem, PillLabel } from '@/src/validators/records';
+import type { PillLabel } from '@/src/validators/records';
 
 import { type AmountQuestion, useAmountQuestion } from './use-amount-question';
 import { DOSE_KINDS } from './use-doses';
@@ -30,7 +30,7 @@ import { DOSE_KINDS } from './use-doses';
 export interface DoseDraft {
   pillId: string;
   record?: LoggedDose;
-  due?: DueItem;
+  due?: AnswerableDose;
   day?: number;
 }
 
@@ -77,7 +77,7 @@ export function useTakeNow(): (medicine: Medicine) => void {
 }
 
 function firstWallTime({ record, due, day }: DoseDraft): number {
-  const now = wallNow();
+  const now = wallMinuteAt(Math.min(due?.pressedAt ?? Infinity, Date.now()), deviceZone);
   if (record) return record.wallTime;
   if (due) return dayOf(due.wallTime) < dayOf(now) && now - due.wallTime > MAX_LATENESS_MS ? due.wallTime : now;
   return day === undefined ? now : wallTimeFrom(day, minuteOfDay(now));

@@ -34,7 +34,7 @@ export interface Merging<Held> {
   together?: readonly (readonly (keyof Held & string)[])[];
   /** Fields that hold an object whose keys are merged one by one. */
   byKey?: { [Field in keyof Held]?: readonly string[] };
-  /** The app's own bookkeeping, in which a conflict is settled without a word. */
+  /** The app's own bookkeeping, in which a conflict is settled without a word. In a group, it follows the rest. */
   quiet?: readonly (keyof Held & string)[];
   /** Given one field or group. The higher rank wins a conflict, whatever the clocks say. */
   rank?(value: Partial<Held>): number;

@@ -31,6 +31,8 @@ async function dosesOfReading(store: Store, reading: Reading | undefined): Promi
 const isAnsweredBy = ({ record }: DoseStatus, dose?: Dose): boolean =>
   [record, ...(record?.twins ?? [])].some((each) => each !== undefined && each.id === dose?.id);
 
+const dueAgain = ({ record: _record, ...status }: DoseStatus): DoseStatus => ({ ...status, answer: null });
+
 export interface TickChoices extends DueChoices {
   /** The dose that the stored reading has for this pill. */
   held?: LoggedDose;
@@ -45,7 +47,11 @@ export async function tickChoices(
 ): Promise<TickChoices> {
   const held = (await dosesOfReading(store, stored)).find(({ pillId }) => pillId === medicine.id);
   const statuses = await readStatuses(store, [medicine], daysAround(wallTime));
-  const choices = dueChoices(medicine, wallTime, statuses, true);
+  // The dose that this reading answers is open to it, wherever it is moved.
+  const open = statuses.map((status) => (isAnsweredBy(status, held) ? dueAgain(status) : status));
+  const found = dueChoices(medicine, wallTime, open, true);
+  const asStored = (status: DoseStatus): DoseStatus => statuses[open.indexOf(status)];
+  const choices = { likely: found.likely && asStored(found.likely), options: found.options.map(asStored) };
   const wasTicked = stored?.pillIds.some((id) => medicineById(store)(id) === medicine);
   // A reading that has moved far from its dose's due time answers afresh.
   const own = statuses.find((status) => isAnsweredBy(status, held) && dayOf(wallTime) === dayOf(wallTimeOf(stored!)));

@@ -5,7 +5,7 @@ import { DAY_MS, type DayRange, dayOf, MINUTE_MS } from '@/src/domain/time/wall-
 import type { Dose, DueItem, Unstamped } from '@/src/validators/records';
 
 import { labelAt, type Medicine, stateAt } from './medicine';
-import { dueItemAt, duePeriods, dueTimes, skipsDays, spanOf } from './timetable';
+import { dueItemAt, duePeriods, dueTimes, isDueAt, skipsDays, spanOf } from './timetable';
 
 const ID_SPACE = '7b1d3c0e-52a4-4f6b-8d17-c94e0a6f3b25';
 /** A dose is taken within this many days of the time that it answers, which bounds the pages to read. */
@@ -120,7 +120,7 @@ function answersByTime(medicine: Medicine, answers: readonly LoggedDose[]): Map<
   const unpaused = duePeriods({ ...medicine, changes, active: true, deleted: false });
   const byTime = new Map(answers.map((dose) => [dose.dueWallTime as number, dose]));
   for (const [time, dose] of [...byTime]) {
-    if (dose.isOffSchedule || dueTimes(unpaused, { after: time - 1, until: time }).length > 0) continue;
+    if (dose.isOffSchedule || isDueAt(unpaused, time)) continue;
     const reach = halfGap(medicine, time);
     const [nearest] = dueTimes(periods, { after: time - reach, until: time + reach - 1 }).sort(
       (a, b) => Math.abs(a - time) - Math.abs(b - time),

@@ -30,6 +30,7 @@ export interface DueChoices {
 /**
  * The due times that a dose taken at `wallTime` may answer, given the medicine's own statuses in time order.
  * Only a reading's tick can be a dose that is already marked taken, or is likely to be one much later that day.
+ * That silences its reminder, so it is not assumed while a dose that was taken is nearer.
  */
 export function dueChoices(
   medicine: Medicine,
@@ -38,10 +39,11 @@ export function dueChoices(
   isTick: boolean,
 ): DueChoices {
   const reach = skipsDays(stateAt(medicine, wallTime)) ? WEEKLY_REACH : DAILY_REACH;
-  const isInReach = ({ wallTime: due }: DoseStatus): boolean =>
-    (dayOf(due) === dayOf(wallTime) && (isTick || due <= wallTime)) ||
-    (due >= wallTime - reach.back && due <= wallTime + reach.ahead);
   const distance = (status: DoseStatus): number => Math.abs((status.record?.wallTime ?? status.wallTime) - wallTime);
+  const toNearestTaken = Math.min(...statuses.filter(({ answer }) => answer === 'taken').map(distance));
+  const isInReach = ({ wallTime: due }: DoseStatus): boolean =>
+    (dayOf(due) === dayOf(wallTime) && (due <= wallTime || (isTick && due - wallTime < toNearestTaken))) ||
+    (due >= wallTime - reach.back && due <= wallTime + reach.ahead);
   const isFree = ({ answer, record }: DoseStatus): boolean =>
     answer !== 'taken' || (isTick && record?.readingId === null);
   const near = statuses

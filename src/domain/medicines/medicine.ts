@@ -72,13 +72,23 @@ export function doseAtMinute({ dose, doseByTime }: Dosage, minute: number): stri
   return [...doseByTime].sort((a, b) => distance(a) - distance(b))[0]?.dose ?? dose;
 }
 
+/** Until a merge, a time that only the other pill had has that pill's amount. */
+function dosageAt(state: Medicine, wallTime: number): Dosage {
+  if (state.merged.length === 0) return state;
+  const names = ({ active, times }: Medicine): boolean =>
+    active && times.some((time) => minuteFromText(time) === minuteOfDay(wallTime));
+  const others = state.merged.filter((other) => wallTime <= (changesOf(other, 'end').at(-1)?.from ?? 0));
+  return [state, ...others.map((other) => stateAt(other, wallTime))].find(names) ?? state;
+}
+
 /** The name and dose for a dose at that wall time. */
 export function labelAt(medicine: Medicine, wallTime: number): PillLabel & { asksAmount?: true } {
   const state = stateAt(medicine, wallTime);
+  const dosage = dosageAt(state, wallTime);
   return {
     name: state.name,
-    dose: doseAtMinute(state, minuteOfDay(wallTime)),
-    ...(state.varies && { asksAmount: true }),
+    dose: doseAtMinute(dosage, minuteOfDay(wallTime)),
+    ...(dosage.varies && { asksAmount: true }),
   };
 }
 

@@ -10,7 +10,7 @@ import { awaitingAnswer } from './agenda';
 import type { DoseStatus } from './doses';
 import { type Aspect, changesOf, type Medicine, medicinesById, stateAt } from './medicine';
 import { type LastDose, nextDoses } from './next-dose';
-import { duePeriods, lastDueTime, nextDueTime } from './timetable';
+import { duePeriods, isDueAt, lastDueTime, nextDueTime } from './timetable';
 
 const ID_SPACE = '0f8f6a52-6d1c-4c8e-9a43-5b7f1c2d9e60';
 
@@ -24,7 +24,7 @@ export interface PillEdit {
   active?: boolean;
   /** A day, or `correction`: what it replaces was never right. Now, unless given. */
   start?: number | 'correction';
-  /** The new schedule's first dose, where it is not the likely one. */
+  /** The first dose that it reaches, where it is not the likely one. */
   firstDue?: number;
 }
 
@@ -121,6 +121,24 @@ function corrected(stored: Medicine, { name = stored.name, dosage, schedule }: P
   return rescheduled(earlier, schedule, from, lastDoseBy(earlier, from, []))[0];
 }
 
+/**
+ * An unanswered dose may be still to take, or taken and never recorded, so the person chooses between it and the next.
+ * A new amount is likely meant for it only soon after its time, and never when the new schedule does not have it.
+ */
+function waitingDose(
+  medicine: Medicine,
+  { schedule, firstDue }: PillEdit,
+  { wallNow, statuses }: EditContext,
+): { options: number[]; isReached: boolean } | undefined {
+  const due = awaitingAnswer(statuses, wallNow).at(-1)?.wallTime;
+  if (due === undefined || statuses.some(({ answer, wallTime }) => answer && wallTime > due)) return undefined;
+  if (schedule && !isDueAt([{ ...schedule, after: 0, until: Infinity }], due)) return undefined;
+  const next = nextDueTime(duePeriods(medicine), wallNow);
+  const options = next === Infinity ? [due] : [due, next];
+  const isChosen = !schedule && firstDue !== undefined && options.includes(firstDue);
+  return { options, isReached: isChosen ? firstDue === due : wallNow - due < (next - due) / 4 };
+}
+
 export interface EditResult {
   medicine: Medicine;
   last?: LastDose;
@@ -143,10 +161,9 @@ export function edited(stored: Medicine, edit: PillEdit, { wallNow, statuses }: 
     if (schedule)
       [medicine, options] = rescheduled(medicine, schedule, at, lastDoseBy(stored, at, statuses), edit.firstDue);
     if (schedule) reaches = Math.min(at, changesOf(medicine, 'schedule').at(-1)!.from);
-    // The dose that is waiting, snoozed or not, has yet to be taken, so the new amount is its amount.
-    const waiting = at === wallNow ? awaitingAnswer(statuses, wallNow).at(-1) : undefined;
-    const isWaiting = waiting && !statuses.some(({ answer, wallTime }) => answer && wallTime > waiting.wallTime);
-    const from = Math.min(reaches, isWaiting ? waiting.wallTime - 1 : at);
+    const waiting = at === wallNow ? waitingDose(medicine, edit, { wallNow, statuses }) : undefined;
+    const from = Math.min(reaches, waiting?.isReached ? waiting.options[0] - 1 : at);
+    if (dosage && !schedule && waiting) options = waiting.options;
     if (dosage) medicine = withChange(medicine, from, { of: 'dose', ...dosage });
     if (dosage && !schedule) reaches = from;
     if (name !== undefined) {

@@ -71,6 +71,9 @@ export const spanOf = ({ firstDay, lastDay }: DayRange): Span => ({
 export const dueTimes = (periods: readonly DuePeriod[], span: Span): number[] =>
   [...new Set(periods.flatMap((period) => [...timesOf(period, span)]))].sort((a, b) => a - b);
 
+export const isDueAt = (periods: readonly DuePeriod[], wallTime: number): boolean =>
+  dueTimes(periods, { after: wallTime - 1, until: wallTime }).length > 0;
+
 /** Infinity when nothing more is due. */
 export const nextDueTime = (periods: readonly DuePeriod[], after: number): number =>
   Math.min(...periods.map((period) => timesOf(period, { after, until: Infinity }).next().value ?? Infinity));

@@ -64,7 +64,8 @@ function mergedLive(kind: RecordKind, a: AnyRecord, b: AnyRecord): AnyRecord {
     listed(winner).parts.push(part.name);
     for (const loser of losers) {
       if (part.isQuiet || loser.edit.automatic || loser.edit.id === winner.edit.id) continue;
-      if (!isSame(loser.value, winner.value)) (listed(loser).outvoted ??= {})[part.name] = loser.value;
+      if (!isSame(part.shownOf(loser.value), part.shownOf(winner.value)))
+        (listed(loser).outvoted ??= {})[part.name] = loser.value;
     }
   }
   return asVersion(record, a.updatedAt, edits);

@@ -9,6 +9,8 @@ export interface Part {
   name: string;
   /** The app's own bookkeeping: a conflict in it is nothing that a person could judge. */
   isQuiet: boolean;
+  /** A value without its quiet fields. */
+  shownOf(value: Fields): Fields;
   valueIn(record: AnyRecord): Fields;
   setIn<Held extends AnyRecord>(record: Held, value: Fields): Held;
 }
@@ -22,9 +24,10 @@ const picked = (from: object, names: readonly string[]): Fields =>
 const replaced = (within: object, names: readonly string[], value: Fields): Fields =>
   present([...Object.entries(within).filter(([name]) => !names.includes(name)), ...Object.entries(value)]);
 
-const fieldsPart = (names: readonly string[], isQuiet: boolean): Part => ({
+const fieldsPart = (names: readonly string[], quiet: readonly string[]): Part => ({
   name: names[0],
-  isQuiet,
+  isQuiet: quiet.includes(names[0]),
+  shownOf: (value) => replaced(value, quiet, {}),
   valueIn: (record) => picked(record, names),
   setIn: (record, value) => replaced(record, names, picked(value, names)) as typeof record,
 });
@@ -34,6 +37,7 @@ function keyPart(field: string, key: string): Part {
   return {
     name: `${field}.${key}`,
     isQuiet: false,
+    shownOf: (value) => value,
     valueIn: (record) => picked(keysOf(record), [key]),
     setIn: (record, value) => ({ ...record, [field]: replaced(keysOf(record), [key], picked(value, [key])) }),
   };
@@ -47,7 +51,7 @@ function listParts(kind: RecordKind): Part[] {
   return Object.keys(schema.shape).flatMap((field) => {
     const group = together.find((fields) => fields.includes(field)) ?? [field];
     if (field in synced || field !== group[0]) return [];
-    return byKey[field]?.map((key) => keyPart(field, key)) ?? fieldsPart(group, quiet.includes(field));
+    return byKey[field]?.map((key) => keyPart(field, key)) ?? fieldsPart(group, quiet);
   });
 }
 

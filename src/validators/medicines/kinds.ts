@@ -32,7 +32,7 @@ export const pillChangeKind: KindRules<PillChange> = {
   schema: pillChangeSchema,
   sinceVersion: 3,
   blank: ({ profileId }) => ({ profileId, pillId: profileId, from: 0, change: { of: 'start' } }),
-  merging: { quiet: ['pillId', 'from'], hasDerivedIds: true },
+  merging: { together: [['change', 'from']], quiet: ['pillId', 'from'], hasDerivedIds: true },
 };
 
 export const doseKind: KindRules<Dose> = {

@@ -147,7 +147,7 @@ export function editFrom(shown: Pill, typed: TypedPill): PillEdit {
     ),
     ...(name !== shown.name && { name }),
     ...(active !== shown.active && { active }),
-    ...(!isSameDosage && { dosage }),
+    ...(!isSameDosage && { dosage, firstDue }),
     ...(!isSame(schedule, scheduleOf(shown)) && { schedule, firstDue }),
     start,
   };
