@@ -5,7 +5,7 @@ import { brotliDecompressSync } from 'node:zlib';
 
 import type { Credentials, Session } from '@/src/validators/api';
 
-const EMBEDDED_DATABASES = { '0.2.0': 'pglite', '0.3.0': 'sqlite' };
+const EMBEDDED_DATABASES = { '0.2.0': 'pglite', '0.3.0': 'sqlite', '0.4.0': 'sqlite' };
 type Release = keyof typeof EMBEDDED_DATABASES;
 export const SERVER_RELEASES = Object.keys(EMBEDDED_DATABASES) as Release[];
 

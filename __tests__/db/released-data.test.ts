@@ -11,6 +11,7 @@ import { healthLink } from '@/src/db/health/link';
 import { activeProfile } from '@/src/db/profiles/profiles';
 import { notificationIdsKey, snoozesKey } from '@/src/db/reminders/reminders';
 import { loadStore } from '@/src/db/storage/open';
+import { readConflicts } from '@/src/db/sync/conflicts';
 import { noticesKey } from '@/src/db/sync/notices';
 import { contentOf } from '@/src/domain/sync/content';
 import { parseBackup } from '@/src/validators/backup/backup';
@@ -90,6 +91,19 @@ describe.each(RELEASES)('data of release %s', (release) => {
   });
 });
 
+test('the edits, conflict, merged profile and changed pill of release 0.4.0 come back field for field', async () => {
+  const [stored, records] = ['store', 'records'].map((name) =>
+    JSON.parse(readFileSync(`${FOLDER}/0.4.0/${name}.json`, 'utf8')),
+  );
+  const store = await loadStore(new MemoryStorage(Object.entries(stored)));
+  const sorted = (lists) =>
+    Object.values(lists)
+      .flat()
+      .sort((a, b) => a.id.localeCompare(b.id));
+  expect(sorted(await allRecords(store))).toMatchObject(sorted(records));
+  expect(await readConflicts(store)).toMatchObject([{ kept: { glucoseMgdl: 130 }, other: { glucoseMgdl: 120 } }]);
+});
+
 test('a fault at any storage call of the upgrade loses nothing', async () => {
   const released = Object.entries(JSON.parse(readFileSync(`${FOLDER}/0.1.0/store.json`, 'utf8')));
   const upgraded = new MemoryStorage(released);
@@ -107,7 +121,7 @@ test('a fault at any storage call of the upgrade loses nothing', async () => {
 });
 
 test('a schema that differs from the last release’s has a higher SCHEMA_VERSION', () => {
-  const { version, ...released } = JSON.parse(readFileSync(`${FOLDER}/0.3.0/schemas.json`, 'utf8'));
+  const { version, ...released } = JSON.parse(readFileSync(`${FOLDER}/0.4.0/schemas.json`, 'utf8'));
   const isSame = contentOf(byKind((kind) => z.toJSONSchema(recordSchemas[kind]))) === contentOf(released);
   expect(SCHEMA_VERSION).toBeGreaterThanOrEqual(isSame ? version : version + 1);
 });
