@@ -98,6 +98,14 @@ test('a pill that was deleted is not brought back by rows that are skipped', asy
   expect(store.pills.live).toEqual([]);
 });
 
+test('a sheet is warned of doubling when its columns were renamed, and another source is not', async () => {
+  const { store } = await imported(TYPO);
+  const renamed = TYPO.replace('Insulin', 'Humalog').replace('Insulin', 'Lantus');
+  expect(await preview(store, renamed)).toMatchObject({ mayDouble: true, counts: { doses: 3 } });
+  const sensor = 'Date,Time,Sensor glucose\n2026-05-14,07:00,161\n2026-05-15,07:05,150';
+  expect(await preview(store, sensor)).toMatchObject({ mayDouble: false, counts: { readings: 1 } });
+});
+
 test('a typed reading is never changed', async () => {
   const store = await newStore();
   await store.save({ readings: [aReading('2026-05-14 07:00', { glucoseMgdl: 101 })] });

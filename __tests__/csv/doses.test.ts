@@ -1,34 +1,70 @@
 import { readTakenDoses } from '@/src/db/medicines/doses';
 import { EMPTY_ENTRY } from '@/src/domain/entries/entry';
 import { DOSE_DEFAULTS } from '@/src/domain/medicines/doses';
+import { loadLanguage, switchTextTo } from '@/src/i18n';
 
 import { imported, importInto, newStore, otherExportOf, preview } from '../support/csv';
 import { aPill, aReading, PROFILE } from '../support/records';
 
 const READINGS = ['2026-05-14 07:00 before_breakfast 6.1', '2026-05-14 22:00 bedtime 9.4'];
-const DOSES = ['2026-05-14 07:00 before_breakfast Insulin 2', '2026-05-14 22:00 bedtime Insulin 18'];
+const dosesOf = (morning = 'Insulin', evening = morning) => [
+  `2026-05-14 07:00 before_breakfast ${morning} 2`,
+  `2026-05-14 22:00 bedtime ${evening} 18`,
+];
+const BY_PERIOD = dosesOf('Fasting (U)', 'Bedtime (U)');
 
 test.each([
-  ['right of each reading', 'Date,Fasting,Insulin,Bedtime,Insulin\n2026-05-14,6.1,2,9.4,18'],
-  ['left of each reading', 'Date,Units,Fasting,Units,Bedtime\n2026-05-14,2,6.1,18,9.4'],
-  ['under names of their own', 'Date,Fasting,Bedtime,Insulin at bedtime,Breakfast dose (u)\n2026-05-14,6.1,9.4,18,2'],
-  ['in the readings’ cells', 'Date,Fasting,Bedtime\n2026-05-14,6.1 (2u),9.4 / 18 units'],
-  ['in a row of their own', 'Date,,Fasting,Bedtime\n2026-05-14,Glucose,6.1,9.4\n,Insulin,2,18'],
-  ['as a sum', 'Date,Period,Glucose,Insulin\n2026-05-14,Fasting,6.1,1+1\n2026-05-14,Bedtime,9.4,18u'],
-])('doses %s need no question, and count as insulin', async (_, file) => {
+  ['right of each reading', 'Date,Fasting,Insulin,Bedtime,Insulin\n2026-05-14,6.1,2,9.4,18', dosesOf()],
+  ['left of each reading', 'Date,Units,Fasting,Units,Bedtime\n2026-05-14,2,6.1,18,9.4', dosesOf('Units')],
+  [
+    'under names of their own',
+    'Date,Fasting,Bedtime,Insulin at bedtime,Breakfast dose (u)\n2026-05-14,6.1,9.4,18,2',
+    dosesOf('Dose (u)', 'Insulin'),
+  ],
+  ['in the readings’ cells', 'Date,Fasting,Bedtime\n2026-05-14,6.1 (2u),9.4 / 18 units', BY_PERIOD],
+  ['in a row of their own', 'Date,,Fasting,Bedtime\n2026-05-14,Glucose,6.1,9.4\n,Insulin,2,18', dosesOf()],
+  ['as a sum', 'Date,Period,Glucose,Insulin\n2026-05-14,Fasting,6.1,1+1\n2026-05-14,Bedtime,9.4,18u', dosesOf()],
+])('doses %s need no question, and count as insulin', async (_, file, expected) => {
   const { store, lines, doses } = await imported(file);
-  expect({ lines, doses }).toEqual({ lines: READINGS, doses: DOSES });
+  expect({ lines, doses }).toEqual({ lines: READINGS, doses: expected });
   expect((await readTakenDoses(store, PROFILE.id)).map(({ units }) => units)).toEqual([2, 18]);
   expect(await importInto(store, file)).toMatchObject({ imported: 0, changed: 0, skipped: 4 });
 });
 
 test.each([
-  ['repeated', 'Date,Fasting,Bedtime,,Fasting,Bedtime\n2026-05-14,6.1,9.4,,2,18'],
-  ['doseOrReading', 'Date,Fasting,Bedtime,Breakfast,At bedtime\n2026-05-14,6.1,9.4,2,18'],
-  ['belongs', 'Date,Fasting,Insulin,Bedtime,Insulin,Night\n2026-05-14,6.1,2,9.4,18,'],
-])('doses are marked as %s, and proposed as doses', async (doubt, file) => {
+  ['repeated', 'Date,Fasting,Bedtime,,Fasting,Bedtime\n2026-05-14,6.1,9.4,,2,18', BY_PERIOD],
+  [
+    'doseOrReading',
+    'Date,Fasting,Bedtime,Breakfast,At bedtime\n2026-05-14,6.1,9.4,2,18',
+    dosesOf('Breakfast (U)', 'At bedtime (U)'),
+  ],
+  ['belongs', 'Date,Fasting,Insulin,Bedtime,Insulin,Night\n2026-05-14,6.1,2,9.4,18,', dosesOf()],
+])('doses are marked as %s, and proposed as doses', async (doubt, file, doses) => {
   expect((await preview(await newStore(), file)).unsureColumns).toMatchObject([{ doubt }, { doubt }]);
-  expect(await imported(file, { confirms: true })).toMatchObject({ lines: READINGS, doses: DOSES });
+  expect(await imported(file, { confirms: true })).toMatchObject({ lines: READINGS, doses });
+});
+
+test('doses without a name are the same records whatever the device’s language', async () => {
+  const file = 'Fecha;Ayunas;;Al acostarse;\n;Glucosa;Unidades;Glucosa;Unidades\n2026-05-14;110;6;140;22';
+  const english = await imported(file);
+  try {
+    await loadLanguage('zh-Hans');
+    switchTextTo('zh-Hans');
+    const chinese = await imported(file);
+    expect(await chinese.store.doses.live(PROFILE.id)).toEqual(await english.store.doses.live(PROFILE.id));
+    expect(await importInto(english.store, file)).toMatchObject({ imported: 0, changed: 0 });
+    expect(chinese.store.pills.live).toMatchObject([{ name: 'Unidades', isInsulin: true }]);
+  } finally {
+    switchTextTo('en');
+  }
+});
+
+test.each([
+  ['in milligrams', 'Date,Fasting,Dose (mg)\n2026-05-14,6.1,500'],
+  ['under a tablet’s name', 'Date,Medication,Dose\n2026-05-14,Metformin,500\n2026-05-15,,500'],
+])('a dose without a name %s is not called or counted as insulin', async (_, file) => {
+  const last = (await readTakenDoses((await imported(file)).store, PROFILE.id)).at(-1);
+  expect(last).toMatchObject({ name: expect.stringMatching(/^Dose/), isInsulin: false });
 });
 
 test('a cell may name its insulins, and what is no dose is listed', async () => {

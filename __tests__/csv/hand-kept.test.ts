@@ -455,3 +455,14 @@ test('any column can be given the role of a person, and then asks whose', async 
   });
   expect((await imported(file, { roles, person: 'Babu' })).lines).toEqual(inMay('16 15:00 other 201'));
 });
+
+test('a row from bedtime through the night asks whose morning ends it', async () => {
+  const file = 'Date,Bedtime,2am,Fasting\n2026-05-14,9.1,5.1,6.0';
+  const night = ['2026-05-14 22:00 bedtime 9.1', '2026-05-15 02:00 other 5.1'];
+  expect((await preview(await newStore(), file)).unsureColumns).toMatchObject([{ column: 3, doubt: 'morning' }]);
+  const { store, lines } = await imported(file, { confirms: true });
+  expect(lines).toEqual([...night, '2026-05-15 07:00 before_breakfast 6.0']);
+  expect(await preview(store, file)).toMatchObject({ unsure: [], skipped: 3 });
+  const roles = { 3: { role: 'glucose', slot: 'before_breakfast', isLate: false } };
+  expect((await imported(file, { roles })).lines).toEqual(['2026-05-14 07:00 before_breakfast 6.0', ...night]);
+});

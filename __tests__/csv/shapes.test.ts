@@ -229,7 +229,7 @@ async function importTwice(shape: Shape, context: fc.ContextValue, isRecipeGiven
   const [store, answers] = [await newStore(), trueAnswers(shape, columns)];
   const expectLogbook = async (hasTypo: boolean) => {
     const { lines, doses, entries } = await logbookIn(store, shape.unit);
-    const unnamed = doses.map((dose) => dose.replace(/ \S+( \d+)$/, '$1'));
+    const unnamed = doses.map((dose) => dose.replace(/^(\S+ \S+ \S+) .+( \d+)$/, '$1$2'));
     expect({ lines, doses: unnamed, entries }).toEqual({ ...trueLogbook(shape, hasTypo), entries: [] });
   };
   const file = fileOf(shape, columns, true);

@@ -112,7 +112,7 @@ export function ColumnDialog({ header, at, hint, weightSystem, onChoose, onClose
           onChange={(system) => set({ weightSystem: system })}
         />
       )}
-      {role === 'glucose' && (slot === 'night' || given.isLate) && toggle('isLate')}
+      {role === 'glucose' && (slot === 'night' || given.isLate !== undefined) && toggle('isLate')}
       {(role === 'date' || role === 'day') && toggle('carriesDown')}
       {role === 'kind' && toggle('takesUnknown')}
       <Button label={t('csv.column.use')} onPress={() => onChoose(column)} />

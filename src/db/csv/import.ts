@@ -15,7 +15,6 @@ import { type Answers, answersSchema, OLDER_IMPORTS } from '@/src/domain/csv/rec
 import { parsedJson } from '@/src/domain/parsed-json';
 import { wasEdited } from '@/src/domain/sync/edits';
 import { dayOf, wallTimeAt, type Zone } from '@/src/domain/time/wall-clock';
-import { t } from '@/src/i18n';
 import { type Import, MAX_FILE_NAME_LENGTH, MAX_IMPORTED_PILLS, MAX_RECIPE_LENGTH } from '@/src/validators/csv/import';
 import type { Profile, Reading } from '@/src/validators/records';
 
@@ -61,6 +60,9 @@ const memoryOf = (store: Store, profileId: string): Remembered[] =>
 const basisOf = (store: Store): string =>
   [...IMPORTED_KINDS, 'pills' as const, 'imports' as const].map((kind) => store[kind].version).join();
 
+/** Below it, the rows in common are chance, as with a meter beside a sensor. */
+const MIN_REPEATED_PER_LEFTOVER = 0.5;
+
 type Compared = 'plan' | 'counts' | 'skipped' | 'mayDouble' | 'basis';
 
 async function compared(store: Store, read: Omit<Preview, Compared>, job: ImportJob): Promise<Preview> {
@@ -77,8 +79,11 @@ async function compared(store: Store, read: Omit<Preview, Compared>, job: Import
     entries: entries.length,
     changed: plan.changes.length,
   };
-  const alike = importsOf(store, read.profileId).filter(({ headers }) =>
-    headers.some((key) => read.remembered.headers.includes(key)),
+  // A sheet whose header has changed is still known by its rows.
+  const alike = importsOf(store, read.profileId).filter(
+    ({ id, headers }) =>
+      headers.some((key) => read.remembered.headers.includes(key)) ||
+      (plan.repeated.get(id) ?? 0) >= (plan.leftovers.get(id)?.length ?? 0) * MIN_REPEATED_PER_LEFTOVER,
   );
   const mayDouble =
     totalOf(counts) > 0 &&
@@ -103,12 +108,7 @@ export async function previewImport(
     (memory.find((each) => each.answers.encoding)?.answers.encoding ?? opened.spellings[0].encoding);
   const file = await readAs(opened, answers.encoding ?? (likelyEncoding || opened.encoding), stageOf(pace, 0, 0.1));
   const now = store.now();
-  const proposal = proposeRecipe(file, answers, {
-    now,
-    memory,
-    weightSystem: profile.weightSystem,
-    insulinName: t('csv.insulin'),
-  });
+  const proposal = proposeRecipe(file, answers, { now, memory, weightSystem: profile.weightSystem });
   const applied = await applyRecipe(file.sheets, proposal.recipe, { zone, now, pace: stageOf(pace, 0.1, 0.6) });
   return compared(
     store,

@@ -61,7 +61,7 @@ const columnSchema = z
     /** The column of pills that names them instead, as in "Medication, Dose". */
     namedBy: z.int().min(0),
     doseUnit: z.string(),
-    /** Its row has reached the evening, so its small hours are the next date's. */
+    /** Its row has reached the evening, so what it has after midnight is the next date's. */
     isLate: z.boolean(),
     /** Low and High stand for the sensor's limits, and smaller numbers are error codes. */
     isSensor: z.boolean(),
@@ -138,8 +138,6 @@ export interface Recipe extends Required<Omit<Answers, 'columns'>> {
   /** A unit that the file names and its values contradict. */
   wrongUnit: FileUnit | null;
   isNewestFirst: boolean;
-  /** For doses that the file gives no name. */
-  insulinName: string;
 }
 
 export const withAnswers = (given: Answers, added: Answers): Answers => ({

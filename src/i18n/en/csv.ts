@@ -1,6 +1,4 @@
 export const csv = {
-  /** The name given to doses that a file does not name. */
-  insulin: 'Insulin',
   export: {
     title: 'Export CSV',
     intro: 'The logbook of {{name}} as files that open in any spreadsheet. This app can import them again.',
@@ -143,7 +141,7 @@ export const csv = {
     of: 'Belongs to',
     wholeRow: 'The whole row',
     weightUnit: 'Unit',
-    isLate: 'Its small hours are the next date’s',
+    isLate: 'After midnight, it counts as the next date',
     carriesDown: 'A row without a date takes the one above',
     takesUnknown: 'Rows of an unknown type are readings',
     leavesUnknown: 'Rows of an unknown type are left out',
@@ -167,6 +165,7 @@ export const csv = {
       doseOrReading: 'Check: these numbers could be doses or readings.',
       side: 'Check: its name does not give the whole period.',
       night: 'Check: the day’s last test, or one during the night?',
+      morning: 'Check: it follows the night, so it is read as the next morning.',
       belongs: 'Check: which reading does it go with?',
       time: 'Check: these numbers may be times.',
       kinds: 'Check: some rows have a type that is not known.',

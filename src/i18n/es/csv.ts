@@ -1,5 +1,4 @@
 export const csv = {
-  insulin: 'Insulina',
   export: {
     title: 'Exportar CSV',
     intro:
@@ -145,7 +144,7 @@ export const csv = {
     of: 'Corresponde a',
     wholeRow: 'Toda la fila',
     weightUnit: 'Unidad',
-    isLate: 'La madrugada cuenta como el día siguiente',
+    isLate: 'Pasada la medianoche, cuenta como el día siguiente',
     carriesDown: 'Una fila sin fecha toma la de arriba',
     takesUnknown: 'Las filas de tipo desconocido son mediciones',
     leavesUnknown: 'Las filas de tipo desconocido se excluyen',
@@ -169,6 +168,7 @@ export const csv = {
       doseOrReading: 'Revisar: estos números podrían ser dosis o mediciones.',
       side: 'Revisar: su nombre no indica el momento completo.',
       night: 'Revisar: ¿es la última medición del día o una durante la noche?',
+      morning: 'Revisar: va después de la noche, así que se lee como la mañana siguiente.',
       belongs: 'Revisar: ¿a qué medición corresponde?',
       time: 'Revisar: estos números podrían ser horas.',
       kinds: 'Revisar: algunas filas son de un tipo desconocido.',

@@ -1,5 +1,4 @@
 export const csv = {
-  insulin: 'Insulina',
   export: {
     title: 'Exportar CSV',
     intro:
@@ -145,7 +144,7 @@ export const csv = {
     of: 'Pertence a',
     wholeRow: 'A linha inteira',
     weightUnit: 'Unidade',
-    isLate: 'A madrugada conta como a data seguinte',
+    isLate: 'Depois da meia-noite, conta como a data seguinte',
     carriesDown: 'Linha sem data usa a data de cima',
     takesUnknown: 'Linhas de tipo desconhecido são medições',
     leavesUnknown: 'Linhas de tipo desconhecido ficam de fora',
@@ -169,6 +168,7 @@ export const csv = {
       doseOrReading: 'Confira: estes números podem ser doses ou medições.',
       side: 'Confira: o nome não indica o momento completo.',
       night: 'Confira: é a última medição do dia ou uma feita de madrugada?',
+      morning: 'Confira: vem depois da noite, por isso é lida como a manhã seguinte.',
       belongs: 'Confira: a qual medição ela se refere?',
       time: 'Confira: estes números podem ser horários.',
       kinds: 'Confira: algumas linhas são de um tipo desconhecido.',

@@ -1,5 +1,4 @@
 export const csv = {
-  insulin: '胰岛素',
   export: {
     title: '导出 CSV',
     intro: '将{{name}}的记录本导出为文件，可用任何电子表格软件打开，也可再导入本应用。',
@@ -132,7 +131,7 @@ export const csv = {
     of: '属于',
     wholeRow: '整行',
     weightUnit: '单位',
-    isLate: '此列的凌晨时间算作次日',
+    isLate: '此列午夜之后的时间算作次日',
     carriesDown: '没有日期的行沿用上方的日期',
     takesUnknown: '未知类型的行按血糖记录导入',
     leavesUnknown: '未知类型的行不导入',
@@ -156,6 +155,7 @@ export const csv = {
       doseOrReading: '请核对：这些数字可能是剂量，也可能是血糖值。',
       side: '请核对：无法从列名确定具体时段。',
       night: '请核对：这是当天最后一次测量，还是夜间的测量？',
+      morning: '请核对：此列排在夜间之后，因此算作次日早晨。',
       belongs: '请核对：此列对应哪条血糖记录？',
       time: '请核对：这些数字可能是时间。',
       kinds: '请核对：部分行的类型无法识别。',

@@ -42,6 +42,8 @@ export interface Row {
 const HALF_DAY = MINUTES_IN_DAY / 2;
 const SMALL_HOURS_END = 7 * 60;
 export const EVENING = 18 * 60;
+export const DAWN = 6 * 60;
+export const isMorning = (minute: number): boolean => minute >= DAWN && minute < HALF_DAY;
 const NUMBERED_HOURS = [7, 12, 18, 22];
 
 /** The time given to a day's first test, its second, and so on. */
@@ -113,8 +115,10 @@ export class Times {
       !recipe.isNewestFirst &&
       last.day === row.day &&
       (last.minute >= EVENING || last.isPastMidnight);
+    const isNextMorning = isLate && isMorning(named ?? usualMinute(columnSlot));
     const isPastMidnight =
-      minute < SMALL_HOURS_END && (isLate ? !(clock && isRowTime) : followsEvening && minute < 4 * 60);
+      minute < (isNextMorning ? HALF_DAY : SMALL_HOURS_END) &&
+      (isLate ? !(clock && isRowTime) : followsEvening && minute < 4 * 60);
     last.day = row.day;
     last.minute = minute;
     last.isPastMidnight = isPastMidnight;

@@ -14,7 +14,7 @@ import {
   readDoses,
   readNumber,
 } from '../cells/amounts';
-import { mentionsInsulin, readKind } from '../cells/names';
+import { doseNameIn, mentionsInsulin, readKind } from '../cells/names';
 import { splitNames, unguardFormulas } from '../cells/own-text';
 import { a1cUnitIn, isInsulinUnit, quantityOf, splitUnit, weightSystemIn } from '../cells/units';
 import { remembering } from '../cells/words';
@@ -57,6 +57,7 @@ export class Values {
   private readonly namesOf = remembering((cell) => splitNames(unguardFormulas(cell)));
   private readonly unitOf = remembering((cell) => splitUnit(cell).unit ?? (isBlank(cell) ? null : 'unknown'));
   private readonly kindOf = remembering((type) => remembering((unit) => kindOfRow(type, unit)));
+  private readonly doseNameOf = remembering(doseNameIn);
   /** Where the records of the row in hand start in `found`. */
   private start = 0;
 
@@ -168,7 +169,7 @@ export class Values {
           note: amount.remark ?? '',
         };
     if (reading) this.add(reading);
-    if (amount.dose) this.addDose(row, timed, reading, recipe.insulinName, amount.dose, 'u');
+    if (amount.dose) this.addDose(row, timed, reading, this.doseNameOf(this.names[at]), amount.dose, 'u');
   }
 
   /** Equal values in two columns are two tests or two doses, so they must not be given one minute. */
@@ -214,12 +215,14 @@ export class Values {
       const rowUnit = this.cellOf(cells, 'unit');
       const isInsulinColumn = this.first.strength === undefined && mentionsInsulin(this.names[at]);
       const columnUnit = column.doseUnit ?? (quantityOf(rowUnit) === 'dose' ? rowUnit : isInsulinColumn ? 'u' : '');
+      // Where other rows name their medicine, one that does not may be any of them.
+      const isNamedByRow = column.namedBy !== undefined;
       for (const { amount, unit, name } of this.dosesOf(cell)) {
         if (!(amount <= MAX_AMOUNT)) this.note(Number.isNaN(amount) ? 'unreadable' : 'outOfRange', row, at);
         const timed = amount <= MAX_AMOUNT && when();
-        const unnamed = unit && !isInsulinUnit(unit) ? this.names[at] : this.job.recipe.insulinName;
-        const called = name || medicine || cells[column.namedBy ?? -1] || column.medicine || unnamed;
-        if (timed) this.addDose(row, timed, reading, called, amount, unit || columnUnit);
+        const called = name || medicine || cells[column.namedBy ?? -1] || column.medicine;
+        const amountUnit = unit || columnUnit || (called || isNamedByRow ? '' : 'u');
+        if (timed) this.addDose(row, timed, reading, called || this.unnamedDose(cells, at), amount, amountUnit);
       }
     } else if (role === 'weight' || role === 'a1c') {
       const { value, words } = this.numberOf(cell);
@@ -245,6 +248,11 @@ export class Values {
     }
   }
 
+  private unnamedDose(cells: readonly string[], at: number): string {
+    const type = this.cellOf(cells, 'kind');
+    return this.doseNameOf(this.kindOf(type)('') === 'dose' ? type : this.names[at]);
+  }
+
   /** The row's entry for that time which still has room for `field`, or a new one. */
   private entryAt(timed: Timed | null, field?: 'a1c' | 'weightKg'): FoundEntry | undefined {
     if (!timed) return undefined;
@@ -264,8 +272,7 @@ export class Values {
     unit: string,
   ): void {
     const isWorded = this.first.strength !== undefined;
-    const isInsulin =
-      unit || isWorded ? isInsulinUnit(unit) : name === this.job.recipe.insulinName || mentionsInsulin(name);
+    const isInsulin = unit || isWorded ? isInsulinUnit(unit) : mentionsInsulin(name);
     const answer = this.cellOf(cells, 'answer');
     const { date, clock } = this.job.whenOf(this.cellOf(cells, 'due'));
     const dueDay = date?.[this.job.recipe.dateOrder] ?? NaN;

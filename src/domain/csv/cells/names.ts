@@ -104,18 +104,34 @@ export function readKind(cell: string): Quantity | 'note' | 'tag' | 'unknown' {
     : (quantity ?? 'unknown');
 }
 
-/** The name of a column of doses without its unit and its part of the day: "Lantus at bedtime (u)" gives "Lantus". */
-export function medicineIn(name: string): string | undefined {
-  const isLeftOut = (word: string): boolean =>
-    readWording(word).unknown.length === 0 || quantityOf(word) !== undefined || mentionsDose(word);
+const isKnownWord = (word: string): boolean => readWording(word).unknown.length === 0;
+
+function trimmedName(name: string, isLeftOut: (word: string) => boolean): string {
   const bare = name
     .normalize('NFKC')
     .replace(/[([](.*?)[)\]]/g, (all, inside: string) => (isLeftOut(inside) ? '' : all));
   const parts = bare
     .replace(CLOCK_IN_NAME, '')
-    .replace(/^.*[前后餐]|剂量|用量/g, '')
-    .split(/[\s_:]+/);
+    .split(/[\s_:]+/)
+    .map((part) => part.replace(/^.*[前后餐]/, ''));
   while (parts.length > 0 && isLeftOut(parts[0])) parts.shift();
   while (parts.length > 0 && isLeftOut(parts[parts.length - 1])) parts.pop();
-  return parts.join(' ').replace(/^./, (first) => first.toUpperCase()) || undefined;
+  return parts
+    .join(' ')
+    .replace(/^\(([^()]*)\)$/, '$1')
+    .replace(/^./, (first) => first.toUpperCase());
 }
+
+/** The name of a column of doses without its unit and its part of the day: "Lantus at bedtime (u)" gives "Lantus". */
+export const medicineIn = (name: string): string | undefined =>
+  trimmedName(
+    name.replace(/剂量|用量/g, ''),
+    (word) => isKnownWord(word) || quantityOf(word) !== undefined || mentionsDose(word),
+  ) || undefined;
+
+/**
+ * For doses whose medicine a file does not name: its own word for them, such as "Units", or else the title that they
+ * stand under with the symbol for units. The app's word would give one sheet another pill in each language.
+ */
+export const doseNameIn = (title: string): string =>
+  (readKind(title) === 'dose' && (medicineIn(title) ?? trimmedName(title, isKnownWord))) || `${title} (U)`.trim();

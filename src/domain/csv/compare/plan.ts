@@ -38,6 +38,8 @@ export interface Plan {
   correctionCount: number;
   /** By import: what it put on this file's days that this file lacks, and nobody has edited. */
   leftovers: Map<string, Held[]>;
+  /** By import: how many of its rows this file has too. */
+  repeated: Map<string, number>;
   range: DayRange | null;
   notes: Notes;
   pills: PillMatcher;
@@ -105,6 +107,7 @@ export async function planImport(
     changes: [],
     correctionCount: 0,
     leftovers: new Map(),
+    repeated: new Map(),
     range: null,
     notes,
     pills,
@@ -230,6 +233,8 @@ export async function planImport(
     for (const [repeat, first] of repeats) repeat.id = first.id;
     for (const { record, row } of claims) {
       if (row && !row.importId) older.push(record);
+      if (row?.importId && matched.has(record))
+        plan.repeated.set(row.importId, (plan.repeated.get(row.importId) ?? 0) + 1);
       if (!row || matched.has(record) || (row.importId && wasEdited(record))) continue;
       const key = row.importId ?? OLDER_IMPORTS;
       if (!plan.leftovers.get(key)?.push(record)) plan.leftovers.set(key, [record]);

@@ -1,5 +1,5 @@
 // In a row with several readings: the part of the day of each, and the columns that belong to it.
-import { EVENING, minutesApart, numberedMinute, tellsTimeOfDay } from '../apply/times';
+import { DAWN, EVENING, isMorning, minutesApart, numberedMinute, tellsTimeOfDay } from '../apply/times';
 import { isSide, mealOf, usualMinute } from '../cells/slots';
 import { SMALL_HOURS_WORDS } from '../cells/vocabulary';
 import type { WhenReader } from '../cells/when';
@@ -8,7 +8,6 @@ import { positionsOf, type Role, type Slot } from '../recipe';
 import type { Guess } from './roles';
 import { medianOf, type Sample } from './samples';
 
-const SMALL_HOURS = 6 * 60;
 const mentionsSmallHours = mentioning(SMALL_HOURS_WORDS);
 const minuteOf = ({ slot, minute }: Guess): number => minute ?? usualMinute(slot);
 const isMeal = (slot: Slot | undefined): slot is 'breakfast' | 'lunch' | 'dinner' =>
@@ -140,8 +139,22 @@ export function markLateColumns(columns: Guess[]): void {
     if (column.role === 'date' || column.role === 'day') [hasStarted, hasReachedEvening] = [false, false];
     if (column.role !== 'glucose' && !(column.role === 'dose' && column.of === undefined)) continue;
     const minute = minuteOf(column);
-    if (minute >= SMALL_HOURS && (column.slot ?? column.minute) !== undefined) hasReachedEvening = minute >= EVENING;
-    column.isLate ??= (hasStarted && hasReachedEvening && (minute >= EVENING || minute < SMALL_HOURS)) || undefined;
+    if (minute >= DAWN && (column.slot ?? column.minute) !== undefined) hasReachedEvening = minute >= EVENING;
+    column.isLate ??= (hasStarted && hasReachedEvening && (minute >= EVENING || minute < DAWN)) || undefined;
     hasStarted = true;
+  }
+}
+
+/** A row that starts in the evening and goes through the night may end on the next morning, or on its own date's. */
+export function askAboutMornings(columns: Guess[]): void {
+  let [hasPassedNight, hasHadMorning] = [false, false];
+  for (const column of columns) {
+    if (column.role === 'date' || column.role === 'day') [hasPassedNight, hasHadMorning] = [false, false];
+    if (column.role !== 'glucose') continue;
+    const minute = minuteOf(column);
+    if (minute < DAWN && column.isLate) hasPassedNight = true;
+    if (!isMorning(minute)) continue;
+    if (!hasPassedNight) hasHadMorning = true;
+    else if (!hasHadMorning && column.isLate === undefined) Object.assign(column, { isLate: true, doubt: 'morning' });
   }
 }

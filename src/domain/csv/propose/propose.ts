@@ -8,7 +8,7 @@ import { type Answers, type Column, type DateOrder, EVERYONE, type Header, posit
 import { guessAmounts } from './amounts';
 import { type ClockFinding, findClock } from './clock';
 import { type DateOrderFinding, findDateOrder } from './date-order';
-import { markLateColumns, settleGrid } from './grid';
+import { askAboutMornings, markLateColumns, settleGrid } from './grid';
 import { type ColumnDoubt, type Guess, guessRoles } from './roles';
 import { type Sample, sampleOf, shareOf } from './samples';
 import { findTables } from './tables';
@@ -58,7 +58,6 @@ export interface Proposal {
 export interface Setting {
   now: number;
   weightSystem: WeightSystem;
-  insulinName: string;
   /** The latest first. */
   memory: readonly Remembered[];
 }
@@ -139,6 +138,7 @@ export function proposeRecipe(file: OpenedFile, answers: Answers, setting: Setti
       ...(given[at] ?? guess),
     }));
     markLateColumns(guesses);
+    askAboutMornings(guesses);
     const columns = guesses.map(({ doubt, ...column }, at): Column => {
       if (doubt && sample.columns[at].cells.length > 0) unsureColumns.push({ header, column: at, doubt });
       const host = column.of === undefined ? 'glucose' : guesses[column.of]?.role;
@@ -223,7 +223,6 @@ export function proposeRecipe(file: OpenedFile, answers: Answers, setting: Setti
       wrongUnit: unitFinding.wrongUnit,
       person: person ?? people[0],
       periodsByClock,
-      insulinName: setting.insulinName,
     },
     unsure: TOPICS.filter((topic) => isUnsure[topic]),
     unsureColumns,

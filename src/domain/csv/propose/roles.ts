@@ -8,7 +8,8 @@ import { looseClock, type WhenReader } from '../cells/when';
 import { type Column, positionsOf, type Role } from '../recipe';
 import { type Sample, type SampledColumn, shareOf } from './samples';
 
-export type ColumnDoubt = 'unknown' | 'repeated' | 'doseOrReading' | 'side' | 'night' | 'belongs' | 'time' | 'kinds';
+export type ColumnDoubt =
+  'unknown' | 'repeated' | 'doseOrReading' | 'side' | 'night' | 'morning' | 'belongs' | 'time' | 'kinds';
 export type Guess = Column & { doubt?: ColumnDoubt };
 
 const MOST = 0.6;
