@@ -15,6 +15,7 @@ import {
   openWith,
   radio,
   readingRows,
+  saveReading,
   test,
   textbox,
 } from './support/app';
@@ -373,7 +374,7 @@ test('Undo keeps an imported reading that was changed since, and says so', async
   await button(page, 'Show logs').click();
   await readingRows(page).first().click();
   await textbox(page, /^Glucose/).fill('120');
-  await button(page, 'Save').click();
+  await saveReading(page);
   await expect(readingRows(page)).toHaveText([/^120/, /^101/]);
 
   await page.goto('/settings/import');

@@ -12,15 +12,11 @@ import {
   openWith,
   radio,
   readingRows,
+  saveReading,
   textbox,
 } from './support/app';
 
 const glucose = (page: Page) => textbox(page, /^Glucose/);
-
-async function save(page: Page) {
-  await button(page, 'Save').click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
 
 test('acceptance 15: a HI survives restart, sync, backup and CSV export', async ({
   page,
@@ -35,7 +31,7 @@ test('acceptance 15: a HI survives restart, sync, backup and CSV export', async 
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('20 to 600 mg/dL');
   await button(page, 'Meter shows HI').click();
-  await save(page);
+  await saveReading(page);
   await expect(page.getByText('Saved HI', { exact: true })).toBeVisible();
   await page.reload();
   await expect(readingRows(page)).toHaveText(HIGH);
@@ -62,7 +58,7 @@ test('15 mg/dL offers LO, which a note keeps and a number replaces', async ({ pa
   await expect(page.getByRole('alert')).toContainText('A meter shows anything lower as LO');
   await expectAccessible(page);
   await button(page, 'Meter shows LO').click();
-  await save(page);
+  await saveReading(page);
   for (const [field, text, row] of [
     [/^Note/, 'Shaky', /^LO\s*Low/],
     [/^Glucose/, '20', /^20 mg\/dL/],
@@ -70,7 +66,7 @@ test('15 mg/dL offers LO, which a note keeps and a number replaces', async ({ pa
     await readingRows(page).click();
     await expect(glucose(page)).toHaveValue('LO');
     await textbox(page, field).fill(text);
-    await save(page);
+    await saveReading(page);
     await expect(readingRows(page)).toHaveText(row);
   }
 });
@@ -161,7 +157,7 @@ test('the period follows habit, and a sheet left open saves the moment of saving
   await expect(radio(page, 'Before breakfast')).toBeChecked();
   await glucose(page).fill('140');
   await page.clock.setFixedTime('2026-03-14T17:40Z');
-  await save(page);
+  await saveReading(page);
   await expect(readingRows(page).first()).toHaveText(/140.*Before dinner · 5:40.PM/);
 });
 
@@ -190,11 +186,11 @@ test('an editor saves only what was changed in it, so a correction made elsewher
   const arrived = secondDevice.waitForResponse(async (response) => /"glucoseMgdl":110/.test(await response.text()), {
     timeout: 30_000,
   });
-  await save(page);
+  await saveReading(page);
   await arrived;
   // Logs does not refresh behind the sheet. The next poll shows that the correction has been stored.
   await secondDevice.waitForRequest('**/sync', { timeout: 30_000 });
-  await save(secondDevice);
+  await saveReading(secondDevice);
   for (const device of [secondDevice, page]) {
     await expect(readingRows(device)).toHaveText(/110 mg\/dL.*After a walk/, { timeout: 30_000 });
   }
@@ -241,7 +237,7 @@ test('a number in the other unit switches the unit without losing the entry', as
   await expect(page.getByRole('alert')).toContainText('This looks like mmol/L');
   await button(page, 'Switch the unit (mmol/L)').click();
   await expect(textbox(page, 'Glucose (mmol/L)')).toHaveValue('5.6');
-  await save(page);
+  await saveReading(page);
   await expect(readingRows(page)).toHaveText(/^5.6 mmol\/L.*New meter/);
 });
 

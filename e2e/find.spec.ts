@@ -1,7 +1,7 @@
 import { aPill, aReading, PROFILE } from '@/__tests__/support/records';
 import { madeUpReadings } from '@/scripts/made-up-readings';
 
-import { button, expect, expectAccessible, openWith, readingRows, test, textbox } from './support/app';
+import { button, expect, expectAccessible, goOffline, openWith, readingRows, test, textbox } from './support/app';
 
 const NOW = Date.parse('2026-03-14T21:00Z');
 const PILL = aPill();
@@ -101,12 +101,11 @@ test('on a tablet, a new search shows its first result even when the list was sc
 
 test('the summary covers seven days, follows a delete while offline, and stands beside the list on a tablet', async ({
   page,
-  context,
 }) => {
   await openWith(page, FEW);
   const summary = page.getByTestId('summary');
   await expect(summary).toHaveText(/201 mg\/dLHighToday, 2:00.PM.*151 mg\/dL.*50% of 2 readings/);
-  await context.setOffline(true);
+  await goOffline(page);
   await button(page, /^Share or delete 201/).click();
   await button(page, 'Delete').click();
   await expect(page.getByText(/^Deleted 201 mg\/dL of Mar 14, 2026, 2:00.PM$/)).toBeVisible();

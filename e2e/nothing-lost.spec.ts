@@ -17,6 +17,7 @@ import {
   button,
   expect,
   expectAccessible,
+  goOffline,
   onboard,
   openMore,
   openWith,
@@ -38,7 +39,7 @@ test('a profile deleted while another device logs to it offline is back on both,
   const email = await signedIn(page);
   await signInFromOnboarding(secondDevice, email);
   await expect(readingRows(secondDevice)).toHaveCount(1);
-  await secondDevice.context().setOffline(true);
+  await goOffline(secondDevice);
   await addReading(secondDevice, '143');
   await expect(button(secondDevice, /^Not synced/)).toBeVisible();
   await expectAccessible(secondDevice);

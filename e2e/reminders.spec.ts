@@ -8,6 +8,7 @@ import {
   button,
   expect,
   expectAccessible,
+  goOffline,
   openMore,
   openWith,
   radio,
@@ -23,11 +24,11 @@ async function watchNotifications(page: Page) {
 
 const rows = (page: Page) => page.getByTestId('reminder').filter({ visible: true });
 
-test('acceptance 8: a measure reminder two minutes ahead arrives on time, offline', async ({ page, context }) => {
+test('acceptance 8: a measure reminder two minutes ahead arrives on time, offline', async ({ page }) => {
   const shown = await watchNotifications(page);
   await openWith(page, { profiles: [PROFILE] });
   await openMore(page, 'Reminders', 'Add reminder');
-  await context.setOffline(true);
+  await goOffline(page);
   await textbox(page, 'Title').fill('Check sugar');
   await page.getByLabel('Time', { exact: true }).fill('08:02');
   await radio(page, 'Once').click();

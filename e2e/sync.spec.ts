@@ -1,5 +1,15 @@
 import { anEmail, signedIn, PASSWORD, signInFromOnboarding, signOut, submitSignIn, test } from './support/account';
-import { addReading, backToTab, button, expect, expectAccessible, openMore, readingRows, textbox } from './support/app';
+import {
+  addReading,
+  backToTab,
+  button,
+  expect,
+  expectAccessible,
+  goOffline,
+  openMore,
+  readingRows,
+  textbox,
+} from './support/app';
 
 test('acceptance 10: a reading added on one device appears on the other within 30 s', async ({
   page,
@@ -13,7 +23,7 @@ test('acceptance 10: a reading added on one device appears on the other within 3
   await addReading(page, '143');
   await expect(readingRows(secondDevice).filter({ hasText: '143' })).toBeVisible({ timeout: 30_000 });
 
-  await secondDevice.context().setOffline(true);
+  await goOffline(secondDevice);
   await addReading(secondDevice, '88');
   await secondDevice.context().setOffline(false);
   await expect(readingRows(page)).toHaveCount(3, { timeout: 30_000 });

@@ -39,6 +39,7 @@ test('acceptance 13: targets by meal agree on every screen and in the report', a
   await expect(button(page, ['Target range', ...targets].join(', '))).toBeVisible();
 
   await backToTab(page, 'Logs');
+  await expect(page).toHaveURL('/');
   await page.reload();
   await expect(readingRows(page)).toContainText(['In range', 'High', 'In range', 'High', 'In range']);
 

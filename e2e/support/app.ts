@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { join } from 'node:path';
 
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
@@ -87,10 +88,22 @@ export async function addReading(page: Page, value: string, period?: string) {
   await button(page, 'Add reading').click();
   await textbox(page, /^Glucose/).fill(value);
   if (period) await radio(page, period).click();
+  await saveReading(page);
+}
+
+export async function saveReading(page: Page) {
   await button(page, 'Save').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   // The browser's history steps back a moment later, which would call off a reload.
   await expect(page).not.toHaveURL(/\/reading/);
+}
+
+/** The app's own files still load, as they do from the service worker that these tests block. */
+export async function goOffline(page: Page) {
+  await page.route('**/_expo/static/**', (route) =>
+    route.fulfill({ path: join(WEB_ROOT, new URL(route.request().url()).pathname) }),
+  );
+  await page.context().setOffline(true);
 }
 
 /** Goes from a tab through More: `openMore(page, 'Settings', 'Import CSV')`. */
