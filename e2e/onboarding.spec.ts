@@ -18,12 +18,16 @@ test('the welcome screen restores a backup file', async ({ page }) => {
   await expect(button(page, `${PROFILE.name}, switch profile`)).toBeVisible();
 });
 
-test('the browser is asked not to evict the logbook', async ({ page }) => {
-  await page.addInitScript(() => {
-    navigator.storage.persist = async () => (window.wasAsked = true);
+test.describe('in a browser that may erase storage', () => {
+  test.use({ isStorageKept: false });
+
+  test('the browser is asked not to evict the logbook', async ({ page }) => {
+    await page.addInitScript(() => {
+      navigator.storage.persist = async () => (window.wasAsked = true);
+    });
+    await page.goto('/');
+    await expect.poll(() => page.evaluate(() => window.wasAsked)).toBe(true);
   });
-  await page.goto('/');
-  await expect.poll(() => page.evaluate(() => window.wasAsked)).toBe(true);
 });
 
 test('the target is set at the start, and a meal’s own range begins from the limits just typed', async ({ page }) => {

@@ -1,3 +1,4 @@
+/* global __dirname */
 const { existsSync, readdirSync } = require('node:fs');
 const { join } = require('node:path');
 

@@ -14,21 +14,24 @@ const format = createFormatter('en-GB', true);
 const range = (from: string, to: string) => ({ firstDay: dayFromText(from), lastDay: dayFromText(to) });
 const aMedicine = (fields) => ({ ...aPill(fields), changes: [], merged: [] });
 const report = (fields: Partial<ReportSource>) =>
-  reportOf({
-    profile: PROFILE,
-    range: range('2026-03-01', '2026-03-31'),
-    grouping: 'date',
-    readings: [aReading('2026-03-02 08:00')],
-    entries: [],
-    labResults: [],
-    isSummaryOnly: false,
-    now: Date.UTC(2027, 0, 1),
-    taken: [],
-    medicines: [],
-    doses: [],
-    pillById: (name) => aMedicine({ name, dose: '' }),
-    ...fields,
-  }, format);
+  reportOf(
+    {
+      profile: PROFILE,
+      range: range('2026-03-01', '2026-03-31'),
+      grouping: 'date',
+      readings: [aReading('2026-03-02 08:00')],
+      entries: [],
+      labResults: [],
+      isSummaryOnly: false,
+      now: Date.UTC(2027, 0, 1),
+      taken: [],
+      medicines: [],
+      doses: [],
+      pillById: (name) => aMedicine({ name, dose: '' }),
+      ...fields,
+    },
+    format,
+  );
 const documentOf = (fields: Partial<ReportSource>) => reportDocument(report(fields), [], format);
 
 const CHARACTERS = { amp: '&', lt: '<', gt: '>', quot: '"', '#39': "'" };

@@ -105,7 +105,10 @@ test('unsent changes are counted, deletions included, and removing the logbook l
   expect(await countUnsent(device.store)).toBe(2);
   const ownerEmail = `${account.accountId}@example.org`;
   expect(await device.signIn(await newAccount(), 'remove')).toMatchObject({ about: 'logbook', ownerEmail });
-  expect([stored(device), await notesOf(account)]).toEqual([expect.not.stringContaining('unsent'), ['deleted', 'sent']]);
+  expect([stored(device), await notesOf(account)]).toEqual([
+    expect.not.stringContaining('unsent'),
+    ['deleted', 'sent'],
+  ]);
 });
 
 test('Keep both merges by field what was edited on each side since a backup', async () => {
@@ -117,7 +120,8 @@ test('Keep both merges by field what was edited on each side since a backup', as
   await fresh.edit('first', { note: 'noted' });
   await fresh.signIn(account);
   await syncInTurn(fresh, device);
-  for (const each of [device, fresh]) expect(await each.readings()).toMatchObject([{ note: 'noted', glucoseMgdl: 150 }]);
+  for (const each of [device, fresh])
+    expect(await each.readings()).toMatchObject([{ note: 'noted', glucoseMgdl: 150 }]);
 });
 
 test.each(['begun', 'restored'])('a logbook %s from Welcome belongs to no account', async (how) => {

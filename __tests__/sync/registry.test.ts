@@ -33,7 +33,11 @@ describe.each(RECORD_KINDS)('%s', (kind) => {
         const other = part.setIn(samples[0], part.valueIn(sample));
         return conflictText({ kind, part: part.name }, { kept: samples[0], other }, context).other;
       });
-      expect([part.name, new Set(texts).size > 1, /undefined|NaN/.test(texts.join())]).toEqual([part.name, true, false]);
+      expect([part.name, new Set(texts).size > 1, /undefined|NaN/.test(texts.join())]).toEqual([
+        part.name,
+        true,
+        false,
+      ]);
     }
   });
 });

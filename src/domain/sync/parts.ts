@@ -1,5 +1,5 @@
-import { recordKinds } from '@/src/validators/record-kinds';
 import { synced } from '@/src/validators/record-fields';
+import { recordKinds } from '@/src/validators/record-kinds';
 import type { AnyRecord, RecordKind } from '@/src/validators/records';
 
 type Fields = Record<string, unknown>;

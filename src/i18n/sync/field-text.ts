@@ -41,7 +41,7 @@ const mealTarget =
     mealTargets?.[series] && rangeText(mealTargets[series], glucoseUnit, format);
 
 /** How a record, and each value that two devices can disagree on, reads to a person. */
-export const WORDING: { [Kind in RecordKind]: Wording<RecordOf<Kind>> } = {
+const WORDING: { [Kind in RecordKind]: Wording<RecordOf<Kind>> } = {
   profiles: {
     subject: () => t('sync.conflict.profile'),
     parts: {
