@@ -35,7 +35,7 @@ test('acceptance 8: a measure reminder two minutes ahead arrives on time, offlin
   await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(button(page, /^Check sugar, 8:02.AM · Mar 14, 2026, Next: Today$/)).toBeVisible();
-  await expect(page.getByText(/only while this page stays open/)).toBeVisible();
+  await expect(page.getByText(/only while this page is open/)).toBeVisible();
   await expectAccessible(page);
 
   await page.clock.pauseAt(START + 119_000);
