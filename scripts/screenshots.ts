@@ -26,10 +26,11 @@ void withWebApp(async (openWith) => {
 
   await page.goto('/reports');
   await page.getByRole('button', { name: 'Preview' }).click();
+  await page.frameLocator('iframe').getByRole('heading', { level: 1 }).waitFor();
   const report = await page.locator('iframe').getAttribute('srcdoc');
   await page.goto('about:blank');
   await page.setContent(report ?? '');
   await page.setViewportSize(PAPER);
-  await page.emulateMedia({ media: 'print' });
+  await page.emulateMedia({ media: 'print', colorScheme: 'light' });
   await take('report');
 });

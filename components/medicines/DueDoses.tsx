@@ -1,7 +1,5 @@
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, View } from 'react-native';
@@ -41,16 +39,10 @@ function DueEntry({ entry }: { entry: AgendaEntry }): ReactNode {
         <Button
           grow
           kind="secondary"
-          glyph={Check}
           label={t('reminders.button.taken')}
           onPress={() => actions.answer(items, 'taken')}
         />
-        <Button
-          kind="quiet"
-          glyph={X}
-          label={t('reminders.button.skip')}
-          onPress={() => actions.answer(items, 'skipped')}
-        />
+        <Button kind="quiet" label={t('reminders.button.skip')} onPress={() => actions.answer(items, 'skipped')} />
         {/* A phone has Snooze on the notification. */}
         {Platform.OS === 'web' && !snoozeTime && (
           <Button kind="quiet" label={t('doses.snooze')} onPress={() => actions.snooze(items)} />
