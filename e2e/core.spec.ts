@@ -22,6 +22,7 @@ test('acceptance 1: a reading typed in mg/dL shows in mmol/L after the unit is s
   await radio(page, 'mmol/L').click();
   await backToTab(page, 'Logs');
   await expect(readingRows(page)).toContainText(['7.0 mmol/L']);
+  await expect(page).toHaveURL('/');
 
   await page.reload();
   await expect(readingRows(page)).toContainText(['7.0 mmol/L']);

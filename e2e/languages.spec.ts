@@ -37,6 +37,7 @@ test.describe('on an es-MX device', () => {
     await expectNoEnglish();
     await button(page, es.common.save).click();
     await expect(readingRows(page)).toHaveCount(1);
+    await expect(page).toHaveURL('/');
     await expectNoEnglish();
 
     await page.goto('/pills/edit');
